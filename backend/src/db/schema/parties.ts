@@ -1,0 +1,69 @@
+import { HOST_ROLES, RSVP_STATUSES } from '@nightlife/contract/enums';
+import { index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+import { users } from './users';
+import { venues } from './venues';
+
+export const parties = pgTable(
+  'parties',
+  {
+    id: uuid().primaryKey(),
+    clientId: uuid().notNull(),
+    createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    venueId: uuid()
+      .notNull()
+      .references(() => venues.id),
+    title: text().notNull(),
+    description: text().notNull(),
+    flyerKey: text(),
+    startsAt: instant().notNull(),
+    endsAt: instant().notNull(),
+    /** "Ended" is never stored: it follows from the clock. */
+    status: text({ enum: ['draft', 'published', 'cancelled'] }).notNull(),
+    currency: text(),
+    goingCount: integer().notNull().default(0),
+    hiddenAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    uniqueIndex('parties_client').on(table.createdBy, table.clientId),
+    index('parties_ending').on(table.endsAt),
+    index('parties_venue').on(table.venueId, table.endsAt),
+  ],
+);
+
+export const partyHosts = pgTable(
+  'party_hosts',
+  {
+    partyId: uuid()
+      .notNull()
+      .references(() => parties.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    role: text({ enum: HOST_ROLES }).notNull(),
+    acceptedAt: instant(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.partyId, table.userId] }),
+    index('party_hosts_user').on(table.userId),
+  ],
+);
+
+export const rsvps = pgTable(
+  'rsvps',
+  {
+    partyId: uuid()
+      .notNull()
+      .references(() => parties.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    status: text({ enum: RSVP_STATUSES }).notNull(),
+    updatedAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.partyId, table.userId] }),
+    index('rsvps_user').on(table.userId, table.updatedAt),
+  ],
+);

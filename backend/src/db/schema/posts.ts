@@ -1,0 +1,75 @@
+import { OCCUPANCIES, VIBES } from '@nightlife/contract/enums';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+import { users } from './users';
+import { venues } from './venues';
+
+export const posts = pgTable(
+  'posts',
+  {
+    id: uuid().primaryKey(),
+    clientId: uuid().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    venueId: uuid()
+      .notNull()
+      .references(() => venues.id),
+    /** The venue's place, copied so that the Local feed reads one index. Never the poster's. */
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    cell: integer().notNull(),
+    photoKey: text().notNull(),
+    blurhash: text().notNull(),
+    caption: text(),
+    occupancy: text({ enum: OCCUPANCIES }).notNull(),
+    vibe: text({ enum: VIBES }).notNull(),
+    music: text(),
+    genderRatioWomenPct: integer(),
+    locationVerified: boolean().notNull(),
+    fromLibrary: boolean().notNull(),
+    likeCount: integer().notNull().default(0),
+    status: text({ enum: ['published', 'hidden', 'deleted'] }).notNull(),
+    taggedAt: instant().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => {
+    const published = sql`${table.status} = 'published'`;
+    // Ascending indexes read backwards match a plain DESC order; Drizzle's DESC ones do not.
+    return [
+      uniqueIndex('posts_client').on(table.userId, table.clientId),
+      index('posts_newest').on(table.createdAt, table.id).where(published),
+      index('posts_cell').on(table.cell, table.createdAt, table.id).where(published),
+      index('posts_venue').on(table.venueId, table.createdAt, table.id).where(published),
+      index('posts_user').on(table.userId, table.createdAt, table.id),
+    ];
+  },
+);
+
+export const likes = pgTable(
+  'likes',
+  {
+    postId: uuid()
+      .notNull()
+      .references(() => posts.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.postId, table.userId] }),
+    index('likes_user').on(table.userId, table.createdAt),
+  ],
+);

@@ -1,0 +1,28 @@
+import { GENDERS } from '@nightlife/contract/enums';
+import { sql } from 'drizzle-orm';
+import { boolean, date, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey(),
+    /** Lower case, and only ever a verified address. */
+    email: text().unique(),
+    username: text().notNull(),
+    /** Null until the profile is complete, like birthDate and gender. */
+    displayName: text(),
+    birthDate: date(),
+    gender: text({ enum: GENDERS }),
+    avatarKey: text(),
+    notifyDirectMessages: boolean().notNull().default(true),
+    notifyPartyUpdates: boolean().notNull().default(true),
+    notifyVenueAlerts: boolean().notNull().default(true),
+    termsAcceptedAt: instant(),
+    approvedToSellAt: instant(),
+    hiddenAt: instant(),
+    bannedAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [uniqueIndex('users_username').on(sql`lower(${table.username})`)],
+);

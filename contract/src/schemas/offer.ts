@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { TEXT_LIMITS } from '../limits';
+import { count, id, text } from './common';
+
+const MAX_AMOUNT_MINOR = 2_000_000_000;
+const MAX_QUANTITY = 100_000;
+const MAX_GUESTS_PER_TABLE = 50;
+
+const amountMinor = z
+  .int('Enter a price.')
+  .min(0, 'A price cannot be negative.')
+  .max(MAX_AMOUNT_MINOR, 'That price is too high.');
+
+export const currency = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, 'Use a three-letter currency code, such as EUR.');
+
+export const ticketTypeInput = z.object({
+  id: id.optional(),
+  name: text('Name', TEXT_LIMITS.offerName, 1),
+  priceMinor: amountMinor,
+  quantity: z.int('Enter a quantity.').min(0).max(MAX_QUANTITY),
+});
+export type TicketTypeInput = z.infer<typeof ticketTypeInput>;
+
+export const tablePackageInput = ticketTypeInput.extend({
+  minSpendMinor: amountMinor,
+  capacity: z.int('Enter how many guests fit.').min(1).max(MAX_GUESTS_PER_TABLE),
+});
+export type TablePackageInput = z.infer<typeof tablePackageInput>;
+
+export const ticketType = z.object({
+  id,
+  name: z.string(),
+  priceMinor: count,
+  currency: z.string(),
+  quantity: count,
+  sold: count,
+  available: count,
+  /** False while a paid offer waits for its host's approval, and once sales have stopped. */
+  onSale: z.boolean(),
+});
+export type TicketType = z.infer<typeof ticketType>;
+
+export const tablePackage = ticketType.extend({ minSpendMinor: count, capacity: count });
+export type TablePackage = z.infer<typeof tablePackage>;
