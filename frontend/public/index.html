@@ -1,0 +1,46 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="dark" />
+    <meta name="theme-color" content="#0A0A0F" />
+    <meta name="description" content="See where the night is happening." />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #0a0a0f;
+        color: #fff;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: thin;
+        scrollbar-color: #252530 transparent;
+      }
+      :focus-visible {
+        outline: 2px solid #fff;
+        outline-offset: -2px;
+      }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Nightlife needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

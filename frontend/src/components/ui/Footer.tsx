@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../../theme/colors';
+import { CARD_GAP, GUTTER, space } from '../../theme/layout';
+
+/** Keeps a screen's main actions in reach. In a `row`, give each button `flexGrow: 1`. */
+export function Footer({ row, children }: { row?: boolean; children: ReactNode }): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.footer, row && styles.row, { paddingBottom: Math.max(bottom, space.md) }]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    gap: CARD_GAP,
+    paddingHorizontal: GUTTER,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -1,0 +1,69 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { alpha, colors } from '../../theme/colors';
+import { GUTTER, space } from '../../theme/layout';
+import { BackButton } from './Header';
+import { Photo } from './Photo';
+
+interface HeroProps {
+  photoKey?: string | null;
+  blurhash?: string | null;
+  /** Lights the hero when there is no photo. */
+  accent?: string;
+  /** Drawn at the bottom left, over the fade. */
+  children: ReactNode;
+}
+
+export function Hero({
+  photoKey,
+  blurhash,
+  accent = colors.pink,
+  children,
+}: HeroProps): ReactElement {
+  return (
+    <View style={[styles.hero, { minHeight: photoKey ? 380 : 260 }]}>
+      {photoKey ? (
+        <Photo photoKey={photoKey} blurhash={blurhash} style={StyleSheet.absoluteFill} />
+      ) : (
+        <LinearGradient
+          colors={[alpha(accent, 0.35), colors.page]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <LinearGradient
+        colors={[alpha(colors.page, 0), alpha(colors.page, 0.8), colors.page]}
+        style={styles.fade}
+      />
+      <View style={styles.caption}>{children}</View>
+    </View>
+  );
+}
+
+/** Back and other buttons floating over a hero. Pass it as the screen's header, so that it stays put. */
+export function HeroBar({ actions }: { actions?: ReactNode }): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, { top: top + space.md }]}>
+      <BackButton overPhoto />
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { justifyContent: 'flex-end', paddingTop: 120 },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 240 },
+  caption: { gap: space.sm, paddingHorizontal: GUTTER },
+  bar: {
+    position: 'absolute',
+    zIndex: 1,
+    left: GUTTER,
+    right: GUTTER,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  actions: { flexDirection: 'row', gap: space.sm },
+});

@@ -1,0 +1,166 @@
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  PanResponder,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../../theme/colors';
+import { COLUMN_WIDTH, radius, space } from '../../theme/layout';
+import { springs, useReducedMotion } from '../../theme/motion';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { useAnimatedValue } from './use-animation';
+
+const RISE = 320;
+const DRAG_TO_CLOSE = 90;
+
+export interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  /** A fixed 85% of the window, for lists and search. */
+  tall?: boolean;
+  /** Turn it off when the child is a list. */
+  scroll?: boolean;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function SheetFrame({
+  visible,
+  ...props
+}: SheetProps & { overlay?: ReactNode }): ReactElement | null {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({
+  title,
+  onClose,
+  tall,
+  scroll = true,
+  footer,
+  overlay,
+  children,
+}: Omit<SheetProps, 'visible'> & { overlay?: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const offset = useAnimatedValue(useReducedMotion() ? 0 : RISE);
+  const settle = useMemo(
+    () => () =>
+      Animated.spring(offset, { toValue: 0, overshootClamping: true, ...springs.sheet }).start(),
+    [offset],
+  );
+  useEffect(settle, [settle]);
+
+  const drag = useMemo(
+    () =>
+      PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
+        onPanResponderMove: (_event, { dy }) => offset.setValue(Math.max(0, dy)),
+        onPanResponderTerminate: settle,
+        onPanResponderRelease: (_event, { dy }) => {
+          settle();
+          if (dy > DRAG_TO_CLOSE) onClose();
+        },
+      }),
+    [offset, onClose, settle],
+  );
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: insets.top + space.lg }]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          style={[
+            styles.sheet,
+            tall && styles.tall,
+            {
+              paddingBottom: Math.max(insets.bottom, space.lg),
+              transform: [{ translateY: offset }],
+            },
+          ]}
+        >
+          <View style={styles.head}>
+            <View {...drag.panHandlers} style={styles.grip}>
+              <Text role="heading" aria-level={2} variant="heading" selectable={false}>
+                {title}
+              </Text>
+            </View>
+            <View style={styles.handle} />
+            <IconButton
+              kind="plain"
+              icon="close"
+              color={colors.textSoft}
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </View>
+          {scroll ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.content, tall && styles.fill]}>{children}</View>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      {overlay}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    backgroundColor: colors.backdrop,
+  },
+  sheet: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.panel,
+  },
+  tall: { height: '85%' },
+  head: { flexDirection: 'row', alignItems: 'flex-end', paddingRight: space.sm },
+  grip: { flex: 1, paddingLeft: space.xl, paddingTop: 28, paddingBottom: space.sm },
+  handle: {
+    position: 'absolute',
+    top: 10,
+    left: '50%',
+    marginLeft: -22,
+    width: 44,
+    height: 4,
+    borderRadius: radius.round,
+    backgroundColor: colors.slate,
+    pointerEvents: 'none',
+  },
+  content: { gap: space.md, paddingHorizontal: space.xl, paddingVertical: space.sm },
+  fill: { flex: 1 },
+  footer: { gap: space.sm, paddingHorizontal: space.xl, paddingTop: space.sm },
+});

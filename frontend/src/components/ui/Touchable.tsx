@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { haptic as playHaptic, type Haptic } from '../../services/haptics';
+import { TOUCH_TARGET } from '../../theme/layout';
+import { useReducedMotion } from '../../theme/motion';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  /** Needed unless the text inside already names the control. */
+  label?: string;
+  haptic?: Haptic;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: a role, a thumb-sized target, and a visible answer to a press. */
+export function Touchable({
+  label,
+  haptic,
+  role = 'button',
+  style,
+  disabled,
+  onPress,
+  ...props
+}: TouchableProps): ReactElement {
+  const reduced = useReducedMotion();
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      {...props}
+      disabled={disabled}
+      onPress={(event) => {
+        if (haptic) playHaptic(haptic);
+        onPress?.(event);
+      }}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        pressed && !reduced && styles.shrunk,
+        disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
+  pressed: { opacity: 0.75 },
+  shrunk: { transform: [{ scale: 0.974 }] },
+  disabled: { opacity: 0.45 },
+});
