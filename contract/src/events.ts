@@ -40,6 +40,8 @@ export interface LiveEvents {
   'party.going': { partyId: string; goingCount: number };
   /** To the buyer. */
   'order.changed': Order;
+  /** To the party's hosts, after a sale or an admission. */
+  'reservations.changed': { partyId: string };
 
   /** To the user's devices. */
   notification: AppNotification;

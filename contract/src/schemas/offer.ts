@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { TEXT_LIMITS } from '../limits';
+import { isCurrency } from '../rules/currencies';
+import { MAX_AMOUNT_MINOR } from '../rules/money';
 import { count, id, text } from './common';
 
-const MAX_AMOUNT_MINOR = 2_000_000_000;
 const MAX_QUANTITY = 100_000;
 const MAX_GUESTS_PER_TABLE = 50;
 
@@ -15,19 +16,25 @@ export const currency = z
   .string()
   .trim()
   .toUpperCase()
-  .regex(/^[A-Z]{3}$/, 'Use a three-letter currency code, such as EUR.');
+  .refine(isCurrency, 'Use a three-letter currency code, such as EUR.');
 
 export const ticketTypeInput = z.object({
   id: id.optional(),
   name: text('Name', TEXT_LIMITS.offerName, 1),
   priceMinor: amountMinor,
-  quantity: z.int('Enter a quantity.').min(0).max(MAX_QUANTITY),
+  quantity: z
+    .int('Enter a quantity.')
+    .min(0, 'A quantity cannot be negative.')
+    .max(MAX_QUANTITY, `A quantity can be at most ${MAX_QUANTITY}.`),
 });
 export type TicketTypeInput = z.infer<typeof ticketTypeInput>;
 
 export const tablePackageInput = ticketTypeInput.extend({
   minSpendMinor: amountMinor,
-  capacity: z.int('Enter how many guests fit.').min(1).max(MAX_GUESTS_PER_TABLE),
+  capacity: z
+    .int('Enter how many guests fit.')
+    .min(1, 'A table seats at least one guest.')
+    .max(MAX_GUESTS_PER_TABLE, `A table seats at most ${MAX_GUESTS_PER_TABLE} guests.`),
 });
 export type TablePackageInput = z.infer<typeof tablePackageInput>;
 
