@@ -1,4 +1,5 @@
 import { HOST_ROLES, RSVP_STATUSES } from '@nightlife/contract/enums';
+import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { users } from './users';
@@ -18,6 +19,9 @@ export const parties = pgTable(
     flyerKey: text(),
     startsAt: instant().notNull(),
     endsAt: instant().notNull(),
+    /** When the party enters Today and This Week, worked out on the venue's clock. */
+    todayFrom: instant().notNull(),
+    weekFrom: instant().notNull(),
     /** "Ended" is never stored: it follows from the clock. */
     status: text({ enum: ['draft', 'published', 'cancelled'] }).notNull(),
     currency: text(),
@@ -28,6 +32,7 @@ export const parties = pgTable(
   (table) => [
     uniqueIndex('parties_client').on(table.createdBy, table.clientId),
     index('parties_ending').on(table.endsAt),
+    index('parties_starting').on(table.startsAt, table.id),
     index('parties_venue').on(table.venueId, table.endsAt),
   ],
 );
@@ -65,5 +70,8 @@ export const rsvps = pgTable(
   (table) => [
     primaryKey({ columns: [table.partyId, table.userId] }),
     index('rsvps_user').on(table.userId, table.updatedAt),
+    index('rsvps_going')
+      .on(table.partyId, table.updatedAt)
+      .where(sql`${table.status} = 'going'`),
   ],
 );

@@ -1,6 +1,6 @@
 import { GENDERS } from '@nightlife/contract/enums';
 import { sql } from 'drizzle-orm';
-import { boolean, date, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
 export const users = pgTable(
@@ -24,5 +24,10 @@ export const users = pgTable(
     bannedAt: instant(),
     createdAt: instant().notNull(),
   },
-  (table) => [uniqueIndex('users_username').on(sql`lower(${table.username})`)],
+  (table) => [
+    uniqueIndex('users_username').on(sql`lower(${table.username})`),
+    index('users_banned')
+      .on(table.bannedAt, table.id)
+      .where(sql`${table.bannedAt} is not null`),
+  ],
 );

@@ -1,0 +1,30 @@
+import { REPORT_ACTIONS, REPORT_TARGETS } from '@nightlife/contract/enums';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+import { users } from './users';
+
+/** Holds no name and no text, so a record can outlive the accounts that it concerns. */
+export const moderatorActions = pgTable(
+  'moderator_actions',
+  {
+    id: uuid().primaryKey(),
+    moderatorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    action: text({
+      enum: [...REPORT_ACTIONS, 'unban', 'approve_host', 'correct_venue', 'remove_venue'],
+    }).notNull(),
+    targetKind: text({ enum: [...REPORT_TARGETS, 'venue'] }).notNull(),
+    /** Null once a person who was the target has deleted their account. */
+    targetId: uuid(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('moderator_actions_target').on(table.targetId),
+    index('moderator_actions_moderator').on(table.moderatorId),
+  ],
+);
+
+/** Keeps the ban of an account that was deleted. */
+export const bannedEmails = pgTable('banned_emails', {
+  emailHash: text().primaryKey(),
+  bannedAt: instant().notNull(),
+});
