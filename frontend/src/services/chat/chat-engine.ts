@@ -1,0 +1,159 @@
+import type { Message, MessagePage } from '@nightlife/contract/schemas/chat';
+import {
+  addChanges,
+  addOlder,
+  agreesWith,
+  EMPTY_HISTORY,
+  keepNewest,
+  receiveMessage,
+  receiveStatus,
+  restartFrom,
+  type ChatHistory,
+  type StatusChange,
+} from './history';
+
+/** How much of a chat stays on the device while it is not on screen. */
+export const STORED_MESSAGES = 60;
+/** After a longer absence, starting from the newest messages is quicker than replaying changes. */
+const MAX_CATCH_UP_PAGES = 4;
+
+export interface ChatSource {
+  /** The newest messages, or the newest of those before a place. */
+  fetchMessages(before?: number): Promise<MessagePage>;
+  fetchChanges(after: number): Promise<MessagePage>;
+}
+
+export interface ChatStorage {
+  read(): ChatHistory | undefined;
+  write(history: ChatHistory): void;
+}
+
+/**
+ * Keeps one conversation's copy equal to the server's. Live events apply at once. Requests run
+ * one after another, so that each starts from what the last one left.
+ */
+export class ChatEngine {
+  private queue: Promise<unknown> = Promise.resolve();
+  /** The highest change number heard of. While the copy is behind it, something was missed. */
+  private heardSeq = 0;
+  private needsReread = true;
+  private viewers = 0;
+  private disposed = false;
+
+  constructor(
+    private readonly source: ChatSource,
+    private readonly storage: ChatStorage,
+  ) {}
+
+  get isBehind(): boolean {
+    return this.heardSeq > this.history.headSeq;
+  }
+
+  /** Holds all loaded history until the returned function is called. */
+  open(): () => void {
+    this.viewers += 1;
+    return () => {
+      this.viewers -= 1;
+      if (this.viewers > 0) return;
+      this.needsReread = true;
+      this.applyLive(0, (history) => history);
+    };
+  }
+
+  receive(message: Message): void {
+    this.applyLive(message.changeSeq, (history) => receiveMessage(history, message));
+  }
+
+  receiveStatus(change: StatusChange): void {
+    this.applyLive(change.changeSeq, (history) => receiveStatus(history, change));
+  }
+
+  /** Makes the next sync read every loaded message again, for changes that carry no number. */
+  distrust(): void {
+    this.needsReread = true;
+  }
+
+  /** Stops replies that are still on their way from being stored. */
+  dispose(): void {
+    this.disposed = true;
+  }
+
+  /** Brings the copy up to date on opening and after a gap in the connection. */
+  sync(): Promise<ChatHistory> {
+    return this.enqueue(async () => {
+      if (!this.needsReread && this.storage.read()) {
+        await this.replayChanges();
+        if (agreesWith(this.history, await this.source.fetchMessages())) return;
+      }
+      await this.reread(this.history.messages.length);
+      if (this.isBehind) await this.replayChanges();
+    });
+  }
+
+  /** Fetches what a jump in the numbers of live events shows to be missing. */
+  fillGap(): Promise<ChatHistory> {
+    return this.enqueue(async () => {
+      if (this.isBehind && this.storage.read()) await this.replayChanges();
+    });
+  }
+
+  loadOlder(): Promise<ChatHistory> {
+    const { floorSeq } = this.history;
+    return this.enqueue(async () => {
+      if (floorSeq === 0 || floorSeq !== this.history.floorSeq) return;
+      const page = await this.source.fetchMessages(floorSeq);
+      if (floorSeq !== this.history.floorSeq) return;
+      this.store(addOlder(this.history, page));
+      // A change made while the page travelled may concern it, and was passed over as too old.
+      if (page.headSeq < this.history.headSeq) {
+        this.store({ ...this.history, headSeq: page.headSeq });
+        await this.replayChanges();
+      }
+    });
+  }
+
+  private async replayChanges(): Promise<void> {
+    for (let pages = 0; pages < MAX_CATCH_UP_PAGES; pages += 1) {
+      const page = await this.source.fetchChanges(this.history.headSeq);
+      this.store(addChanges(this.history, page));
+      if (!page.nextCursor && !this.isBehind) return;
+    }
+    await this.reread(0);
+  }
+
+  /** Reads at least as far back as the reader has scrolled, unless that is now very far. */
+  private async reread(loadedCount: number): Promise<void> {
+    const oldestSeq = this.history.messages[0]?.seq ?? Infinity;
+    let newest = await this.source.fetchMessages();
+    for (;;) {
+      const reached = newest.items.at(-1)?.seq ?? 0;
+      if (!newest.nextCursor || reached <= oldestSeq || newest.items.length > loadedCount) break;
+      const older = await this.source.fetchMessages(reached);
+      newest = { ...older, headSeq: newest.headSeq, items: [...newest.items, ...older.items] };
+    }
+    this.store(restartFrom(this.history, newest));
+    this.needsReread = false;
+  }
+
+  private applyLive(changeSeq: number, change: (history: ChatHistory) => ChatHistory): void {
+    this.heardSeq = Math.max(this.heardSeq, changeSeq);
+    const stored = this.storage.read();
+    if (!stored) return;
+    const changed = change(stored);
+    this.store(this.viewers > 0 ? changed : keepNewest(changed, STORED_MESSAGES));
+  }
+
+  private enqueue(task: () => Promise<void>): Promise<ChatHistory> {
+    const done = this.queue.then(task);
+    this.queue = done.catch(() => undefined);
+    return done.then(() => this.history);
+  }
+
+  private get history(): ChatHistory {
+    return this.storage.read() ?? EMPTY_HISTORY;
+  }
+
+  private store(history: ChatHistory): void {
+    if (!this.disposed) this.storage.write(history);
+  }
+}
