@@ -124,6 +124,6 @@ function limb(from: Point, to: Point, fromRadius: number, toRadius: number): str
       .map((value) => value.toFixed(2))
       .join(' ');
   const cap = (point: Point, radius: number): string =>
-    `${at(point, radius)}A.01 .01 0 0 1 ${at(point, -radius)}`;
+    `${at(point, radius)}A${Math.abs(radius)} ${Math.abs(radius)} 0 0 1 ${at(point, -radius)}`;
   return path(`M${cap(to, toRadius)}L${cap(from, -fromRadius)}Z`);
 }
