@@ -1,1 +1,21 @@
-export const connection = {} as const;
+export const connection = {
+  unreachable: "Can't reach the server. Check your connection and try again.",
+  unexpected: 'Something went wrong. Try again.',
+  signedOut: 'You are signed out.',
+  photoLost: 'The photo is no longer on this device.',
+  offline: 'Offline',
+  showingSaved: 'Showing what was saved',
+  waiting: 'Waiting to send: {{items}}',
+  retry: 'Retry',
+  retryLabel: 'Try to reconnect',
+  live: 'Live',
+  connecting: 'Connecting',
+  items: {
+    post_one: '{{count}} post',
+    post_other: '{{count}} posts',
+    like_one: '{{count}} like',
+    like_other: '{{count}} likes',
+    message_one: '{{count}} message',
+    message_other: '{{count}} messages',
+  },
+} as const;

@@ -1,0 +1,37 @@
+import { useReactQueryDevTools } from '@dev-plugins/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { currentAccount } from '../services/session/account';
+import { restoreSession } from '../services/session/session';
+import { useSession } from '../store/slices/session';
+import { useFollowDevice } from './area';
+import { startLiveData } from './live-data';
+import { useMe } from './me';
+import { queryClient } from './query-client';
+
+/** Until the profile is complete, the server would refuse everything that this starts. */
+function LiveData(): null {
+  const isMember = useMe().data?.profileComplete ?? false;
+  useEffect(() => {
+    const account = currentAccount();
+    if (account && isMember) return startLiveData(account);
+  }, [isMember]);
+  useFollowDevice(isMember);
+  return null;
+}
+
+/** Restores the session with its cache and queue, then renders the app and keeps it live. */
+export function DataProvider({ children }: { children: ReactNode }): ReactElement {
+  const { status, userId } = useSession();
+  useReactQueryDevTools(queryClient);
+  useEffect(() => {
+    if (useSession.getState().status === 'restoring') void restoreSession();
+  }, []);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      {status === 'signed_in' && <LiveData key={userId} />}
+      {status !== 'restoring' && children}
+    </QueryClientProvider>
+  );
+}

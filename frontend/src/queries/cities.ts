@@ -1,0 +1,33 @@
+import type { City } from '@nightlife/contract/schemas/venue';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { request } from '../services/api/request';
+import { useDeviceLocation } from '../store/slices/location';
+import { useView } from '../store/slices/view';
+import { useArea } from './area';
+
+export function useCitySearch(search: string): UseQueryResult<City[]> {
+  return useQuery({
+    queryKey: ['cities', 'search', search],
+    queryFn: async () =>
+      (await request('GET /cities', { query: { q: search || undefined } })).items,
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+    meta: { persist: 'never' },
+  });
+}
+
+/** The name of the city that Local shows: the chosen one, or the one nearest the device. */
+export function useLocalCityName(): string | undefined {
+  const chosen = useView((view) => view.city);
+  const { key, centre } = useArea();
+  const nearest = useQuery({
+    queryKey: ['cities', 'nearest', key],
+    async queryFn() {
+      const query = useDeviceLocation.getState().point ?? {};
+      return (await request('GET /cities', { query })).items[0]?.name ?? null;
+    },
+    enabled: centre !== null && !chosen,
+    staleTime: Infinity,
+  });
+  return chosen?.name ?? nearest.data ?? undefined;
+}

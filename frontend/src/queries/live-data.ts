@@ -1,0 +1,22 @@
+// Loaded at launch for what they register: live-event handlers, outbox kinds and per-account state.
+import '../services/session/saved-view';
+import './likes';
+import './persisted-cache';
+import './post-outbox';
+
+import { startConnection } from '../services/connection/connection';
+import { onCatchUp } from '../services/connection/live-events';
+import { startOutbox } from '../services/outbox/outbox';
+import type { Account } from '../services/session/account';
+import { followFeedView } from './feed-view';
+import { refreshQueries } from './query-client';
+
+onCatchUp(() => refreshQueries());
+
+/** Keeps the cache and the server in step for a member. Returns the function that stops it. */
+export function startLiveData(account: Account): () => void {
+  const stops = [followFeedView(), startConnection(account), startOutbox(account)];
+  const stop = (): void => stops.splice(0).forEach((stopOne) => stopOne());
+  account.closed.addEventListener('abort', stop);
+  return stop;
+}

@@ -1,0 +1,74 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
+import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import { onAccountClose, onAccountOpen } from '../services/session/account';
+import { queryClient } from './query-client';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** By default a query is saved while it is among the most recent. */
+      persist?: 'never' | 'always';
+    };
+  }
+}
+
+const KEY = 'cache';
+/** Raise it when the shape of cached data changes. */
+const CACHE_VERSION = '1';
+// Android cannot read back a stored value of more than 2 MB.
+const MAX_RECENT_QUERIES = 40;
+const MAX_PAGES = 2;
+
+type SavedQuery = DehydratedState['queries'][number];
+
+function isPaged(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+/** Data is saved as good even if its last refresh failed, or two offline launches would lose it. */
+function asSaved(query: SavedQuery): SavedQuery {
+  const { data } = query.state;
+  return {
+    ...query,
+    state: {
+      ...query.state,
+      data: isPaged(data)
+        ? { pages: data.pages.slice(0, MAX_PAGES), pageParams: data.pageParams.slice(0, MAX_PAGES) }
+        : data,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+      isInvalidated: true,
+    },
+  };
+}
+
+function serialize(client: PersistedClient): string {
+  const queries = [...client.clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter(({ meta }, rank) => meta?.persist === 'always' || rank < MAX_RECENT_QUERIES)
+    .map(asSaved);
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+onAccountOpen(({ storage, closed }) => {
+  const [stopSaving, restored] = persistQueryClient({
+    queryClient,
+    persister: createAsyncStoragePersister({ storage, key: KEY, serialize }),
+    buster: CACHE_VERSION,
+    // A ticket bought weeks ahead must show at a door with no signal. Posts expire on their own.
+    maxAge: Infinity,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ state, meta }) =>
+        state.data !== undefined && meta?.persist !== 'never',
+    },
+  });
+  closed.addEventListener('abort', stopSaving);
+  return restored;
+});
+
+onAccountClose(({ storage }) => {
+  queryClient.clear();
+  return storage.removeItem(KEY);
+});

@@ -1,0 +1,61 @@
+import type { Post } from '@nightlife/contract/schemas/post';
+import type { QueryKey } from '@tanstack/react-query';
+import type { Pages } from './paging';
+import { patchQueries } from './query-client';
+
+/** Every cached post lives under these keys, so one change reaches every screen that shows it. */
+export const postKeys = {
+  all: ['posts'],
+  lists: ['posts', 'list'],
+  feeds: ['posts', 'list', 'feed'],
+  feed: (areaKey: string, radar: boolean) => ['posts', 'list', 'feed', areaKey, radar],
+  ofVenue: (venueId: string) => ['posts', 'list', 'venue', venueId],
+  ofUser: (userId: string) => ['posts', 'list', 'user', userId],
+  /** Holds null once the post is gone. */
+  one: (postId: string) => ['posts', 'one', postId],
+};
+
+/** The server's order for every list of posts. */
+export function isNewer(post: Post, than: Pick<Post, 'id' | 'createdAt'>): boolean {
+  return post.createdAt === than.createdAt ? post.id > than.id : post.createdAt > than.createdAt;
+}
+
+/** Untouched posts keep their identity, so only the changed card renders again. */
+function changePost(postId: string, change: (post: Post) => Post | null): void {
+  const isIt = (post: Post): boolean => post.id === postId;
+  patchQueries<Post | null>({ queryKey: postKeys.one(postId) }, (post) => post && change(post));
+  patchQueries<Pages<Post>>({ queryKey: postKeys.lists }, (data) => {
+    if (!data.pages.some((page) => page.items.some(isIt))) return data;
+    const pages = data.pages.map((page) => ({
+      ...page,
+      items: page.items.flatMap((post) => (isIt(post) ? (change(post) ?? []) : post)),
+    }));
+    return { ...data, pages };
+  });
+}
+
+export function patchPost(postId: string, changes: Partial<Post>): void {
+  changePost(postId, (post) => ({ ...post, ...changes }));
+}
+
+/** Takes a post off every screen: it was deleted, hidden, or reported by this user. */
+export function removePost(postId: string): void {
+  changePost(postId, () => null);
+}
+
+/** Adds a post in its place, unless it is there already or belongs on a page not yet loaded. */
+export function insertPost(queryKey: QueryKey, post: Post): void {
+  patchQueries<Pages<Post>>({ queryKey, exact: true }, (data) => {
+    if (data.pages.some(({ items }) => items.some(({ id }) => id === post.id))) return data;
+
+    const home = data.pages.find(
+      ({ items, nextCursor }) => !nextCursor || items.some((other) => isNewer(post, other)),
+    );
+    if (!home) return data;
+    const items = [...home.items, post].sort((a, b) => (isNewer(a, b) ? -1 : 1));
+    return {
+      ...data,
+      pages: data.pages.map((page) => (page === home ? { ...page, items } : page)),
+    };
+  });
+}

@@ -1,0 +1,56 @@
+import type { Post, PostInput } from '@nightlife/contract/schemas/post';
+import type { VenueRef } from '@nightlife/contract/schemas/venue';
+import { request } from '../services/api/request';
+import { serverNow } from '../services/api/server-clock';
+import { onLiveEvent } from '../services/connection/live-events';
+import { defineOutboxKind, discardItem } from '../services/outbox/outbox';
+import type { OutboxItem } from '../store/slices/outbox';
+import { useSession } from '../store/slices/session';
+import { refreshHotVenues } from './hot-venues';
+import { addPost } from './posts';
+
+type Tags = Omit<PostInput, 'clientId' | 'venueId' | 'photoKey' | 'taggedAt'>;
+
+export interface PostDraft extends Tags {
+  venue: Pick<VenueRef, 'id' | 'name'>;
+  /** A JPEG that is already resized. */
+  photoUri: string;
+}
+
+type Payload = Omit<PostDraft, 'photoUri'> & { taggedAt: string };
+export type QueuedPost = OutboxItem<Payload>;
+
+/** Client ids of posts whose live event overtook their reply. */
+const announced = new Set<string>();
+
+const postOutbox = defineOutboxKind<Payload, Post>('post', {
+  send({ id, photoKey = '', payload: { venue, ...tags } }) {
+    return request('POST /posts', { body: { ...tags, clientId: id, venueId: venue.id, photoKey } });
+  },
+  onSent(post) {
+    // An announced post is in the cache already, unless it has since been removed again.
+    if (!announced.delete(post.clientId)) addPost(post);
+    void refreshHotVenues();
+  },
+});
+
+/** Settles once the post is safe on the device. It is tagged now, however late it is sent. */
+export function queuePost({ photoUri, venue, ...tags }: PostDraft): Promise<void> {
+  const taggedAt = new Date(serverNow()).toISOString();
+  const payload = { ...tags, venue: { id: venue.id, name: venue.name }, taggedAt };
+  return postOutbox.enqueue({ lane: 'posts', payload, photoUri });
+}
+
+/** Oldest first. */
+export function useQueuedPosts(): QueuedPost[] {
+  return postOutbox.useItems();
+}
+
+onLiveEvent('post.new', ({ author, clientId }) => {
+  const isOwnQueued =
+    author.id === useSession.getState().userId &&
+    postOutbox.items().some(({ id }) => id === clientId);
+  if (!isOwnQueued) return;
+  announced.add(clientId);
+  return discardItem(clientId);
+});

@@ -1,0 +1,74 @@
+import { DAY_MS } from '@nightlife/contract/limits';
+import { QueryClient, type Query, type QueryFilters } from '@tanstack/react-query';
+import { ApiError } from '../services/api/api-error';
+import { backoffDelay } from '../services/backoff';
+import { useConnection } from '../store/slices/connection';
+
+const MAX_RETRIES = 2;
+
+function isWorthRetrying(failures: number, error: Error): boolean {
+  const isTemporary = error instanceof ApiError && (error.status === 0 || error.status >= 500);
+  return isTemporary && failures < MAX_RETRIES && useConnection.getState().status !== 'offline';
+}
+
+// The connection decides when to catch up, so React Query's own guesses are off. Offline, a
+// request fails at once and its query keeps the data that it had.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      refetchOnWindowFocus: false,
+      retry: isWorthRetrying,
+      retryDelay: backoffDelay,
+      gcTime: DAY_MS,
+    },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+type Patch = (data: unknown) => unknown;
+
+const cache = queryClient.getQueryCache();
+const patchesDuringFetch = new WeakMap<Query, Patch[]>();
+
+function applyPatch(query: Query, patch: Patch): void {
+  const { data } = query.state;
+  const patched = data === undefined ? data : patch(data);
+  if (patched !== data) query.setState({ data: patched });
+}
+
+// A reply in flight may be older than an event that overtook it, so those are applied once more.
+cache.subscribe((event) => {
+  if (event.type !== 'updated' || event.query.state.fetchStatus !== 'idle') return;
+  const patches = patchesDuringFetch.get(event.query);
+  patchesDuringFetch.delete(event.query);
+  patches?.forEach((patch) => applyPatch(event.query, patch));
+});
+
+/** Changes cached data so that no fetch in flight undoes it. `patch` must be safe to repeat. */
+export function patchQueries<Data>(filters: QueryFilters, patch: (data: Data) => Data): void {
+  for (const query of cache.findAll(filters)) {
+    if (query.state.fetchStatus !== 'idle') {
+      patchesDuringFetch.set(query, [...(patchesDuringFetch.get(query) ?? []), patch as Patch]);
+    }
+    applyPatch(query, patch as Patch);
+  }
+}
+
+/**
+ * Like `invalidateQueries`, which lets a first load that is already in flight stand for the new
+ * fetch. That load may predate the change, so here another follows it.
+ */
+export async function refreshQueries(filters: QueryFilters = {}): Promise<void> {
+  const firstLoads = cache
+    .findAll({ ...filters, fetchStatus: 'fetching' })
+    .filter((query) => query.state.data === undefined);
+
+  await Promise.all([
+    queryClient.invalidateQueries(filters),
+    ...firstLoads.map(async ({ promise, queryKey }) => {
+      await Promise.allSettled([promise]);
+      await queryClient.invalidateQueries({ queryKey, exact: true });
+    }),
+  ]);
+}

@@ -1,0 +1,44 @@
+import type { Watched } from '@nightlife/contract/events';
+import { useEffect } from 'react';
+import { keepWatching } from '../services/connection/connection';
+import { refreshQueries } from './query-client';
+
+/** A deep stack of screens watches its topmost ones. */
+const MAX_WATCHED_PER_KIND = 20;
+
+const watched: Watched = { venueIds: [], postIds: [], partyIds: [] };
+
+function tellServer(): Promise<boolean> {
+  const latest = (ids: string[]): string[] => [...new Set(ids.slice(-MAX_WATCHED_PER_KIND))];
+  return keepWatching('screens.watch', {
+    venueIds: latest(watched.venueIds),
+    postIds: latest(watched.postIds),
+    partyIds: latest(watched.partyIds),
+  });
+}
+
+export function isVenueWatched(venueId: string): boolean {
+  return watched.venueIds.includes(venueId);
+}
+
+/**
+ * Asks for the live events of a venue, post or party while the caller is mounted. Once the server
+ * confirms, queries with that id in their key fetch again, so nothing falls between the two.
+ */
+export function useWatched(kind: 'venue' | 'post' | 'party', id: string | undefined): void {
+  useEffect(() => {
+    if (!id) return;
+    const ids = watched[`${kind}Ids`];
+    const isNew = !ids.includes(id);
+    ids.push(id);
+    if (isNew) {
+      void tellServer().then((confirmed) => {
+        if (confirmed) void refreshQueries({ predicate: ({ queryKey }) => queryKey.includes(id) });
+      });
+    }
+    return () => {
+      ids.splice(ids.lastIndexOf(id), 1);
+      if (!ids.includes(id)) void tellServer();
+    };
+  }, [kind, id]);
+}

@@ -1,0 +1,40 @@
+import { t } from 'i18next';
+
+interface ApiErrorDetails {
+  /** 0 when no reply came. */
+  status: number;
+  code: string;
+  message: string;
+  banned?: boolean;
+  retryAfterMs?: number;
+}
+
+/** A request that did not succeed. Its message is fit to show a user. */
+export class ApiError extends Error {
+  readonly status: number;
+  readonly code: string;
+  readonly banned: boolean;
+  readonly retryAfterMs: number | undefined;
+
+  constructor({ status, code, message, banned = false, retryAfterMs }: ApiErrorDetails) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.banned = banned;
+    this.retryAfterMs = retryAfterMs;
+  }
+
+  /** True when the same request may well succeed later, unchanged. */
+  get isTemporary(): boolean {
+    return [0, 401, 408, 429].includes(this.status) || this.status >= 500;
+  }
+}
+
+export function hasStatus(error: unknown, status: number): error is ApiError {
+  return error instanceof ApiError && error.status === status;
+}
+
+export function errorMessage(error: unknown): string {
+  return error instanceof ApiError ? error.message : t('connection.unexpected');
+}

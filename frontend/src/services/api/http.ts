@@ -1,0 +1,52 @@
+import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { t } from 'i18next';
+import { createListeners } from '../listeners';
+import { ApiError } from './api-error';
+import { noteServerTime } from './server-clock';
+import { serverUrl } from './server-url';
+
+const TIMEOUT_MS = 15_000;
+/** What a proxy answers when the server behind it is gone. */
+const GATEWAY_STATUSES = [502, 504];
+
+const client = create({ timeout: TIMEOUT_MS, validateStatus: null });
+const contacts = createListeners<[reached: boolean]>();
+
+/** Reports, for every request, whether the server was reached. */
+export const onServerContact = contacts.add;
+
+export function apiUrl(path: string): string {
+  return `${serverUrl()}/api${path}`;
+}
+
+function refusalOf({ status, data, headers }: AxiosResponse): ApiError {
+  const body: { code?: string; message?: string; banned?: boolean } = data ?? {};
+  const retryAfterSeconds = Number(headers['retry-after']);
+  return new ApiError({
+    status,
+    code: body.code ?? 'unexpected',
+    message: body.message ?? t('connection.unexpected'),
+    banned: body.banned,
+    retryAfterMs: retryAfterSeconds > 0 ? retryAfterSeconds * 1000 : undefined,
+  });
+}
+
+async function exchange(config: AxiosRequestConfig): Promise<AxiosResponse> {
+  try {
+    return await client.request({ ...config, baseURL: apiUrl('') });
+  } catch (error) {
+    if (!isAxiosError(error)) throw error;
+    if (!config.signal?.aborted) void contacts.notify(false);
+    throw new ApiError({ status: 0, code: 'unreachable', message: t('connection.unreachable') });
+  }
+}
+
+/** One exchange with the server, with no notion of who is signed in. */
+export async function sendHttp<Reply>(config: AxiosRequestConfig): Promise<Reply> {
+  const sentAt = Date.now();
+  const response = await exchange(config);
+  noteServerTime(Date.parse(response.headers['x-server-time']), sentAt);
+  void contacts.notify(!GATEWAY_STATUSES.includes(response.status));
+  if (response.status >= 300) throw refusalOf(response);
+  return response.data;
+}

@@ -1,0 +1,21 @@
+import { create } from 'zustand';
+
+export interface OutboxItem<Payload = unknown> {
+  /** Doubles as the `clientId` of the write, so that sending it twice changes nothing. */
+  id: string;
+  kind: string;
+  /** Items of one lane are sent one at a time, in order. Lanes do not wait for each other. */
+  lane: string;
+  payload: Payload;
+  /** Milliseconds on the server's clock, and never the same for two items. */
+  queuedAt: number;
+  hasPhoto: boolean;
+  /** Set once the photo is uploaded, so that a retry does not upload it again. */
+  photoKey?: string;
+  state: 'queued' | 'failed';
+  /** The server's words: why the item failed, or why it has to wait. */
+  reason?: string;
+}
+
+/** The signed-in account's unsent writes, oldest first. */
+export const useOutbox = create<{ items: OutboxItem[] }>(() => ({ items: [] }));

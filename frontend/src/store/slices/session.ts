@@ -1,0 +1,10 @@
+import { create } from 'zustand';
+
+export type SessionStatus = 'restoring' | 'signed_out' | 'signed_in' | 'banned';
+
+interface SessionState {
+  status: SessionStatus;
+  userId: string | null;
+}
+
+export const useSession = create<SessionState>(() => ({ status: 'restoring', userId: null }));
