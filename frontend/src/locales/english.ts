@@ -12,6 +12,7 @@ import { notifications } from './en/notifications';
 import { orders } from './en/orders';
 import { parties } from './en/parties';
 import { partyEditor } from './en/party-editor';
+import { photos } from './en/photos';
 import { post } from './en/post';
 import { profile } from './en/profile';
 import { radar } from './en/radar';
@@ -36,6 +37,7 @@ export const en = {
   orders,
   parties,
   partyEditor,
+  photos,
   post,
   profile,
   radar,

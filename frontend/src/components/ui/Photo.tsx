@@ -1,9 +1,8 @@
 import type { PhotoSize } from '@nightlife/contract/enums';
 import { Image, type ImageProps } from 'expo-image';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { mediaUrl } from '../../services/media-url';
-import { getAccessToken } from '../../services/session';
+import { photoUrl, usePrivatePhotoSource } from '../../services/api/media';
 import { colors } from '../../theme/colors';
 
 interface PhotoProps extends Omit<ImageProps, 'source' | 'placeholder' | 'alt'> {
@@ -18,15 +17,6 @@ interface PhotoProps extends Omit<ImageProps, 'source' | 'placeholder' | 'alt'> 
   restricted?: boolean;
 }
 
-function useAccessToken(wanted: boolean): string | null {
-  const [token, setToken] = useState<string | null>(null);
-  useEffect(() => {
-    // Without a token the placeholder stays, which is all that can be shown offline.
-    if (wanted) getAccessToken().then(setToken, () => undefined);
-  }, [wanted]);
-  return token;
-}
-
 export function Photo({
   photoKey,
   uri,
@@ -37,15 +27,8 @@ export function Photo({
   style,
   ...props
 }: PhotoProps): ReactElement {
-  const token = useAccessToken(restricted && !uri);
-  const source = useMemo(() => {
-    if (uri) return { uri };
-    if (!photoKey || (restricted && !token)) return null;
-    return {
-      uri: mediaUrl(photoKey, size),
-      headers: restricted ? { Authorization: `Bearer ${token}` } : undefined,
-    };
-  }, [uri, photoKey, size, restricted, token]);
+  const privateSource = usePrivatePhotoSource(restricted && !uri ? photoKey : null, size);
+  const source = uri ?? (restricted ? privateSource : photoKey && photoUrl(photoKey, size));
 
   return (
     <Image

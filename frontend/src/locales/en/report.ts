@@ -1,1 +1,25 @@
-export const report = {} as const;
+export const report = {
+  title: {
+    post: 'Report post',
+    message: 'Report message',
+    user: 'Report person',
+    party: 'Report party',
+  },
+  question: 'What is wrong?',
+  reason: {
+    inPhoto: 'I am in this photo',
+    harassment: 'Harassment or hate',
+    sexual: 'Nudity or sexual content',
+    danger: 'Violence or danger',
+    underage: 'Someone under 18',
+    spam: 'Spam, scam or fake',
+    other: 'Something else',
+  },
+  details: 'Details (optional)',
+  detailsRequired: 'Details',
+  explain: 'Say what is wrong, so that a moderator can act.',
+  tooLong: 'That is too long. Please shorten it.',
+  private: 'Nobody is told who reported them.',
+  send: 'Send report',
+  sent: 'Reported. You will not see it again.',
+} as const;

@@ -1,0 +1,37 @@
+import { t } from 'i18next';
+import { deleteAccount } from '../../queries/account';
+import { signOut } from '../../services/session/session';
+import { useOutbox } from '../../store/slices/outbox';
+import { confirm, showError, showToast } from '../../store/slices/overlays';
+
+export async function askToSignOut(): Promise<void> {
+  const count = useOutbox.getState().items.length;
+  const agreed =
+    count === 0 ||
+    (await confirm({
+      title: t('account.signOut.title'),
+      message: t('account.signOut.unsent', { count }),
+      confirmLabel: t('account.signOut.action'),
+      destructive: true,
+    }));
+  if (agreed) await signOut();
+}
+
+function ticketWarning(unusedOrders: number | undefined): string | null {
+  if (unusedOrders === undefined) return t('account.delete.unusedUnknown');
+  return unusedOrders > 0 ? t('account.delete.unused', { count: unusedOrders }) : null;
+}
+
+/** Leave `unusedOrders` out when it is not known. */
+export async function askToDeleteAccount(unusedOrders?: number): Promise<void> {
+  const agreed = await confirm({
+    title: t('account.delete.title'),
+    message: [ticketWarning(unusedOrders), t('account.delete.message')]
+      .filter(Boolean)
+      .join('\n\n'),
+    confirmLabel: t('account.delete.confirm'),
+    destructive: true,
+  });
+  if (agreed)
+    await deleteAccount().then(() => showToast({ message: t('account.delete.done') }), showError);
+}

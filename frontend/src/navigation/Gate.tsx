@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { QueryState } from '../components/ui/QueryState';
+import { useMe } from '../queries/me';
+import { useSession } from '../store/slices/session';
+import { Banned, SignIn, SignUp } from './lazy-screens';
+import { Navigation } from './Navigation';
+
+/** Nothing of the app exists until someone is signed in with a finished profile. */
+export function Gate(): ReactElement | null {
+  const { status, userId } = useSession();
+  switch (status) {
+    case 'restoring':
+      return null;
+    case 'signed_out':
+      return <SignIn />;
+    case 'banned':
+      return <Banned />;
+    case 'signed_in':
+      return <SignedIn key={userId} />;
+  }
+}
+
+function SignedIn(): ReactElement {
+  return (
+    <QueryState query={useMe()} skeleton={null}>
+      {(me) => (me.profileComplete ? <Navigation /> : <SignUp />)}
+    </QueryState>
+  );
+}

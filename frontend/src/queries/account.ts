@@ -1,0 +1,35 @@
+import type { NotificationSettings } from '@nightlife/contract/schemas/account';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { request } from '../services/api/request';
+import { signIn, signOut } from '../services/session/session';
+import { showError } from '../store/slices/overlays';
+import { cacheMe } from './me';
+
+export async function sendSignInCode(email: string): Promise<void> {
+  await request('POST /auth/email', { body: { email } });
+}
+
+export async function signInWithCode(email: string, code: string): Promise<void> {
+  const { accessToken, refreshToken } = await request('POST /auth/email', {
+    body: { email, code },
+  });
+  if (accessToken && refreshToken) await signIn({ accessToken, refreshToken });
+}
+
+export function useSaveNotifications(): UseMutationResult<
+  unknown,
+  Error,
+  Partial<NotificationSettings>
+> {
+  return useMutation({
+    scope: { id: 'notification-settings' },
+    mutationFn: (body: Partial<NotificationSettings>) => request('PUT /me/notifications', { body }),
+    onSuccess: cacheMe,
+    onError: showError,
+  });
+}
+
+export async function deleteAccount(): Promise<void> {
+  await request('DELETE /me');
+  await signOut();
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { askToDeleteAccount } from '../../components/account/leaving';
+import { LegalLinks } from '../../components/account/LegalLinks';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Screen } from '../../components/ui/Screen';
+import { signOut } from '../../services/session/session';
+import { colors } from '../../theme/colors';
+
+export function BannedScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen scroll>
+      <EmptyState
+        icon="ban-outline"
+        accent={colors.error}
+        title={t('account.banned.title')}
+        message={t('account.banned.message')}
+      />
+      <Button kind="secondary" title={t('account.signOut.action')} onPress={signOut} />
+      <Button
+        kind="danger"
+        title={t('account.delete.action')}
+        onPress={() => askToDeleteAccount()}
+      />
+      <LegalLinks />
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CodeStep } from '../../components/account/CodeStep';
+import { EmailStep } from '../../components/account/EmailStep';
+import { LegalLinks } from '../../components/account/LegalLinks';
+import { Screen } from '../../components/ui/Screen';
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [{ email, codeSent }, setStep] = useState({ email: '', codeSent: false });
+  return (
+    <Screen scroll>
+      {codeSent ? (
+        <CodeStep email={email} onChangeEmail={() => setStep({ email, codeSent: false })} />
+      ) : (
+        <>
+          <EmailStep
+            initialEmail={email}
+            onSent={(address) => setStep({ email: address, codeSent: true })}
+          />
+        </>
+      )}
+      <LegalLinks note={t('account.legal.acceptance')} />
+    </Screen>
+  );
+}
