@@ -44,7 +44,7 @@ interface Destination {
 }
 
 function destinationOf(path: string): Destination | undefined {
-  const route = getStateFromPath(path, config)?.routes[0];
+  const route = getStateFromPath<StackParams>(path, config)?.routes[0];
   if (!route) return undefined;
   if (route.name === 'Tabs') return { tab: route.state?.routes[0]?.name as keyof TabParams };
   return {

@@ -1,4 +1,4 @@
-import type { NotificationSettings } from '@nightlife/contract/schemas/account';
+import type { Me, NotificationSettings } from '@nightlife/contract/schemas/account';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { request } from '../services/api/request';
 import { signIn, signOut } from '../services/session/session';
@@ -17,7 +17,7 @@ export async function signInWithCode(email: string, code: string): Promise<void>
 }
 
 export function useSaveNotifications(): UseMutationResult<
-  unknown,
+  Me,
   Error,
   Partial<NotificationSettings>
 > {
@@ -25,7 +25,7 @@ export function useSaveNotifications(): UseMutationResult<
     scope: { id: 'notification-settings' },
     mutationFn: (body: Partial<NotificationSettings>) => request('PUT /me/notifications', { body }),
     onSuccess: cacheMe,
-    onError: showError,
+    onError: (error) => showError(error),
   });
 }
 

@@ -79,7 +79,7 @@ function showWish({ venueId, onRadar, alertWhenPacked }: VenueWish): void {
 }
 
 /** Adds a venue, removes it or sets its alert. Wishes are sent in order, so a quick Undo wins. */
-export function useSetRadarVenue(): UseMutationResult<unknown, Error, VenueWish> {
+export function useSetRadarVenue(): UseMutationResult<void, Error, VenueWish> {
   return useMutation({
     scope: { id: 'radar' },
     async mutationFn(wish: VenueWish) {
@@ -92,7 +92,7 @@ export function useSetRadarVenue(): UseMutationResult<unknown, Error, VenueWish>
         : request('DELETE /radar/:kind/:id', { params }));
       showWish(wish);
     },
-    onError: showError,
+    onError: (error) => showError(error),
     onSuccess: (_, { venueId }) => afterRadarChange(venueId),
   });
 }
