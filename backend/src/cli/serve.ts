@@ -1,0 +1,25 @@
+import { parseArgs } from 'node:util';
+import { loadConfig } from '../config';
+import { OperatorError } from '../errors';
+import { devKeyOf } from '../middleware/dev-key';
+import { startServer } from '../server';
+import { runCommand } from './run-command';
+
+runCommand(async () => {
+  const { values } = parseArgs({ options: { demo: { type: 'boolean' } } });
+  const config = loadConfig(process.env);
+  if (values.demo && !config.isDev) throw new OperatorError('--demo needs APP_MODE=dev.');
+
+  const stopRequested = new Promise((resolve) => {
+    // `on`, because npm passes Ctrl-C along and the second signal must not cut the shutdown short.
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+  });
+  const server = await startServer(config);
+  const devKey = config.isDev && devKeyOf(server.context);
+  if (devKey) console.log(`Dev routes need the header X-Dev-Key: ${devKey}`);
+  console.log(`Listening on ${server.url}`);
+
+  await stopRequested;
+  await server.stop();
+  process.exit(0);
+});

@@ -1,0 +1,101 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { OperatorError } from './errors';
+import { WEB_DIR } from './paths';
+
+const url = (protocol: RegExp, example: string): z.ZodURL =>
+  z.url({ protocol, error: `must be a URL such as ${example}` });
+const webUrl = url(/^https?$/, 'https://night.example.com');
+const secret = z.string().min(32, 'must be at least 32 characters long');
+const whole = (min: number, max: number): z.ZodCoercedNumber => {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number({ error }).int(error).min(min, error).max(max, error);
+};
+
+const settingsSchema = z.object({
+  APP_MODE: z.enum(['production', 'dev'], 'must be production or dev').default('production'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: whole(0, 65535).default(3000),
+  PUBLIC_URL: webUrl.transform((value) => value.replace(/\/+$/, '')).optional(),
+  TRUSTED_PROXIES: z.string().default('loopback'),
+  DATA_DIR: z.string().optional(),
+  WEB_DIR: z.string().default(WEB_DIR),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
+  METRICS_TOKEN: secret.optional(),
+  DEV_KEY: z.string().min(16, 'must be at least 16 characters long').optional(),
+
+  JWT_SECRET: secret.optional(),
+  MODERATOR_EMAILS: z
+    .string()
+    .transform((list) => list.toLowerCase().split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(z.email('must be email addresses separated by commas')))
+    .default([]),
+  SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
+  MAIL_FROM: z.string().optional(),
+  TERMS_URL: webUrl.optional(),
+  PRIVACY_URL: webUrl.optional(),
+  CONTACT_EMAIL: z.email('must be an email address').optional(),
+
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must be a URL such as postgres://user:password@host/nightlife')
+    .optional(),
+  DATABASE_POOL_SIZE: whole(2, 500).default(10),
+  REDIS_URL: url(/^rediss?$/, 'redis://host:6379').optional(),
+  S3_URL: url(/^https?$/, 'https://s3.example.com/bucket').optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+
+  PAYMENT_MODULE: z.string().optional(),
+  PUSH_MODULE: z.string().optional(),
+});
+
+type Settings = z.output<typeof settingsSchema>;
+export type Config = Settings & { DATA_DIR: string; isDev: boolean };
+export type Environment = Record<string, string | undefined>;
+
+export function isLoopback(host: string): boolean {
+  return /^(localhost|127(\.\d+){3}|\[?::1\]?)$/.test(host);
+}
+
+function findUnsafeSettings(settings: Settings): string[] {
+  const problems: string[] = [];
+  const require = (names: (keyof Settings)[], when: string): void => {
+    for (const name of names) if (!settings[name]) problems.push(`${name} is required ${when}`);
+  };
+  if (settings.APP_MODE === 'production') {
+    require(['SMTP_URL', 'PUBLIC_URL'], 'in production (set APP_MODE=dev to try the app out)');
+    const address = settings.PUBLIC_URL && new URL(settings.PUBLIC_URL);
+    if (address && address.protocol !== 'https:' && !isLoopback(address.hostname)) {
+      problems.push('PUBLIC_URL must start with https:// in production');
+    }
+    if (settings.JWT_SECRET && new Set(settings.JWT_SECRET).size < 8) {
+      problems.push('JWT_SECRET must be random, such as the output of `openssl rand -hex 32`');
+    }
+  }
+  if (settings.REDIS_URL) {
+    require(['DATABASE_URL', 'JWT_SECRET'], 'with REDIS_URL, since all servers must share it');
+  }
+  if (settings.S3_URL) require(['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'], 'with S3_URL');
+  return problems;
+}
+
+function refuse(problems: string[]): never {
+  throw new OperatorError(['Check these settings:', ...problems].join('\n  '));
+}
+
+export function loadConfig(environment: Environment): Config {
+  // Compose files and shells pass an unset variable as an empty one.
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const parsed = settingsSchema.safeParse(given);
+  if (!parsed.success) {
+    refuse(parsed.error.issues.map(({ path, message }) => `${String(path[0])} ${message}`));
+  }
+  const problems = findUnsafeSettings(parsed.data);
+  if (problems.length > 0) refuse(problems);
+
+  const isDev = parsed.data.APP_MODE === 'dev';
+  const DATA_DIR = resolve(parsed.data.DATA_DIR ?? (isDev ? 'data-dev' : 'data'));
+  return { ...parsed.data, DATA_DIR, isDev };
+}

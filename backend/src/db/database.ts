@@ -1,0 +1,84 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { join } from 'node:path';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Config } from '../config';
+import { openEmbeddedPool, type Connections } from './embedded/embedded-pool';
+
+/** Transactions go through `transact`, which also holds back events until the commit. */
+export type Db = Omit<NodePgDatabase, 'transaction'>;
+
+export interface Database {
+  db: Db;
+  isEmbedded: boolean;
+  /** Lends one connection for as long as `work` runs. */
+  withConnection<Result>(work: (db: Db, client: pg.PoolClient) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+// count() and sum() give bigints, which `pg` would hand over as strings.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+function openServerPool(connectionString: string, max: number): Connections {
+  const pool = new pg.Pool({
+    connectionString,
+    max,
+    connectionTimeoutMillis: 30_000,
+    keepAlive: true,
+    onConnect: (client) => client.query("set timezone = 'UTC'; set jit = off"),
+  });
+  return { pool, close: () => pool.end() };
+}
+
+function drizzleOver(client: Pick<pg.PoolClient, 'query'>): Db {
+  return drizzle({ client: client as pg.PoolClient, casing: 'snake_case' });
+}
+
+export async function openDatabase(config: Config, log: Logger): Promise<Database> {
+  const { pool, close } = config.DATABASE_URL
+    ? openServerPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE)
+    : await openEmbeddedPool(join(config.DATA_DIR, 'database'));
+  pool.on('error', (err) => log.warn({ err }, 'lost an idle database connection'));
+  // A lent connection that breaks fails its queries, but unheard it would also end the process.
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  const loan = new AsyncLocalStorage<{ isOpen: boolean }>();
+  const handles = new WeakMap<pg.PoolClient, Db>();
+
+  function connect(): Promise<pg.PoolClient> {
+    if (loan.getStore()?.isOpen) {
+      // It would wait forever for the connection that its own caller holds.
+      throw new Error("A query inside a transaction must use that transaction's context.");
+    }
+    return pool.connect();
+  }
+
+  // Unlike `pool.query`, this keeps the connection and its prepared statements after an SQL error.
+  async function query(statement: pg.QueryConfig, values?: unknown[]): Promise<pg.QueryResult> {
+    const client = await connect();
+    try {
+      return await client.query(statement, values);
+    } finally {
+      client.release();
+    }
+  }
+
+  return {
+    db: drizzleOver({ query: query as pg.PoolClient['query'] }),
+    isEmbedded: !config.DATABASE_URL,
+    async withConnection(work) {
+      const client = await connect();
+      const db = handles.get(client) ?? drizzleOver(client);
+      handles.set(client, db);
+      const state = { isOpen: true };
+      try {
+        return await loan.run(state, work, db, client);
+      } finally {
+        state.isOpen = false;
+        client.release();
+      }
+    },
+    close,
+  };
+}

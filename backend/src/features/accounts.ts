@@ -1,0 +1,9 @@
+import { accountRoutes } from '../routes/account';
+import { serverInfoRoutes } from '../routes/server-info';
+import { maintainDatabase, removeExpiredRows } from '../services/housekeeping';
+import type { Feature } from './feature';
+
+export const accounts: Feature = {
+  routes: [...serverInfoRoutes, ...accountRoutes],
+  jobs: [removeExpiredRows, maintainDatabase],
+};

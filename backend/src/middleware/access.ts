@@ -1,0 +1,34 @@
+import type { Access } from '@nightlife/contract/endpoints/endpoint';
+import type { Context } from '../context';
+import { banned, forbidden, unauthorized } from '../errors';
+import { readAccessToken } from '../services/auth/access-tokens';
+import { loadViewer, type Viewer } from '../services/auth/viewer';
+
+export function requireAccess(viewer: Viewer | null, access: Access): Viewer {
+  if (!viewer) throw unauthorized();
+  if (access === 'any_account') return viewer;
+  if (viewer.isBanned) throw banned();
+  if (access === 'account') return viewer;
+  if (!viewer.profileComplete) throw forbidden('Finish your profile first.', 'profile_incomplete');
+  if (access === 'moderator' && !viewer.isModerator) {
+    throw forbidden('Only moderators can do that.');
+  }
+  return viewer;
+}
+
+export async function authorize(
+  context: Context,
+  access: Access,
+  header: string | undefined,
+): Promise<Viewer | null> {
+  if (access === 'dev') return null;
+  const token = header?.replace(/^Bearer /i, '') ?? '';
+  if (access !== 'public') {
+    const { userId } = await readAccessToken(context, token);
+    return requireAccess(await loadViewer(context, userId), access);
+  }
+  // A stale token must not keep anyone from signing in or refreshing.
+  const claims = token && (await readAccessToken(context, token).catch(() => null));
+  const viewer = claims ? await loadViewer(context, claims.userId) : null;
+  return viewer?.isBanned ? null : viewer;
+}

@@ -1,0 +1,149 @@
+import type { Server as HttpServer } from 'node:http';
+import { Server } from 'socket.io';
+import type { Context } from '../context';
+import { requireAccess } from '../middleware/access';
+import { toApiError } from '../middleware/error-reply';
+import { readAccessToken } from '../services/auth/access-tokens';
+import { sessionEnded } from '../services/auth/sessions';
+import { accountChanged, loadViewer, type Viewer } from '../services/auth/viewer';
+import {
+  eventEmitted,
+  GROUP_PREFIX,
+  groupRoom,
+  membershipChanged,
+  userRoom,
+} from '../services/live/events';
+import { eventsLost } from '../services/live/signals';
+import { answerClientEvents } from './client-events';
+import type { ClientEventHandler, LiveServer, LiveSocket } from './socket';
+import { createStandingLoader, type RoomsOf } from './standing';
+
+const MAX_MESSAGE_BYTES = 32 * 1024;
+
+export interface LiveHooks {
+  /** The rooms that a user's sockets belong in. Asked on connection and after lost events. */
+  roomsOf?: RoomsOf;
+  onConnection?(context: Context, socket: LiveSocket): void | Promise<void>;
+  clientEvents?: ClientEventHandler[];
+}
+
+export function socketsOfUser(io: LiveServer, userId: string): LiveSocket[] {
+  const ids = io.sockets.adapter.rooms.get(userRoom(userId)) ?? [];
+  return [...ids].flatMap((id) => io.sockets.sockets.get(id) ?? []);
+}
+
+/** Closing the transport, unlike `disconnect`, has the client reconnect by itself. */
+function dropConnection(socket: LiveSocket): void {
+  socket.conn.close();
+}
+
+export function closeExpiredSockets(context: Context, io: LiveServer): void {
+  const now = context.clock.now().getTime();
+  for (const socket of io.sockets.sockets.values()) {
+    if (socket.data.claims.expiresAtMs <= now) dropConnection(socket);
+  }
+}
+
+function applyAccount(socket: LiveSocket, viewer: Viewer | null): void {
+  if (viewer && !viewer.isBanned) {
+    socket.data.viewer = viewer;
+    return;
+  }
+  socket.emit('account.closed', { reason: viewer ? 'banned' : 'deleted' });
+  socket.disconnect(true);
+}
+
+function applyRooms(socket: LiveSocket, names: string[]): void {
+  if (!socket.connected) return;
+  for (const room of [...socket.rooms]) if (room.startsWith(GROUP_PREFIX)) void socket.leave(room);
+  void socket.join(names.map(groupRoom));
+}
+
+function followSignals(context: Context, io: LiveServer): void {
+  eventEmitted.listen(context, ({ rooms, except, event, payload }) => {
+    io.to(rooms)
+      .except(except)
+      .emit(event, payload as never);
+  });
+  membershipChanged.listen(context, ({ userIds, room, isMember }) => {
+    for (const socket of userIds.flatMap((userId) => socketsOfUser(io, userId))) {
+      void socket[isMember ? 'join' : 'leave'](groupRoom(room));
+    }
+  });
+  accountChanged.listen(context, async ({ userId }) => {
+    if (socketsOfUser(io, userId).length === 0) return;
+    const viewer = await loadViewer(context, userId);
+    for (const socket of socketsOfUser(io, userId)) applyAccount(socket, viewer);
+  });
+  sessionEnded.listen(context, ({ userId, sessionId }) => {
+    for (const socket of socketsOfUser(io, userId)) {
+      if (socket.data.claims.sessionId === sessionId) socket.disconnect(true);
+    }
+  });
+}
+
+export function createLiveServer(
+  context: Context,
+  httpServer: HttpServer,
+  features: LiveHooks[],
+): LiveServer {
+  const io: LiveServer = new Server(httpServer, {
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_MESSAGE_BYTES,
+    connectTimeout: 30_000,
+  });
+  const handlers = features.flatMap((feature) => feature.clientEvents ?? []);
+  const loadStanding = createStandingLoader(
+    context,
+    features.flatMap((feature) => feature.roomsOf ?? []),
+  );
+  const firstRooms = new WeakMap<LiveSocket, string[]>();
+
+  // Rooms are read before the client hears `connect`, so that it can fetch at once and miss nothing.
+  io.use(async (socket, next) => {
+    try {
+      const claims = await readAccessToken(context, String(socket.handshake.auth.token));
+      const { viewer, rooms } = await loadStanding(claims.userId);
+      socket.data = { viewer: requireAccess(viewer, 'member'), claims };
+      firstRooms.set(socket, rooms);
+      next();
+    } catch (error) {
+      const refusal = toApiError(context, error);
+      const data = { status: refusal.status, ...refusal.toJSON() };
+      next(Object.assign(new Error(refusal.message), { data }));
+    }
+  });
+
+  io.on('connection', async (socket) => {
+    // The handshake's request is most of what an idle connection would otherwise keep.
+    Reflect.set(socket.conn, 'request', null);
+    socket.handshake.headers = {};
+    void socket.join(userRoom(socket.data.viewer.id));
+    applyRooms(socket, firstRooms.get(socket) ?? []);
+    firstRooms.delete(socket);
+    answerClientEvents(context, socket, handlers);
+    try {
+      await Promise.all(features.map((feature) => feature.onConnection?.(context, socket)));
+    } catch (err) {
+      context.log.warn({ err }, 'could not set up a connection');
+      dropConnection(socket);
+    }
+  });
+
+  followSignals(context, io);
+  eventsLost.listen(context, async () => {
+    // One at a time, which also spreads the fetches that follow.
+    for (const socket of [...io.sockets.sockets.values()]) {
+      try {
+        const { viewer, rooms } = await loadStanding(socket.data.viewer.id);
+        applyAccount(socket, viewer);
+        applyRooms(socket, rooms);
+        socket.emit('resync', {});
+      } catch {
+        dropConnection(socket);
+      }
+    }
+  });
+  return io;
+}

@@ -1,0 +1,60 @@
+import { deepStrictEqual } from 'node:assert';
+import { endpoints } from '@nightlife/contract/endpoints';
+import type { Endpoint } from '@nightlife/contract/endpoints/endpoint';
+import type { FastifyInstance } from 'fastify';
+import type { z } from 'zod';
+import type { Context } from '../context';
+import { authorize } from '../middleware/access';
+import { requireDevKey } from '../middleware/dev-key';
+import { parseInput } from '../middleware/input';
+import type { Viewer } from '../services/auth/viewer';
+import { RawBody, type Route } from './route';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    viewer: Viewer | null;
+  }
+}
+
+/** Parsing drops unknown fields, so a reply that leaks one differs from its parsed self. */
+function assertMatches(schema: z.ZodType, json: string): void {
+  const sent: unknown = JSON.parse(json);
+  deepStrictEqual(sent, schema.parse(sent));
+}
+
+export function mountRoute(
+  api: FastifyInstance,
+  context: Context,
+  { key, handle }: Route,
+  checkResponses: boolean,
+): void {
+  const { access, params, query, body, response }: Endpoint = endpoints[key];
+  const [method = '', url = ''] = key.split(' ');
+
+  api.route({
+    method,
+    url,
+    // Before the body is read, so that a stranger cannot make the server take an upload.
+    onRequest: async (request) => {
+      if (access === 'dev') requireDevKey(context, request);
+      request.viewer = await authorize(context, access, request.headers.authorization);
+    },
+    handler: async (request, reply) => {
+      const result = await handle({
+        context,
+        request,
+        reply,
+        viewer: request.viewer,
+        params: params && parseInput(params, request.params),
+        query: query && parseInput(query, request.query),
+        body: body && parseInput(body, request.body),
+      });
+      if (!(result instanceof RawBody) && !response) {
+        return reply.code(reply.statusCode === 200 ? 204 : reply.statusCode).send();
+      }
+      const raw = result instanceof RawBody ? result : new RawBody(JSON.stringify(result));
+      if (checkResponses && response) assertMatches(response, raw.content.toString());
+      return reply.type(raw.contentType).send(raw.content);
+    },
+  });
+}

@@ -1,0 +1,18 @@
+import { sql } from 'drizzle-orm';
+import { route } from './route';
+
+export const serverInfoRoutes = [
+  route('GET /health', async ({ context }) => {
+    await context.db.execute(sql`select 1`);
+    return { status: 'ok' as const };
+  }),
+  route('GET /config', ({ context: { config, publicUrl } }) => ({
+    mode: config.APP_MODE,
+    publicUrl: publicUrl(),
+    issuers: [],
+    paymentsEnabled: config.isDev || config.PAYMENT_MODULE !== undefined,
+    termsUrl: config.TERMS_URL ?? null,
+    privacyUrl: config.PRIVACY_URL ?? null,
+    contactEmail: config.CONTACT_EMAIL ?? null,
+  })),
+];

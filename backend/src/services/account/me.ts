@@ -1,0 +1,99 @@
+import { MIN_AGE_YEARS } from '@nightlife/contract/limits';
+import { isAdult } from '@nightlife/contract/rules/age';
+import type { Me, NotificationSettings, ProfileInput } from '@nightlife/contract/schemas/account';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { users } from '../../db/schema/users';
+import { conflict, invalid, isUniqueViolation, unauthorized } from '../../errors';
+import { accountChanged, toViewer, type Viewer } from '../auth/viewer';
+import { transact } from '../transact';
+import { generateUsername } from './usernames';
+
+type UserRow = typeof users.$inferSelect;
+
+const EARLIEST_BIRTH_DATE = '1900-01-01';
+
+function toMe(context: Context, user: UserRow | undefined): Me {
+  if (!user) throw unauthorized();
+  const { profileComplete, isModerator } = toViewer(context, user);
+  return {
+    id: user.id,
+    username: user.username,
+    email: user.email,
+    displayName: user.displayName,
+    birthDate: user.birthDate,
+    gender: user.gender,
+    avatarKey: user.avatarKey,
+    profileComplete,
+    isModerator,
+    notifications: {
+      directMessages: user.notifyDirectMessages,
+      partyUpdates: user.notifyPartyUpdates,
+      venueAlerts: user.notifyVenueAlerts,
+    },
+    createdAt: user.createdAt.toISOString(),
+  };
+}
+
+export async function getMe(context: Context, viewer: Pick<Viewer, 'id'>): Promise<Me> {
+  const [user] = await context.db.select().from(users).where(eq(users.id, viewer.id));
+  return toMe(context, user);
+}
+
+async function signUpFields(tx: Context, input: ProfileInput): Promise<Partial<UserRow>> {
+  const { birthDate, gender } = input;
+  const now = tx.clock.now();
+  if (!birthDate || birthDate < EARLIEST_BIRTH_DATE) throw invalid('Enter your birth date.');
+  if (!isAdult(birthDate, now.toISOString().slice(0, 10))) {
+    throw invalid(`You must be ${MIN_AGE_YEARS} or older to join.`, 'under_age');
+  }
+  if (!gender) throw invalid('Choose a gender, or "prefer not to say".');
+  const username = input.username ?? (await generateUsername(tx, input.displayName));
+  return { birthDate, username, termsAcceptedAt: now };
+}
+
+export function saveProfile(
+  context: Context,
+  viewer: Pick<Viewer, 'id'>,
+  input: ProfileInput,
+): Promise<Me> {
+  const isViewer = eq(users.id, viewer.id);
+  return transact(context, async (tx) => {
+    const [user] = await tx.db.select().from(users).where(isViewer).for('no key update');
+    if (!user) throw unauthorized();
+    if (user.birthDate && input.birthDate && input.birthDate !== user.birthDate) {
+      throw invalid('Your birth date cannot be changed.', 'birth_date_fixed');
+    }
+    const { displayName, gender, username, avatarKey } = input;
+    const signUp = user.birthDate ? {} : await signUpFields(tx, input);
+
+    const [saved] = await tx.db
+      .update(users)
+      .set({ displayName, gender, username, avatarKey, ...signUp })
+      .where(isViewer)
+      .returning()
+      .catch((error: unknown) => {
+        if (!isUniqueViolation(error)) throw error;
+        throw conflict('That username is taken. Try another.', 'username_taken');
+      });
+    accountChanged.send(tx, { userId: user.id });
+    return toMe(tx, saved);
+  });
+}
+
+export async function saveNotificationSettings(
+  context: Context,
+  viewer: Viewer,
+  settings: Partial<NotificationSettings>,
+): Promise<Me> {
+  const [saved] = await context.db
+    .update(users)
+    .set({
+      notifyDirectMessages: settings.directMessages ?? users.notifyDirectMessages,
+      notifyPartyUpdates: settings.partyUpdates ?? users.notifyPartyUpdates,
+      notifyVenueAlerts: settings.venueAlerts ?? users.notifyVenueAlerts,
+    })
+    .where(eq(users.id, viewer.id))
+    .returning();
+  return toMe(context, saved);
+}

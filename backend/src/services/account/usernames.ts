@@ -1,0 +1,22 @@
+import { randomInt } from 'node:crypto';
+import { sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { users } from '../../db/schema/users';
+import { lockKey } from '../transact';
+
+/** Stands until the profile is complete. It gives away nothing of the email address. */
+export function placeholderUsername(userId: string): string {
+  return `guest_${userId.replaceAll('-', '').slice(-20)}`;
+}
+
+/** A free username that resembles the display name. It stays free until `tx` ends. */
+export async function generateUsername(tx: Context, displayName: string): Promise<string> {
+  const letters = displayName.normalize('NFKD').toLowerCase().replace(/\W/g, '').slice(0, 20);
+  const stem = letters.length >= 3 ? letters : 'guest';
+  await lockKey(tx, `username:${stem}`);
+  for (let digits = 1; ; digits++) {
+    const candidate = digits === 1 ? stem : `${stem}${randomInt(10 ** Math.min(digits, 9))}`;
+    const taken = await tx.db.$count(users, sql`lower(${users.username}) = ${candidate}`);
+    if (!taken) return candidate;
+  }
+}

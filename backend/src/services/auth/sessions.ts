@@ -1,0 +1,77 @@
+import { DAY_MS } from '@nightlife/contract/limits';
+import type { Tokens } from '@nightlife/contract/schemas/account';
+import { and, eq, gt, lte } from 'drizzle-orm';
+import { fromNow } from '../../clock';
+import type { Context } from '../../context';
+import { sessions } from '../../db/schema/auth';
+import { unauthorized } from '../../errors';
+import { isSameSecret, keyedHash, newId } from '../ids';
+import { defineSignal } from '../live/signals';
+import { transact } from '../transact';
+import { signAccessToken } from './access-tokens';
+
+const IDLE_SESSION_MS = 180 * DAY_MS;
+
+export const sessionEnded = defineSignal<{ userId: string; sessionId: string }>('session.ended');
+
+interface TokenId {
+  id: string;
+  generation: number;
+}
+
+/** Signed and not stored, so that a repeated refresh gets the same successor as the lost one. */
+function refreshTokenFor(context: Context, { id, generation }: TokenId): string {
+  const name = `${id}.${generation}`;
+  return `${name}.${keyedHash(context, 'refresh-token', name)}`;
+}
+
+function readRefreshToken(context: Context, token: string): TokenId | null {
+  const [id = '', generation] = token.split('.');
+  const claimed = { id, generation: Number(generation) };
+  return isSameSecret(token, refreshTokenFor(context, claimed)) ? claimed : null;
+}
+
+async function issueTokens(context: Context, userId: string, token: TokenId): Promise<Tokens> {
+  return {
+    accessToken: await signAccessToken(context, userId, token.id),
+    refreshToken: refreshTokenFor(context, token),
+  };
+}
+
+export async function startSession(context: Context, userId: string): Promise<Tokens> {
+  const token = { id: newId(), generation: 0 };
+  const expiresAt = fromNow(context.clock, IDLE_SESSION_MS);
+  await context.db.insert(sessions).values({ ...token, userId, expiresAt });
+  return issueTokens(context, userId, token);
+}
+
+/** A refresh token works until its successor is used, since replies get lost. */
+export async function refreshSession(context: Context, refreshToken: string): Promise<Tokens> {
+  const token = readRefreshToken(context, refreshToken);
+  if (!token) throw unauthorized();
+  const [session] = await context.db
+    .update(sessions)
+    .set({ generation: token.generation, expiresAt: fromNow(context.clock, IDLE_SESSION_MS) })
+    .where(
+      and(
+        eq(sessions.id, token.id),
+        lte(sessions.generation, token.generation),
+        gt(sessions.expiresAt, context.clock.now()),
+      ),
+    )
+    .returning();
+  if (!session) throw unauthorized();
+  return issueTokens(context, session.userId, { ...token, generation: token.generation + 1 });
+}
+
+/** Returns whose session it was, or null if it had ended already. */
+export async function endSession(context: Context, refreshToken: string): Promise<string | null> {
+  const token = readRefreshToken(context, refreshToken);
+  if (!token) return null;
+  return transact(context, async (tx) => {
+    const [session] = await tx.db.delete(sessions).where(eq(sessions.id, token.id)).returning();
+    if (!session) return null;
+    sessionEnded.send(tx, { userId: session.userId, sessionId: session.id });
+    return session.userId;
+  });
+}
