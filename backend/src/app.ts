@@ -23,17 +23,20 @@ async function serveApi(
   const { config } = context;
   const headers = apiHeaders(config);
   api.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(headers);
+    // The app corrects the times that it sends by its offset from this one.
+    reply.headers(headers).header('x-server-time', context.clock.now().toISOString());
     done();
   });
   if (config.isDev) {
     await api.register(cors, {
       origin: LOCAL_ORIGIN,
       methods: ['GET', 'POST', 'PUT', 'DELETE'],
-      exposedHeaders: ['date', 'retry-after'],
+      exposedHeaders: ['x-server-time', 'retry-after'],
     });
   }
-  api.setNotFoundHandler((_request, reply) => sendError(reply, notFound('There is no such route.')));
+  api.setNotFoundHandler((_request, reply) =>
+    sendError(reply, notFound('There is no such route.')),
+  );
 
   const routes = features
     .flatMap((feature) => feature.routes ?? [])
@@ -73,12 +76,6 @@ export function createApp(
   });
   app.decorateRequest('viewer', null);
   app.setErrorHandler((error, _request, reply) => sendError(reply, toApiError(context, error)));
-  // The app corrects its timestamps by this header, so it must follow the server's own clock.
-  if (context.config.isDev) {
-    app.addHook('onSend', async (_request, reply) => {
-      reply.header('date', context.clock.now().toUTCString());
-    });
-  }
   void app.register((api) => serveApi(api, context, features, checkResponses), { prefix: '/api' });
   void app.register((web) => serveWebApp(web, context.config));
   return app;

@@ -27,7 +27,12 @@ const settingsSchema = z.object({
   JWT_SECRET: secret.optional(),
   MODERATOR_EMAILS: z
     .string()
-    .transform((list) => list.toLowerCase().split(/[\s,]+/).filter(Boolean))
+    .transform((list) =>
+      list
+        .toLowerCase()
+        .split(/[\s,]+/)
+        .filter(Boolean),
+    )
     .pipe(z.array(z.email('must be email addresses separated by commas')))
     .default([]),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),

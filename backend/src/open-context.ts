@@ -36,7 +36,10 @@ async function prepareDatabase(database: Database, config: Config): Promise<void
   const [stored] = await database.db
     .insert(installation)
     .values({ id: 1, mode: config.APP_MODE })
-    .onConflictDoUpdate({ target: installation.id, set: { id: 1, ...(config.isDev && { mode: 'dev' }) } })
+    .onConflictDoUpdate({
+      target: installation.id,
+      set: { id: 1, ...(config.isDev && { mode: 'dev' }) },
+    })
     .returning();
   if (stored?.mode !== config.APP_MODE) {
     throw new OperatorError(
@@ -63,7 +66,9 @@ export async function openContext(config: Config): Promise<Context> {
       database,
       db: database.db,
       clock: createClock(),
-      bus: config.REDIS_URL ? await connectRedisBus(config.REDIS_URL, channel, log) : createSoloBus(),
+      bus: config.REDIS_URL
+        ? await connectRedisBus(config.REDIS_URL, channel, log)
+        : createSoloBus(),
       storage: config.S3_URL
         ? createS3Storage(config.S3_URL, config)
         : createFileStorage(join(config.DATA_DIR, 'photos')),
@@ -71,7 +76,9 @@ export async function openContext(config: Config): Promise<Context> {
       publicUrl: () => config.PUBLIC_URL ?? `http://127.0.0.1:${config.PORT}`,
     };
     context.bus.events.on('message', (signals) => deliverSignals(context, signals));
-    context.bus.events.on('reconnected', () => deliverSignals(context, [CACHES_STALE, EVENTS_LOST]));
+    context.bus.events.on('reconnected', () =>
+      deliverSignals(context, [CACHES_STALE, EVENTS_LOST]),
+    );
     keepViewersFresh(context);
     return context;
   } catch (error) {

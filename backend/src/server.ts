@@ -92,7 +92,8 @@ export async function startServer(
     undo.push(() => jobs.stop());
     await jobs.start();
     undo.push(repeat(context, 5000, () => closeExpiredSockets(context, io)));
-    if (!context.database.isEmbedded) undo.push(repeat(context, 1000, () => repairLostEvents(context)));
+    if (!context.database.isEmbedded)
+      undo.push(repeat(context, 1000, () => repairLostEvents(context)));
     undo.push(() => stopServing(app, io));
     return { url: await listen(app, config), context, jobs, io, folderServer, stop };
   } catch (error) {

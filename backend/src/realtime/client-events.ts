@@ -28,7 +28,8 @@ export function answerClientEvents(
     const payload = parseInput(handler.schema, input);
     const turn = queue.then(
       () =>
-        socket.connected && handler.handle({ context, viewer: socket.data.viewer, socket, payload }),
+        socket.connected &&
+        handler.handle({ context, viewer: socket.data.viewer, socket, payload }),
     );
     queue = turn.catch(() => {});
     return turn;

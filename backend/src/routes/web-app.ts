@@ -11,7 +11,8 @@ export async function serveWebApp(app: FastifyInstance, config: Config): Promise
   const headers = webHeaders(config);
   app.addHook('onRequest', async (request, reply) => void reply.headers(headers));
   app.addHook('onSend', async (request, reply) => {
-    const isHashed = reply.statusCode < 400 && BUILT_FILE.test(request.url) && HASHED_NAME.test(request.url);
+    const isHashed =
+      reply.statusCode < 400 && BUILT_FILE.test(request.url) && HASHED_NAME.test(request.url);
     reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
   });
   await app.register(fastifyStatic, {

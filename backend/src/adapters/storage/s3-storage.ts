@@ -34,8 +34,8 @@ export function createS3Storage(bucketUrl: string, config: Config): Storage {
       await call('DELETE', checkedName(name));
     },
     async *list() {
-      for (let last: string | undefined = ''; last !== undefined; ) {
-        const page = String(await call('GET', `?list-type=2&start-after=${last}`));
+      for (let last: string | undefined = ''; last !== undefined;) {
+        const page: string = String(await call('GET', `?list-type=2&start-after=${last}`));
         const names = Array.from(page.matchAll(/(?<=<Key>)[\w.-]+(?=<\/Key>)/g), ([name]) => name);
         yield* names;
         last = page.includes('<IsTruncated>true') ? names.at(-1) : undefined;

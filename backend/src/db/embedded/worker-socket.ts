@@ -19,7 +19,10 @@ export function exchangeWith(worker: Worker): Exchange {
     new Promise((resolve) => {
       waiting.push(resolve);
       // The copy keeps Node's whole shared buffer pool from being cloned along.
-      worker.postMessage({ type: 'exchange', bytes: new Uint8Array(bytes) } satisfies WorkerRequest);
+      worker.postMessage({
+        type: 'exchange',
+        bytes: new Uint8Array(bytes),
+      } satisfies WorkerRequest);
     });
 }
 

@@ -24,10 +24,8 @@ export const sessions = pgTable(
     generation: integer().notNull(),
     expiresAt: instant().notNull(),
   },
-  (table) => [index('sessions_user').on(table.userId), index('sessions_expiry').on(table.expiresAt)],
+  (table) => [
+    index('sessions_user').on(table.userId),
+    index('sessions_expiry').on(table.expiresAt),
+  ],
 );
-
-/** Keeps a ban in force after the account is deleted. */
-export const bannedEmails = pgTable('banned_emails', {
-  emailHash: text().primaryKey(),
-});

@@ -33,7 +33,11 @@ async function verify(context: Context, token: string): Promise<Claims> {
   const { payload } = await jwtVerify<{ sub: string; sid: string; exp: number }>(
     token,
     context.secret,
-    { algorithms: ['HS256'], requiredClaims: ['sub', 'sid', 'exp'], currentDate: context.clock.now() },
+    {
+      algorithms: ['HS256'],
+      requiredClaims: ['sub', 'sid', 'exp'],
+      currentDate: context.clock.now(),
+    },
   ).catch(() => {
     throw unauthorized();
   });

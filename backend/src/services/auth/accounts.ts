@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { bannedEmails } from '../../db/schema/auth';
+import { bannedEmails } from '../../db/schema/moderation';
 import { users } from '../../db/schema/users';
 import { banned } from '../../errors';
 import { placeholderUsername } from '../account/usernames';
@@ -12,7 +12,10 @@ const banHash = (context: Context, email: string): string => keyedHash(context, 
 /** Call it when a banned account is deleted, so that its address cannot sign up again. */
 export async function keepEmailBanned(context: Context, email: string): Promise<void> {
   const emailHash = banHash(context, email);
-  await context.db.insert(bannedEmails).values({ emailHash }).onConflictDoNothing();
+  await context.db
+    .insert(bannedEmails)
+    .values({ emailHash, bannedAt: context.clock.now() })
+    .onConflictDoNothing();
 }
 
 /** Returns the id of a new account whose profile is still to be filled in. */

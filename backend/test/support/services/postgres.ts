@@ -1,0 +1,74 @@
+import { execFileSync } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { existsSync, readdirSync } from 'node:fs';
+import { chown, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { migrate } from '../setup/template';
+import { findProgram, freePort, Program } from './program';
+
+/** Debian keeps the server's programs off PATH. */
+const DEBIAN_ROOT = '/usr/lib/postgresql';
+
+function findPostgresProgram(name: string) {
+  const versions = existsSync(DEBIAN_ROOT) ? readdirSync(DEBIAN_ROOT).reverse() : [];
+  return findProgram(
+    name,
+    versions.map((version) => join(DEBIAN_ROOT, version, 'bin')),
+  );
+}
+
+/** PostgreSQL refuses to run as root. */
+function unprivilegedUser() {
+  if (process.getuid?.() !== 0) return undefined;
+  const idOf = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
+  return { uid: idOf('-u'), gid: idOf('-g') };
+}
+
+/** Returns the new database's URL. */
+export async function createDatabase(serverUrl: string, template = 'template') {
+  const name = template === 'template1' ? 'template' : `test_${randomBytes(8).toString('hex')}`;
+  const client = new pg.Client(`${serverUrl}/postgres`);
+  await client.connect();
+  await client.query(`create database ${name} template ${template}`).finally(() => client.end());
+  return `${serverUrl}/${name}`;
+}
+
+export async function startPostgres() {
+  const folder = await mkdtemp(join(tmpdir(), 'nightlife-postgres-'));
+  const user = unprivilegedUser();
+  if (user) await chown(folder, user.uid, user.gid);
+  const options = { ...user, cwd: folder };
+  execFileSync(
+    findPostgresProgram('initdb'),
+    ['-D', folder, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C.UTF-8', '--no-sync'],
+    options,
+  );
+
+  const port = await freePort();
+  const settings = [
+    `port=${port}`,
+    'listen_addresses=127.0.0.1',
+    'unix_socket_directories=',
+    'max_connections=300',
+    // Only a power cut needs it, and no test pulls the plug.
+    'fsync=off',
+  ];
+  const program = await new Program(
+    [findPostgresProgram('postgres'), '-D', folder, ...settings.flatMap((line) => ['-c', line])],
+    (output) => output.includes('ready to accept connections'),
+    options,
+  ).start();
+
+  const url = `postgres://postgres@127.0.0.1:${port}`;
+  await migrate({ DATABASE_URL: await createDatabase(url, 'template1') });
+  return {
+    url,
+    program,
+    async remove() {
+      await program.stop('SIGQUIT');
+      await rm(folder, { recursive: true, force: true });
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
+
+const API_TESTS = 'backend/test/**/*.test.ts';
+const CLUSTER_TESTS = 'backend/test/cluster/**';
+
+/** The same API tests run on each set of services. */
+function apiProject(
+  name: string,
+  setup: string,
+  exclude: string[],
+): TestProjectInlineConfiguration {
+  return {
+    test: {
+      name,
+      include: [API_TESTS],
+      exclude,
+      globalSetup: `backend/test/support/setup/${setup}.ts`,
+      testTimeout: 60_000,
+      hookTimeout: 120_000,
+    },
+  };
+}
+
+const EMBEDDED_TESTS = 'backend/test/embedded/**';
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{backend,contract}/src/**/*.test.ts'],
+          testTimeout: 60_000,
+        },
+      },
+      apiProject('api', 'embedded', [CLUSTER_TESTS]),
+      apiProject('postgres', 'postgres', [CLUSTER_TESTS, EMBEDDED_TESTS]),
+      apiProject('cluster', 'cluster', [EMBEDDED_TESTS]),
+    ],
+  },
+});
