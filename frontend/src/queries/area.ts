@@ -44,6 +44,10 @@ export function useArea(): Area {
   return useMemo(() => areaOf({ scope, city }, device), [scope, city, device]);
 }
 
+export function relocateIfFollowing(): void {
+  if (currentArea().key === AROUND_DEVICE) void locateDevice();
+}
+
 /** Follows the device while Local depends on it, so nobody is asked for a position unused. */
 export function useFollowDevice(isSignedIn: boolean): void {
   const isNeeded = useView(({ scope, city }) => scope === 'local' && !city) && isSignedIn;

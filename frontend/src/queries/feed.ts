@@ -7,7 +7,9 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { request } from '../services/api/request';
+import { reconnectNow } from '../services/connection/connection';
 import { onLiveEvent } from '../services/connection/live-events';
+import { useConnection } from '../store/slices/connection';
 import { useSession } from '../store/slices/session';
 import { useView } from '../store/slices/view';
 import { currentArea, useArea, type Area } from './area';
@@ -83,14 +85,20 @@ export function reloadFeed(): Promise<void> {
     pages: pages.slice(0, 1),
     pageParams: pageParams.slice(0, 1),
   });
-  patchQueries(filters, firstPageOnly);
+  // Offline, the older pages are all that there is to read.
+  if (useConnection.getState().status === 'offline') reconnectNow();
+  else patchQueries(filters, firstPageOnly);
   return refreshQueries(filters);
+}
+
+export function isInCurrentArea({ venue }: Post): boolean {
+  const { query, centre } = currentArea();
+  return query !== null && (centre === null || isLocal(centre, venue));
 }
 
 /** Puts a new post in the feed on screen if it belongs there. Other views fetch when opened. */
 export function addToFeed(post: Post): void {
-  const { query, centre } = currentArea();
-  if (!query || (centre && !isLocal(centre, post.venue))) return;
+  if (!isInCurrentArea(post)) return;
 
   // Only the server knows what is on the Radar. That it sent the post says so, unless it had
   // another reason to send it.

@@ -1,11 +1,15 @@
 import type { Post, PostInput } from '@nightlife/contract/schemas/post';
 import type { VenueRef } from '@nightlife/contract/schemas/venue';
+import { t } from 'i18next';
 import { request } from '../services/api/request';
 import { serverNow } from '../services/api/server-clock';
 import { onLiveEvent } from '../services/connection/live-events';
 import { defineOutboxKind, discardItem } from '../services/outbox/outbox';
 import type { OutboxItem } from '../store/slices/outbox';
+import { showToast } from '../store/slices/overlays';
 import { useSession } from '../store/slices/session';
+import { useView } from '../store/slices/view';
+import { isInCurrentArea } from './feed';
 import { refreshHotVenues } from './hot-venues';
 import { addPost } from './posts';
 
@@ -31,6 +35,11 @@ const postOutbox = defineOutboxKind<Payload, Post>('post', {
     // An announced post is in the cache already, unless it has since been removed again.
     if (!announced.delete(post.clientId)) addPost(post);
     void refreshHotVenues();
+    // Without a word, a post that the current view leaves out would seem to have been lost.
+    if (useView.getState().radar || !isInCurrentArea(post)) {
+      const message = t('post.queued.sentElsewhere', { venue: post.venue.name });
+      showToast({ message, tone: 'success' });
+    }
   },
 });
 

@@ -6,8 +6,7 @@ export const connection = {
   offline: 'Offline',
   showingSaved: 'Showing what was saved',
   waiting: 'Waiting to send: {{items}}',
-  retry: 'Retry',
-  retryLabel: 'Try to reconnect',
+  retry: 'Reconnect',
   live: 'Live',
   connecting: 'Connecting',
   items: {

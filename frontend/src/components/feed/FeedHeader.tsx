@@ -1,0 +1,123 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLocalCityName } from '../../queries/cities';
+import { useRequestCount } from '../../queries/radar';
+import { useConnection } from '../../store/slices/connection';
+import { useDeviceLocation } from '../../store/slices/location';
+import { useView } from '../../store/slices/view';
+import { colors } from '../../theme/colors';
+import { GUTTER, space } from '../../theme/layout';
+import { Badge } from '../ui/Badge';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { CityPicker } from './CityPicker';
+
+const LONG_NAME = 10;
+
+function usePlaceName(): string {
+  const { t } = useTranslation();
+  const scope = useView((view) => view.scope);
+  const status = useDeviceLocation((location) => location.status);
+  const city = useLocalCityName();
+  if (scope === 'global') return t('feed.worldwide');
+  return city ?? t(status === 'denied' ? 'feed.noCity' : 'feed.nearYou');
+}
+
+/** Offline has a banner of its own. */
+function LiveBadge(): ReactElement | null {
+  const { t } = useTranslation();
+  const status = useConnection((connection) => connection.status);
+  if (status === 'offline') return null;
+  const isLive = status === 'live';
+  return (
+    <Badge
+      live={isLive}
+      label={t(`connection.${status}`)}
+      accent={isLive ? colors.green : colors.textMuted}
+    />
+  );
+}
+
+interface FeedHeaderProps {
+  isRefreshing: boolean;
+  onRefresh: () => void;
+}
+
+export function FeedHeader({ isRefreshing, onRefresh }: FeedHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const place = usePlaceName();
+  const requests = useRequestCount();
+  const [isPicking, setPicking] = useState(false);
+
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon="refresh"
+        label={t('feed.refresh')}
+        color={colors.textSoft}
+        disabled={isRefreshing}
+        onPress={onRefresh}
+      />
+      <View style={styles.middle}>
+        <View style={styles.eyebrow}>
+          <Text variant="label" color={colors.pink} maxFontSizeMultiplier={1} style={styles.spaced}>
+            {t('feed.eyebrow')}
+          </Text>
+          <LiveBadge />
+        </View>
+        <View role="heading" aria-level={1} style={styles.title}>
+          <Touchable
+            label={t('feed.changeCity', { place })}
+            haptic="light"
+            onPress={() => setPicking(true)}
+            style={styles.place}
+          >
+            <Text
+              variant="title"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+              style={[styles.name, place.length > LONG_NAME && styles.longName]}
+            >
+              {place}
+            </Text>
+            <Icon name="chevron-down" size={16} color={colors.textMuted} />
+          </Touchable>
+        </View>
+      </View>
+      <IconButton
+        icon="radio-outline"
+        color={colors.pink}
+        count={requests}
+        label={
+          requests > 0 ? t('feed.openRadarWithRequests', { count: requests }) : t('feed.openRadar')
+        }
+        onPress={() => navigation.navigate('Radar')}
+      />
+      <CityPicker visible={isPicking} onClose={() => setPicking(false)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: GUTTER,
+    paddingTop: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  middle: { flex: 1, alignItems: 'center' },
+  eyebrow: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 21 },
+  spaced: { letterSpacing: 3 },
+  title: { maxWidth: '100%', marginTop: -space.xs },
+  place: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.md },
+  name: { flexShrink: 1, fontWeight: '900', letterSpacing: 1 },
+  longName: { fontSize: 21, letterSpacing: 0 },
+});

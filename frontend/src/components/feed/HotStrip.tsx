@@ -1,0 +1,87 @@
+import { LIVE_WINDOW_MS } from '@nightlife/contract/limits';
+import type { HotVenue } from '@nightlife/contract/schemas/venue';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useHotVenues } from '../../queries/hot-venues';
+import { alpha, colors, heat } from '../../theme/colors';
+import { GUTTER, radius, space } from '../../theme/layout';
+import { Photo } from '../ui/Photo';
+import { SectionBreak } from '../ui/SectionBreak';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { useNow } from '../ui/use-now';
+
+function HotTile({ venue, occupancy, peopleCount, photoKey }: HotVenue): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const word = t(`common.occupancy.${occupancy}`);
+  return (
+    <Touchable
+      role="link"
+      label={t('feed.hot.venue', { venue: venue.name, occupancy: word })}
+      haptic="light"
+      onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
+      style={[styles.tile, { borderColor: alpha(heat[occupancy].rim, 0.4) }]}
+    >
+      <Photo photoKey={photoKey} size="thumb" style={styles.photo} />
+      <View style={styles.lines}>
+        <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {venue.name}
+        </Text>
+        <Text variant="meta" color={colors.textMuted} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text variant="meta" color={heat[occupancy].text} maxFontSizeMultiplier={1.3}>
+            {word}
+          </Text>
+          {` · ${t('feed.hot.people', { count: peopleCount })}`}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** The busiest venues of the current view. It is a hint, so it shows nothing rather than an error. */
+export function HotStrip(): ReactElement | null {
+  const { t } = useTranslation();
+  const now = useNow();
+  const venues = useHotVenues().data?.filter(
+    ({ latestAt }) => now - Date.parse(latestAt) < LIVE_WINDOW_MS,
+  );
+  if (!venues?.length) return null;
+
+  return (
+    <View role="region" aria-label={t('feed.hot.title')}>
+      <View style={styles.title}>
+        <SectionBreak label={t('feed.hot.title')} accent={colors.orange} />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tiles}
+      >
+        {venues.map((hot) => (
+          <HotTile key={hot.venue.id} {...hot} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: GUTTER, marginTop: -space.xs },
+  tiles: { gap: space.sm, paddingHorizontal: GUTTER },
+  tile: {
+    maxWidth: 230,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: 5,
+    paddingRight: space.md,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    backgroundColor: colors.card,
+  },
+  photo: { width: 38, height: 38, borderRadius: 10 },
+  lines: { flexShrink: 1 },
+});

@@ -1,0 +1,63 @@
+import type { Post } from '@nightlife/contract/schemas/post';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { setLiked, useLikes } from '../../queries/likes';
+import { showError } from '../../store/slices/overlays';
+import { colors } from '../../theme/colors';
+import { space } from '../../theme/layout';
+import { Avatar } from '../ui/Avatar';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+function LikeButton({ post }: { post: Post }): ReactElement {
+  const { t } = useTranslation();
+  const { likedByMe, likeCount } = useLikes(post);
+  const color = likedByMe ? colors.pink : colors.textSoft;
+  return (
+    <Touchable
+      label={t(likedByMe ? 'post.unlike' : 'post.like', { count: likeCount })}
+      haptic="light"
+      onPress={() => setLiked(post, !likedByMe).catch(showError)}
+      style={styles.like}
+    >
+      <Icon name={likedByMe ? 'heart' : 'heart-outline'} size={24} color={color} />
+      <Text variant="button" color={color} style={styles.count}>
+        {likeCount}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Who posted, and the like button. */
+export function PostByline({ post }: { post: Post }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { author } = post;
+  return (
+    <View style={styles.byline}>
+      <Touchable
+        role="link"
+        label={t('post.openProfile', { name: author.displayName })}
+        onPress={() => navigation.navigate('Profile', { userId: author.id })}
+        style={styles.author}
+      >
+        <Avatar user={author} size={28} />
+        <Text variant="strong" color={colors.textSoft} numberOfLines={1} style={styles.name}>
+          {author.displayName}
+        </Text>
+      </Touchable>
+      <LikeButton post={post} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  byline: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
+  author: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  name: { flexShrink: 1 },
+  like: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: space.md },
+  count: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,72 @@
+import { distanceM, type Point } from '@nightlife/contract/rules/distance';
+import type { Post } from '@nightlife/contract/schemas/post';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatDistance } from '../../services/format';
+import { colors, heat } from '../../theme/colors';
+import { space } from '../../theme/layout';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { useNow } from '../ui/use-now';
+import { readingStrength } from './post-age';
+
+interface PostHeadingProps {
+  post: Post;
+  /** Adds the venue's distance from here. */
+  origin?: Point | null;
+}
+
+/** Where the post is from, and how full it was. */
+export function PostHeading({ post, origin }: PostHeadingProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFresh = readingStrength(post, useNow()) === 1;
+  const { venue, occupancy } = post;
+  const place = origin
+    ? t('post.place', { city: venue.city, distance: formatDistance(distanceM(origin, venue)) })
+    : venue.city;
+
+  return (
+    <View style={styles.heading}>
+      <Touchable
+        role="link"
+        onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
+        style={styles.venue}
+      >
+        <Text variant="cardTitle" numberOfLines={2} style={styles.name}>
+          {venue.name}
+        </Text>
+        <View style={styles.place}>
+          {post.locationVerified && (
+            <View accessible role="img" aria-label={t('post.verified')}>
+              <Icon name="checkmark-circle" size={13} color={colors.green} />
+            </View>
+          )}
+          <Text variant="meta" color={colors.textMuted} style={styles.shrinks}>
+            {place}
+          </Text>
+        </View>
+      </Touchable>
+      <View style={styles.reading}>
+        <Text variant="label" color={isFresh ? heat[occupancy].text : colors.textMuted}>
+          {t(isFresh ? 'post.fresh' : 'post.earlier')}
+        </Text>
+        <Text variant="figure" color={heat[occupancy].text}>
+          {t(`common.occupancy.${occupancy}`)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  venue: { flex: 1, justifyContent: 'center', gap: 2 },
+  name: { fontSize: 18, lineHeight: 23 },
+  place: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  shrinks: { flexShrink: 1 },
+  reading: { alignItems: 'flex-end' },
+});

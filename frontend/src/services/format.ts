@@ -1,0 +1,17 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@nightlife/contract/limits';
+import { t } from 'i18next';
+
+export function formatAge(time: string, now: number): string {
+  const age = now - Date.parse(time);
+  if (age < MINUTE_MS) return t('post.age.now');
+  if (age < HOUR_MS) return t('post.age.minutes', { count: Math.floor(age / MINUTE_MS) });
+  if (age < DAY_MS) return t('post.age.hours', { count: Math.floor(age / HOUR_MS) });
+  return t('post.age.days', { count: Math.floor(age / DAY_MS) });
+}
+
+export function formatDistance(metres: number): string {
+  const rounded = Math.max(Math.round(metres / 10) * 10, 10);
+  if (rounded < 1000) return t('post.distance.metres', { value: rounded });
+  const kilometres = rounded / 1000;
+  return t('post.distance.kilometres', { value: kilometres.toFixed(kilometres < 10 ? 1 : 0) });
+}
