@@ -3,6 +3,7 @@ import { PAYMENT_RESULTS } from '../enums';
 import { email } from '../schemas/account';
 import { id, listOf, timeInput, userIdParams } from '../schemas/common';
 import { notification } from '../schemas/notification';
+import { person } from '../schemas/person';
 import type { EndpointTable } from './endpoint';
 
 export const devEndpoints = {
@@ -11,6 +12,13 @@ export const devEndpoints = {
     access: 'dev',
     query: z.object({ to: email }),
     response: z.object({ code: z.string() }),
+  },
+  'GET /dev/people': {
+    summary: 'List the people of the demo night that one can sign in as',
+    access: 'dev',
+    response: listOf(
+      z.object({ email: z.string(), role: z.enum(['partygoer', 'host', 'moderator']), person }),
+    ),
   },
   'POST /dev/clock': {
     summary: 'Set the clock and finish the work that fell due',

@@ -10,12 +10,18 @@ import { startOutbox } from '../services/outbox/outbox';
 import type { Account } from '../services/session/account';
 import { followFeedView } from './feed-view';
 import { refreshQueries } from './query-client';
+import { keepNearbyVenues } from './venues';
 
 onCatchUp(() => refreshQueries());
 
 /** Keeps the cache and the server in step for a member. Returns the function that stops it. */
 export function startLiveData(account: Account): () => void {
-  const stops = [followFeedView(), startConnection(account), startOutbox(account)];
+  const stops = [
+    followFeedView(),
+    keepNearbyVenues(),
+    startConnection(account),
+    startOutbox(account),
+  ];
   const stop = (): void => stops.splice(0).forEach((stopOne) => stopOne());
   account.closed.addEventListener('abort', stop);
   return stop;

@@ -22,7 +22,7 @@ function nullIfGone(error: unknown): null {
   throw error;
 }
 
-function listedPosts(): Post[] {
+export function listedPosts(): Post[] {
   return queryClient
     .getQueriesData<Pages<Post>>({ queryKey: postKeys.lists })
     .flatMap(([, data]) => (data ? itemsOf(data) : []));

@@ -9,7 +9,10 @@ export const camera = {
   denied: {
     title: 'The camera is off for Nightlife',
     message: 'Allow it to show people the room as it is now, or post a photo from your library.',
+    inBrowser:
+      'Allow it with the icon beside the address in your browser, or post a photo from your library.',
     allow: 'Allow camera',
+    settings: 'Open Settings',
   },
   unavailable: {
     title: 'No camera available',
@@ -21,16 +24,15 @@ export const camera = {
     tooLarge: 'That photo could not be made small enough to send. Choose another.',
   },
   tag: {
-    title: 'Tag your photo',
     preview: 'Your photo',
     retake: 'Retake',
-    fromLibrary: 'From library',
+
     occupancy: 'How busy?',
     vibe: 'The vibe',
     optional: 'Optional',
     music: 'Music',
     genre: 'Genre',
-    musicPlaceholder: 'Or type what is playing',
+    musicPlaceholder: 'What is playing?',
     caption: 'Caption',
     captionPlaceholder: 'What should people know?',
     count: '{{length}} / {{max}}',
@@ -55,14 +57,13 @@ export const camera = {
   venue: {
     choose: 'Choose a venue',
     change: 'Venue: {{name}}. Change',
-    changeHint: 'Tap to change',
+
     finding: 'Finding where you are…',
     noneNear: 'None is close by. Search, or add this one.',
     noPosition: 'Location is off, so search by name.',
     unverified: 'Will post as “location unverified”',
   },
   problem: {
-    venue: 'Choose the venue you are at.',
     tooFar: 'You are {{distance}} away. You can post at venues within {{limit}}.',
     occupancy: 'Choose how busy it is.',
     vibe: 'Choose a vibe.',

@@ -1,1 +1,50 @@
-export const venue = {} as const;
+export const venue = {
+  credit: 'Includes venue data © OpenStreetMap contributors',
+  picker: {
+    title: 'Choose a venue',
+    search: 'Search venues',
+    add: 'Add a missing venue',
+    noneNear: 'No venues here yet. Search by name, or add the one you are at.',
+    noMatch: 'No venue has that name. Check the spelling, or add it.',
+    offline: 'The search did not get through, so only venues saved on this device are shown.',
+  },
+  add: {
+    title: 'Add a venue',
+    explanation:
+      'It is placed where you are now, and everyone can see it. Add it while you are there.',
+    name: 'Venue name',
+    address: 'Address (optional)',
+    category: 'Kind of venue',
+    submit: 'Add venue',
+    needsPosition: 'Your position is needed to place the venue. Turn location on and try again.',
+  },
+  category: { bar: 'Bar', nightclub: 'Club', pub: 'Pub', music_venue: 'Live music' },
+  directions: 'Directions',
+  postHere: 'Post here',
+  radar: { add: 'Add to My Radar', on: 'On My Radar' },
+  summary: {
+    title: 'Right now',
+    occupancy: 'Crowd',
+    vibe: 'Vibe',
+    ratio: 'Women',
+    unknown: '–',
+    percent: '{{percent}}%',
+    basis_one: 'From {{count}} post in the last 3 hours · {{age}}',
+    basis_other: 'From {{count}} posts in the last 3 hours · latest {{age}}',
+    none: 'No posts in the last 3 hours.',
+    ratioNeeds: 'The ratio shows once {{count}} posts give one.',
+  },
+  chart: { title: 'Through the night', now: 'Now', point: '{{time}}: {{occupancy}}' },
+  posts: {
+    title: 'Recent posts',
+    none: 'Nobody has posted from here in the last 24 hours. Be the first.',
+    open: '{{occupancy}}, {{vibe}}, by {{name}}, {{age}}',
+    more: 'Show more posts',
+  },
+  parties: {
+    title: 'Upcoming parties',
+    none: 'No parties are listed yet.',
+    more: 'Show more parties',
+    host: 'Host a party here',
+  },
+} as const;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CodeStep } from '../../components/account/CodeStep';
 import { EmailStep } from '../../components/account/EmailStep';
 import { LegalLinks } from '../../components/account/LegalLinks';
+import { DevPanel } from '../../components/dev/DevPanel';
 import { Screen } from '../../components/ui/Screen';
 
 export function SignInScreen(): ReactElement {
@@ -11,13 +12,16 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen scroll>
       {codeSent ? (
-        <CodeStep email={email} onChangeEmail={() => setStep({ email, codeSent: false })} />
+        <CodeStep email={email} onChangeEmail={() => setStep({ email, codeSent: false })}>
+          {(enterCode) => <DevPanel awaiting={{ email, enterCode }} />}
+        </CodeStep>
       ) : (
         <>
           <EmailStep
             initialEmail={email}
             onSent={(address) => setStep({ email: address, codeSent: true })}
           />
+          <DevPanel />
         </>
       )}
       <LegalLinks note={t('account.legal.acceptance')} />

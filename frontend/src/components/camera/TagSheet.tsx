@@ -1,0 +1,106 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../../theme/colors';
+import { GUTTER, radius, space } from '../../theme/layout';
+import { Button } from '../ui/Button';
+import { Footer } from '../ui/Footer';
+import { IconButton } from '../ui/IconButton';
+import { Photo } from '../ui/Photo';
+import { Screen } from '../ui/Screen';
+
+/** The venue, both questions and Post. The photo gets what is left, so that they need no scroll. */
+const ESSENTIALS_HEIGHT = 470;
+const PHOTO_HEIGHT = { min: 96, max: 380 };
+
+interface TagSheetProps {
+  scrollRef: Ref<ScrollView>;
+  photoUri: string;
+  isPosting: boolean;
+  onPost: () => void;
+  onRetake: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A tall sheet that slides over the photo, with Post pinned beneath it. */
+export function TagSheet({
+  scrollRef,
+  photoUri,
+  isPosting,
+  onPost,
+  onRetake,
+  onClose,
+  children,
+}: TagSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const spare = useWindowDimensions().height - ESSENTIALS_HEIGHT - top - bottom;
+  const photoHeight = Math.min(PHOTO_HEIGHT.max, Math.max(PHOTO_HEIGHT.min, spare - 40));
+
+  return (
+    <Screen
+      edgeToEdge
+      contentStyle={{ paddingTop: top }}
+      footer={
+        <Footer>
+          <Button
+            title={t('camera.tag.post')}
+            icon="paper-plane"
+            loading={isPosting}
+            onPress={onPost}
+          />
+        </Footer>
+      }
+    >
+      <Photo
+        uri={photoUri}
+        label={t('camera.tag.preview')}
+        style={[styles.photo, { height: top + photoHeight + radius.sheet }]}
+      />
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={[styles.bar, { height: photoHeight }]}>
+          <IconButton kind="overPhoto" icon="close" label={t('common.close')} onPress={onClose} />
+          <Button
+            compact
+            kind="plain"
+            accent={colors.text}
+            icon="refresh"
+            title={t('camera.tag.retake')}
+            onPress={onRetake}
+            style={styles.retake}
+          />
+        </View>
+        <View style={styles.sheet}>{children}</View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { position: 'absolute', top: 0, left: 0, right: 0 },
+  content: { flexGrow: 1 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    paddingHorizontal: GUTTER,
+    paddingTop: space.md,
+  },
+  retake: { borderRadius: radius.round, backgroundColor: colors.scrim },
+  sheet: {
+    flexGrow: 1,
+    gap: space.sm,
+    paddingHorizontal: GUTTER,
+    paddingTop: space.md,
+    paddingBottom: space.xl,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.panel,
+  },
+});

@@ -1,0 +1,99 @@
+import type { Post } from '@nightlife/contract/schemas/post';
+import { useMutation } from '@tanstack/react-query';
+import { setStringAsync } from 'expo-clipboard';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet, View } from 'react-native';
+import { useServerInfo } from '../../queries/server-info';
+import { photoUrl } from '../../services/api/media';
+import { serverUrl } from '../../services/api/server-url';
+import { savePhoto, shareView } from '../../services/sharing';
+import { showToast } from '../../store/slices/overlays';
+import { space } from '../../theme/layout';
+import { Button } from '../ui/Button';
+import { ErrorText } from '../ui/FieldFrame';
+import { Sheet } from '../ui/Sheet';
+import { ShareCard } from './ShareCard';
+
+interface ShareSheetProps {
+  post: Post;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function ShareSheet({ post, visible, onClose }: ShareSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const card = useRef<View>(null);
+  const [photo, setPhoto] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const link = `${useServerInfo()?.publicUrl ?? serverUrl()}/posts/${post.id}`;
+  const onError = (): void => showToast({ message: t('share.failed'), tone: 'error' });
+
+  const share = useMutation({
+    mutationFn: (view: View) => shareView(view, post.venue.name),
+    onError,
+  });
+  const save = useMutation({
+    mutationFn: () => savePhoto(photoUrl(post.photoKey), `nightlife-${post.id}.jpg`),
+    onSuccess(result) {
+      const action = { label: t('share.settings'), onPress: () => void Linking.openSettings() };
+      if (result === 'denied') showToast({ message: t('share.denied'), tone: 'error', action });
+      else showToast({ message: t('share.saved'), tone: 'success' });
+    },
+    onError,
+  });
+  const copyLink = async (): Promise<void> => {
+    if (await setStringAsync(link)) showToast({ message: t('share.copied'), tone: 'success' });
+    else onError();
+  };
+
+  return (
+    <Sheet
+      visible={visible}
+      title={t('share.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            title={t('share.share')}
+            icon="share-outline"
+            disabled={photo !== 'loaded'}
+            loading={share.isPending}
+            onPress={() => card.current && share.mutate(card.current)}
+          />
+          <View style={styles.others}>
+            <Button
+              compact
+              kind="secondary"
+              icon="download-outline"
+              title={t('share.save')}
+              loading={save.isPending}
+              onPress={() => save.mutate()}
+              style={styles.other}
+            />
+            <Button
+              compact
+              kind="secondary"
+              icon="link-outline"
+              title={t('share.copyLink')}
+              onPress={() => void copyLink().catch(onError)}
+              style={styles.other}
+            />
+          </View>
+        </>
+      }
+    >
+      <ShareCard
+        ref={card}
+        post={post}
+        onLoad={() => setPhoto('loaded')}
+        onError={() => setPhoto('failed')}
+      />
+      {photo === 'failed' && <ErrorText message={t('share.photoFailed')} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  others: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  other: { flexGrow: 1 },
+});
