@@ -1,0 +1,57 @@
+import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { Client } from '../../backend/test/support/client';
+import { Person, type SignUpOptions } from '../../backend/test/support/person';
+import { freePort, Program } from '../../backend/test/support/services/program';
+
+const SERVE = fileURLToPath(new URL('../../backend/dist/serve.js', import.meta.url));
+const MODERATOR_EMAIL = 'moderator@example.com';
+
+export interface ServerOptions {
+  demo?: boolean;
+  settings?: Record<string, string>;
+}
+
+/** The built server in a process of its own, on an empty database. A restart keeps the port. */
+export class AppServer {
+  readonly nobody = new Client(this);
+
+  private constructor(
+    readonly url: string,
+    private readonly dataDir: string,
+    private readonly program: Program,
+  ) {}
+
+  static async create({ demo, settings }: ServerOptions = {}) {
+    const PORT = String(await freePort());
+    const DATA_DIR = await mkdtemp(join(tmpdir(), 'nightlife-e2e-'));
+    await cp(process.env.TEMPLATE_DIR!, DATA_DIR, { recursive: true });
+    const program = new Program(
+      [process.execPath, SERVE, ...(demo ? ['--demo'] : [])],
+      (output) => output.includes('Listening on'),
+      { env: { APP_MODE: 'dev', PORT, DATA_DIR, MODERATOR_EMAILS: MODERATOR_EMAIL, ...settings } },
+    );
+    return new AppServer(`http://127.0.0.1:${PORT}`, DATA_DIR, await program.start());
+  }
+
+  get output() {
+    return this.program.output;
+  }
+
+  start = () => this.program.start();
+  stop = () => this.program.stop('SIGTERM');
+
+  async remove() {
+    await this.program.stop();
+    await rm(this.dataDir, { recursive: true, force: true });
+  }
+
+  signIn = (email?: string) => Person.signIn(this, email);
+  signUp = (options?: SignUpOptions) => Person.signUp(this, options);
+  moderator = () => this.signUp({ email: MODERATOR_EMAIL, displayName: 'Moderator' });
+
+  setClock = (now: Date | string) =>
+    this.nobody.call('POST /dev/clock', { body: { now: new Date(now).toISOString() } });
+}

@@ -1,0 +1,98 @@
+import type { Point } from '@nightlife/contract/rules/distance';
+import type {
+  Browser,
+  BrowserContext,
+  BrowserContextOptions,
+  Page,
+  WebSocketRoute,
+} from '@playwright/test';
+import { Person } from '../../backend/test/support/person';
+import type { AppServer } from './app-server';
+import type { Watchdog } from './watchdog';
+
+const API = '**/api/**';
+
+export interface DeviceOptions extends BrowserContextOptions {
+  /** Who is signed in. Each device gets a session of its own. */
+  person?: Person;
+  /** Where the device is. Left out, location is denied. */
+  at?: Point & { accuracy?: number };
+  path?: string;
+}
+
+async function storageOf(server: AppServer, person: Person) {
+  const { accessToken, refreshToken } = await Person.signIn(server, person.email);
+  const localStorage = [{ name: 'tokens', value: JSON.stringify({ accessToken, refreshToken }) }];
+  return { cookies: [], origins: [{ origin: server.url, localStorage }] };
+}
+
+/** One phone: a browser context with its own storage, position and network. */
+export class Device {
+  page!: Page;
+  private socketIsBlocked = false;
+  private readonly sockets = new Set<WebSocketRoute>();
+
+  private constructor(
+    readonly context: BrowserContext,
+    private readonly watchdog: Watchdog,
+  ) {}
+
+  static async open(
+    browser: Browser,
+    server: AppServer,
+    watchdog: Watchdog,
+    options: DeviceOptions,
+  ) {
+    const { person, at, path, ...contextOptions } = options;
+    const context = await browser.newContext({
+      baseURL: server.url,
+      storageState: person && (await storageOf(server, person)),
+      geolocation: at && { latitude: at.lat, longitude: at.lng, accuracy: at.accuracy ?? 20 },
+      permissions: at ? ['camera', 'geolocation'] : ['camera'],
+      ...contextOptions,
+    });
+    watchdog.watch(context);
+    const device = new Device(context, watchdog);
+    await context.routeWebSocket(/./, (socket) => device.relay(socket));
+    await device.relaunch(path);
+    return device;
+  }
+
+  private relay(socket: WebSocketRoute) {
+    this.watchdog.noteRequest(socket.url());
+    if (this.socketIsBlocked) return void socket.close();
+    socket.connectToServer();
+    this.sockets.add(socket);
+  }
+
+  /** Kills the app and opens it again. Storage stays. */
+  async relaunch(path = '/') {
+    await this.page?.close();
+    this.sockets.clear();
+    this.page = await this.context.newPage();
+    await this.page.goto(path);
+    return this.page;
+  }
+
+  async dropSocket() {
+    this.socketIsBlocked = true;
+    await Promise.all([...this.sockets].map((socket) => socket.close()));
+    this.sockets.clear();
+  }
+
+  restoreSocket() {
+    this.socketIsBlocked = false;
+  }
+
+  /** The server is out of reach, but the app's own files still load, as they would on a phone. */
+  async goOffline() {
+    this.watchdog.allowErrors(/ERR_INTERNET_DISCONNECTED/);
+    await this.context.route(API, (route) => route.abort('internetdisconnected'));
+    await this.dropSocket();
+  }
+
+  async goOnline() {
+    await this.context.unroute(API);
+    this.restoreSocket();
+  }
+}

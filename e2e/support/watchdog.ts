@@ -1,0 +1,41 @@
+import type { BrowserContext } from '@playwright/test';
+
+/** Collects console errors and requests to strangers, which fail a test that did not declare them. */
+export class Watchdog {
+  private readonly errors: string[] = [];
+  private readonly requestedOrigins = new Set<string>();
+  private readonly expectedErrors: RegExp[] = [];
+  private readonly ownOrigins = new Set<string>();
+
+  allowErrors(...patterns: RegExp[]) {
+    this.expectedErrors.push(...patterns);
+  }
+
+  /** For a server that the test started. */
+  allowOrigin(url: string) {
+    this.ownOrigins.add(new URL(url).origin);
+  }
+
+  watch(context: BrowserContext) {
+    context.on('weberror', (error) => this.errors.push(String(error.error().stack)));
+    context.on('console', (message) => {
+      if (message.type() === 'error')
+        this.errors.push(`${message.text()} ${message.location().url}`);
+    });
+    context.on('request', (request) => this.noteRequest(request.url()));
+  }
+
+  noteRequest(url: string) {
+    const address = url.replace(/^ws/, 'http');
+    if (address.startsWith('http')) this.requestedOrigins.add(new URL(address).origin);
+  }
+
+  get surprises() {
+    return [
+      ...this.errors.filter((text) => !this.expectedErrors.some((pattern) => pattern.test(text))),
+      ...[...this.requestedOrigins]
+        .filter((origin) => !this.ownOrigins.has(origin))
+        .map((origin) => `A request went to ${origin}`),
+    ];
+  }
+}
