@@ -40,6 +40,7 @@ async function serveApi(
 
   const routes = features
     .flatMap((feature) => feature.routes ?? [])
+    .map((route) => features.reduce((inner, { wrapRoute }) => wrapRoute?.(inner) ?? inner, route))
     .filter(({ key }) => config.isDev || endpoints[key].access !== 'dev');
   for (const [isRaw, acceptBodies] of [
     [false, acceptJsonAndUploads],

@@ -14,6 +14,8 @@ export interface Feature extends LiveHooks {
   jobs?: Runnable[];
   /** Runs before the server listens. It may return what to call at shutdown. */
   start?(context: Context, io: LiveServer): void | Stop | Promise<void | Stop>;
+  /** Replaces another feature's route, as the demo does to prepare a night first. */
+  wrapRoute?(route: Route): Route;
   /** Adds what the contract does not describe, such as an HTML page, under /api. */
   extendApi?(api: FastifyInstance, context: Context): void;
 }
