@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { isCurrency } from '@nightlife/contract/rules/currencies';
 import { z } from 'zod';
 import { OperatorError } from './errors';
 import { WEB_DIR } from './paths';
@@ -52,6 +53,10 @@ const settingsSchema = z.object({
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
 
+  DEFAULT_CURRENCY: z
+    .string()
+    .refine(isCurrency, 'must be a currency code such as EUR')
+    .default('USD'),
   PAYMENT_MODULE: z.string().optional(),
   PUSH_MODULE: z.string().optional(),
 });

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Bus } from './adapters/bus';
 import type { Mailer } from './adapters/mail/mailer';
+import type { PaymentProvider } from './adapters/payments/payment-provider';
 import type { Storage } from './adapters/storage/storage';
 import type { Clock } from './clock';
 import type { Config } from './config';
@@ -22,6 +23,8 @@ export interface Context {
   bus: Bus;
   mailer: Mailer;
   storage: Storage;
+  /** Null in production until the operator supplies a module. */
+  payments: PaymentProvider | null;
   /** Signs tokens and keys hashes. */
   secret: Buffer;
   /** Where users reach this server, with no trailing slash. */

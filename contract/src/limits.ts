@@ -19,6 +19,7 @@ export const VENUES_PER_DAY = 5;
 export const MIN_POSTS_FOR_RATIO = 3;
 export const TEXTS_BEFORE_REPLY = 3;
 export const MAX_TICKETS_PER_ORDER = 10;
+export const MAX_OFFERS_PER_KIND = 20;
 export const REPORTS_TO_HIDE = 3;
 
 export const PHOTO_MAX_SIDE_PX = 1600;

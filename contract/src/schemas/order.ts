@@ -13,6 +13,8 @@ export const orderInput = z.object({
   itemId: id,
   quantity: z.int().min(1, QUANTITY_MESSAGE).max(MAX_TICKETS_PER_ORDER, QUANTITY_MESSAGE),
   partySize: z.int32().min(1).nullish(),
+  /** The total that the buyer was shown. Another total refuses the order. */
+  expectedTotalMinor: count.optional(),
 });
 export type OrderInput = z.infer<typeof orderInput>;
 
@@ -71,3 +73,4 @@ export const checkInInput = z
     count: z.int32().min(1).default(1),
   })
   .refine(({ qrCode, orderId }) => !qrCode !== !orderId, 'Give either a code or an order.');
+export type CheckInInput = z.infer<typeof checkInInput>;

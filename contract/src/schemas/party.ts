@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import { HOST_ROLES, PARTY_STATUSES, RSVP_STATUSES } from '../enums';
-import { TEXT_LIMITS } from '../limits';
+import { MAX_OFFERS_PER_KIND, TEXT_LIMITS } from '../limits';
 import { username } from './account';
 import { count, id, mediaKey, pageQuery, scopeQuery, text, timeInput, timestamp } from './common';
 import { currency, tablePackage, tablePackageInput, ticketType, ticketTypeInput } from './offer';
 import { person, relatedPerson } from './person';
 import { venue } from './venue';
 
-const MAX_OFFERS_PER_KIND = 20;
 const MAX_CO_HOSTS = 20;
 
 export const hostRole = z.enum(HOST_ROLES);

@@ -13,6 +13,8 @@ export interface Runnable {
 export interface Job<Payload> extends Runnable {
   /** Call it in the transaction whose commit makes the work necessary. */
   enqueue(context: Context, payload: Payload, runAt?: Date): Promise<void>;
+  /** One statement for up to some thousands of jobs. */
+  enqueueMany(context: Context, payloads: Payload[], runAt?: Date): Promise<void>;
 }
 
 /** Lets a commit start its jobs at once, with no wait for the next poll. */
@@ -26,15 +28,20 @@ export function defineJob<Payload>(
   name: string,
   run: (context: Context, payload: Payload) => Promise<unknown>,
 ): Job<Payload> {
+  async function enqueueMany(context: Context, values: Payload[], runAt?: Date): Promise<void> {
+    if (values.length === 0) return;
+    const due = runAt ?? context.clock.now();
+    await context.db
+      .insert(jobs)
+      .values(values.map((value) => ({ id: newId(), name, payload: { value }, runAt: due })));
+    if (!runAt) afterCommit(context, () => jobBell(context).ring());
+  }
+
   return {
     name,
     run: (context, payload) => run(context, payload as Payload),
-    async enqueue(context, value, runAt) {
-      await context.db
-        .insert(jobs)
-        .values({ id: newId(), name, payload: { value }, runAt: runAt ?? context.clock.now() });
-      if (!runAt) afterCommit(context, () => jobBell(context).ring());
-    },
+    enqueue: (context, value, runAt) => enqueueMany(context, [value], runAt),
+    enqueueMany,
   };
 }
 

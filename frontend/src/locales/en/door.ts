@@ -1,1 +1,41 @@
-export const door = {} as const;
+export const door = {
+  title: 'Door',
+  mode: 'How to admit',
+  scan: 'Scan',
+  list: 'Guest list',
+  viewfinder: 'Camera view for scanning tickets',
+  aim: 'Hold the guest’s QR code in view.',
+  torch: 'Light',
+  inside: '{{admitted}} of {{guests}} inside',
+  progress: '{{admitted}} of {{admits}}',
+  admit: 'Admit',
+  admitGuest: 'Admit {{name}}',
+  admitOne: 'Admit one more',
+  admitAll: 'Admit all',
+  next: 'Next guest',
+  checking: 'Checking',
+  verdict: {
+    admitted: 'Admitted',
+    used: 'Already used',
+    invalid: 'Not valid',
+    unchecked: 'Not checked',
+  },
+  camera: {
+    title: 'The camera is not available',
+    message: 'Allow the camera in your settings to scan tickets, or pick guests from the list.',
+  },
+
+  reservations: {
+    title: 'Reservations',
+    openDoor: 'Open the door',
+    search: 'Search guests',
+    tickets: 'Tickets',
+    tables: 'Tables',
+    admitted: 'Inside',
+    revenue: 'Sales',
+    emptyTitle: 'No reservations yet',
+    emptyMessage: 'Guests appear here as soon as they book a ticket or a table.',
+    noMatchTitle: 'Nobody by that name',
+    noMatchMessage: 'Try their username, or the name of the ticket.',
+  },
+} as const;

@@ -1,0 +1,88 @@
+import type { TicketType } from '@nightlife/contract/schemas/offer';
+import type { Party } from '@nightlife/contract/schemas/party';
+import { eq, inArray } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { offers } from '../../db/schema/orders';
+import { parties } from '../../db/schema/parties';
+import { users } from '../../db/schema/users';
+import {
+  availableOf,
+  awaitsApproval,
+  findOffers,
+  heldCount,
+  isSelling,
+  salesColumns,
+  type Sales,
+  type StockedOffer,
+} from './sales';
+
+export type PartyOffers = Pick<
+  Party,
+  'ticketTypes' | 'tablePackages' | 'priceFromMinor' | 'soldOut' | 'awaitingHostApproval'
+>;
+
+interface OfferRow {
+  offer: StockedOffer;
+  sales: Sales;
+}
+
+function toTicketType(context: Context, { offer, sales }: OfferRow): TicketType {
+  return {
+    id: offer.id,
+    name: offer.name,
+    priceMinor: offer.priceMinor,
+    currency: sales.currency ?? context.config.DEFAULT_CURRENCY,
+    quantity: offer.quantity,
+    sold: offer.sold,
+    available: availableOf(offer),
+    onSale: isSelling(context, sales) && !awaitsApproval(context, sales, offer),
+  };
+}
+
+function summarize(context: Context, rows: OfferRow[]): PartyOffers {
+  const ticketTypes = rows
+    .filter(({ offer }) => offer.kind === 'ticket')
+    .map((row) => toTicketType(context, row));
+  const tablePackages = rows
+    .filter(({ offer }) => offer.kind === 'table')
+    .map((row) => ({
+      ...toTicketType(context, row),
+      minSpendMinor: row.offer.minSpendMinor ?? 0,
+      capacity: row.offer.capacity ?? 1,
+    }));
+  const inStock = [...ticketTypes, ...tablePackages].filter(({ available }) => available > 0);
+  const prices = inStock.filter(({ onSale }) => onSale).map(({ priceMinor }) => priceMinor);
+  return {
+    ticketTypes,
+    tablePackages,
+    priceFromMinor: prices.length > 0 ? Math.min(...prices) : null,
+    soldOut: rows.length > 0 && inStock.length === 0,
+    awaitingHostApproval: rows.some(({ offer, sales }) => awaitsApproval(context, sales, offer)),
+  };
+}
+
+/** Loads the offers of any number of parties in one query, and returns a look-up by party. */
+export async function readOffers(
+  context: Context,
+  partyIds: string[],
+): Promise<(partyId: string) => PartyOffers> {
+  const found = await context.db
+    .select({ offer: offers, held: heldCount(context), sales: salesColumns })
+    .from(offers)
+    .innerJoin(parties, eq(parties.id, offers.partyId))
+    .leftJoin(users, eq(users.id, parties.createdBy))
+    .where(inArray(offers.partyId, partyIds))
+    .orderBy(offers.position);
+  const rows = found.map(({ offer, held, sales }) => ({ offer: { ...offer, held }, sales }));
+  return (partyId) =>
+    summarize(
+      context,
+      rows.filter(({ offer }) => offer.partyId === partyId),
+    );
+}
+
+/** Tells whether anyone has bought, or is paying for, something at this party. */
+export async function hasSales(context: Context, partyId: string): Promise<boolean> {
+  const stocked = await findOffers(context, eq(offers.partyId, partyId));
+  return stocked.some(({ sold, held }) => sold + held > 0);
+}

@@ -1,0 +1,79 @@
+import { eq, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { offers, orders } from '../../db/schema/orders';
+import { parties } from '../../db/schema/parties';
+import { users } from '../../db/schema/users';
+
+/** What decides whether a party sells. The seller is its creator: join `users` on `createdBy`. */
+export const salesColumns = {
+  partyId: parties.id,
+  title: parties.title,
+  status: parties.status,
+  endsAt: parties.endsAt,
+  currency: parties.currency,
+  sellerId: parties.createdBy,
+  sellerBannedAt: users.bannedAt,
+  sellerApprovedAt: users.approvedToSellAt,
+};
+
+export interface Sales {
+  partyId: string;
+  title: string;
+  status: (typeof parties.$inferSelect)['status'];
+  endsAt: Date;
+  currency: string | null;
+  sellerId: string | null;
+  sellerBannedAt: Date | null;
+  sellerApprovedAt: Date | null;
+}
+
+export type Offer = typeof offers.$inferSelect;
+export type StockedOffer = Offer & { held: number };
+
+/** Every change to a party's stock or orders takes this lock first, so they happen one at a time. */
+export async function lockSales(context: Context, partyId: string): Promise<Sales | undefined> {
+  await context.db
+    .select({ id: parties.id })
+    .from(parties)
+    .where(eq(parties.id, partyId))
+    .for('no key update');
+  // Read apart from the lock: a join that had to wait would keep its stale seller.
+  const [sales] = await context.db
+    .select(salesColumns)
+    .from(parties)
+    .leftJoin(users, eq(users.id, parties.createdBy))
+    .where(eq(parties.id, partyId));
+  return sales;
+}
+
+export function isSelling(context: Context, sales: Sales): boolean {
+  const hasSeller = sales.sellerId !== null && sales.sellerBannedAt === null;
+  return hasSeller && sales.status === 'published' && context.clock.now() < sales.endsAt;
+}
+
+export function awaitsApproval(context: Context, sales: Sales, offer: Offer): boolean {
+  return offer.priceMinor > 0 && sales.sellerApprovedAt === null && !context.config.isDev;
+}
+
+/** How many of an offer are in unexpired holds. */
+export function heldCount(context: Context): SQL<number> {
+  const holds = sql`select coalesce(sum(${orders.quantity}), 0) from ${orders}
+    where ${orders.itemId} = ${offers.id} and ${orders.status} = 'pending'
+      and ${orders.holdExpiresAt} > ${context.clock.now()}`;
+  return sql`(${holds})`.mapWith(Number);
+}
+
+export async function findOffers(
+  context: Context,
+  where: SQL | undefined,
+): Promise<StockedOffer[]> {
+  const rows = await context.db
+    .select({ offer: offers, held: heldCount(context) })
+    .from(offers)
+    .where(where);
+  return rows.map(({ offer, held }) => ({ ...offer, held }));
+}
+
+export function availableOf({ quantity, sold, held }: StockedOffer): number {
+  return Math.max(0, quantity - sold - held);
+}

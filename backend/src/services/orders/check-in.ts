@@ -1,0 +1,53 @@
+import type { CheckInInput, Reservation } from '@nightlife/contract/schemas/order';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { orders } from '../../db/schema/orders';
+import { conflict, notFound, type ApiError } from '../../errors';
+import { requireHost } from './hosts';
+import { transact } from '../transact';
+import type { Viewer } from '../auth/viewer';
+import { tellBuyers, tellHosts } from './order-events';
+import { findReservations } from './reservations';
+
+function refusalOf({ status, admits, admitted, buyer, itemName }: Reservation): ApiError {
+  const guest = buyer ? `${buyer.displayName}, ${itemName}` : itemName;
+  if (status !== 'paid') return conflict(`${guest}: this order was cancelled.`, 'ticket_void');
+  const inside = `${guest}: ${admitted} of ${admits} already in.`;
+  return conflict(inside, admitted === admits ? 'already_used' : 'too_many_guests');
+}
+
+export async function checkIn(
+  context: Context,
+  viewer: Viewer,
+  partyId: string,
+  { qrCode, orderId, count }: CheckInInput,
+): Promise<Reservation> {
+  await requireHost(context, viewer, partyId);
+  const presented = and(
+    eq(orders.partyId, partyId),
+    isNotNull(orders.qrCode),
+    orderId ? eq(orders.id, orderId) : eq(orders.qrCode, qrCode ?? ''),
+  );
+
+  return transact(context, async (tx) => {
+    // One conditional update, so that two doors cannot both take the last place.
+    const [admitted] = await tx.db
+      .update(orders)
+      .set({ admitted: sql`${orders.admitted} + ${count}` })
+      .where(
+        and(
+          presented,
+          eq(orders.status, 'paid'),
+          sql`${orders.admits} - ${orders.admitted} >= ${count}`,
+        ),
+      )
+      .returning({ id: orders.id });
+    const [reservation] = await findReservations(tx, presented, 1);
+    if (!reservation) throw notFound('This is not a ticket for this party.', 'unknown_ticket');
+    if (!admitted) throw refusalOf(reservation);
+
+    await tellBuyers(tx, [admitted.id]);
+    await tellHosts(tx, partyId);
+    return reservation;
+  });
+}

@@ -1,0 +1,36 @@
+import type { Order } from '@nightlife/contract/schemas/order';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { orders } from '../../db/schema/orders';
+import { notFound } from '../../errors';
+import { decodeCursor, timeAndIdCursor, toPage, type Page } from '../cursor';
+import type { Viewer } from '../auth/viewer';
+import { findOrders } from './order-view';
+
+export const ORDERS_PAGE_SIZE = 50;
+
+export function olderThan(cursor: string | undefined): SQL | undefined {
+  const last = decodeCursor(cursor, timeAndIdCursor);
+  return last && sql`(${orders.createdAt}, ${orders.id}) < (${last[0]}, ${last[1]})`;
+}
+
+export async function getOrder(context: Context, viewer: Viewer, orderId: string): Promise<Order> {
+  const own = and(eq(orders.id, orderId), eq(orders.userId, viewer.id));
+  const [found] = await findOrders(context, own, 1);
+  if (!found) throw notFound('That order was not found.');
+  return found.order;
+}
+
+export async function listOrders(
+  context: Context,
+  viewer: Viewer,
+  { cursor }: { cursor?: string },
+): Promise<Page<Order>> {
+  const own = and(eq(orders.userId, viewer.id), olderThan(cursor));
+  const found = await findOrders(context, own, ORDERS_PAGE_SIZE + 1);
+  return toPage(
+    found.map(({ order }) => order),
+    ORDERS_PAGE_SIZE,
+    ({ createdAt, id }) => [createdAt, id],
+  );
+}
