@@ -1,6 +1,7 @@
 import type { Me, NotificationSettings } from '@nightlife/contract/schemas/account';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { request } from '../services/api/request';
+import { serverNow } from '../services/api/server-clock';
 import { signIn, signOut } from '../services/session/session';
 import { showError } from '../store/slices/overlays';
 import { cacheMe } from './me';
@@ -32,4 +33,14 @@ export function useSaveNotifications(): UseMutationResult<
 export async function deleteAccount(): Promise<void> {
   await request('DELETE /me');
   await signOut();
+}
+
+/** Paid orders that would still let someone in. */
+export async function countUnusedOrders(cursor?: string): Promise<number> {
+  const { items, nextCursor } = await request('GET /orders', { query: { cursor } });
+  const unused = items.filter(
+    ({ status, admitted, admits, party }) =>
+      status === 'paid' && admitted < admits && Date.parse(party.endsAt) > serverNow(),
+  );
+  return unused.length + (nextCursor ? await countUnusedOrders(nextCursor) : 0);
 }

@@ -1,1 +1,40 @@
-export const profile = {} as const;
+export const profile = {
+  title: 'Profile',
+  handle: '@{{username}}',
+  posts_one: 'Post',
+  posts_other: 'Posts',
+  friends_one: 'Friend',
+  friends_other: 'Friends',
+  postsHeading: 'Posts',
+  postAt: 'Post at {{venue}}, {{occupancy}}',
+  orders: 'Orders',
+  message: 'Message',
+  report: 'Report',
+  empty: {
+    own: 'Photos that you post appear here.',
+    ownAction: 'Post a photo',
+    friend: 'No posts yet.',
+    stranger: 'Nothing from the last 24 hours. Friends see older posts too.',
+  },
+  friendship: {
+    add: 'Add friend',
+    addNamed: 'Add {{name}} as a friend',
+    accept: 'Accept',
+    acceptNamed: 'Accept {{name}}',
+    declineNamed: 'Decline {{name}}',
+    pending: 'Pending',
+    withdrawNamed: 'Pending: withdraw your request to {{name}}',
+    friends: 'Friends',
+    friendsNamed: 'Friends: unfriend {{name}}',
+    endTitle: 'Unfriend {{name}}?',
+    endMessage: 'You leave each other’s Radar. They are not told.',
+    end: 'Unfriend',
+  },
+  block: {
+    action: 'Block',
+    title: 'Block {{name}}?',
+    message:
+      'You will not see each other anywhere in the app, and your friendship and chat end. You can unblock in Settings.',
+    done: 'Blocked {{name}}',
+  },
+} as const;

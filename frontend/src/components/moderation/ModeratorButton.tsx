@@ -1,0 +1,46 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { confirm, showError, showToast } from '../../store/slices/overlays';
+import { colors } from '../../theme/colors';
+import { Button, type ButtonProps } from '../ui/Button';
+
+interface ModeratorButtonProps extends Omit<ButtonProps, 'onPress'> {
+  /** Asked first, for an action that cannot simply be taken back. */
+  question?: { title: string; message: string };
+  act: () => Promise<void>;
+  done: string;
+}
+
+export function ModeratorButton({
+  question,
+  act,
+  done,
+  ...button
+}: ModeratorButtonProps): ReactElement {
+  const { mutate, isPending } = useMutation({
+    mutationFn: act,
+    onSuccess: () => showToast({ message: done, tone: 'success' }),
+    onError: showError,
+  });
+  const press = async (): Promise<void> => {
+    if (
+      !question ||
+      (await confirm({
+        ...question,
+        confirmLabel: button.title,
+        destructive: button.kind === 'danger',
+      }))
+    )
+      mutate();
+  };
+  return (
+    <Button
+      compact
+      kind="tinted"
+      accent={colors.staff}
+      {...button}
+      loading={isPending}
+      onPress={press}
+    />
+  );
+}

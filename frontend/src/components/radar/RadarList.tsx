@@ -1,0 +1,67 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../theme/colors';
+import { CARD_GAP, GUTTER } from '../../theme/layout';
+import { RelatedPersonRow } from '../people/RelatedPersonRow';
+import { useBottomClearance } from '../ui/Screen';
+import { SectionBreak } from '../ui/SectionBreak';
+import { FriendRow } from './FriendRow';
+import type { RadarRow } from './radar-rows';
+import { VenueRow } from './VenueRow';
+
+const ACCENTS = {
+  incoming: colors.pink,
+  out: colors.green,
+  venues: colors.orange,
+  friends: colors.purple,
+  requested: colors.textMuted,
+};
+
+function RowContent({ row, now }: { row: RadarRow; now: number }): ReactElement {
+  const { t } = useTranslation();
+  switch (row.type) {
+    case 'heading':
+      return (
+        <SectionBreak label={t(`radar.sections.${row.section}`)} accent={ACCENTS[row.section]} />
+      );
+    case 'request':
+      return <RelatedPersonRow person={row.person} />;
+    case 'friend':
+      return <FriendRow friend={row.friend} now={now} />;
+    case 'venue':
+      return <VenueRow entry={row.entry} now={now} />;
+  }
+}
+
+interface RadarListProps {
+  rows: RadarRow[];
+  now: number;
+  empty: ReactElement;
+  footer: ReactElement | null;
+}
+
+export function RadarList({ rows, now, empty, footer }: RadarListProps): ReactElement {
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      // The key stops a recycled row from showing up half swiped.
+      renderItem={({ item }) => (
+        <View key={item.key} style={item.type !== 'heading' && styles.card}>
+          <RowContent row={item} now={now} />
+        </View>
+      )}
+      ListEmptyComponent={empty}
+      ListFooterComponent={footer}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: useBottomClearance() }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingBottom: CARD_GAP } });

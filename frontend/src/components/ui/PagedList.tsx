@@ -1,0 +1,47 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CARD_GAP, GUTTER } from '../../theme/layout';
+import { QueryState } from './QueryState';
+import { useBottomClearance } from './Screen';
+
+interface PagedListProps<Item> {
+  query: UseInfiniteQueryResult<Item[]>;
+  keyOf: (item: Item) => string;
+  empty: ReactElement;
+  children: (item: Item) => ReactElement;
+}
+
+/** A plain column of cards that loads more at its end, with every state of its query. */
+export function PagedList<Item>({
+  query,
+  keyOf,
+  empty,
+  children,
+}: PagedListProps<Item>): ReactElement {
+  const paddingBottom = useBottomClearance();
+  return (
+    <QueryState query={query}>
+      {(items) => (
+        <FlashList
+          data={items}
+          keyExtractor={keyOf}
+          // The key stops a recycled row from carrying one item's pending action over to another.
+          renderItem={({ item }) => (
+            <View key={keyOf(item)} style={styles.item}>
+              {children(item)}
+            </View>
+          )}
+          onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+          ListEmptyComponent={empty}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingBottom }}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({ item: { paddingHorizontal: GUTTER, paddingBottom: CARD_GAP } });
