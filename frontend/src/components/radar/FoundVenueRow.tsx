@@ -1,31 +1,29 @@
-import type { NearbyVenue } from '@nightlife/contract/schemas/venue';
+import { distanceM } from '@nightlife/contract/rules/distance';
+import type { VenueRef } from '@nightlife/contract/schemas/venue';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSetRadarVenue } from '../../queries/radar';
+import { useIsOnRadar, useSetRadarVenue } from '../../queries/radar';
 import { formatDistance } from '../../services/format';
+import { useDeviceLocation } from '../../store/slices/location';
 import { colors } from '../../theme/colors';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
 
-export function FoundVenueRow({
-  venue,
-  onRadar,
-}: {
-  venue: NearbyVenue;
-  onRadar: boolean;
-}): ReactElement {
+export function FoundVenueRow({ venue }: { venue: VenueRef }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { id: venueId, name, city } = venue;
   const setVenue = useSetRadarVenue();
-  const { id: venueId, name, city, distanceM } = venue;
+  const onRadar = useIsOnRadar(venueId);
+  const device = useDeviceLocation((location) => location.point);
   return (
     <Panel flush>
       <Row
         icon="location-outline"
         title={name}
-        subtitle={distanceM === null ? city : `${city} · ${formatDistance(distanceM)}`}
+        subtitle={device ? `${city} · ${formatDistance(distanceM(device, venue))}` : city}
         onPress={() => navigation.navigate('Venue', { venueId })}
         actions={
           <Button

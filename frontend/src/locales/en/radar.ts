@@ -1,9 +1,10 @@
 export const radar = {
   title: 'My Radar',
-  subtitle: 'The people and places you follow',
+  subtitle: 'Your people and places',
   outCount_one: '{{count}} friend is out now',
   outCount_other: '{{count}} friends are out now',
-  showFeed: 'Show Radar posts',
+  posts: 'Posts',
+  showPosts: 'Show Radar posts',
   search: 'Add friends and venues',
   sections: {
     incoming: 'Friend requests',

@@ -1,6 +1,76 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { OfflineBanner } from '../../components/feed/OfflineBanner';
+import { radarRows, withoutStaleReadings } from '../../components/radar/radar-rows';
+import { RadarList } from '../../components/radar/RadarList';
+import { RadarSearch } from '../../components/radar/RadarSearch';
+import { SuggestedVenues } from '../../components/radar/SuggestedVenues';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Header } from '../../components/ui/Header';
+import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
+import { SearchField } from '../../components/ui/SearchField';
+import { useDebounced } from '../../components/ui/use-debounced';
+import { useNow } from '../../components/ui/use-now';
+import { useLiveRadar } from '../../queries/radar';
+import type { ScreenProps } from '../../routes';
+import { showRadar } from '../../store/slices/view';
+import { colors } from '../../theme/colors';
+import { GUTTER, space } from '../../theme/layout';
 
-export function RadarScreen(): ReactElement {
-  return <Screen />;
+/** A Radar with this many venues needs no more suggestions. */
+const ENOUGH_VENUES = 5;
+
+export function RadarScreen({ navigation }: ScreenProps<'Radar'>): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const search = useDebounced(text.trim());
+  const now = useNow();
+  const query = useLiveRadar(useIsFocused());
+  const radar = useMemo(() => query.data && withoutStaleReadings(query.data, now), [query.data, now]);
+  const outCount = radar?.friends.filter((friend) => friend.outAt).length ?? 0;
+
+  const showPosts = (): void => {
+    showRadar(true);
+    navigation.popTo('Tabs', { screen: 'Feed' });
+  };
+
+  return (
+    <GestureHandlerRootView>
+      <Screen
+        header={
+          <Header
+            title={t('radar.title')}
+            subtitle={outCount > 0 ? t('radar.outCount', { count: outCount }) : t('radar.subtitle')}
+            actions={<Button compact kind="tinted" title={t('radar.posts')} label={t('radar.showPosts')} onPress={showPosts} />}
+          />
+        }
+      >
+        <OfflineBanner />
+        <View style={styles.search}>
+          <SearchField label={t('radar.search')} value={text} onChangeText={setText} />
+        </View>
+        {text && search ? (
+          <RadarSearch text={search} />
+        ) : (
+          <QueryState query={{ data: radar, error: query.error, refetch: query.refetch }}>
+            {(current) => (
+              <RadarList
+                rows={radarRows(current)}
+                now={now}
+                empty={<EmptyState icon="radio-outline" accent={colors.pink} title={t('radar.empty.title')} message={t('radar.empty.message')} />}
+                footer={current.venues.length < ENOUGH_VENUES ? <SuggestedVenues followed={current.venues} /> : null}
+              />
+            )}
+          </QueryState>
+        )}
+      </Screen>
+    </GestureHandlerRootView>
+  );
 }
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: GUTTER, paddingBottom: space.sm } });
