@@ -31,10 +31,22 @@ function refreshIfOnRadar({ venue, author }: Post): void {
   if (isOnRadar) void refreshRadar();
 }
 
-/** The Radar with its readings kept current for as long as the caller is mounted. */
-export function useLiveRadar(): UseQueryResult<Radar> {
-  useEffect(() => onLiveEvent('post.new', refreshIfOnRadar), []);
-  return useQuery({ ...radarQuery, refetchInterval: READINGS_REFRESH_MS });
+/** The Radar, with its readings kept current while it is on screen. */
+export function useLiveRadar(isShown: boolean): UseQueryResult<Radar> {
+  useEffect(() => {
+    if (!isShown) return;
+    const stops = [
+      onLiveEvent('post.new', refreshIfOnRadar),
+      onLiveEvent('post.removed', refreshRadar),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [isShown]);
+  return useQuery({ ...radarQuery, enabled: isShown, refetchInterval: READINGS_REFRESH_MS });
+}
+
+export function useIsOnRadar(venueId: string): boolean {
+  const select = ({ venues }: Radar): boolean => venues.some(({ venue }) => venue.id === venueId);
+  return useQuery({ ...radarQuery, staleTime: Infinity, select }).data ?? false;
 }
 
 /** How many friend requests wait for an answer. */

@@ -26,14 +26,22 @@ export function RadarSearch({ text }: { text: string }): ReactElement {
 
   const results = (people: RelatedPerson[], venues: Venue[]): ReactElement =>
     people.length + venues.length === 0 ? (
-      <EmptyState icon="search-outline" title={t('radar.noMatch.title', { text })} message={t('radar.noMatch.message')} />
+      <EmptyState
+        icon="search-outline"
+        title={t('radar.noMatch.title', { text })}
+        message={t('radar.noMatch.message')}
+      />
     ) : (
       <>
-        {people.length > 0 && <SectionBreak label={t('radar.sections.people')} accent={colors.purple} />}
+        {people.length > 0 && (
+          <SectionBreak label={t('radar.sections.people')} accent={colors.purple} />
+        )}
         {people.slice(0, venues.length > 0 ? PEOPLE_BESIDE_VENUES : undefined).map((person) => (
           <RelatedPersonRow key={person.id} person={person} />
         ))}
-        {venues.length > 0 && <SectionBreak label={t('radar.sections.venues')} accent={colors.orange} />}
+        {venues.length > 0 && (
+          <SectionBreak label={t('radar.sections.venues')} accent={colors.orange} />
+        )}
         {venues.map((venue) => (
           <FoundVenueRow key={venue.id} venue={venue} />
         ))}
@@ -45,8 +53,15 @@ export function RadarSearch({ text }: { text: string }): ReactElement {
       {(people) => (
         <QueryState query={venueSearch}>
           {(venues) => (
-            <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag" contentContainerStyle={[styles.results, { paddingBottom }]}>
-              {results(people.filter(({ friendship }) => friendship !== 'self'), venues)}
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="on-drag"
+              contentContainerStyle={[styles.results, { paddingBottom }]}
+            >
+              {results(
+                people.filter(({ friendship }) => friendship !== 'self'),
+                venues,
+              )}
             </ScrollView>
           )}
         </QueryState>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSetRadarVenue } from '../../queries/radar';
+import { useWatched } from '../../queries/watched';
 import { formatAge } from '../../services/format';
 import { showToast } from '../../store/slices/overlays';
 import { colors, heat, tint } from '../../theme/colors';
@@ -20,6 +21,7 @@ export function VenueRow({ entry, now }: { entry: RadarVenue; now: number }): Re
   const { venue, summary, alertWhenPacked } = entry;
   const { id: venueId, name } = venue;
   const { occupancy, vibe, latestAt, postCount } = summary;
+  useWatched('venue', venueId);
   const setVenue = useSetRadarVenue();
   const alertIsOn =
     (setVenue.isPending ? setVenue.variables.alertWhenPacked : undefined) ?? alertWhenPacked;

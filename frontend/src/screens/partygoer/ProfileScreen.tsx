@@ -1,5 +1,6 @@
 import type { Profile } from '@nightlife/contract/schemas/person';
 import { useIsFocused } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
@@ -14,7 +15,7 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonList } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
-import { useOpenDirectChat } from '../../queries/conversations';
+import { openDirectChat } from '../../queries/conversations';
 import { useProfile, useSetBlocked } from '../../queries/people';
 import type { ScreenProps } from '../../routes';
 import { confirm, showError, showMenu, showToast } from '../../store/slices/overlays';
@@ -25,7 +26,11 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
   const { userId } = route.params;
   const profile = useProfile(userId, useIsFocused());
   const setBlocked = useSetBlocked(userId);
-  const openChat = useOpenDirectChat();
+  const openChat = useMutation({
+    mutationFn: () => openDirectChat({ userId }),
+    onSuccess: ({ id }) => navigation.push('Chat', { conversationId: id }),
+    onError: showError,
+  });
   const [reporting, setReporting] = useState(false);
   const other = !profile.isError && profile.data?.friendship !== 'self' ? profile.data : undefined;
 
@@ -59,15 +64,6 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
       ],
     });
 
-  const message = (): void =>
-    openChat.mutate(
-      { userId },
-      {
-        onSuccess: ({ id }) => navigation.push('Chat', { conversationId: id }),
-        onError: showError,
-      },
-    );
-
   const actionsFor = (person: Profile): ReactElement => (
     <>
       <FriendshipButtons person={person} state={person.friendship} />
@@ -78,7 +74,7 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
           icon="chatbubble-outline"
           title={t('profile.message')}
           loading={openChat.isPending}
-          onPress={message}
+          onPress={() => openChat.mutate()}
         />
       )}
       {person.friendship === 'self' && (

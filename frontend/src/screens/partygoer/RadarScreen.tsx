@@ -31,7 +31,10 @@ export function RadarScreen({ navigation }: ScreenProps<'Radar'>): ReactElement 
   const search = useDebounced(text.trim());
   const now = useNow();
   const query = useLiveRadar(useIsFocused());
-  const radar = useMemo(() => query.data && withoutStaleReadings(query.data, now), [query.data, now]);
+  const radar = useMemo(
+    () => query.data && withoutStaleReadings(query.data, now),
+    [query.data, now],
+  );
   const outCount = radar?.friends.filter((friend) => friend.outAt).length ?? 0;
 
   const showPosts = (): void => {
@@ -46,7 +49,15 @@ export function RadarScreen({ navigation }: ScreenProps<'Radar'>): ReactElement 
           <Header
             title={t('radar.title')}
             subtitle={outCount > 0 ? t('radar.outCount', { count: outCount }) : t('radar.subtitle')}
-            actions={<Button compact kind="tinted" title={t('radar.posts')} label={t('radar.showPosts')} onPress={showPosts} />}
+            actions={
+              <Button
+                compact
+                kind="tinted"
+                title={t('radar.posts')}
+                label={t('radar.showPosts')}
+                onPress={showPosts}
+              />
+            }
           />
         }
       >
@@ -62,8 +73,19 @@ export function RadarScreen({ navigation }: ScreenProps<'Radar'>): ReactElement 
               <RadarList
                 rows={radarRows(current)}
                 now={now}
-                empty={<EmptyState icon="radio-outline" accent={colors.pink} title={t('radar.empty.title')} message={t('radar.empty.message')} />}
-                footer={current.venues.length < ENOUGH_VENUES ? <SuggestedVenues followed={current.venues} /> : null}
+                empty={
+                  <EmptyState
+                    icon="radio-outline"
+                    accent={colors.pink}
+                    title={t('radar.empty.title')}
+                    message={t('radar.empty.message')}
+                  />
+                }
+                footer={
+                  current.venues.length < ENOUGH_VENUES ? (
+                    <SuggestedVenues followed={current.venues} />
+                  ) : null
+                }
               />
             )}
           </QueryState>
@@ -73,4 +95,6 @@ export function RadarScreen({ navigation }: ScreenProps<'Radar'>): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ search: { paddingHorizontal: GUTTER, paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: GUTTER, paddingBottom: space.sm },
+});
