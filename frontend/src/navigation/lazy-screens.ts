@@ -1,13 +1,16 @@
-import { lazy, type ComponentType, type LazyExoticComponent } from 'react';
+import { lazy, type ComponentType } from 'react';
 
 const loaders: (() => Promise<unknown>)[] = [];
 
-function screen<Name extends string, Props>(
+function screen<Name extends string, Module extends Record<Name, ComponentType<never>>>(
   name: Name,
-  load: () => Promise<Record<NoInfer<Name>, ComponentType<Props>>>,
-): LazyExoticComponent<ComponentType<Props>> {
+  load: () => Promise<Module>,
+): Module[Name] {
   loaders.push(load);
-  return lazy(async () => ({ default: (await load())[name] }));
+  // A lazy component renders like the one that it loads, and takes the same props.
+  return lazy(async () => ({
+    default: (await load())[name] as ComponentType,
+  })) as unknown as Module[Name];
 }
 
 /** Fetches every screen in the background, so that they open at once, and offline too. */

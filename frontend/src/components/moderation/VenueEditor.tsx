@@ -18,7 +18,7 @@ function typedDegrees(rule: z.ZodNumber): z.ZodType<number> {
     .string()
     .transform((text) => (text.trim() ? Number(text.replace(',', '.')) : NaN))
     .refine((degrees) => rule.safeParse(degrees).success, {
-      error: () => t('moderation.venues.range', { limit: rule.maxValue }),
+      error: () => t('moderation.venues.range', { limit: String(rule.maxValue) }),
     });
 }
 
