@@ -15,7 +15,7 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonList } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
-import { openDirectChat } from '../../queries/conversations';
+import { request } from '../../services/api/request';
 import { useProfile, useSetBlocked } from '../../queries/people';
 import type { ScreenProps } from '../../routes';
 import { confirm, showError, showMenu, showToast } from '../../store/slices/overlays';
@@ -27,7 +27,7 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
   const profile = useProfile(userId, useIsFocused());
   const setBlocked = useSetBlocked(userId);
   const openChat = useMutation({
-    mutationFn: () => openDirectChat({ userId }),
+    mutationFn: () => request('POST /conversations', { body: { userId } }),
     onSuccess: ({ id }) => navigation.push('Chat', { conversationId: id }),
     onError: showError,
   });
