@@ -13,6 +13,25 @@ const whole = (min: number, max: number): z.ZodCoercedNumber => {
   return z.coerce.number({ error }).int(error).min(min, error).max(max, error);
 };
 
+const ISSUERS_ERROR =
+  'must be JSON such as [{"name":"Club ID","url":"https://id.example.com","clientId":"…","clientSecret":"…"}]';
+const issuerSettings = z.object({
+  name: z.string().min(1),
+  url: z.url().refine((value) => value.startsWith('https:') || isLoopback(new URL(value).hostname)),
+  clientId: z.string().min(1),
+  clientSecret: z.string().optional(),
+});
+export type IssuerSettings = z.output<typeof issuerSettings>;
+
+const issuerList = z.string().transform((json, check) => {
+  try {
+    return z.array(issuerSettings).parse(JSON.parse(json));
+  } catch {
+    check.addIssue(ISSUERS_ERROR);
+    return z.NEVER;
+  }
+});
+
 const settingsSchema = z.object({
   APP_MODE: z.enum(['production', 'dev'], 'must be production or dev').default('production'),
   HOST: z.string().default('127.0.0.1'),
@@ -36,6 +55,7 @@ const settingsSchema = z.object({
     )
     .pipe(z.array(z.email('must be email addresses separated by commas')))
     .default([]),
+  OIDC_ISSUERS: issuerList.default([]),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
   MAIL_FROM: z.string().optional(),
   TERMS_URL: webUrl.optional(),

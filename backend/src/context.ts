@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Bus } from './adapters/bus';
+import type { Issuer } from './adapters/identity/issuer';
 import type { Mailer } from './adapters/mail/mailer';
 import type { PaymentProvider } from './adapters/payments/payment-provider';
 import type { Storage } from './adapters/storage/storage';
@@ -22,6 +23,7 @@ export interface Context {
   database: Database;
   bus: Bus;
   mailer: Mailer;
+  issuers: Issuer[];
   storage: Storage;
   /** Null in production until the operator supplies a module. */
   payments: PaymentProvider | null;

@@ -7,11 +7,13 @@ import { moderationEndpoints } from './endpoints/moderation';
 import { orderEndpoints } from './endpoints/order';
 import { partyEndpoints } from './endpoints/party';
 import { peopleEndpoints } from './endpoints/people';
+import { socialSignInEndpoints } from './endpoints/social-sign-in';
 import { venueEndpoints } from './endpoints/venue';
 
 /** Every route under /api. The server validates and documents from it; the app takes its types. */
 export const endpoints = {
   ...accountEndpoints,
+  ...socialSignInEndpoints,
   ...feedEndpoints,
   ...venueEndpoints,
   ...peopleEndpoints,

@@ -6,10 +6,10 @@ export const serverInfoRoutes = [
     await context.db.execute(sql`select 1`);
     return { status: 'ok' as const };
   }),
-  route('GET /config', ({ context: { config, publicUrl } }) => ({
+  route('GET /config', ({ context: { config, issuers, publicUrl } }) => ({
     mode: config.APP_MODE,
     publicUrl: publicUrl(),
-    issuers: [],
+    issuers: issuers.map(({ id, name }) => ({ id, name })),
     paymentsEnabled: config.isDev || config.PAYMENT_MODULE !== undefined,
     termsUrl: config.TERMS_URL ?? null,
     privacyUrl: config.PRIVACY_URL ?? null,

@@ -5,6 +5,7 @@ export const account = {
     email: 'Email',
     emailPlaceholder: 'you@example.com',
     sendCode: 'Email me a code',
+    continueWith: 'Continue with {{name}}',
     checkEmail: 'Check your email',
     sentTo: 'We sent a six-digit code to {{email}}. It works for 10 minutes.',
     code: 'Code',

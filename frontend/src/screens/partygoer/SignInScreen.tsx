@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CodeStep } from '../../components/account/CodeStep';
 import { EmailStep } from '../../components/account/EmailStep';
 import { LegalLinks } from '../../components/account/LegalLinks';
+import { SocialSignIn } from '../../components/account/SocialSignIn';
 import { DevPanel } from '../../components/dev/DevPanel';
 import { Screen } from '../../components/ui/Screen';
 
@@ -21,6 +22,7 @@ export function SignInScreen(): ReactElement {
             initialEmail={email}
             onSent={(address) => setStep({ email: address, codeSent: true })}
           />
+          <SocialSignIn />
           <DevPanel />
         </>
       )}

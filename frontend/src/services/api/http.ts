@@ -9,7 +9,12 @@ const TIMEOUT_MS = 15_000;
 /** What a proxy answers when the server behind it is gone. */
 const GATEWAY_STATUSES = [502, 504];
 
-const client = create({ timeout: TIMEOUT_MS, validateStatus: null });
+const client = create({
+  timeout: TIMEOUT_MS,
+  validateStatus: null,
+  // Set by `npm run phone` alone, whose server is open to the local network.
+  headers: { 'x-dev-key': process.env.EXPO_PUBLIC_DEV_KEY },
+});
 const contacts = createListeners<[reached: boolean]>();
 
 /** Reports, for every request, whether the server was reached. */

@@ -1,0 +1,22 @@
+import { requireDevKey } from '../middleware/dev-key';
+import {
+  finishSocialSignIn,
+  returnAddress,
+  startSocialSignIn,
+} from '../services/auth/social-sign-in';
+import { route } from './route';
+
+export const socialSignInRoutes = [
+  route('POST /auth/social/start', async ({ context, body, request }) => {
+    // The stand-in issuer vouches for anyone, so it is as private as the other dev routes.
+    if (context.config.isDev) requireDevKey(context, request);
+    return { url: await startSocialSignIn(context, body) };
+  }),
+  route('GET /auth/social/callback', async ({ context, request, reply }) => {
+    const { searchParams } = new URL(request.url, context.publicUrl());
+    reply.code(303).header('location', await returnAddress(context, searchParams));
+  }),
+  route('POST /auth/social', ({ context, body, request }) =>
+    finishSocialSignIn(context, body, request.ip),
+  ),
+];
