@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import '../src/locales/i18n';
+import './stand-ins';
 
 configure({ asyncUtilTimeout: 10_000 });
 
