@@ -257,6 +257,7 @@ CREATE TABLE "posts" (
 	"location_verified" boolean NOT NULL,
 	"from_library" boolean NOT NULL,
 	"like_count" integer DEFAULT 0 NOT NULL,
+	"like_version" integer DEFAULT 0 NOT NULL,
 	"status" text NOT NULL,
 	"tagged_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
@@ -422,8 +423,12 @@ CREATE UNIQUE INDEX "reports_reporter" ON "reports" USING btree ("reporter_id","
 CREATE INDEX "reports_target" ON "reports" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "reports_author" ON "reports" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "reports_open" ON "reports" USING btree ("created_at","id") WHERE "reports"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "users_words" ON "users" USING gin (array_to_tsvector(array_remove(string_to_array(left(lower(regexp_replace(normalize("username" || ' ' || "display_name", NFKD), '[\u0300-\u036f]', '', 'g')), 200), ' '), '')));--> statement-breakpoint
 CREATE UNIQUE INDEX "users_username" ON "users" USING btree (lower("username"));--> statement-breakpoint
 CREATE INDEX "users_banned" ON "users" USING btree ("banned_at","id") WHERE "users"."banned_at" is not null;--> statement-breakpoint
 CREATE INDEX "venues_cell" ON "venues" USING btree ("cell");--> statement-breakpoint
+CREATE INDEX "venues_name" ON "venues" USING btree ("search_name","id");--> statement-breakpoint
+CREATE INDEX "venues_words" ON "venues" USING gin (array_to_tsvector(array_remove(string_to_array(left("search_name", 200), ' '), '')));--> statement-breakpoint
+CREATE INDEX "venues_added" ON "venues" USING btree ("created_at","id") WHERE "venues"."source" = 'user';--> statement-breakpoint
 CREATE INDEX "venues_external" ON "venues" USING btree ("external_place_id");--> statement-breakpoint
 CREATE INDEX "venues_added_by" ON "venues" USING btree ("added_by","created_at");

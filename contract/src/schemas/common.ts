@@ -3,7 +3,8 @@ import { FEED_SCOPES } from '../enums';
 import { TEXT_LIMITS } from '../limits';
 import { fitsLength, textLength } from '../rules/text-length';
 
-export const id = z.uuid('That is not a valid id.');
+/** Lower case, as the database writes it, since ids also name rooms and cache entries. */
+export const id = z.uuid('That is not a valid id.').toLowerCase();
 export const idParams = z.object({ id });
 export const userIdParams = z.object({ userId: id });
 

@@ -40,6 +40,8 @@ export const posts = pgTable(
     locationVerified: boolean().notNull(),
     fromLibrary: boolean().notNull(),
     likeCount: integer().notNull().default(0),
+    /** Rises with every change of the count, so that a cache can tell the later of two counts. */
+    likeVersion: integer().notNull().default(0),
     status: text({ enum: ['published', 'hidden', 'deleted'] }).notNull(),
     taggedAt: instant().notNull(),
     createdAt: instant().notNull(),

@@ -1,7 +1,13 @@
 import { GENDERS } from '@nightlife/contract/enums';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { boolean, date, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
+import { folded, wordsOf } from './word-search';
+
+/** The words by which a search finds a person. */
+export function personWords(person: Record<'username' | 'displayName', SQLWrapper>): SQL {
+  return wordsOf(folded(sql`${person.username} || ' ' || ${person.displayName}`));
+}
 
 export const users = pgTable(
   'users',
@@ -25,6 +31,7 @@ export const users = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
+    index('users_words').using('gin', personWords(table)),
     uniqueIndex('users_username').on(sql`lower(${table.username})`),
     index('users_banned')
       .on(table.bannedAt, table.id)

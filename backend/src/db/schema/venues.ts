@@ -1,6 +1,8 @@
+import { sql } from 'drizzle-orm';
 import { doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { users } from './users';
+import { wordsOf } from './word-search';
 
 export const venues = pgTable(
   'venues',
@@ -25,6 +27,11 @@ export const venues = pgTable(
   },
   (table) => [
     index('venues_cell').on(table.cell),
+    index('venues_name').on(table.searchName, table.id),
+    index('venues_words').using('gin', wordsOf(table.searchName)),
+    index('venues_added')
+      .on(table.createdAt, table.id)
+      .where(sql`${table.source} = 'user'`),
     index('venues_external').on(table.externalPlaceId),
     index('venues_added_by').on(table.addedBy, table.createdAt),
   ],

@@ -6,6 +6,8 @@ import type { Context } from '../../context';
 import { users } from '../../db/schema/users';
 import { conflict, invalid, isUniqueViolation, unauthorized } from '../../errors';
 import { accountChanged, toViewer, type Viewer } from '../auth/viewer';
+import { attachPhoto, releasePhotos } from '../media/photos';
+import { announcePerson } from '../people/person-changes';
 import { transact } from '../transact';
 import { generateUsername } from './usernames';
 
@@ -76,6 +78,11 @@ export function saveProfile(
         if (!isUniqueViolation(error)) throw error;
         throw conflict('That username is taken. Try another.', 'username_taken');
       });
+    if (avatarKey !== undefined && avatarKey !== user.avatarKey) {
+      if (avatarKey) await attachPhoto(tx, user.id, avatarKey, 'avatar', user.id);
+      await releasePhotos(tx, [user.avatarKey]);
+    }
+    if (user.displayName !== null) await announcePerson(tx, user.id, 'edited');
     accountChanged.send(tx, { userId: user.id });
     return toMe(tx, saved);
   });

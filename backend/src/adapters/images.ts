@@ -1,0 +1,112 @@
+import type { PhotoSize } from '@nightlife/contract/enums';
+import { PHOTO_MAX_BYTES, PHOTO_MAX_SIDE_PX } from '@nightlife/contract/limits';
+import { encode as encodeBlurhash } from 'blurhash';
+import sharp, { type Sharp } from 'sharp';
+import { invalid, tooLarge } from '../errors';
+
+export interface RenderedPhoto {
+  renditions: Record<PhotoSize, Buffer>;
+  blurhash: string;
+}
+
+const MAX_MEGAPIXELS = 64;
+
+/** The feed's card is 4:5, so pixels outside that crop would be sent and never seen. */
+const CARD = { width: 864, height: 1080, quality: 66 };
+const THUMB = { side: 360, quality: 66 };
+const FULL_QUALITIES = [82, 65, 45, 25];
+/** Of libjpeg's tables, the one that keeps the most detail per byte. */
+const QUANTISATION_TABLE = 3;
+
+// Every upload is new, so libvips' cache of recent operations would only hold memory.
+sharp.cache(false);
+
+const ACCEPTED = { JPEG: /^\xff\xd8\xff/, PNG: /^\x89PNG\r\n/, WebP: /^RIFF.{4}WEBP/s };
+const REFUSED = {
+  HEIC: /^.{4}ftyp(hei[cxms]|hev[cx]|m[is]f1)/s,
+  AVIF: /^.{4}ftypavi[fs]/s,
+  GIF: /^GIF8/,
+  TIFF: /^(II\*\0|MM\0\*)/,
+  SVG: /<svg[\s>]/i,
+};
+
+function formatAmong(signatures: Record<string, RegExp>, bytes: Buffer): string | undefined {
+  const start = bytes.toString('latin1', 0, 1024);
+  return Object.entries(signatures).find(([, signature]) => signature.test(start))?.[0];
+}
+
+/** Goes by the file's first bytes, so that no other decoder ever sees an upload. */
+function acceptedFormat(bytes: Buffer): string {
+  const format = formatAmong(ACCEPTED, bytes);
+  if (format) return format;
+  const refused = formatAmong(REFUSED, bytes);
+  const cause = refused ? `${refused} files are not supported.` : 'That file is not an image.';
+  throw invalid(`${cause} Use a JPEG, PNG or WebP photo.`, 'unsupported_image');
+}
+
+interface Pixels {
+  data: Buffer;
+  info: { width: number; height: number; channels: 1 | 2 | 3 | 4 };
+}
+
+/** Upright, opaque sRGB pixels. A damaged file has a sound header, so only decoding finds it. */
+async function decode(bytes: Buffer): Promise<Pixels> {
+  const format = acceptedFormat(bytes);
+  try {
+    return await sharp(bytes, { failOn: 'error', limitInputPixels: MAX_MEGAPIXELS * 1e6 })
+      .autoOrient()
+      .resize(PHOTO_MAX_SIDE_PX, PHOTO_MAX_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .toColourspace('srgb')
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+  } catch (error) {
+    if (String(error).includes('pixel limit')) {
+      throw tooLarge(`A photo can have at most ${MAX_MEGAPIXELS} megapixels.`, 'too_many_pixels');
+    }
+    throw invalid(`That ${format} file is damaged or truncated.`, 'damaged_image');
+  }
+}
+
+function open({ data, info: { width, height, channels } }: Pixels): Sharp {
+  return sharp(data, { raw: { width, height, channels } });
+}
+
+function toJpeg(image: Sharp, quality: number): Promise<Buffer> {
+  return image.jpeg({ quality, quantisationTable: QUANTISATION_TABLE }).toBuffer();
+}
+
+/** The largest centred crop of that shape, never enlarged. */
+function crop(pixels: Pixels, width: number, height: number): Sharp {
+  const scale = Math.min(1, pixels.info.width / width, pixels.info.height / height);
+  const scaled = (side: number): number => Math.max(1, Math.round(side * scale));
+  return open(pixels).resize(scaled(width), scaled(height));
+}
+
+async function fullSize(pixels: Pixels): Promise<Buffer> {
+  for (const quality of FULL_QUALITIES) {
+    const jpeg = await toJpeg(open(pixels), quality);
+    if (jpeg.length <= PHOTO_MAX_BYTES) return jpeg;
+  }
+  throw tooLarge('That photo cannot be made small enough.');
+}
+
+async function blurhashOf(pixels: Pixels): Promise<string> {
+  const { data, info } = await crop(pixels, 16, 20)
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return encodeBlurhash(new Uint8ClampedArray(data), info.width, info.height, 3, 4);
+}
+
+/** Every rendition is encoded from bare pixels, so none can carry the upload's metadata. */
+export async function renderPhoto(bytes: Buffer): Promise<RenderedPhoto> {
+  const pixels = await decode(bytes);
+  const [full, feed, thumb, blurhash] = await Promise.all([
+    fullSize(pixels),
+    toJpeg(crop(pixels, CARD.width, CARD.height), CARD.quality),
+    toJpeg(crop(pixels, THUMB.side, THUMB.side), THUMB.quality),
+    blurhashOf(pixels),
+  ]);
+  return { renditions: { full, feed, thumb }, blurhash };
+}

@@ -1,0 +1,105 @@
+import { PHOTO_SIZES, type PhotoSize } from '@nightlife/contract/enums';
+import { DAY_MS, HOUR_MS } from '@nightlife/contract/limits';
+import { and, eq, inArray, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { renderPhoto } from '../../adapters/images';
+import { fromNow } from '../../clock';
+import type { Context } from '../../context';
+import { media } from '../../db/schema/media';
+import { invalid, unavailable } from '../../errors';
+import { randomToken } from '../ids';
+import { defineJob, defineTask } from '../jobs/job';
+import { transact } from '../transact';
+
+export type PhotoUsage = NonNullable<typeof media.$inferSelect.usage>;
+
+const UNATTACHED_LIFE_MS = 2 * DAY_MS;
+const KEYS_PER_BATCH = 500;
+
+export function photoFileName(key: string, size: PhotoSize): string {
+  return `${key}.${size}.jpg`;
+}
+
+/** Returns the new photo's key. */
+export async function storePhoto(
+  context: Context,
+  ownerId: string,
+  bytes: Buffer,
+): Promise<string> {
+  const { renditions, blurhash } = await renderPhoto(bytes);
+  const key = randomToken();
+  // The row comes first, so that the sweep finds whatever a failed write leaves behind.
+  await context.db.insert(media).values({ key, ownerId, blurhash, createdAt: context.clock.now() });
+  try {
+    await Promise.all(
+      PHOTO_SIZES.map((size) => context.storage.put(photoFileName(key, size), renditions[size])),
+    );
+  } catch (err) {
+    context.log.error({ err }, 'could not store a photo');
+    throw unavailable('The photo cannot be saved just now. Try again in a moment.');
+  }
+  return key;
+}
+
+/** An upload belongs to one thing, and only its uploader can attach it. */
+export async function attachPhoto(
+  context: Context,
+  ownerId: string,
+  key: string,
+  usage: PhotoUsage,
+  attachedTo: string,
+): Promise<{ blurhash: string }> {
+  const isFree = and(eq(media.ownerId, ownerId), isNull(media.usage));
+  const isAlreadyThere = and(eq(media.usage, usage), eq(media.attachedTo, attachedTo));
+  const [photo] = await context.db
+    .update(media)
+    .set({ usage, attachedTo })
+    .where(and(eq(media.key, key), or(isFree, isAlreadyThere)))
+    .returning({ blurhash: media.blurhash });
+  if (!photo) throw invalid('That photo cannot be used. Upload it again.', 'photo_unavailable');
+  return photo;
+}
+
+export const removePhotoFiles = defineJob<string[]>('remove-photo-files', async (context, keys) => {
+  for (const key of keys) {
+    await Promise.all(PHOTO_SIZES.map((size) => context.storage.remove(photoFileName(key, size))));
+  }
+});
+
+/** Serving stops with the row; the files follow by a job that survives a crash. */
+function release(context: Context, which: SQL | undefined): Promise<number> {
+  return transact(context, async (tx) => {
+    const rows = await tx.db.delete(media).where(which).returning({ key: media.key });
+    const keys = rows.map((row) => row.key);
+    for (let start = 0; start < keys.length; start += KEYS_PER_BATCH) {
+      await removePhotoFiles.enqueue(tx, keys.slice(start, start + KEYS_PER_BATCH));
+    }
+    return keys.length;
+  });
+}
+
+export async function releasePhotos(
+  context: Context,
+  keys: readonly (string | null | undefined)[],
+): Promise<void> {
+  const given = keys.filter(Boolean);
+  if (given.length > 0) await release(context, sql`${media.key} = any(${sql.param(given)})`);
+}
+
+/** All but flyers, which stay with a party that passes to another host. */
+export async function releasePhotosOf(context: Context, userId: string): Promise<void> {
+  await release(
+    context,
+    and(eq(media.ownerId, userId), sql`${media.usage} is distinct from 'flyer'`),
+  );
+}
+
+export const sweepUploads = defineTask('sweep-uploads', HOUR_MS, async (context) => {
+  const cutOff = fromNow(context.clock, -UNATTACHED_LIFE_MS);
+  const abandoned = and(isNull(media.usage), lt(media.createdAt, cutOff));
+  const batch = context.db
+    .select({ key: media.key })
+    .from(media)
+    .where(abandoned)
+    .limit(KEYS_PER_BATCH);
+  while ((await release(context, and(abandoned, inArray(media.key, batch)))) > 0);
+});

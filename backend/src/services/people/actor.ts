@@ -1,0 +1,4 @@
+/** Whoever a service acts for. */
+export interface Actor {
+  id: string;
+}

@@ -1,0 +1,69 @@
+import type { Person } from '@nightlife/contract/schemas/person';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { blocks } from '../../db/schema/relationships';
+import { users } from '../../db/schema/users';
+import { invalid } from '../../errors';
+import { decodeCursor, timeAndIdCursor, toPage, type Page } from '../cursor';
+import { emitToUsers } from '../live/events';
+import { transact } from '../transact';
+import { viewerChanged } from '../visibility/viewer-state';
+import type { Actor } from './actor';
+import { lockPair, personGone } from './find-person';
+import { endFriendship } from './friends';
+import { personColumns } from './person-columns';
+
+const PAGE_SIZE = 50;
+
+async function announceBlock(tx: Context, a: string, b: string): Promise<void> {
+  viewerChanged.send(tx, [a, b]);
+  emitToUsers(tx, [a], 'person.changed', { userId: b });
+  emitToUsers(tx, [b], 'person.changed', { userId: a });
+}
+
+/** Works on anyone, also on someone who has blocked the viewer or is hidden from them. */
+export function block(context: Context, viewer: Actor, otherId: string): Promise<void> {
+  return transact(context, async (tx) => {
+    if (otherId === viewer.id) throw invalid('You cannot block yourself.');
+    if (!(await lockPair(tx, viewer.id, otherId))) throw personGone();
+    const { rowCount } = await tx.db
+      .insert(blocks)
+      .values({ blockerId: viewer.id, blockedId: otherId, createdAt: tx.clock.now() })
+      .onConflictDoNothing();
+    if (!rowCount) return;
+    await announceBlock(tx, viewer.id, otherId);
+    await endFriendship(tx, viewer, otherId);
+  });
+}
+
+export function unblock(context: Context, viewer: Actor, otherId: string): Promise<void> {
+  return transact(context, async (tx) => {
+    const { rowCount } = await tx.db
+      .delete(blocks)
+      .where(and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, otherId)));
+    if (rowCount) await announceBlock(tx, viewer.id, otherId);
+  });
+}
+
+export async function listBlocked(
+  context: Context,
+  viewer: Actor,
+  cursor?: string,
+): Promise<Page<Person>> {
+  const after = decodeCursor(cursor, timeAndIdCursor);
+  const rows = await context.db
+    .select({ person: personColumns, blockedAt: blocks.createdAt })
+    .from(blocks)
+    .innerJoin(users, eq(users.id, blocks.blockedId))
+    .where(
+      and(
+        eq(blocks.blockerId, viewer.id),
+        sql`${users.displayName} is not null`,
+        after && sql`(${blocks.createdAt}, ${users.id}) < (${after[0].toISOString()}, ${after[1]})`,
+      ),
+    )
+    .orderBy(desc(blocks.createdAt), desc(users.id))
+    .limit(PAGE_SIZE + 1);
+  const page = toPage(rows, PAGE_SIZE, (row) => [row.blockedAt, row.person.id]);
+  return { ...page, items: page.items.map((row) => row.person) };
+}

@@ -1,0 +1,86 @@
+import type { FriendshipState } from '@nightlife/contract/enums';
+import type { RelatedPerson } from '@nightlife/contract/schemas/person';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
+import { friendships } from '../../db/schema/relationships';
+import { personWords, users } from '../../db/schema/users';
+import { folded, hasWordsStarting } from '../../db/schema/word-search';
+import { notFound, unauthorized, type ApiError } from '../../errors';
+import type { Page } from '../cursor';
+import { MAX_MATCHES, searchPage } from '../search-page';
+import { personVisibleTo } from '../visibility/policy';
+import type { Actor } from './actor';
+import { personColumns } from './person-columns';
+
+export function personGone(): ApiError {
+  return notFound('This profile is not available.');
+}
+
+const lockRows = prepared((db) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(sql`${users.id} = any(${sql.placeholder('ids')}::uuid[])`)
+    .orderBy(users.id)
+    .for('no key update'),
+);
+
+/** Makes this person's writes take turns with each other, and with a ban or a deletion. */
+export async function lockPerson(tx: Context, id: string): Promise<void> {
+  if ((await lockRows(tx.db).execute({ ids: [id] })).length === 0) throw unauthorized();
+}
+
+/** Makes changes between two people take turns. Tells whether there are two such people. */
+export async function lockPair(tx: Context, a: string, b: string): Promise<boolean> {
+  return (await lockRows(tx.db).execute({ ids: [a, b] })).length === 2;
+}
+
+function selectPeople(
+  context: Context,
+  viewer: Actor,
+  where: SQL,
+  offset = 0,
+  limit = 1,
+): Promise<RelatedPerson[]> {
+  const friendship = sql<FriendshipState>`case when ${users.id} = ${viewer.id} then 'self'
+    else coalesce(${friendships.state}, 'none') end`;
+  return context.db
+    .select({ ...personColumns, friendship })
+    .from(users)
+    .leftJoin(
+      friendships,
+      and(eq(friendships.userId, viewer.id), eq(friendships.otherId, users.id)),
+    )
+    .where(and(where, personVisibleTo(viewer.id)))
+    .orderBy(sql`${friendships.state} is null`, sql`length(${users.username})`, users.username)
+    .offset(offset)
+    .limit(limit);
+}
+
+export async function getPerson(
+  context: Context,
+  viewer: Actor,
+  id: string,
+): Promise<RelatedPerson> {
+  const [person] = await selectPeople(context, viewer, eq(users.id, id));
+  if (!person) throw personGone();
+  return person;
+}
+
+/** By the beginnings of the words of a name or username. Nobody can list everyone. */
+export async function searchPeople(
+  context: Context,
+  viewer: Actor,
+  query: { q?: string; cursor?: string },
+): Promise<Page<RelatedPerson>> {
+  const text = query.q?.replace(/^@(?=.)/, '');
+  if (!text) return { items: [], nextCursor: null };
+  const wordsMatch = hasWordsStarting(personWords(users), folded(sql`${text}::text`));
+  const matching = sql`${users.id} = any(array(
+    (select id from ${users} where lower(${users.username}) = lower(${text}))
+    union (select id from ${users} where ${wordsMatch} limit ${MAX_MATCHES})))`;
+  return searchPage(query.cursor, (offset, limit) =>
+    selectPeople(context, viewer, matching, offset, limit),
+  );
+}

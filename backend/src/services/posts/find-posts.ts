@@ -1,0 +1,75 @@
+import { POSTS_PAGE_SIZE } from '@nightlife/contract/limits';
+import type { Post } from '@nightlife/contract/schemas/post';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { posts } from '../../db/schema/posts';
+import { users } from '../../db/schema/users';
+import { venues } from '../../db/schema/venues';
+import { notFound, type ApiError } from '../../errors';
+import { decodeCursor, timeAndIdCursor, toPage, type Page } from '../cursor';
+import type { Actor } from '../people/actor';
+import { atVenue, byAuthor, likedBy, postColumns, postVisibleTo, toPost } from './post-rows';
+
+export function postGone(): ApiError {
+  return notFound('This post is no longer available.');
+}
+
+/** Applies no policy of its own: `where` decides. */
+export async function selectPosts(context: Context, viewer: Actor, where?: SQL): Promise<Post[]> {
+  const rows = await context.db
+    .select({ ...postColumns, likedByMe: likedBy(viewer.id) })
+    .from(posts)
+    .innerJoin(users, byAuthor)
+    .innerJoin(venues, atVenue)
+    .where(where)
+    .orderBy(desc(posts.createdAt), desc(posts.id));
+  return rows.map(toPost);
+}
+
+export async function getPost(context: Context, viewer: Actor, id: string): Promise<Post> {
+  const [post] = await selectPosts(
+    context,
+    viewer,
+    and(eq(posts.id, id), postVisibleTo(viewer.id)),
+  );
+  if (!post) throw postGone();
+  return post;
+}
+
+/** One index range that holds posts newest first, or one such range for each of `keys`. */
+export type PostSource = { where?: SQL } | { column: PostKeyColumn; keys: SQL };
+type PostKeyColumn = typeof posts.cell | typeof posts.userId | typeof posts.venueId;
+
+/** The ids of the newest posts that meet `where`. No range is read further than `limit` matches. */
+export function newestIds(sources: PostSource[], where: SQL | undefined, limit: number): SQL {
+  const newestOf = (range: SQL | undefined): SQL =>
+    sql`(select ${posts.id}, ${posts.createdAt} from ${posts} where ${and(range, where)}
+      order by ${posts.createdAt} desc, ${posts.id} desc limit ${limit})`;
+  const lists = sources.map((source) =>
+    'keys' in source
+      ? sql`(select newest.* from ${source.keys} as source(key)
+          cross join lateral ${newestOf(sql`${source.column} = source.key`)} as newest)`
+      : newestOf(source.where),
+  );
+  return sql`array(select id from (${sql.join(lists, sql` union `)}) as merged
+    order by created_at desc, id desc limit ${limit})`;
+}
+
+export function toPostPage(found: Post[]): Page<Post> {
+  return toPage(found, POSTS_PAGE_SIZE, (post) => [post.createdAt, post.id]);
+}
+
+export async function pageOfPosts(
+  context: Context,
+  viewer: Actor,
+  list: { sources: PostSource[]; where?: SQL; cursor?: string },
+): Promise<Page<Post>> {
+  const after = decodeCursor(list.cursor, timeAndIdCursor);
+  const where = and(
+    list.where,
+    after && sql`(${posts.createdAt}, ${posts.id}) < (${after[0].toISOString()}, ${after[1]})`,
+    postVisibleTo(viewer.id),
+  );
+  const ids = newestIds(list.sources, where, POSTS_PAGE_SIZE + 1);
+  return toPostPage(await selectPosts(context, viewer, sql`${posts.id} = any(${ids})`));
+}

@@ -1,0 +1,61 @@
+import type { Post } from '@nightlife/contract/schemas/post';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import { likes, posts } from '../../db/schema/posts';
+import { users } from '../../db/schema/users';
+import { venues } from '../../db/schema/venues';
+import { personColumns } from '../people/person-columns';
+import { venueRefColumns } from '../venues/venue-columns';
+import { contentVisibleTo, type UserRef } from '../visibility/policy';
+
+/** For a query that joins `users` on `byAuthor` and `venues` on `atVenue`. */
+export const postColumns = {
+  id: posts.id,
+  clientId: posts.clientId,
+  author: personColumns,
+  venue: venueRefColumns,
+  photoKey: posts.photoKey,
+  blurhash: posts.blurhash,
+  caption: posts.caption,
+  occupancy: posts.occupancy,
+  vibe: posts.vibe,
+  music: posts.music,
+  genderRatioWomenPct: posts.genderRatioWomenPct,
+  locationVerified: posts.locationVerified,
+  fromLibrary: posts.fromLibrary,
+  likeCount: posts.likeCount,
+  taggedAt: posts.taggedAt,
+  createdAt: posts.createdAt,
+};
+export const byAuthor = eq(users.id, posts.userId);
+export const atVenue = eq(venues.id, posts.venueId);
+
+type PostRow = SelectResultFields<typeof postColumns> & { likedByMe: boolean };
+
+export function toPost(row: PostRow): Post {
+  return {
+    ...row,
+    status: 'published',
+    taggedAt: row.taggedAt.toISOString(),
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+/** Spelled out rather than passed as a parameter, so that the partial indexes apply. */
+export const isPublished = sql`${posts.status} = 'published'`;
+
+/** A post is never tagged after it is created, and it is `createdAt` that the indexes hold. */
+export function taggedAfter(since: Date): SQL {
+  return and(gt(posts.createdAt, since), gt(posts.taggedAt, since))!;
+}
+
+/** Needs no join, so the planner keeps to the index that gives the order. */
+export function postVisibleTo(viewerId: UserRef): SQL {
+  return sql`(${isPublished}
+    and (select ${contentVisibleTo(viewerId, posts.id)} from ${users} where ${byAuthor}))`;
+}
+
+export function likedBy(viewerId: UserRef): SQL<boolean> {
+  return sql<boolean>`coalesce((select true from ${likes}
+    where ${likes.postId} = ${posts.id} and ${likes.userId} = ${viewerId}), false)`;
+}

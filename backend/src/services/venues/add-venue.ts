@@ -1,0 +1,49 @@
+import { DAY_MS, VENUES_PER_DAY } from '@nightlife/contract/limits';
+import type { Venue, VenueInput } from '@nightlife/contract/schemas/venue';
+import type { Context } from '../../context';
+import { venues } from '../../db/schema/venues';
+import { newId } from '../ids';
+import type { Actor } from '../people/actor';
+import { enforceRollingLimit, type RollingLimit } from '../rolling-limit';
+import { transact } from '../transact';
+import { findSameVenues, lockVenueList } from './find-venue';
+import { describePlace, type Place } from './place';
+import { venueColumns } from './venue-columns';
+
+const DAILY_VENUES: RollingLimit = {
+  owner: venues.addedBy,
+  time: venues.createdAt,
+  limit: VENUES_PER_DAY,
+  windowMs: DAY_MS,
+  message: `You can add ${VENUES_PER_DAY} venues a day. Try again later.`,
+};
+
+export function venueFields(input: VenueInput): Place & Pick<Venue, 'address' | 'category'> {
+  return {
+    ...describePlace(input),
+    address: input.address || null,
+    category: input.category || null,
+  };
+}
+
+/** Adding a venue that is already listed gives that venue, and counts towards no limit. */
+export function addVenue(context: Context, viewer: Actor, input: VenueInput): Promise<Venue> {
+  const fields = venueFields(input);
+  return transact(context, async (tx) => {
+    await lockVenueList(tx);
+    const [listed] = await findSameVenues(tx, fields);
+    if (listed) return listed;
+    await enforceRollingLimit(tx, DAILY_VENUES, viewer.id);
+    const [added] = await tx.db
+      .insert(venues)
+      .values({
+        ...fields,
+        id: newId(),
+        source: 'user',
+        addedBy: viewer.id,
+        createdAt: tx.clock.now(),
+      })
+      .returning(venueColumns);
+    return added!;
+  });
+}

@@ -1,0 +1,57 @@
+import { OCCUPANCIES } from '@nightlife/contract/enums';
+import { MIN_POSTS_FOR_RATIO, MINUTE_MS } from '@nightlife/contract/limits';
+import type { VenueDetail, VenueSummary } from '@nightlife/contract/schemas/venue';
+import { and, desc, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { posts } from '../../db/schema/posts';
+import { groupBy } from '../group-by';
+import type { Actor } from '../people/actor';
+import { postVisibleTo, taggedAfter } from '../posts/post-rows';
+
+const SLOT_MS = 30 * MINUTE_MS;
+
+const { venueId, occupancy, vibe, genderRatioWomenPct, photoKey, taggedAt } = posts;
+const readingColumns = { venueId, occupancy, vibe, genderRatioWomenPct, photoKey, taggedAt };
+
+/** What one post says about its venue. */
+export type Reading = Pick<typeof posts.$inferSelect, keyof typeof readingColumns>;
+
+export const latestTaggedFirst = sql`${desc(posts.taggedAt)}, ${desc(posts.createdAt)}, ${desc(posts.id)}`;
+
+/** Latest first, and only from posts that this viewer may see. */
+export function readingsAt(
+  context: Context,
+  viewer: Actor,
+  where: SQL,
+  since: Date,
+): Promise<Reading[]> {
+  return context.db
+    .select(readingColumns)
+    .from(posts)
+    .where(and(where, taggedAfter(since), postVisibleTo(viewer.id)))
+    .orderBy(latestTaggedFirst);
+}
+
+function mean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+export function summarise(readings: Reading[]): VenueSummary {
+  const [latest] = readings;
+  const ratios = readings.flatMap((reading) => reading.genderRatioWomenPct ?? []);
+  return {
+    occupancy: latest?.occupancy ?? null,
+    vibe: latest?.vibe ?? null,
+    genderRatioWomenPct: ratios.length >= MIN_POSTS_FOR_RATIO ? Math.round(mean(ratios)) : null,
+    postCount: readings.length,
+    latestAt: latest?.taggedAt.toISOString() ?? null,
+  };
+}
+
+export function occupancyHistory(readings: Reading[]): VenueDetail['occupancyHistory'] {
+  const slots = groupBy(readings, (reading) => Math.floor(reading.taggedAt.getTime() / SLOT_MS));
+  return Array.from(slots, ([slot, inSlot]) => ({
+    at: new Date(slot * SLOT_MS).toISOString(),
+    level: mean(inSlot.map((reading) => OCCUPANCIES.indexOf(reading.occupancy))),
+  })).reverse();
+}
