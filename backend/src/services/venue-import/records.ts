@@ -1,4 +1,5 @@
 import type { Point } from '@nightlife/contract/rules/distance';
+import { OperatorError } from '../../errors';
 
 /** One entry of a file as its reader found it, before any rule is applied. */
 export interface RawRecord {
@@ -22,15 +23,16 @@ export interface ImportedVenue extends Point {
 }
 
 export const SKIP_REASONS = {
-  no_name: 'no name',
-  no_position: 'no position',
-  bad_position: 'the position is not a latitude and longitude in decimal degrees',
+  no_name: 'without a name',
+  no_position: 'without a position',
+  bad_position: 'with a position that is not a latitude and longitude in decimal degrees',
   not_nightlife: 'not a place to go out',
-  too_long: 'the name, address, city or category is too long',
-  misaligned: 'more cells than the header has; put quotes around values that contain the separator',
-  repeated: 'the same venue is earlier in the file',
+  too_long: 'with a name, address, city or category that is too long',
+  misaligned:
+    'with more cells than the header; put quotes around values that contain the separator',
+  repeated: 'listed earlier in the file',
   unchanged: 'already present and unchanged',
-  removed: 'a moderator removed this venue',
+  removed: 'removed by a moderator',
 } as const;
 export type SkipReason = keyof typeof SKIP_REASONS;
 
@@ -45,4 +47,4 @@ export interface VenueFile {
 }
 
 /** The file as a whole cannot be used. The message names the cause and the fix. */
-export class VenueFileError extends Error {}
+export class VenueFileError extends OperatorError {}

@@ -1,0 +1,78 @@
+import { setImmediate as yieldToServer } from 'node:timers/promises';
+import { sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { venues } from '../../db/schema/venues';
+import { cachesStale } from '../live/signals';
+import { transact } from '../transact';
+import { lockVenueList } from '../venues/find-venue';
+import { describePlace } from '../venues/place';
+import { planImport, type Entry } from './plan';
+import { readVenueFile } from './read-venue-file';
+import type { VenueFile } from './records';
+import type { ImportReport } from './report';
+
+const BATCH_SIZE = 1000;
+
+type OnProgress = (done: number, total: number, step: 'Checking' | 'Saving') => void;
+
+const takeNewValues = {
+  externalPlaceId: sql`excluded.external_place_id`,
+  source: sql`excluded.source`,
+  name: sql`excluded.name`,
+  searchName: sql`excluded.search_name`,
+  lat: sql`excluded.lat`,
+  lng: sql`excluded.lng`,
+  cell: sql`excluded.cell`,
+  address: sql`excluded.address`,
+  city: sql`excluded.city`,
+  category: sql`excluded.category`,
+  timeZone: sql`excluded.time_zone`,
+};
+
+/** Imports all of a file or none of it. Throws a `VenueFileError` for a file that it cannot read. */
+export async function importVenues(
+  context: Context,
+  bytes: Uint8Array,
+  onProgress?: OnProgress,
+): Promise<ImportReport> {
+  return saveVenues(context, readVenueFile(bytes), onProgress);
+}
+
+export async function saveVenues(
+  context: Context,
+  file: VenueFile,
+  onProgress?: OnProgress,
+): Promise<ImportReport> {
+  const entries: Entry[] = [];
+  await inBatches(file.venues, async (batch, done) => {
+    entries.push(...batch.map((entry) => ({ ...entry, place: describePlace(entry.venue) })));
+    onProgress?.(done, file.venues.length, 'Checking');
+    await yieldToServer();
+  });
+
+  return transact(context, async (tx) => {
+    await lockVenueList(tx);
+    const stored = await tx.db.select().from(venues).orderBy(venues.id);
+    const { added, updated, skips } = planImport(entries, stored, tx.clock.now());
+    const rows = [...added, ...updated];
+    await inBatches(rows, async (batch, done) => {
+      await tx.db
+        .insert(venues)
+        .values(batch)
+        .onConflictDoUpdate({ target: venues.id, set: takeNewValues });
+      onProgress?.(done, rows.length, 'Saving');
+    });
+    if (updated.length > 0) cachesStale.send(tx, null);
+    return { added: added.length, updated: updated.length, skips: [...file.skips, ...skips] };
+  });
+}
+
+async function inBatches<Item>(
+  items: Item[],
+  work: (batch: Item[], done: number) => Promise<void>,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    const batch = items.slice(start, start + BATCH_SIZE);
+    await work(batch, start + batch.length);
+  }
+}
