@@ -1,0 +1,215 @@
+import type { NearbyVenue } from '@nightlife/contract/schemas/venue';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useCameraPermissions } from 'expo-camera';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Linking } from 'react-native';
+import { device } from '../../../test/fake-device';
+import { images } from '../../../test/fake-images';
+import { server } from '../../../test/fake-server';
+import { BERLIN, aPost, aVenueRef, listOf } from '../../../test/fixtures';
+import { currentRoute, goOffline, goOnline, renderScreen, settle } from '../../../test/render';
+import { CameraScreen } from './CameraScreen';
+
+jest.mock('expo-image-manipulator', () => require('../../../test/fake-images').manipulator);
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  ...require('../../../test/fake-device').fileSystem,
+  File: require('../../../test/fake-images').SavedFile,
+}));
+jest.mock('expo-camera', () => {
+  const { Component, createElement } = require('react');
+  class CameraView extends Component {
+    takePictureAsync = async () => ({ uri: 'file:///camera.jpg' });
+    render = () => createElement('CameraView', { ...this.props, testID: 'lens' });
+  }
+  return { CameraView, useCameraPermissions: jest.fn() };
+});
+
+function venueAt(name: string, metresNorth: number): NearbyVenue {
+  const place = aVenueRef({ name, lat: BERLIN.lat + metresNorth / 111_195 });
+  return {
+    ...place,
+    address: null,
+    category: null,
+    timeZone: 'Europe/Berlin',
+    source: 'osm',
+    distanceM: metresNorth,
+  };
+}
+const near = venueAt('Neon Cellar', 80);
+const far = venueAt('Far Hall', 2000);
+
+const askForCamera = jest.fn();
+const cameraPermission = (granted: boolean, canAskAgain = true) =>
+  jest
+    .mocked(useCameraPermissions)
+    .mockReturnValue([{ granted, canAskAgain }, askForCamera, jest.fn()] as any);
+
+async function tap(role: string, name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+  await settle();
+}
+
+async function shoot() {
+  fireEvent(screen.getByTestId('lens'), 'cameraReady');
+  await tap('button', 'Take photo');
+  await screen.findByRole('button', { name: 'Post' });
+}
+
+async function tagAndPost() {
+  await tap('radio', 'Packed');
+  await tap('radio', 'Wild');
+  await tap('button', 'Post');
+}
+
+async function sentPost() {
+  await waitFor(() => expect(server.calls('POST /posts')).toHaveLength(1));
+  return server.calls('POST /posts')[0]!.body;
+}
+
+beforeEach(() => {
+  cameraPermission(true);
+  images.add('file:///camera.jpg', { width: 3024, height: 4032 });
+  server.on('GET /venues', listOf([far, near]));
+  server.on('POST /posts', ({ body }) => aPost({ clientId: body.clientId }));
+});
+
+test('posts to the nearest venue with the exact position, and stops the camera', async () => {
+  await renderScreen(CameraScreen);
+  await shoot();
+  expect(screen.queryByTestId('lens')).toBeNull();
+  expect(screen.getByText('80 m')).toBeOnTheScreen();
+  await tagAndPost();
+
+  expect(await sentPost()).toMatchObject({
+    venueId: near.id,
+    occupancy: 'packed',
+    vibe: 'wild',
+    genderRatioWomenPct: null,
+    fromLibrary: false,
+    position: { ...BERLIN, accuracyM: 20 },
+  });
+  expect(currentRoute().name).toBe('Tabs');
+});
+
+test('flash is the lamp at the back and the screen at the front', async () => {
+  await renderScreen(CameraScreen);
+  const lens = () => screen.getByTestId('lens').props;
+  expect(lens()).toMatchObject({ facing: 'back', flash: 'off' });
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+  await tap('switch', 'Flash');
+  expect(lens()).toMatchObject({ facing: 'back', flash: 'on' });
+  await tap('button', 'Flip camera');
+  expect(lens()).toMatchObject({ facing: 'front', flash: 'screen' });
+});
+
+test('a screen reader can set the ratio to 0, which is sent as a value', async () => {
+  await renderScreen(CameraScreen);
+  await shoot();
+  const slider = screen.getByLabelText('Gender ratio');
+  expect(slider).toHaveAccessibilityValue({ text: 'Not set' });
+  for (let step = 0; step < 7; step++) {
+    fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+  }
+  expect(slider).toHaveAccessibilityValue({ text: '0% women' });
+  await tagAndPost();
+  expect(await sentPost()).toMatchObject({ genderRatioWomenPct: 0 });
+});
+
+test('a scroll that starts on the slider leaves it unset, and a slide sets it', async () => {
+  await renderScreen(CameraScreen);
+  await shoot();
+  const slider = () => screen.getByLabelText('Gender ratio');
+  const touch = (handler: string, pageX: number, pageY: number) =>
+    act(() => slider().props[handler]({ nativeEvent: { pageX, pageY, locationX: pageX } }));
+  fireEvent(slider(), 'layout', { nativeEvent: { layout: { width: 226 } } });
+
+  touch('onResponderGrant', 50, 500);
+  touch('onResponderMove', 54, 440);
+  touch('onResponderRelease', 54, 440);
+  expect(slider()).toHaveAccessibilityValue({ text: 'Not set' });
+  touch('onResponderGrant', 50, 500);
+  touch('onResponderMove', 133, 510);
+  expect(slider()).toHaveAccessibilityValue({ text: '60% women' });
+});
+
+test('says what is missing or too long, and keeps what was typed', async () => {
+  await renderScreen(CameraScreen);
+  await shoot();
+  await tap('button', 'Post');
+  expect(screen.getByText('Choose how busy it is.')).toBeOnTheScreen();
+
+  const family = '👨‍👩‍👧‍👦';
+  fireEvent.changeText(screen.getByLabelText('Caption'), family.repeat(201));
+  await tagAndPost();
+  expect(screen.getByText('Keep it to 200 characters. This has 201.')).toBeOnTheScreen();
+  expect(server.calls('POST /media')).toHaveLength(0);
+
+  fireEvent.changeText(screen.getByLabelText('Caption'), family.repeat(200));
+  await tap('button', 'Post');
+  expect(await sentPost()).toMatchObject({ caption: family.repeat(200) });
+});
+
+test('does not queue a post for a venue that is too far away', async () => {
+  server.on('GET /venues', listOf([far]));
+  await renderScreen(CameraScreen);
+  await shoot();
+  await tagAndPost();
+  await tap('button', /Far Hall/);
+  await tap('button', 'Post');
+  expect(screen.getByText(/You are 2.0 km away/)).toBeOnTheScreen();
+  expect(currentRoute().name).toBe('UnderTest');
+  expect(server.calls('POST /media')).toHaveLength(0);
+});
+
+test('with location denied, a venue is chosen by hand and the post is unverified', async () => {
+  device.locationPermission = 'denied';
+  await renderScreen(CameraScreen);
+  await shoot();
+  await tap('button', 'Choose a venue');
+  await tap('button', /Far Hall/);
+  expect(screen.getByText(/location unverified/)).toBeOnTheScreen();
+  await tagAndPost();
+  expect(await sentPost()).toMatchObject({ venueId: far.id, position: null });
+});
+
+test('offline, the post waits with the last known venue', async () => {
+  await renderScreen(CameraScreen);
+  await screen.findByText('Neon Cellar');
+  await goOffline();
+  await shoot();
+  await tagAndPost();
+  await waitFor(() => expect(currentRoute().name).toBe('Tabs'));
+  await goOnline();
+  expect(await sentPost()).toMatchObject({ venueId: near.id });
+});
+
+test('with the camera denied for good, offers Settings and the library', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  jest
+    .mocked(launchImageLibraryAsync)
+    .mockResolvedValue({ assets: [{ uri: 'file:///camera.jpg' }] } as any);
+  cameraPermission(false, false);
+  await renderScreen(CameraScreen);
+  await tap('button', 'Open Settings');
+  expect(openSettings).toHaveBeenCalled();
+
+  await tap('button', 'Choose from library');
+  await tagAndPost();
+  expect(await sentPost()).toMatchObject({ fromLibrary: true });
+});
+
+test('asks again while the system still allows it', async () => {
+  cameraPermission(false);
+  await renderScreen(CameraScreen);
+  await tap('button', 'Allow camera');
+  expect(askForCamera).toHaveBeenCalled();
+});
+
+test('asks before a photo is thrown away', async () => {
+  await renderScreen(CameraScreen);
+  await shoot();
+  await tap('button', 'Close');
+  await tap('button', 'Keep editing');
+  expect(screen.getByRole('button', { name: 'Post' })).toBeOnTheScreen();
+});
