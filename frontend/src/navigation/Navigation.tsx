@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import type { StackParams } from '../routes';
 import { usePendingLink } from '../store/slices/links';
 import { colors } from '../theme/colors';
@@ -39,6 +40,8 @@ export function Navigation(): ReactElement {
   }, [navigation, path, ready]);
 
   useEffect(() => {
+    // A phone has every screen installed already.
+    if (Platform.OS !== 'web') return;
     const timer = setTimeout(screens.preloadScreens, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
