@@ -90,17 +90,16 @@ export function aParty(fields: Partial<Party> = {}): Party {
 /** One conversation as the server keeps it: every change takes the next number. */
 export class ChatLog {
   headSeq = 0;
-  readonly blocked = new Set<string>();
   private readonly rows = new Map<string, Message>();
 
   constructor(private readonly pageSize = 30) {}
 
   get all(): Message[] {
-    return [...this.rows.values()].filter(({ sender }) => !this.blocked.has(sender?.id ?? ''));
+    return [...this.rows.values()];
   }
 
   get shown(): Message[] {
-    return this.all.filter(({ status }) => status !== 'hidden');
+    return this.all.filter(({ status }) => status === 'sent');
   }
 
   add(fields: Partial<Message> = {}): Message {
@@ -108,8 +107,7 @@ export class ChatLog {
   }
 
   setStatus(id: string, status: Message['status']): Message {
-    const emptied = status === 'deleted' && { body: null };
-    return this.put({ ...this.rows.get(id)!, ...emptied, status, changeSeq: ++this.headSeq });
+    return this.put({ ...this.rows.get(id)!, status, changeSeq: ++this.headSeq });
   }
 
   messages(before = Infinity): MessagePage {

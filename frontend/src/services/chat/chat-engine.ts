@@ -2,7 +2,6 @@ import type { Message, MessagePage } from '@nightlife/contract/schemas/chat';
 import {
   addChanges,
   addOlder,
-  agreesWith,
   EMPTY_HISTORY,
   keepNewest,
   receiveMessage,
@@ -68,7 +67,7 @@ export class ChatEngine {
     this.applyLive(change.changeSeq, (history) => receiveStatus(history, change));
   }
 
-  /** Makes the next sync read every loaded message again, for changes that carry no number. */
+  /** Makes the next sync read every loaded message again, for changes such as a new name. */
   distrust(): void {
     this.needsReread = true;
   }
@@ -81,10 +80,7 @@ export class ChatEngine {
   /** Brings the copy up to date on opening and after a gap in the connection. */
   sync(): Promise<ChatHistory> {
     return this.enqueue(async () => {
-      if (!this.needsReread && this.storage.read()) {
-        await this.replayChanges();
-        if (agreesWith(this.history, await this.source.fetchMessages())) return;
-      }
+      if (!this.needsReread && this.storage.read()) return this.replayChanges();
       await this.reread(this.history.messages.length);
       if (this.isBehind) await this.replayChanges();
     });

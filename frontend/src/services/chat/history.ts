@@ -3,7 +3,7 @@ import type { Message, MessagePage } from '@nightlife/contract/schemas/chat';
 
 /** A device's copy of the newest part of a conversation. Plain data, so that it can be stored. */
 export interface ChatHistory {
-  /** Oldest first. A deleted message stays as an empty row; a hidden one does not. */
+  /** Oldest first. */
   messages: Message[];
   /** The copy reaches back to this place; 0 when it reaches the conversation's start. */
   floorSeq: number;
@@ -26,11 +26,13 @@ export function mergeMessages(history: ChatHistory, incoming: readonly Message[]
     const { id, seq, changeSeq, status } = message;
     if (changeSeq < Math.max(byId.get(id)?.changeSeq ?? 0, removedAt[id] ?? 0)) continue;
 
-    if (status === 'sent') delete removedAt[id];
-    else removedAt[id] = changeSeq;
-
-    if (status === 'hidden') byId.delete(id);
-    else if (seq >= history.floorSeq) byId.set(id, message);
+    if (status === 'sent') {
+      delete removedAt[id];
+      if (seq >= history.floorSeq) byId.set(id, message);
+    } else {
+      removedAt[id] = changeSeq;
+      byId.delete(id);
+    }
   }
   return { ...history, removedAt, messages: [...byId.values()].sort((a, b) => a.seq - b.seq) };
 }
@@ -40,10 +42,7 @@ export function receiveMessage(history: ChatHistory, message: Message): ChatHist
   return advancePast(mergeMessages(history, [message]), message.changeSeq);
 }
 
-/**
- * A removal shows at once. The event does not carry a restored message's text, nor whether a
- * deleted one's sender went with it, so those leave the copy behind for a catch-up to finish.
- */
+/** A restored message is left to the next catch-up, since the event does not carry its text. */
 export function receiveStatus(history: ChatHistory, change: StatusChange): ChatHistory {
   const { messageId, status, changeSeq } = change;
   const known = history.messages.find(({ id }) => id === messageId);
@@ -55,11 +54,6 @@ export function receiveStatus(history: ChatHistory, change: StatusChange): ChatH
   if (status === 'sent' || changeSeq <= latest) return history;
 
   const removedAt = { ...history.removedAt, [messageId]: changeSeq };
-  if (status === 'deleted') {
-    const emptied = { status, body: null, photoKey: null, replyTo: null, quotedPost: null };
-    const messages = history.messages.map((row) => (row === known ? { ...row, ...emptied } : row));
-    return { ...history, messages, removedAt };
-  }
   const messages = history.messages.filter((row) => row !== known);
   return advancePast({ ...history, messages, removedAt }, changeSeq);
 }
@@ -100,27 +94,13 @@ export function keepNewest(history: ChatHistory, count: number): ChatHistory {
   return { ...history, messages: history.messages.slice(-count), floorSeq: oldestKept.seq };
 }
 
-/** False when someone's messages came or went without a numbered change, as after a block. */
-export function agreesWith(history: ChatHistory, newest: MessagePage): boolean {
-  const from = Math.max(history.floorSeq, floorOf(newest));
-  const shownIds = (messages: readonly Message[]): string =>
-    messages
-      .filter(({ seq, status }) => status !== 'hidden' && seq >= from && seq <= newest.headSeq)
-      .map(({ id }) => id)
-      .sort()
-      .join();
-  return shownIds(history.messages) === shownIds(newest.items);
-}
-
 function floorOf(page: MessagePage): number {
   return page.nextCursor ? (page.items.at(-1)?.seq ?? 0) : 0;
 }
 
 /** The latest announcement that still stands; `known` is the server's, which may be far back. */
 export function pinnedMessage(history: ChatHistory, known: Message | null): Message | null {
-  const loaded = history.messages.findLast(
-    ({ isAnnouncement, status }) => isAnnouncement && status === 'sent',
-  );
+  const loaded = history.messages.findLast((message) => message.isAnnouncement);
   if (loaded) return loaded;
   return known && !(known.id in history.removedAt) ? known : null;
 }
