@@ -1,1 +1,4 @@
-export const notifications = {} as const;
+export const notifications = {
+  dismiss: 'Dismiss notification',
+  channels: { chats: 'Messages and announcements', updates: 'Parties and venues' },
+} as const;

@@ -44,7 +44,7 @@ function logOf(count: number, pageSize = 3) {
 }
 
 async function settle() {
-  for (let turn = 0; turn < 12; turn += 1) await Promise.resolve();
+  for (let turn = 0; turn < 20; turn += 1) await Promise.resolve();
 }
 
 it('opens on the newest page and pages back to the start', async () => {
@@ -138,10 +138,13 @@ it('keeps a bounded copy of a chat that is not on screen', async () => {
 
 it('stores nothing once access is lost', async () => {
   const phone = device(logOf(2));
+  phone.network.holding = true;
   const syncing = phone.engine.sync();
-  phone.engine.dispose();
-  await syncing;
+  await settle();
+  phone.engine.forget();
+  phone.held.shift()!.deliver();
 
+  await expect(syncing).rejects.toThrow();
   expect(phone.history()).toBeUndefined();
 });
 

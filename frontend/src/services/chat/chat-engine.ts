@@ -37,12 +37,16 @@ export class ChatEngine {
   private heardSeq = 0;
   private needsReread = true;
   private viewers = 0;
-  private disposed = false;
+  private timesForgotten = 0;
 
   constructor(
     private readonly source: ChatSource,
     private readonly storage: ChatStorage,
   ) {}
+
+  get isOpen(): boolean {
+    return this.viewers > 0;
+  }
 
   get isBehind(): boolean {
     return this.heardSeq > this.history.headSeq;
@@ -53,7 +57,7 @@ export class ChatEngine {
     this.viewers += 1;
     return () => {
       this.viewers -= 1;
-      if (this.viewers > 0) return;
+      if (this.isOpen) return;
       this.needsReread = true;
       this.applyLive(0, (history) => history);
     };
@@ -73,8 +77,8 @@ export class ChatEngine {
   }
 
   /** Stops replies that are still on their way from being stored. */
-  dispose(): void {
-    this.disposed = true;
+  forget(): void {
+    this.timesForgotten += 1;
   }
 
   /** Brings the copy up to date on opening and after a gap in the connection. */
@@ -97,12 +101,12 @@ export class ChatEngine {
     const { floorSeq } = this.history;
     return this.enqueue(async () => {
       if (floorSeq === 0 || floorSeq !== this.history.floorSeq) return;
-      const page = await this.source.fetchMessages(floorSeq);
+      const page = await this.unlessForgotten(this.source.fetchMessages(floorSeq));
       if (floorSeq !== this.history.floorSeq) return;
-      this.store(addOlder(this.history, page));
+      this.storage.write(addOlder(this.history, page));
       // A change made while the page travelled may concern it, and was passed over as too old.
       if (page.headSeq < this.history.headSeq) {
-        this.store({ ...this.history, headSeq: page.headSeq });
+        this.storage.write({ ...this.history, headSeq: page.headSeq });
         await this.replayChanges();
       }
     });
@@ -110,8 +114,8 @@ export class ChatEngine {
 
   private async replayChanges(): Promise<void> {
     for (let pages = 0; pages < MAX_CATCH_UP_PAGES; pages += 1) {
-      const page = await this.source.fetchChanges(this.history.headSeq);
-      this.store(addChanges(this.history, page));
+      const page = await this.unlessForgotten(this.source.fetchChanges(this.history.headSeq));
+      this.storage.write(addChanges(this.history, page));
       if (!page.nextCursor && !this.isBehind) return;
     }
     await this.reread(0);
@@ -120,14 +124,14 @@ export class ChatEngine {
   /** Reads at least as far back as the reader has scrolled, unless that is now very far. */
   private async reread(loadedCount: number): Promise<void> {
     const oldestSeq = this.history.messages[0]?.seq ?? Infinity;
-    let newest = await this.source.fetchMessages();
+    let newest = await this.unlessForgotten(this.source.fetchMessages());
     for (;;) {
       const reached = newest.items.at(-1)?.seq ?? 0;
       if (!newest.nextCursor || reached <= oldestSeq || newest.items.length > loadedCount) break;
-      const older = await this.source.fetchMessages(reached);
+      const older = await this.unlessForgotten(this.source.fetchMessages(reached));
       newest = { ...older, headSeq: newest.headSeq, items: [...newest.items, ...older.items] };
     }
-    this.store(restartFrom(this.history, newest));
+    this.storage.write(restartFrom(this.history, newest));
     this.needsReread = false;
   }
 
@@ -136,7 +140,7 @@ export class ChatEngine {
     const stored = this.storage.read();
     if (!stored) return;
     const changed = change(stored);
-    this.store(this.viewers > 0 ? changed : keepNewest(changed, STORED_MESSAGES));
+    this.storage.write(this.isOpen ? changed : keepNewest(changed, STORED_MESSAGES));
   }
 
   private enqueue(task: () => Promise<void>): Promise<ChatHistory> {
@@ -149,7 +153,10 @@ export class ChatEngine {
     return this.storage.read() ?? EMPTY_HISTORY;
   }
 
-  private store(history: ChatHistory): void {
-    if (!this.disposed) this.storage.write(history);
+  private async unlessForgotten(reply: Promise<MessagePage>): Promise<MessagePage> {
+    const before = this.timesForgotten;
+    const page = await reply;
+    if (before !== this.timesForgotten) throw new Error('The chat was left while it loaded.');
+    return page;
   }
 }

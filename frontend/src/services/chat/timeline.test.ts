@@ -1,13 +1,13 @@
 import type { Message } from '@nightlife/contract/schemas/chat';
 import { aMessage, chatPerson } from '../../../test/chat-fixtures';
 import { EMPTY_HISTORY } from './history';
-import { buildTimeline, type TimelineRow, type UnsentMessage } from './timeline';
+import { buildTimeline, type TimelineRow, type QueuedMessage } from './timeline';
 
 const me = chatPerson('Ada');
 
 function rowsOf(messages: Message[], options: Partial<Parameters<typeof buildTimeline>[0]> = {}) {
   const history = { ...EMPTY_HISTORY, ...options.history, messages };
-  return buildTimeline({ unsent: [], viewerId: me.id, unread: null, ...options, history });
+  return buildTimeline({ queued: [], viewerId: me.id, unread: null, ...options, history });
 }
 
 const outline = (rows: TimelineRow[]) =>
@@ -37,12 +37,12 @@ it('marks the first unread message from someone else, and none that came later',
   expect(outline(rowsOf(messages, { unread: { after: 1, upTo: 2 } }))).not.toContain('unread');
 });
 
-it('turns an unsent message into the stored one under the same key', () => {
+it('turns a queued message into the stored one under the same key', () => {
   const stored = aMessage(1, { sender: me, clientId: 'mine' });
-  const unsent: UnsentMessage[] = [{ ...stored, clientId: 'mine', photoUri: null, failure: null }];
+  const queued: QueuedMessage[] = [{ id: 'mine', kind: 'message', lane: 'chat', payload: stored, queuedAt: 0, hasPhoto: false, state: 'queued' }];
 
-  expect(rowsOf([], { unsent }).slice(1)).toMatchObject([{ kind: 'unsent', key: 'mine' }]);
-  expect(rowsOf([stored], { unsent }).slice(1)).toMatchObject([{ kind: 'sent', key: 'mine' }]);
+  expect(rowsOf([], { queued }).slice(1)).toMatchObject([{ kind: 'queued', key: 'mine' }]);
+  expect(rowsOf([stored], { queued }).slice(1)).toMatchObject([{ kind: 'sent', key: 'mine' }]);
 });
 
 it('changes no existing row when older messages load', () => {

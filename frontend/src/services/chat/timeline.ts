@@ -1,24 +1,19 @@
 import { MINUTE_MS } from '@nightlife/contract/limits';
 import type { Message } from '@nightlife/contract/schemas/chat';
 import { isSameDay } from 'date-fns/isSameDay';
+import type { OutboxItem } from '../../store/slices/outbox';
 import type { ChatHistory } from './history';
 
 const GROUP_GAP_MS = 5 * MINUTE_MS;
 
-/** What a message shows. One that is still in the outbox has this much too. */
-export type MessageContent = Pick<
+/** All that is known of a message before the server has it. */
+export type MessageDraft = Pick<
   Message,
-  'sender' | 'senderRole' | 'isAnnouncement' | 'body' | 'replyTo' | 'quotedPost' | 'createdAt'
+  'conversationId' | 'senderRole' | 'isAnnouncement' | 'body' | 'replyTo' | 'quotedPost'
 >;
+export type QueuedMessage = OutboxItem<MessageDraft>;
 
-export interface UnsentMessage extends MessageContent {
-  clientId: string;
-  photoUri: string | null;
-  /** The server's reason, once it has refused the message. */
-  failure: string | null;
-}
-
-interface BubbleRow {
+export interface BubbleRow {
   key: string;
   mine: boolean;
   /** The first of a run from one sender carries the name and avatar. */
@@ -27,55 +22,76 @@ interface BubbleRow {
   replyRemoved: boolean;
 }
 
-export type SentRow = BubbleRow & { kind: 'sent'; message: Message };
-export type UnsentRow = BubbleRow & { kind: 'unsent'; message: UnsentMessage };
 export type TimelineRow =
-  | SentRow
-  | UnsentRow
+  | (BubbleRow & { kind: 'sent'; message: Message })
+  | (BubbleRow & { kind: 'queued'; item: QueuedMessage })
   | { kind: 'notice'; key: string; message: Message }
-  | { kind: 'day'; key: string; day: string }
+  | { kind: 'day'; key: string; time: number }
   | { kind: 'unread'; key: string };
+
+/** The places of the messages that were unread when the chat was opened. */
+export interface UnreadRange {
+  after: number;
+  upTo: number;
+}
 
 interface TimelineInput {
   history: ChatHistory;
-  unsent: readonly UnsentMessage[];
-  viewerId: string;
-  /** The places of the messages that were unread when the chat was opened. */
-  unread: { after: number; upTo: number } | null;
+  queued: readonly QueuedMessage[];
+  viewerId: string | null;
+  unread: UnreadRange | null;
+}
+
+/** What decides a message's dividers and grouping. */
+interface Turn {
+  senderId: string | null | undefined;
+  time: number;
+  isAnnouncement: boolean;
+}
+
+function turnOf({ sender, createdAt, isAnnouncement }: Message): Turn {
+  return { senderId: sender?.id, time: Date.parse(createdAt), isAnnouncement };
+}
+
+function continues(above: Turn | undefined, turn: Turn): boolean {
+  return (
+    !!above?.senderId &&
+    above.senderId === turn.senderId &&
+    !above.isAnnouncement &&
+    !turn.isAnnouncement &&
+    turn.time - above.time < GROUP_GAP_MS
+  );
 }
 
 /** Lays a chat out from oldest to newest. Loading older messages never changes an existing row. */
-export function buildTimeline({ history, unsent, viewerId, unread }: TimelineInput): TimelineRow[] {
+export function buildTimeline({ history, queued, viewerId, unread }: TimelineInput): TimelineRow[] {
+  const { messages, floorSeq, removedAt } = history;
   const rows: TimelineRow[] = [];
-  // A row's divider and name depend on the message above, so the oldest loaded one only gives context.
-  const hasOlder = history.floorSeq > 0 && history.messages.length > 1;
-  const shown = hasOlder ? history.messages.slice(1) : history.messages;
-  let above: MessageContent | undefined = hasOlder ? history.messages[0] : undefined;
+  // A row's divider and name depend on the message above, so the oldest one only gives context.
+  const context = floorSeq > 0 && messages.length > 1 ? messages[0] : undefined;
+  let above = context && turnOf(context);
 
-  const firstUnread = history.messages.find(
-    ({ seq, sender }) =>
-      unread && seq > unread.after && seq <= unread.upTo && sender?.id !== viewerId,
-  );
-
-  function place(message: MessageContent, key: string): BubbleRow {
-    const newDay = !above || !isSameDay(above.createdAt, message.createdAt);
-    if (newDay) rows.push({ kind: 'day', key: `day:${key}`, day: message.createdAt });
-    if (message === firstUnread) rows.push({ kind: 'unread', key: 'unread' });
-    const startsGroup = newDay || message === firstUnread || !continues(above, message);
-    above = message;
-    return {
-      key,
-      startsGroup,
-      mine: message.sender?.id === viewerId,
-      replyRemoved: message.replyTo !== null && message.replyTo.id in history.removedAt,
-    };
+  function place(key: string, turn: Turn, { replyTo }: MessageDraft, isUnread = false): BubbleRow {
+    const isNewDay = !above || !isSameDay(above.time, turn.time);
+    if (isNewDay) rows.push({ kind: 'day', key: `day:${key}`, time: turn.time });
+    if (isUnread) rows.push({ kind: 'unread', key: 'unread' });
+    const startsGroup = isNewDay || isUnread || !continues(above, turn);
+    above = turn;
+    const replyRemoved = replyTo !== null && replyTo.id in removedAt;
+    return { key, startsGroup, replyRemoved, mine: turn.senderId === viewerId };
   }
 
   const keyOf = ({ id, clientId, sender }: Message): string =>
     clientId && sender?.id === viewerId ? clientId : id;
+  const firstUnread =
+    unread &&
+    messages.find(
+      ({ seq, sender }) => seq > unread.after && seq <= unread.upTo && sender?.id !== viewerId,
+    );
 
-  for (const message of shown) {
-    const row = place(message, keyOf(message));
+  for (const message of messages) {
+    if (message === context) continue;
+    const row = place(keyOf(message), turnOf(message), message, message === firstUnread);
     rows.push(
       message.isNotice
         ? { kind: 'notice', key: row.key, message }
@@ -83,20 +99,13 @@ export function buildTimeline({ history, unsent, viewerId, unread }: TimelineInp
     );
   }
 
-  const storedKeys = new Set(history.messages.map(keyOf));
-  for (const message of unsent) {
-    if (storedKeys.has(message.clientId)) continue;
-    rows.push({ ...place(message, message.clientId), kind: 'unsent', message });
+  const storedKeys = new Set(messages.map(keyOf));
+  for (const item of queued) {
+    if (storedKeys.has(item.id)) continue;
+    // It will be stored after everything above, however long it has waited.
+    const time = Math.max(item.queuedAt, above?.time ?? 0);
+    const turn = { senderId: viewerId, time, isAnnouncement: item.payload.isAnnouncement };
+    rows.push({ ...place(item.id, turn, item.payload), kind: 'queued', item });
   }
   return rows;
-}
-
-function continues(above: MessageContent | undefined, message: MessageContent): boolean {
-  return (
-    above?.sender != null &&
-    above.sender.id === message.sender?.id &&
-    !above.isAnnouncement &&
-    !message.isAnnouncement &&
-    Date.parse(message.createdAt) - Date.parse(above.createdAt) < GROUP_GAP_MS
-  );
 }

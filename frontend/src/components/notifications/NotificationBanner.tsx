@@ -1,0 +1,74 @@
+import type { AppNotification } from '@nightlife/contract/schemas/notification';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { notificationPath } from '../../services/push/notification-path';
+import { useBanner } from '../../store/slices/banner';
+import { openPath } from '../../store/slices/links';
+import { alpha, colors, glow } from '../../theme/colors';
+import { radius, space } from '../../theme/layout';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { useIsAppInFront } from '../ui/use-is-app-in-front';
+
+const SHOWN_FOR_MS = 8000;
+
+const dismiss = (): void => useBanner.setState({ notification: null });
+
+export function NotificationBanner({
+  notification,
+}: {
+  notification: AppNotification;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const isInFront = useIsAppInFront();
+
+  useEffect(() => {
+    if (!isInFront) return;
+    const timer = setTimeout(dismiss, SHOWN_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [isInFront]);
+
+  const open = (): void => {
+    dismiss();
+    openPath(notificationPath(notification));
+  };
+
+  return (
+    <View role="alert" style={[styles.banner, { top: top + space.sm }]}>
+      <Touchable onPress={open} style={styles.main}>
+        <Icon name="notifications" color={colors.pink} />
+        <View style={styles.lines}>
+          <Text variant="strong" numberOfLines={1}>
+            {notification.title}
+          </Text>
+          <Text color={colors.textSoft} numberOfLines={2}>
+            {notification.body}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton kind="plain" icon="close" label={t('notifications.dismiss')} onPress={dismiss} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: alpha(colors.pink, 0.4),
+    backgroundColor: colors.raised,
+    ...glow(colors.black, 24, 0.7),
+  },
+  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  lines: { flex: 1 },
+});

@@ -1,0 +1,86 @@
+import { formatMoney } from '@nightlife/contract/rules/money';
+import { calendarDateAt } from '@nightlife/contract/rules/nights';
+import type { PartyCard as Card } from '@nightlife/contract/schemas/party';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { clockAt, formatDate } from '../../services/party/party-times';
+import { colors } from '../../theme/colors';
+import { space } from '../../theme/layout';
+import { Badge } from '../ui/Badge';
+import { Chip, ChipRow } from '../ui/Chip';
+import { HeatCard } from '../ui/HeatCard';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { Flyer } from './Flyer';
+import { PartyStatusBadge } from './PartyStatusBadge';
+
+function PriceChip({ party }: { party: Card }): ReactElement | null {
+  const { t } = useTranslation();
+  const { soldOut, priceFromMinor, currency } = party;
+  if (soldOut) return <Chip icon="ticket" label={t('parties.soldOut')} accent={colors.error} />;
+  if (priceFromMinor === null) return null;
+  const label =
+    priceFromMinor > 0 && currency
+      ? t('parties.priceFrom', { price: formatMoney(priceFromMinor, currency) })
+      : t('parties.free');
+  return <Chip icon="ticket" label={label} accent={colors.gold} />;
+}
+
+export function PartyCard({ party }: { party: Card & { invited?: boolean } }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { venue, startsAt } = party;
+  const isGoing = party.myRsvp === 'going';
+  const accent = isGoing ? colors.green : colors.pink;
+
+  return (
+    <Touchable onPress={() => navigation.navigate('Party', { partyId: party.id })}>
+      <HeatCard
+        accent={party.status === 'published' ? accent : colors.slate}
+        contentStyle={styles.card}
+      >
+        <Flyer flyerKey={party.flyerKey} width={72} height={96} />
+        <View style={styles.body}>
+          <View style={styles.top}>
+            <View style={styles.names}>
+              <Text variant="cardTitle" numberOfLines={2}>
+                {party.title}
+              </Text>
+              <Text variant="meta" color={colors.textMuted} numberOfLines={2}>
+                {venue.name} · {venue.city}
+              </Text>
+            </View>
+            <View style={styles.start}>
+              <Text variant="label" color={accent} maxFontSizeMultiplier={1.3}>
+                {formatDate(calendarDateAt(startsAt, venue.timeZone), 'EEE d')}
+              </Text>
+              <Text variant="figure">{clockAt(startsAt, venue.timeZone)}</Text>
+            </View>
+          </View>
+          <ChipRow>
+            {party.invited && <Badge label={t('parties.invited')} accent={colors.gold} />}
+            <PartyStatusBadge party={party} />
+            <Chip
+              icon={isGoing ? 'checkmark-circle' : 'people'}
+              accent={isGoing ? colors.green : undefined}
+              label={t(isGoing ? 'parties.goingWithYou' : 'parties.going', {
+                count: party.goingCount,
+              })}
+            />
+            <PriceChip party={party} />
+          </ChipRow>
+        </View>
+      </HeatCard>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: space.md },
+  body: { flex: 1, justifyContent: 'space-between', gap: space.sm },
+  top: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 90, gap: 2 },
+  start: { alignItems: 'flex-end' },
+});

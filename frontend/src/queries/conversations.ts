@@ -1,0 +1,190 @@
+import type {
+  Conversation,
+  ConversationDetail,
+  Message,
+} from '@nightlife/contract/schemas/chat';
+import type { List } from '@nightlife/contract/schemas/common';
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { hasStatus } from '../services/api/api-error';
+import { request } from '../services/api/request';
+import { onLiveEvent } from '../services/connection/live-events';
+import { useChatOnScreen } from '../store/slices/chat';
+import { useSession } from '../store/slices/session';
+import { addToHistory, dropHistoriesExcept, dropHistory } from './chat-history';
+import { byCursor, itemsOf, type Pages } from './paging';
+import { patchQueries, queryClient, refreshQueries } from './query-client';
+
+const ALL = ['conversations'];
+const LIST = [...ALL, 'list'];
+const detailKey = (id: string): string[] => [...ALL, 'one', id];
+export const membersKey = (id: string): string[] => [...ALL, 'members', id];
+
+const listOptions = infiniteQueryOptions({
+  ...byCursor,
+  queryKey: LIST,
+  async queryFn({ pageParam: cursor }) {
+    const page = await request('GET /conversations', { query: { cursor } });
+    if (!cursor) dropHistoriesExcept(page.items.map(({ id }) => id));
+    return page;
+  },
+  meta: { persist: 'always' },
+});
+
+function byLatestActivity(data: { pages: List<Conversation>[] }): Conversation[] {
+  return itemsOf(data).sort((a, b) => b.lastActivityAt.localeCompare(a.lastActivityAt));
+}
+
+export function useConversations(): UseInfiniteQueryResult<Conversation[]> {
+  return useInfiniteQuery({ ...listOptions, select: byLatestActivity });
+}
+
+/** The tab's badge. A muted chat counts in its own row alone. */
+export function useUnreadTotal(): number {
+  const { data = 0 } = useInfiniteQuery({
+    ...listOptions,
+    select: (list) =>
+      itemsOf(list).reduce((sum, { muted, unreadCount }) => sum + (muted ? 0 : unreadCount), 0),
+  });
+  return data;
+}
+
+/** Null for a chat that is not, or is no longer, the viewer's to read. */
+export function useConversation(id: string): UseQueryResult<ConversationDetail | null> {
+  return useQuery({
+    queryKey: detailKey(id),
+    async queryFn() {
+      try {
+        return await request('GET /conversations/:id', { params: { id } });
+      } catch (error) {
+        if (!hasStatus(error, 403) && !hasStatus(error, 404)) throw error;
+        dropHistory(id);
+        return null;
+      }
+    },
+  });
+}
+
+function patchConversation(
+  id: string,
+  change: (conversation: Conversation) => Partial<Conversation> | undefined,
+): void {
+  const patch = <Row extends Conversation>(row: Row): Row => {
+    const changes = row.id === id && change(row);
+    return changes ? { ...row, ...changes } : row;
+  };
+  patchList((rows) => rows.map(patch));
+  patchQueries<ConversationDetail | null>(
+    { queryKey: detailKey(id) },
+    (detail) => detail && patch(detail),
+  );
+}
+
+function patchList(change: (rows: Conversation[]) => Conversation[]): void {
+  patchQueries<Pages<Conversation>>({ queryKey: LIST }, (list) => ({
+    ...list,
+    pages: list.pages.map((page) => ({ ...page, items: change(page.items) })),
+  }));
+}
+
+export function refreshConversation(id: string): Promise<void> {
+  return refreshQueries({
+    queryKey: ALL,
+    predicate: ({ queryKey }) => queryKey.includes('list') || queryKey.includes(id),
+  });
+}
+
+/** Call once access is gained: an earlier refusal must not show while the chat loads. */
+export function joinConversation(id: string): Promise<void> {
+  if (queryClient.getQueryData(detailKey(id)) === null) {
+    void queryClient.resetQueries({ queryKey: detailKey(id) });
+  }
+  return refreshConversation(id);
+}
+
+/** Removes all that the device holds of a chat. */
+export function leaveConversation(id: string): void {
+  patchQueries({ queryKey: detailKey(id) }, () => null);
+  patchList((rows) => rows.filter((row) => row.id !== id));
+  void queryClient.resetQueries({ queryKey: membersKey(id) });
+  dropHistory(id);
+  // Access may have come back since, as after Not going and Going in quick succession.
+  void refreshConversation(id);
+}
+
+export async function openDirectChat(
+  body: { userId: string } | { postId: string },
+): Promise<ConversationDetail> {
+  const chat = await request('POST /conversations', { body });
+  queryClient.setQueryData(detailKey(chat.id), chat);
+  return chat;
+}
+
+export async function markRead(id: string, lastReadSeq: number): Promise<void> {
+  await request('PUT /conversations/:id/membership', { params: { id }, body: { lastReadSeq } });
+  patchConversation(id, (row) =>
+    lastReadSeq >= Math.max(row.lastReadSeq, row.lastMessage?.seq ?? 0)
+      ? { lastReadSeq, unreadCount: 0 }
+      : undefined,
+  );
+}
+
+export function useMute(id: string): UseMutationResult<Conversation, Error, boolean> {
+  return useMutation({
+    mutationFn: (muted: boolean) =>
+      request('PUT /conversations/:id/membership', { params: { id }, body: { muted } }),
+    onSuccess: ({ muted }) => patchConversation(id, () => ({ muted })),
+    scope: { id: `mute:${id}` },
+  });
+}
+
+/** Moves a chat up the list without a request, since a big party's every message comes here. */
+export function addMessage(message: Message): void {
+  const { conversationId: id, seq, sender } = message;
+  addToHistory(message);
+
+  const isMine = sender?.id === useSession.getState().userId;
+  const isSeen = isMine || useChatOnScreen.getState().conversationId === id;
+  const list = queryClient.getQueryData<Pages<Conversation>>(LIST);
+  const listed = list && itemsOf(list).find((row) => row.id === id);
+  const cameLate = !isSeen && seq < (listed?.lastMessage?.seq ?? 0);
+  // What a stranger may still send depends on the messages so far.
+  const detail = queryClient.getQueryData<ConversationDetail | null>(detailKey(id));
+  const mayChangeRights = detail?.kind === 'direct' && !detail.canSendPhotos;
+
+  patchConversation(id, (row) =>
+    seq > (row.lastMessage?.seq ?? 0)
+      ? {
+          lastMessage: message,
+          lastActivityAt: message.createdAt,
+          unreadCount: row.unreadCount + (isSeen ? 0 : 1),
+        }
+      : undefined,
+  );
+  if (!listed || cameLate || mayChangeRights || message.isNotice) void refreshConversation(id);
+}
+
+function refreshPartyChat({ partyId }: { partyId: string }): Promise<void> {
+  return refreshQueries({
+    queryKey: [...ALL, 'one'],
+    predicate: ({ state }) => (state.data as ConversationDetail | null)?.party?.id === partyId,
+  });
+}
+
+onLiveEvent('message.new', addMessage);
+onLiveEvent('announcement', addMessage);
+onLiveEvent('message.status', ({ conversationId }) => refreshConversation(conversationId));
+onLiveEvent('conversation.changed', ({ conversationId }) => joinConversation(conversationId));
+onLiveEvent('conversation.lost', ({ conversationId }) => leaveConversation(conversationId));
+onLiveEvent('party.going', refreshPartyChat);
+onLiveEvent('party.changed', (event) =>
+  Promise.all([refreshPartyChat(event), refreshQueries({ queryKey: LIST })]),
+);
+onLiveEvent('person.changed', () => refreshQueries({ queryKey: ALL }));

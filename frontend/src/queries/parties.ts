@@ -1,0 +1,153 @@
+import type { Reply } from '@nightlife/contract/endpoints';
+import type { RsvpStatus } from '@nightlife/contract/enums';
+import type { PartyRange } from '@nightlife/contract/rules/nights';
+import type { Party, PartyCard, PartyInput } from '@nightlife/contract/schemas/party';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { request } from '../services/api/request';
+import { onLiveEvent } from '../services/connection/live-events';
+import { askToNotify } from '../services/push/alerts';
+import { useArea } from './area';
+import { joinConversation, leaveConversation } from './conversations';
+import { byCursor, itemsOf, type Pages } from './paging';
+import { patchQueries, queryClient, refreshQueries } from './query-client';
+import { useWatched } from './watched';
+
+export type HostedParty = Reply<'GET /me/parties'>['items'][number];
+
+const ALL = ['parties'];
+const LISTS = [...ALL, 'list'];
+const DETAILS = [...ALL, 'one'];
+const partyKey = (id: string): string[] => [...DETAILS, id];
+
+/** The parties of the Local/Global view, by start. */
+export function useParties(range: PartyRange): UseInfiniteQueryResult<PartyCard[]> {
+  const area = useArea();
+  return useInfiniteQuery({
+    ...byCursor,
+    queryKey: [...LISTS, range, area.key],
+    queryFn: ({ pageParam: cursor }) =>
+      request('GET /parties', { query: { ...area.query, range, cursor } }),
+    enabled: area.query !== null,
+    select: itemsOf<PartyCard>,
+  });
+}
+
+/** The parties that the viewer hosts or is invited to host, drafts included. */
+export function useHostedParties(): UseInfiniteQueryResult<HostedParty[]> {
+  return useInfiniteQuery({
+    ...byCursor,
+    queryKey: [...LISTS, 'hosted'],
+    queryFn: ({ pageParam: cursor }) => request('GET /me/parties', { query: { cursor } }),
+    select: itemsOf<HostedParty>,
+  });
+}
+
+export function useVenueParties(venueId: string): UseInfiniteQueryResult<PartyCard[]> {
+  return useInfiniteQuery({
+    ...byCursor,
+    queryKey: [...LISTS, 'venue', venueId],
+    queryFn: ({ pageParam: cursor }) =>
+      request('GET /venues/:id/parties', { params: { id: venueId }, query: { cursor } }),
+    select: itemsOf<PartyCard>,
+  });
+}
+
+/** One party, live. */
+export function useParty(id: string): UseQueryResult<Party> {
+  useWatched('party', id);
+  return useQuery({
+    queryKey: partyKey(id),
+    queryFn: () => request('GET /parties/:id', { params: { id } }),
+  });
+}
+
+export function refreshPartyLists(): Promise<void> {
+  return refreshQueries({ queryKey: LISTS });
+}
+
+export async function refreshParty(id: string): Promise<void> {
+  await Promise.all([refreshQueries({ queryKey: partyKey(id) }), refreshPartyLists()]);
+}
+
+/** Takes in the party that a write answered with, and the chat access that follows from it. */
+function acceptParty(party: Party): void {
+  queryClient.setQueryData(partyKey(party.id), party);
+  void refreshParty(party.id);
+  if (canOpenChat(party)) void joinConversation(party.conversationId);
+  else leaveConversation(party.conversationId);
+}
+
+export function canOpenChat({ myRsvp, myRole }: Party): boolean {
+  return myRsvp === 'going' || myRole !== null;
+}
+
+export function useRsvp(id: string): UseMutationResult<Party, Error, RsvpStatus> {
+  return useMutation({
+    mutationFn(status: RsvpStatus) {
+      // Going is the moment at which alerts from the hosts start to matter.
+      if (status === 'going') void askToNotify();
+      return request('PUT /parties/:id/rsvp', { params: { id }, body: { status } });
+    },
+    onSuccess: acceptParty,
+    scope: { id: `rsvp:${id}` },
+  });
+}
+
+export async function saveParty(body: PartyInput, id?: string): Promise<Party> {
+  const party = await (id
+    ? request('PUT /parties/:id', { params: { id }, body })
+    : request('POST /parties', { body }));
+  acceptParty(party);
+  return party;
+}
+
+export function useCancelParty(id: string): UseMutationResult<Party, Error, void> {
+  return useMutation({
+    mutationFn: () => request('POST /parties/:id/cancel', { params: { id } }),
+    onSuccess: acceptParty,
+  });
+}
+
+/** Accepts an invitation to host, or with `false` declines it or steps down. */
+export function useHosting(id: string): UseMutationResult<void, Error, boolean> {
+  return useMutation({
+    async mutationFn(hosting: boolean) {
+      if (hosting) return acceptParty(await request('PUT /parties/:id/hosting', { params: { id } }));
+      await request('DELETE /parties/:id/hosting', { params: { id } });
+      await refreshParty(id);
+    },
+  });
+}
+
+/** An RSVP made on another device shows here as a change of chat access. */
+function refreshPartyOfChat({ conversationId }: { conversationId: string }): Promise<void> {
+  return refreshQueries({
+    queryKey: DETAILS,
+    predicate: ({ state }) => (state.data as Party | undefined)?.conversationId === conversationId,
+  });
+}
+
+onLiveEvent('party.going', ({ partyId, goingCount }) => {
+  const withCount = <Card extends PartyCard>(card: Card): Card =>
+    card.id === partyId ? { ...card, goingCount } : card;
+  patchQueries<Party>({ queryKey: partyKey(partyId) }, withCount);
+  patchQueries<Pages<PartyCard>>({ queryKey: LISTS }, (list) => ({
+    ...list,
+    pages: list.pages.map((page) => ({ ...page, items: page.items.map(withCount) })),
+  }));
+  // The event has no faces, and they only change while there is room for more or some leave.
+  const shown = queryClient.getQueryData<Party>(partyKey(partyId))?.attendees.length ?? 0;
+  if (goingCount <= shown + 1) return refreshQueries({ queryKey: partyKey(partyId) });
+});
+onLiveEvent('party.changed', ({ partyId }) => refreshParty(partyId));
+onLiveEvent('conversation.changed', refreshPartyOfChat);
+onLiveEvent('conversation.lost', refreshPartyOfChat);
+onLiveEvent('notification', ({ partyId }) => partyId && refreshParty(partyId));
+onLiveEvent('person.changed', () => refreshQueries({ queryKey: ALL }));

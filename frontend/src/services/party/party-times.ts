@@ -1,0 +1,48 @@
+import { DAY_MS } from '@nightlife/contract/limits';
+import {
+  calendarDateAt,
+  nightOf,
+  toWallClock,
+  type CalendarDate,
+  type Instant,
+} from '@nightlife/contract/rules/nights';
+import type { PartyCard } from '@nightlife/contract/schemas/party';
+import { format } from 'date-fns/format';
+
+type Timed = Pick<PartyCard, 'startsAt' | 'endsAt' | 'venue'>;
+
+/** As `23:00`. */
+export function clockAt(instant: Instant, timeZone: string): string {
+  return toWallClock(instant, timeZone).slice(-5);
+}
+
+export function formatDate(date: CalendarDate, pattern = 'EEE d MMM'): string {
+  return format(new Date(`${date}T12:00`), pattern);
+}
+
+/** As `Fri 8 Jan · 23:00 – 04:00`, on the venue's clock. A longer party names its last day too. */
+export function formatPartyTimes({ startsAt, endsAt, venue: { timeZone } }: Timed): string {
+  const withDate = (instant: Instant): string =>
+    `${formatDate(calendarDateAt(instant, timeZone))} · ${clockAt(instant, timeZone)}`;
+  const isLong = Date.parse(endsAt) - Date.parse(startsAt) >= DAY_MS;
+  return `${withDate(startsAt)} – ${isLong ? withDate(endsAt) : clockAt(endsAt, timeZone)}`;
+}
+
+export interface Night<Card> {
+  /** Null for tonight, whose date differs around the world. */
+  date: CalendarDate | null;
+  parties: Card[];
+}
+
+/** Earliest night first. A party that is still running from an earlier night counts as tonight's. */
+export function groupByNight<Card extends Timed>(parties: Card[], now: Instant): Night<Card>[] {
+  const nights = new Map<CalendarDate | null, Card[]>();
+  for (const party of parties) {
+    const night = nightOf(party.startsAt, party.venue.timeZone);
+    const date = night > nightOf(now, party.venue.timeZone) ? night : null;
+    nights.set(date, [...(nights.get(date) ?? []), party]);
+  }
+  return [...nights]
+    .map(([date, ofNight]) => ({ date, parties: ofNight }))
+    .sort((a, b) => (a.date ?? '').localeCompare(b.date ?? ''));
+}

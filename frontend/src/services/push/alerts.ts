@@ -1,0 +1,82 @@
+import type { AppNotification } from '@nightlife/contract/schemas/notification';
+import { createURL, openURL } from 'expo-linking';
+import * as Notifications from 'expo-notifications';
+import { t } from 'i18next';
+import { Platform } from 'react-native';
+import { useChatOnScreen } from '../../store/slices/chat';
+import { notificationPath } from './notification-path';
+
+const CHANNELS = ['chats', 'updates'] as const;
+
+/** Android shows nothing without a channel, and asks for permission only once one exists. */
+async function createChannels(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Promise.all(
+    CHANNELS.map((id) =>
+      Notifications.setNotificationChannelAsync(id, {
+        name: t(`notifications.channels.${id}`),
+        importance: Notifications.AndroidImportance.HIGH,
+      }),
+    ),
+  );
+}
+
+/** Asks once. A refusal is the user's to undo in the system's settings. */
+export async function askToNotify(): Promise<void> {
+  const { status } = await Notifications.getPermissionsAsync();
+  if (status !== Notifications.PermissionStatus.UNDETERMINED) return;
+  await createChannels();
+  await Notifications.requestPermissionsAsync();
+}
+
+export async function showAlert({ id, title, body, ...data }: AppNotification): Promise<void> {
+  if (!(await Notifications.getPermissionsAsync()).granted) return;
+  await createChannels();
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data, sound: true },
+    trigger: { channelId: data.conversationId ? 'chats' : 'updates' },
+  });
+}
+
+/** Clears one chat's alerts, or all of them. */
+export async function dismissAlerts(conversationId?: string): Promise<void> {
+  const presented = await Notifications.getPresentedNotificationsAsync();
+  await Promise.all(
+    presented
+      .filter(({ request }) => !conversationId || chatOf(request) === conversationId)
+      .map(({ request }) => Notifications.dismissNotificationAsync(request.identifier)),
+  );
+}
+
+function chatOf({ content }: Notifications.NotificationRequest): unknown {
+  return content.data?.conversationId;
+}
+
+function follow({ notification }: Notifications.NotificationResponse): void {
+  // Left in place, the tap would open its chat again after the next sign-in or reload.
+  Notifications.clearLastNotificationResponse();
+  const path = notificationPath(notification.request.content.data ?? {});
+  openURL(createURL(path)).catch(console.warn);
+}
+
+/** Follows taps, the one that launched the app included. Returns the function that stops it. */
+export function startAlerts(): () => void {
+  Notifications.setNotificationHandler({
+    async handleNotification({ request }) {
+      const { conversationId } = useChatOnScreen.getState();
+      const show = !conversationId || chatOf(request) !== conversationId;
+      return {
+        shouldShowBanner: show,
+        shouldShowList: show,
+        shouldPlaySound: show,
+        shouldSetBadge: false,
+      };
+    },
+  });
+
+  const launchedBy = Notifications.getLastNotificationResponse();
+  if (launchedBy) follow(launchedBy);
+  const taps = Notifications.addNotificationResponseReceivedListener(follow);
+  return () => taps.remove();
+}

@@ -1,0 +1,45 @@
+import type { AppNotification } from '@nightlife/contract/schemas/notification';
+import { useBanner } from '../../store/slices/banner';
+import { openPath } from '../../store/slices/links';
+import { notificationPath } from './notification-path';
+
+const shown = new Map<Notification, AppNotification>();
+
+/** A page that is not served securely, or an iPhone's browser tab, has no Notification API. */
+function permission(): NotificationPermission {
+  return 'Notification' in window ? Notification.permission : 'denied';
+}
+
+export async function askToNotify(): Promise<void> {
+  if (permission() === 'default') await Notification.requestPermission();
+}
+
+/** The page's own banner, and the system's too while the page is out of sight. */
+export async function showAlert(notification: AppNotification): Promise<void> {
+  useBanner.setState({ notification });
+  if (!document.hidden || permission() !== 'granted') return;
+
+  const alert = new Notification(notification.title, {
+    body: notification.body,
+    tag: notification.id,
+  });
+  shown.set(alert, notification);
+  alert.onclose = () => shown.delete(alert);
+  alert.onclick = () => {
+    window.focus();
+    alert.close();
+    openPath(notificationPath(notification));
+  };
+}
+
+export async function dismissAlerts(conversationId?: string): Promise<void> {
+  const matches = (notification: AppNotification | null): boolean =>
+    !conversationId || notification?.conversationId === conversationId;
+  if (matches(useBanner.getState().notification)) useBanner.setState({ notification: null });
+  shown.forEach((notification, alert) => matches(notification) && alert.close());
+}
+
+/** Each alert follows its own click, so there is nothing to listen to. */
+export function startAlerts(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,10 @@
+import type { AppNotification } from '@nightlife/contract/schemas/notification';
+
+type Target = Partial<Pick<AppNotification, 'conversationId' | 'partyId' | 'venueId'>>;
+
+/** Where a tap on a notification leads. */
+export function notificationPath({ conversationId, partyId, venueId }: Target): string {
+  if (conversationId) return `/chats/${conversationId}`;
+  if (partyId) return `/parties/${partyId}`;
+  return venueId ? `/venues/${venueId}` : '/';
+}

@@ -1,0 +1,45 @@
+import type { AppNotification } from '@nightlife/contract/schemas/notification';
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+import { request } from '../api/request';
+import { emitLive } from '../connection/connection';
+import { onLiveEvent } from '../connection/live-events';
+import type { Account } from '../session/account';
+
+/** How notifications reach this device. It pairs with the server's push sender. */
+export interface PushGateway {
+  /** The address under which the server's sender reaches this device. */
+  getToken(account: Account): Promise<string>;
+  registerDevice(token: string): Promise<void>;
+  /** Returns the function that stops listening. */
+  onNotification(handler: (notification: AppNotification) => Promise<void>): () => void;
+}
+
+const TOKEN_KEY = 'device-token';
+
+/** Needs no vendor: notifications come over the app's own socket, so only while the app runs. */
+export const pushGateway: PushGateway = {
+  async getToken({ storage }) {
+    const token = (await storage.getItem(TOKEN_KEY)) ?? `local:${randomUUID()}`;
+    await storage.setItem(TOKEN_KEY, token);
+    return token;
+  },
+
+  async registerDevice(token) {
+    const platform = Platform.select({ ios: 'ios', android: 'android', default: 'web' } as const);
+    await request('PUT /devices', { body: { token, platform } });
+  },
+
+  onNotification(handler) {
+    // The server repeats a notification until it hears back, and that answer can get lost.
+    const handled = new Set<string>();
+    return onLiveEvent('notification', async (notification) => {
+      const { id } = notification;
+      if (!handled.has(id)) {
+        handled.add(id);
+        await handler(notification);
+      }
+      await emitLive('notification.received', { id });
+    });
+  },
+};
