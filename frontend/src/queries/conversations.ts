@@ -17,6 +17,7 @@ import { hasStatus } from '../services/api/api-error';
 import { request } from '../services/api/request';
 import { onLiveEvent } from '../services/connection/live-events';
 import { useChatOnScreen } from '../store/slices/chat';
+import { useConnection } from '../store/slices/connection';
 import { useSession } from '../store/slices/session';
 import { addToHistory, dropHistoriesExcept, dropHistory } from './chat-history';
 import { byCursor, itemsOf, type Pages } from './paging';
@@ -127,13 +128,22 @@ export async function openDirectChat(
   return chat;
 }
 
-export async function markRead(id: string, lastReadSeq: number): Promise<void> {
-  await request('PUT /conversations/:id/membership', { params: { id }, body: { lastReadSeq } });
+/** Marks a chat read as far as this device has seen it. Offline, it stays unread. */
+export async function markRead(id: string): Promise<void> {
+  const chat = queryClient.getQueryData<ConversationDetail | null>(detailKey(id));
+  if (!chat || !hasUnmarkedMessages(chat) || useConnection.getState().status === 'offline') return;
+  const read = await request('PUT /conversations/:id/membership', {
+    params: { id },
+    body: { lastReadSeq: chat.lastMessage?.seq },
+  });
+  const { lastReadSeq, unreadCount } = read;
   patchConversation(id, (row) =>
-    lastReadSeq >= Math.max(row.lastReadSeq, row.lastMessage?.seq ?? 0)
-      ? { lastReadSeq, unreadCount: 0 }
-      : undefined,
+    lastReadSeq > row.lastReadSeq ? { lastReadSeq, unreadCount } : undefined,
   );
+}
+
+export function hasUnmarkedMessages({ lastMessage, lastReadSeq }: Conversation): boolean {
+  return (lastMessage?.seq ?? 0) > lastReadSeq;
 }
 
 export function useMute(id: string): UseMutationResult<Conversation, Error, boolean> {

@@ -2,6 +2,7 @@ import { isOnNow } from '@nightlife/contract/rules/nights';
 import type { PartyCard } from '@nightlife/contract/schemas/party';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { statusAt } from '../../services/party/party-times';
 import { colors } from '../../theme/colors';
 import { Badge } from '../ui/Badge';
 import { useNow } from '../ui/use-now';
@@ -12,8 +13,7 @@ const ACCENTS = { draft: colors.gold, cancelled: colors.error, ended: colors.tex
 export function PartyStatusBadge({ party }: { party: PartyCard }): ReactElement | null {
   const { t } = useTranslation();
   const now = useNow();
-  const isOver = party.status === 'published' && Date.parse(party.endsAt) <= now;
-  const status = isOver ? 'ended' : party.status;
+  const status = statusAt(party, now);
   if (status !== 'published') {
     return <Badge label={t(`parties.status.${status}`)} accent={ACCENTS[status]} />;
   }

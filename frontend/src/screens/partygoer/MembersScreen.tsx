@@ -1,6 +1,38 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MemberRow } from '../../components/chat/MemberRow';
+import { useSilence } from '../../components/chat/use-silence';
+import { OfflineBanner } from '../../components/feed/OfflineBanner';
+import { Header } from '../../components/ui/Header';
+import { PagedList } from '../../components/ui/PagedList';
+import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
+import { useChatMembers } from '../../queries/chat-members';
+import { useConversation } from '../../queries/conversations';
+import type { ScreenProps } from '../../routes';
 
-export function MembersScreen(): ReactElement {
-  return <Screen />;
+export function MembersScreen({ route }: ScreenProps<'Members'>): ReactElement {
+  const { t } = useTranslation();
+  const { conversationId } = route.params;
+  const chat = useConversation(conversationId).data;
+  const query = useChatMembers(conversationId);
+  const silence = useSilence(conversationId);
+
+  return (
+    <Screen header={<Header title={t('chat.members.title')} subtitle={chat?.party?.title} />}>
+      <OfflineBanner />
+      <QueryState query={query}>
+        {(members) => (
+          <PagedList
+            query={query}
+            items={members}
+            keyOf={({ id }) => id}
+            renderItem={(member) => (
+              <MemberRow member={member} onSilence={chat?.myRole ? silence : undefined} />
+            )}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
 }

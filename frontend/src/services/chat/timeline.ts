@@ -13,14 +13,15 @@ export type MessageDraft = Pick<
 >;
 export type QueuedMessage = OutboxItem<MessageDraft>;
 
-export interface BubbleRow {
-  key: string;
+export interface BubbleLayout {
   mine: boolean;
   /** The first of a run from one sender carries the name and avatar. */
   startsGroup: boolean;
   /** The message that this one answers has since been removed. */
   replyRemoved: boolean;
 }
+
+type BubbleRow = BubbleLayout & { key: string };
 
 export type TimelineRow =
   | (BubbleRow & { kind: 'sent'; message: Message })

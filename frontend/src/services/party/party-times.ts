@@ -34,10 +34,14 @@ export interface Night<Card> {
   parties: Card[];
 }
 
-/** Earliest night first. A party that is still running from an earlier night counts as tonight's. */
+/**
+ * Earliest night first. A party still running from an earlier night counts as tonight's, and one
+ * that has ended since the list was stored is left out.
+ */
 export function groupByNight<Card extends Timed>(parties: Card[], now: Instant): Night<Card>[] {
   const nights = new Map<CalendarDate | null, Card[]>();
   for (const party of parties) {
+    if (new Date(party.endsAt) <= new Date(now)) continue;
     const night = nightOf(party.startsAt, party.venue.timeZone);
     const date = night > nightOf(now, party.venue.timeZone) ? night : null;
     nights.set(date, [...(nights.get(date) ?? []), party]);
@@ -45,4 +49,9 @@ export function groupByNight<Card extends Timed>(parties: Card[], now: Instant):
   return [...nights]
     .map(([date, ofNight]) => ({ date, parties: ofNight }))
     .sort((a, b) => (a.date ?? '').localeCompare(b.date ?? ''));
+}
+
+/** The status as a guest sees it. The server says "ended" only once the chat has closed too. */
+export function statusAt({ status, endsAt }: PartyCard, now: number): PartyCard['status'] {
+  return status === 'published' && Date.parse(endsAt) <= now ? 'ended' : status;
 }

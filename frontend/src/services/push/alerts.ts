@@ -21,10 +21,10 @@ async function createChannels(): Promise<void> {
   );
 }
 
-/** Asks once. A refusal is the user's to undo in the system's settings. */
+/** Android reports "denied" before it has ever asked, so only `canAskAgain` tells the two apart. */
 export async function askToNotify(): Promise<void> {
-  const { status } = await Notifications.getPermissionsAsync();
-  if (status !== Notifications.PermissionStatus.UNDETERMINED) return;
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !canAskAgain) return;
   await createChannels();
   await Notifications.requestPermissionsAsync();
 }

@@ -1,0 +1,130 @@
+import type { Message } from '@nightlife/contract/schemas/chat';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { BubbleLayout, MessageDraft } from '../../services/chat/timeline';
+import { alpha, colors, tint } from '../../theme/colors';
+import { radius, space } from '../../theme/layout';
+import { RoleBadge } from '../party/RoleBadge';
+import { Icon, type IconName } from '../ui/Icon';
+import { Photo } from '../ui/Photo';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { gistOf, nameOf } from './chat-text';
+import { Quote } from './Quote';
+
+interface BubbleProps {
+  row: BubbleLayout;
+  content: MessageDraft;
+  /** Shown above the text. Null is a deleted user. */
+  sender?: Message['sender'];
+  photo?: { photoKey?: string; uri?: string };
+  footnote: string;
+  status?: { icon: IconName; label?: string; color?: string };
+  onPress: () => void;
+  onLongPress: () => void;
+}
+
+export function Bubble({
+  row,
+  content,
+  sender,
+  photo,
+  footnote,
+  status,
+  ...press
+}: BubbleProps): ReactElement {
+  const { t } = useTranslation();
+  const { body, replyTo, quotedPost, isAnnouncement, senderRole } = content;
+  const quiet = status?.color ?? colors.textSoft;
+  return (
+    <Touchable
+      {...press}
+      accessibilityHint={photo ? undefined : t('chat.actions.hint')}
+      style={[
+        styles.bubble,
+        row.mine && styles.mine,
+        isAnnouncement && styles.announcement,
+        row.startsGroup && (row.mine ? styles.tailRight : styles.tailLeft),
+        photo && styles.wide,
+      ]}
+    >
+      {isAnnouncement && (
+        <Line>
+          <Icon name="megaphone" size={13} color={colors.gold} />
+          <Text variant="label" color={colors.gold} maxFontSizeMultiplier={1.3}>
+            {t('chat.announcement')}
+          </Text>
+        </Line>
+      )}
+      {(sender !== undefined || senderRole) && (
+        <Line>
+          {sender !== undefined && (
+            <Text variant="strong" color={senderRole ? colors.gold : colors.purple} style={styles.name}>
+              {nameOf(sender)}
+            </Text>
+          )}
+          {senderRole && <RoleBadge role={senderRole} />}
+        </Line>
+      )}
+      {replyTo &&
+        (row.replyRemoved ? (
+          <Quote title={t('chat.removed')} />
+        ) : (
+          <Quote title={nameOf(replyTo.sender)} text={gistOf(replyTo)} />
+        ))}
+      {quotedPost && (
+        <Quote
+          photoKey={quotedPost.photoKey}
+          title={t('chat.quotedPost', { venue: quotedPost.venueName })}
+        />
+      )}
+      {photo && <Photo {...photo} restricted label={t('chat.photo')} style={styles.photo} />}
+      <View style={styles.ending}>
+        {body ? <Text style={styles.body}>{body}</Text> : null}
+        {!body && !photo && <Text color={colors.textSoft}>{t('chat.removed')}</Text>}
+        <View style={styles.footnote}>
+          <Text variant="meta" color={quiet} style={styles.time}>
+            {footnote}
+          </Text>
+          {status && (
+            <View role={status.label ? 'img' : undefined} aria-label={status.label}>
+              <Icon name={status.icon} size={13} color={quiet} />
+            </View>
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+function Line({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.line}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    maxWidth: '78%',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.quiet,
+  },
+  mine: { ...tint(colors.pink), backgroundColor: alpha(colors.pink, 0.18) },
+  announcement: tint(colors.gold),
+  tailLeft: { borderTopLeftRadius: 4 },
+  tailRight: { borderTopRightRadius: 4 },
+  wide: { width: '70%' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  name: { flexShrink: 1, fontSize: 13 },
+  // A fixed shape, so that nothing moves when the photo arrives.
+  photo: { width: '100%', aspectRatio: 1, marginTop: space.xs, borderRadius: radius.chip },
+  ending: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.sm },
+  body: { flexShrink: 1, maxWidth: '100%', fontSize: 15 },
+  footnote: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: 2 },
+  time: { fontSize: 11, fontWeight: '400' },
+});

@@ -1,0 +1,42 @@
+import type { Message } from '@nightlife/contract/schemas/chat';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../ui/Button';
+import { Photo } from '../ui/Photo';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { nameOf } from './chat-text';
+
+interface MessageSheetProps {
+  message: Message;
+  onOptions: (message: Message) => void;
+  onClose: () => void;
+}
+
+/** One message in full: a photo uncropped, or an announcement too long for its pin. */
+export function MessageSheet({ message, onOptions, onClose }: MessageSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [aspectRatio, setAspectRatio] = useState(1);
+  const name = nameOf(message.sender);
+  return (
+    <Sheet
+      visible
+      title={name}
+      onClose={onClose}
+      footer={<Button kind="secondary" title={t('common.more')} onPress={() => onOptions(message)} />}
+    >
+      {message.photoKey && (
+        <Photo
+          restricted
+          size="full"
+          photoKey={message.photoKey}
+          label={t('chat.photoFrom', { name })}
+          contentFit="contain"
+          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+          style={{ aspectRatio }}
+        />
+      )}
+      {message.body ? <Text selectable>{message.body}</Text> : null}
+    </Sheet>
+  );
+}

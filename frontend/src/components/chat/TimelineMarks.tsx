@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, tint } from '../../theme/colors';
+import { GUTTER, radius, space } from '../../theme/layout';
+import { Icon } from '../ui/Icon';
+import { SectionBreak } from '../ui/SectionBreak';
+import { Text } from '../ui/Text';
+import { useNow } from '../ui/use-now';
+import { formatDay } from './chat-text';
+
+export function DayDivider({ time }: { time: number }): ReactElement {
+  return (
+    <Text role="heading" aria-level={2} variant="label" color={colors.textMuted} center style={styles.day}>
+      {formatDay(time, useNow())}
+    </Text>
+  );
+}
+
+export function UnreadMarker(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <SectionBreak kind="rule" label={t('chat.unreadMarker')} />
+    </View>
+  );
+}
+
+/** What the party itself says: a new time, a new venue, a cancellation. */
+export function Notice({ text }: { text: string | null }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <View style={styles.notice}>
+        <Icon name="information-circle" size={16} color={colors.cyan} />
+        <Text variant="meta" style={styles.noticeText}>
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { paddingTop: space.lg },
+  row: { paddingHorizontal: GUTTER, paddingTop: space.md },
+  notice: {
+    ...tint(colors.cyan),
+    alignSelf: 'center',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.field,
+    borderWidth: 1,
+  },
+  noticeText: { flexShrink: 1 },
+});

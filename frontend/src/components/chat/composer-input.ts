@@ -1,0 +1,4 @@
+import type { TextInputProps } from 'react-native';
+
+/** A phone's multiline field grows by itself, and its return key starts a new line. */
+export const composerInputProps: (send: () => void) => TextInputProps = () => ({});

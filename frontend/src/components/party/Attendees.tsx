@@ -1,0 +1,50 @@
+import type { Party } from '@nightlife/contract/schemas/party';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../theme/colors';
+import { radius, space } from '../../theme/layout';
+import { Avatar } from '../ui/Avatar';
+import { Text } from '../ui/Text';
+
+const FACES = 5;
+const OVERLAP = 10;
+
+/** The first few faces, friends first and ringed in green, with the count. */
+export function Attendees({ party }: { party: Party }): ReactElement {
+  const { t } = useTranslation();
+  const friends = party.attendees.filter(({ friendship }) => friendship === 'friends');
+  return (
+    <View style={styles.row}>
+      {party.attendees.length > 0 && (
+        <View style={styles.faces}>
+          {party.attendees.slice(0, FACES).map((person) => (
+            <View key={person.id} style={styles.face}>
+              <Avatar user={person} size={34} ring={friends.includes(person) ? colors.green : undefined} />
+            </View>
+          ))}
+        </View>
+      )}
+      <View style={styles.lines}>
+        <Text variant="strong">{t('parties.going', { count: party.goingCount })}</Text>
+        {friends[0] && (
+          <Text variant="meta" color={colors.green}>
+            {t('parties.rsvp.friendsGoing', { name: friends[0].displayName, count: friends.length })}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  faces: { flexDirection: 'row', paddingLeft: OVERLAP },
+  face: {
+    marginLeft: -OVERLAP,
+    padding: 2,
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+  },
+  lines: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+});

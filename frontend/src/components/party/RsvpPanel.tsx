@@ -1,0 +1,80 @@
+import type { RsvpStatus } from '@nightlife/contract/enums';
+import type { Party } from '@nightlife/contract/schemas/party';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { canOpenChat, useRsvp } from '../../queries/parties';
+import { haptic } from '../../services/haptics';
+import { statusAt } from '../../services/party/party-times';
+import { showError } from '../../store/slices/overlays';
+import { colors } from '../../theme/colors';
+import { CARD_GAP } from '../../theme/layout';
+import { Button } from '../ui/Button';
+import { Panel } from '../ui/Panel';
+import { Text } from '../ui/Text';
+import { useNow } from '../ui/use-now';
+import { Attendees } from './Attendees';
+
+const ACCENTS = {
+  ask: colors.pink,
+  joined: colors.green,
+  hosting: colors.gold,
+  draft: colors.gold,
+  cancelled: colors.error,
+  ended: colors.textMuted,
+};
+
+function standing(party: Party, now: number): keyof typeof ACCENTS {
+  const status = statusAt(party, now);
+  if (status !== 'published') return status;
+  if (party.myRole) return 'hosting';
+  return party.myRsvp === 'going' ? 'joined' : 'ask';
+}
+
+export function RsvpPanel({ party }: { party: Party }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const rsvp = useRsvp(party.id);
+  const state = standing(party, useNow());
+  const isMember = canOpenChat(party);
+
+  const answering = (status: RsvpStatus): { loading: boolean; onPress: () => void } => ({
+    loading: rsvp.isPending && rsvp.variables === status,
+    onPress: () => rsvp.mutate(status, { onSuccess: () => haptic('success'), onError: showError }),
+  });
+
+  return (
+    <Panel accent={ACCENTS[state]}>
+      <View aria-live="polite">
+        <Text variant="heading" color={state === 'ask' ? colors.text : ACCENTS[state]}>
+          {t(`parties.rsvp.${state}`)}
+        </Text>
+        <Text color={colors.textSoft}>{t(`parties.rsvp.${state}Hint`)}</Text>
+      </View>
+      {state !== 'draft' && <Attendees party={party} />}
+      <View style={styles.buttons}>
+        {state === 'ask' && (
+          <Button icon="checkmark" title={t('parties.rsvp.going')} {...answering('going')} style={styles.button} />
+        )}
+        <Button
+          icon={isMember ? 'chatbubbles' : 'lock-closed'}
+          kind={isMember ? 'primary' : 'secondary'}
+          accent={party.myRole ? colors.gold : colors.green}
+          title={t('parties.rsvp.openChat')}
+          disabled={!isMember}
+          onPress={() => navigation.navigate('Chat', { conversationId: party.conversationId })}
+          style={styles.button}
+        />
+        {party.myRsvp === 'going' && (
+          <Button kind="secondary" title={t('parties.rsvp.notGoing')} {...answering('not_going')} style={styles.button} />
+        )}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
+  button: { flexGrow: 1 },
+});
