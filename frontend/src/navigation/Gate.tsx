@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Notifications } from '../components/notifications/Notifications';
 import { QueryState } from '../components/ui/QueryState';
 import { useMe } from '../queries/me';
 import { useSession } from '../store/slices/session';
@@ -23,7 +24,16 @@ export function Gate(): ReactElement | null {
 function SignedIn(): ReactElement {
   return (
     <QueryState query={useMe()} skeleton={null}>
-      {(me) => (me.profileComplete ? <Navigation /> : <SignUp />)}
+      {(me) =>
+        me.profileComplete ? (
+          <>
+            <Navigation />
+            <Notifications />
+          </>
+        ) : (
+          <SignUp />
+        )
+      }
     </QueryState>
   );
 }

@@ -9,6 +9,7 @@ import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { useAnimatedValue } from '../components/ui/use-animation';
+import { useUnreadTotal } from '../queries/conversations';
 import { useRequestCount } from '../queries/radar';
 import type { TabParams } from '../routes';
 import { alpha, brandGradient, colors, glow } from '../theme/colors';
@@ -20,7 +21,10 @@ const ICONS = { Feed: 'flame', Parties: 'calendar', Chats: 'chatbubbles', Me: 'p
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
-  const counts: Partial<Record<keyof TabParams, number>> = { Me: useRequestCount() };
+  const counts: Partial<Record<keyof TabParams, number>> = {
+    Chats: useUnreadTotal(),
+    Me: useRequestCount(),
+  };
   const active = state.routeNames[state.index];
   const slot = SLOTS.findIndex((name) => name === active);
 

@@ -1,8 +1,4 @@
-import type {
-  Conversation,
-  ConversationDetail,
-  Message,
-} from '@nightlife/contract/schemas/chat';
+import type { Conversation, ConversationDetail, Message } from '@nightlife/contract/schemas/chat';
 import type { List } from '@nightlife/contract/schemas/common';
 import {
   infiniteQueryOptions,

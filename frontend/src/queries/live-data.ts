@@ -1,6 +1,8 @@
 // Loaded at launch for what they register: live-event handlers, outbox kinds and per-account state.
 import '../services/session/saved-view';
 import './likes';
+import './message-outbox';
+import './parties';
 import './persisted-cache';
 import './post-outbox';
 

@@ -12,6 +12,7 @@ import {
 } from '@tanstack/react-query';
 import { request } from '../services/api/request';
 import { onLiveEvent } from '../services/connection/live-events';
+import { byNight, type NightEntry } from '../services/party/party-times';
 import { askToNotify } from '../services/push/alerts';
 import { useArea } from './area';
 import { joinConversation, leaveConversation } from './conversations';
@@ -26,8 +27,8 @@ const LISTS = [...ALL, 'list'];
 const DETAILS = [...ALL, 'one'];
 const partyKey = (id: string): string[] => [...DETAILS, id];
 
-/** The parties of the Local/Global view, by start. */
-export function useParties(range: PartyRange): UseInfiniteQueryResult<PartyCard[]> {
+/** The parties of the Local/Global view, night by night. */
+export function useParties(range: PartyRange, now: number): UseInfiniteQueryResult<NightEntry[]> {
   const area = useArea();
   return useInfiniteQuery({
     ...byCursor,
@@ -35,7 +36,7 @@ export function useParties(range: PartyRange): UseInfiniteQueryResult<PartyCard[
     queryFn: ({ pageParam: cursor }) =>
       request('GET /parties', { query: { ...area.query, range, cursor } }),
     enabled: area.query !== null,
-    select: itemsOf<PartyCard>,
+    select: (list) => byNight(itemsOf(list), now),
   });
 }
 
@@ -119,7 +120,8 @@ export function useCancelParty(id: string): UseMutationResult<Party, Error, void
 export function useHosting(id: string): UseMutationResult<void, Error, boolean> {
   return useMutation({
     async mutationFn(hosting: boolean) {
-      if (hosting) return acceptParty(await request('PUT /parties/:id/hosting', { params: { id } }));
+      if (hosting)
+        return acceptParty(await request('PUT /parties/:id/hosting', { params: { id } }));
       await request('DELETE /parties/:id/hosting', { params: { id } });
       await refreshParty(id);
     },

@@ -60,7 +60,11 @@ export function Bubble({
       {(sender !== undefined || senderRole) && (
         <Line>
           {sender !== undefined && (
-            <Text variant="strong" color={senderRole ? colors.gold : colors.purple} style={styles.name}>
+            <Text
+              variant="strong"
+              color={senderRole ? colors.gold : colors.purple}
+              style={styles.name}
+            >
               {nameOf(sender)}
             </Text>
           )}

@@ -43,8 +43,15 @@ export function ChatHeader({ chat }: { chat: ConversationDetail }): ReactElement
           <Text role="heading" variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {titleOf(chat)}
           </Text>
-          <Text variant="meta" color={colors.textMuted} numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {party ? t('chat.memberCount', { count: chat.memberCount }) : peer && `@${peer.username}`}
+          <Text
+            variant="meta"
+            color={colors.textMuted}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {party
+              ? t('chat.memberCount', { count: chat.memberCount })
+              : peer && `@${peer.username}`}
           </Text>
         </View>
       </Touchable>

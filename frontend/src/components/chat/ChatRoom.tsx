@@ -69,7 +69,11 @@ export function ChatRoom({ chat, isCurrent }: ChatRoomProps): ReactElement {
               {t(`chat.readOnly.${chat.readOnly}`)}
             </Text>
           ) : (
-            <Composer chat={chat} replyTo={unlessRemoved(replyTo)} onReplyDone={() => setReplyTo(null)} />
+            <Composer
+              chat={chat}
+              replyTo={unlessRemoved(replyTo)}
+              onReplyDone={() => setReplyTo(null)}
+            />
           )}
         </ChatFooter>
       }

@@ -68,7 +68,9 @@ export function Composer({ chat, replyTo, onReplyDone }: ComposerProps): ReactEl
         <Quote
           uri={photoUri}
           title={t('chat.photo')}
-          action={<RemoveButton label={t('chat.composer.removePhoto')} onPress={composer.removePhoto} />}
+          action={
+            <RemoveButton label={t('chat.composer.removePhoto')} onPress={composer.removePhoto} />
+          }
         />
       )}
       {chat.myRole && (
@@ -89,20 +91,33 @@ export function Composer({ chat, replyTo, onReplyDone }: ComposerProps): ReactEl
         </ChipRow>
       )}
       {(isTooLong || length >= COUNTER_FROM) && (
-        <Text role={isTooLong ? 'alert' : undefined} variant="meta" color={isTooLong ? colors.error : colors.textMuted}>
-          {t(isTooLong ? 'chat.composer.tooLong' : 'chat.composer.counter', { length, max: TEXT_LIMITS.message })}
+        <Text
+          role={isTooLong ? 'alert' : undefined}
+          variant="meta"
+          color={isTooLong ? colors.error : colors.textMuted}
+        >
+          {t(isTooLong ? 'chat.composer.tooLong' : 'chat.composer.counter', {
+            length,
+            max: TEXT_LIMITS.message,
+          })}
         </Text>
       )}
       <View style={styles.bar}>
         {chat.canSendPhotos && (
-          <IconButton icon="image-outline" label={t('chat.composer.addPhoto')} onPress={composer.choosePhoto} />
+          <IconButton
+            icon="image-outline"
+            label={t('chat.composer.addPhoto')}
+            onPress={composer.choosePhoto}
+          />
         )}
         <Input
           {...platformProps}
           ref={input}
           multiline
           label={t('chat.composer.label')}
-          placeholder={t(isAnnouncement ? 'chat.composer.announcePlaceholder' : 'chat.composer.label')}
+          placeholder={t(
+            isAnnouncement ? 'chat.composer.announcePlaceholder' : 'chat.composer.label',
+          )}
           value={composer.text}
           onChangeText={(text) => editDraft(chat.id, { text })}
           style={[styles.input, isAnnouncement && styles.announcing, platformStyle]}

@@ -20,7 +20,8 @@ import { ChatPicture } from './ChatPicture';
 function lastLine({ kind, lastMessage }: Conversation, viewerId: string | null): string {
   if (!lastMessage) return t('chat.list.noMessages');
   const text = gistOf(lastMessage);
-  if (lastMessage.sender?.id === viewerId) return t('chat.list.line', { name: t('chat.you'), text });
+  if (lastMessage.sender?.id === viewerId)
+    return t('chat.list.line', { name: t('chat.you'), text });
   if (lastMessage.isNotice || kind === 'direct') return text;
   return t('chat.list.line', { name: nameOf(lastMessage.sender), text });
 }
@@ -52,7 +53,9 @@ export const ConversationRow = memo(function ConversationRow({
 
   return (
     <Touchable
-      label={[titleOf(chat), unread, muted && t('chat.list.muted'), line, time].filter(Boolean).join(', ')}
+      label={[titleOf(chat), unread, muted && t('chat.list.muted'), line, time]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => navigation.navigate('Chat', { conversationId: chat.id })}
       style={styles.row}
     >
@@ -62,12 +65,18 @@ export const ConversationRow = memo(function ConversationRow({
           <Text variant="cardTitle" numberOfLines={1} style={styles.fill}>
             {titleOf(chat)}
           </Text>
-          <Text variant="meta" color={unread && !muted ? colors.pink : colors.textMuted} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="meta"
+            color={unread && !muted ? colors.pink : colors.textMuted}
+            maxFontSizeMultiplier={1.3}
+          >
             {time}
           </Text>
         </View>
         <View style={styles.line}>
-          {!own && chat.lastMessage?.isAnnouncement && <Icon name="megaphone" size={14} color={colors.gold} />}
+          {!own && chat.lastMessage?.isAnnouncement && (
+            <Icon name="megaphone" size={14} color={colors.gold} />
+          )}
           <Text color={own ? colors.orange : quiet} numberOfLines={1} style={styles.fill}>
             {line}
           </Text>

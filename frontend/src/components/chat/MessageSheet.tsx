@@ -23,7 +23,9 @@ export function MessageSheet({ message, onOptions, onClose }: MessageSheetProps)
       visible
       title={name}
       onClose={onClose}
-      footer={<Button kind="secondary" title={t('common.more')} onPress={() => onOptions(message)} />}
+      footer={
+        <Button kind="secondary" title={t('common.more')} onPress={() => onOptions(message)} />
+      }
     >
       {message.photoKey && (
         <Photo

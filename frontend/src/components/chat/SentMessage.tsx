@@ -47,7 +47,9 @@ export const SentMessage = memo(function SentMessage({
           <Avatar user={sender} size={34} ring={message.senderRole ? colors.gold : undefined} />
         </Touchable>
       ) : (
-        hasGutter && <View style={styles.gutter}>{isNamed && <Avatar user={null} size={34} />}</View>
+        hasGutter && (
+          <View style={styles.gutter}>{isNamed && <Avatar user={null} size={34} />}</View>
+        )
       )}
       <Bubble
         row={row}

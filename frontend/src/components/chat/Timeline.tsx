@@ -87,7 +87,12 @@ export function Timeline({
             ) : older.isPending ? (
               <ActivityIndicator aria-label={t('common.loading')} color={colors.pink} />
             ) : (
-              <Button compact kind="plain" title={t('chat.loadOlder')} onPress={() => older.mutate()} />
+              <Button
+                compact
+                kind="plain"
+                title={t('chat.loadOlder')}
+                onPress={() => older.mutate()}
+              />
             )}
           </View>
         }

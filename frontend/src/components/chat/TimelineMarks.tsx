@@ -11,7 +11,14 @@ import { formatDay } from './chat-text';
 
 export function DayDivider({ time }: { time: number }): ReactElement {
   return (
-    <Text role="heading" aria-level={2} variant="label" color={colors.textMuted} center style={styles.day}>
+    <Text
+      role="heading"
+      aria-level={2}
+      variant="label"
+      color={colors.textMuted}
+      center
+      style={styles.day}
+    >
       {formatDay(time, useNow())}
     </Text>
   );

@@ -36,7 +36,12 @@ export function UnsentMessage({ item, row }: UnsentMessageProps): ReactElement {
       title: t('chat.actions.title'),
       actions: [
         ...copyActions(item.payload.body),
-        { label: t('chat.actions.discard'), icon: 'trash-outline', destructive: true, onPress: discard },
+        {
+          label: t('chat.actions.discard'),
+          icon: 'trash-outline',
+          destructive: true,
+          onPress: discard,
+        },
       ],
     });
 
@@ -47,19 +52,37 @@ export function UnsentMessage({ item, row }: UnsentMessageProps): ReactElement {
         content={item.payload}
         photo={item.hasPhoto ? { uri: uri ?? undefined } : undefined}
         footnote={t(hasFailed ? 'chat.status.failed' : 'chat.status.sending')}
-        status={hasFailed ? { icon: 'alert-circle', color: colors.error } : { icon: 'time-outline' }}
+        status={
+          hasFailed ? { icon: 'alert-circle', color: colors.error } : { icon: 'time-outline' }
+        }
         onPress={showOptions}
         onLongPress={showOptions}
       />
       {item.reason ? (
-        <Text role="alert" variant="meta" color={hasFailed ? colors.error : colors.textSoft} style={styles.reason}>
+        <Text
+          role="alert"
+          variant="meta"
+          color={hasFailed ? colors.error : colors.textSoft}
+          style={styles.reason}
+        >
           {item.reason}
         </Text>
       ) : null}
       {hasFailed && (
         <View style={styles.choices}>
-          <Button compact kind="plain" accent={colors.textSoft} title={t('chat.actions.discard')} onPress={discard} />
-          <Button compact kind="plain" title={t('chat.actions.retry')} onPress={() => retryItem(item.id).catch(showError)} />
+          <Button
+            compact
+            kind="plain"
+            accent={colors.textSoft}
+            title={t('chat.actions.discard')}
+            onPress={discard}
+          />
+          <Button
+            compact
+            kind="plain"
+            title={t('chat.actions.retry')}
+            onPress={() => retryItem(item.id).catch(showError)}
+          />
         </View>
       )}
     </View>

@@ -45,7 +45,11 @@ export function useMessageOptions(
       }
 
       if (!readOnly) {
-        offer({ label: t('chat.actions.reply'), icon: 'arrow-undo-outline', onPress: () => onReply(message) });
+        offer({
+          label: t('chat.actions.reply'),
+          icon: 'arrow-undo-outline',
+          onPress: () => onReply(message),
+        });
       }
       copyActions(message.body).forEach(offer);
       if (quotedPost) {
@@ -56,7 +60,11 @@ export function useMessageOptions(
         });
       }
       if (!isMine) {
-        offer({ label: t('chat.actions.report'), icon: 'flag-outline', onPress: () => onReport(message) });
+        offer({
+          label: t('chat.actions.report'),
+          icon: 'flag-outline',
+          onPress: () => onReport(message),
+        });
       }
       if (myRole && !isMine && !message.senderRole) {
         offer({
@@ -66,7 +74,12 @@ export function useMessageOptions(
         });
       }
       if (isMine || myRole) {
-        offer({ label: t(`chat.actions.${removal}`), icon: 'trash-outline', destructive: true, onPress: remove });
+        offer({
+          label: t(`chat.actions.${removal}`),
+          icon: 'trash-outline',
+          destructive: true,
+          onPress: remove,
+        });
       }
       haptic('medium');
       showMenu({ title: isMine ? t('chat.actions.title') : nameOf(sender), actions });

@@ -33,7 +33,9 @@ export function useReading(chat: ConversationDetail, isCurrent: boolean): Unread
     if (!isOnScreen) return;
     useChatOnScreen.setState({ conversationId: id });
     return () =>
-      useChatOnScreen.setState((now) => (now.conversationId === id ? { conversationId: null } : now));
+      useChatOnScreen.setState((now) =>
+        now.conversationId === id ? { conversationId: null } : now,
+      );
   }, [id, isOnScreen]);
 
   useEffect(() => {

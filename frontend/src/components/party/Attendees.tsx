@@ -20,7 +20,11 @@ export function Attendees({ party }: { party: Party }): ReactElement {
         <View style={styles.faces}>
           {party.attendees.slice(0, FACES).map((person) => (
             <View key={person.id} style={styles.face}>
-              <Avatar user={person} size={34} ring={friends.includes(person) ? colors.green : undefined} />
+              <Avatar
+                user={person}
+                size={34}
+                ring={friends.includes(person) ? colors.green : undefined}
+              />
             </View>
           ))}
         </View>
@@ -29,7 +33,10 @@ export function Attendees({ party }: { party: Party }): ReactElement {
         <Text variant="strong">{t('parties.going', { count: party.goingCount })}</Text>
         {friends[0] && (
           <Text variant="meta" color={colors.green}>
-            {t('parties.rsvp.friendsGoing', { name: friends[0].displayName, count: friends.length })}
+            {t('parties.rsvp.friendsGoing', {
+              name: friends[0].displayName,
+              count: friends.length,
+            })}
           </Text>
         )}
       </View>

@@ -19,7 +19,9 @@ export function HostPanel({ party }: { party: Party }): ReactElement | null {
   const viewerId = useSession((session) => session.userId);
   const hosting = useHosting(party.id);
   const { id: partyId, status } = party;
-  const invitation = party.hosts.find(({ person, accepted }) => person.id === viewerId && !accepted);
+  const invitation = party.hosts.find(
+    ({ person, accepted }) => person.id === viewerId && !accepted,
+  );
   const gold = { accent: colors.gold, compact: true, style: styles.button };
 
   if (invitation) {
@@ -34,7 +36,12 @@ export function HostPanel({ party }: { party: Party }): ReactElement | null {
         </Text>
         <View style={styles.buttons}>
           <Button {...gold} {...answering(true)} title={t('parties.host.accept')} />
-          <Button {...gold} {...answering(false)} kind="secondary" title={t('parties.host.decline')} />
+          <Button
+            {...gold}
+            {...answering(false)}
+            kind="secondary"
+            title={t('parties.host.decline')}
+          />
         </View>
       </Panel>
     );

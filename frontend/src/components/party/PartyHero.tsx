@@ -36,7 +36,11 @@ export function PartyHero({ party }: { party: Party }): ReactElement {
             {isOtherZone && ` (${t('parties.localTime', { city: venue.city })})`}
           </Text>
         </View>
-        <Touchable role="link" onPress={() => navigation.navigate('Venue', { venueId: venue.id })} style={styles.line}>
+        <Touchable
+          role="link"
+          onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
+          style={styles.line}
+        >
           <Icon name="location" size={16} color={colors.pink} />
           <Text variant="strong" style={styles.text}>
             {venue.name}

@@ -55,7 +55,12 @@ export function RsvpPanel({ party }: { party: Party }): ReactElement {
       {state !== 'draft' && <Attendees party={party} />}
       <View style={styles.buttons}>
         {state === 'ask' && (
-          <Button icon="checkmark" title={t('parties.rsvp.going')} {...answering('going')} style={styles.button} />
+          <Button
+            icon="checkmark"
+            title={t('parties.rsvp.going')}
+            {...answering('going')}
+            style={styles.button}
+          />
         )}
         <Button
           icon={isMember ? 'chatbubbles' : 'lock-closed'}
@@ -67,7 +72,12 @@ export function RsvpPanel({ party }: { party: Party }): ReactElement {
           style={styles.button}
         />
         {party.myRsvp === 'going' && (
-          <Button kind="secondary" title={t('parties.rsvp.notGoing')} {...answering('not_going')} style={styles.button} />
+          <Button
+            kind="secondary"
+            title={t('parties.rsvp.notGoing')}
+            {...answering('not_going')}
+            style={styles.button}
+          />
         )}
       </View>
     </Panel>

@@ -21,7 +21,12 @@ export function SalesFooter({ party }: { party: Party }): ReactElement {
   return (
     <Footer row>
       {party.ticketTypes.length > 0 && (
-        <Button icon="ticket" title={t('parties.buyTickets')} onPress={() => checkOut('ticket')} style={styles.button} />
+        <Button
+          icon="ticket"
+          title={t('parties.buyTickets')}
+          onPress={() => checkOut('ticket')}
+          style={styles.button}
+        />
       )}
       {party.tablePackages.length > 0 && (
         <Button

@@ -29,9 +29,17 @@ export function VenuePostStrip({ venue }: { venue: VenueRef }): ReactElement | n
       {posts.length === 0 ? (
         <Text color={colors.textMuted}>{t('parties.noVenuePosts')}</Text>
       ) : (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.strip}
+        >
           {posts.slice(0, LATEST).map(({ id, photoKey, blurhash, occupancy, taggedAt }) => (
-            <Touchable key={id} onPress={() => navigation.navigate('PostDetail', { postId: id })} style={styles.post}>
+            <Touchable
+              key={id}
+              onPress={() => navigation.navigate('PostDetail', { postId: id })}
+              style={styles.post}
+            >
               <Photo
                 photoKey={photoKey}
                 blurhash={blurhash}

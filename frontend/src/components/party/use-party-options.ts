@@ -15,7 +15,8 @@ export function usePartyOptions(
   const cancel = useCancelParty(partyId);
   const hosting = useHosting(partyId);
 
-  if (!party?.myRole) return [{ label: t('parties.report'), icon: 'flag-outline', onPress: onReport }];
+  if (!party?.myRole)
+    return [{ label: t('parties.report'), icon: 'flag-outline', onPress: onReport }];
   if (party.status === 'cancelled' || party.status === 'ended') return [];
 
   const action = party.createdBy === viewerId ? 'cancel' : 'stepDown';
@@ -29,7 +30,9 @@ export function usePartyOptions(
       destructive: true,
     });
     if (!confirmed) return;
-    await (action === 'cancel' ? cancel.mutateAsync() : hosting.mutateAsync(false)).catch(showError);
+    await (action === 'cancel' ? cancel.mutateAsync() : hosting.mutateAsync(false)).catch(
+      showError,
+    );
   }
   return [{ label, icon: 'close-circle-outline', destructive: true, onPress: act }];
 }

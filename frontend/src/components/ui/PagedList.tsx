@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { colors } from '../../theme/colors';
 import { CARD_GAP, GUTTER } from '../../theme/layout';
 import { QueryState } from './QueryState';
 import { useBottomClearance } from './Screen';
@@ -9,7 +10,7 @@ import { useBottomClearance } from './Screen';
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
   keyOf: (item: Item) => string;
-  empty: ReactElement;
+  empty?: ReactElement;
   children: (item: Item) => ReactElement;
 }
 
@@ -21,6 +22,12 @@ export function PagedList<Item>({
   children,
 }: PagedListProps<Item>): ReactElement {
   const paddingBottom = useBottomClearance();
+  const [isPulled, setPulled] = useState(false);
+  const refresh = async (): Promise<void> => {
+    setPulled(true);
+    await query.refetch();
+    setPulled(false);
+  };
   return (
     <QueryState query={query}>
       {(items) => (
@@ -34,6 +41,9 @@ export function PagedList<Item>({
             </View>
           )}
           onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+          refreshControl={
+            <RefreshControl refreshing={isPulled} onRefresh={refresh} tintColor={colors.pink} />
+          }
           ListEmptyComponent={empty}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}

@@ -14,7 +14,9 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   const query = useConversation(conversationId);
 
   if (query.data) {
-    return <ChatRoom key={conversationId} chat={query.data} isCurrent={query.isFetchedAfterMount} />;
+    return (
+      <ChatRoom key={conversationId} chat={query.data} isCurrent={query.isFetchedAfterMount} />
+    );
   }
   return (
     <Screen header={<Header title={t('chat.title')} />}>

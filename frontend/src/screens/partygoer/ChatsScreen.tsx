@@ -6,7 +6,6 @@ import { OfflineBanner } from '../../components/feed/OfflineBanner';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Header } from '../../components/ui/Header';
 import { PagedList } from '../../components/ui/PagedList';
-import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { useConversations } from '../../queries/conversations';
 
@@ -16,29 +15,27 @@ export function ChatsScreen(): ReactElement {
   const query = useConversations();
 
   return (
-    <Screen header={<Header large title={t('chat.list.title')} subtitle={t('chat.list.subtitle')} />}>
+    <Screen
+      header={<Header large title={t('chat.list.title')} subtitle={t('chat.list.subtitle')} />}
+    >
       <OfflineBanner />
-      <QueryState query={query}>
-        {(chats) => (
-          <PagedList
-            query={query}
-            items={chats}
-            keyOf={({ id }) => id}
-            renderItem={(chat) => <ConversationRow chat={chat} />}
-            empty={
-              <EmptyState
-                icon="chatbubbles-outline"
-                title={t('chat.list.emptyTitle')}
-                message={t('chat.list.emptyMessage')}
-                action={{
-                  title: t('chat.list.findParty'),
-                  onPress: () => navigation.navigate('Tabs', { screen: 'Parties' }),
-                }}
-              />
-            }
+      <PagedList
+        query={query}
+        keyOf={({ id }) => id}
+        empty={
+          <EmptyState
+            icon="chatbubbles-outline"
+            title={t('chat.list.emptyTitle')}
+            message={t('chat.list.emptyMessage')}
+            action={{
+              title: t('chat.list.findParty'),
+              onPress: () => navigation.navigate('Tabs', { screen: 'Parties' }),
+            }}
           />
-        )}
-      </QueryState>
+        }
+      >
+        {(chat) => <ConversationRow chat={chat} />}
+      </PagedList>
     </Screen>
   );
 }

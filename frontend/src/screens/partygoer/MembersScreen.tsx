@@ -5,7 +5,6 @@ import { useSilence } from '../../components/chat/use-silence';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
 import { Header } from '../../components/ui/Header';
 import { PagedList } from '../../components/ui/PagedList';
-import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { useChatMembers } from '../../queries/chat-members';
 import { useConversation } from '../../queries/conversations';
@@ -21,18 +20,9 @@ export function MembersScreen({ route }: ScreenProps<'Members'>): ReactElement {
   return (
     <Screen header={<Header title={t('chat.members.title')} subtitle={chat?.party?.title} />}>
       <OfflineBanner />
-      <QueryState query={query}>
-        {(members) => (
-          <PagedList
-            query={query}
-            items={members}
-            keyOf={({ id }) => id}
-            renderItem={(member) => (
-              <MemberRow member={member} onSilence={chat?.myRole ? silence : undefined} />
-            )}
-          />
-        )}
-      </QueryState>
+      <PagedList query={query} keyOf={({ id }) => id}>
+        {(member) => <MemberRow member={member} onSilence={chat?.myRole ? silence : undefined} />}
+      </PagedList>
     </Screen>
   );
 }

@@ -35,7 +35,14 @@ export function PartiesScreen(): ReactElement {
           large
           title={t('parties.title')}
           subtitle={t('parties.subtitle')}
-          actions={<IconButton icon="add" color={colors.gold} label={t('parties.create')} onPress={create} />}
+          actions={
+            <IconButton
+              icon="add"
+              color={colors.gold}
+              label={t('parties.create')}
+              onPress={create}
+            />
+          }
         />
       }
     >
@@ -43,7 +50,12 @@ export function PartiesScreen(): ReactElement {
       <View style={styles.filters}>
         <ChipRow label={t('parties.lists.label')}>
           {RANGES.map((range) => (
-            <FilterChip key={range} label={t(`parties.lists.${range}`)} selected={list === range} onPress={() => setList(range)} />
+            <FilterChip
+              key={range}
+              label={t(`parties.lists.${range}`)}
+              selected={list === range}
+              onPress={() => setList(range)}
+            />
           ))}
           {(hosted.length > 0 || list === 'hosted') && (
             <FilterChip
@@ -58,9 +70,13 @@ export function PartiesScreen(): ReactElement {
         {list !== 'hosted' && <ScopePills />}
       </View>
       {list === 'hosted' ? (
-        <HostedParties onCreate={create} />
+        <HostedParties onAction={create} />
       ) : hasArea ? (
-        <UpcomingParties key={list} range={list} onSeeWeek={() => setList('week')} onCreate={create} />
+        <UpcomingParties
+          key={list}
+          range={list}
+          onAction={list === 'today' ? () => setList('week') : create}
+        />
       ) : (
         <NeedsCity />
       )}

@@ -45,10 +45,20 @@ export function PartyScreen({ route, navigation }: ScreenProps<'Party'>): ReactE
 
   const isSelling = hasOffers(party) && statusAt(party, now) === 'published';
   const more = options.length > 0 && (
-    <IconButton kind="overPhoto" icon="ellipsis-horizontal" label={t('common.more')} onPress={() => showMenu({ actions: options })} />
+    <IconButton
+      kind="overPhoto"
+      icon="ellipsis-horizontal"
+      label={t('common.more')}
+      onPress={() => showMenu({ actions: options })}
+    />
   );
   return (
-    <Screen scroll edgeToEdge header={<HeroBar actions={more} />} footer={isSelling && <SalesFooter party={party} />}>
+    <Screen
+      scroll
+      edgeToEdge
+      header={<HeroBar actions={more} />}
+      footer={isSelling && <SalesFooter party={party} />}
+    >
       <PartyHero party={party} />
       <OfflineBanner />
       <View style={styles.sections}>

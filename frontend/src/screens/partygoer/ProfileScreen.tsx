@@ -1,8 +1,8 @@
 import type { Profile } from '@nightlife/contract/schemas/person';
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDirectChat } from '../../components/chat/use-direct-chat';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
 import { FriendshipButtons } from '../../components/people/FriendshipButtons';
 import { PostGrid } from '../../components/people/PostGrid';
@@ -15,7 +15,6 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonList } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
-import { request } from '../../services/api/request';
 import { useProfile, useSetBlocked } from '../../queries/people';
 import type { ScreenProps } from '../../routes';
 import { confirm, showError, showMenu, showToast } from '../../store/slices/overlays';
@@ -26,11 +25,7 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
   const { userId } = route.params;
   const profile = useProfile(userId, useIsFocused());
   const setBlocked = useSetBlocked(userId);
-  const openChat = useMutation({
-    mutationFn: () => request('POST /conversations', { body: { userId } }),
-    onSuccess: ({ id }) => navigation.push('Chat', { conversationId: id }),
-    onError: showError,
-  });
+  const openChat = useDirectChat();
   const [reporting, setReporting] = useState(false);
   const other = !profile.isError && profile.data?.friendship !== 'self' ? profile.data : undefined;
 
@@ -74,7 +69,7 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
           icon="chatbubble-outline"
           title={t('profile.message')}
           loading={openChat.isPending}
-          onPress={() => openChat.mutate()}
+          onPress={() => openChat.mutate({ userId })}
         />
       )}
       {person.friendship === 'self' && (

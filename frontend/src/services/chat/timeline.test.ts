@@ -39,7 +39,17 @@ it('marks the first unread message from someone else, and none that came later',
 
 it('turns a queued message into the stored one under the same key', () => {
   const stored = aMessage(1, { sender: me, clientId: 'mine' });
-  const queued: QueuedMessage[] = [{ id: 'mine', kind: 'message', lane: 'chat', payload: stored, queuedAt: 0, hasPhoto: false, state: 'queued' }];
+  const queued: QueuedMessage[] = [
+    {
+      id: 'mine',
+      kind: 'message',
+      lane: 'chat',
+      payload: stored,
+      queuedAt: 0,
+      hasPhoto: false,
+      state: 'queued',
+    },
+  ];
 
   expect(rowsOf([], { queued }).slice(1)).toMatchObject([{ kind: 'queued', key: 'mine' }]);
   expect(rowsOf([stored], { queued }).slice(1)).toMatchObject([{ kind: 'sent', key: 'mine' }]);

@@ -28,27 +28,26 @@ export function formatPartyTimes({ startsAt, endsAt, venue: { timeZone } }: Time
   return `${withDate(startsAt)} – ${isLong ? withDate(endsAt) : clockAt(endsAt, timeZone)}`;
 }
 
-export interface Night<Card> {
+export interface NightEntry {
+  party: PartyCard;
   /** Null for tonight, whose date differs around the world. */
-  date: CalendarDate | null;
-  parties: Card[];
+  night: CalendarDate | null;
+  startsNight: boolean;
 }
 
 /**
- * Earliest night first. A party still running from an earlier night counts as tonight's, and one
- * that has ended since the list was stored is left out.
+ * Orders parties night by night. One still running from an earlier night counts as tonight's, and
+ * one that has ended since the list was stored is left out.
  */
-export function groupByNight<Card extends Timed>(parties: Card[], now: Instant): Night<Card>[] {
-  const nights = new Map<CalendarDate | null, Card[]>();
-  for (const party of parties) {
-    if (new Date(party.endsAt) <= new Date(now)) continue;
-    const night = nightOf(party.startsAt, party.venue.timeZone);
-    const date = night > nightOf(now, party.venue.timeZone) ? night : null;
-    nights.set(date, [...(nights.get(date) ?? []), party]);
-  }
-  return [...nights]
-    .map(([date, ofNight]) => ({ date, parties: ofNight }))
-    .sort((a, b) => (a.date ?? '').localeCompare(b.date ?? ''));
+export function byNight(parties: PartyCard[], now: number): NightEntry[] {
+  return parties
+    .filter(({ endsAt }) => Date.parse(endsAt) > now)
+    .map((party) => {
+      const night = nightOf(party.startsAt, party.venue.timeZone);
+      return { party, night: night > nightOf(now, party.venue.timeZone) ? night : null };
+    })
+    .sort((a, b) => (a.night ?? '').localeCompare(b.night ?? ''))
+    .map((entry, index, all) => ({ ...entry, startsNight: entry.night !== all[index - 1]?.night }));
 }
 
 /** The status as a guest sees it. The server says "ended" only once the chat has closed too. */
