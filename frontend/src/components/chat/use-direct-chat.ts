@@ -10,8 +10,8 @@ type Addressee = { userId: string } | { post: Post };
 /** Opens the chat with a friend, or with a post's author and that post ready to be quoted. */
 export function useDirectChat(): UseMutationResult<string, Error, Addressee> {
   const navigation = useNavigation();
-  return useMutation({
-    async mutationFn(to: Addressee) {
+  return useMutation<string, Error, Addressee>({
+    async mutationFn(to) {
       if ('userId' in to) return (await openDirectChat(to)).id;
       const { id, photoKey, venue } = to.post;
       const chat = await openDirectChat({ postId: id });
