@@ -6,6 +6,7 @@ import { notFound } from './errors';
 import type { Feature } from './features/feature';
 import { acceptJsonAndUploads, acceptRawBytes, MAX_BODY_BYTES } from './middleware/body';
 import { sendError, toApiError } from './middleware/error-reply';
+import { observeRequests } from './middleware/observe';
 import { apiHeaders } from './middleware/security-headers';
 import { mountRoute } from './routes/mount-route';
 import { buildOpenApi } from './routes/openapi';
@@ -27,6 +28,7 @@ async function serveApi(
     reply.headers(headers).header('x-server-time', context.clock.now().toISOString());
     done();
   });
+  observeRequests(api, context);
   if (config.isDev) {
     await api.register(cors, {
       origin: LOCAL_ORIGIN,
@@ -70,6 +72,8 @@ export function createApp(
 ): FastifyInstance {
   const app = Fastify({
     bodyLimit: MAX_BODY_BYTES,
+    // A request that is on its way when shutdown begins is still answered.
+    return503OnClosing: false,
     requestTimeout: 120_000,
     trustProxy: context.config.TRUSTED_PROXIES,
     routerOptions: { maxParamLength: 1000 },

@@ -3,6 +3,7 @@ import { loadConfig } from '../config';
 import { OperatorError } from '../errors';
 import { devKeyOf } from '../middleware/dev-key';
 import { startServer } from '../server';
+import { acceptAdminCommands } from './admin/remote';
 import { runCommand } from './run-command';
 
 runCommand(async () => {
@@ -15,6 +16,7 @@ runCommand(async () => {
     process.on('SIGINT', resolve).on('SIGTERM', resolve);
   });
   const server = await startServer(config);
+  if (server.lock) acceptAdminCommands(server.context, server.lock);
   const devKey = config.isDev && devKeyOf(server.context);
   if (devKey) console.log(`Dev routes need the header X-Dev-Key: ${devKey}`);
   console.log(`Listening on ${server.url}`);

@@ -4,6 +4,7 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
+import { errorCode, OperatorError } from '../errors';
 import { openEmbeddedPool, type Connections } from './embedded/embedded-pool';
 
 /** Transactions go through `transact`, which also holds back events until the commit. */
@@ -14,6 +15,7 @@ export interface Database {
   isEmbedded: boolean;
   /** Lends one connection for as long as `work` runs. */
   withConnection<Result>(work: (db: Db, client: pg.PoolClient) => Promise<Result>): Promise<Result>;
+  waitingCount(): number;
   close(): Promise<void>;
 }
 
@@ -31,6 +33,10 @@ function openServerPool(connectionString: string, max: number): Connections {
   return { pool, close: () => pool.end() };
 }
 
+export function embeddedFolder(config: Config): string {
+  return join(config.DATA_DIR, 'database');
+}
+
 function drizzleOver(client: Pick<pg.PoolClient, 'query'>): Db {
   return drizzle({ client: client as pg.PoolClient, casing: 'snake_case' });
 }
@@ -38,10 +44,17 @@ function drizzleOver(client: Pick<pg.PoolClient, 'query'>): Db {
 export async function openDatabase(config: Config, log: Logger): Promise<Database> {
   const { pool, close } = config.DATABASE_URL
     ? openServerPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE)
-    : await openEmbeddedPool(join(config.DATA_DIR, 'database'));
+    : await openEmbeddedPool(embeddedFolder(config));
   pool.on('error', (err) => log.warn({ err }, 'lost an idle database connection'));
   // A lent connection that breaks fails its queries, but unheard it would also end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
+
+  await pool.query('select 1').catch(async (error: unknown) => {
+    await close();
+    throw new OperatorError(
+      `Cannot use DATABASE_URL: ${(error as Error).message || errorCode(error)}`,
+    );
+  });
 
   const loan = new AsyncLocalStorage<{ isOpen: boolean }>();
   const handles = new WeakMap<pg.PoolClient, Db>();
@@ -79,6 +92,7 @@ export async function openDatabase(config: Config, log: Logger): Promise<Databas
         client.release();
       }
     },
+    waitingCount: () => pool.waitingCount,
     close,
   };
 }

@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdir, realpath, rm } from 'node:fs/promises';
-import { createServer, type Server } from 'node:http';
+import { chmod, mkdir, realpath, rm } from 'node:fs/promises';
+import { createServer, type RequestListener } from 'node:http';
 import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { lock } from 'proper-lockfile';
+import type { Config } from '../config';
 import { errorCode, OperatorError } from '../errors';
 
 const MAX_SOCKET_PATH_BYTES = 100;
@@ -31,11 +32,34 @@ export async function isFolderInUse(folder: string): Promise<boolean> {
   }
 }
 
+export interface FolderLock {
+  /** The lock's socket doubles as the way in for admin commands. */
+  answerWith(listener: RequestListener): void;
+  release(): Promise<void>;
+}
+
+async function listenOn(path: string): Promise<FolderLock> {
+  let answer: RequestListener = (_request, response) => void response.writeHead(503).end();
+  const server = createServer((request, response) => answer(request, response)).listen(path);
+  await once(server, 'listening');
+  if (process.platform !== 'win32') await chmod(path, 0o600);
+  return {
+    answerWith: (listener) => void (answer = listener),
+    async release() {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
+
 /**
- * Holds a data folder by listening on a socket in it, until the returned server closes. The system
- * stops answering the moment that the holder dies, so a crash leaves nothing to wait out.
+ * Holds the data folder by listening on a socket in it. The system stops answering the moment
+ * that the holder dies, so a crash leaves nothing to wait out. Servers that are linked by Redis
+ * keep nothing there that they cannot share, and get null.
  */
-export async function lockFolder(folder: string): Promise<Server> {
+export async function lockDataFolder(config: Config): Promise<FolderLock | null> {
+  if (config.REDIS_URL) return null;
+  const folder = config.DATA_DIR;
   const path = await folderSocketPath(folder);
   // Two processes that start together must not both replace a dead socket.
   const endTurn = await lock(folder, {
@@ -50,9 +74,7 @@ export async function lockFolder(folder: string): Promise<Server> {
       );
     }
     await rm(path, { force: true });
-    const server = createServer().listen(path);
-    await once(server, 'listening');
-    return server;
+    return await listenOn(path);
   } finally {
     await endTurn();
   }

@@ -2,6 +2,7 @@ import { accounts } from './accounts';
 import { chat } from './chat';
 import type { Feature } from './feature';
 import { feed } from './feed';
+import { metrics } from './metrics';
 import { orders } from './orders';
 
-export const features: Feature[] = [accounts, feed, chat, orders];
+export const features: Feature[] = [accounts, feed, chat, orders, metrics];

@@ -1,12 +1,10 @@
 import type { Acknowledgement } from '@nightlife/contract/events';
-import { MINUTE_MS } from '@nightlife/contract/limits';
 import type { Context } from '../context';
-import { notFound, tooOften } from '../errors';
+import { notFound } from '../errors';
 import { toApiError } from '../middleware/error-reply';
+import { guardAgainstFlood } from '../middleware/flood-guard';
 import { parseInput } from '../middleware/input';
 import type { ClientEventHandler, LiveSocket } from './socket';
-
-const EVENTS_PER_MINUTE = 600;
 
 export function answerClientEvents(
   context: Context,
@@ -14,15 +12,9 @@ export function answerClientEvents(
   handlers: ClientEventHandler[],
 ): void {
   let queue: Promise<unknown> = Promise.resolve();
-  let minute = 0;
-  let count = 0;
 
   async function answer(name: unknown, input: unknown): Promise<unknown> {
-    const thisMinute = Math.floor(context.clock.now().getTime() / MINUTE_MS);
-    count = thisMinute === minute ? count + 1 : 1;
-    minute = thisMinute;
-    if (count > EVENTS_PER_MINUTE) throw tooOften('Too many requests. Slow down.', MINUTE_MS);
-
+    guardAgainstFlood(context, socket.data.viewer.id);
     const handler = handlers.find((candidate) => candidate.name === name);
     if (!handler) throw notFound('There is no such event.');
     const payload = parseInput(handler.schema, input);

@@ -72,8 +72,13 @@ function followSignals(context: Context, io: LiveServer): void {
   });
   accountChanged.listen(context, async ({ userId }) => {
     if (socketsOfUser(io, userId).length === 0) return;
-    const viewer = await loadViewer(context, userId);
-    for (const socket of socketsOfUser(io, userId)) applyAccount(socket, viewer);
+    try {
+      const viewer = await loadViewer(context, userId);
+      for (const socket of socketsOfUser(io, userId)) applyAccount(socket, viewer);
+    } catch {
+      // It may have been a ban, and the next handshake will tell.
+      socketsOfUser(io, userId).forEach(dropConnection);
+    }
   });
   sessionEnded.listen(context, ({ userId, sessionId }) => {
     for (const socket of socketsOfUser(io, userId)) {
@@ -103,7 +108,8 @@ export function createLiveServer(
   // Rooms are read before the client hears `connect`, so that it can fetch at once and miss nothing.
   io.use(async (socket, next) => {
     try {
-      const claims = await readAccessToken(context, String(socket.handshake.auth.token));
+      const { token } = socket.handshake.auth;
+      const claims = await readAccessToken(context, typeof token === 'string' ? token : '');
       const { viewer, rooms } = await loadStanding(claims.userId);
       socket.data = { viewer: requireAccess(viewer, 'member'), claims };
       firstRooms.set(socket, rooms);

@@ -6,7 +6,7 @@ import { checkedName, type Storage } from './storage';
 
 const DRAFT_PREFIX = '.';
 
-async function syncToDisk(path: string, bytes?: Uint8Array): Promise<void> {
+export async function syncToDisk(path: string, bytes?: Uint8Array): Promise<void> {
   const file = await open(path, bytes ? 'w' : 'r', 0o600);
   try {
     if (bytes) await file.writeFile(bytes);

@@ -9,7 +9,7 @@ import { migrateDatabase } from '../../../src/db/migrate';
 import { createLogger } from '../../../src/logger';
 import { MIGRATIONS_DIR } from '../../../src/paths';
 
-const CACHE_DIR = fileURLToPath(new URL('../../../.cache', import.meta.url));
+export const CACHE_DIR = fileURLToPath(new URL('../../../.cache', import.meta.url));
 
 export async function migrate(environment: Environment) {
   const config = loadConfig({ APP_MODE: 'dev', ...environment });

@@ -1,0 +1,73 @@
+import { readFile } from 'node:fs/promises';
+import type { Config } from '../../config';
+import { openStorage } from '../../adapters/storage/open-storage';
+import type { Context } from '../../context';
+import { openDatabase } from '../../db/database';
+import { errorCode, OperatorError } from '../../errors';
+import { createLogger } from '../../logger';
+import type { Totals } from '../../services/backup/archive';
+import { restoreBackup } from '../../services/backup/restore-backup';
+import { writeBackup } from '../../services/backup/write-backup';
+import { loadSecret } from '../../services/secret';
+import { importVenues } from '../../services/venue-import/import-venues';
+import { VenueFileError } from '../../services/venue-import/records';
+import { formatImportReport } from '../../services/venue-import/report';
+
+export type ShowProgress = (line: string) => void;
+
+/** Resolves with what to tell the operator. */
+type Command = (context: Context, file: string, show: ShowProgress) => Promise<string>;
+
+const describeTotals = ({ rows, photos }: Totals): string =>
+  `${rows} rows and ${photos} photo files`;
+
+/** These also work while the server runs. */
+export const onlineCommands = {
+  async 'import-venues'(context, file, show) {
+    const report = await importVenues(context, await readFile(file), (done, total) =>
+      show(`${done} of ${total}`),
+    );
+    return formatImportReport(report);
+  },
+  async backup(context, file, show) {
+    const totals = await writeBackup(context, file, (soFar) => show(describeTotals(soFar)));
+    return `Backed up ${describeTotals(totals)} to ${file}`;
+  },
+} satisfies Record<string, Command>;
+
+export type OnlineCommand = keyof typeof onlineCommands;
+
+export function isOnlineCommand(name: string): name is OnlineCommand {
+  return Object.hasOwn(onlineCommands, name);
+}
+
+export async function restore(config: Config, file: string, show: ShowProgress): Promise<string> {
+  const database = await openDatabase(config, createLogger(config));
+  const restored = await restoreBackup(
+    { config, database, storage: openStorage(config) },
+    file,
+    (soFar) => show(describeTotals(soFar)),
+  ).finally(() => database.close());
+
+  const summary = `Restored ${describeTotals(restored)}.`;
+  return restored.isMadeUnder(await loadSecret(config))
+    ? summary
+    : `${summary}\nThe backup was made under another JWT_SECRET. Set that one to keep people ` +
+        'signed in, and to keep the bans of deleted accounts.';
+}
+
+const FILE_PROBLEMS: Record<string, string> = {
+  ENOENT: 'There is no such file or folder',
+  EISDIR: 'That is a folder, not a file',
+  EACCES: 'Permission was denied',
+  ENOSPC: 'The disk is full',
+};
+
+/** Puts the failures that the operator can fix into their words. */
+export function explainFailure(error: unknown, file: string): unknown {
+  if (error instanceof VenueFileError) return new OperatorError(error.message);
+  const problem = FILE_PROBLEMS[errorCode(error) ?? ''];
+  if (!problem) return error;
+  const path = error instanceof Error && 'path' in error ? error.path : file;
+  return new OperatorError(`${problem}: ${path}`);
+}

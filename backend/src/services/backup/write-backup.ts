@@ -1,0 +1,81 @@
+import { createWriteStream, existsSync } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import { once } from 'node:events';
+import { pipeline } from 'node:stream/promises';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { pack } from 'tar-stream';
+import { syncToDisk } from '../../adapters/storage/file-storage';
+import type { Context } from '../../context';
+import { schemaVersionOf } from '../../db/migrate';
+import { listTables, readSnapshot, readTable } from '../../db/table-copy';
+import { OperatorError } from '../../errors';
+import { keyedHash } from '../ids';
+import { MANIFEST, SECRET, TOTALS, type Manifest, type Progress, type Totals } from './archive';
+
+type AddEntry = (name: string, content: string | Buffer) => Promise<void>;
+
+async function addEverything(context: Context, add: AddEntry, report: Progress): Promise<Totals> {
+  const totals = { rows: 0, photos: 0 };
+  await readSnapshot(context, async (db, client) => {
+    const manifest: Manifest = {
+      format: 'nightlife-backup-1',
+      mode: context.config.APP_MODE,
+      schemaVersion: await schemaVersionOf(db),
+      secretCheck: keyedHash(context, 'backup', ''),
+      createdAt: context.clock.now().toISOString(),
+    };
+    await add(MANIFEST, JSON.stringify(manifest));
+    if (!context.config.JWT_SECRET) await add(SECRET, context.secret);
+    for (const table of await listTables(client)) {
+      for await (const rows of readTable(client, table)) {
+        await add(`tables/${table}/${totals.rows}.json.gz`, await promisify(gzip)(`[${rows}]`));
+        totals.rows += rows.length;
+        report(totals);
+      }
+    }
+  });
+
+  // A photo is stored before any row names it, so listing them second misses none.
+  for await (const name of context.storage.list()) {
+    const photo = await context.storage.get(name);
+    if (!photo) continue;
+    await add(`photos/${name}`, photo);
+    totals.photos++;
+    report(totals);
+  }
+  await add(TOTALS, JSON.stringify(totals));
+  return totals;
+}
+
+/** The file appears only once it is complete. */
+export async function writeBackup(
+  context: Context,
+  file: string,
+  report: Progress,
+): Promise<Totals> {
+  if (existsSync(file)) throw new OperatorError(`${file} exists already. Choose a new name.`);
+  const draft = `${file}.partial`;
+  const output = createWriteStream(draft, { mode: 0o600 });
+  await once(output, 'open');
+  const archive = pack();
+  const add: AddEntry = (name, content) =>
+    new Promise((resolve, reject) => {
+      archive
+        .entry({ name, mode: 0o600 }, content, (error) => (error ? reject(error) : resolve()))
+        .on('error', reject);
+    });
+
+  const written = pipeline(archive, output);
+  const filled = addEverything(context, add, report).finally(() => archive.finalize());
+  try {
+    const [totals] = await Promise.all([filled, written]);
+    await syncToDisk(draft);
+    await rename(draft, file);
+    return totals;
+  } catch (error) {
+    await Promise.allSettled([filled, written]);
+    await rm(draft, { force: true });
+    throw error;
+  }
+}

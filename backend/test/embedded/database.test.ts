@@ -1,0 +1,75 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { sql } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
+import { freshEnvironment } from '../support/environment';
+import { useServer } from '../support/server';
+import { runCli, ServerProcess } from '../support/server-process';
+
+describe('a running embedded database', () => {
+  const server = useServer();
+  const query = async (text: string) => (await server.context.db.execute(sql.raw(text))).rows;
+
+  it('refuses a second process on its folder', async () => {
+    const { code, output } = await runCli('serve', server.environment);
+    expect([code, output]).toEqual([
+      1,
+      expect.stringContaining('Another process is already using'),
+    ]);
+    expect((await server.nobody.get('/health')).status).toBe(200);
+  });
+
+  it('is vacuumed and analyzed', async () => {
+    await query('create table churn as select generate_series(1, 2000) as n');
+    await query('delete from churn where n > 1000');
+    await server.advance(0);
+    const [stats] = await query(`
+      select vacuum_count, analyze_count, n_dead_tup from pg_stat_user_tables where relname = 'churn'`);
+    expect(stats).toEqual({ vacuum_count: 1, analyze_count: 1, n_dead_tup: 0 });
+  });
+
+  it('answers a socket while a query is running', async () => {
+    const live = await (await server.signUp()).connect();
+    let isDone = false;
+    const slow = query('select count(*) from generate_series(1, 1500000)').then(
+      () => (isDone = true),
+    );
+    await live.settle();
+    expect(isDone).toBe(false);
+    await slow;
+  });
+
+  it('carries large statements and replies, and outlasts many errors', async () => {
+    const text = 'é🎉'.repeat(500_000);
+    const { rows } = await server.context.db.execute(sql`select ${text}::text as text`);
+    expect(rows[0]!.text === text).toBe(true);
+    for (let attempt = 0; attempt < 1500; attempt++) {
+      await expect(server.context.db.execute(sql`select 1 / ${0}::int`)).rejects.toThrow();
+    }
+    expect(await query('select 1 as one')).toEqual([{ one: 1 }]);
+  });
+});
+
+it('syncs each commit to the disk, and starts again after kill -9', async () => {
+  const environment = await freshEnvironment();
+  const [spy, tally] = ['spy.cjs', 'syncs'].map((name) => join(environment.DATA_DIR, name));
+  await writeFile(
+    spy!,
+    `const fs = require('node:fs');
+     const { fsyncSync } = fs;
+     fs.fsyncSync = (file) => (fsyncSync(file), fs.appendFileSync(${JSON.stringify(tally)}, '.'));
+     require('node:module').syncBuiltinESMExports();`,
+  );
+  const server = await ServerProcess.forTest({ ...environment, NODE_OPTIONS: `--require ${spy}` });
+  const person = await server.signUp();
+
+  const before = (await readFile(tally!)).length;
+  for (let edit = 1; edit <= 10; edit++) {
+    await person.call('PUT /me', { body: { displayName: `Edit ${edit}` } });
+  }
+  expect((await readFile(tally!)).length - before).toBeGreaterThanOrEqual(10);
+
+  await server.stop('SIGKILL');
+  await server.start();
+  expect((await person.call('GET /me')).displayName).toBe('Edit 10');
+});
