@@ -10,7 +10,6 @@ import { restoreBackup } from '../../services/backup/restore-backup';
 import { writeBackup } from '../../services/backup/write-backup';
 import { loadSecret } from '../../services/secret';
 import { importVenues } from '../../services/venue-import/import-venues';
-import { VenueFileError } from '../../services/venue-import/records';
 import { formatImportReport } from '../../services/venue-import/report';
 
 export type ShowProgress = (line: string) => void;
@@ -24,8 +23,8 @@ const describeTotals = ({ rows, photos }: Totals): string =>
 /** These also work while the server runs. */
 export const onlineCommands = {
   async 'import-venues'(context, file, show) {
-    const report = await importVenues(context, await readFile(file), (done, total) =>
-      show(`${done} of ${total}`),
+    const report = await importVenues(context, await readFile(file), (done, total, step) =>
+      show(`${step}: ${done} of ${total}`),
     );
     return formatImportReport(report);
   },
@@ -65,7 +64,6 @@ const FILE_PROBLEMS: Record<string, string> = {
 
 /** Puts the failures that the operator can fix into their words. */
 export function explainFailure(error: unknown, file: string): unknown {
-  if (error instanceof VenueFileError) return new OperatorError(error.message);
   const problem = FILE_PROBLEMS[errorCode(error) ?? ''];
   if (!problem) return error;
   const path = error instanceof Error && 'path' in error ? error.path : file;
