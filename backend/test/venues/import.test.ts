@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { venues } from '../../src/db/schema/venues';
 import { importVenues } from '../../src/services/venue-import/import-venues';
 import { formatImportReport } from '../../src/services/venue-import/report';
+import { localView, post, wholeFeed } from '../support/posting';
 import { useServer } from '../support/server';
 
 const server = useServer();
@@ -53,6 +54,20 @@ describe('importing venues', () => {
       { id: before!.id, lat: 53.5501, source: 'osm' },
     ]);
     expect(await run(later)).toMatchObject({ added: 0, updated: 0 });
+  });
+
+  it("shows a moved venue's posts at its new place", async () => {
+    await run({ elements: [node(4, 'Barge', 52.37, 4.9)] });
+    const person = await server.signUp();
+    await post(person, (await venuesNamed('Barge'))[0]!);
+    const feedAt = (lat: number, lng: number) => wholeFeed(person, localView({ lat, lng }));
+    expect(await feedAt(52.37, 4.9)).toHaveLength(1);
+
+    await run({ elements: [node(4, 'Barge II', 51.92, 4.48)] });
+    expect(await feedAt(52.37, 4.9)).toEqual([]);
+    expect(await feedAt(51.92, 4.48)).toMatchObject([
+      { venue: { name: 'Barge II', city: 'Rotterdam' } },
+    ]);
   });
 
   it('fills in a venue that a user added, and keeps what the file leaves out', async () => {

@@ -1,14 +1,16 @@
 import { setImmediate as yieldToServer } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { posts } from '../../db/schema/posts';
 import { venues } from '../../db/schema/venues';
-import { cachesStale } from '../live/signals';
+
 import { transact } from '../transact';
 import { lockVenueList } from '../venues/find-venue';
+import { followVenueChange } from '../venues/moderate-venues';
 import { describePlace } from '../venues/place';
-import { planImport, type Entry } from './plan';
+import { planImport, type Entry, type VenueRow } from './plan';
 import { readVenueFile } from './read-venue-file';
-import type { VenueFile } from './records';
+
 import type { ImportReport } from './report';
 
 const BATCH_SIZE = 1000;
@@ -35,14 +37,7 @@ export async function importVenues(
   bytes: Uint8Array,
   onProgress?: OnProgress,
 ): Promise<ImportReport> {
-  return saveVenues(context, readVenueFile(bytes), onProgress);
-}
-
-export async function saveVenues(
-  context: Context,
-  file: VenueFile,
-  onProgress?: OnProgress,
-): Promise<ImportReport> {
+  const file = readVenueFile(bytes);
   const entries: Entry[] = [];
   await inBatches(file.venues, async (batch, done) => {
     entries.push(...batch.map((entry) => ({ ...entry, place: describePlace(entry.venue) })));
@@ -62,9 +57,19 @@ export async function saveVenues(
         .onConflictDoUpdate({ target: venues.id, set: takeNewValues });
       onProgress?.(done, rows.length, 'Saving');
     });
-    if (updated.length > 0) cachesStale.send(tx, null);
+    await updatePostsAt(tx, updated);
     return { added: added.length, updated: updated.length, skips: [...file.skips, ...skips] };
   });
+}
+
+/** Posts carry their venue's place. Most imported venues have none, so those that do are found first. */
+async function updatePostsAt(tx: Context, updated: VenueRow[]): Promise<void> {
+  const withPosts = await tx.db
+    .selectDistinct({ id: posts.venueId })
+    .from(posts)
+    .where(sql`${posts.venueId} = any(${sql.param(updated.map(({ id }) => id))})`);
+  const ids = new Set(withPosts.map(({ id }) => id));
+  for (const venue of updated) if (ids.has(venue.id)) await followVenueChange(tx, venue);
 }
 
 async function inBatches<Item>(
