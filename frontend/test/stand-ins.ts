@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { resetDevice } from './fake-device';
+import { resetTray } from './fake-notifications';
 import { server } from './fake-server';
 
 process.env.EXPO_PUBLIC_SERVER_URL = 'https://nightlife.test';
@@ -16,6 +17,7 @@ jest.mock('socket.io-client', () => ({
 jest.mock('expo-secure-store', () => require('./fake-device').secureStore);
 jest.mock('expo-location', () => require('./fake-device').location);
 jest.mock('expo-file-system', () => require('./fake-device').fileSystem);
+jest.mock('expo-notifications', () => require('./fake-notifications').notifications);
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
@@ -36,5 +38,6 @@ jest.mock('../src/theme/motion', () => ({
 beforeEach(async () => {
   server.reset();
   resetDevice();
+  resetTray();
   await AsyncStorage.clear();
 });

@@ -1,5 +1,5 @@
 import type { Message, MessagePage } from '@nightlife/contract/schemas/chat';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ChatLog } from '../../../test/chat-fixtures';
 import { ChatEngine, STORED_MESSAGES } from './chat-engine';
 import { pinnedMessage, type ChatHistory } from './history';
