@@ -1,0 +1,90 @@
+import type { MessageStatus } from '@nightlife/contract/enums';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { messages } from '../../db/schema/chat';
+import { forbidden, notFound } from '../../errors';
+import type { Viewer } from '../auth/viewer';
+import { emitToUsers } from '../live/events';
+import { releasePhotos } from '../media/photos';
+import { withdrawNotifications } from '../notifications/message-notifications';
+import { transact } from '../transact';
+import { emitToChat } from './chat-events';
+import { peopleWhoCannotSee } from './message-visibility';
+import { refreshMessagesOf, renumberMessages } from './renumber-messages';
+import { findSeatedMessage } from './seat';
+
+export const NO_SUCH_MESSAGE = 'This message is no longer there.';
+
+const NO_CONTENT = { body: null, photoKey: null, replyToId: null, quotedPostId: null };
+
+async function changeStatus(
+  tx: Context,
+  messageId: string,
+  from: MessageStatus[],
+  status: MessageStatus,
+): Promise<void> {
+  const isMessage = eq(messages.id, messageId);
+  const [message] = await tx.db
+    .update(messages)
+    .set({ status, ...(status === 'deleted' && NO_CONTENT) })
+    .where(and(isMessage, inArray(messages.status, from)))
+    .returning({ id: messages.id, senderId: messages.senderId });
+  if (!message) return;
+  await withdrawNotifications(tx, isMessage);
+  const excluded = await peopleWhoCannotSee(tx, message);
+  for (const chat of await renumberMessages(tx, isMessage)) {
+    const change = { messageId: message.id, conversationId: chat.id, status, changeSeq: chat.headSeq };
+    emitToChat(tx, chat, 'message.status', change, excluded);
+  }
+}
+
+export function hideMessage(tx: Context, id: string): Promise<void> {
+  return changeStatus(tx, id, ['sent'], 'hidden');
+}
+
+export function restoreMessage(tx: Context, id: string): Promise<void> {
+  return changeStatus(tx, id, ['hidden'], 'sent');
+}
+
+/** Takes a message off the devices of the one person who can no longer see it. */
+export async function hideMessageFrom(tx: Context, messageId: string, userId: string): Promise<void> {
+  for (const { id, headSeq } of await renumberMessages(tx, eq(messages.id, messageId))) {
+    emitToUsers(tx, [userId], 'message.status', {
+      messageId,
+      conversationId: id,
+      status: 'hidden',
+      changeSeq: headSeq,
+    });
+  }
+}
+
+export function deleteMessage(
+  context: Context,
+  viewer: Pick<Viewer, 'id'>,
+  id: string,
+): Promise<void> {
+  return transact(context, async (tx) => {
+    const found = await findSeatedMessage(tx, viewer.id, id);
+    const [stored] = await tx.db.select().from(messages).where(eq(messages.id, id));
+    if (!found || !stored) throw notFound(NO_SUCH_MESSAGE);
+    if (stored.status === 'deleted') return;
+    if (stored.senderId !== viewer.id) {
+      if (found.message.status !== 'sent') throw notFound(NO_SUCH_MESSAGE);
+      if (!found.seat.role) throw forbidden("Only a host can remove someone else's message.");
+      if (stored.isNotice) throw forbidden("A party's notices cannot be removed.");
+    }
+    await changeStatus(tx, id, ['sent', 'hidden'], 'deleted');
+    await releasePhotos(tx, [stored.photoKey]);
+  });
+}
+
+/** Leaves empty rows, which the others see as from a deleted user. */
+export async function eraseMessagesOf(tx: Context, userId: string): Promise<void> {
+  const sentByUser = eq(messages.senderId, userId);
+  await withdrawNotifications(tx, sentByUser);
+  await refreshMessagesOf(tx, userId);
+  await tx.db
+    .update(messages)
+    .set({ ...NO_CONTENT, senderId: null, senderRole: null, clientId: null, isAnnouncement: false })
+    .where(sentByUser);
+}

@@ -1,0 +1,56 @@
+import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { conversations, memberships, messages } from '../../db/schema/chat';
+import { emitToChat } from './chat-events';
+import type { ConversationRow } from './seat';
+
+/**
+ * Gives the matching messages, and the replies that quote them, new change numbers. Any device that
+ * catches up then reads them again. A conversation's oldest match takes its new head number.
+ */
+export async function renumberMessages(
+  tx: Context,
+  where: SQL | undefined,
+): Promise<ConversationRow[]> {
+  const { rows } = await tx.db.execute<{ id: string }>(sql`
+    with matching as (select id, conversation_id, seq from ${messages} where ${where}),
+    changed as (
+      select id, conversation_id,
+        row_number() over (partition by conversation_id order by seq) - 1 as behind_head
+      from (
+        select * from matching
+        union select id, conversation_id, seq from ${messages}
+        where reply_to_id = any(array(select id from matching))
+      ) as with_replies),
+    heads as (
+      update ${conversations} set head_seq = head_seq + counted.total
+      from (select conversation_id, count(*) as total from changed group by 1) as counted
+      where id = counted.conversation_id
+      returning id, head_seq),
+    renumbered as (
+      update ${messages} set change_seq = heads.head_seq - changed.behind_head
+      from changed join heads on heads.id = changed.conversation_id
+      where ${messages.id} = changed.id)
+    select id from heads`);
+  const ids = rows.map(({ id }) => id);
+  return tx.db.select().from(conversations).where(inArray(conversations.id, ids));
+}
+
+/** For when everything that a person wrote appears, vanishes or is emptied. */
+export async function refreshMessagesOf(tx: Context, userId: string): Promise<void> {
+  for (const conversation of await renumberMessages(tx, eq(messages.senderId, userId))) {
+    emitToChat(tx, conversation, 'person.changed', { userId });
+  }
+}
+
+/** For when two people stop or start seeing each other. */
+export async function refreshMessagesBetween(tx: Context, a: string, b: string): Promise<void> {
+  const sentTo = (readerId: string, senderId: string): SQL | undefined => {
+    const chats = tx.db
+      .select({ id: memberships.conversationId })
+      .from(memberships)
+      .where(eq(memberships.userId, readerId));
+    return and(eq(messages.senderId, senderId), inArray(messages.conversationId, chats));
+  };
+  await renumberMessages(tx, or(sentTo(a, b), sentTo(b, a)));
+}

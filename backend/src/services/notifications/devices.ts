@@ -1,0 +1,43 @@
+import { createHash } from 'node:crypto';
+import type { DevicePlatform } from '@nightlife/contract/enums';
+import { and, desc, eq, inArray, notInArray } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { devices } from '../../db/schema/notifications';
+import type { Viewer } from '../auth/viewer';
+
+const DEVICES_PER_USER = 10;
+
+const hashToken = (token: string): string => createHash('sha256').update(token).digest('base64url');
+
+/** A device belongs to whoever registered it last, so a shared phone alerts one account. */
+export async function registerDevice(
+  { db, clock }: Context,
+  viewer: Pick<Viewer, 'id'>,
+  { token, platform }: { token: string; platform: DevicePlatform },
+): Promise<void> {
+  const registration = { userId: viewer.id, platform, registeredAt: clock.now() };
+  await db
+    .insert(devices)
+    .values({ tokenHash: hashToken(token), token, ...registration })
+    .onConflictDoUpdate({ target: devices.tokenHash, set: registration });
+
+  const ofViewer = eq(devices.userId, viewer.id);
+  const newest = db
+    .select({ tokenHash: devices.tokenHash })
+    .from(devices)
+    .where(ofViewer)
+    .orderBy(desc(devices.registeredAt))
+    .limit(DEVICES_PER_USER);
+  await db.delete(devices).where(and(ofViewer, notInArray(devices.tokenHash, newest)));
+}
+
+export async function forgetDevices(
+  context: Context,
+  userId: string,
+  tokens: string[],
+): Promise<void> {
+  if (tokens.length === 0) return;
+  await context.db
+    .delete(devices)
+    .where(and(eq(devices.userId, userId), inArray(devices.tokenHash, tokens.map(hashToken))));
+}

@@ -1,0 +1,85 @@
+import { DAY_MS, HOUR_MS } from '@nightlife/contract/limits';
+import type { AppNotification } from '@nightlife/contract/schemas/notification';
+import { and, desc, eq, gt, isNotNull, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import { fromNow } from '../../clock';
+import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
+import { memberships, messages } from '../../db/schema/chat';
+import { notifications } from '../../db/schema/notifications';
+import { messageVisibleTo } from '../chat/message-visibility';
+import { defineTask } from '../jobs/job';
+
+export const KEPT_MS = DAY_MS;
+const SHOWN_ON_CONNECT = 20;
+
+export const notificationColumns = {
+  id: notifications.id,
+  title: notifications.title,
+  body: notifications.body,
+  conversationId: notifications.conversationId,
+  partyId: notifications.partyId,
+  venueId: notifications.venueId,
+};
+
+/** For a query that joins `memberships` and `messages`. */
+export const memberWantsMessage = sql`(${memberships.active} and not ${memberships.muted}
+  and ${messageVisibleTo(memberships.userId)})`;
+
+/** Asked again at each delivery, since its user may have left, muted or blocked in between. */
+export function stillWanted(also: SQL = sql`true`): SQL | undefined {
+  return or(
+    isNull(notifications.messageId),
+    sql`exists (select from ${messages}
+      join ${memberships} on ${memberships.conversationId} = ${messages.conversationId}
+      where ${messages.id} = ${notifications.messageId}
+        and ${memberships.userId} = ${notifications.userId} and ${memberWantsMessage} and ${also})`,
+  );
+}
+
+const selectMissed = prepared((db) =>
+  db
+    .select(notificationColumns)
+    .from(notifications)
+    .where(
+      and(
+        eq(notifications.userId, sql.placeholder('userId')),
+        gt(notifications.createdAt, sql.placeholder('since')),
+        isNull(notifications.receivedAt),
+        stillWanted(gt(messages.seq, memberships.lastReadSeq)),
+      ),
+    )
+    .orderBy(desc(notifications.createdAt))
+    .limit(SHOWN_ON_CONNECT),
+);
+
+/** The latest that no device has acknowledged, oldest first. */
+export async function missedNotifications(context: Context, userId: string): Promise<AppNotification[]> {
+  const since = fromNow(context.clock, -KEPT_MS);
+  return (await selectMissed(context.db).execute({ userId, since })).reverse();
+}
+
+export async function markReceived(context: Context, userId: string, id: string): Promise<void> {
+  await context.db
+    .update(notifications)
+    .set({ receivedAt: context.clock.now() })
+    .where(and(eq(notifications.id, id), eq(notifications.userId, userId)));
+}
+
+/** One entry per device that a notification went to, oldest first. */
+export async function listSentPushes(
+  context: Context,
+  userId: string,
+): Promise<(AppNotification & { token: string })[]> {
+  const sent = await context.db
+    .select({ ...notificationColumns, sentTo: notifications.sentTo })
+    .from(notifications)
+    .where(and(eq(notifications.userId, userId), isNotNull(notifications.sentTo)))
+    .orderBy(notifications.createdAt);
+  return sent.flatMap(({ sentTo, ...push }) => sentTo?.map((token) => ({ ...push, token })) ?? []);
+}
+
+export const removeOldNotifications = defineTask('old-notifications', HOUR_MS, (context) =>
+  context.db
+    .delete(notifications)
+    .where(lte(notifications.createdAt, fromNow(context.clock, -KEPT_MS))),
+);

@@ -1,0 +1,132 @@
+import type { HostRole } from '@nightlife/contract/enums';
+import type { Party, PartyEdit } from '@nightlife/contract/schemas/party';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { parties, partyHosts } from '../../db/schema/parties';
+import { users } from '../../db/schema/users';
+import { conflict, forbidden, invalid, notFound } from '../../errors';
+import type { Viewer } from '../auth/viewer';
+import { emitToUsers } from '../live/events';
+import { notify } from '../notifications/notify';
+import { transact } from '../transact';
+import { personVisibleTo } from '../visibility/policy';
+import { lockVisibleParty } from './party-access';
+import { hostingOf, isHost, settleChatAccess } from './party-chat';
+import { announcePartyChange } from './party-events';
+import { requireStillOn, type PartyRow } from './party-status';
+import { getParty } from './read-parties';
+
+type Roles = Map<string, HostRole>;
+
+async function findCoHosts(
+  tx: Context,
+  viewerId: string,
+  coHosts: NonNullable<PartyEdit['coHosts']>,
+): Promise<[string, HostRole][]> {
+  const name = sql<string>`lower(${users.username})`;
+  const wanted = coHosts.map(({ username }) => username.toLowerCase());
+  const found = await tx.db
+    .select({ id: users.id, name })
+    .from(users)
+    .where(and(inArray(name, wanted), personVisibleTo(viewerId)));
+  return coHosts.map(({ username, role }) => {
+    const user = found.find((candidate) => candidate.name === username.toLowerCase());
+    if (!user) throw invalid(`Nobody has the username ${username}.`, 'unknown_username');
+    return [user.id, role];
+  });
+}
+
+async function removeHost(tx: Context, partyId: string, userId: string): Promise<void> {
+  await tx.db.delete(partyHosts).where(hostingOf(partyId, userId));
+  await settleChatAccess(tx, partyId, userId);
+  emitToUsers(tx, [userId], 'party.changed', { partyId });
+}
+
+async function inviteHost(tx: Context, party: PartyRow, userId: string, role: HostRole): Promise<void> {
+  const partyId = party.id;
+  await tx.db.insert(partyHosts).values({ partyId, userId, role });
+  emitToUsers(tx, [userId], 'party.changed', { partyId });
+  const body = `You are invited to co-host as ${role}.`;
+  await notify(tx, [userId], { title: party.title, body, partyId });
+}
+
+/** Makes the hosts match the editor's form. `party` is locked, and the editor is a host. */
+export async function saveHosts(
+  tx: Context,
+  editorId: string,
+  party: PartyRow,
+  { coHosts, myRole }: Pick<PartyEdit, 'coHosts' | 'myRole'>,
+): Promise<void> {
+  const hosts = await tx.db.select().from(partyHosts).where(eq(partyHosts.partyId, party.id));
+  const current: Roles = new Map(hosts.map(({ userId, role }) => [userId, role]));
+  const staying = [...current].filter(([id]) => id === party.createdBy || id === editorId);
+  const wanted: Roles = new Map(
+    coHosts ? [...(await findCoHosts(tx, editorId, coHosts)), ...staying] : current,
+  );
+  if (myRole) wanted.set(editorId, myRole);
+
+  for (const userId of new Set([...current.keys(), ...wanted.keys()])) {
+    const role = wanted.get(userId);
+    if (role === current.get(userId)) continue;
+    if (editorId !== party.createdBy) throw forbidden("Only the party's creator can change hosts.");
+    if (!role) await removeHost(tx, party.id, userId);
+    else if (!current.has(userId)) await inviteHost(tx, party, userId, role);
+    else await tx.db.update(partyHosts).set({ role }).where(hostingOf(party.id, userId));
+  }
+}
+
+export async function acceptHosting(
+  context: Context,
+  viewer: Pick<Viewer, 'id'>,
+  partyId: string,
+): Promise<Party> {
+  await transact(context, async (tx) => {
+    const party = await lockVisibleParty(tx, viewer.id, partyId);
+    if (await isHost(tx, party.id, viewer.id)) return;
+    const accepted = await tx.db
+      .update(partyHosts)
+      .set({ acceptedAt: tx.clock.now() })
+      .where(hostingOf(party.id, viewer.id))
+      .returning();
+    if (accepted.length === 0) throw notFound('You have no invitation to host this party.');
+    requireStillOn(tx, party);
+    await settleChatAccess(tx, party.id, viewer.id);
+    announcePartyChange(tx, party.id);
+  });
+  return getParty(context, viewer, partyId);
+}
+
+export function leaveHosting(
+  context: Context,
+  viewer: Pick<Viewer, 'id'>,
+  partyId: string,
+): Promise<void> {
+  return transact(context, async (tx) => {
+    const party = await lockVisibleParty(tx, viewer.id, partyId);
+    if (party.createdBy === viewer.id) {
+      throw conflict('You created this party, so you stay its host. You can cancel it.');
+    }
+    if (!(await tx.db.$count(partyHosts, hostingOf(party.id, viewer.id)))) return;
+    await removeHost(tx, party.id, viewer.id);
+    announcePartyChange(tx, party.id);
+  });
+}
+
+/** Hands a party to its longest-serving co-host, and tells whether there was one. */
+export async function passToCoHost(tx: Context, party: PartyRow): Promise<boolean> {
+  const [heir] = await tx.db
+    .select({ id: users.id })
+    .from(partyHosts)
+    .innerJoin(users, and(eq(users.id, partyHosts.userId), isNull(users.bannedAt)))
+    .where(
+      sql`${partyHosts.partyId} = ${party.id} and ${partyHosts.acceptedAt} is not null
+        and ${partyHosts.userId} <> ${party.createdBy}`,
+    )
+    .orderBy(partyHosts.acceptedAt)
+    .limit(1);
+  if (!heir) return false;
+  // A client id is unique only among one creator's parties.
+  const owner = { createdBy: heir.id, clientId: party.id };
+  await tx.db.update(parties).set(owner).where(eq(parties.id, party.id));
+  return true;
+}

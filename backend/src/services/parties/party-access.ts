@@ -1,0 +1,46 @@
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { conversations, memberships } from '../../db/schema/chat';
+import { parties, partyHosts } from '../../db/schema/parties';
+import { users } from '../../db/schema/users';
+import { notFound } from '../../errors';
+import { notReported, type UserRef } from '../visibility/policy';
+import type { PartyRow } from './party-status';
+
+export const NO_SUCH_PARTY = 'This party is not available.';
+
+const creatorNotBanned = sql`not exists (select from ${users}
+  where ${users.id} = ${parties.createdBy} and ${users.bannedAt} is not null)`;
+
+/** Whether a party belongs in a list of what is coming. */
+export function partyListedFor(viewerId: UserRef, now: Date): SQL {
+  return sql`(${parties.status} = 'published' and ${parties.hiddenAt} is null
+    and ${parties.endsAt} > ${now} and ${creatorNotBanned} and ${notReported(viewerId, parties.id)})`;
+}
+
+/**
+ * Whether a party opens. Its members and invited hosts never lose it. For others, one that is only
+ * hidden pending review still opens from a link, and one that is both hidden and cancelled is gone.
+ */
+export function partyVisibleTo(viewerId: UserRef): SQL {
+  const isPublic = sql`(${parties.status} = 'published'
+    or (${parties.status} = 'cancelled' and ${parties.hiddenAt} is null))`;
+  return sql`((${isPublic} and ${creatorNotBanned} and ${notReported(viewerId, parties.id)})
+    or exists (select from ${partyHosts}
+      where ${partyHosts.partyId} = ${parties.id} and ${partyHosts.userId} = ${viewerId})
+    or exists (select from ${conversations}
+      join ${memberships} on ${memberships.conversationId} = ${conversations.id}
+      where ${conversations.partyId} = ${parties.id}
+        and ${memberships.userId} = ${viewerId} and ${memberships.active}))`;
+}
+
+/** Every change to a party, its people or its stock takes this lock before any other. */
+export async function lockParties(tx: Context, where: SQL | undefined): Promise<PartyRow[]> {
+  return tx.db.select().from(parties).where(where).orderBy(parties.id).for('no key update');
+}
+
+export async function lockVisibleParty(tx: Context, viewerId: string, id: string): Promise<PartyRow> {
+  const [party] = await lockParties(tx, and(eq(parties.id, id), partyVisibleTo(viewerId)));
+  if (!party) throw notFound(NO_SUCH_PARTY);
+  return party;
+}

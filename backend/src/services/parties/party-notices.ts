@@ -1,0 +1,47 @@
+import type { Venue } from '@nightlife/contract/schemas/venue';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { conversations, memberships } from '../../db/schema/chat';
+import { postNotice } from '../chat/append-message';
+import { notify } from '../notifications/notify';
+import { buyerIdsOf } from '../orders/close-orders';
+import type { PartyRow } from './party-status';
+
+/** Reaches the chat, and also those who bought a ticket and never said that they are going. */
+export async function tellGuests(tx: Context, party: PartyRow, text: string): Promise<void> {
+  await postNotice(tx, party.id, text);
+  const buyerIds = await buyerIdsOf(tx, party.id);
+  const inChat = await tx.db
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
+    .where(
+      and(
+        eq(conversations.partyId, party.id),
+        eq(memberships.active, true),
+        inArray(memberships.userId, buyerIds),
+      ),
+    );
+  const told = new Set(inChat.map(({ userId }) => userId));
+  const others = buyerIds.filter((userId) => !told.has(userId));
+  await notify(tx, others, { title: party.title, body: text, partyId: party.id });
+}
+
+/** What guests must hear about an edit, or nothing. */
+export function describeMove(before: PartyRow, after: PartyRow, venue: Venue): string {
+  const sentences: string[] = [];
+  if (before.venueId !== after.venueId) sentences.push(`New venue: ${venue.name}.`);
+  if (+before.startsAt !== +after.startsAt || +before.endsAt !== +after.endsAt) {
+    const onVenueClock = new Intl.DateTimeFormat('en-GB', {
+      timeZone: venue.timeZone,
+      weekday: 'short',
+      day: 'numeric',
+      month: 'short',
+      hour: '2-digit',
+      minute: '2-digit',
+    });
+    const [start, end] = [after.startsAt, after.endsAt].map((time) => onVenueClock.format(time));
+    sentences.push(`New time: ${start} until ${end}.`);
+  }
+  return sentences.join(' ');
+}

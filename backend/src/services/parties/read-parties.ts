@@ -1,0 +1,175 @@
+import type { RsvpStatus } from '@nightlife/contract/enums';
+import { DAY_MS, MAX_PARTY_DAYS } from '@nightlife/contract/limits';
+import type { PartyRange } from '@nightlife/contract/rules/nights';
+import type { List } from '@nightlife/contract/schemas/common';
+import type { Party, PartyCard } from '@nightlife/contract/schemas/party';
+import type { Venue } from '@nightlife/contract/schemas/venue';
+import { and, between, desc, eq, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { fromNow } from '../../clock';
+import type { Context } from '../../context';
+import { conversations } from '../../db/schema/chat';
+import { parties, partyHosts, rsvps } from '../../db/schema/parties';
+import { venues } from '../../db/schema/venues';
+import { notFound } from '../../errors';
+import type { Viewer } from '../auth/viewer';
+import { decodeCursor, timeAndIdCursor, toPage } from '../cursor';
+import { readOffers, type PartyOffers } from '../offers/read-offers';
+import { requireVenue } from '../venues/find-venue';
+import { withinLocalRadius } from '../venues/local';
+import { venueColumns } from '../venues/venue-columns';
+import { NO_SUCH_PARTY, partyListedFor, partyVisibleTo } from './party-access';
+import { listAttendees, listHosts } from './party-people';
+import { partyStatusNow, type PartyRow } from './party-status';
+
+const PAGE_SIZE = 50;
+
+/** Past the last start that each range can hold in any time zone. It bounds the index scan. */
+const REACH_DAYS: Record<PartyRange, number> = { today: 2, week: 8 };
+
+interface FoundParty {
+  party: PartyRow;
+  venue: Venue;
+  conversationId: string;
+  myRsvp: RsvpStatus | null;
+}
+
+function findParties(
+  context: Context,
+  viewerId: string,
+  where: SQL | undefined,
+  order: 'soonest' | 'latest' = 'soonest',
+): Promise<FoundParty[]> {
+  const byStart = [parties.startsAt, parties.id];
+  return context.db
+    .select({
+      party: parties,
+      venue: venueColumns,
+      conversationId: conversations.id,
+      myRsvp: rsvps.status,
+    })
+    .from(parties)
+    .innerJoin(venues, eq(venues.id, parties.venueId))
+    .innerJoin(conversations, eq(conversations.partyId, parties.id))
+    .leftJoin(rsvps, and(eq(rsvps.partyId, parties.id), eq(rsvps.userId, viewerId)))
+    .where(where)
+    .orderBy(...(order === 'soonest' ? byStart : byStart.map((column) => desc(column))))
+    .limit(PAGE_SIZE + 1);
+}
+
+function toCard(context: Context, found: FoundParty, offers: PartyOffers): PartyCard {
+  const { party, venue, myRsvp } = found;
+  return {
+    id: party.id,
+    title: party.title,
+    venue,
+    flyerKey: party.hiddenAt ? null : party.flyerKey,
+    startsAt: party.startsAt.toISOString(),
+    endsAt: party.endsAt.toISOString(),
+    status: partyStatusNow(context, party),
+    goingCount: party.goingCount,
+    myRsvp,
+    currency: party.currency,
+    priceFromMinor: offers.priceFromMinor,
+    soldOut: offers.soldOut,
+  };
+}
+
+async function pageOfCards(
+  context: Context,
+  viewerId: string,
+  where: SQL | undefined,
+  cursor: string | undefined,
+  order: 'soonest' | 'latest' = 'soonest',
+): Promise<List<PartyCard>> {
+  const after = decodeCursor(cursor, timeAndIdCursor);
+  const beyond = sql.raw(order === 'soonest' ? '>' : '<');
+  const pastCursor =
+    after && sql`(${parties.startsAt}, ${parties.id}) ${beyond} (${after[0]}, ${after[1]})`;
+  const found = await findParties(context, viewerId, and(where, pastCursor), order);
+  const page = toPage(found, PAGE_SIZE, ({ party }) => [party.startsAt, party.id]);
+  const offersOf = await readOffers(
+    context,
+    page.items.map(({ party }) => party.id),
+  );
+  return { ...page, items: page.items.map((row) => toCard(context, row, offersOf(row.party.id))) };
+}
+
+interface PartiesQuery {
+  range: PartyRange;
+  scope: 'local' | 'global';
+  lat?: number;
+  lng?: number;
+  cursor?: string;
+}
+
+export function listParties(
+  context: Context,
+  viewer: Pick<Viewer, 'id'>,
+  { range, scope, lat = 0, lng = 0, cursor }: PartiesQuery,
+): Promise<List<PartyCard>> {
+  const { clock } = context;
+  const where = and(
+    between(
+      parties.startsAt,
+      fromNow(clock, -MAX_PARTY_DAYS * DAY_MS),
+      fromNow(clock, REACH_DAYS[range] * DAY_MS),
+    ),
+    lte(range === 'today' ? parties.todayFrom : parties.weekFrom, clock.now()),
+    partyListedFor(viewer.id, clock.now()),
+    isNull(venues.removedAt),
+    scope === 'local' ? withinLocalRadius({ lat, lng }, venues) : undefined,
+  );
+  return pageOfCards(context, viewer.id, where, cursor);
+}
+
+export async function listVenueParties(
+  context: Context,
+  viewer: Pick<Viewer, 'id'>,
+  venueId: string,
+  cursor: string | undefined,
+): Promise<List<PartyCard>> {
+  await requireVenue(context, venueId);
+  const where = and(eq(parties.venueId, venueId), partyListedFor(viewer.id, context.clock.now()));
+  return pageOfCards(context, viewer.id, where, cursor);
+}
+
+/** Latest start first, so that what is still to come leads the list. */
+export async function listHostedParties(
+  context: Context,
+  viewer: Pick<Viewer, 'id'>,
+  cursor: string | undefined,
+): Promise<List<PartyCard & { invited: boolean }>> {
+  const hosting = await context.db.select().from(partyHosts).where(eq(partyHosts.userId, viewer.id));
+  const isInvited = new Map(hosting.map(({ partyId, acceptedAt }) => [partyId, !acceptedAt]));
+  const where = inArray(parties.id, [...isInvited.keys()]);
+  const page = await pageOfCards(context, viewer.id, where, cursor, 'latest');
+  const items = page.items.map((card) => ({ ...card, invited: isInvited.get(card.id) ?? false }));
+  return { ...page, items };
+}
+
+/** For the reply to a change that was allowed, even if the change took the party out of sight. */
+export async function describeParty(
+  context: Context,
+  viewerId: string,
+  where: SQL | undefined,
+): Promise<Party> {
+  const [found] = await findParties(context, viewerId, where);
+  if (!found) throw notFound(NO_SUCH_PARTY);
+  const { id, description, createdBy } = found.party;
+  const offers = (await readOffers(context, [id]))(id);
+  const hosts = await listHosts(context, viewerId, id);
+  return {
+    ...toCard(context, found, offers),
+    ...offers,
+    description,
+    createdBy: hosts.some(({ person }) => person.id === createdBy) ? createdBy : null,
+    conversationId: found.conversationId,
+    hosts,
+    myRole: hosts.find(({ person, accepted }) => accepted && person.id === viewerId)?.role ?? null,
+    attendees: await listAttendees(context, viewerId, id),
+  };
+}
+
+export function getParty(context: Context, viewer: Pick<Viewer, 'id'>, id: string): Promise<Party> {
+  return describeParty(context, viewer.id, and(eq(parties.id, id), partyVisibleTo(viewer.id)));
+}
