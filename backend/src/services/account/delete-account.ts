@@ -1,0 +1,33 @@
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { users } from '../../db/schema/users';
+import { keepEmailBanned } from '../auth/accounts';
+import { accountChanged, type Viewer } from '../auth/viewer';
+import { leaveEveryChat } from '../chat/membership';
+import { eraseMessagesOf } from '../chat/message-status';
+import { eraseFromReports } from '../moderation/file-report';
+import { detachBuyer } from '../orders/close-orders';
+import { giveUpPartiesOf } from '../parties/cancel-party';
+import { withdrawRsvpsOf } from '../parties/rsvp';
+import { erasePostsAndLinks } from '../people/erase-person';
+import { transact } from '../transact';
+
+/** One transaction, so an account is never half gone. Sessions and devices go with the row. */
+export function deleteAccount(context: Context, { id }: Pick<Viewer, 'id'>): Promise<void> {
+  return transact(context, async (tx) => {
+    // This lock also holds back every new row that would point at the account.
+    const [user] = await tx.db.select().from(users).where(eq(users.id, id)).for('update');
+    if (!user) return;
+    accountChanged.send(tx, { userId: id });
+    if (user.bannedAt && user.email) await keepEmailBanned(tx, user.email);
+
+    await giveUpPartiesOf(tx, id);
+    await detachBuyer(tx, id);
+    await withdrawRsvpsOf(tx, id);
+    await eraseMessagesOf(tx, id);
+    await leaveEveryChat(tx, id);
+    await eraseFromReports(tx, id);
+    await erasePostsAndLinks(tx, id);
+    await tx.db.delete(users).where(eq(users.id, id));
+  });
+}

@@ -1,0 +1,79 @@
+import type { ReportTarget } from '@nightlife/contract/enums';
+import { and, eq, isNotNull, isNull, ne } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { parties } from '../../db/schema/parties';
+import { users } from '../../db/schema/users';
+import { hideMessage, hideMessageFrom, restoreMessage } from '../chat/message-status';
+import { refreshMessagesBetween } from '../chat/renumber-messages';
+import { emitToUsers } from '../live/events';
+import { callOff } from '../parties/cancel-party';
+import { lockParties } from '../parties/party-access';
+import { announcePartyChange } from '../parties/party-events';
+import { partyStatusNow } from '../parties/party-status';
+import { announcePerson } from '../people/person-changes';
+import { hidePost, restorePost } from '../posts/post-status';
+
+/** How one kind of item leaves and returns to people's screens. Each step can be repeated. */
+interface Hiding {
+  hide(tx: Context, id: string): Promise<unknown>;
+  restore(tx: Context, id: string): Promise<unknown>;
+  /** Tells the devices of one reporter. The report itself is what hides the item from them. */
+  hideFrom(tx: Context, id: string, reporterId: string): unknown;
+  /** What a moderator's decision adds to hiding, and no number of reports may do. */
+  makeFinal?(tx: Context, id: string): Promise<void>;
+}
+
+const person: Hiding = {
+  async hide(tx, id) {
+    const changed = await tx.db
+      .update(users)
+      .set({ hiddenAt: tx.clock.now() })
+      .where(and(eq(users.id, id), isNull(users.hiddenAt)))
+      .returning({ id: users.id });
+    if (changed.length > 0) await announcePerson(tx, id, 'hidden');
+  },
+  async restore(tx, id) {
+    const [user] = await tx.db
+      .update(users)
+      .set({ hiddenAt: null })
+      .where(and(eq(users.id, id), isNotNull(users.hiddenAt)))
+      .returning({ bannedAt: users.bannedAt });
+    if (user && !user.bannedAt) await announcePerson(tx, id, 'restored');
+  },
+  async hideFrom(tx, userId, reporterId) {
+    await refreshMessagesBetween(tx, userId, reporterId);
+    emitToUsers(tx, [reporterId], 'person.changed', { userId });
+    emitToUsers(tx, [reporterId], 'radar.changed', {});
+  },
+};
+
+const party: Hiding = {
+  async hide(tx, id) {
+    const isShown = and(eq(parties.id, id), isNull(parties.hiddenAt));
+    await tx.db.update(parties).set({ hiddenAt: tx.clock.now() }).where(isShown);
+    announcePartyChange(tx, id);
+  },
+  async restore(tx, id) {
+    const isOn = and(eq(parties.id, id), ne(parties.status, 'cancelled'));
+    await tx.db.update(parties).set({ hiddenAt: null }).where(isOn);
+    announcePartyChange(tx, id);
+  },
+  hideFrom: (tx, partyId, reporterId) => emitToUsers(tx, [reporterId], 'party.changed', { partyId }),
+  async makeFinal(tx, id) {
+    for (const row of await lockParties(tx, eq(parties.id, id))) {
+      // Guests who had their night are owed no refund.
+      if (partyStatusNow(tx, row) !== 'ended') await callOff(tx, row);
+    }
+  },
+};
+
+export const hidingOf: Record<ReportTarget, Hiding> = {
+  post: {
+    hide: hidePost,
+    restore: restorePost,
+    hideFrom: (tx, postId, reporterId) => emitToUsers(tx, [reporterId], 'post.removed', { postId }),
+  },
+  message: { hide: hideMessage, restore: restoreMessage, hideFrom: hideMessageFrom },
+  user: person,
+  party,
+};

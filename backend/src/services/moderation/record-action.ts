@@ -1,0 +1,24 @@
+import type { Context } from '../../context';
+import { moderatorActions } from '../../db/schema/moderation';
+import type { Viewer } from '../auth/viewer';
+import { newId } from '../ids';
+
+type ActionRow = typeof moderatorActions.$inferSelect;
+
+/** Call it in the transaction that carries the action out. */
+export async function recordAction(
+  tx: Context,
+  moderator: Pick<Viewer, 'id'>,
+  action: ActionRow['action'],
+  targetKind: ActionRow['targetKind'],
+  targetId: string,
+): Promise<void> {
+  await tx.db.insert(moderatorActions).values({
+    id: newId(),
+    moderatorId: moderator.id,
+    action,
+    targetKind,
+    targetId,
+    createdAt: tx.clock.now(),
+  });
+}

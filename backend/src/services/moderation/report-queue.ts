@@ -1,0 +1,93 @@
+import { REPORT_TARGETS } from '@nightlife/contract/enums';
+import type { List } from '@nightlife/contract/schemas/common';
+import type { ReportedItem } from '@nightlife/contract/schemas/moderation';
+import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Context } from '../../context';
+import { reports } from '../../db/schema/reports';
+import { users } from '../../db/schema/users';
+import { decodeCursor, timeAndIdCursor, toPage } from '../cursor';
+import { personColumns } from '../people/person-columns';
+import { findContent, type Content } from './reported-content';
+
+const PAGE_SIZE = 20;
+const REASONS_SHOWN = 50;
+
+const isOpen = eq(reports.status, 'open');
+
+async function contentOf(
+  context: Context,
+  rows: Pick<ReportedItem, 'targetKind' | 'targetId'>[],
+): Promise<Map<string, Content>> {
+  const found: Content[] = [];
+  for (const kind of REPORT_TARGETS) {
+    const ids = rows.filter((row) => row.targetKind === kind).map((row) => row.targetId);
+    if (ids.length > 0) found.push(...(await findContent[kind](context, ids)));
+  }
+  return new Map(found.map((content) => [content.id, content]));
+}
+
+export async function listReportedItems(
+  context: Context,
+  cursor: string | undefined,
+): Promise<List<ReportedItem>> {
+  const { db } = context;
+  const after = decodeCursor(cursor, timeAndIdCursor);
+  const earlier = alias(reports, 'earlier');
+  const earlierOnSameItem = db
+    .select({ id: earlier.id })
+    .from(earlier)
+    .where(
+      and(
+        eq(earlier.targetId, reports.targetId),
+        eq(earlier.status, 'open'),
+        sql`(${earlier.createdAt}, ${earlier.id}) < (${reports.createdAt}, ${reports.id})`,
+      ),
+    );
+  const oldest = await db
+    .select({
+      id: reports.id,
+      targetKind: reports.targetKind,
+      targetId: reports.targetId,
+      status: reports.status,
+      author: personColumns,
+      text: reports.textCopy,
+      createdAt: reports.createdAt,
+    })
+    .from(reports)
+    .leftJoin(users, eq(users.id, reports.authorId))
+    .where(
+      and(
+        isOpen,
+        notExists(earlierOnSameItem),
+        after && sql`(${reports.createdAt}, ${reports.id}) > (${after[0]}, ${after[1]})`,
+      ),
+    )
+    .orderBy(reports.createdAt, reports.id)
+    .limit(PAGE_SIZE + 1);
+  const page = toPage(oldest, PAGE_SIZE, ({ createdAt, id }) => [createdAt, id]);
+
+  const targetIds = page.items.map(({ targetId }) => targetId);
+  const open = await db
+    .select()
+    .from(reports)
+    .where(and(isOpen, inArray(reports.targetId, targetIds)))
+    .orderBy(reports.createdAt, reports.id);
+  const contents = await contentOf(context, page.items);
+  const items = page.items.map((item) => {
+    const content = contents.get(item.targetId);
+    const onItem = open.filter(({ targetId }) => targetId === item.targetId);
+    return {
+      ...item,
+      text: item.text ?? content?.text ?? null,
+      photoKey: content?.photoKey ?? null,
+      hidden: content?.hidden ?? true,
+      reportCount: onItem.length,
+      reports: onItem
+        .slice(0, REASONS_SHOWN)
+        .map(({ id, reason, createdAt }) => ({ id, reason, createdAt: createdAt.toISOString() })),
+      createdAt: item.createdAt.toISOString(),
+    };
+  });
+  return { ...page, items };
+}

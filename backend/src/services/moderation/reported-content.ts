@@ -1,0 +1,64 @@
+import type { ReportTarget } from '@nightlife/contract/enums';
+import { and, inArray, isNotNull, ne, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { messages } from '../../db/schema/chat';
+import { parties } from '../../db/schema/parties';
+import { posts } from '../../db/schema/posts';
+import { users } from '../../db/schema/users';
+
+/** An item as it stands now, whoever is blocked or banned. */
+export interface Content {
+  id: string;
+  authorId: string | null;
+  text: string | null;
+  photoKey: string | null;
+  hidden: boolean;
+}
+
+/** Each leaves out what has been deleted, or was never shown to anyone. */
+export const findContent: Record<ReportTarget, (context: Context, ids: string[]) => Promise<Content[]>> = {
+  post: ({ db }, ids) =>
+    db
+      .select({
+        id: posts.id,
+        authorId: posts.userId,
+        text: sql<string | null>`nullif(concat_ws(e'\\n', ${posts.caption}, ${posts.music}), '')`,
+        photoKey: posts.photoKey,
+        hidden: sql<boolean>`${posts.status} = 'hidden'`,
+      })
+      .from(posts)
+      .where(and(inArray(posts.id, ids), ne(posts.status, 'deleted'))),
+  message: ({ db }, ids) =>
+    db
+      .select({
+        id: messages.id,
+        authorId: messages.senderId,
+        text: messages.body,
+        photoKey: messages.photoKey,
+        hidden: sql<boolean>`${messages.status} = 'hidden'`,
+      })
+      .from(messages)
+      .where(and(inArray(messages.id, ids), ne(messages.status, 'deleted'), isNotNull(messages.senderId))),
+  user: ({ db }, ids) =>
+    db
+      .select({
+        id: users.id,
+        authorId: users.id,
+        text: sql<string>`${users.displayName} || ' @' || ${users.username}`,
+        photoKey: users.avatarKey,
+        hidden: sql<boolean>`coalesce(${users.hiddenAt}, ${users.bannedAt}) is not null`,
+      })
+      .from(users)
+      .where(and(inArray(users.id, ids), isNotNull(users.displayName))),
+  party: ({ db }, ids) =>
+    db
+      .select({
+        id: parties.id,
+        authorId: parties.createdBy,
+        text: sql<string>`concat_ws(e'\\n', ${parties.title}, nullif(${parties.description}, ''))`,
+        photoKey: parties.flyerKey,
+        hidden: sql<boolean>`${parties.hiddenAt} is not null`,
+      })
+      .from(parties)
+      .where(and(inArray(parties.id, ids), ne(parties.status, 'draft'))),
+};

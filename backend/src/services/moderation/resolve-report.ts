@@ -1,0 +1,65 @@
+import type { ReportAction } from '@nightlife/contract/enums';
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { moderatorActions } from '../../db/schema/moderation';
+import { reports } from '../../db/schema/reports';
+import { conflict, notFound } from '../../errors';
+import type { Viewer } from '../auth/viewer';
+import { transact } from '../transact';
+import { ban } from './bans';
+import { lockReportsOn, openReportsOn } from './file-report';
+import { hidingOf } from './hiding';
+import { recordAction } from './record-action';
+
+type Report = typeof reports.$inferSelect;
+type Moderator = Pick<Viewer, 'id'>;
+
+async function hideForGood(tx: Context, moderator: Moderator, report: Report): Promise<void> {
+  const { targetKind, targetId } = report;
+  await hidingOf[targetKind].hide(tx, targetId);
+  await hidingOf[targetKind].makeFinal?.(tx, targetId);
+  await recordAction(tx, moderator, 'hide', targetKind, targetId);
+}
+
+/** Undoes what reports hid, but never what a moderator hid. */
+async function lift(tx: Context, { targetKind, targetId }: Report): Promise<void> {
+  const decided = and(eq(moderatorActions.targetId, targetId), eq(moderatorActions.action, 'hide'));
+  if (!(await tx.db.$count(moderatorActions, decided))) await hidingOf[targetKind].restore(tx, targetId);
+}
+
+const ACTIONS: Record<ReportAction, typeof hideForGood> = {
+  hide: hideForGood,
+  async dismiss(tx, moderator, report) {
+    await lift(tx, report);
+    await recordAction(tx, moderator, 'dismiss', report.targetKind, report.targetId);
+  },
+  async ban(tx, moderator, report) {
+    if (!report.authorId) throw conflict('The author has deleted their account.');
+    await ban(tx, moderator, report.authorId);
+    // The ban now hides a reported person, so that lifting it brings them back.
+    await (report.targetKind === 'user' ? lift(tx, report) : hideForGood(tx, moderator, report));
+  },
+};
+
+/** Settles every open report on the item that this one is about. */
+export function resolveReport(
+  context: Context,
+  moderator: Moderator,
+  reportId: string,
+  action: ReportAction,
+): Promise<void> {
+  return transact(context, async (tx) => {
+    const [report] = await tx.db.select().from(reports).where(eq(reports.id, reportId));
+    if (!report) throw notFound('That report was not found.');
+    await lockReportsOn(tx, report.targetId);
+    const settled = await tx.db
+      .update(reports)
+      .set({ status: action === 'dismiss' ? 'dismissed' : 'actioned' })
+      .where(openReportsOn(report.targetId))
+      .returning({ id: reports.id });
+    if (!settled.some(({ id }) => id === report.id)) {
+      throw conflict('This report has been settled already.', 'already_settled');
+    }
+    await ACTIONS[action](tx, moderator, report);
+  });
+}
