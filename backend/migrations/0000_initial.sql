@@ -383,6 +383,7 @@ CREATE UNIQUE INDEX "messages_order" ON "messages" USING btree ("conversation_id
 CREATE UNIQUE INDEX "messages_changes" ON "messages" USING btree ("conversation_id","change_seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_client" ON "messages" USING btree ("client_id","sender_id");--> statement-breakpoint
 CREATE INDEX "messages_sender" ON "messages" USING btree ("sender_id","created_at");--> statement-breakpoint
+CREATE INDEX "messages_replies" ON "messages" USING btree ("reply_to_id") WHERE "messages"."reply_to_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_announcements" ON "messages" USING btree ("conversation_id","seq") WHERE "messages"."is_announcement";--> statement-breakpoint
 CREATE INDEX "identities_user" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_owner" ON "media" USING btree ("owner_id");--> statement-breakpoint
@@ -393,7 +394,6 @@ CREATE INDEX "devices_user" ON "devices" USING btree ("user_id");--> statement-b
 CREATE INDEX "notifications_user" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_message" ON "notifications" USING btree ("message_id","user_id");--> statement-breakpoint
 CREATE INDEX "notifications_age" ON "notifications" USING btree ("created_at");--> statement-breakpoint
-CREATE INDEX "notifications_unsent" ON "notifications" USING btree ("id") WHERE "notifications"."sent_to" is null;--> statement-breakpoint
 CREATE INDEX "jobs_due" ON "jobs" USING btree ("run_at");--> statement-breakpoint
 CREATE INDEX "rate_counters_reset" ON "rate_counters" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "offers_party" ON "offers" USING btree ("party_id");--> statement-breakpoint

@@ -18,6 +18,9 @@ export const POSTS_PER_HOUR = 10;
 export const VENUES_PER_DAY = 5;
 export const MIN_POSTS_FOR_RATIO = 3;
 export const TEXTS_BEFORE_REPLY = 3;
+/** Counting stops here, so that a long chat costs no more than a short one. */
+export const MAX_UNREAD_COUNT = 100;
+export const MAX_PARTY_DAYS = 14;
 export const MAX_TICKETS_PER_ORDER = 10;
 export const MAX_OFFERS_PER_KIND = 20;
 export const REPORTS_TO_HIDE = 3;

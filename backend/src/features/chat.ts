@@ -1,15 +1,20 @@
 import { idParams } from '@nightlife/contract/schemas/common';
 import { onClientEvent } from '../realtime/socket';
 import { chatRoutes } from '../routes/chat';
+import { moderationRoutes } from '../routes/moderation';
 import { partyRoutes } from '../routes/parties';
 import { chatRoomsOf } from '../services/chat/chat-events';
 import { pushSendersOf, sendNotifications } from '../services/notifications/delivery';
 import { notifyAboutMessage } from '../services/notifications/message-notifications';
-import { markReceived, missedNotifications, removeOldNotifications } from '../services/notifications/pending';
+import {
+  markReceived,
+  missedNotifications,
+  removeOldNotifications,
+} from '../services/notifications/pending';
 import type { Feature } from './feature';
 
 export const chat: Feature = {
-  routes: [...partyRoutes, ...chatRoutes],
+  routes: [...partyRoutes, ...chatRoutes, ...moderationRoutes],
   jobs: [notifyAboutMessage, sendNotifications, removeOldNotifications],
   async start(context) {
     await pushSendersOf(context);

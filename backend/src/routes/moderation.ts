@@ -7,7 +7,11 @@ import { route } from './route';
 export const moderationRoutes = [
   route('POST /reports', ({ context, viewer, body }) => fileReport(context, viewer, body)),
   route('GET /reports', ({ context, query }) => listReportedItems(context, query.cursor)),
-  route('POST /reports/:id/resolution', ({ context, viewer, params, body }) => resolveReport(context, viewer, params.id, body.action)),
+  route('POST /reports/:id/resolution', ({ context, viewer, params, body }) =>
+    resolveReport(context, viewer, params.id, body.action),
+  ),
   route('GET /bans', ({ context, query }) => listBans(context, query.cursor)),
-  route('DELETE /bans/:userId', ({ context, viewer, params }) => unban(context, viewer, params.userId)),
+  route('DELETE /bans/:userId', ({ context, viewer, params }) =>
+    unban(context, viewer, params.userId),
+  ),
 ];

@@ -35,7 +35,7 @@ export const chatEndpoints = {
     summary: 'List messages, newest first',
     access: 'member',
     params: idParams,
-    query: pageQuery,
+    query: pageQuery.extend({ before: numberInput.pipe(z.int32().nonnegative()).optional() }),
     response: messagePage,
   },
   'GET /conversations/:id/changes': {

@@ -84,6 +84,9 @@ export const messages = pgTable(
     uniqueIndex('messages_changes').on(table.conversationId, table.changeSeq),
     uniqueIndex('messages_client').on(table.clientId, table.senderId),
     index('messages_sender').on(table.senderId, table.createdAt),
+    index('messages_replies')
+      .on(table.replyToId)
+      .where(sql`${table.replyToId} is not null`),
     index('messages_announcements')
       .on(table.conversationId, table.seq)
       .where(sql`${table.isAnnouncement}`),

@@ -1,5 +1,4 @@
 import { DEVICE_PLATFORMS } from '@nightlife/contract/enums';
-import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { users } from './users';
@@ -42,8 +41,5 @@ export const notifications = pgTable(
     index('notifications_user').on(table.userId, table.createdAt),
     uniqueIndex('notifications_message').on(table.messageId, table.userId),
     index('notifications_age').on(table.createdAt),
-    index('notifications_unsent')
-      .on(table.id)
-      .where(sql`${table.sentTo} is null`),
   ],
 );

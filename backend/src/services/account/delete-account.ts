@@ -2,18 +2,19 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { users } from '../../db/schema/users';
 import { keepEmailBanned } from '../auth/accounts';
-import { accountChanged, type Viewer } from '../auth/viewer';
+import { accountChanged } from '../auth/viewer';
 import { leaveEveryChat } from '../chat/membership';
 import { eraseMessagesOf } from '../chat/message-status';
 import { eraseFromReports } from '../moderation/file-report';
 import { detachBuyer } from '../orders/close-orders';
 import { giveUpPartiesOf } from '../parties/cancel-party';
 import { withdrawRsvpsOf } from '../parties/rsvp';
+import type { Actor } from '../people/actor';
 import { erasePostsAndLinks } from '../people/erase-person';
 import { transact } from '../transact';
 
 /** One transaction, so an account is never half gone. Sessions and devices go with the row. */
-export function deleteAccount(context: Context, { id }: Pick<Viewer, 'id'>): Promise<void> {
+export function deleteAccount(context: Context, { id }: Actor): Promise<void> {
   return transact(context, async (tx) => {
     // This lock also holds back every new row that would point at the account.
     const [user] = await tx.db.select().from(users).where(eq(users.id, id)).for('update');

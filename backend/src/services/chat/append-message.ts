@@ -18,7 +18,10 @@ const raiseHead = prepared((db) =>
 );
 
 /** Takes the next number, and with it the conversation's lock until the transaction ends. */
-export async function takeNextSeq(tx: Context, conversationId: string): Promise<number | undefined> {
+export async function takeNextSeq(
+  tx: Context,
+  conversationId: string,
+): Promise<number | undefined> {
   const [taken] = await raiseHead(tx.db).execute({ conversationId });
   return taken?.seq;
 }
@@ -44,7 +47,10 @@ const insertStatement = prepared((db) =>
   }),
 );
 
-type Draft = Omit<typeof messages.$inferSelect, 'conversationId' | 'changeSeq' | 'status' | 'createdAt'>;
+type Draft = Omit<
+  typeof messages.$inferSelect,
+  'conversationId' | 'changeSeq' | 'status' | 'createdAt'
+>;
 
 /** One row whatever the size of the chat: notifications are worked out later, by a job. */
 export async function insertMessage(

@@ -1,11 +1,18 @@
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { reports } from '../../db/schema/reports';
+import type { Viewer } from '../auth/viewer';
 import { findSeatedMessage } from './seat';
 
+/** A moderator sees into other people's chats only as far as someone has reported them. */
 export async function maySeeChatPhoto(
   context: Context,
-  viewerId: string,
+  viewer: Viewer,
   messageId: string,
 ): Promise<boolean> {
-  const found = await findSeatedMessage(context, viewerId, messageId);
-  return found?.message.status === 'sent';
+  const found = await findSeatedMessage(context, viewer.id, messageId);
+  if (found?.message.status === 'sent') return true;
+  return (
+    viewer.isModerator && (await context.db.$count(reports, eq(reports.targetId, messageId))) > 0
+  );
 }

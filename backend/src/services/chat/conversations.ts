@@ -9,9 +9,9 @@ import { conversations, memberships, messages } from '../../db/schema/chat';
 import { parties } from '../../db/schema/parties';
 import { users } from '../../db/schema/users';
 import { notFound } from '../../errors';
-import type { Viewer } from '../auth/viewer';
 import { decodeCursor, timeAndIdCursor, toPage } from '../cursor';
 import { emitToUsers } from '../live/events';
+import type { Actor } from '../people/actor';
 import { personColumns } from '../people/person-columns';
 import { transact } from '../transact';
 import { findPinned } from './history';
@@ -98,7 +98,7 @@ const selectOne = conversationQuery(eq(memberships.conversationId, sql.placehold
 
 export async function listConversations(
   context: Context,
-  viewer: Pick<Viewer, 'id'>,
+  viewer: Actor,
   cursor: string | undefined,
 ): Promise<List<Conversation>> {
   const [at = null, id = null] = decodeCursor(cursor, timeAndIdCursor) ?? [];
@@ -106,7 +106,11 @@ export async function listConversations(
   return toPage(found, PAGE_SIZE, (chat) => [chat.lastActivityAt, chat.id]);
 }
 
-async function requireSummary(context: Context, viewerId: string, id: string): Promise<Conversation> {
+async function requireSummary(
+  context: Context,
+  viewerId: string,
+  id: string,
+): Promise<Conversation> {
   const [summary] = await selectOne(context, { viewerId, id });
   if (!summary) throw notFound(NO_SEAT);
   return summary;
@@ -114,7 +118,7 @@ async function requireSummary(context: Context, viewerId: string, id: string): P
 
 export async function getConversation(
   context: Context,
-  viewer: Pick<Viewer, 'id'>,
+  viewer: Actor,
   id: string,
 ): Promise<ConversationDetail> {
   const seat = await requireSeat(context, viewer.id, id);
@@ -130,7 +134,7 @@ export async function getConversation(
 /** The read mark only moves forward, so a device that reports late undoes nothing. */
 export async function updateMembership(
   context: Context,
-  viewer: Pick<Viewer, 'id'>,
+  viewer: Actor,
   id: string,
   { muted, lastReadSeq = 0 }: { muted?: boolean; lastReadSeq?: number },
 ): Promise<Conversation> {

@@ -2,20 +2,17 @@ import type { ConversationDetail } from '@nightlife/contract/schemas/chat';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { conversations } from '../../db/schema/chat';
-import { users } from '../../db/schema/users';
-import { forbidden, invalid, notFound } from '../../errors';
-import type { Viewer } from '../auth/viewer';
+import { forbidden, invalid } from '../../errors';
 import { newId } from '../ids';
+import type { Actor } from '../people/actor';
+import { getPerson, personGone } from '../people/find-person';
 import { areFriends } from '../people/friends';
 import { getPost } from '../posts/find-posts';
 import { transact } from '../transact';
-import { personVisibleTo } from '../visibility/policy';
 import { pairOf } from './chat-events';
 import { getConversation } from './conversations';
 import { addMember, lockConversation, removeMember } from './membership';
 import type { ConversationRow } from './seat';
-
-const NO_SUCH_PERSON = 'This person is not available.';
 
 function inOrder(a: string, b: string): { firstUserId: string; secondUserId: string } {
   return a < b ? { firstUserId: a, secondUserId: b } : { firstUserId: b, secondUserId: a };
@@ -29,24 +26,15 @@ function lockDirectChat(tx: Context, a: string, b: string): Promise<Conversation
   );
 }
 
-async function requirePerson(tx: Context, viewerId: string, userId: string): Promise<string> {
-  const [person] = await tx.db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.id, userId), personVisibleTo(viewerId)));
-  if (!person) throw notFound(NO_SUCH_PERSON);
-  return person.id;
-}
-
 export function openDirectChat(
   context: Context,
-  viewer: Viewer,
+  viewer: Actor,
   { postId, userId = '' }: { postId?: string; userId?: string },
 ): Promise<ConversationDetail> {
   return transact(context, async (tx) => {
     const peerId = postId
       ? (await getPost(tx, viewer, postId)).author.id
-      : await requirePerson(tx, viewer.id, userId);
+      : (await getPerson(tx, viewer, userId)).id;
     if (peerId === viewer.id) throw invalid('You cannot message yourself.');
 
     await tx.db
@@ -54,7 +42,7 @@ export function openDirectChat(
       .values({ id: newId(), ...inOrder(viewer.id, peerId) })
       .onConflictDoNothing();
     const conversation = await lockDirectChat(tx, viewer.id, peerId);
-    if (!conversation) throw notFound(NO_SUCH_PERSON);
+    if (!conversation) throw personGone();
     const isOpenAlready = conversation.memberCount > 0;
     if (!isOpenAlready && !postId && !(await areFriends(tx, viewer.id, peerId))) {
       throw forbidden('You can message friends, or reply to a post.', 'not_friends');

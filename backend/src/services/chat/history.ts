@@ -3,8 +3,8 @@ import { asc, desc, eq, gt, lt, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { messages } from '../../db/schema/chat';
-import type { Viewer } from '../auth/viewer';
 import { decodeCursor, toPage } from '../cursor';
+import type { Actor } from '../people/actor';
 import { messageVisibleTo } from './message-visibility';
 import { messageQuery, viewerPlaceholder } from './read-messages';
 import { requireSeat } from './seat';
@@ -24,7 +24,7 @@ const selectHistory = messageQuery({
 
 export async function listMessages(
   context: Context,
-  { id: viewerId }: Pick<Viewer, 'id'>,
+  { id: viewerId }: Actor,
   conversationId: string,
   query: { cursor?: string; before?: number },
 ): Promise<MessagePage> {
@@ -47,7 +47,7 @@ const selectChanges = messageQuery({
 
 export async function listChanges(
   context: Context,
-  { id: viewerId }: Pick<Viewer, 'id'>,
+  { id: viewerId }: Actor,
   conversationId: string,
   query: { cursor?: string; after: number },
 ): Promise<MessagePage> {

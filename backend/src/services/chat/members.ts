@@ -9,10 +9,10 @@ import { parties, partyHosts, rsvps } from '../../db/schema/parties';
 import { friendships } from '../../db/schema/relationships';
 import { users } from '../../db/schema/users';
 import { conflict, forbidden, notFound } from '../../errors';
-import type { Viewer } from '../auth/viewer';
 import { decodeCursor, toPage } from '../cursor';
 import { emitToUsers } from '../live/events';
-import { friendshipWith, viewerFriendship } from '../parties/party-people';
+import type { Actor } from '../people/actor';
+import { friendshipWith, viewerFriendship } from '../people/friendship-column';
 import { personColumns } from '../people/person-columns';
 import { transact } from '../transact';
 import { personVisibleTo } from '../visibility/policy';
@@ -27,7 +27,7 @@ const memberCursor = z.tuple([z.int32(), z.int32(), z.guid()]);
 
 export async function listMembers(
   context: Context,
-  viewer: Pick<Viewer, 'id'>,
+  viewer: Actor,
   conversationId: string,
   cursor: string | undefined,
 ): Promise<List<ChatMember>> {
@@ -84,7 +84,8 @@ export async function listMembers(
         eq(memberships.conversationId, conversationId),
         eq(memberships.active, true),
         personVisibleTo(viewer.id),
-        after && sql`(${tier}, ${partiesInCommon}, ${users.id}) < (${after[0]}, ${after[1]}, ${after[2]})`,
+        after &&
+          sql`(${tier}, ${partiesInCommon}, ${users.id}) < (${after[0]}, ${after[1]}, ${after[2]})`,
       ),
     )
     .orderBy(desc(tier), desc(partiesInCommon), desc(users.id))
@@ -100,7 +101,7 @@ export async function listMembers(
 
 export function setSilenced(
   context: Context,
-  viewer: Pick<Viewer, 'id'>,
+  viewer: Actor,
   { id: conversationId, userId }: { id: string; userId: string },
   silenced: boolean,
 ): Promise<void> {

@@ -3,10 +3,10 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { messages } from '../../db/schema/chat';
 import { forbidden, notFound } from '../../errors';
-import type { Viewer } from '../auth/viewer';
 import { emitToUsers } from '../live/events';
 import { releasePhotos } from '../media/photos';
 import { withdrawNotifications } from '../notifications/message-notifications';
+import type { Actor } from '../people/actor';
 import { transact } from '../transact';
 import { emitToChat } from './chat-events';
 import { peopleWhoCannotSee } from './message-visibility';
@@ -33,7 +33,12 @@ async function changeStatus(
   await withdrawNotifications(tx, isMessage);
   const excluded = await peopleWhoCannotSee(tx, message);
   for (const chat of await renumberMessages(tx, isMessage)) {
-    const change = { messageId: message.id, conversationId: chat.id, status, changeSeq: chat.headSeq };
+    const change = {
+      messageId: message.id,
+      conversationId: chat.id,
+      status,
+      changeSeq: chat.headSeq,
+    };
     emitToChat(tx, chat, 'message.status', change, excluded);
   }
 }
@@ -47,7 +52,11 @@ export function restoreMessage(tx: Context, id: string): Promise<void> {
 }
 
 /** Takes a message off the devices of the one person who can no longer see it. */
-export async function hideMessageFrom(tx: Context, messageId: string, userId: string): Promise<void> {
+export async function hideMessageFrom(
+  tx: Context,
+  messageId: string,
+  userId: string,
+): Promise<void> {
   for (const { id, headSeq } of await renumberMessages(tx, eq(messages.id, messageId))) {
     emitToUsers(tx, [userId], 'message.status', {
       messageId,
@@ -58,11 +67,7 @@ export async function hideMessageFrom(tx: Context, messageId: string, userId: st
   }
 }
 
-export function deleteMessage(
-  context: Context,
-  viewer: Pick<Viewer, 'id'>,
-  id: string,
-): Promise<void> {
+export function deleteMessage(context: Context, viewer: Actor, id: string): Promise<void> {
   return transact(context, async (tx) => {
     const found = await findSeatedMessage(tx, viewer.id, id);
     const [stored] = await tx.db.select().from(messages).where(eq(messages.id, id));

@@ -5,10 +5,10 @@ import type { Context } from '../../context';
 import { memberships, messages } from '../../db/schema/chat';
 import { posts } from '../../db/schema/posts';
 import { forbidden, invalid, notFound } from '../../errors';
-import type { Viewer } from '../auth/viewer';
 import { newId } from '../ids';
 import { emitToUsers } from '../live/events';
 import { attachPhoto } from '../media/photos';
+import type { Actor } from '../people/actor';
 import { consumeRate, type RateLimit } from '../rate-limit';
 import { lockKey, transact } from '../transact';
 import { insertMessage, takeNextSeq } from './append-message';
@@ -26,7 +26,10 @@ const MESSAGES_PER_SENDER: RateLimit = {
 };
 
 const selectByClientId = messageQuery({
-  where: [eq(messages.clientId, sql.placeholder('clientId')), eq(messages.senderId, viewerPlaceholder)],
+  where: [
+    eq(messages.clientId, sql.placeholder('clientId')),
+    eq(messages.senderId, viewerPlaceholder),
+  ],
   limit: 1,
 });
 
@@ -95,7 +98,7 @@ async function emitMessage(
 
 export function sendMessage(
   context: Context,
-  { id: senderId }: Pick<Viewer, 'id'>,
+  { id: senderId }: Actor,
   conversationId: string,
   input: MessageInput,
 ): Promise<Message> {

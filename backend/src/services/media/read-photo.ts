@@ -8,6 +8,8 @@ import { posts } from '../../db/schema/posts';
 import { users } from '../../db/schema/users';
 import { notFound } from '../../errors';
 import type { Viewer } from '../auth/viewer';
+import { maySeeChatPhoto } from '../chat/chat-photos';
+import { partyInGoodStanding } from '../parties/party-access';
 import { isPublished } from '../posts/post-rows';
 import { inGoodStanding } from '../visibility/policy';
 import { photoFileName } from './photos';
@@ -28,7 +30,7 @@ const photoByKey = prepared((db) =>
         when 'avatar' then ${inGoodStanding()}
         when 'post' then ${inGoodStanding()}
           and (select ${isPublished} from ${posts} where ${posts.id} = ${media.attachedTo})
-        when 'flyer' then (select ${parties.hiddenAt} is null from ${parties}
+        when 'flyer' then (select ${partyInGoodStanding} from ${parties}
           where ${parties.id} = ${media.attachedTo})
         end, false)`,
     })
@@ -46,7 +48,7 @@ async function maySeePrivately(
 ): Promise<boolean> {
   if (photo.usage === null) return photo.ownerId === viewer.id;
   if (photo.usage !== 'message') return viewer.isModerator;
-  return false;
+  return photo.attachedTo !== null && maySeeChatPhoto(context, viewer, photo.attachedTo);
 }
 
 export async function readPhoto(

@@ -5,11 +5,12 @@ import type { Context } from '../../context';
 import { parties } from '../../db/schema/parties';
 import { users } from '../../db/schema/users';
 import { conflict, notFound } from '../../errors';
-import { accountChanged, toViewer, type Viewer } from '../auth/viewer';
+import { accountChanged, toViewer } from '../auth/viewer';
 import { refreshMessagesOf } from '../chat/renumber-messages';
 import { decodeCursor, timeAndIdCursor, toPage } from '../cursor';
 import { lockParties } from '../parties/party-access';
 import { announcePartyChange } from '../parties/party-events';
+import type { Actor } from '../people/actor';
 import { announcePerson } from '../people/person-changes';
 import { personColumns } from '../people/person-columns';
 import { transact } from '../transact';
@@ -19,7 +20,7 @@ const PAGE_SIZE = 50;
 
 async function setBanned(
   tx: Context,
-  moderator: Pick<Viewer, 'id'>,
+  moderator: Actor,
   userId: string,
   isBanned: boolean,
 ): Promise<void> {
@@ -40,15 +41,18 @@ async function setBanned(
   if (!user.hiddenAt) await announcePerson(tx, user.id, isBanned ? 'hidden' : 'restored');
 }
 
-export function ban(tx: Context, moderator: Pick<Viewer, 'id'>, userId: string): Promise<void> {
+export function ban(tx: Context, moderator: Actor, userId: string): Promise<void> {
   return setBanned(tx, moderator, userId, true);
 }
 
-export function unban(context: Context, moderator: Pick<Viewer, 'id'>, userId: string): Promise<void> {
+export function unban(context: Context, moderator: Actor, userId: string): Promise<void> {
   return transact(context, (tx) => setBanned(tx, moderator, userId, false));
 }
 
-export async function listBans(context: Context, cursor: string | undefined): Promise<List<BannedPerson>> {
+export async function listBans(
+  context: Context,
+  cursor: string | undefined,
+): Promise<List<BannedPerson>> {
   const after = decodeCursor(cursor, timeAndIdCursor);
   const rows = await context.db
     .select({ ...personColumns, bannedAt: sql`${users.bannedAt}`.mapWith(users.createdAt) })

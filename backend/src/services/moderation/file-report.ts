@@ -6,8 +6,8 @@ import { memberships, messages } from '../../db/schema/chat';
 import { moderatorActions } from '../../db/schema/moderation';
 import { reports } from '../../db/schema/reports';
 import { invalid, notFound } from '../../errors';
-import type { Viewer } from '../auth/viewer';
 import { newId } from '../ids';
+import type { Actor } from '../people/actor';
 import { consumeRate, type RateLimit } from '../rate-limit';
 import { lockKey, transact } from '../transact';
 import { viewerChanged } from '../visibility/viewer-state';
@@ -43,7 +43,7 @@ async function couldHaveRead(tx: Context, userId: string, messageId: string): Pr
 /** One report per person and item, for good: after a dismissal the same people cannot try again. */
 export function fileReport(
   context: Context,
-  { id: reporterId }: Pick<Viewer, 'id'>,
+  { id: reporterId }: Actor,
   { targetKind, targetId, reason }: ReportInput,
 ): Promise<void> {
   return transact(context, async (tx) => {

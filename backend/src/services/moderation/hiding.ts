@@ -58,7 +58,8 @@ const party: Hiding = {
     await tx.db.update(parties).set({ hiddenAt: null }).where(isOn);
     announcePartyChange(tx, id);
   },
-  hideFrom: (tx, partyId, reporterId) => emitToUsers(tx, [reporterId], 'party.changed', { partyId }),
+  hideFrom: (tx, partyId, reporterId) =>
+    emitToUsers(tx, [reporterId], 'party.changed', { partyId }),
   async makeFinal(tx, id) {
     for (const row of await lockParties(tx, eq(parties.id, id))) {
       // Guests who had their night are owed no refund.

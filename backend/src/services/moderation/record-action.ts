@@ -1,14 +1,14 @@
 import type { Context } from '../../context';
 import { moderatorActions } from '../../db/schema/moderation';
-import type { Viewer } from '../auth/viewer';
 import { newId } from '../ids';
+import type { Actor } from '../people/actor';
 
 type ActionRow = typeof moderatorActions.$inferSelect;
 
 /** Call it in the transaction that carries the action out. */
 export async function recordAction(
   tx: Context,
-  moderator: Pick<Viewer, 'id'>,
+  moderator: Actor,
   action: ActionRow['action'],
   targetKind: ActionRow['targetKind'],
   targetId: string,

@@ -16,7 +16,10 @@ export interface Content {
 }
 
 /** Each leaves out what has been deleted, or was never shown to anyone. */
-export const findContent: Record<ReportTarget, (context: Context, ids: string[]) => Promise<Content[]>> = {
+export const findContent: Record<
+  ReportTarget,
+  (context: Context, ids: string[]) => Promise<Content[]>
+> = {
   post: ({ db }, ids) =>
     db
       .select({
@@ -38,7 +41,13 @@ export const findContent: Record<ReportTarget, (context: Context, ids: string[])
         hidden: sql<boolean>`${messages.status} = 'hidden'`,
       })
       .from(messages)
-      .where(and(inArray(messages.id, ids), ne(messages.status, 'deleted'), isNotNull(messages.senderId))),
+      .where(
+        and(
+          inArray(messages.id, ids),
+          ne(messages.status, 'deleted'),
+          isNotNull(messages.senderId),
+        ),
+      ),
   user: ({ db }, ids) =>
     db
       .select({

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { moderatorActions } from '../../db/schema/moderation';
 import { reports } from '../../db/schema/reports';
 import { conflict, notFound } from '../../errors';
-import type { Viewer } from '../auth/viewer';
+import type { Actor } from '../people/actor';
 import { transact } from '../transact';
 import { ban } from './bans';
 import { lockReportsOn, openReportsOn } from './file-report';
@@ -12,9 +12,8 @@ import { hidingOf } from './hiding';
 import { recordAction } from './record-action';
 
 type Report = typeof reports.$inferSelect;
-type Moderator = Pick<Viewer, 'id'>;
 
-async function hideForGood(tx: Context, moderator: Moderator, report: Report): Promise<void> {
+async function hideForGood(tx: Context, moderator: Actor, report: Report): Promise<void> {
   const { targetKind, targetId } = report;
   await hidingOf[targetKind].hide(tx, targetId);
   await hidingOf[targetKind].makeFinal?.(tx, targetId);
@@ -24,7 +23,8 @@ async function hideForGood(tx: Context, moderator: Moderator, report: Report): P
 /** Undoes what reports hid, but never what a moderator hid. */
 async function lift(tx: Context, { targetKind, targetId }: Report): Promise<void> {
   const decided = and(eq(moderatorActions.targetId, targetId), eq(moderatorActions.action, 'hide'));
-  if (!(await tx.db.$count(moderatorActions, decided))) await hidingOf[targetKind].restore(tx, targetId);
+  if (!(await tx.db.$count(moderatorActions, decided)))
+    await hidingOf[targetKind].restore(tx, targetId);
 }
 
 const ACTIONS: Record<ReportAction, typeof hideForGood> = {
@@ -44,7 +44,7 @@ const ACTIONS: Record<ReportAction, typeof hideForGood> = {
 /** Settles every open report on the item that this one is about. */
 export function resolveReport(
   context: Context,
-  moderator: Moderator,
+  moderator: Actor,
   reportId: string,
   action: ReportAction,
 ): Promise<void> {

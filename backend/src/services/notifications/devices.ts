@@ -3,7 +3,7 @@ import type { DevicePlatform } from '@nightlife/contract/enums';
 import { and, desc, eq, inArray, notInArray } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { devices } from '../../db/schema/notifications';
-import type { Viewer } from '../auth/viewer';
+import type { Actor } from '../people/actor';
 
 const DEVICES_PER_USER = 10;
 
@@ -12,7 +12,7 @@ const hashToken = (token: string): string => createHash('sha256').update(token).
 /** A device belongs to whoever registered it last, so a shared phone alerts one account. */
 export async function registerDevice(
   { db, clock }: Context,
-  viewer: Pick<Viewer, 'id'>,
+  viewer: Actor,
   { token, platform }: { token: string; platform: DevicePlatform },
 ): Promise<void> {
   const registration = { userId: viewer.id, platform, registeredAt: clock.now() };

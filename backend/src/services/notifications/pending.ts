@@ -53,7 +53,10 @@ const selectMissed = prepared((db) =>
 );
 
 /** The latest that no device has acknowledged, oldest first. */
-export async function missedNotifications(context: Context, userId: string): Promise<AppNotification[]> {
+export async function missedNotifications(
+  context: Context,
+  userId: string,
+): Promise<AppNotification[]> {
   const since = fromNow(context.clock, -KEPT_MS);
   return (await selectMissed(context.db).execute({ userId, since })).reverse();
 }

@@ -2,14 +2,13 @@ import type { HostAwaitingApproval } from '@nightlife/contract/schemas/moderatio
 import { and, eq, exists, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { moderatorActions } from '../../db/schema/moderation';
 import { offers } from '../../db/schema/orders';
 import { parties } from '../../db/schema/parties';
 import { users } from '../../db/schema/users';
 import { venues } from '../../db/schema/venues';
 import { notFound } from '../../errors';
 import { decodeCursor, toPage, type Page } from '../cursor';
-import { newId } from '../ids';
+import { recordAction } from '../moderation/record-action';
 import { personColumns } from '../people/person-columns';
 import { transact } from '../transact';
 import type { Viewer } from '../auth/viewer';
@@ -67,15 +66,6 @@ export async function approveHost(context: Context, viewer: Viewer, userId: stri
       .where(eq(users.id, userId))
       .returning({ id: users.id });
     if (!host) throw notFound('That person was not found.');
-    await tx.db
-      .insert(moderatorActions)
-      .values({
-        id: newId(),
-        moderatorId: viewer.id,
-        action: 'approve_host',
-        targetKind: 'user',
-        targetId: userId,
-        createdAt: tx.clock.now(),
-      });
+    await recordAction(tx, viewer, 'approve_host', 'user', userId);
   });
 }

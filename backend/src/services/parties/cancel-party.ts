@@ -3,9 +3,9 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { parties } from '../../db/schema/parties';
 import { conflict, forbidden } from '../../errors';
-import type { Viewer } from '../auth/viewer';
 import { releasePhotos } from '../media/photos';
 import { refundPartyOrders } from '../orders/close-orders';
+import type { Actor } from '../people/actor';
 import { transact } from '../transact';
 import { passToCoHost } from './hosting';
 import { lockParties, lockVisibleParty } from './party-access';
@@ -19,7 +19,10 @@ export async function callOff(tx: Context, party: PartyRow): Promise<void> {
   if (party.status === 'cancelled') return;
   // A draft that nobody was meant to see must not show up as a cancelled party.
   const hiddenAt = party.status === 'draft' ? tx.clock.now() : undefined;
-  await tx.db.update(parties).set({ status: 'cancelled', hiddenAt }).where(eq(parties.id, party.id));
+  await tx.db
+    .update(parties)
+    .set({ status: 'cancelled', hiddenAt })
+    .where(eq(parties.id, party.id));
   await tellGuests(tx, party, 'This party is cancelled. Anything paid for it is refunded.');
   await refundPartyOrders(tx, party.id);
   announcePartyChange(tx, party.id);
@@ -27,7 +30,7 @@ export async function callOff(tx: Context, party: PartyRow): Promise<void> {
 
 export async function cancelParty(
   context: Context,
-  viewer: Pick<Viewer, 'id'>,
+  viewer: Actor,
   partyId: string,
 ): Promise<Party> {
   await transact(context, async (tx) => {

@@ -5,9 +5,9 @@ import type { Context } from '../../context';
 import { parties, partyHosts } from '../../db/schema/parties';
 import { users } from '../../db/schema/users';
 import { conflict, forbidden, invalid, notFound } from '../../errors';
-import type { Viewer } from '../auth/viewer';
 import { emitToUsers } from '../live/events';
 import { notify } from '../notifications/notify';
+import type { Actor } from '../people/actor';
 import { transact } from '../transact';
 import { personVisibleTo } from '../visibility/policy';
 import { lockVisibleParty } from './party-access';
@@ -42,7 +42,12 @@ async function removeHost(tx: Context, partyId: string, userId: string): Promise
   emitToUsers(tx, [userId], 'party.changed', { partyId });
 }
 
-async function inviteHost(tx: Context, party: PartyRow, userId: string, role: HostRole): Promise<void> {
+async function inviteHost(
+  tx: Context,
+  party: PartyRow,
+  userId: string,
+  role: HostRole,
+): Promise<void> {
   const partyId = party.id;
   await tx.db.insert(partyHosts).values({ partyId, userId, role });
   emitToUsers(tx, [userId], 'party.changed', { partyId });
@@ -77,7 +82,7 @@ export async function saveHosts(
 
 export async function acceptHosting(
   context: Context,
-  viewer: Pick<Viewer, 'id'>,
+  viewer: Actor,
   partyId: string,
 ): Promise<Party> {
   await transact(context, async (tx) => {
@@ -96,11 +101,7 @@ export async function acceptHosting(
   return getParty(context, viewer, partyId);
 }
 
-export function leaveHosting(
-  context: Context,
-  viewer: Pick<Viewer, 'id'>,
-  partyId: string,
-): Promise<void> {
+export function leaveHosting(context: Context, viewer: Actor, partyId: string): Promise<void> {
   return transact(context, async (tx) => {
     const party = await lockVisibleParty(tx, viewer.id, partyId);
     if (party.createdBy === viewer.id) {

@@ -3,7 +3,10 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { parties } from '../../db/schema/parties';
 
-export function listingTimes(startsAt: Date, timeZone: string): { todayFrom: Date; weekFrom: Date } {
+export function listingTimes(
+  startsAt: Date,
+  timeZone: string,
+): { todayFrom: Date; weekFrom: Date } {
   return {
     todayFrom: listedFrom(startsAt, 'today', timeZone),
     weekFrom: listedFrom(startsAt, 'week', timeZone),
@@ -20,6 +23,9 @@ export async function relistPartiesAt(
     .from(parties)
     .where(and(eq(parties.venueId, venue.id), gt(parties.endsAt, tx.clock.now())));
   for (const { id, startsAt } of upcoming) {
-    await tx.db.update(parties).set(listingTimes(startsAt, venue.timeZone)).where(eq(parties.id, id));
+    await tx.db
+      .update(parties)
+      .set(listingTimes(startsAt, venue.timeZone))
+      .where(eq(parties.id, id));
   }
 }

@@ -12,10 +12,12 @@ export const NO_SUCH_PARTY = 'This party is not available.';
 const creatorNotBanned = sql`not exists (select from ${users}
   where ${users.id} = ${parties.createdBy} and ${users.bannedAt} is not null)`;
 
+export const partyInGoodStanding = sql`(${parties.hiddenAt} is null and ${creatorNotBanned})`;
+
 /** Whether a party belongs in a list of what is coming. */
 export function partyListedFor(viewerId: UserRef, now: Date): SQL {
-  return sql`(${parties.status} = 'published' and ${parties.hiddenAt} is null
-    and ${parties.endsAt} > ${now} and ${creatorNotBanned} and ${notReported(viewerId, parties.id)})`;
+  return sql`(${parties.status} = 'published' and ${partyInGoodStanding}
+    and ${parties.endsAt} > ${now} and ${notReported(viewerId, parties.id)})`;
 }
 
 /**
@@ -39,7 +41,11 @@ export async function lockParties(tx: Context, where: SQL | undefined): Promise<
   return tx.db.select().from(parties).where(where).orderBy(parties.id).for('no key update');
 }
 
-export async function lockVisibleParty(tx: Context, viewerId: string, id: string): Promise<PartyRow> {
+export async function lockVisibleParty(
+  tx: Context,
+  viewerId: string,
+  id: string,
+): Promise<PartyRow> {
   const [party] = await lockParties(tx, and(eq(parties.id, id), partyVisibleTo(viewerId)));
   if (!party) throw notFound(NO_SUCH_PARTY);
   return party;

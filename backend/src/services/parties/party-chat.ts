@@ -1,24 +1,32 @@
-import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { partyHosts, rsvps } from '../../db/schema/parties';
 import { addMember, lockPartyChat, removeMember } from '../chat/membership';
+import { hostIdsOf } from '../orders/hosts';
 
 export function hostingOf(partyId: string, userId: string): SQL | undefined {
   return and(eq(partyHosts.partyId, partyId), eq(partyHosts.userId, userId));
 }
 
 export async function isHost(tx: Context, partyId: string, userId: string): Promise<boolean> {
-  const accepted = and(hostingOf(partyId, userId), isNotNull(partyHosts.acceptedAt));
-  return (await tx.db.$count(partyHosts, accepted)) > 0;
+  return (await hostIdsOf(tx, partyId)).includes(userId);
 }
 
 export async function isGoing(tx: Context, partyId: string, userId: string): Promise<boolean> {
-  const going = and(eq(rsvps.partyId, partyId), eq(rsvps.userId, userId), eq(rsvps.status, 'going'));
+  const going = and(
+    eq(rsvps.partyId, partyId),
+    eq(rsvps.userId, userId),
+    eq(rsvps.status, 'going'),
+  );
   return (await tx.db.$count(rsvps, going)) > 0;
 }
 
 /** The chat holds exactly the hosts and those going. Call it after changing either for a person. */
-export async function settleChatAccess(tx: Context, partyId: string, userId: string): Promise<void> {
+export async function settleChatAccess(
+  tx: Context,
+  partyId: string,
+  userId: string,
+): Promise<void> {
   const belongs = (await isGoing(tx, partyId, userId)) || (await isHost(tx, partyId, userId));
   const conversation = await lockPartyChat(tx, partyId);
   await (belongs ? addMember : removeMember)(tx, conversation, userId);

@@ -1,4 +1,3 @@
-import type { FriendshipState } from '@nightlife/contract/enums';
 import type { PartyHost } from '@nightlife/contract/schemas/party';
 import type { RelatedPerson } from '@nightlife/contract/schemas/person';
 import { and, desc, eq, notInArray, sql, type SQL } from 'drizzle-orm';
@@ -6,19 +5,11 @@ import type { Context } from '../../context';
 import { partyHosts, rsvps } from '../../db/schema/parties';
 import { friendships } from '../../db/schema/relationships';
 import { users } from '../../db/schema/users';
+import { friendshipWith, viewerFriendship } from '../people/friendship-column';
 import { personColumns } from '../people/person-columns';
 import { personVisibleTo } from '../visibility/policy';
 
 const ATTENDEES_SHOWN = 12;
-
-export function viewerFriendship(viewerId: string): SQL | undefined {
-  return and(eq(friendships.userId, viewerId), eq(friendships.otherId, users.id));
-}
-
-export function friendshipWith(viewerId: string): SQL<FriendshipState> {
-  return sql`case when ${users.id} = ${viewerId} then 'self'
-    else coalesce(${friendships.state}, 'none') end`;
-}
 
 /** Invitations are left out, except for a host and for the person invited. */
 export async function listHosts(
@@ -53,7 +44,12 @@ export async function listAttendees(
       .innerJoin(users, eq(users.id, rsvps.userId))
       .leftJoin(friendships, viewerFriendship(viewerId))
       .where(
-        and(eq(rsvps.partyId, partyId), eq(rsvps.status, 'going'), personVisibleTo(viewerId), where),
+        and(
+          eq(rsvps.partyId, partyId),
+          eq(rsvps.status, 'going'),
+          personVisibleTo(viewerId),
+          where,
+        ),
       )
       .orderBy(desc(rsvps.updatedAt))
       .limit(ATTENDEES_SHOWN);

@@ -11,9 +11,9 @@ import { conversations } from '../../db/schema/chat';
 import { parties, partyHosts, rsvps } from '../../db/schema/parties';
 import { venues } from '../../db/schema/venues';
 import { notFound } from '../../errors';
-import type { Viewer } from '../auth/viewer';
 import { decodeCursor, timeAndIdCursor, toPage } from '../cursor';
 import { readOffers, type PartyOffers } from '../offers/read-offers';
+import type { Actor } from '../people/actor';
 import { requireVenue } from '../venues/find-venue';
 import { withinLocalRadius } from '../venues/local';
 import { venueColumns } from '../venues/venue-columns';
@@ -104,7 +104,7 @@ interface PartiesQuery {
 
 export function listParties(
   context: Context,
-  viewer: Pick<Viewer, 'id'>,
+  viewer: Actor,
   { range, scope, lat = 0, lng = 0, cursor }: PartiesQuery,
 ): Promise<List<PartyCard>> {
   const { clock } = context;
@@ -124,7 +124,7 @@ export function listParties(
 
 export async function listVenueParties(
   context: Context,
-  viewer: Pick<Viewer, 'id'>,
+  viewer: Actor,
   venueId: string,
   cursor: string | undefined,
 ): Promise<List<PartyCard>> {
@@ -136,10 +136,13 @@ export async function listVenueParties(
 /** Latest start first, so that what is still to come leads the list. */
 export async function listHostedParties(
   context: Context,
-  viewer: Pick<Viewer, 'id'>,
+  viewer: Actor,
   cursor: string | undefined,
 ): Promise<List<PartyCard & { invited: boolean }>> {
-  const hosting = await context.db.select().from(partyHosts).where(eq(partyHosts.userId, viewer.id));
+  const hosting = await context.db
+    .select()
+    .from(partyHosts)
+    .where(eq(partyHosts.userId, viewer.id));
   const isInvited = new Map(hosting.map(({ partyId, acceptedAt }) => [partyId, !acceptedAt]));
   const where = inArray(parties.id, [...isInvited.keys()]);
   const page = await pageOfCards(context, viewer.id, where, cursor, 'latest');
@@ -170,6 +173,6 @@ export async function describeParty(
   };
 }
 
-export function getParty(context: Context, viewer: Pick<Viewer, 'id'>, id: string): Promise<Party> {
+export function getParty(context: Context, viewer: Actor, id: string): Promise<Party> {
   return describeParty(context, viewer.id, and(eq(parties.id, id), partyVisibleTo(viewer.id)));
 }

@@ -5,9 +5,9 @@ import type { Context } from '../../context';
 import { parties, rsvps } from '../../db/schema/parties';
 import { friendships } from '../../db/schema/relationships';
 import { conflict } from '../../errors';
-import type { Viewer } from '../auth/viewer';
 import { emitToPartyWatchers } from '../feed/watchers';
 import { emitToUsers } from '../live/events';
+import type { Actor } from '../people/actor';
 import { transact } from '../transact';
 import { lockVisibleParty } from './party-access';
 import { isGoing, settleChatAccess } from './party-chat';
@@ -35,7 +35,7 @@ async function tellFriends(tx: Context, userId: string): Promise<void> {
 
 export async function setRsvp(
   context: Context,
-  { id: userId }: Pick<Viewer, 'id'>,
+  { id: userId }: Actor,
   partyId: string,
   status: RsvpStatus,
 ): Promise<Party> {

@@ -7,14 +7,14 @@ import type { Context } from '../../context';
 import { conversations } from '../../db/schema/chat';
 import { parties, partyHosts } from '../../db/schema/parties';
 import { conflict, forbidden, invalid } from '../../errors';
-import type { Viewer } from '../auth/viewer';
 import { newId } from '../ids';
 import { attachPhoto, releasePhotos } from '../media/photos';
 import { hasSales } from '../offers/read-offers';
 import { saveOffers } from '../offers/save-offers';
+import type { Actor } from '../people/actor';
 import { consumeRate, type RateLimit } from '../rate-limit';
 import { lockKey, transact } from '../transact';
-import { requireVenue } from '../venues/find-venue';
+import { holdVenue } from '../venues/find-venue';
 import { saveHosts } from './hosting';
 import { listingTimes } from './listing-times';
 import { lockVisibleParty } from './party-access';
@@ -45,7 +45,12 @@ type Details = Pick<
   'venueId' | 'title' | 'description' | 'status' | 'startsAt' | 'endsAt' | 'todayFrom' | 'weekFrom'
 >;
 
-function checkedDetails(context: Context, input: PartyEdit, venue: Venue, before?: PartyRow): Details {
+function checkedDetails(
+  context: Context,
+  input: PartyEdit,
+  venue: Venue,
+  before?: PartyRow,
+): Details {
   const [startsAt, endsAt] = [new Date(input.startsAt), new Date(input.endsAt)];
   if (endsAt <= startsAt) throw invalid('The party must end after it starts.');
   if (+endsAt - +startsAt > MAX_PARTY_DAYS * DAY_MS) {
@@ -63,7 +68,12 @@ function checkedDetails(context: Context, input: PartyEdit, venue: Venue, before
 }
 
 /** The parts of the form that creating and editing save alike. */
-async function saveParts(tx: Context, editorId: string, party: PartyRow, input: PartyEdit): Promise<void> {
+async function saveParts(
+  tx: Context,
+  editorId: string,
+  party: PartyRow,
+  input: PartyEdit,
+): Promise<void> {
   const { flyerKey } = input;
   if (flyerKey !== undefined && flyerKey !== party.flyerKey) {
     if (flyerKey) await attachPhoto(tx, editorId, flyerKey, 'flyer', party.id);
@@ -76,7 +86,7 @@ async function saveParts(tx: Context, editorId: string, party: PartyRow, input: 
 
 export async function createParty(
   context: Context,
-  viewer: Pick<Viewer, 'id'>,
+  viewer: Actor,
   input: PartyInput,
 ): Promise<Party> {
   const { clientId, myRole = 'promoter' } = input;
@@ -91,7 +101,7 @@ export async function createParty(
 
     const now = tx.clock.now();
     const party: PartyRow = {
-      ...checkedDetails(tx, input, await requireVenue(tx, input.venueId)),
+      ...checkedDetails(tx, input, await holdVenue(tx, input.venueId)),
       id: newId(),
       clientId,
       createdBy: viewer.id,
@@ -115,20 +125,21 @@ export async function createParty(
 
 export async function editParty(
   context: Context,
-  viewer: Pick<Viewer, 'id'>,
+  viewer: Actor,
   partyId: string,
   input: PartyEdit,
 ): Promise<Party> {
   await transact(context, async (tx) => {
     const before = await lockVisibleParty(tx, viewer.id, partyId);
-    if (!(await isHost(tx, before.id, viewer.id))) throw forbidden('Only a host can edit this party.');
+    if (!(await isHost(tx, before.id, viewer.id)))
+      throw forbidden('Only a host can edit this party.');
     requireStillOn(tx, before);
     await consumeRate(tx, EDITS, viewer.id);
     if (input.status === 'draft' && (before.goingCount > 0 || (await hasSales(tx, before.id)))) {
       throw conflict('People are coming, so this party cannot go back to a draft.');
     }
 
-    const venue = await requireVenue(tx, input.venueId);
+    const venue = await holdVenue(tx, input.venueId);
     const details = checkedDetails(tx, input, venue, before);
     await tx.db.update(parties).set(details).where(eq(parties.id, before.id));
     const after = { ...before, ...details };

@@ -4,6 +4,8 @@ import type { Context } from '../../context';
 import { blocks } from '../../db/schema/relationships';
 import { users } from '../../db/schema/users';
 import { invalid } from '../../errors';
+import { endDirectChat } from '../chat/direct-chats';
+import { refreshMessagesBetween } from '../chat/renumber-messages';
 import { decodeCursor, timeAndIdCursor, toPage, type Page } from '../cursor';
 import { emitToUsers } from '../live/events';
 import { transact } from '../transact';
@@ -17,6 +19,7 @@ const PAGE_SIZE = 50;
 
 async function announceBlock(tx: Context, a: string, b: string): Promise<void> {
   viewerChanged.send(tx, [a, b]);
+  await refreshMessagesBetween(tx, a, b);
   emitToUsers(tx, [a], 'person.changed', { userId: b });
   emitToUsers(tx, [b], 'person.changed', { userId: a });
 }
@@ -33,6 +36,7 @@ export function block(context: Context, viewer: Actor, otherId: string): Promise
     if (!rowCount) return;
     await announceBlock(tx, viewer.id, otherId);
     await endFriendship(tx, viewer, otherId);
+    await endDirectChat(tx, viewer.id, otherId);
   });
 }
 

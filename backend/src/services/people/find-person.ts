@@ -1,4 +1,3 @@
-import type { FriendshipState } from '@nightlife/contract/enums';
 import type { RelatedPerson } from '@nightlife/contract/schemas/person';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -11,6 +10,7 @@ import type { Page } from '../cursor';
 import { MAX_MATCHES, searchPage } from '../search-page';
 import { personVisibleTo } from '../visibility/policy';
 import type { Actor } from './actor';
+import { friendshipWith, viewerFriendship } from './friendship-column';
 import { personColumns } from './person-columns';
 
 export function personGone(): ApiError {
@@ -43,15 +43,10 @@ function selectPeople(
   offset = 0,
   limit = 1,
 ): Promise<RelatedPerson[]> {
-  const friendship = sql<FriendshipState>`case when ${users.id} = ${viewer.id} then 'self'
-    else coalesce(${friendships.state}, 'none') end`;
   return context.db
-    .select({ ...personColumns, friendship })
+    .select({ ...personColumns, friendship: friendshipWith(viewer.id) })
     .from(users)
-    .leftJoin(
-      friendships,
-      and(eq(friendships.userId, viewer.id), eq(friendships.otherId, users.id)),
-    )
+    .leftJoin(friendships, viewerFriendship(viewer.id))
     .where(and(where, personVisibleTo(viewer.id)))
     .orderBy(sql`${friendships.state} is null`, sql`length(${users.username})`, users.username)
     .offset(offset)

@@ -10,6 +10,7 @@ import { friendships, radarVenues } from '../../db/schema/relationships';
 import { users } from '../../db/schema/users';
 import { venues } from '../../db/schema/venues';
 import { groupBy } from '../group-by';
+import { partyListedFor } from '../parties/party-access';
 import type { Actor } from '../people/actor';
 import { personColumns } from '../people/person-columns';
 import { atVenue, postVisibleTo, taggedAfter } from '../posts/post-rows';
@@ -75,10 +76,8 @@ async function whereFriendsAreGoing(context: Context, viewer: Actor): Promise<By
       and(
         sql`${rsvps.userId} = any(array${friendIds(viewer.id)})`,
         eq(rsvps.status, 'going'),
-        sql`${parties.status} = 'published' and ${parties.hiddenAt} is null`,
-        notReported(viewer.id, parties.id),
+        partyListedFor(viewer.id, now),
         lte(parties.todayFrom, now),
-        gt(parties.endsAt, now),
       ),
     )
     .orderBy(rsvps.userId, parties.startsAt, parties.id);

@@ -6,6 +6,7 @@ import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
 import { radarVenues } from '../../db/schema/relationships';
+import { notify } from '../notifications/notify';
 import { postVisibleTo, taggedAfter } from '../posts/post-rows';
 import type { PostPlace } from '../posts/post-signals';
 import { latestTaggedFirst } from '../venues/readings';
@@ -40,5 +41,9 @@ export async function alertIfTurnedPacked(
       ),
     )
     .returning({ userId: radarVenues.userId });
-  void alerted;
+  await notify(
+    tx,
+    alerted.map(({ userId }) => userId),
+    { title: venue.name, body: 'It is packed right now.', venueId: venue.id },
+  );
 }

@@ -8,6 +8,9 @@ import { conflict } from '../../errors';
 import type { Viewer } from '../auth/viewer';
 import { decodeCursor, timeAndIdCursor, toPage, type Page } from '../cursor';
 import { cellOf } from '../geo/grid';
+import { recordAction } from '../moderation/record-action';
+import { cancelPartiesAt } from '../parties/cancel-party';
+import { relistPartiesAt } from '../parties/listing-times';
 import { announcePosts, recentPlaces } from '../posts/post-signals';
 import { hidePostsAt } from '../posts/post-status';
 import { announceRadars } from '../radar/radar-changes';
@@ -82,15 +85,19 @@ export function correctVenue(
       throw conflict('A venue of that name is already listed there.', 'same_venue');
     }
     await followVenueChange(tx, venue);
+    await relistPartiesAt(tx, venue);
+    await recordAction(tx, moderator, 'correct_venue', 'venue', id);
     return venue;
   });
 }
 
-/** Its posts are hidden with it. */
+/** Its posts are hidden with it, and its coming parties are cancelled. */
 export function removeVenue(context: Context, moderator: Viewer, id: string): Promise<void> {
   return transact(context, async (tx) => {
     await updateAdded(tx, id, { removedAt: tx.clock.now() });
     await hidePostsAt(tx, id);
+    await cancelPartiesAt(tx, id);
+    await recordAction(tx, moderator, 'remove_venue', 'venue', id);
     const watchers = await tx.db.delete(radarVenues).where(eq(radarVenues.venueId, id)).returning();
     announceRadars(
       tx,

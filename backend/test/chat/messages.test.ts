@@ -1,0 +1,312 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_UNREAD_COUNT, MINUTE_MS } from '@nightlife/contract/limits';
+import { describe, expect, it } from 'vitest';
+import { sendMessage } from '../../src/services/chat/send-message';
+import { transact } from '../../src/services/transact';
+import {
+  addDevice,
+  block,
+  changesOf,
+  detailOf,
+  historyOf,
+  openDirect,
+  partyWithGuests,
+  pushesTo,
+  rsvp,
+  say,
+  signUpMany,
+  textsOf,
+  throwParty,
+  trySay,
+} from '../support/partying';
+import type { Person } from '../support/person';
+import { addVenue, befriend, idsOf, post, upload } from '../support/posting';
+import { useServer } from '../support/server';
+
+const server = useServer();
+
+function sayMany(person: Person, conversationId: string, count: number) {
+  return transact(server.context, async (tx) => {
+    for (let n = 1; n <= count; n++) {
+      await sendMessage(tx, person, conversationId, { clientId: randomUUID(), body: `${n}` });
+    }
+  });
+}
+
+const chatsOf = async (person: Person) => (await person.call('GET /conversations')).items;
+
+describe('a party chat', () => {
+  it('opens with its history on Going, closes on Not going, and opens whole again', async () => {
+    const { party, host } = await partyWithGuests(server);
+    const newcomer = await server.signUp();
+    const live = await newcomer.connect();
+    await say(host, party, 'Doors at ten');
+
+    await rsvp(newcomer, party);
+    expect(await detailOf(newcomer, party)).toMatchObject({ memberCount: 5, unreadCount: 0 });
+    await say(newcomer, party, 'On my way');
+    await rsvp(newcomer, party, 'not_going');
+    expect(await live.next('conversation.lost')).toEqual({ conversationId: party.conversationId });
+    expect(await chatsOf(newcomer)).toEqual([]);
+    await say(host, party, 'Pity');
+    expect((await detailOf(host, party)).memberCount).toBe(4);
+
+    await rsvp(newcomer, party);
+    expect(await textsOf(newcomer, party)).toEqual(['Doors at ten', 'On my way', 'Pity']);
+    await live.settle();
+    expect(live.received('message.new').map(({ body }) => body)).toEqual(['On my way']);
+  });
+
+  it('stores, shows and notifies once when a message is sent again', async () => {
+    const { party, host, guests } = await partyWithGuests(server);
+    await addDevice(guests[0]);
+    const live = await guests[0].connect();
+    const fields = { clientId: randomUUID(), isAnnouncement: true };
+    const replies = await Promise.all([1, 2, 3].map(() => say(host, party, 'Free entry', fields)));
+
+    expect(replies).toEqual([replies[0], replies[0], replies[0]]);
+    expect(await historyOf(guests[0], party)).toEqual([replies[0]]);
+    expect(await pushesTo(server, guests[0])).toHaveLength(1);
+    await live.settle();
+    expect(live.received('announcement')).toEqual([replies[0]]);
+    expect(live.received('message.new')).toEqual([]);
+  });
+
+  it('keeps text as typed, and counts its length as a reader would', async () => {
+    const { party, host } = await partyWithGuests(server);
+    const texts = ['<b>hi</b>', '100%_', "'; --", 'مرحبا', '👨‍👩‍👧‍👦'.repeat(1000)];
+    for (const text of texts) await say(host, party, text);
+    expect(await textsOf(host, party)).toEqual(texts);
+    for (const text of ['x'.repeat(1001), '  ', null]) {
+      expect((await trySay(host, party, text)).status).toBe(422);
+    }
+  });
+
+  it('badges hosts, and pins the latest announcement that stands', async () => {
+    const { party, host, guests } = await partyWithGuests(server, { myRole: 'performer' });
+    const first = await say(host, party, 'On at one', { isAnnouncement: true });
+    const second = await say(host, party, 'On at two', { isAnnouncement: true });
+    expect((await say(host, party, 'See you')).senderRole).toBe('performer');
+    expect((await say(guests[0], party, 'Yes')).senderRole).toBeNull();
+    expect((await detailOf(guests[0], party)).pinned).toEqual(second);
+    await host.call('DELETE /messages/:id', { params: second });
+    expect((await detailOf(guests[0], party)).pinned).toEqual(first);
+  });
+
+  it('pages history and changes without a gap, and caps the unread count', async () => {
+    const { party, host, guests } = await partyWithGuests(server);
+    await sayMany(host, party.conversationId, 120);
+    const all = await historyOf(guests[0], party);
+    expect(all.map(({ seq }) => seq)).toEqual(Array.from({ length: 120 }, (_, n) => n + 1));
+    const first = await changesOf(guests[0], party, 0);
+    const rest = await changesOf(guests[0], party, 0, first.nextCursor!);
+    expect([...first.items, ...rest.items]).toEqual(all);
+    const older = await guests[0].get(`/conversations/${party.conversationId}/messages?before=3`);
+    expect(older.body).toEqual({ items: [all[1], all[0]], nextCursor: null, headSeq: 120 });
+    expect((await detailOf(guests[0], party)).unreadCount).toBe(MAX_UNREAD_COUNT);
+  });
+
+  it('limits a flood, yet answers a retry and recovers within a minute', async () => {
+    const { party, host } = await partyWithGuests(server);
+    const fields = { clientId: randomUUID() };
+    const first = await say(host, party, 'First', fields);
+    await sayMany(host, party.conversationId, 299);
+    expect((await trySay(host, party, 'Too many')).status).toBe(429);
+    expect(await say(host, party, 'First', fields)).toEqual(first);
+    await server.advance(MINUTE_MS);
+    expect((await say(host, party, 'Again')).seq).toBe(301);
+  });
+
+  it('removes a message, its photo and its quotes, live and for a reader who was away', async () => {
+    const {
+      party,
+      host,
+      guests: [ana, ben, away],
+    } = await partyWithGuests(server);
+    const photoKey = await upload(ana);
+    const rude = await say(ana, party, 'Rude', { photoKey });
+    const reply = await say(ben, party, 'What?', { replyToId: rude.id });
+    expect(reply.replyTo).toEqual({ id: rude.id, body: 'Rude', sender: rude.sender });
+    const live = await ben.connect();
+
+    expect((await ben.delete(`/messages/${rude.id}`)).status).toBe(403);
+    await host.call('DELETE /messages/:id', { params: rude });
+    const change = await live.next('message.status');
+    const caughtUp = await changesOf(away, party, reply.changeSeq);
+    expect(change).toMatchObject({
+      messageId: rude.id,
+      status: 'deleted',
+      changeSeq: caughtUp.headSeq,
+    });
+    expect(caughtUp.items).toMatchObject([
+      { id: reply.id, body: 'What?', replyTo: null },
+      { id: rude.id, status: 'deleted', body: null, photoKey: null },
+    ]);
+    expect(await textsOf(away, party)).toEqual(['What?']);
+    expect((await ana.get(`/media/${photoKey}`)).status).toBe(404);
+  });
+
+  it("refuses someone else's photo, and a reply to another chat's message", async () => {
+    const { party, host, guests } = await partyWithGuests(server);
+    const elsewhere = await say(host, await throwParty(server, host), 'Secret');
+    expect((await trySay(guests[0], party, 'Hm', { replyToId: elsewhere.id })).status).toBe(422);
+    expect((await trySay(guests[0], party, null, { photoKey: await upload(host) })).status).toBe(
+      422,
+    );
+    expect((await say(guests[0], party, 'Hello')).seq).toBe(1);
+  });
+
+  it('keeps a member silenced through leaving and returning, until a host lifts it', async () => {
+    const {
+      party,
+      host,
+      guests: [loud, other],
+    } = await partyWithGuests(server);
+    const members = `/conversations/${party.conversationId}/members`;
+    expect((await other.put(`${members}/${loud.id}`, { silenced: true })).status).toBe(403);
+    expect((await host.put(`${members}/${host.id}`, { silenced: true })).status).toBe(409);
+    await host.put(`${members}/${loud.id}`, { silenced: true });
+    await rsvp(loud, party, 'not_going');
+    await rsvp(loud, party);
+
+    expect((await trySay(loud, party, 'Back')).body.code).toBe('silenced');
+    const silencedFor = async (person: Person) =>
+      idsOf((await person.get(members)).body.items.filter((member: any) => member.silenced));
+    expect(await silencedFor(host)).toEqual([loud.id]);
+    expect(await silencedFor(other)).toEqual([]);
+    await host.put(`${members}/${loud.id}`, { silenced: false });
+    expect((await trySay(loud, party, 'Sorry')).status).toBe(200);
+  });
+
+  it('lists hosts, then friends, then people with parties in common', async () => {
+    const {
+      party,
+      host,
+      guests: [me, friend, regular],
+    } = await partyWithGuests(server);
+    const stranger = await server.signUp();
+    await rsvp(stranger, party);
+    await befriend(me, friend);
+    for (const other of [await throwParty(server, host), await throwParty(server, host)]) {
+      await Promise.all([rsvp(me, other), rsvp(regular, other)]);
+    }
+    const { items } = await me.call('GET /conversations/:id/members', {
+      params: { id: party.conversationId },
+    });
+    expect(items.slice(0, 3)).toMatchObject([
+      { id: host.id, role: 'promoter' },
+      { id: friend.id, friendship: 'friends' },
+      { id: regular.id, partiesInCommon: 2 },
+    ]);
+    expect(idsOf(items.slice(3)).sort()).toEqual([me.id, stranger.id].sort());
+  });
+
+  it('hides a blocked person from history, counts, previews and quotes, both ways', async () => {
+    const {
+      party,
+      guests: [ana, ben, cleo],
+    } = await partyWithGuests(server);
+    const before = await say(ben, party, 'From Ben');
+    await block(ana, ben);
+    const live = await ana.connect();
+    await say(cleo, party, 'Answer', { replyToId: before.id });
+    await say(ana, party, 'From Ana');
+    await say(ben, party, 'Ben again');
+
+    const seen = await historyOf(ana, party);
+    expect(seen).toMatchObject([{ body: 'Answer', replyTo: null }, { body: 'From Ana' }]);
+    await live.settle();
+    expect(live.received('message.new')).toEqual(seen);
+    expect(await chatsOf(ana)).toMatchObject([
+      { unreadCount: 1, lastMessage: { body: 'From Ana' } },
+    ]);
+    expect((await changesOf(ana, party, before.changeSeq)).items).toMatchObject([
+      { id: before.id, status: 'hidden', sender: null, body: null },
+      ...seen,
+    ]);
+    expect(await textsOf(ben, party)).toEqual(['From Ben', 'Answer', 'Ben again']);
+    expect(await historyOf(cleo, party)).toHaveLength(4);
+  });
+});
+
+describe('the list of chats', () => {
+  it('orders by activity, and agrees on what is unread across devices', async () => {
+    const {
+      party,
+      host,
+      guests: [ana],
+    } = await partyWithGuests(server);
+    await befriend(ana, host);
+    const direct = await openDirect(host, { userId: ana.id });
+    expect(idsOf(await chatsOf(ana))).toEqual([party.conversationId]);
+    const first = await say(host, party, 'One');
+    await say(host, party, 'Two');
+    await say(ana, party, 'Mine');
+    await server.advance(1000);
+    await say(host, direct, 'Psst');
+    expect(await chatsOf(ana)).toMatchObject([
+      { kind: 'direct', peer: { id: host.id }, party: null, unreadCount: 1 },
+      { kind: 'party', peer: null, party: { id: party.id }, unreadCount: 2 },
+    ]);
+
+    const otherDevice = await ana.connect();
+    const mark = async (lastReadSeq: number) =>
+      (await ana.put(`/conversations/${party.conversationId}/membership`, { lastReadSeq })).body;
+    expect((await mark(first.seq)).unreadCount).toBe(1);
+    await otherDevice.next('conversation.changed');
+    expect((await mark(0)).unreadCount).toBe(1);
+    expect(await mark(1000)).toMatchObject({ unreadCount: 0, lastReadSeq: 3 });
+  });
+});
+
+describe('a direct chat', () => {
+  it('is one per pair, and opens between friends alone when there is no post', async () => {
+    const [ana, ben, stranger] = (await signUpMany(server, 3)) as [Person, Person, Person];
+    await befriend(ana, ben);
+    const [first, second] = await Promise.all([
+      openDirect(ana, { userId: ben.id }),
+      openDirect(ben, { userId: ana.id }),
+    ]);
+    expect(first).toEqual(second);
+    expect((await stranger.post('/conversations', { userId: ana.id })).status).toBe(403);
+    expect((await ana.post('/conversations', { userId: ana.id })).status).toBe(422);
+    expect((await trySay(stranger, first, 'Hello')).status).toBe(404);
+    expect((await trySay(ana, first, 'Hear me', { isAnnouncement: true })).status).toBe(403);
+  });
+
+  it('gives a stranger three texts and no photo until the other replies', async () => {
+    const [author, stranger] = (await signUpMany(server, 2)) as [Person, Person];
+    const venue = await addVenue(author);
+    const { id: postId, photoKey } = await post(author, venue);
+    const chat = await openDirect(stranger, { postId });
+    const photo = { photoKey: await upload(stranger) };
+    expect((await trySay(stranger, chat, null, photo)).status).toBe(403);
+    const opener = await say(stranger, chat, 'Still busy?', { quotedPostId: postId });
+    expect(opener.quotedPost).toEqual({ id: postId, photoKey, venueName: venue.name });
+    await stranger.call('DELETE /messages/:id', { params: opener });
+
+    const tries = await Promise.all([1, 2, 3, 4].map((n) => trySay(stranger, chat, `${n}`)));
+    expect(tries.map(({ status }) => status).sort()).toEqual([200, 200, 403, 403]);
+    expect((await detailOf(stranger, chat)).readOnly).toBe('awaiting_reply');
+    await say(author, chat, 'Yes');
+    expect((await trySay(stranger, chat, null, photo)).status).toBe(200);
+  });
+
+  it('ends with a block, and stays ended after the unblock', async () => {
+    const [ana, ben] = (await signUpMany(server, 2)) as [Person, Person];
+    await befriend(ana, ben);
+    const chat = await openDirect(ana, { userId: ben.id });
+    const { photoKey } = await say(ana, chat, null, { photoKey: await upload(ana) });
+    const live = await ben.connect();
+    await block(ana, ben);
+
+    expect(await live.next('conversation.lost')).toEqual(chat);
+    expect((await ben.get(`/media/${photoKey}`)).status).toBe(404);
+    expect((await ben.post('/conversations', { userId: ana.id })).status).toBe(404);
+    await ana.delete(`/blocks/${ben.id}`);
+    expect((await trySay(ben, chat, 'Hello?')).status).toBe(404);
+    expect((await ben.post('/conversations', { userId: ana.id })).status).toBe(403);
+    await befriend(ana, ben);
+    expect(await openDirect(ben, { userId: ana.id })).toEqual(chat);
+  });
+});
