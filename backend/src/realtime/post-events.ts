@@ -20,6 +20,10 @@ import { watchersNear } from './watching';
 /** However many likes a post gets, its count goes out at most this often. */
 const LIKE_INTERVAL_MS = 250;
 
+function mayHaveSeen(viewer: ViewerState, place: PostPlace): boolean {
+  return maySee(viewer, { id: place.id, authorId: place.authorId, authorInGoodStanding: true });
+}
+
 /** Turns signals into events for this server's sockets, one at a time and in order. */
 export class PostEvents {
   private queue: Promise<void> = Promise.resolve();
@@ -65,11 +69,15 @@ export class PostEvents {
     this.inTurn(() => this.sendLikeCounts(ids));
   }
 
+  private isInFeeds(post: PostPlace): boolean {
+    return post.taggedAtMs > this.context.clock.now().getTime() - FEED_WINDOW_MS;
+  }
+
   private async audience(
     post: PostPlace,
     isTold: (viewer: ViewerState) => boolean,
   ): Promise<LiveSocket[]> {
-    const isInFeeds = post.taggedAtMs > this.context.clock.now().getTime() - FEED_WINDOW_MS;
+    const isInFeeds = this.isInFeeds(post);
     const watchers = watchersNear(this.io, post).filter(({ view }) => isInFeeds || !view);
     const viewerIds = watchers.map(({ socket }) => socket.data.viewer.id);
     const viewers = await viewerStates.getMany(this.context, viewerIds);
@@ -93,12 +101,12 @@ export class PostEvents {
   private async sendChange(signal: PostsChange): Promise<void> {
     const current = await readChangedPosts(this.context, signal);
     if (signal.change === 'shown') {
-      for (const post of current) await this.sendPost(post);
+      for (const post of current) if (this.isInFeeds(post)) await this.sendPost(post);
     } else if (signal.change === 'removed') {
       const byId = new Map(current.map((post) => [post.id, post]));
       for (const place of signal.places) await this.sendRemoval(place, byId.get(place.id));
     } else {
-      await this.sendEdit(current);
+      await this.sendEdit(signal.places);
     }
   }
 
@@ -115,17 +123,19 @@ export class PostEvents {
   }
 
   private async sendRemoval(place: PostPlace, remaining: HeldPost | undefined): Promise<void> {
-    const asItWas = { ...place, authorInGoodStanding: true };
     const sockets = await this.audience(
       place,
-      (viewer) => maySee(viewer, asItWas) && !(remaining && maySee(viewer, remaining)),
+      (viewer) => mayHaveSeen(viewer, place) && !(remaining && maySee(viewer, remaining)),
     );
     this.to(sockets)?.emit('post.removed', { postId: place.id });
   }
 
-  private async sendEdit(edited: HeldPost[]): Promise<void> {
-    for (const [userId, posts] of groupBy(edited, (post) => post.authorId)) {
-      const audiences = await Promise.all(posts.map((post) => this.viewersOf(post)));
+  /** Edits are rare, so devices fetch the author's posts again. */
+  private async sendEdit(edited: PostPlace[]): Promise<void> {
+    for (const [userId, places] of groupBy(edited, (place) => place.authorId)) {
+      const audiences = await Promise.all(
+        places.map((place) => this.audience(place, (viewer) => mayHaveSeen(viewer, place))),
+      );
       this.to(audiences.flat())?.emit('person.changed', { userId });
     }
   }

@@ -7,6 +7,7 @@ import { posts } from '../../db/schema/posts';
 import { invalid } from '../../errors';
 import { cellOf } from '../geo/grid';
 import { newId } from '../ids';
+import { emitToUsers } from '../live/events';
 import { attachPhoto } from '../media/photos';
 import type { Actor } from '../people/actor';
 import { lockPerson } from '../people/find-person';
@@ -76,7 +77,14 @@ export async function createPost(context: Context, viewer: Actor, input: PostInp
   await transact(context, async (tx) => {
     // One person's posts take turns, which is what holds the hourly limit and the client id.
     await lockPerson(tx, viewer.id);
-    if ((await tx.db.$count(posts, isThisPost)) === 0) await publish(tx, viewer, input);
+    const [first] = await tx.db
+      .select({ postId: posts.id, status: posts.status })
+      .from(posts)
+      .where(isThisPost);
+    if (!first) return publish(tx, viewer, input);
+    // A retry gets the first result, so its sender has to hear again that the post is gone.
+    if (first.status !== 'published')
+      emitToUsers(tx, [viewer.id], 'post.removed', { postId: first.postId });
   });
   const [post] = await selectPosts(context, viewer, isThisPost);
   return post!;

@@ -1,0 +1,142 @@
+import { DAY_MS } from '@nightlife/contract/limits';
+import { describe, expect, test } from 'vitest';
+import { setLike } from '../../src/services/posts/likes';
+import { hidePost, restorePost } from '../../src/services/posts/post-status';
+import { transact } from '../../src/services/transact';
+import { FeedMirror } from '../support/feed-mirror';
+import type { Person } from '../support/person';
+import { addVenue, befriend, idsOf, localView, newTown, north, post } from '../support/posting';
+import { useServer } from '../support/server';
+
+const server = useServer();
+const signUp = (count: number) => Promise.all(Array.from({ length: count }, () => server.signUp()));
+
+async function watching(person: Person, event: string, payload: object) {
+  const live = await person.connect();
+  expect(await live.send(event, payload)).toEqual({ ok: true });
+  return live;
+}
+
+test('after each action, the old feed plus its events equals a fresh fetch', async () => {
+  const [author, friend, reader] = (await signUp(3)) as [Person, Person, Person];
+  const [here, away] = [await addVenue(author), await addVenue(author)];
+  const views = [
+    localView(here),
+    localView(here, true),
+    { scope: 'global' },
+    { scope: 'global', radar: true },
+  ] as const;
+  const mirrors = await Promise.all([
+    ...views.map((view) => FeedMirror.open(reader, view)),
+    FeedMirror.open(author, views[2]),
+  ]);
+  let id = '';
+
+  const actions = [
+    async () => ({ id } = await post(author, here)),
+    () => post(friend, away),
+    () => befriend(reader, friend),
+    () => post(friend, here),
+    () => reader.put(`/radar/venue/${here.id}`),
+    () => reader.put(`/posts/${id}/like`),
+    () => friend.put(`/posts/${id}/like`),
+    () => hidePost(server.context, id),
+    () => restorePost(server.context, id),
+    () => reader.delete(`/posts/${id}/like`),
+    () => author.put('/me', { displayName: 'Renamed' }),
+    () => author.put(`/blocks/${reader.id}`),
+    () => post(author, here),
+    () => author.delete(`/blocks/${reader.id}`),
+    () =>
+      post(author, here, { taggedAt: new Date(server.now().getTime() - 2 * DAY_MS).toISOString() }),
+    () => author.delete(`/posts/${id}`),
+    () => reader.delete(`/radar/venue/${here.id}`),
+    () => post(author, here),
+    () => friend.delete(`/friends/${reader.id}`),
+  ];
+  let feeds: unknown[][] = [];
+  for (const act of actions) {
+    await act();
+    feeds = await Promise.all(mirrors.map((mirror) => mirror.expectCurrent()));
+  }
+  expect(feeds.map((feed) => feed.length)).toEqual([3, 0, 4, 0, 4]);
+});
+
+describe('audiences', () => {
+  test('a post, its likes and its removal reach only those who can be showing it', async () => {
+    const [author, reader] = (await signUp(2)) as [Person, Person];
+    const venue = await addVenue(author);
+    const showing = [
+      await watching(reader, 'feed.watch', localView(north(venue, 24_000))),
+      await watching(reader, 'feed.watch', { scope: 'global' }),
+      await watching(reader, 'screens.watch', { venueIds: [venue.id] }),
+      await author.connect(),
+    ];
+    const movedOn = await watching(reader, 'feed.watch', { scope: 'global' });
+    await movedOn.send('screens.watch', { venueIds: [venue.id] });
+    await movedOn.send('feed.watch', localView(newTown()));
+    await movedOn.send('screens.watch', {});
+    const others = [
+      movedOn,
+      await watching(reader, 'feed.watch', localView(north(venue, 26_000))),
+      await watching(reader, 'feed.watch', localView(venue, true)),
+    ];
+
+    const created = await post(author, venue);
+    const postId = created.id;
+    for (const live of showing) expect(await live.next('post.new')).toEqual(created);
+    showing.push(await watching(reader, 'screens.watch', { postIds: [postId] }));
+    await author.put(`/posts/${postId}/like`);
+    for (const live of showing)
+      expect(await live.next('like.changed')).toEqual({ postId, likeCount: 1 });
+    await author.delete(`/posts/${postId}`);
+    for (const live of showing) expect(await live.next('post.removed')).toEqual({ postId });
+
+    for (const live of others) {
+      await live.settle();
+      expect(live.events).toEqual([]);
+    }
+  });
+
+  test('a Radar watcher follows Radar changes with no new watch', async () => {
+    const [author, reader] = (await signUp(2)) as [Person, Person];
+    const venue = await addVenue(author);
+    const live = await watching(reader, 'feed.watch', { scope: 'global', radar: true });
+    const witness = await author.connect();
+    const postAndDeliver = async () => {
+      const created = await post(author, venue);
+      await witness.next('post.new');
+      await live.settle();
+      return created;
+    };
+    await postAndDeliver();
+    await reader.put(`/radar/venue/${venue.id}`);
+    const whileWatched = await postAndDeliver();
+    await reader.delete(`/radar/venue/${venue.id}`);
+    await postAndDeliver();
+    expect(idsOf(live.received('post.new'))).toEqual([whileWatched.id]);
+  });
+
+  test('a bad watch is refused with a reason', async () => {
+    const live = await (await server.signUp()).connect();
+    expect(await live.send('feed.watch', { scope: 'local' })).toMatchObject({
+      ok: false,
+      message: 'The Local view needs lat and lng.',
+    });
+    expect(await live.send('screens.watch', { postIds: ['junk'] })).toMatchObject({ ok: false });
+  });
+});
+
+test('a burst of likes arrives as its last count', async () => {
+  const [author, ...fans] = (await signUp(7)) as [Person, ...Person[]];
+  const { id } = await post(author, await addVenue(author));
+  const live = await author.connect();
+  // One transaction makes it a burst however slow the machine is.
+  await transact(server.context, async (tx) => {
+    for (const fan of fans) await setLike(tx, fan, id, true);
+  });
+  await live.next('like.changed', ({ likeCount }) => likeCount === fans.length);
+  await author.delete(`/posts/${id}`);
+  await live.next('post.removed');
+  expect(live.received('like.changed').length).toBeLessThanOrEqual(2);
+});
