@@ -16,7 +16,7 @@ import { useChatOnScreen } from '../store/slices/chat';
 import { useConnection } from '../store/slices/connection';
 import { useSession } from '../store/slices/session';
 import { addToHistory, dropHistoriesExcept, dropHistory } from './chat-history';
-import { byCursor, itemsOf, type Pages } from './paging';
+import { byCursor, changeItems, itemsOf, type Pages } from './paging';
 import { patchQueries, queryClient, refreshQueries } from './query-client';
 
 const ALL = ['conversations'];
@@ -77,18 +77,11 @@ function patchConversation(
     const changes = row.id === id && change(row);
     return changes ? { ...row, ...changes } : row;
   };
-  patchList((rows) => rows.map(patch));
+  patchQueries<Pages<Conversation>>({ queryKey: LIST }, (list) => changeItems(list, (rows) => rows.map(patch)));
   patchQueries<ConversationDetail | null>(
     { queryKey: detailKey(id) },
     (detail) => detail && patch(detail),
   );
-}
-
-function patchList(change: (rows: Conversation[]) => Conversation[]): void {
-  patchQueries<Pages<Conversation>>({ queryKey: LIST }, (list) => ({
-    ...list,
-    pages: list.pages.map((page) => ({ ...page, items: change(page.items) })),
-  }));
 }
 
 export function refreshConversation(id: string): Promise<void> {
@@ -108,8 +101,8 @@ export function joinConversation(id: string): Promise<void> {
 
 /** Removes all that the device holds of a chat. */
 export function leaveConversation(id: string): void {
-  patchQueries({ queryKey: detailKey(id) }, () => null);
-  patchList((rows) => rows.filter((row) => row.id !== id));
+  queryClient.setQueriesData({ queryKey: detailKey(id) }, null);
+  queryClient.setQueryData<Pages<Conversation>>(LIST, (list) => list && changeItems(list, (rows) => rows.filter((row) => row.id !== id)));
   void queryClient.resetQueries({ queryKey: membersKey(id) });
   dropHistory(id);
   // Access may have come back since, as after Not going and Going in quick succession.

@@ -16,7 +16,7 @@ import { byNight, type NightEntry } from '../services/party/party-times';
 import { askToNotify } from '../services/push/alerts';
 import { useArea } from './area';
 import { joinConversation, leaveConversation } from './conversations';
-import { byCursor, itemsOf, type Pages } from './paging';
+import { byCursor, changeItems, itemsOf, type Pages } from './paging';
 import { patchQueries, queryClient, refreshQueries } from './query-client';
 import { useWatched } from './watched';
 
@@ -140,10 +140,7 @@ onLiveEvent('party.going', ({ partyId, goingCount }) => {
   const withCount = <Card extends PartyCard>(card: Card): Card =>
     card.id === partyId ? { ...card, goingCount } : card;
   patchQueries<Party>({ queryKey: partyKey(partyId) }, withCount);
-  patchQueries<Pages<PartyCard>>({ queryKey: LISTS }, (list) => ({
-    ...list,
-    pages: list.pages.map((page) => ({ ...page, items: page.items.map(withCount) })),
-  }));
+  patchQueries<Pages<PartyCard>>({ queryKey: LISTS }, (list) => changeItems(list, (cards) => cards.map(withCount)));
   // The event has no faces, and they only change while there is room for more or some leave.
   const shown = queryClient.getQueryData<Party>(partyKey(partyId))?.attendees.length ?? 0;
   if (goingCount <= shown + 1) return refreshQueries({ queryKey: partyKey(partyId) });
