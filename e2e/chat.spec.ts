@@ -14,7 +14,10 @@ async function scrollUpTo(page: Page, element: Locator) {
   }).toPass({ intervals: [0] });
 }
 
-test('an announcement alerts those going, and a tap opens that chat', async ({ server, openDevice }) => {
+test('an announcement alerts those going, and a tap opens that chat', async ({
+  server,
+  openDevice,
+}) => {
   const { host, guest, party, chatPath } = await fridayNight(server);
   const { page } = await openDevice({ person: guest });
   const hosts = (await openDevice({ person: host, path: chatPath })).page;
@@ -24,7 +27,10 @@ test('an announcement alerts those going, and a tap opens that chat', async ({ s
   };
 
   await announce('Doors are open');
-  await page.getByRole('alert').getByRole('button', { name: /Doors are open/ }).click();
+  await page
+    .getByRole('alert')
+    .getByRole('button', { name: /Doors are open/ })
+    .click();
 
   await expect(page).toHaveURL(chatPath);
   await expect(button(page, /Pinned · Noor Doors are open/i)).toBeVisible();
@@ -99,7 +105,10 @@ test('a lost reply makes one row, one bubble and one notification', async ({
   await expect.poll(() => pushesTo(server, host)).toHaveLength(1);
 });
 
-test('nothing moves when older messages load or new ones arrive', async ({ server, openDevice }) => {
+test('nothing moves when older messages load or new ones arrive', async ({
+  server,
+  openDevice,
+}) => {
   const { host, guest, party, chatPath } = await fridayNight(server);
   await rsvp(guest, party, 'not_going');
   for (let line = 1; line <= 70; line++) await say(host, party, `Line ${line}`);

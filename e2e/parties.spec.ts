@@ -70,7 +70,10 @@ test("a party made and saved three times from New York stays on Berlin's clock",
   await button(page, 'Create a party').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Transatlantic');
   await button(page, 'Choose a venue').click();
-  await page.getByRole('dialog').getByRole('button', { name: /Kellerlicht/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Kellerlicht/ })
+    .click();
   await page.getByLabel('Start date').fill('2030-01-12');
   await page.getByLabel('Start time').fill('23:00');
   const choosing = page.waitForEvent('filechooser');

@@ -37,7 +37,10 @@ export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
 export const bubble = (page: Page, text: string) =>
-  page.getByTestId('timeline').getByRole('button').filter({ has: page.getByText(text, { exact: true }) });
+  page
+    .getByTestId('timeline')
+    .getByRole('button')
+    .filter({ has: page.getByText(text, { exact: true }) });
 
 export async function write(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);

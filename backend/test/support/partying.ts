@@ -121,6 +121,6 @@ export function addDevice(person: Person, token = `device-of-${person.id}`) {
 }
 
 /** Waits for the jobs that send them. */
-export async function pushesTo(server: TestServer, { id: userId }: Person) {
+export async function pushesTo(server: Pick<TestServer, 'nobody'>, { id: userId }: Person) {
   return (await server.nobody.call('GET /dev/pushes', { query: { userId } })).items;
 }

@@ -77,7 +77,9 @@ function patchConversation(
     const changes = row.id === id && change(row);
     return changes ? { ...row, ...changes } : row;
   };
-  patchQueries<Pages<Conversation>>({ queryKey: LIST }, (list) => changeItems(list, (rows) => rows.map(patch)));
+  patchQueries<Pages<Conversation>>({ queryKey: LIST }, (list) =>
+    changeItems(list, (rows) => rows.map(patch)),
+  );
   patchQueries<ConversationDetail | null>(
     { queryKey: detailKey(id) },
     (detail) => detail && patch(detail),
@@ -102,7 +104,10 @@ export function joinConversation(id: string): Promise<void> {
 /** Removes all that the device holds of a chat. */
 export function leaveConversation(id: string): void {
   queryClient.setQueriesData({ queryKey: detailKey(id) }, null);
-  queryClient.setQueryData<Pages<Conversation>>(LIST, (list) => list && changeItems(list, (rows) => rows.filter((row) => row.id !== id)));
+  queryClient.setQueryData<Pages<Conversation>>(
+    LIST,
+    (list) => list && changeItems(list, (rows) => rows.filter((row) => row.id !== id)),
+  );
   void queryClient.resetQueries({ queryKey: membersKey(id) });
   dropHistory(id);
   // Access may have come back since, as after Not going and Going in quick succession.

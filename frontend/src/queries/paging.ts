@@ -12,3 +12,11 @@ export const byCursor = {
 export function itemsOf<Item>({ pages }: { pages: List<Item>[] }): Item[] {
   return pages.flatMap((page) => page.items);
 }
+
+/** Applies a change to the items of each page. */
+export function changeItems<Item>(
+  list: Pages<Item>,
+  change: (items: Item[]) => Item[],
+): Pages<Item> {
+  return { ...list, pages: list.pages.map((page) => ({ ...page, items: change(page.items) })) };
+}

@@ -140,7 +140,9 @@ onLiveEvent('party.going', ({ partyId, goingCount }) => {
   const withCount = <Card extends PartyCard>(card: Card): Card =>
     card.id === partyId ? { ...card, goingCount } : card;
   patchQueries<Party>({ queryKey: partyKey(partyId) }, withCount);
-  patchQueries<Pages<PartyCard>>({ queryKey: LISTS }, (list) => changeItems(list, (cards) => cards.map(withCount)));
+  patchQueries<Pages<PartyCard>>({ queryKey: LISTS }, (list) =>
+    changeItems(list, (cards) => cards.map(withCount)),
+  );
   // The event has no faces, and they only change while there is room for more or some leave.
   const shown = queryClient.getQueryData<Party>(partyKey(partyId))?.attendees.length ?? 0;
   if (goingCount <= shown + 1) return refreshQueries({ queryKey: partyKey(partyId) });
