@@ -2,6 +2,7 @@ import { MAX_TICKETS_PER_ORDER } from '@nightlife/contract/limits';
 import { inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { offers, orders } from '../../db/schema/orders';
+import { emitToPartyWatchers } from '../feed/watchers';
 import { emitToUsers } from '../live/events';
 import { availableOf, findOffers } from '../offers/sales';
 import { hostIdsOf } from './hosts';
@@ -29,4 +30,10 @@ export async function announceOrders(context: Context, changed: OrderRow[]): Pro
     context,
     changed.map(({ id }) => id),
   );
+  const itemIds = changed.map(({ itemId }) => itemId);
+  const stock = await findOffers(context, inArray(offers.id, itemIds));
+  const scarce = stock.filter((offer) => availableOf(offer) < LOW_STOCK);
+  for (const partyId of new Set(scarce.map((offer) => offer.partyId))) {
+    emitToPartyWatchers(context, partyId, 'party.changed', { partyId });
+  }
 }
