@@ -2,6 +2,7 @@
 import '../services/session/saved-view';
 import './likes';
 import './message-outbox';
+import './orders';
 import './parties';
 import './persisted-cache';
 import './post-outbox';

@@ -10,6 +10,7 @@ import { useBottomClearance } from './Screen';
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
   keyOf: (item: Item) => string;
+  header?: ReactElement;
   empty?: ReactElement;
   children: (item: Item) => ReactElement;
 }
@@ -18,6 +19,7 @@ interface PagedListProps<Item> {
 export function PagedList<Item>({
   query,
   keyOf,
+  header,
   empty,
   children,
 }: PagedListProps<Item>): ReactElement {
@@ -44,6 +46,7 @@ export function PagedList<Item>({
           refreshControl={
             <RefreshControl refreshing={isPulled} onRefresh={refresh} tintColor={colors.pink} />
           }
+          ListHeaderComponent={header}
           ListEmptyComponent={empty}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}

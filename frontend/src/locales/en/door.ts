@@ -3,9 +3,7 @@ export const door = {
   mode: 'How to admit',
   scan: 'Scan',
   list: 'Guest list',
-  viewfinder: 'Camera view for scanning tickets',
   aim: 'Hold the guest’s QR code in view.',
-  torch: 'Light',
   inside: '{{admitted}} of {{guests}} inside',
   progress: '{{admitted}} of {{admits}}',
   admit: 'Admit',
@@ -20,10 +18,8 @@ export const door = {
     invalid: 'Not valid',
     unchecked: 'Not checked',
   },
-  camera: {
-    title: 'The camera is not available',
-    message: 'Allow the camera in your settings to scan tickets, or pick guests from the list.',
-  },
+  noScanner: 'The scanner could not start',
+  useList: 'Pick from the guest list',
 
   reservations: {
     title: 'Reservations',

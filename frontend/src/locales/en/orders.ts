@@ -58,11 +58,9 @@ export const orders = {
     admits: 'Admits {{count}}',
     admitted: '{{admitted}} of {{admits}} admitted',
     going: 'I’m going',
-    goingHint: 'Join the party chat and let your friends know.',
     openChat: 'Open chat',
-    viewParty: 'View party',
     orderAgain: 'Order again',
-    reference: 'Order number',
+    reference: 'Order {{id}}',
     explanation: {
       failed: 'You were not charged, and nothing is held for you.',
       cancelled: 'This order is no longer valid, and you were not charged for it.',

@@ -9,7 +9,7 @@ import {
 import type { PartyCard } from '@nightlife/contract/schemas/party';
 import { format } from 'date-fns/format';
 
-type Timed = Pick<PartyCard, 'startsAt' | 'endsAt' | 'venue'>;
+type Timed = Pick<PartyCard, 'startsAt' | 'endsAt'> & { venue: { timeZone: string } };
 
 /** As `23:00`. */
 export function clockAt(instant: Instant, timeZone: string): string {

@@ -1,0 +1,60 @@
+import type { Reservation } from '@nightlife/contract/schemas/order';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors } from '../../theme/colors';
+import { space } from '../../theme/layout';
+import { itemLabel, priceLabel, statusBadge } from '../orders/order-labels';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { Chip, ChipRow } from '../ui/Chip';
+import { Panel } from '../ui/Panel';
+import { Row } from '../ui/Row';
+
+interface GuestRowProps {
+  reservation: Reservation;
+  /** Given at the door alone. */
+  onAdmit?: (reservation: Reservation) => void;
+}
+
+export function GuestRow({ reservation, onAdmit }: GuestRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { buyer, status, admits, admitted, totalMinor, currency } = reservation;
+  const name = buyer?.displayName ?? t('common.deletedUser');
+  const isValid = status === 'paid';
+  const admitButton = onAdmit && isValid && admitted < admits && (
+    <Button
+      title={t('door.admit')}
+      label={t('door.admitGuest', { name })}
+      kind="tinted"
+      accent={colors.gold}
+      compact
+      style={styles.admit}
+      onPress={() => onAdmit(reservation)}
+    />
+  );
+  return (
+    <Panel flush>
+      <Row
+        title={name}
+        subtitle={buyer ? `@${buyer.username}` : undefined}
+        leading={<Avatar user={buyer} size={40} />}
+      >
+        <ChipRow style={styles.facts}>
+          <Chip label={itemLabel(reservation)} />
+          {!onAdmit && <Chip label={priceLabel(totalMinor, currency)} accent={colors.gold} />}
+          {!isValid && <Chip {...statusBadge(reservation)} />}
+          {isValid && admitted > 0 && (
+            <Chip label={t('door.inside', { admitted, guests: admits })} accent={colors.green} />
+          )}
+        </ChipRow>
+      </Row>
+      {admitButton}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { marginTop: space.xs },
+  admit: { margin: space.md, marginTop: 0 },
+});

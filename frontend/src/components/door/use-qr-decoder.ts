@@ -1,0 +1,6 @@
+export type DecoderState = 'loading' | 'ready' | 'failed';
+
+/** Phones decode natively. */
+export function useQrDecoder(): DecoderState {
+  return 'ready';
+}

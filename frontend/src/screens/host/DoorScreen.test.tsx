@@ -1,0 +1,100 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useCameraPermissions } from 'expo-camera';
+import { Linking } from 'react-native';
+import { lostReply, refusal, server } from '../../../test/fake-server';
+import { ben, listOf, personOf } from '../../../test/fixtures';
+import { anOrder } from '../../../test/order-fixtures';
+import { renderScreen, settle } from '../../../test/render';
+import { DoorScreen } from './DoorScreen';
+
+jest.mock('expo-camera', () => ({
+  CameraView: (props: object) =>
+    require('react').createElement('CameraView', { ...props, testID: 'scanner' }),
+  useCameraPermissions: jest.fn(),
+}));
+
+async function openDoor({ admits = 1, granted = true } = {}) {
+  const guest = { ...anOrder({ admits, quantity: admits }), buyer: personOf(ben) };
+  jest
+    .mocked(useCameraPermissions)
+    .mockReturnValue([{ granted, canAskAgain: false }, jest.fn(), jest.fn()] as any);
+  server.on('GET /parties/:id/reservations', () => ({
+    ...listOf([guest]),
+    totals: {
+      tickets: admits,
+      tables: 0,
+      guests: admits,
+      admitted: guest.admitted,
+      revenueMinor: 0,
+    },
+  }));
+  server.on('POST /parties/:id/check-ins', ({ body: { qrCode, count = 1 } }) => {
+    if (qrCode === 'no signal') throw lostReply();
+    if (qrCode === 'junk') throw refusal(404, 'This is not a ticket for this party.');
+    if (guest.admitted === admits) throw refusal(409, 'Already in.', { code: 'already_used' });
+    guest.admitted += count;
+    return guest;
+  });
+  await renderScreen(DoorScreen, { params: { partyId: guest.partyId } });
+}
+
+async function show(data: string) {
+  fireEvent(await screen.findByTestId('scanner'), 'barcodeScanned', { type: 'qr', data });
+  await settle();
+}
+
+async function press(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await settle();
+}
+
+function letTimePass() {
+  const { now } = Date;
+  const later = jest.spyOn(Date, 'now').mockImplementation(() => now() + 5000);
+  return () => later.mockRestore();
+}
+
+it('says not valid, admitted, then already used', async () => {
+  await openDoor();
+  await show('junk');
+  expect(await screen.findByText('Not valid')).toBeOnTheScreen();
+  await show('secret-code');
+  expect(await screen.findByText('Admitted')).toBeOnTheScreen();
+  await press('Next guest');
+
+  const restoreTime = letTimePass();
+  await show('secret-code');
+  restoreTime();
+  expect(await screen.findByText('Already used')).toBeOnTheScreen();
+});
+
+it('admits one of a group however long the code stays in view, then all', async () => {
+  await openDoor({ admits: 4 });
+  await show('secret-code');
+  const restoreTime = letTimePass();
+  await show('secret-code');
+  restoreTime();
+  expect(await screen.findByText('1 of 4')).toBeOnTheScreen();
+  await press('Admit all');
+  expect(await screen.findByText('4 of 4')).toBeOnTheScreen();
+  expect(server.calls('POST /parties/:id/check-ins').map(({ body }) => body)).toEqual([
+    { qrCode: 'secret-code' },
+    { orderId: 'order-1', count: 3 },
+  ]);
+});
+
+it('does not call a ticket invalid when the server cannot be asked', async () => {
+  await openDoor();
+  await show('no signal');
+  expect(await screen.findByText('Not checked')).toBeOnTheScreen();
+});
+
+it('offers Settings and the guest list when the camera is denied', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await openDoor({ granted: false });
+  fireEvent.press(await screen.findByRole('button', { name: /settings/i }));
+  expect(openSettings).toHaveBeenCalled();
+  await press('Pick from the guest list');
+  await press('Admit Ben');
+  expect(await screen.findByText('Admitted')).toBeOnTheScreen();
+});

@@ -1,0 +1,64 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { aParty } from '../../../test/chat-fixtures';
+import { server } from '../../../test/fake-server';
+import { listOf } from '../../../test/fixtures';
+import { anOrder, aPendingOrder } from '../../../test/order-fixtures';
+import { emit, killApp, renderElement, renderScreen, settle } from '../../../test/render';
+import { OrderScreen } from './OrderScreen';
+
+const openOrder = () => renderScreen(OrderScreen, { params: { orderId: 'order-1' } });
+const findQrCode = () => screen.findByRole('img', { name: 'QR code for the door' });
+
+it('shows the payment page in a web view until the server reports the payment', async () => {
+  let order = aPendingOrder();
+  server.on('GET /orders/:id', () => order);
+  server.on('GET /parties/:id', aParty());
+  server.on('PUT /parties/:id/rsvp', aParty({ myRsvp: 'going' }));
+  await openOrder();
+  expect(await screen.findByLabelText('Payment page')).toHaveProp('source', {
+    uri: 'https://pay.test/session',
+  });
+  expect(screen.getByText(/Held for \d+:\d\d/)).toBeOnTheScreen();
+
+  order = anOrder();
+  await emit('order.changed', order);
+  await findQrCode();
+  expect(screen.queryByLabelText('Payment page')).toBeNull();
+  fireEvent.press(await screen.findByRole('button', { name: 'I’m going' }));
+  await settle();
+  expect(server.calls('PUT /parties/:id/rsvp')).toMatchObject([{ body: { status: 'going' } }]);
+});
+
+it('opens a new web view when the system ends the old one', async () => {
+  server.on('GET /orders/:id', aPendingOrder());
+  await openOrder();
+  const ended = await screen.findByLabelText('Payment page');
+  fireEvent(ended, 'contentProcessDidTerminate');
+  expect(screen.getByLabelText('Payment page') === ended).toBe(false);
+});
+
+it('shows a ticket offline that was never opened on this device', async () => {
+  server.on('GET /orders', listOf([anOrder()]));
+  await renderElement(<></>);
+  await waitFor(async () => {
+    const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(JSON.stringify(stored)).toContain('secret-code');
+  });
+  await killApp();
+
+  server.isReachable = false;
+  await openOrder();
+  expect(await findQrCode()).toBeOnTheScreen();
+});
+
+it('replaces the code with the refund when the party is cancelled', async () => {
+  let order = anOrder();
+  server.on('GET /orders/:id', () => order);
+  await openOrder();
+  await findQrCode();
+  order = anOrder({ status: 'refund_pending', qrCode: null });
+  await emit('order.changed', order);
+  expect(await screen.findByText('Refund pending')).toBeOnTheScreen();
+  expect(screen.queryByRole('img', { name: 'QR code for the door' })).toBeNull();
+});
