@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { existsSync, readdirSync } from 'node:fs';
-import { chown, mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
@@ -35,16 +35,31 @@ export async function createDatabase(serverUrl: string, template = 'template') {
   return `${serverUrl}/${name}`;
 }
 
-export async function startPostgres() {
+/** Starts on a new cluster, or on a copy of the folder of a stopped one. */
+export async function startPostgres(savedFolder?: string) {
   const folder = await mkdtemp(join(tmpdir(), 'nightlife-postgres-'));
+  if (savedFolder) await cp(savedFolder, folder, { recursive: true });
   const user = unprivilegedUser();
-  if (user) await chown(folder, user.uid, user.gid);
+  if (user) execFileSync('chown', ['-R', `${user.uid}:${user.gid}`, folder]);
   const options = { ...user, cwd: folder };
-  execFileSync(
-    findPostgresProgram('initdb'),
-    ['-D', folder, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C.UTF-8', '--no-sync'],
-    options,
-  );
+  if (!savedFolder) {
+    execFileSync(
+      findPostgresProgram('initdb'),
+      [
+        '-D',
+        folder,
+        '-U',
+        'postgres',
+        '-A',
+        'trust',
+        '-E',
+        'UTF8',
+        '--locale=C.UTF-8',
+        '--no-sync',
+      ],
+      options,
+    );
+  }
 
   const port = await freePort();
   const settings = [
@@ -62,9 +77,10 @@ export async function startPostgres() {
   ).start();
 
   const url = `postgres://postgres@127.0.0.1:${port}`;
-  await migrate({ DATABASE_URL: await createDatabase(url, 'template1') });
+  if (!savedFolder) await migrate({ DATABASE_URL: await createDatabase(url, 'template1') });
   return {
     url,
+    folder,
     program,
     async remove() {
       await program.stop('SIGQUIT');
