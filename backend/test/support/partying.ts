@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { ReportAction, ReportTarget } from '@nightlife/contract/enums';
 import { HOUR_MS } from '@nightlife/contract/limits';
 import type { Message, MessageInput } from '@nightlife/contract/schemas/chat';
 import type { Party, PartyInput } from '@nightlife/contract/schemas/party';
@@ -123,4 +124,27 @@ export function addDevice(person: Person, token = `device-of-${person.id}`) {
 /** Waits for the jobs that send them. */
 export async function pushesTo(server: Pick<TestServer, 'nobody'>, { id: userId }: Person) {
   return (await server.nobody.call('GET /dev/pushes', { query: { userId } })).items;
+}
+
+export function report(
+  person: Person,
+  targetKind: ReportTarget,
+  { id }: { id: string },
+  reason = 'Spam',
+) {
+  return person.call('POST /reports', { body: { targetKind, targetId: id, reason } });
+}
+
+export async function queuedReportOn(moderator: Person, { id }: { id: string }) {
+  return (await moderator.call('GET /reports')).items.find(({ targetId }) => targetId === id);
+}
+
+export async function resolve(moderator: Person, target: { id: string }, action: ReportAction) {
+  const { id } = (await queuedReportOn(moderator, target))!;
+  await moderator.call('POST /reports/:id/resolution', { params: { id }, body: { action } });
+}
+
+export async function ban(moderator: Person, person: Person) {
+  await report(moderator, 'user', person);
+  await resolve(moderator, person, 'ban');
 }
