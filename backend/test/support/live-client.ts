@@ -24,6 +24,7 @@ export class LiveClient {
     );
     return new Promise<LiveClient>((resolve, reject) => {
       client.socket.once('connect', () => resolve(client)).once('connect_error', reject);
+      void client.closed.then((reason) => reject(new Error(`Closed while connecting: ${reason}`)));
     });
   }
 

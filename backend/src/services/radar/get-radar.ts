@@ -1,7 +1,7 @@
 import { LIVE_WINDOW_MS } from '@nightlife/contract/limits';
 import type { Person } from '@nightlife/contract/schemas/person';
 import type { Radar, RadarFriend, RadarVenue } from '@nightlife/contract/schemas/radar';
-import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { parties, rsvps } from '../../db/schema/parties';
@@ -16,7 +16,7 @@ import { personColumns } from '../people/person-columns';
 import { atVenue, postVisibleTo, taggedAfter } from '../posts/post-rows';
 import { latestTaggedFirst, readingsAt, summarise } from '../venues/readings';
 import { venueRefColumns } from '../venues/venue-columns';
-import { notReported, personVisibleTo } from '../visibility/policy';
+import { personVisibleTo } from '../visibility/policy';
 import { friendIds, RADAR_CAPACITY, radarVenueIds } from './radar-members';
 
 type ByFriend<Key extends keyof RadarFriend> = Map<string, RadarFriend[Key]>;
