@@ -8,6 +8,8 @@ import { standInPayments } from '../../src/db/schema/orders';
 import type { Person } from '../support/person';
 import type { TestServer } from '../support/server';
 
+type AnyServer = Pick<TestServer, 'signUp' | 'nobody'>;
+
 export const TABLE = {
   name: 'Booth',
   priceMinor: 15000,
@@ -22,18 +24,19 @@ export const tickets = (quantity: number, priceMinor = 2000) => ({
 /** A published party that starts tomorrow, and the steps that its host and buyers take. */
 export class BoxOffice {
   private constructor(
-    private readonly server: TestServer,
+    private readonly server: AnyServer,
     readonly host: Person,
     private readonly input: PartyInput,
     readonly party: Party,
   ) {}
 
-  static async open(server: TestServer, details: Partial<PartyInput> = tickets(10)) {
+  static async open(server: AnyServer, details: Partial<PartyInput> = tickets(10)) {
     const host = await server.signUp({ displayName: 'Host' });
     const venue = await host.call('POST /venues', {
       body: { name: 'Cellar', lat: 52.5, lng: 13.4 },
     });
-    const startsAt = server.now().getTime() + DAY_MS;
+    const { headers } = await server.nobody.get('/health');
+    const startsAt = Date.parse(headers.get('x-server-time')!) + DAY_MS;
     const body: PartyInput = {
       clientId: randomUUID(),
       venueId: venue.id,
@@ -86,13 +89,6 @@ export class BoxOffice {
     });
   }
 
-  /** What the provider has on its books for an order. */
-  async books({ id }: { id: string }) {
-    const { db } = this.server.context;
-    const [entry] = await db.select().from(standInPayments).where(eq(standInPayments.orderId, id));
-    return entry;
-  }
-
   read = () => this.host.call('GET /parties/:id', { params: { id: this.party.id } });
   stock = async () => (await this.read()).ticketTypes[0];
   cancel = () => this.host.call('POST /parties/:id/cancel', { params: { id: this.party.id } });
@@ -114,3 +110,9 @@ export function reread(buyer: Person, { id }: { id: string }) {
 }
 
 export const statusOf = async (buyer: Person, order: Order) => (await reread(buyer, order)).status;
+
+/** What the provider has on its books for an order. */
+export async function booksOf({ context: { db } }: TestServer, { id }: { id: string }) {
+  const [entry] = await db.select().from(standInPayments).where(eq(standInPayments.orderId, id));
+  return entry;
+}

@@ -8,7 +8,7 @@ import { orders } from '../../src/db/schema/orders';
 import { finishSession } from '../../src/dev/payments/stand-in-provider';
 import type { Person } from '../support/person';
 import { useServer } from '../support/server';
-import { BoxOffice, tickets } from './box-office';
+import { booksOf, BoxOffice, tickets } from './box-office';
 
 const SEED = Number(process.env.SEED ?? 20270106);
 const RUNS = Number(process.env.RUNS ?? 12);
@@ -87,7 +87,7 @@ class Night {
   async checkMoney() {
     const isCancelled = (await this.office.read()).status === 'cancelled';
     for (const order of await this.rows()) {
-      const { result, refundId, sessionId } = (await this.office.books(order))!;
+      const { result, refundId, sessionId } = (await booksOf(server, order))!;
       const asked = this.refundCalls.filter(({ paymentId }) => paymentId === sessionId);
       if (result !== 'paid') expect(['failed', 'cancelled']).toContain(order.status);
       else expect(order.status).toBe(refundId || isCancelled ? 'refunded' : 'paid');

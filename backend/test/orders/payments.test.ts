@@ -4,7 +4,7 @@ import type { WebhookRequest } from '../../src/adapters/payments/payment-provide
 import { finishSession, signOutcome } from '../../src/dev/payments/stand-in-provider';
 import type { Person } from '../support/person';
 import { useServer } from '../support/server';
-import { BoxOffice, reread, statusOf, tickets } from './box-office';
+import { booksOf, BoxOffice, reread, statusOf, tickets } from './box-office';
 
 const server = useServer({ LOG_LEVEL: 'silent' });
 let ada: Person;
@@ -29,7 +29,7 @@ describe('results', () => {
     await server.finishJobs();
     expect(await reread(ada, order)).toEqual(order);
     expect(await office.stock()).toMatchObject({ sold: 2, available: 8 });
-    expect(await office.books(order)).toMatchObject({ refundId: null });
+    expect(await booksOf(server, order)).toMatchObject({ refundId: null });
   });
 
   it.each(['failed', 'cancelled'] as const)(
@@ -113,7 +113,7 @@ describe('late and lost results', () => {
     await office.report(order, 'paid');
     await server.finishJobs();
     expect(await reread(ada, order)).toMatchObject({ status: 'refunded', qrCode: null });
-    expect(await office.books(order)).toMatchObject({ refundId: expect.any(String) });
+    expect(await booksOf(server, order)).toMatchObject({ refundId: expect.any(String) });
   });
 
   it('looks a lost result up before the hold is dropped, across a restart', async () => {
@@ -189,7 +189,7 @@ describe('accounts that close', () => {
 
     const { body } = await office.host.get(`/parties/${office.party.id}/reservations`);
     expect(body.items).toMatchObject([{ id: paid.id, status: 'paid', buyer: null }]);
-    expect(await office.books(unpaid)).toMatchObject({ refundId: expect.any(String) });
+    expect(await booksOf(server, unpaid)).toMatchObject({ refundId: expect.any(String) });
   });
 
   it('stops a banned host’s sales, and refunds a payment that was under way', async () => {

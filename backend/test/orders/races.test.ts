@@ -4,7 +4,7 @@ import { users } from '../../src/db/schema/users';
 import { startSession } from '../../src/services/auth/sessions';
 import { Person } from '../support/person';
 import { useServer } from '../support/server';
-import { BoxOffice, tickets } from './box-office';
+import { booksOf, BoxOffice, tickets } from './box-office';
 
 const server = useServer();
 let crowd: Person[];
@@ -61,5 +61,5 @@ it('refunds every payment that races with a cancellation', async () => {
   await Promise.all([...pay(orders.slice(0, 12)), office.cancel(), ...pay(orders.slice(12))]);
   await server.finishJobs();
   for (const order of orders)
-    expect((await office.books(order))?.refundId).toEqual(expect.any(String));
+    expect((await booksOf(server, order))?.refundId).toEqual(expect.any(String));
 });

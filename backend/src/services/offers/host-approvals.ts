@@ -9,7 +9,7 @@ import { venues } from '../../db/schema/venues';
 import { notFound } from '../../errors';
 import { decodeCursor, toPage, type Page } from '../cursor';
 import { recordAction } from '../moderation/record-action';
-import { emitToPartyWatchers } from '../feed/watchers';
+import { announcePartyChange } from '../parties/party-events';
 import { personColumns } from '../people/person-columns';
 import { transact } from '../transact';
 import type { Viewer } from '../auth/viewer';
@@ -68,20 +68,11 @@ export async function approveHost(context: Context, viewer: Viewer, userId: stri
       .returning({ id: users.id });
     if (!host) throw notFound('That person was not found.');
     await recordAction(tx, viewer, 'approve_host', 'user', userId);
-    await tx.db.insert(moderatorActions).values({
-      id: newId(),
-      moderatorId: viewer.id,
-      action: 'approve_host',
-      targetKind: 'user',
-      targetId: userId,
-      createdAt: tx.clock.now(),
-    });
 
     const nowSelling = await tx.db
       .select({ partyId: parties.id })
       .from(parties)
       .where(and(eq(parties.createdBy, userId), wouldSell(tx)));
-    for (const { partyId } of nowSelling)
-      emitToPartyWatchers(tx, partyId, 'party.changed', { partyId });
+    for (const { partyId } of nowSelling) announcePartyChange(tx, partyId);
   });
 }
