@@ -19,7 +19,7 @@ It reads the same settings as the server.`;
 const PROGRESS_EVERY_MS = 1000;
 
 function progressPrinter(): ShowProgress {
-  let printedAt = 0;
+  let printedAt = Date.now();
   return (line) => {
     if (Date.now() - printedAt < PROGRESS_EVERY_MS) return;
     printedAt = Date.now();

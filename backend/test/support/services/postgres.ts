@@ -27,8 +27,11 @@ function unprivilegedUser() {
 }
 
 /** Returns the new database's URL. */
-export async function createDatabase(serverUrl: string, template = 'template') {
-  const name = template === 'template1' ? 'template' : `test_${randomBytes(8).toString('hex')}`;
+export async function createDatabase(
+  serverUrl: string,
+  template = 'template',
+  name = `test_${randomBytes(8).toString('hex')}`,
+) {
   const client = new pg.Client(`${serverUrl}/postgres`);
   await client.connect();
   await client.query(`create database ${name} template ${template}`).finally(() => client.end());
@@ -77,7 +80,8 @@ export async function startPostgres(savedFolder?: string) {
   ).start();
 
   const url = `postgres://postgres@127.0.0.1:${port}`;
-  if (!savedFolder) await migrate({ DATABASE_URL: await createDatabase(url, 'template1') });
+  if (!savedFolder)
+    await migrate({ DATABASE_URL: await createDatabase(url, 'template0', 'template') });
   return {
     url,
     folder,

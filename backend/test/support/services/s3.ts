@@ -60,14 +60,15 @@ export async function startS3() {
       '-filer.localSocket=filer.sock',
       '-master.telemetry=false',
       '-master.electionTimeout=1s',
-      // Each bucket takes several volumes, and each test file takes a bucket.
+      // Each bucket takes a volume, and each test file takes a bucket.
       '-master.volumeSizeLimitMB=64',
       '-volume.max=2000',
       '-volume.minFreeSpace=0',
       ...listeners.map((listener, index) => `-${listener}=${ports[index]}`),
     ],
     () => takesWrites(url),
-    { cwd: folder },
+    // One volume per bucket is plenty, and quicker to make than the usual seven.
+    { cwd: folder, env: { WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' } },
   ).start();
   return {
     url,

@@ -1,0 +1,165 @@
+import { randomUUID } from 'node:crypto';
+import { HOUR_MS, POSTS_PER_HOUR } from '@nightlife/contract/limits';
+import { afterAll, beforeAll, expect, inject, it, onTestFinished, vi } from 'vitest';
+import { fromNow } from '../../src/clock';
+import { defineJob } from '../../src/services/jobs/job';
+import { freshEnvironment } from '../support/environment';
+import { eventually } from '../support/live-client';
+import { newEmail } from '../support/person';
+import { addVenue, idsOf, localView, post, postInput, wholeFeed } from '../support/posting';
+import { TestServer } from '../support/server';
+import { createDatabase } from '../support/services/postgres';
+import { startRelay } from '../support/services/relay';
+
+const runs: number[] = [];
+const countRun = defineJob<number>('count-run', async (_context, index) => runs.push(index));
+const [east, west] = [0, 1].map(() => new TestServer({}, [{ jobs: [countRun] }])) as [
+  TestServer,
+  TestServer,
+];
+
+// They start together on a database with no tables, so every test here rests on safe migration.
+beforeAll(async () => {
+  const DATABASE_URL = await createDatabase(inject('services').postgresUrl!, 'template0');
+  east.environment = west.environment = { ...(await freshEnvironment()), DATABASE_URL };
+  await Promise.all([east.start(), west.start()]);
+});
+afterAll(() => Promise.all([east.stop(), west.stop()]));
+
+async function openScene(far = west) {
+  const [author, reader] = [await east.signUp(), (await east.signUp()).via(far)];
+  const venue = await addVenue(author);
+  const view = localView(venue);
+  const live = await reader.connect();
+  await live.send('feed.watch', view);
+  const expectFeed = (ids: string[]) =>
+    eventually(async () => expect(idsOf(await wholeFeed(reader, view))).toEqual(ids));
+  await expectFeed([]);
+  return { author, reader, venue, live, expectFeed };
+}
+
+async function ban(userId: string) {
+  const moderator = await east.moderator();
+  const body = { targetKind: 'user', targetId: userId, reason: 'Spam' } as const;
+  await (await east.signUp()).call('POST /reports', { body });
+  const { items } = await moderator.call('GET /reports');
+  await moderator.call('POST /reports/:id/resolution', {
+    params: { id: items.find((report) => report.targetId === userId)!.id },
+    body: { action: 'ban' },
+  });
+}
+
+it("shows a post, its photo, its likes and its removal on the other's clients", async () => {
+  const { author, reader, venue, live, expectFeed } = await openScene();
+  const { id, photoKey } = await post(author, venue);
+  expect((await live.next('post.new')).id).toBe(id);
+  await expectFeed([id]);
+  expect((await reader.get(`/media/${photoKey}`)).status).toBe(200);
+
+  await author.call('PUT /posts/:id/like', { params: { id } });
+  expect(await live.next('like.changed')).toEqual({ postId: id, likeCount: 1 });
+
+  await author.call('DELETE /posts/:id', { params: { id } });
+  await live.next('post.removed');
+  await expectFeed([]);
+  expect((await reader.get(`/media/${photoKey}`)).status).toBe(404);
+});
+
+it("applies a block to the other's cached feed and open sockets", async () => {
+  const { author, reader, venue, live, expectFeed } = await openScene();
+  await expectFeed([(await post(author, venue)).id]);
+  await live.next('post.new');
+  await author.call('PUT /blocks/:userId', { params: { userId: reader.id } });
+  await expectFeed([]);
+
+  await post(author, venue);
+  const visible = await post(await east.signUp(), venue);
+  expect((await live.next('post.new')).id).toBe(visible.id);
+});
+
+it('carries party chat across, and cuts off someone who leaves through the other', async () => {
+  const { author: host, reader: guest, venue, live } = await openScene();
+  const party = await host.call('POST /parties', {
+    body: {
+      clientId: randomUUID(),
+      venueId: venue.id,
+      title: 'Both sides',
+      description: '',
+      startsAt: east.now().toISOString(),
+      endsAt: fromNow(east.context.clock, HOUR_MS).toISOString(),
+      status: 'published',
+    },
+  });
+  const chat = `/conversations/${party.conversationId}/messages`;
+  const say = (body: string) => host.post(chat, { clientId: randomUUID(), body });
+  const rsvp = (status: string) => guest.via(east).put(`/parties/${party.id}/rsvp`, { status });
+
+  await rsvp('going');
+  await say('Welcome');
+  await rsvp('not_going');
+  await say('They left');
+  expect((await guest.get(chat)).status).toBeOneOf([403, 404]);
+  await rsvp('going');
+  await say('Welcome back');
+  await live.next('message.new', ({ body }) => body === 'Welcome back');
+  expect(live.received('message.new').map(({ body }) => body)).toEqual(['Welcome', 'Welcome back']);
+});
+
+it("closes a banned account's sockets and requests on the other", async () => {
+  const { reader, live } = await openScene();
+  await ban(reader.id);
+  await live.closed;
+  expect(await reader.get('/me')).toMatchObject({ status: 403, body: { banned: true } });
+});
+
+it('counts rates over both', async () => {
+  const servers = (count: number) =>
+    Array.from({ length: count }, (_, index) => (index % 2 ? east : west));
+  const accepted = (replies: { status: number }[]) =>
+    replies.filter(({ status }) => status !== 429);
+
+  const email = newEmail();
+  const codes = servers(14).map(({ nobody }) => nobody.post('/auth/email', { email }));
+  expect(accepted(await Promise.all(codes))).toHaveLength(10);
+
+  const { author, venue } = await openScene();
+  const posts = servers(14).map(async (server) =>
+    author.via(server).post('/posts', await postInput(author, venue)),
+  );
+  expect(accepted(await Promise.all(posts))).toHaveLength(POSTS_PER_HOUR);
+});
+
+it('runs each job once', async () => {
+  const indexes = Array.from({ length: 200 }, (_, index) => index);
+  for (const index of indexes) await countRun.enqueue(east.context, index, east.now());
+  await Promise.all([east.finishJobs(), west.finishJobs()]);
+  expect(runs.toSorted((a, b) => a - b)).toEqual(indexes);
+});
+
+it('repairs an event that is lost between commit and delivery', async () => {
+  const { author, venue, live, expectFeed } = await openScene();
+  const input = await postInput(author, venue);
+  const publish = vi.spyOn(east.context.bus, 'publish').mockRejectedValue(new Error('lost'));
+  const { id } = await author.call('POST /posts', { body: input });
+  publish.mockRestore();
+
+  await live.next('resync');
+  expect(live.received('post.new')).toEqual([]);
+  await expectFeed([id]);
+});
+
+it('learns of a ban that it missed while cut off from Redis', async () => {
+  const redis = await startRelay(east.environment.REDIS_URL!);
+  const island = new TestServer();
+  island.environment = { ...east.environment, REDIS_URL: redis.url, LOG_LEVEL: 'silent' };
+  await island.start();
+  onTestFinished(() => island.running.stop());
+  const { reader, live } = await openScene(island);
+
+  redis.cut();
+  await ban(reader.id);
+  await eventually(async () => expect((await reader.get('/me')).status).toBe(403));
+  redis.mend();
+  await live.closed;
+  expect(live.received('account.closed')).toEqual([{ reason: 'banned' }]);
+});
