@@ -33,6 +33,15 @@ export default defineConfig({
           testTimeout: 60_000,
         },
       },
+      {
+        test: {
+          name: 'app-sync',
+          include: ['frontend/test/sync/*.test.ts'],
+          globalSetup: 'backend/test/support/setup/embedded.ts',
+          setupFiles: 'frontend/test/sync/setup.ts',
+          hookTimeout: 120_000,
+        },
+      },
       apiProject('api', 'embedded', [CLUSTER_TESTS]),
       apiProject('postgres', 'postgres', [CLUSTER_TESTS, EMBEDDED_TESTS]),
       apiProject('cluster', 'cluster', [EMBEDDED_TESTS]),

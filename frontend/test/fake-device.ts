@@ -1,4 +1,5 @@
 import type { Position } from '@nightlife/contract/rules/distance';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { BERLIN } from './fixtures';
 
 function freshDevice() {
@@ -17,6 +18,11 @@ export const device = freshDevice();
 
 export function resetDevice() {
   Object.assign(device, freshDevice());
+}
+
+/** All that the app has stored outside the keychain, as text to search. */
+export async function storedText() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
 export const secureStore = {

@@ -11,7 +11,9 @@ import { useSession } from '../store/slices/session';
 import { useView } from '../store/slices/view';
 import { isInCurrentArea } from './feed';
 import { refreshHotVenues } from './hot-venues';
+import { postKeys } from './post-cache';
 import { addPost } from './posts';
+import { refreshQueries } from './query-client';
 
 type Tags = Omit<PostInput, 'clientId' | 'venueId' | 'photoKey' | 'taggedAt'>;
 
@@ -32,8 +34,11 @@ const postOutbox = defineOutboxKind<Payload, Post>('post', {
     return request('POST /posts', { body: { ...tags, clientId: id, venueId: venue.id, photoKey } });
   },
   onSent(post) {
-    // An announced post is in the cache already, unless it has since been removed again.
-    if (!announced.delete(post.clientId)) addPost(post);
+    if (!announced.delete(post.clientId)) {
+      addPost(post);
+      // The reply to a repeated request is the first one again, even if the post is gone by now.
+      void refreshQueries({ queryKey: postKeys.lists });
+    }
     void refreshHotVenues();
     // Without a word, a post that the current view leaves out would seem to have been lost.
     if (useView.getState().radar || !isInCurrentArea(post)) {

@@ -5,10 +5,13 @@ import { backoffDelay } from '../services/backoff';
 import { useConnection } from '../store/slices/connection';
 
 const MAX_RETRIES = 2;
+/** How often an open screen tries again once its retries are spent. */
+const REPAIR_INTERVAL_MS = 10_000;
 
-function isWorthRetrying(failures: number, error: Error): boolean {
-  const isTemporary = error instanceof ApiError && (error.status === 0 || error.status >= 500);
-  return isTemporary && failures < MAX_RETRIES && useConnection.getState().status !== 'offline';
+/** Offline, nothing is tried again until the connection is back and catches up. */
+function mayPassSoon(error: Error | null): boolean {
+  const isPassing = error instanceof ApiError && (error.status === 0 || error.status >= 500);
+  return isPassing && useConnection.getState().status !== 'offline';
 }
 
 // The connection decides when to catch up, so React Query's own guesses are off. Offline, a
@@ -18,8 +21,9 @@ export const queryClient = new QueryClient({
     queries: {
       networkMode: 'always',
       refetchOnWindowFocus: false,
-      retry: isWorthRetrying,
+      retry: (failures, error) => failures < MAX_RETRIES && mayPassSoon(error),
       retryDelay: backoffDelay,
+      refetchInterval: ({ state }) => mayPassSoon(state.error) && REPAIR_INTERVAL_MS,
       gcTime: DAY_MS,
     },
     mutations: { networkMode: 'always', gcTime: 0 },
@@ -60,9 +64,12 @@ export function patchQueries<Data>(filters: QueryFilters, patch: (data: Data) =>
  * fetch. That load may predate the change, so here another follows it.
  */
 export async function refreshQueries(filters: QueryFilters = {}): Promise<void> {
-  const firstLoads = cache
-    .findAll({ ...filters, fetchStatus: 'fetching' })
-    .filter((query) => query.state.data === undefined);
+  const inFlight = cache.findAll({ ...filters, fetchStatus: 'fetching' });
+  const firstLoads = inFlight.filter((query) => query.state.data === undefined);
+  for (const query of inFlight) {
+    // This fetch is about to start again, and its reply will be newer than the patches so far.
+    if (query.isActive() && !firstLoads.includes(query)) patchesDuringFetch.delete(query);
+  }
 
   await Promise.all([
     queryClient.invalidateQueries(filters),

@@ -22,6 +22,7 @@ export const post = {
   confirmDelete: {
     title: 'Delete this post?',
     message: 'It disappears for everyone, and cannot be brought back.',
+    action: 'Delete post',
   },
   gone: {
     title: 'This post is gone',

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@nightlife/contract/limits';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { device } from '../../../test/fake-device';
+import { device, storedText } from '../../../test/fake-device';
 import { refusal, server } from '../../../test/fake-server';
 import { ada, aPost, aVenueRef, deferred, listOf, minutesAgo } from '../../../test/fixtures';
 import {
@@ -31,10 +31,6 @@ function scrollTo(y: number) {
   fireEvent.scroll(screen.getByTestId('feed'), {
     nativeEvent: { contentOffset: { x: 0, y }, contentSize: size, layoutMeasurement: size },
   });
-}
-
-async function storedText() {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
 describe('what the feed shows', () => {

@@ -1,0 +1,169 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { device, storedText } from '../../../test/fake-device';
+import { lostReply, refusal, server, type Call } from '../../../test/fake-server';
+import { ada, aPost, aVenueRef, ben, deferred, personOf, tokensOf } from '../../../test/fixtures';
+import { emit, goOffline, goOnline, killApp, renderScreen, settle } from '../../../test/render';
+import { setLiked } from '../../queries/likes';
+import { queuePost } from '../../queries/post-outbox';
+import { FeedScreen } from '../../screens/partygoer/FeedScreen';
+import { useOutbox } from '../../store/slices/outbox';
+import { useSession } from '../../store/slices/session';
+import { photoForm } from '../api/photo-form';
+import { request } from '../api/request';
+import { signIn, signOut } from '../session/session';
+
+jest.mock('../api/photo-form', () => ({
+  photoForm: jest.fn(jest.requireActual('../api/photo-form').photoForm),
+}));
+
+const venue = aVenueRef();
+const draft = {
+  venue,
+  occupancy: 'packed',
+  vibe: 'wild',
+  photoUri: 'file:///cache/shot.jpg',
+} as const;
+
+const published = ({ body: { clientId, caption } }: Call) =>
+  aPost({ id: clientId, clientId, caption, venue, author: personOf(ada) });
+const sentPosts = () => server.calls('POST /posts').map(({ body }) => body);
+const drained = () => waitFor(() => expect(useOutbox.getState().items).toEqual([]));
+
+async function post(caption: string) {
+  await act(() => queuePost({ ...draft, caption }));
+  await settle();
+}
+
+async function press(name: string) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
+  await settle();
+}
+
+beforeEach(async () => {
+  server.on('POST /posts', published);
+  await renderScreen(FeedScreen);
+});
+
+it('sends a post that was queued before the app was killed, once, from durable storage', async () => {
+  await waitFor(async () => expect(await storedText()).toContain(ada.username));
+  await goOffline();
+  await post('From the basement');
+  expect(screen.getByText('Sending…')).toBeOnTheScreen();
+  const { taggedAt } = useOutbox.getState().items[0]!.payload as { taggedAt: string };
+
+  await killApp();
+  await renderScreen(FeedScreen);
+  expect(screen.getByText('Waiting to send: 1 post')).toBeOnTheScreen();
+  await goOnline();
+  await drained();
+
+  expect(sentPosts()).toMatchObject([
+    { caption: 'From the basement', photoKey: 'upload-1', taggedAt },
+  ]);
+  expect(photoForm).toHaveBeenCalledWith(expect.stringMatching(/^file:\/\/\/documents\//));
+  await waitFor(() => expect(device.files.size).toBe(0));
+});
+
+it.each([
+  ['a lost reply', lostReply()],
+  ['a server fault', refusal(503, 'Down.')],
+  ['a rate limit', refusal(429, 'Ten an hour.', {}, { 'retry-after': '1' })],
+])('repeats the same request after %s, without a second upload', async (_, failure) => {
+  server.on('POST /posts', (call) =>
+    sentPosts().length > 1 ? published(call) : Promise.reject(failure),
+  );
+  await post('Once');
+  await drained();
+
+  expect(sentPosts()).toEqual([sentPosts()[0], sentPosts()[0]]);
+  expect(server.calls('POST /media')).toHaveLength(1);
+  expect(screen.getAllByText('Once')).toHaveLength(1);
+});
+
+it('shows a refused post with its reason and text, and holds up nothing behind it', async () => {
+  server.on('POST /posts', (call) =>
+    call.body.caption === 'Refused'
+      ? Promise.reject(refusal(422, 'Too far away.'))
+      : published(call),
+  );
+  await post('Refused');
+  await post('Next');
+  for (const text of ['Not posted', 'Too far away.', 'Refused', 'Next']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  expect(useOutbox.getState().items).toHaveLength(1);
+
+  await press('Retry');
+  expect(sentPosts().map(({ caption }) => caption)).toEqual(['Refused', 'Next', 'Refused']);
+  await press('Discard');
+  await press('Discard');
+  await drained();
+  expect(device.files.size).toBe(0);
+});
+
+it('keeps the order of a lane, while a slow photo holds up no other lane', async () => {
+  const upload = deferred<{ key: string }>();
+  server.on('POST /media', upload.promise);
+  server.on('PUT /posts/:id/like', { likeCount: 1, likedByMe: true });
+  await post('First');
+  await post('Second');
+  await act(() => setLiked(aPost(), true));
+  await waitFor(() => expect(server.calls('PUT /posts/:id/like')).toHaveLength(1));
+  expect(server.calls('POST /media')).toHaveLength(1);
+
+  upload.resolve({ key: 'slow' });
+  await drained();
+  expect(sentPosts().map(({ caption }) => caption)).toEqual(['First', 'Second']);
+});
+
+it('shows one card when the live event overtakes the reply', async () => {
+  server.on('POST /posts', () => new Promise<never>(() => undefined));
+  await post('Echoed');
+  await emit('post.new', published(server.calls('POST /posts')[0]!));
+  expect(screen.getAllByText('Echoed')).toHaveLength(1);
+  expect(screen.queryByText('Sending…')).toBeNull();
+});
+
+it('sends nothing that the device could not store, and says so', async () => {
+  const setItem = jest.mocked(AsyncStorage.setItem);
+  const store = setItem.getMockImplementation()!;
+  setItem.mockImplementation((key, value) =>
+    key.includes('outbox') ? Promise.reject(new Error('Disk full')) : store(key, value),
+  );
+  await act(() => expect(queuePost(draft)).rejects.toThrow('Disk full'));
+  setItem.mockImplementation(store);
+
+  await settle();
+  expect(server.calls('POST /media')).toEqual([]);
+  expect(device.files.size).toBe(0);
+});
+
+it('keeps the queue through a forced sign-in', async () => {
+  const { users } = server;
+  server.users = [];
+  await post('Still here');
+  await act(() => request('GET /me').catch(() => undefined));
+  expect(useSession.getState().status).toBe('signed_out');
+
+  server.users = users;
+  await act(() => signIn(tokensOf(ada)));
+  await waitFor(() => expect(sentPosts()).toMatchObject([{ caption: 'Still here' }]));
+  await drained();
+});
+
+it('sends, shows and stores nothing of one account once the next has signed in', async () => {
+  const slowReply = deferred();
+  server.on('POST /posts', (call) => slowReply.promise.then(() => published(call)));
+  await post('In flight');
+  await post('Queued');
+  await act(signOut);
+  await act(() => signIn(tokensOf(ben)));
+  slowReply.resolve();
+  await emit('resync', {});
+
+  expect(sentPosts()).toHaveLength(1);
+  expect(screen.queryByText(/In flight|Queued/)).toBeNull();
+  expect((await AsyncStorage.getAllKeys()).join()).not.toContain(ada.id);
+  expect(device.files.size).toBe(0);
+});
