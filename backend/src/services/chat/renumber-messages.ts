@@ -12,7 +12,17 @@ export async function renumberMessages(
   tx: Context,
   where: SQL | undefined,
 ): Promise<ConversationRow[]> {
-  const { rows } = await tx.db.execute<{ id: string }>(sql`
+  // A statement of its own, so that the next one sees every reply that committed before the lock.
+  const holding = tx.db.select({ id: messages.conversationId }).from(messages).where(where);
+  const locked = await tx.db
+    .select({ id: conversations.id })
+    .from(conversations)
+    .where(inArray(conversations.id, holding))
+    .orderBy(conversations.id)
+    .for('no key update');
+  if (locked.length === 0) return [];
+
+  await tx.db.execute(sql`
     with matching as (select id, conversation_id, seq from ${messages} where ${where}),
     changed as (
       select id, conversation_id,
@@ -26,13 +36,11 @@ export async function renumberMessages(
       update ${conversations} set head_seq = head_seq + counted.total
       from (select conversation_id, count(*) as total from changed group by 1) as counted
       where id = counted.conversation_id
-      returning id, head_seq),
-    renumbered as (
-      update ${messages} set change_seq = heads.head_seq - changed.behind_head
-      from changed join heads on heads.id = changed.conversation_id
-      where ${messages.id} = changed.id)
-    select id from heads`);
-  const ids = rows.map(({ id }) => id);
+      returning id, head_seq)
+    update ${messages} set change_seq = heads.head_seq - changed.behind_head
+    from changed join heads on heads.id = changed.conversation_id
+    where ${messages.id} = changed.id`);
+  const ids = locked.map(({ id }) => id);
   return tx.db.select().from(conversations).where(inArray(conversations.id, ids));
 }
 
