@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import { loadConfig } from '../config';
+import { demoNight } from '../dev/demo/demo-night';
 import { OperatorError } from '../errors';
 import { devKeyOf } from '../middleware/dev-key';
 import { startServer } from '../server';
@@ -15,7 +16,7 @@ runCommand(async () => {
     // `on`, because npm passes Ctrl-C along and the second signal must not cut the shutdown short.
     process.on('SIGINT', resolve).on('SIGTERM', resolve);
   });
-  const server = await startServer(config);
+  const server = await startServer(config, { features: values.demo ? [demoNight()] : [] });
   if (server.lock) acceptAdminCommands(server.context, server.lock);
   const devKey = config.isDev && devKeyOf(server.context);
   if (devKey) console.log(`Dev routes need the header X-Dev-Key: ${devKey}`);

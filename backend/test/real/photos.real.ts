@@ -25,8 +25,10 @@ const toLinear = (value: number) =>
 const toGamma = (value: number) =>
   value <= 0.0031308 ? value * 12.92 : 1.055 * value ** (1 / 2.4) - 0.055;
 
-function fromP3(pixel: number[]) {
-  const linear = pixel.map((value) => toLinear(value / 255));
+/** Apple's Display P3 has the curve of sRGB. Other P3 profiles name a plain gamma of 2.2. */
+function fromP3(pixel: number[], profile: string) {
+  const curve = /2.2.Gamma/.test(profile) ? (value: number) => value ** 2.2 : toLinear;
+  const linear = pixel.map((value) => curve(value / 255));
   const mixed = P3_TO_SRGB.map((row) =>
     row.reduce((sum, share, index) => sum + share * linear[index]!, 0),
   );
@@ -68,8 +70,10 @@ async function expectedLook(bytes: Buffer) {
     const colours = await grid(stored.pipelineColourspace('cmyk').toColourspace('cmyk'), fromCmyk);
     return { size, colours, tolerance: CMYK_TOLERANCE };
   }
-  const isP3 = icc !== undefined && icc.toString('latin1').replaceAll('\0', '').includes('P3');
-  const colours = await grid(stored, hasAlpha ? overWhite : isP3 ? fromP3 : undefined);
+  const profile = icc?.toString('latin1').replaceAll('\0', '') ?? '';
+  const isP3 = profile.includes('P3');
+  const toSrgb = (pixel: number[]) => (isP3 ? fromP3(pixel, profile) : pixel);
+  const colours = await grid(stored, hasAlpha ? overWhite : toSrgb);
   return { size, colours, tolerance: isP3 ? 2 : TOLERANCE };
 }
 

@@ -1,6 +1,101 @@
+import type { VenueDetail } from '@nightlife/contract/schemas/venue';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { OfflineBanner } from '../../components/feed/OfflineBanner';
+import { Button } from '../../components/ui/Button';
+import { Footer } from '../../components/ui/Footer';
+import { Hero, HeroBar } from '../../components/ui/Hero';
+import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { Text } from '../../components/ui/Text';
+import { useNow } from '../../components/ui/use-now';
+import { OccupancyChart } from '../../components/venue/OccupancyChart';
+import { OsmCredit } from '../../components/venue/OsmCredit';
+import { VenueParties } from '../../components/venue/VenueParties';
+import { VenuePosts } from '../../components/venue/VenuePosts';
+import { VenueSummaryPanel } from '../../components/venue/VenueSummaryPanel';
+import { useSetRadarVenue } from '../../queries/radar';
+import { useVenue } from '../../queries/venues';
+import type { ScreenProps } from '../../routes';
+import { openDirections } from '../../services/directions';
+import { showError } from '../../store/slices/overlays';
+import { colors } from '../../theme/colors';
+import { GUTTER, space } from '../../theme/layout';
 
-export function VenueScreen(): ReactElement {
-  return <Screen />;
+export function VenueScreen({ route, navigation }: ScreenProps<'Venue'>): ReactElement {
+  const { t } = useTranslation();
+  const { venueId } = route.params;
+  const query = useVenue(venueId);
+  const radar = useSetRadarVenue();
+  const onRadar = radar.isPending ? radar.variables.onRadar : query.data?.onRadar;
+
+  const footer = query.data && (
+    <Footer row>
+      <Button
+        kind={onRadar ? 'tinted' : 'secondary'}
+        accent={colors.green}
+        icon={onRadar ? 'checkmark' : 'radio-outline'}
+        title={t(onRadar ? 'venue.radar.on' : 'venue.radar.add')}
+        onPress={() => radar.mutate({ venueId, onRadar: !onRadar })}
+        style={styles.action}
+      />
+      <Button
+        icon="camera"
+        title={t('venue.postHere')}
+        onPress={() => navigation.navigate('Camera', { venueId })}
+        style={styles.action}
+      />
+    </Footer>
+  );
+
+  return (
+    <Screen scroll edgeToEdge header={<HeroBar />} footer={footer}>
+      <QueryState query={query} skeleton={<Skeleton height={380} />}>
+        {(venue) => <VenueContent venue={venue} />}
+      </QueryState>
+    </Screen>
+  );
 }
+
+function VenueContent({ venue }: { venue: VenueDetail }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  return (
+    <>
+      <Hero photoKey={venue.coverPhotoKey}>
+        <Text role="heading" variant="hero">
+          {venue.name}
+        </Text>
+        <View style={styles.where}>
+          <Text color={colors.textSoft} style={styles.address}>
+            {[venue.address, venue.city].filter(Boolean).join(', ')}
+          </Text>
+          <Button
+            compact
+            kind="secondary"
+            icon="navigate"
+            title={t('venue.directions')}
+            onPress={() => void openDirections(venue).catch(showError)}
+          />
+        </View>
+      </Hero>
+      <OfflineBanner />
+      <View style={styles.sections}>
+        <VenueSummaryPanel summary={venue.summary} now={now} />
+        <OccupancyChart venue={venue} now={now} />
+        <VenuePosts venueId={venue.id} now={now} />
+        <VenueParties venueId={venue.id} />
+        {venue.source !== 'user' && <OsmCredit />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+  where: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  address: { flexGrow: 1, flexBasis: 150 },
+  sections: { gap: space.lg, paddingHorizontal: GUTTER },
+});

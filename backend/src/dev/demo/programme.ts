@@ -1,0 +1,104 @@
+import type { PartyInput } from '@nightlife/contract/schemas/party';
+import type { Look } from '../pictures/photo';
+import type { SpotName } from './places';
+
+export interface Billing extends Pick<PartyInput, 'description' | 'ticketTypes' | 'tablePackages'> {
+  spot: SpotName;
+  /** Nights from tonight. */
+  inNights: number;
+  startsAt: string;
+  /** Taken in turn, night by night. */
+  titles: string[];
+  palette: Look['palette'];
+  guests: number;
+}
+
+export const HEADLINE: Billing = {
+  spot: 'club',
+  inNights: 0,
+  startsAt: '22:00',
+  titles: ['Basement Frequency', 'Lights Out', 'All Night Long', 'Signal And Noise'],
+  description:
+    'Two rooms, one very large sound system. Residents open, and our guest plays from one until the lights come on. Cloakroom is free. Bring ID.',
+  palette: 'magenta',
+  guests: 11,
+  ticketTypes: [
+    { name: 'Early bird', priceMinor: 1200, quantity: 4 },
+    { name: 'General admission', priceMinor: 1800, quantity: 300 },
+  ],
+  tablePackages: [
+    {
+      name: 'Booth by the decks',
+      priceMinor: 15_000,
+      minSpendMinor: 30_000,
+      capacity: 6,
+      quantity: 4,
+    },
+  ],
+};
+
+export const REST_OF_WEEK: Billing[] = [
+  {
+    spot: 'rooftop',
+    inNights: 0,
+    startsAt: '20:00',
+    titles: ['Golden Hour', 'Above The City', 'Sundown Social'],
+    description:
+      'Afrobeats and amapiano under the string lights. Free with a ticket, and heated when it needs to be.',
+    palette: 'amber',
+    guests: 6,
+    ticketTypes: [{ name: 'Guest list', priceMinor: 0, quantity: 120 }],
+  },
+  {
+    spot: 'disco',
+    inNights: 1,
+    startsAt: '23:00',
+    titles: ['Velvet Disco Club', 'Mirror Mirror', 'Glitter Riot'],
+    description: 'Twelve-inch disco, nothing after 1984. Dress for the mirror ball.',
+    palette: 'ultraviolet',
+    guests: 8,
+    ticketTypes: [{ name: 'Entry', priceMinor: 1500, quantity: 200 }],
+  },
+  {
+    spot: 'basement',
+    inNights: 3,
+    startsAt: '23:30',
+    titles: ['Neon Jungle', 'Deep Water', 'Low End Theory'],
+    description: 'Jungle and drum and bass in the arches. Pay at the door.',
+    palette: 'acid',
+    guests: 4,
+  },
+];
+
+type Speaker = 'host' | 'performer' | 'leo' | number;
+
+/** Tonight's party chat. A number is that guest in the list of those going. */
+export const CHATTER: {
+  minutesAgo: number;
+  speaker: Speaker;
+  body: string;
+  isAnnouncement?: boolean;
+}[] = [
+  { minutesAgo: 95, speaker: 'host', body: 'Welcome, everyone! Ask me anything about tonight.' },
+  { minutesAgo: 81, speaker: 0, body: 'Anyone meeting for a drink first?' },
+  {
+    minutesAgo: 79,
+    speaker: 'leo',
+    body: 'A few of us are at the cocktail place round the corner. Come say hi',
+  },
+  { minutesAgo: 78, speaker: 0, body: 'On my way 🏃' },
+  { minutesAgo: 44, speaker: 1, body: 'Is there a dress code?' },
+  { minutesAgo: 42, speaker: 'host', body: 'Come as you are. Just wear shoes you can dance in.' },
+  {
+    minutesAgo: 21,
+    speaker: 'host',
+    body: 'Ticket holders: use the left-hand door and skip the queue. Guest set starts at 1.',
+    isAnnouncement: true,
+  },
+  {
+    minutesAgo: 12,
+    speaker: 'performer',
+    body: 'Bringing three unreleased tracks tonight. You will hear them first 🎧',
+  },
+  { minutesAgo: 9, speaker: 2, body: 'See you front left!' },
+];

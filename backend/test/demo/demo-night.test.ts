@@ -1,0 +1,88 @@
+import { DAY_MS, LIVE_WINDOW_MS, VERIFIED_RADIUS_M } from '@nightlife/contract/limits';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
+import { demoNight } from '../../src/dev/demo/demo-night';
+import type { Person } from '../support/person';
+import { addVenue, localView, solidImage, wholeFeed } from '../support/posting';
+import { useServer } from '../support/server';
+
+// Drawing is nearly all of the demo's cost, and has tests of its own.
+const blank = () => solidImage(16, 20).jpeg().toBuffer();
+vi.mock('../../src/dev/pictures/photo', () => ({ renderPhoto: () => blank() }));
+vi.mock('../../src/dev/pictures/artwork', () => ({
+  renderFlyer: () => blank(),
+  renderAvatar: () => blank(),
+}));
+
+const BERLIN = { lat: 52.52, lng: 13.405 };
+const demo = demoNight();
+const server = useServer({}, [demo]);
+let visitor: Person;
+
+async function lead(role: string) {
+  const { items } = await server.nobody.call('GET /dev/people');
+  return server.signIn(items.find((each) => each.role === role)!.email);
+}
+
+async function openLocal(point: typeof BERLIN) {
+  await visitor.call('GET /feed', { query: localView(point) });
+  await demo.settled();
+  return wholeFeed(visitor, localView(point));
+}
+
+beforeAll(async () => {
+  visitor = await server.signUp();
+  await demo.settled();
+});
+
+describe('the demo night', () => {
+  it('fills Global with posts from four cities', async () => {
+    const posts = await wholeFeed(visitor, { scope: 'global' });
+    expect(new Set(posts.map(({ venue }) => venue.city))).toEqual(
+      new Set(['Berlin', 'London', 'New York City', 'Lagos']),
+    );
+  });
+
+  it('gives each lead something to do', async () => {
+    const [partygoer, host, moderator] = [
+      await lead('partygoer'),
+      await lead('host'),
+      await lead('moderator'),
+    ];
+    const radar = await partygoer.call('GET /radar');
+    expect([radar.friends.length, radar.venues.length, radar.incoming.length]).toEqual([5, 2, 1]);
+    expect((await partygoer.call('GET /orders')).items).toMatchObject([{ status: 'paid' }]);
+    const chats = (await partygoer.call('GET /conversations')).items;
+    expect(chats.map(({ kind }) => kind).sort()).toEqual(['direct', 'party']);
+    expect((await host.call('GET /me/parties')).items).toHaveLength(4);
+    expect((await moderator.call('GET /reports')).items).toHaveLength(1);
+  });
+
+  it('opens a night where there are no venues, with one near enough to post at', async () => {
+    const suva = { lat: -18.14, lng: 179.999 };
+    expect((await openLocal(suva)).length).toBeGreaterThan(5);
+    const { items } = await visitor.call('GET /venues', { query: suva });
+    expect(items).toHaveLength(5);
+    expect(items[0]!.distanceM).toBeLessThan(VERIFIED_RADIUS_M);
+  });
+
+  it('leaves a place with real venues alone', async () => {
+    const lisbon = { lat: 38.72, lng: -9.14 };
+    await addVenue(visitor, lisbon);
+    expect(await openLocal(lisbon)).toEqual([]);
+  });
+
+  it('adds nothing on a quick restart, and is current again days later', async () => {
+    const before = await openLocal(BERLIN);
+    await server.restart();
+    expect(await openLocal(BERLIN)).toEqual(before);
+
+    await server.advance(9 * DAY_MS);
+    const [newest] = await openLocal(BERLIN);
+    expect(server.now().getTime() - Date.parse(newest!.taggedAt)).toBeLessThan(LIVE_WINDOW_MS);
+    const today = await visitor.call('GET /parties', {
+      query: { scope: 'local', ...BERLIN, range: 'today' },
+    });
+    expect(today.items.length).toBeGreaterThanOrEqual(2);
+    expect((await visitor.call('GET /venues', { query: BERLIN })).items).toHaveLength(5);
+  });
+});
