@@ -1,0 +1,93 @@
+import { HOUR_MS } from '@nightlife/contract/limits';
+import pg from 'pg';
+import { beforeAll, expect, test, vi } from 'vitest';
+import { encodeCursor } from '../../src/services/cursor';
+import {
+  crowdCities,
+  crowdId,
+  EMPTY_TOWN,
+  insertCrowd,
+  NARROW_RADAR_USER,
+  QUIET_CITY,
+} from '../support/crowd';
+import type { Person } from '../support/person';
+import { useServer } from '../support/server';
+
+const server = useServer();
+const SIZE = { users: 3000, venues: 3000, posts: 15_000 };
+/** Well under any whole table, and under the 1,500 posts of the last day. */
+const MAX_ROWS = 700;
+
+let viewer: Person;
+
+beforeAll(async () => {
+  const crowd = { ...SIZE, seed: 1, now: server.now() };
+  await server.context.database.withConnection((_db, client) => insertCrowd(client, crowd));
+  viewer = await server.signIn(`user${NARROW_RADAR_USER}@example.com`);
+});
+
+interface PlanNode {
+  'Relation Name'?: string;
+  'Actual Rows': number;
+  'Actual Loops': number;
+  'Rows Removed by Filter'?: number;
+  Plans?: PlanNode[];
+}
+
+function rowsRead(node: PlanNode, table: string): number {
+  const perLoop = node['Actual Rows'] + (node['Rows Removed by Filter'] ?? 0);
+  const own = node['Relation Name'] === table ? perLoop * node['Actual Loops'] : 0;
+  return (node.Plans ?? []).reduce((sum, child) => sum + rowsRead(child, table), own);
+}
+
+/** The plans of the queries behind a request, with every cache out of the way. */
+async function plansOf(path: string) {
+  const cutOff = vi.spyOn(server.context.bus, 'isConnected').mockReturnValue(false);
+  const query = vi.spyOn(pg.Client.prototype, 'query');
+  const { status } = await viewer.get(path);
+  const calls = [...query.mock.calls] as unknown as [pg.QueryConfig, unknown[]][];
+  query.mockRestore();
+  cutOff.mockRestore();
+  expect(status).toBe(200);
+
+  return server.context.database.withConnection(async (_db, client) => {
+    const plans: PlanNode[] = [];
+    for (const [{ text = '' }, values] of calls) {
+      if (!/^\s*select/.test(text)) continue;
+      const { rows } = await client.query(`explain (analyze, format json) ${text}`, values);
+      plans.push(rows[0]['QUERY PLAN'][0].Plan);
+    }
+    return plans;
+  });
+}
+
+const near = ({ lat, lng }: { lat: number; lng: number }) => `lat=${lat}&lng=${lng}`;
+const dense = near(crowdCities()[0]!);
+const earlier = encodeCursor([new Date(Date.now() - 12 * HOUR_MS), crowdId('post', 0)]);
+
+test.each([
+  '/feed?scope=global',
+  `/feed?scope=local&${dense}`,
+  `/feed?scope=local&${near(QUIET_CITY)}`,
+  `/feed?scope=local&${near(EMPTY_TOWN)}`,
+  `/feed?scope=local&${dense}&cursor=${earlier}`,
+  '/feed?radar=true',
+  `/feed?scope=local&${dense}&radar=true`,
+  `/feed/hot?scope=local&${dense}`,
+  '/radar',
+  `/venues?${near(QUIET_CITY)}`,
+  '/venues?q=abc',
+  '/venues',
+  `/venues/${crowdId('venue', 0)}`,
+  `/venues/${crowdId('venue', 0)}/posts`,
+  '/users?q=user1234',
+  `/users/${crowdId('user', 700)}`,
+  `/users/${crowdId('user', 700)}/posts`,
+])('%s reads no whole table', async (path) => {
+  const plans = await plansOf(path);
+  expect(plans).not.toHaveLength(0);
+  for (const table of ['posts', 'users', 'venues']) {
+    const read = plans.reduce((sum, plan) => sum + rowsRead(plan, table), 0);
+    expect(read, table).toBeLessThan(MAX_ROWS);
+  }
+});
