@@ -1,11 +1,14 @@
 // Lets the app's data layer run under Node. Only the device's modules are replaced, and the
 // network is the real one with faults added.
 import { environmentManager } from '@tanstack/react-query';
+import { setMaxListeners } from 'node:events';
 import { vi } from 'vitest';
 import '../../src/locales/i18n';
 import { network, throughNetwork } from './network';
 
 environmentManager.setIsServer(() => false);
+// Every request in flight listens for the sign-out, and Node suspects a leak above ten.
+setMaxListeners(100);
 
 vi.mock('axios', async (importOriginal) => {
   const axios = await importOriginal<typeof import('axios')>();

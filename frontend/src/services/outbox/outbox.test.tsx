@@ -1,8 +1,18 @@
+import type { Post } from '@nightlife/contract/schemas/post';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { device, storedText } from '../../../test/fake-device';
 import { lostReply, refusal, server, type Call } from '../../../test/fake-server';
-import { ada, aPost, aVenueRef, ben, deferred, personOf, tokensOf } from '../../../test/fixtures';
+import {
+  ada,
+  aPost,
+  aVenueRef,
+  ben,
+  deferred,
+  listOf,
+  personOf,
+  tokensOf,
+} from '../../../test/fixtures';
 import { emit, goOffline, goOnline, killApp, renderScreen, settle } from '../../../test/render';
 import { setLiked } from '../../queries/likes';
 import { queuePost } from '../../queries/post-outbox';
@@ -25,8 +35,14 @@ const draft = {
   photoUri: 'file:///cache/shot.jpg',
 } as const;
 
-const published = ({ body: { clientId, caption } }: Call) =>
-  aPost({ id: clientId, clientId, caption, venue, author: personOf(ada) });
+const feed = new Map<string, Post>();
+
+function published({ body: { clientId, caption } }: Call) {
+  const post = aPost({ id: clientId, clientId, caption, venue, author: personOf(ada) });
+  feed.set(clientId, post);
+  return post;
+}
+
 const sentPosts = () => server.calls('POST /posts').map(({ body }) => body);
 const drained = () => waitFor(() => expect(useOutbox.getState().items).toEqual([]));
 
@@ -41,6 +57,8 @@ async function press(name: string) {
 }
 
 beforeEach(async () => {
+  feed.clear();
+  server.on('GET /feed', ({ user }) => listOf(user?.id === ada.id ? [...feed.values()] : []));
   server.on('POST /posts', published);
   await renderScreen(FeedScreen);
 });
