@@ -15,6 +15,7 @@ import {
   say,
   signUpMany,
   textsOf,
+  throwParty,
   trySay,
 } from '../support/partying';
 import type { Person } from '../support/person';
@@ -244,6 +245,18 @@ describe('a ban', () => {
     });
     expect((await trySay(host, party, 'Back')).status).toBe(200);
     expect(await actionsOn(host)).toEqual(['ban', 'unban']);
+  });
+
+  it("costs a co-host nothing for good, though the creator's form cannot show them", async () => {
+    const [host, dj] = (await signUpMany(server, 2)) as [Person, Person];
+    const party = await throwParty(server, host, {
+      coHosts: [{ username: dj.username, role: 'performer' }],
+    });
+    await dj.call('PUT /parties/:id/hosting', { params: party });
+    await ban(moderator, dj);
+    expect((await editParty(host, party, { coHosts: [] })).body.hosts).toHaveLength(1);
+    await moderator.call('DELETE /bans/:userId', { params: { userId: dj.id } });
+    expect((await dj.call('GET /parties/:id', { params: party })).myRole).toBe('performer');
   });
 
   it('cannot lock out a moderator', async () => {

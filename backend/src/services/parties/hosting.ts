@@ -9,7 +9,7 @@ import { emitToUsers } from '../live/events';
 import { notify } from '../notifications/notify';
 import type { Actor } from '../people/actor';
 import { transact } from '../transact';
-import { personVisibleTo } from '../visibility/policy';
+import { inGoodStanding, personVisibleTo } from '../visibility/policy';
 import { lockVisibleParty } from './party-access';
 import { hostingOf, isHost, settleChatAccess } from './party-chat';
 import { announcePartyChange } from './party-events';
@@ -62,18 +62,30 @@ export async function saveHosts(
   party: PartyRow,
   { coHosts, myRole }: Pick<PartyEdit, 'coHosts' | 'myRole'>,
 ): Promise<void> {
-  const hosts = await tx.db.select().from(partyHosts).where(eq(partyHosts.partyId, party.id));
+  const isCreator = editorId === party.createdBy;
+  // The form lacks those whom the editor cannot see. Only a block by or of the creator drops them.
+  const canBeDropped = isCreator ? inGoodStanding() : personVisibleTo(editorId);
+  const hosts = await tx.db
+    .select({
+      userId: users.id,
+      role: partyHosts.role,
+      canBeDropped: sql<boolean>`${canBeDropped}`,
+    })
+    .from(partyHosts)
+    .innerJoin(users, eq(users.id, partyHosts.userId))
+    .where(eq(partyHosts.partyId, party.id));
   const current: Roles = new Map(hosts.map(({ userId, role }) => [userId, role]));
-  const staying = [...current].filter(([id]) => id === party.createdBy || id === editorId);
-  const wanted: Roles = new Map(
-    coHosts ? [...(await findCoHosts(tx, editorId, coHosts)), ...staying] : current,
-  );
+  const wanted: Roles = new Map(coHosts ? await findCoHosts(tx, editorId, coHosts) : current);
+  for (const { userId, role, canBeDropped } of hosts) {
+    if (!canBeDropped || userId === party.createdBy || userId === editorId)
+      wanted.set(userId, role);
+  }
   if (myRole) wanted.set(editorId, myRole);
 
   for (const userId of new Set([...current.keys(), ...wanted.keys()])) {
     const role = wanted.get(userId);
     if (role === current.get(userId)) continue;
-    if (editorId !== party.createdBy) throw forbidden("Only the party's creator can change hosts.");
+    if (!isCreator) throw forbidden("Only the party's creator can change hosts.");
     if (!role) await removeHost(tx, party.id, userId);
     else if (!current.has(userId)) await inviteHost(tx, party, userId, role);
     else await tx.db.update(partyHosts).set({ role }).where(hostingOf(party.id, userId));

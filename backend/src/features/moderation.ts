@@ -1,0 +1,4 @@
+import { moderationRoutes } from '../routes/moderation';
+import type { Feature } from './feature';
+
+export const moderation: Feature = { routes: moderationRoutes };
