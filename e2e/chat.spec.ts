@@ -143,12 +143,12 @@ test('a chat opens at its first unread message, and reading clears every device'
   const { host, guest, party, chatPath } = await fridayNight(server);
   for (let line = 1; line <= 30; line++) await say(host, party, `Line ${line}`);
   const tablet = (await openDevice({ person: guest, path: '/chats' })).page;
-  await expect(button(tablet, /Basement Heat, 30 unread/)).toBeVisible();
+  await expect(button(tablet, /Noor: Line 30 30 unread$/)).toBeVisible();
 
   const { page } = await openDevice({ person: guest, path: chatPath });
 
   await expect(page.getByText('New messages')).toBeInViewport();
-  await expect(button(tablet, /Basement Heat, Noor: Line 30/)).toBeVisible();
+  await expect(button(tablet, /Noor: Line 30$/)).toBeVisible();
 });
 
 test('a stranger writes from a post, and photos and replies follow once answered', async ({

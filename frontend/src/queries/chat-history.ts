@@ -80,7 +80,7 @@ function fillGap(conversationId: string): void {
 
 export function dropHistory(conversationId: string): void {
   engineOf(conversationId).forget();
-  void queryClient.resetQueries({ queryKey: historyKey(conversationId) });
+  queryClient.removeQueries({ queryKey: historyKey(conversationId) });
 }
 
 /** Access can end while the device is offline, so only chats that are still listed keep a copy. */

@@ -53,9 +53,6 @@ export const ConversationRow = memo(function ConversationRow({
 
   return (
     <Touchable
-      label={[titleOf(chat), unread, muted && t('chat.list.muted'), line, time]
-        .filter(Boolean)
-        .join(', ')}
       onPress={() => navigation.navigate('Chat', { conversationId: chat.id })}
       style={styles.row}
     >
@@ -80,8 +77,16 @@ export const ConversationRow = memo(function ConversationRow({
           <Text color={own ? colors.orange : quiet} numberOfLines={1} style={styles.fill}>
             {line}
           </Text>
-          {muted && <Icon name="notifications-off" size={14} color={colors.textMuted} />}
-          <CountBadge count={unreadCount} accent={muted ? colors.textMuted : colors.pink} />
+          {muted && (
+            <View role="img" aria-label={t('chat.list.muted')}>
+              <Icon name="notifications-off" size={14} color={colors.textMuted} />
+            </View>
+          )}
+          {unread && (
+            <View role="img" aria-label={unread}>
+              <CountBadge count={unreadCount} accent={muted ? colors.textMuted : colors.pink} />
+            </View>
+          )}
         </View>
       </View>
     </Touchable>

@@ -38,7 +38,7 @@ export function Timeline({
 }: TimelineProps): ReactElement {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<TimelineRow>>(null);
-  const { missed, jumpToLatest, onScroll, onLoad } = useTimelineScroll(list, rows);
+  const { startIndex, missed, jumpToLatest, onScroll, onLoad } = useTimelineScroll(list, rows);
   const older = useLoadOlder(conversationId);
 
   const renderItem = useCallback(
@@ -64,6 +64,8 @@ export function Timeline({
   return (
     <View style={styles.fill}>
       <FlashList
+        key={startIndex}
+        initialScrollIndex={startIndex}
         ref={list}
         testID="timeline"
         data={rows}

@@ -1,6 +1,6 @@
 import type { ConversationDetail } from '@nightlife/contract/schemas/chat';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { hasUnmarkedMessages, markRead } from '../../queries/conversations';
 import type { UnreadRange } from '../../services/chat/timeline';
 import { useChatOnScreen } from '../../store/slices/chat';
@@ -19,14 +19,16 @@ function mark(conversationId: string): void {
  * Keeps a chat read, and its alerts quiet, while it is on screen. Gives what was unread on arrival.
  * `isCurrent` says that `chat` has been fetched since then, as another device may have read on.
  */
-export function useReading(chat: ConversationDetail, isCurrent: boolean): UnreadRange | null {
+export function useReading(chat: ConversationDetail, isCurrent: boolean): UnreadRange {
   const { id, lastReadSeq } = chat;
   const isFocused = useIsFocused();
   const isOnScreen = useIsAppInFront() && isFocused;
   const isOffline = useIsOffline();
-  const [unread, setUnread] = useState<UnreadRange | null>(null);
-  if (isCurrent && !unread) setUnread({ after: lastReadSeq, upTo: chat.lastMessage?.seq ?? 0 });
-  const isReading = isOnScreen && unread !== null && !isOffline;
+  const upTo = chat.lastMessage?.seq ?? 0;
+  const unread = useMemo(() => ({ after: lastReadSeq, upTo }), [lastReadSeq, upTo]);
+  const [unreadOnArrival, setUnreadOnArrival] = useState<UnreadRange | null>(null);
+  if (isCurrent && !unreadOnArrival) setUnreadOnArrival(unread);
+  const isReading = isOnScreen && unreadOnArrival !== null && !isOffline;
   const hasUnmarked = hasUnmarkedMessages(chat);
 
   useEffect(() => {
@@ -50,5 +52,5 @@ export function useReading(chat: ConversationDetail, isCurrent: boolean): Unread
     return () => clearInterval(timer);
   }, [id, isReading, hasUnmarked]);
 
-  return unread;
+  return unreadOnArrival ?? unread;
 }

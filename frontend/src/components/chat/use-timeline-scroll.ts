@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { TimelineRow } from '../../services/chat/timeline';
 import { useReducedMotion } from '../../theme/motion';
@@ -9,12 +9,14 @@ const AWAY_FROM_END = 160;
 interface TimelineScroll {
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   onLoad: () => void;
+  /** Left out, the list starts at its end. A list that has started ignores it, so use it as a key. */
+  startIndex: number | undefined;
   /** How many messages came since the reader scrolled up; null while they are at the end. */
   missed: number | null;
   jumpToLatest: () => void;
 }
 
-/** The list moves by itself for two things only: the first unread message, and the user's own. */
+/** The list starts at the first unread message, and moves by itself only for the user's own. */
 export function useTimelineScroll(
   list: RefObject<FlashListRef<TimelineRow> | null>,
   rows: TimelineRow[],
@@ -22,7 +24,7 @@ export function useTimelineScroll(
   const animated = !useReducedMotion();
   const [isLaidOut, setLaidOut] = useState(false);
   const [leftAtSeq, setLeftAtSeq] = useState<number | null>(null);
-  const hasVisitedMarker = useRef(false);
+  const [start, setStart] = useState<{ index?: number } | null>(null);
 
   const received = rows.flatMap((row) => (row.kind === 'sent' && !row.mine ? row.message.seq : []));
   const markerIndex = rows.findIndex((row) => row.kind === 'unread');
@@ -30,17 +32,16 @@ export function useTimelineScroll(
   const justQueued = last?.kind === 'queued' ? last.key : null;
   const isAway = leftAtSeq !== null;
 
-  useEffect(() => {
-    if (!isLaidOut || hasVisitedMarker.current || (markerIndex < 0 && !isAway)) return;
-    hasVisitedMarker.current = true;
-    if (!isAway) void list.current?.scrollToIndex({ index: markerIndex, viewPosition: 0.15 });
-  }, [list, isLaidOut, isAway, markerIndex]);
+  // The marker can come after the stored messages do. Once the reader has scrolled, it is too late.
+  if (!start && isAway) setStart({});
+  else if (!start && markerIndex >= 0) setStart({ index: Math.max(markerIndex - 1, 0) });
 
   useEffect(() => {
     if (justQueued) void list.current?.scrollToEnd({ animated: false });
   }, [list, justQueued]);
 
   return {
+    startIndex: start?.index,
     onLoad: () => setLaidOut(true),
     onScroll({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) {
       const below = contentSize.height - contentOffset.y - layoutMeasurement.height;

@@ -30,7 +30,7 @@ export const parties = {
     ask: 'Are you going?',
     askHint: 'Going puts you in the chat with the hosts and everyone else who is.',
     joined: 'You are going',
-    joinedHint: 'You are in the chat with the hosts and everyone going.',
+    joinedHint: 'Say hello to the hosts and everyone going.',
     hosting: 'You are hosting',
     hostingHint: 'Hosts are always in the chat.',
     draft: 'Only hosts can see this draft',
