@@ -134,6 +134,10 @@ test('nothing moves when older messages load or new ones arrive', async ({
   await expect(bubble(page, 'New 3')).toBeInViewport();
   await say(host, party, 'Following along');
   await expect(bubble(page, 'Following along')).toBeInViewport({ ratio: 1 });
+
+  // What a phone's keyboard does to the window.
+  await page.setViewportSize({ width: 390, height: 480 });
+  await expect(bubble(page, 'Following along')).toBeInViewport({ ratio: 1 });
 });
 
 test('a chat opens at its first unread message, and reading clears every device', async ({

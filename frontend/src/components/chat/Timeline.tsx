@@ -38,7 +38,10 @@ export function Timeline({
 }: TimelineProps): ReactElement {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<TimelineRow>>(null);
-  const { startIndex, missed, jumpToLatest, onScroll, onLoad } = useTimelineScroll(list, rows);
+  const { startIndex, missed, jumpToLatest, onScroll, onLoad, onLayout } = useTimelineScroll(
+    list,
+    rows,
+  );
   const older = useLoadOlder(conversationId);
 
   const renderItem = useCallback(
@@ -62,7 +65,7 @@ export function Timeline({
   );
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.fill} onLayout={onLayout}>
       <FlashList
         key={startIndex}
         initialScrollIndex={startIndex}

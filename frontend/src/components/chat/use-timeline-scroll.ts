@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useState, type RefObject } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { TimelineRow } from '../../services/chat/timeline';
 import { useReducedMotion } from '../../theme/motion';
 
@@ -9,6 +9,8 @@ const AWAY_FROM_END = 160;
 interface TimelineScroll {
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   onLoad: () => void;
+  /** For the view around the list: keeps the end in sight as a keyboard or the composer grows. */
+  onLayout: (event: LayoutChangeEvent) => void;
   /** Left out, the list starts at its end. A list that has started ignores it, so use it as a key. */
   startIndex: number | undefined;
   /** How many messages came since the reader scrolled up; null while they are at the end. */
@@ -25,6 +27,7 @@ export function useTimelineScroll(
   const [isLaidOut, setLaidOut] = useState(false);
   const [leftAtSeq, setLeftAtSeq] = useState<number | null>(null);
   const [start, setStart] = useState<{ index?: number } | null>(null);
+  const frame = useRef({ height: 0, isAtEnd: false });
 
   const received = rows.flatMap((row) => (row.kind === 'sent' && !row.mine ? row.message.seq : []));
   const markerIndex = rows.findIndex((row) => row.kind === 'unread');
@@ -43,8 +46,14 @@ export function useTimelineScroll(
   return {
     startIndex: start?.index,
     onLoad: () => setLaidOut(true),
+    onLayout({ nativeEvent: { layout } }) {
+      const { height, isAtEnd } = frame.current;
+      frame.current.height = layout.height;
+      if (isAtEnd && layout.height < height) void list.current?.scrollToEnd({ animated: false });
+    },
     onScroll({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) {
       const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
+      frame.current.isAtEnd = below <= AWAY_FROM_END;
       const latestSeq = received.at(-1) ?? 0;
       setLeftAtSeq((seq) => (isLaidOut && below > AWAY_FROM_END ? (seq ?? latestSeq) : null));
     },

@@ -53,5 +53,5 @@ export function TimesSection({ form }: { form: Form<PartyValues> }): ReactElemen
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md, paddingBottom: space.sm },
-  cell: { flexGrow: 1, flexBasis: 150 * fontScale },
+  cell: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * fontScale },
 });
