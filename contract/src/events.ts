@@ -58,6 +58,8 @@ export interface Watched {
   venueIds: string[];
   postIds: string[];
   partyIds: string[];
+  /** My Radar is open: send the posts of its friends and venues, wherever they are. */
+  radar?: boolean;
 }
 
 /** What the app sends. Each is acknowledged, and a new watch replaces the last of its kind. */

@@ -12,6 +12,8 @@ import { viewerStates } from '../services/visibility/viewer-state';
 import { onClientEvent, type LiveServer, type LiveSocket } from './socket';
 
 const FEED_ROOM_PREFIX = 'feed:';
+const RADAR_ROOM = `${SCREEN_ROOM_PREFIX}radar`;
+const WHOLE_RADAR: View = { centre: null, radar: true };
 const MAX_WATCHED = 600;
 
 const views = new WeakMap<LiveSocket, View>();
@@ -22,7 +24,12 @@ function replaceRooms(socket: LiveSocket, prefix: string, rooms: string[]): void
 }
 
 const watchedIds = z.array(id).max(MAX_WATCHED).default([]);
-const watched = z.object({ venueIds: watchedIds, postIds: watchedIds, partyIds: watchedIds });
+const watched = z.object({
+  venueIds: watchedIds,
+  postIds: watchedIds,
+  partyIds: watchedIds,
+  radar: z.boolean().optional(),
+});
 
 export const watchEvents = [
   onClientEvent('feed.watch', feedView, async ({ context, viewer, socket, payload }) => {
@@ -38,6 +45,7 @@ export const watchEvents = [
       ...payload.venueIds.map((venueId) => screenRoom('venue', venueId)),
       ...payload.postIds.map((postId) => screenRoom('post', postId)),
       ...payload.partyIds.map((partyId) => screenRoom('party', partyId)),
+      ...(payload.radar ? [RADAR_ROOM] : []),
     ]);
   }),
 ];
@@ -62,5 +70,10 @@ export function watchersNear(io: LiveServer, post: PostPlace): Watcher[] {
   addRoom(screenRoom('venue', post.venueId), false);
   addRoom(screenRoom('post', post.id), false);
   addRoom(userRoom(post.authorId), false);
-  return [...found.values()];
+  // A socket may be listed once more for its Radar. A broadcast still reaches it once.
+  const radars = [...(io.sockets.adapter.rooms.get(RADAR_ROOM) ?? [])].flatMap((socketId) => {
+    const socket = io.sockets.sockets.get(socketId);
+    return socket ? { socket, view: WHOLE_RADAR } : [];
+  });
+  return [...found.values(), ...radars];
 }

@@ -140,3 +140,18 @@ test('a burst of likes arrives as its last count', async () => {
   await live.next('post.removed');
   expect(live.received('like.changed').length).toBeLessThanOrEqual(2);
 });
+
+test('an open Radar hears of its friends and venues anywhere, once each, and of no others', async () => {
+  const [reader, friend, stranger] = (await signUp(3)) as [Person, Person, Person];
+  const [followed, other] = [await addVenue(stranger), await addVenue(stranger)];
+  await befriend(reader, friend);
+  await reader.put(`/radar/venue/${followed.id}`);
+  const live = await watching(reader, 'screens.watch', { radar: true });
+  await live.send('feed.watch', localView(followed));
+
+  await post(stranger, other);
+  const expected = [await post(stranger, followed), await post(friend, other)];
+  await live.next('post.new', ({ id }) => id === expected[1]!.id);
+
+  expect(idsOf(live.received('post.new'))).toEqual(idsOf(expected));
+});

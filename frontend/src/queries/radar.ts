@@ -12,10 +12,11 @@ import { onLiveEvent } from '../services/connection/live-events';
 import { showError } from '../store/slices/overlays';
 import { postKeys } from './post-cache';
 import { patchQueries, queryClient, refreshQueries } from './query-client';
+import { watchRadar } from './watched';
 
 const RADAR_KEY = ['radar'];
 /** Readings also change with no event: as they age, and as friends make plans. */
-const READINGS_REFRESH_MS = 30_000;
+const READINGS_REFRESH_MS = 60_000;
 
 const radarQuery = {
   queryKey: RADAR_KEY,
@@ -35,7 +36,9 @@ function refreshIfOnRadar({ venue, author }: Post): void {
 export function useLiveRadar(isShown: boolean): UseQueryResult<Radar> {
   useEffect(() => {
     if (!isShown) return;
+    void watchRadar(true).then((confirmed) => confirmed && refreshRadar());
     const stops = [
+      () => void watchRadar(false),
       onLiveEvent('post.new', refreshIfOnRadar),
       onLiveEvent('post.removed', refreshRadar),
     ];

@@ -14,7 +14,14 @@ function tellServer(): Promise<boolean> {
     venueIds: latest(watched.venueIds),
     postIds: latest(watched.postIds),
     partyIds: latest(watched.partyIds),
+    radar: watched.radar,
   });
+}
+
+/** Asks for the posts of all that is on the Radar. It is true once the server confirms. */
+export function watchRadar(isWanted: boolean): Promise<boolean> {
+  watched.radar = isWanted;
+  return tellServer();
 }
 
 export function isVenueWatched(venueId: string): boolean {

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSetRadarVenue } from '../../queries/radar';
-import { useWatched } from '../../queries/watched';
 import { formatAge } from '../../services/format';
-import { showToast } from '../../store/slices/overlays';
+import { askToNotify } from '../../services/push/alerts';
+import { showError, showToast } from '../../store/slices/overlays';
 import { colors, heat, tint } from '../../theme/colors';
 import { space } from '../../theme/layout';
 import { Chip, ChipRow } from '../ui/Chip';
@@ -21,7 +21,6 @@ export function VenueRow({ entry, now }: { entry: RadarVenue; now: number }): Re
   const { venue, summary, alertWhenPacked } = entry;
   const { id: venueId, name } = venue;
   const { occupancy, vibe, latestAt, postCount } = summary;
-  useWatched('venue', venueId);
   const setVenue = useSetRadarVenue();
   const alertIsOn =
     (setVenue.isPending ? setVenue.variables.alertWhenPacked : undefined) ?? alertWhenPacked;
@@ -40,14 +39,14 @@ export function VenueRow({ entry, now }: { entry: RadarVenue; now: number }): Re
       () => undefined,
     );
 
-  const toggleAlert = (): void =>
+  const toggleAlert = (): void => {
+    if (alertIsOn) return setVenue.mutate({ venueId, onRadar: true, alertWhenPacked: false });
+    askToNotify().catch(showError);
     setVenue.mutate(
-      { venueId, onRadar: true, alertWhenPacked: !alertIsOn },
-      {
-        onSuccess: () =>
-          alertIsOn || showToast({ message: t('radar.alertOn', { name }), tone: 'success' }),
-      },
+      { venueId, onRadar: true, alertWhenPacked: true },
+      { onSuccess: () => showToast({ message: t('radar.alertOn', { name }), tone: 'success' }) },
     );
+  };
 
   return (
     <SwipeToRemove onRemove={remove}>
