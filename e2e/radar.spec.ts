@@ -2,7 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 import { addVenue, befriend, newTown, north, post } from '../backend/test/support/posting';
 import { expect, test } from './support/test';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
 
 async function swipeLeft(row: Locator) {
   const { mouse } = row.page();
@@ -14,8 +15,15 @@ async function swipeLeft(row: Locator) {
   await mouse.up();
 }
 
-test("the Radar filter shows only its venues' and friends' posts", async ({ server, openDevice }) => {
-  const [me, friend, stranger] = await Promise.all([server.signUp(), server.signUp(), server.signUp()]);
+test("the Radar filter shows only its venues' and friends' posts", async ({
+  server,
+  openDevice,
+}) => {
+  const [me, friend, stranger] = await Promise.all([
+    server.signUp(),
+    server.signUp(),
+    server.signUp(),
+  ]);
   const town = newTown();
   const cellar = await addVenue(stranger, town, 'Neon Cellar');
   const dock = await addVenue(stranger, north(town, 900), 'Dock 9');
@@ -23,7 +31,11 @@ test("the Radar filter shows only its venues' and friends' posts", async ({ serv
   await post(stranger, cellar, { caption: 'Stranger at the cellar' });
   await post(stranger, dock, { caption: 'Stranger at the dock' });
   await post(friend, dock, { caption: 'Friend at the dock' });
-  const { page } = await openDevice({ person: me, at: town, viewport: { width: 390, height: 2200 } });
+  const { page } = await openDevice({
+    person: me,
+    at: town,
+    viewport: { width: 390, height: 2200 },
+  });
   const captions = page.getByText(/^(Stranger|Friend) at the/).filter({ visible: true });
   await expect(captions).toHaveCount(3);
 
@@ -40,7 +52,10 @@ test("the Radar filter shows only its venues' and friends' posts", async ({ serv
     .toEqual(['Friend at the dock', 'Stranger at the cellar']);
 });
 
-test('a request arrives live with a badge, and the new friend shows where they are', async ({ server, openDevice }) => {
+test('a request arrives live with a badge, and the new friend shows where they are', async ({
+  server,
+  openDevice,
+}) => {
   const ada = await server.signUp({ displayName: 'Ada' });
   const ben = await server.signUp({ displayName: 'Ben' });
   const venue = await addVenue(ben, newTown(), 'Dock 9');
@@ -71,7 +86,10 @@ test('a request arrives live with a badge, and the new friend shows where they a
   await expect(bens.getByText('Nothing on your Radar yet')).toBeVisible();
 });
 
-test('a venue shows its live reading, and comes back with its alert after a swipe and Undo', async ({ server, openDevice }) => {
+test('a venue shows its live reading, and comes back with its alert after a swipe and Undo', async ({
+  server,
+  openDevice,
+}) => {
   const [me, poster] = await Promise.all([server.signUp(), server.signUp()]);
   const venue = await addVenue(poster, newTown(), 'Dock 9');
   await me.call('PUT /radar/:kind/:id', { params: { kind: 'venue', id: venue.id } });
@@ -98,7 +116,11 @@ test('a venue shows its live reading, and comes back with its alert after a swip
   expect((await me.call('GET /radar')).venues).toEqual([]);
 });
 
-test('blocking from a profile hides that person until they are unblocked in Settings', async ({ server, openDevice, watchdog }) => {
+test('blocking from a profile hides that person until they are unblocked in Settings', async ({
+  server,
+  openDevice,
+  watchdog,
+}) => {
   const me = await server.signUp();
   const ben = await server.signUp({ displayName: 'Ben' });
   // The open profile is fetched again as the block lands.
@@ -107,11 +129,14 @@ test('blocking from a profile hides that person until they are unblocked in Sett
   await post(ben, venue, { caption: 'By Ben' });
   const { page } = await openDevice({ person: me, at: venue });
 
-  await button(page, "Open Ben's profile").click();
+  await page.getByRole('link', { name: "Open Ben's profile" }).click();
   await expect(button(page, 'Post at Dock 9, Busy')).toBeVisible();
   await button(page, 'More options').click();
   await button(page, 'Block').click();
-  await page.getByRole('dialog', { name: 'Block Ben?' }).getByRole('button', { name: 'Block' }).click();
+  await page
+    .getByRole('dialog', { name: 'Block Ben?' })
+    .getByRole('button', { name: 'Block' })
+    .click();
   await expect(page.getByText(/No one's posting nearby/)).toBeVisible();
 
   await page.getByRole('tab', { name: 'Profile' }).click();

@@ -11,7 +11,7 @@ const silhouette = mark
   .replace(/fill="[^"]+"/g, 'fill="#fff"');
 // Android crops an adaptive icon to a circle of about 60% of its width.
 const inset = (svg) => svg.replace('0 0 1024 1024', '-170 -170 1364 1364');
-const cropped = (svg) => svg.replace('0 0 1024 1024', '200 200 624 624');
+const cropped = (svg) => svg.replace('0 0 1024 1024', '172 172 680 680');
 
 const draw = (svg, size) => sharp(Buffer.from(svg)).resize(size, size);
 

@@ -7,7 +7,6 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import type { StackParams } from '../routes';
 import { usePendingLink } from '../store/slices/links';
 import { colors } from '../theme/colors';
@@ -16,8 +15,6 @@ import * as screens from './lazy-screens';
 import { followPath, linking } from './linking';
 import { screenLayout } from './screen-layout';
 import { Tabs } from './Tabs';
-
-const PRELOAD_AFTER_MS = 2500;
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -38,13 +35,6 @@ export function Navigation(): ReactElement {
     usePendingLink.setState({ path: null });
     followPath(navigation, path);
   }, [navigation, path, ready]);
-
-  useEffect(() => {
-    // A phone has every screen installed already.
-    if (Platform.OS !== 'web') return;
-    const timer = setTimeout(screens.preloadScreens, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <NavigationContainer

@@ -1,66 +1,52 @@
-import { lazy, type ComponentType } from 'react';
+import { lazy, useEffect, type ComponentType } from 'react';
+import { Platform } from 'react-native';
+import type * as laterScreens from './later-screens';
 
-const loaders: (() => Promise<unknown>)[] = [];
+type Screens = typeof laterScreens;
 
-function screen<Name extends string, Module extends Record<Name, ComponentType<never>>>(
-  name: Name,
-  load: () => Promise<Module>,
-): Module[Name] {
-  loaders.push(load);
+const PRELOAD_AFTER_MS = 2000;
+
+const load = (): Promise<Screens> => import('./later-screens');
+
+function later<Name extends keyof Screens>(name: Name): Screens[Name] {
+  const screen = lazy(async () => ({ default: (await load())[name] as ComponentType }));
   // A lazy component renders like the one that it loads, and takes the same props.
-  return lazy(async () => ({
-    default: (await load())[name] as ComponentType,
-  })) as unknown as Module[Name];
+  return screen as unknown as Screens[Name];
 }
 
-/** Fetches every screen in the background, so that they open at once, and offline too. */
-export function preloadScreens(): void {
-  // A screen that fails to load now is asked for again when it is opened.
-  loaders.forEach((load) => load().catch(() => undefined));
+/** In a browser, fetches the other screens once the first has settled, so they open offline too. */
+export function usePreloadedScreens(): void {
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    // If this fails, they are asked for again when one is opened.
+    const timer = setTimeout(() => load().catch(() => undefined), PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
 }
 
-export const SignIn = screen('SignInScreen', () => import('../screens/partygoer/SignInScreen'));
-export const SignUp = screen('SignUpScreen', () => import('../screens/partygoer/SignUpScreen'));
-export const Banned = screen('BannedScreen', () => import('../screens/partygoer/BannedScreen'));
-export const Parties = screen('PartiesScreen', () => import('../screens/partygoer/PartiesScreen'));
-export const Chats = screen('ChatsScreen', () => import('../screens/partygoer/ChatsScreen'));
-export const Me = screen('MeScreen', () => import('../screens/partygoer/MeScreen'));
-export const Camera = screen('CameraScreen', () => import('../screens/partygoer/CameraScreen'));
-export const PostDetail = screen(
-  'PostDetailScreen',
-  () => import('../screens/partygoer/PostDetailScreen'),
-);
-export const Venue = screen('VenueScreen', () => import('../screens/partygoer/VenueScreen'));
-export const Radar = screen('RadarScreen', () => import('../screens/partygoer/RadarScreen'));
-export const Profile = screen('ProfileScreen', () => import('../screens/partygoer/ProfileScreen'));
-export const EditProfile = screen(
-  'EditProfileScreen',
-  () => import('../screens/partygoer/EditProfileScreen'),
-);
-export const Settings = screen(
-  'SettingsScreen',
-  () => import('../screens/partygoer/SettingsScreen'),
-);
-export const BlockedPeople = screen(
-  'BlockedPeopleScreen',
-  () => import('../screens/partygoer/BlockedPeopleScreen'),
-);
-export const Party = screen('PartyScreen', () => import('../screens/partygoer/PartyScreen'));
-export const Chat = screen('ChatScreen', () => import('../screens/partygoer/ChatScreen'));
-export const Members = screen('MembersScreen', () => import('../screens/partygoer/MembersScreen'));
-export const Checkout = screen(
-  'CheckoutScreen',
-  () => import('../screens/partygoer/CheckoutScreen'),
-);
-export const Orders = screen('OrdersScreen', () => import('../screens/partygoer/OrdersScreen'));
-export const Order = screen('OrderScreen', () => import('../screens/partygoer/OrderScreen'));
-export const EditParty = screen('EditPartyScreen', () => import('../screens/host/EditPartyScreen'));
-export const Reservations = screen(
-  'ReservationsScreen',
-  () => import('../screens/host/ReservationsScreen'),
-);
-export const Door = screen('DoorScreen', () => import('../screens/host/DoorScreen'));
-export const Moderation = screen(
-  'ModerationScreen',
-  () => import('../screens/moderator/ModerationScreen'),
-);
+export const SignIn = lazy(async () => ({
+  default: (await import('../screens/partygoer/SignInScreen')).SignInScreen,
+}));
+export const SignUp = later('SignUpScreen');
+export const Banned = later('BannedScreen');
+export const Parties = later('PartiesScreen');
+export const Chats = later('ChatsScreen');
+export const Me = later('MeScreen');
+export const Camera = later('CameraScreen');
+export const PostDetail = later('PostDetailScreen');
+export const Venue = later('VenueScreen');
+export const Radar = later('RadarScreen');
+export const Profile = later('ProfileScreen');
+export const EditProfile = later('EditProfileScreen');
+export const Settings = later('SettingsScreen');
+export const BlockedPeople = later('BlockedPeopleScreen');
+export const Party = later('PartyScreen');
+export const Chat = later('ChatScreen');
+export const Members = later('MembersScreen');
+export const Checkout = later('CheckoutScreen');
+export const Orders = later('OrdersScreen');
+export const Order = later('OrderScreen');
+export const EditParty = later('EditPartyScreen');
+export const Reservations = later('ReservationsScreen');
+export const Door = later('DoorScreen');
+export const Moderation = later('ModerationScreen');

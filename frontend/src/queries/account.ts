@@ -2,6 +2,7 @@ import type { Me, NotificationSettings } from '@nightlife/contract/schemas/accou
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { request } from '../services/api/request';
 import { serverNow } from '../services/api/server-clock';
+import { onLiveEvent } from '../services/connection/live-events';
 import { signIn, signOut } from '../services/session/session';
 import { showError } from '../store/slices/overlays';
 import { cacheMe } from './me';
@@ -31,7 +32,16 @@ export function useSaveNotifications(): UseMutationResult<
 }
 
 export async function deleteAccount(): Promise<void> {
-  await request('DELETE /me');
+  // The live event can overtake the reply, and the sign-out that follows it cuts the request off.
+  let isDeleted = false;
+  const stop = onLiveEvent('account.closed', ({ reason }) => (isDeleted = reason === 'deleted'));
+  try {
+    await request('DELETE /me');
+  } catch (error) {
+    if (!isDeleted) throw error;
+  } finally {
+    stop();
+  }
   await signOut();
 }
 

@@ -1,4 +1,3 @@
-import { signInCode } from '@nightlife/contract/schemas/account';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,10 @@ import { colors } from '../../theme/colors';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Welcome } from './Welcome';
+
+const CODE_LENGTH = 6;
+
+const isComplete = (code: string): boolean => code.length === CODE_LENGTH;
 
 interface CodeStepProps {
   email: string;
@@ -27,12 +30,11 @@ export function CodeStep({ email, onChangeEmail, children }: CodeStepProps): Rea
     onSuccess: () => showToast({ message: t('account.signIn.resent'), tone: 'success' }),
     onError: showError,
   });
-  const isComplete = (entered: string): boolean => signInCode.safeParse(entered).success;
 
   const enter = (text: string): void => {
     if (signIn.isPending) return;
     // A code pasted from an email often comes with spaces.
-    const digits = text.replace(/\D/g, '').slice(0, 6);
+    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
     setCode(digits);
     if (digits === code) return;
     if (isComplete(digits)) signIn.mutate(digits);

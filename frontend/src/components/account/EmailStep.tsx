@@ -1,10 +1,10 @@
-import { emailSignInInput } from '@nightlife/contract/schemas/account';
-import type { ReactElement } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sendSignInCode } from '../../queries/account';
+import { errorMessage } from '../../services/api/api-error';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
-import { useForm } from '../ui/use-form';
 import { Welcome } from './Welcome';
 
 interface EmailStepProps {
@@ -14,34 +14,32 @@ interface EmailStepProps {
 
 export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactElement {
   const { t } = useTranslation();
-  const form = useForm({
-    initialValues: { email: initialEmail },
-    schema: emailSignInInput,
-    async onSubmit({ email }) {
-      await sendSignInCode(email);
-      onSent(email);
-    },
+  const [email, setEmail] = useState(initialEmail);
+  // The server checks the address, which keeps the form libraries out of a newcomer's first load.
+  const send = useMutation({
+    mutationFn: sendSignInCode,
+    onSuccess: (_, address) => onSent(address),
   });
+  const submit = (): void => {
+    if (!send.isPending) send.mutate(email.trim());
+  };
   return (
     <>
       <Welcome title={t('account.signIn.headline')} message={t('account.signIn.pitch')} />
       <Field
-        {...form.field('email')}
+        value={email}
+        onChangeText={setEmail}
         label={t('account.signIn.email')}
         placeholder={t('account.signIn.emailPlaceholder')}
-        error={form.errorOf('email') ?? form.submitError}
+        error={send.error ? errorMessage(send.error) : undefined}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={form.submit}
+        onSubmitEditing={submit}
       />
-      <Button
-        title={t('account.signIn.sendCode')}
-        loading={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <Button title={t('account.signIn.sendCode')} loading={send.isPending} onPress={submit} />
     </>
   );
 }

@@ -1,31 +1,49 @@
-import { OCCUPANCIES } from '@nightlife/contract/enums';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, glow, heat } from '../../theme/colors';
+import { alpha, colors } from '../../theme/colors';
 import { radius, space } from '../../theme/layout';
 import { Pulse } from '../ui/Pulse';
 import { Text } from '../ui/Text';
 
-/** The mark is the heat scale itself: four bars, from empty to packed. */
+/** The shape of a night, in percent of the full height: quiet at both ends, packed in between. */
+const LEVELS = [10, 18, 14, 30, 42, 34, 58, 76, 62, 88, 100, 80, 92, 66, 48, 56, 32, 22, 12];
+
+function colorOf(level: number): string {
+  if (level >= 70) return colors.pink;
+  if (level >= 45) return colors.orange;
+  return level >= 25 ? colors.purple : colors.blue;
+}
+
+function Equaliser(): ReactElement {
+  return (
+    <View style={styles.bars}>
+      <View style={styles.row}>
+        {' '}
+        {LEVELS.map((level, index) => (
+          <Pulse
+            key={index}
+            periodMs={2200 + ((index * 7) % 5) * 450}
+            low={0.45}
+            style={[styles.bar, { height: `${level}%` }]}
+          >
+            <LinearGradient
+              colors={[colorOf(level), alpha(colorOf(level), 0.05)]}
+              style={styles.light}
+            />
+          </Pulse>
+        ))}
+      </View>
+    </View>
+  );
+}
+
 export function Welcome({ title, message }: { title: string; message: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.welcome}>
-      <View style={styles.bars}>
-        {OCCUPANCIES.map((occupancy, level) => (
-          <Pulse
-            key={occupancy}
-            periodMs={4400 - level * 700}
-            low={0.6}
-            style={[
-              styles.bar,
-              glow(heat[occupancy].rim, 28, level * 0.2),
-              { height: 24 + level * 18, backgroundColor: heat[occupancy].rim },
-            ]}
-          />
-        ))}
-      </View>
+      <Equaliser />
       <Text variant="label" color={colors.pink} style={styles.wordmark}>
         {t('common.appName')}
       </Text>
@@ -45,7 +63,9 @@ const styles = StyleSheet.create({
     paddingTop: space.xxl,
     paddingBottom: space.sm,
   },
-  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 7, marginBottom: space.lg },
-  bar: { width: 14, borderRadius: radius.round },
+  bars: { flexGrow: 1, flexBasis: 72, maxHeight: 280, marginBottom: space.sm },
+  row: { ...StyleSheet.absoluteFill, flexDirection: 'row', alignItems: 'flex-end', gap: 7 },
+  bar: { flex: 1 },
+  light: { flex: 1, borderRadius: radius.round },
   wordmark: { fontSize: 13, lineHeight: 18, fontWeight: '900', letterSpacing: 4 },
 });

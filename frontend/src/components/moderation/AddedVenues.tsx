@@ -46,7 +46,7 @@ export function AddedVenues(): ReactElement {
               onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
               actions={
                 <IconButton
-                  icon="pencil-outline"
+                  icon="create-outline"
                   color={colors.staff}
                   label={t('moderation.venues.correctNamed', { name: venue.name })}
                   onPress={() => setEditing(venue)}

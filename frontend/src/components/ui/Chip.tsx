@@ -75,7 +75,11 @@ interface ChipRowProps {
 /** Chips side by side, wrapping when they run out of room. */
 export function ChipRow({ label, style, children }: ChipRowProps): ReactElement {
   return (
-    <View role={label ? 'radiogroup' : undefined} aria-label={label} style={[styles.row, style]}>
+    <View
+      role={label ? 'radiogroup' : undefined}
+      aria-label={label}
+      style={[styles.row, label !== undefined && styles.choices, style]}
+    >
       {children}
     </View>
   );
@@ -110,4 +114,6 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   filterLabel: { fontSize: 13, lineHeight: 18, fontWeight: '700' },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  // A filter chip's target is taller than its pill, which spaces the lines already.
+  choices: { rowGap: 0 },
 });

@@ -1,6 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
+  type GestureResponderEvent,
+  type Role,
   StyleSheet,
   type PressableProps,
   type StyleProp,
@@ -18,6 +21,18 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children?: ReactNode;
 }
 
+/** On the web the space bar presses only buttons, though it should press these roles too. */
+function spaceKeyProps(role: Role, onPress: PressableProps['onPress']): object | undefined {
+  if (Platform.OS !== 'web' || !['radio', 'checkbox', 'switch', 'tab'].includes(role)) return;
+  return {
+    onKeyDown(event: GestureResponderEvent & { key: string }) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      onPress?.(event);
+    },
+  };
+}
+
 /** The base of every control: a role, a thumb-sized target, and a visible answer to a press. */
 export function Touchable({
   label,
@@ -33,6 +48,7 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={label}
+      {...spaceKeyProps(role, disabled ? null : onPress)}
       {...props}
       disabled={disabled}
       onPress={(event) => {

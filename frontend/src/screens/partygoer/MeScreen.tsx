@@ -82,7 +82,7 @@ function OwnProfile({
               <Button
                 compact
                 kind="secondary"
-                icon="pencil-outline"
+                icon="create-outline"
                 title={t('account.form.editTitle')}
                 onPress={() => navigation.navigate('EditProfile')}
               />

@@ -76,7 +76,7 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
         <Button
           compact
           kind="secondary"
-          icon="pencil-outline"
+          icon="create-outline"
           title={t('account.form.editTitle')}
           onPress={() => navigation.navigate('EditProfile')}
         />

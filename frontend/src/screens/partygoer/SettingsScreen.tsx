@@ -14,6 +14,8 @@ import { SwitchRow } from '../../components/ui/SwitchRow';
 import { countUnusedOrders, useSaveNotifications } from '../../queries/account';
 import { useMe } from '../../queries/me';
 import type { ScreenProps } from '../../routes';
+import { askToNotify } from '../../services/push/alerts';
+import { showError } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 
 const SWITCHES = ['directMessages', 'partyUpdates', 'venueAlerts'] as const;
@@ -41,7 +43,10 @@ function NotificationSwitch({
       title={t(`settings.switches.${name}.title`)}
       subtitle={t(`settings.switches.${name}.subtitle`)}
       value={save.isPending ? !!save.variables[name] : saved}
-      onChange={(value) => save.mutate({ [name]: value })}
+      onChange={(value) => {
+        if (value) askToNotify().catch(showError);
+        save.mutate({ [name]: value });
+      }}
     />
   );
 }

@@ -1,0 +1,24 @@
+// One chunk on purpose: Expo moves whatever two lazy chunks share into the first download.
+export { SignUpScreen } from '../screens/partygoer/SignUpScreen';
+export { BannedScreen } from '../screens/partygoer/BannedScreen';
+export { PartiesScreen } from '../screens/partygoer/PartiesScreen';
+export { ChatsScreen } from '../screens/partygoer/ChatsScreen';
+export { MeScreen } from '../screens/partygoer/MeScreen';
+export { CameraScreen } from '../screens/partygoer/CameraScreen';
+export { PostDetailScreen } from '../screens/partygoer/PostDetailScreen';
+export { VenueScreen } from '../screens/partygoer/VenueScreen';
+export { RadarScreen } from '../screens/partygoer/RadarScreen';
+export { ProfileScreen } from '../screens/partygoer/ProfileScreen';
+export { EditProfileScreen } from '../screens/partygoer/EditProfileScreen';
+export { SettingsScreen } from '../screens/partygoer/SettingsScreen';
+export { BlockedPeopleScreen } from '../screens/partygoer/BlockedPeopleScreen';
+export { PartyScreen } from '../screens/partygoer/PartyScreen';
+export { ChatScreen } from '../screens/partygoer/ChatScreen';
+export { MembersScreen } from '../screens/partygoer/MembersScreen';
+export { CheckoutScreen } from '../screens/partygoer/CheckoutScreen';
+export { OrdersScreen } from '../screens/partygoer/OrdersScreen';
+export { OrderScreen } from '../screens/partygoer/OrderScreen';
+export { EditPartyScreen } from '../screens/host/EditPartyScreen';
+export { ReservationsScreen } from '../screens/host/ReservationsScreen';
+export { DoorScreen } from '../screens/host/DoorScreen';
+export { ModerationScreen } from '../screens/moderator/ModerationScreen';
