@@ -36,7 +36,7 @@ function refreshIfOnRadar({ venue, author }: Post): void {
 export function useLiveRadar(isShown: boolean): UseQueryResult<Radar> {
   useEffect(() => {
     if (!isShown) return;
-    void watchRadar(true).then((confirmed) => confirmed && refreshRadar());
+    void watchRadar(true).then((confirmed) => (confirmed ? refreshRadar() : undefined));
     const stops = [
       () => void watchRadar(false),
       onLiveEvent('post.new', refreshIfOnRadar),
