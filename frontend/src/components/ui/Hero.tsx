@@ -32,11 +32,14 @@ export function Hero({
           style={StyleSheet.absoluteFill}
         />
       )}
-      <LinearGradient
-        colors={[alpha(colors.page, 0), alpha(colors.page, 0.8), colors.page]}
-        style={styles.fade}
-      />
-      <View style={styles.caption}>{children}</View>
+      <View style={styles.caption}>
+        <LinearGradient
+          colors={[alpha(colors.page, 0), alpha(colors.page, 0.7), colors.page]}
+          locations={[0, 0.35, 1]}
+          style={styles.fade}
+        />
+        {children}
+      </View>
     </View>
   );
 }
@@ -54,7 +57,8 @@ export function HeroBar({ actions }: { actions?: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { justifyContent: 'flex-end', paddingTop: 120 },
-  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 240 },
+  // It grows with the caption, so that a long name never stands on the bare photo.
+  fade: { ...StyleSheet.absoluteFill, top: -110 },
   caption: { gap: space.sm, paddingHorizontal: GUTTER },
   bar: {
     position: 'absolute',
