@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@nightlife/contract/limits';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { addDevice, pushesTo } from '../support/partying';
 import type { Person } from '../support/person';
 import { addVenue, befriend, idsOf, localView, post, wholeFeed } from '../support/posting';
 import { useServer } from '../support/server';
@@ -142,5 +143,53 @@ describe('My Radar', () => {
     ]);
     expect((await ana.call('GET /venues/:id', { params: live })).onRadar).toBe(true);
     expect((await ana.put(`/radar/venue/${randomUUID()}`)).status).toBe(404);
+  });
+});
+
+describe('the packed alert', () => {
+  /** Late evening in Berlin, some days on, so that each test has a night of its own. */
+  async function watchedVenue() {
+    await server.setClock(
+      `${new Date(+server.now() + 3 * DAY_MS).toISOString().slice(0, 10)}T21:00:00Z`,
+    );
+    const venue = await addVenue(ben, { lat: 52.5, lng: 13.4 });
+    await addDevice(ana);
+    await ana.put(`/radar/venue/${venue.id}`, { alertWhenPacked: true });
+    return venue;
+  }
+  const alerts = async (person = ana) =>
+    (await pushesTo(server, person)).map((push) => push.venueId);
+  const packed = { occupancy: 'packed' } as const;
+
+  test('comes when a venue turns packed, at most once a night', async () => {
+    const venue = await watchedVenue();
+    await post(ben, venue);
+    expect(await alerts()).toEqual([]);
+    await Promise.all([post(ben, venue, packed), post(await server.signUp(), venue, packed)]);
+    expect(await alerts()).toEqual([venue.id]);
+
+    await server.advance(5 * HOUR_MS);
+    await post(ben, venue, packed);
+    expect(await alerts()).toEqual([venue.id]);
+    await server.advance(4 * HOUR_MS);
+    await post(ben, venue, packed);
+    expect(await alerts()).toEqual([venue.id, venue.id]);
+  });
+
+  test('is off by default, and never comes from a blocked person, a late post or oneself', async () => {
+    const venue = await watchedVenue();
+    const cleo = await server.signUp();
+    await addDevice(ben);
+    await ben.put(`/radar/venue/${venue.id}`);
+    await cleo.put(`/blocks/${ana.id}`);
+
+    await post(ben, venue, { ...packed, taggedAt: ago(4 * HOUR_MS) });
+    await post(ana, venue, packed);
+    await post(ana, venue);
+    await post(ben, venue, { ...packed, taggedAt: ago(HOUR_MS) });
+    await post(cleo, venue, packed);
+    expect([await alerts(), await alerts(ben)]).toEqual([[], []]);
+    await post(ben, venue, packed);
+    expect(await alerts()).toEqual([venue.id]);
   });
 });

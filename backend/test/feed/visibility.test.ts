@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { FeedMirror } from '../support/feed-mirror';
 import type { Person } from '../support/person';
 import { addVenue, befriend, idsOf, localView, post, wholeFeed } from '../support/posting';
 import { useServer } from '../support/server';
@@ -100,4 +101,67 @@ test('a block hides nothing from anyone else', async () => {
   const { viewer, subject, venue, shown } = await scene();
   await block(viewer, subject);
   expect(await wholeFeed(await server.signUp(), localView(venue))).toEqual([shown]);
+});
+
+describe('moderation and deletion', () => {
+  const report = (reporter: Person, targetKind: 'post' | 'user', { id }: { id: string }) =>
+    reporter.call('POST /reports', { body: { targetKind, targetId: id, reason: 'Spam' } });
+
+  async function resolve(target: { id: string }, action: 'ban' | 'dismiss') {
+    const moderator = await server.moderator();
+    const { items } = await moderator.call('GET /reports');
+    const params = items.find((item) => item.targetId === target.id)!;
+    await moderator.call('POST /reports/:id/resolution', { params, body: { action } });
+    return moderator;
+  }
+
+  test('a reporter stops seeing the post, and then the person', async () => {
+    const { viewer, subject, shown, traces } = await scene();
+    await report(viewer, 'post', shown);
+    expect(await traces()).toEqual([
+      `/users?q=${subject.username}`,
+      `/users/${subject.id}`,
+      '/radar',
+    ]);
+    expect((await viewer.call('GET /radar')).friends[0]!.outAt).toBeNull();
+    await report(viewer, 'user', subject);
+    expect(await traces()).toEqual([]);
+  });
+
+  test('someone hidden pending review vanishes for all but themselves, until dismissal', async () => {
+    const { viewer, subject, venue, shown, paths, traces } = await scene();
+    const [theirs, own] = [
+      await FeedMirror.open(viewer, localView(venue)),
+      await FeedMirror.open(subject, localView(venue)),
+    ];
+    for (let count = 0; count < 3; count++) await report(await server.signUp(), 'user', subject);
+    expect(await traces()).toEqual([]);
+    expect([await theirs.expectCurrent(), await own.expectCurrent()]).toEqual([[], [shown]]);
+    await resolve(subject, 'dismiss');
+    expect(await traces()).toEqual(paths);
+    expect(await theirs.expectCurrent()).toEqual([shown]);
+  });
+
+  test('a ban hides everything, the photo too, until it is lifted', async () => {
+    const { viewer, subject, venue, shown, paths, traces } = await scene();
+    const mirror = await FeedMirror.open(viewer, localView(venue));
+    await report(await server.signUp(), 'user', subject);
+    const moderator = await resolve(subject, 'ban');
+    expect(await traces()).toEqual([]);
+    expect(await mirror.live.next('post.removed')).toEqual({ postId: shown.id });
+    expect((await viewer.get(`/media/${shown.photoKey}`)).status).toBe(404);
+    await moderator.call('DELETE /bans/:userId', { params: { userId: subject.id } });
+    expect(await traces()).toEqual(paths);
+    expect(await mirror.expectCurrent()).toEqual([shown]);
+  });
+
+  test("a deleted account's posts and likes leave open feeds", async () => {
+    const { viewer, subject, venue, traces } = await scene();
+    const own = await post(viewer, venue);
+    await subject.put(`/posts/${own.id}/like`);
+    const mirror = await FeedMirror.open(viewer, localView(venue));
+    await subject.call('DELETE /me');
+    expect(await traces()).toEqual([]);
+    expect(await mirror.expectCurrent()).toEqual([own]);
+  });
 });
