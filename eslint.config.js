@@ -4,6 +4,46 @@ import typescript from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 
+/** From top to bottom. A folder may import from its own row and from the rows below it. */
+const LAYERS = {
+  'frontend/src': [
+    ['navigation'],
+    ['screens'],
+    ['components'],
+    ['queries'],
+    ['services'],
+    ['store'],
+    ['theme', 'locales'],
+  ],
+  'backend/src': [
+    ['cli'],
+    ['dev', 'features'],
+    ['routes', 'realtime', 'middleware'],
+    ['services'],
+    ['adapters'],
+    ['db'],
+  ],
+  'contract/src': [['endpoints'], ['schemas'], ['rules']],
+};
+
+function layerRules(root, rows) {
+  const otherPackages = ['frontend', 'backend'].filter((name) => !root.startsWith(name));
+  return rows.map((row, depth) => {
+    const forbidden = [...rows.slice(0, depth).flat(), ...otherPackages];
+    const regex = `^((\\.\\./)+|@nightlife/)(${forbidden.join('|')})(/|$)`;
+    return {
+      files: row.map((folder) => `${root}/${folder}/**`),
+      ignores: tests,
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          { patterns: [{ regex, message: 'Imports point down the layers in eslint.config.js.' }] },
+        ],
+      },
+    };
+  });
+}
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.cache', '**/.expo', 'data', 'data-dev', 'test-results']),
   { files: ['frontend/**'], extends: [expo] },
@@ -20,6 +60,7 @@ export default defineConfig(
     // The compiler resolves imports, platform twins included, and does it faster.
     rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' },
   },
+  Object.entries(LAYERS).flatMap(([root, rows]) => layerRules(root, rows)),
   {
     files: tests,
     rules: {

@@ -2,7 +2,6 @@ import { TestIssuer } from '../backend/test/support/services/oidc';
 import { expect, test } from './support/test';
 
 const withIssuer = test.extend<{ issuer: TestIssuer }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   issuer: async ({}, use) => {
     const issuer = await new TestIssuer().listen();
     await use(issuer);
