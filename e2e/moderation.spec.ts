@@ -2,22 +2,28 @@ import type { Page } from '@playwright/test';
 import { addVenue, newTown, post } from '../backend/test/support/posting';
 import { expect, test } from './support/test';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
 
 async function pressAndConfirm(page: Page, name: string) {
   await button(page, name).click();
   await page.getByRole('dialog').last().getByRole('button', { name, exact: true }).click();
 }
 
-test('three reports hide a post live, and dismissing them brings it back', async ({ server, openDevice, watchdog }) => {
-  const [author, reader, reporter, ...others] = await Promise.all(Array.from({ length: 5 }, () => server.signUp()));
+test('three reports hide a post live, and dismissing them brings it back', async ({
+  server,
+  openDevice,
+  watchdog,
+}) => {
+  const [author, reader, reporter, ...others] = await Promise.all(
+    Array.from({ length: 5 }, () => server.signUp()),
+  );
   const venue = await addVenue(author!);
   const { id } = await post(author!, venue, { caption: 'Disputed photo' });
   watchdog.allowErrors(new RegExp(`404.*/posts/${id}`));
   const readers = (await openDevice({ person: reader, at: venue })).page;
-  const reporters = (await openDevice({ person: reporter, at: venue })).page;
+  const reporters = (await openDevice({ person: reporter, at: venue, path: `/posts/${id}` })).page;
 
-  await button(reporters, /^Open post at/).click();
   await button(reporters, 'Report').click();
   await reporters.getByRole('radio', { name: 'I am in this photo' }).click();
   await button(reporters, 'Send report').click();
@@ -26,14 +32,18 @@ test('three reports hide a post live, and dismissing them brings it back', async
   await expect(readers.getByText('Disputed photo')).toBeVisible();
 
   for (const person of others) {
-    await person.call('POST /reports', { body: { targetKind: 'post', targetId: id, reason: 'Spam' } });
+    await person.call('POST /reports', {
+      body: { targetKind: 'post', targetId: id, reason: 'Spam' },
+    });
   }
   await expect(readers.getByText('Disputed photo')).toBeHidden();
 
   const { page } = await openDevice({ person: await server.moderator(), path: '/me' });
   await button(page, 'Moderation').click();
   const card = page.getByRole('article');
-  await expect(card).toContainText(/3 reports.*Hidden for review.*Disputed photo.*I am in this photo/);
+  await expect(card).toContainText(
+    /3 reports.*Hidden for review.*Disputed photo.*I am in this photo/,
+  );
   await expect(card.getByAltText('The reported photo')).toHaveJSProperty('naturalWidth', 16);
   await button(page, 'Dismiss').click();
 
@@ -41,11 +51,17 @@ test('three reports hide a post live, and dismissing them brings it back', async
   await expect(readers.getByText('Disputed photo')).toBeVisible();
 });
 
-test('a ban lands on an open app, outlasts a restart, and can be lifted', async ({ server, openDevice, watchdog }) => {
+test('a ban lands on an open app, outlasts a restart, and can be lifted', async ({
+  server,
+  openDevice,
+  watchdog,
+}) => {
   watchdog.allowErrors(/status of 403/);
   const troll = await server.signUp({ displayName: 'Troll' });
   const reporter = await server.signUp();
-  await reporter.call('POST /reports', { body: { targetKind: 'user', targetId: troll.id, reason: 'Threats' } });
+  await reporter.call('POST /reports', {
+    body: { targetKind: 'user', targetId: troll.id, reason: 'Threats' },
+  });
   const phone = await openDevice({ person: troll });
   await expect(phone.page.getByText('Live', { exact: true })).toBeVisible();
   const { page } = await openDevice({ person: await server.moderator(), path: '/moderation' });
@@ -61,7 +77,10 @@ test('a ban lands on an open app, outlasts a restart, and can be lifted', async 
   await expect((await phone.relaunch()).getByText('Live', { exact: true })).toBeVisible();
 });
 
-test('a moderator corrects a venue that a user added, then removes it', async ({ server, openDevice }) => {
+test('a moderator corrects a venue that a user added, then removes it', async ({
+  server,
+  openDevice,
+}) => {
   const person = await server.signUp();
   const { id } = await addVenue(person, newTown(), 'Dok 9');
   const { page } = await openDevice({ person: await server.moderator(), path: '/moderation' });

@@ -11,6 +11,7 @@ import type { StackParams } from '../routes';
 import { usePendingLink } from '../store/slices/links';
 import { colors } from '../theme/colors';
 import { useReducedMotion } from '../theme/motion';
+import { stackCover } from './covered-screens';
 import * as screens from './lazy-screens';
 import { followPath, linking } from './linking';
 import { screenLayout } from './screen-layout';
@@ -46,7 +47,11 @@ export function Navigation(): ReactElement {
     >
       <Stack.Navigator
         screenLayout={screenLayout}
-        screenOptions={{ headerShown: false, animation: reduced ? 'fade' : 'default' }}
+        screenOptions={({ navigation: screen }) => ({
+          headerShown: false,
+          animation: reduced ? 'fade' : 'default',
+          ...stackCover(screen.isFocused()),
+        })}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen

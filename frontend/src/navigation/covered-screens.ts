@@ -1,0 +1,6 @@
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+
+/** On a phone, the system itself takes care of a screen that another one covers. */
+export const stackCover: (isFocused: boolean) => NativeStackNavigationOptions = () => ({});
+export const tabCover: (isFocused: boolean) => BottomTabNavigationOptions = () => ({});
