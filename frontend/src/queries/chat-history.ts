@@ -7,8 +7,8 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { request } from '../services/api/request';
-import { ChatEngine } from '../services/chat/chat-engine';
-import type { ChatHistory } from '../services/chat/history';
+import { ChatEngine, STORED_MESSAGES } from '../services/chat/chat-engine';
+import { keepNewest, type ChatHistory } from '../services/chat/history';
 import { onLiveEvent } from '../services/connection/live-events';
 import { onAccountClose } from '../services/session/account';
 import { queryClient, refreshQueries } from './query-client';
@@ -47,6 +47,7 @@ export function useChatHistory(conversationId: string): UseQueryResult<ChatHisto
   return useQuery({
     queryKey: historyKey(conversationId),
     queryFn: () => engineOf(conversationId).sync(),
+    meta: { shorten: (history) => keepNewest(history as ChatHistory, STORED_MESSAGES) },
   });
 }
 

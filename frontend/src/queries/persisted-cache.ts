@@ -9,6 +9,8 @@ declare module '@tanstack/react-query' {
     queryMeta: {
       /** By default a query is saved while it is among the most recent. */
       persist?: 'never' | 'always';
+      /** Cuts down data that can grow too large to save. */
+      shorten?: (data: unknown) => unknown;
     };
   }
 }
@@ -28,7 +30,7 @@ function isPaged(data: unknown): data is InfiniteData<unknown> {
 
 /** Data is saved as good even if its last refresh failed, or two offline launches would lose it. */
 function asSaved(query: SavedQuery): SavedQuery {
-  const { data } = query.state;
+  const data = query.meta?.shorten?.(query.state.data) ?? query.state.data;
   return {
     ...query,
     state: {

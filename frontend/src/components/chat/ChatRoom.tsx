@@ -84,7 +84,7 @@ export function ChatRoom({ chat, isCurrent }: ChatRoomProps): ReactElement {
         <Timeline
           conversationId={chat.id}
           rows={rows}
-          hasOlder={history.floorSeq > 0}
+          hasOlder={!query.data || history.floorSeq > 0}
           showsSenders={chat.kind === 'party'}
           onOptions={onOptions}
           onViewPhoto={setViewed}

@@ -2,6 +2,7 @@ export const parties = {
   title: 'Parties',
   one: 'Party',
   subtitle: 'Say you are going, then meet the crowd',
+  around: 'Around {{city}}',
   create: 'Create a party',
   lists: { label: 'Which parties', today: 'Today', week: 'This Week', hosted: 'Hosting' },
   tonight: 'Tonight',

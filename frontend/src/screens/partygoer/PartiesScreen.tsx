@@ -10,11 +10,12 @@ import { ChipRow, FilterChip } from '../../components/ui/Chip';
 import { Header } from '../../components/ui/Header';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
+import { useOnReturn } from '../../components/ui/use-on-return';
 import { useArea } from '../../queries/area';
 import { refreshPartyLists, useHostedParties } from '../../queries/parties';
+import { useView } from '../../store/slices/view';
 import { colors } from '../../theme/colors';
 import { GUTTER, space } from '../../theme/layout';
-import { useOnReturn } from '../../components/ui/use-on-return';
 
 const RANGES = ['today', 'week'] as const;
 
@@ -23,6 +24,7 @@ export function PartiesScreen(): ReactElement {
   const navigation = useNavigation();
   const [list, setList] = useState<(typeof RANGES)[number] | 'hosted'>('today');
   const hasArea = useArea().query !== null;
+  const city = useView((view) => view.scope === 'local' && view.city?.name);
   const hosted = useHostedParties().data ?? [];
   const create = (): void => navigation.navigate('EditParty');
   // No event tells of a stranger's new party.
@@ -34,7 +36,7 @@ export function PartiesScreen(): ReactElement {
         <Header
           large
           title={t('parties.title')}
-          subtitle={t('parties.subtitle')}
+          subtitle={city ? t('parties.around', { city }) : t('parties.subtitle')}
           actions={
             <IconButton
               icon="add"
