@@ -15,7 +15,9 @@ vi.mock('../../src/dev/pictures/artwork', () => ({
 
 const BERLIN = { lat: 52.52, lng: 13.405 };
 const demo = demoNight();
-const server = useServer({}, [demo]);
+// The same hour on every run, so that no night ends halfway through the tests.
+const offset = Date.parse('2031-06-13T21:00:00Z') - Date.now();
+const server = useServer({}, [{ start: ({ clock }) => clock.setOffset(offset) }, demo]);
 let visitor: Person;
 
 async function lead(role: string) {

@@ -6,7 +6,7 @@ import { fileReport } from '../../services/moderation/file-report';
 import { watchVenue } from '../../services/radar/radar-venues';
 import type { Night } from './night';
 import { postMoment } from './posts';
-import { inThePast } from './stagecraft';
+import { inThePast, withoutAlerts } from './stagecraft';
 import type { Troupe } from './troupe';
 
 /** What the leads have done before the visitor arrives. It is written once. */
@@ -28,11 +28,13 @@ export async function writeBackstory(
     [61, maya, `Got two tickets for ${night.club.name}. You in?`],
     [16, leo, 'Obviously. Meet you at the door'],
   ] as const;
-  for (const [minutesAgo, sender, body] of lines) {
-    await inThePast(context, minutesAgo, (past) =>
-      sendMessage(past, sender, chat.id, { clientId: newId(), body }),
-    );
-  }
+  await withoutAlerts(context, [maya, leo], chat.id, async () => {
+    for (const [minutesAgo, sender, body] of lines) {
+      await inThePast(context, minutesAgo, (past) =>
+        sendMessage(past, sender, chat.id, { clientId: newId(), body }),
+      );
+    }
+  });
 }
 
 /** Two reports, one short of hiding the post. */

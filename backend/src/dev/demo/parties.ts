@@ -16,7 +16,7 @@ import { finishSession } from '../payments/stand-in-provider';
 import { renderFlyer } from '../pictures/artwork';
 import type { Night } from './night';
 import { CHATTER, HEADLINE, type Billing } from './programme';
-import { inThePast, unlessRefused } from './stagecraft';
+import { inThePast, unlessRefused, withoutAlerts } from './stagecraft';
 import type { Member, Troupe } from './troupe';
 
 const CURRENCIES: [timeZonePrefix: string, currency: string][] = [
@@ -89,16 +89,18 @@ export async function throwHeadlineParty(
   });
   if (!party) return;
 
-  for (const { minutesAgo, speaker, ...message } of CHATTER) {
-    const sender =
-      typeof speaker === 'number' ? guests[speaker] : { host, performer, leo }[speaker];
-    if (!sender) continue;
-    await inThePast(context, minutesAgo, (past) =>
-      unlessRefused(
-        sendMessage(past, sender, party.conversationId, { clientId: newId(), ...message }),
-      ),
-    );
-  }
+  await withoutAlerts(context, [maya, leo], party.conversationId, async () => {
+    for (const { minutesAgo, speaker, ...message } of CHATTER) {
+      const sender =
+        typeof speaker === 'number' ? guests[speaker] : { host, performer, leo }[speaker];
+      if (!sender) continue;
+      await inThePast(context, minutesAgo, (past) =>
+        unlessRefused(
+          sendMessage(past, sender, party.conversationId, { clientId: newId(), ...message }),
+        ),
+      );
+    }
+  });
 
   // An operator's own payment module would take real money.
   if (context.config.PAYMENT_MODULE) return;

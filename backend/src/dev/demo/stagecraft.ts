@@ -1,6 +1,8 @@
 import { MINUTE_MS } from '@nightlife/contract/limits';
 import type { Context } from '../../context';
 import { ApiError } from '../../errors';
+import type { Viewer } from '../../services/auth/viewer';
+import { updateMembership } from '../../services/chat/conversations';
 
 /** Runs real services as if it were some minutes ago. */
 export async function inThePast<Result>(
@@ -26,4 +28,19 @@ export async function unlessRefused<Result>(work: Promise<Result>): Promise<Resu
     if (error instanceof ApiError) return undefined;
     throw error;
   }
+}
+
+/** Writes a chat's history without alerts, which would all greet the first person to sign in. */
+export async function withoutAlerts(
+  context: Context,
+  members: Viewer[],
+  conversationId: string,
+  write: () => Promise<void>,
+): Promise<void> {
+  const setMuted = async (muted: boolean): Promise<void> => {
+    for (const member of members)
+      await unlessRefused(updateMembership(context, member, conversationId, { muted }));
+  };
+  await setMuted(true);
+  await write().finally(() => setMuted(false));
 }

@@ -144,7 +144,7 @@ export function Viewfinder({ venueName, onShot, onClose }: ViewfinderProps): Rea
           </LinearGradient>
         </Touchable>
         <IconButton
-          icon="camera-reverse-outline"
+          icon="sync"
           label={t('camera.flip')}
           disabled={!hasLens || isCapturing}
           onPress={flip}
