@@ -136,5 +136,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   tiles: { flexDirection: 'row', gap: space.sm },
-  genres: { rowGap: 0, marginBottom: space.sm },
+  genres: { rowGap: 2, marginBottom: space.sm },
 });

@@ -45,13 +45,13 @@ export function VenueChoice({
 
   return (
     <View>
-      <Touchable
-        label={venue ? t('camera.venue.change', { name: venue.name }) : t('camera.venue.choose')}
-        haptic="light"
-        onPress={onPress}
-        style={styles.row}
-      >
-        <View style={styles.name}>
+      <View style={styles.row}>
+        <Touchable
+          label={venue ? t('camera.venue.change', { name: venue.name }) : t('camera.venue.choose')}
+          haptic="light"
+          onPress={onPress}
+          style={styles.name}
+        >
           <Text
             variant="heading"
             color={venue ? colors.text : colors.pink}
@@ -61,9 +61,9 @@ export function VenueChoice({
             {venue?.name ?? t('camera.venue.choose')}
           </Text>
           <Icon name="chevron-down" size={18} color={colors.textSoft} />
-        </View>
+        </Touchable>
         {presence && distance ? <Chip label={distance} {...PRESENCE[presence]} /> : null}
-      </Touchable>
+      </View>
       {presence === 'too_far' && distance && (
         <ErrorText
           message={t('camera.problem.tooFar', {
@@ -82,7 +82,14 @@ export function VenueChoice({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  name: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 190,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
   shrink: { flexShrink: 1 },
 });

@@ -41,7 +41,10 @@ export function useExactPosition(): ExactPosition {
     isLocating: exact === undefined,
     async now() {
       const fix = recent.current;
-      return fix && Date.now() - fix.at < FIX_GOOD_FOR_MS ? fix.position : reading.current;
+      if (fix && Date.now() - fix.at < FIX_GOOD_FOR_MS) return fix.position;
+      // Timers stop in the background, so the last reading can be that same old fix.
+      const latest = await reading.current;
+      return latest && latest === fix?.position ? readPosition() : latest;
     },
   };
 }

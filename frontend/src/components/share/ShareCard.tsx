@@ -37,7 +37,15 @@ export function ShareCard({ ref, post, onLoad, onError }: ShareCardProps): React
 
   return (
     // Android drops a view that only lays out others, and then there is nothing to capture.
-    <View ref={ref} collapsable={false} style={styles.page}>
+    <View
+      ref={ref}
+      collapsable={false}
+      accessible
+      role="img"
+      tabIndex={0}
+      aria-label={t('share.card.label', { venue: post.venue.name })}
+      style={styles.page}
+    >
       <View style={[styles.card, { borderColor: alpha(accent.rim, 0.5) }]}>
         <View style={styles.photo}>
           {/* React Native's own Image, because view-shot stretches expo-image on the web. */}

@@ -91,8 +91,8 @@ function OpenVenuePicker({
               : t(search ? 'venue.picker.noMatch' : 'venue.picker.noneNear')}
           </Text>
         )}
+        {venues.length > 0 && <OsmCredit />}
       </ScrollView>
-      {venues.length > 0 && <OsmCredit />}
       {isAdding && (
         <AddVenueSheet name={typed.trim()} onAdded={pick} onClose={() => setAdding(false)} />
       )}

@@ -9,5 +9,12 @@ export const share = {
   photoFailed: 'The photo did not load, so the card cannot be made yet.',
   denied: 'Allow Nightlife to add to your photos in Settings.',
   settings: 'Settings',
-  card: { crowd: 'Crowd', vibe: 'Vibe', music: 'Music', ratio: 'Women', by: 'Seen by {{name}}' },
+  card: {
+    label: 'Share card for {{venue}}',
+    crowd: 'Crowd',
+    vibe: 'Vibe',
+    music: 'Music',
+    ratio: 'Women',
+    by: 'Seen by {{name}}',
+  },
 } as const;

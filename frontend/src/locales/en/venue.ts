@@ -30,7 +30,7 @@ export const venue = {
     unknown: '–',
     percent: '{{percent}}%',
     basis_one: 'From {{count}} post in the last 3 hours · {{age}}',
-    basis_other: 'From {{count}} posts in the last 3 hours · latest {{age}}',
+    basis_other: 'From {{count}} posts in the last 3 hours · Latest: {{age}}',
     none: 'No posts in the last 3 hours.',
     ratioNeeds: 'The ratio shows once {{count}} posts give one.',
   },
@@ -38,7 +38,7 @@ export const venue = {
   posts: {
     title: 'Recent posts',
     none: 'Nobody has posted from here in the last 24 hours. Be the first.',
-    open: '{{occupancy}}, {{vibe}}, by {{name}}, {{age}}',
+    open: '{{occupancy}} {{age}}, {{vibe}}, by {{name}}',
     more: 'Show more posts',
   },
   parties: {

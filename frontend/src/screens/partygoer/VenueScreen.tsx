@@ -24,6 +24,9 @@ import { showError } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 import { GUTTER, space } from '../../theme/layout';
 
+/** In the hero's type, a longer name would cover the photo. */
+const LONG_NAME = 36;
+
 export function VenueScreen({ route, navigation }: ScreenProps<'Venue'>): ReactElement {
   const { t } = useTranslation();
   const { venueId } = route.params;
@@ -65,7 +68,7 @@ function VenueContent({ venue }: { venue: VenueDetail }): ReactElement {
   return (
     <>
       <Hero photoKey={venue.coverPhotoKey}>
-        <Text role="heading" variant="hero">
+        <Text role="heading" variant={venue.name.length > LONG_NAME ? 'heading' : 'hero'}>
           {venue.name}
         </Text>
         <View style={styles.where}>
