@@ -104,7 +104,7 @@ test('a venue shows its live reading, and comes back with its alert after a swip
   await expect(row).toContainText('No posts in the last 3 hours');
 
   await expect(alert).not.toBeChecked();
-  await alert.click();
+  await alert.press('Space');
   await expect(page.getByText(/You will hear when Dock 9 is packed/)).toBeVisible();
   await swipeLeft(row);
   await expect(page.getByText('Nothing on your Radar yet')).toBeVisible();

@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     borderColor: colors.chipBorder,
     backgroundColor: colors.chip,
   },
-  target: { maxWidth: '100%', justifyContent: 'center' },
+  target: { maxWidth: '100%', paddingVertical: 3, justifyContent: 'center' },
   filter: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -34,7 +34,13 @@ export function Header({ title, subtitle, large, accent, actions }: HeaderProps)
     <View style={styles.header}>
       {!large && <BackButton />}
       <View style={styles.titles}>
-        <Text role="heading" variant={large ? 'title' : 'heading'} color={accent} numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={large ? 'title' : 'heading'}
+          color={accent}
+          maxFontSizeMultiplier={1.2}
+          numberOfLines={2}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
-import { confirm } from '../../store/slices/overlays';
+import { Modal, Platform } from 'react-native';
+import { confirm, showMenu } from '../../store/slices/overlays';
 import { OverlayHost } from './OverlayHost';
 import { Sheet } from './Sheet';
 
@@ -39,4 +39,16 @@ it('asks from inside an open sheet, the only place from which iOS presents anoth
   );
 
   expect(await answer).toBe(true);
+});
+
+it('leaves no modal on iOS that would keep the sheet of a menu action from opening', () => {
+  const onPress = jest.fn();
+  render(<OverlayHost />);
+  act(() => showMenu({ actions: [{ label: 'Report', icon: 'flag', onPress }] }));
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Report' }));
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Report')).toBeNull();
 });

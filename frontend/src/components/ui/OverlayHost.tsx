@@ -1,6 +1,6 @@
 import { useEffect, useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useOverlays } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 import { Button } from './Button';
@@ -45,7 +45,13 @@ export function OverlayHost(): ReactElement | null {
           />
         </SheetFrame>
       ) : menu ? (
-        <SheetFrame visible title={menu.title ?? t('common.more')} onClose={closeMenu}>
+        // An action often opens a sheet, and iOS presents no modal while another is leaving.
+        <SheetFrame
+          visible
+          inPlace={Platform.OS === 'ios'}
+          title={menu.title ?? t('common.more')}
+          onClose={closeMenu}
+        >
           {menu.actions.map(({ label, icon, destructive, onPress }) => (
             <Row
               key={label}

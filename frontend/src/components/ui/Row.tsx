@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors } from '../../theme/colors';
+import { fontScale } from '../../theme/font-scale';
 import { space } from '../../theme/layout';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -76,7 +77,9 @@ const styles = StyleSheet.create({
   main: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 170,
+    // The actions drop below the words before those get too narrow to read.
+    flexBasis: 170 * fontScale,
+    maxWidth: '100%',
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
@@ -91,6 +94,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
     paddingRight: space.sm,
-    paddingVertical: space.xs,
+    paddingVertical: 6,
   },
 });

@@ -33,10 +33,13 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-export function SheetFrame({
-  visible,
-  ...props
-}: SheetProps & { overlay?: ReactNode }): ReactElement | null {
+interface FrameProps extends SheetProps {
+  overlay?: ReactNode;
+  /** Covers its parent, with no native modal. */
+  inPlace?: boolean;
+}
+
+export function SheetFrame({ visible, ...props }: FrameProps): ReactElement | null {
   return visible ? <OpenSheet {...props} /> : null;
 }
 
@@ -47,8 +50,9 @@ function OpenSheet({
   scroll = true,
   footer,
   overlay,
+  inPlace,
   children,
-}: Omit<SheetProps, 'visible'> & { overlay?: ReactNode }): ReactElement {
+}: Omit<FrameProps, 'visible'>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const offset = useAnimatedValue(useReducedMotion() ? 0 : RISE);
@@ -73,6 +77,61 @@ function OpenSheet({
     [offset, onClose, settle],
   );
 
+  const body = (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.backdrop, { paddingTop: insets.top + space.lg }]}
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <Animated.View
+        style={[
+          styles.sheet,
+          tall && styles.tall,
+          {
+            paddingBottom: Math.max(insets.bottom, space.lg),
+            transform: [{ translateY: offset }],
+          },
+        ]}
+      >
+        <View style={styles.head}>
+          <View {...drag.panHandlers} style={styles.grip}>
+            <Text role="heading" aria-level={2} variant="heading" selectable={false}>
+              {title}
+            </Text>
+          </View>
+          <View style={styles.handle} />
+          <IconButton
+            kind="plain"
+            icon="close"
+            color={colors.textSoft}
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </View>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.content, tall && styles.fill]}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+
+  if (inPlace) {
+    return (
+      <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+        {body}
+      </View>
+    );
+  }
   return (
     <Modal
       transparent
@@ -81,51 +140,7 @@ function OpenSheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, { paddingTop: insets.top + space.lg }]}
-      >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <Animated.View
-          style={[
-            styles.sheet,
-            tall && styles.tall,
-            {
-              paddingBottom: Math.max(insets.bottom, space.lg),
-              transform: [{ translateY: offset }],
-            },
-          ]}
-        >
-          <View style={styles.head}>
-            <View {...drag.panHandlers} style={styles.grip}>
-              <Text role="heading" aria-level={2} variant="heading" selectable={false}>
-                {title}
-              </Text>
-            </View>
-            <View style={styles.handle} />
-            <IconButton
-              kind="plain"
-              icon="close"
-              color={colors.textSoft}
-              label={t('common.close')}
-              onPress={onClose}
-            />
-          </View>
-          {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.content, tall && styles.fill]}>{children}</View>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </Animated.View>
-      </KeyboardAvoidingView>
+      {body}
       {overlay}
     </Modal>
   );

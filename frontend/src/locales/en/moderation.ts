@@ -59,7 +59,8 @@ export const moderation = {
     saved: 'Venue corrected',
     remove: 'Remove venue',
     removeTitle: 'Remove {{name}}?',
-    removeMessage: 'It leaves search and everyone’s Radar, and its posts go with it.',
+    removeMessage:
+      'It leaves search and everyone’s Radar. Its posts go with it, and its parties are cancelled and refunded.',
     removed: 'Removed {{name}}',
   },
 } as const;
