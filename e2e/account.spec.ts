@@ -4,7 +4,8 @@ import { addVenue, post, solidImage } from '../backend/test/support/posting';
 import type { AppServer } from './support/app-server';
 import { expect, test } from './support/test';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
 
 async function askForCode(page: Page, server: AppServer, email: string) {
   await page.getByLabel('Email', { exact: true }).fill(email);
@@ -20,7 +21,11 @@ async function fillProfile(page: Page, birthDate: string) {
   await button(page, 'Continue').click();
 }
 
-test('a 16-year-old cannot finish signing up, and an adult lands on the link they came by', async ({ server, openDevice, watchdog }) => {
+test('a 16-year-old cannot finish signing up, and an adult lands on the link they came by', async ({
+  server,
+  openDevice,
+  watchdog,
+}) => {
   watchdog.allowErrors(/422.*\/auth\/email/);
   const email = newEmail();
   const { page } = await openDevice({ path: '/settings' });
@@ -42,7 +47,10 @@ test('a 16-year-old cannot finish signing up, and an adult lands on the link the
   await expect(page).toHaveURL('/me');
 });
 
-test('a birth date is the same day in Los Angeles and in Auckland', async ({ server, openDevice }) => {
+test('a birth date is the same day in Los Angeles and in Auckland', async ({
+  server,
+  openDevice,
+}) => {
   for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
     const person = await server.signIn();
     const { page } = await openDevice({ person, timezoneId, locale: 'en-US', path: '/me/edit' });
@@ -54,7 +62,11 @@ test('a birth date is the same day in Los Angeles and in Auckland', async ({ ser
   }
 });
 
-test('editing a profile keeps what was typed through a refusal and a stray Back', async ({ server, openDevice, watchdog }) => {
+test('editing a profile keeps what was typed through a refusal and a stray Back', async ({
+  server,
+  openDevice,
+  watchdog,
+}) => {
   watchdog.allowErrors(/409.*\/me$/);
   await server.signUp({ username: 'taken' });
   const person = await server.signUp();
@@ -82,7 +94,10 @@ test('editing a profile keeps what was typed through a refusal and a stray Back'
   await expect(page.locator(`img[src*="${avatarKey}"]`)).toBeVisible();
 });
 
-test('settings are saved, and signing out leaves nothing to come back to', async ({ server, openDevice }) => {
+test('settings are saved, and signing out leaves nothing to come back to', async ({
+  server,
+  openDevice,
+}) => {
   const person = await server.signUp();
   const phone = await openDevice({ person, path: '/settings' });
 
@@ -97,7 +112,11 @@ test('settings are saved, and signing out leaves nothing to come back to', async
   await expect(button(await phone.relaunch('/me'), 'Email me a code')).toBeVisible();
 });
 
-test('deleting an account signs its other devices out and removes its posts', async ({ server, openDevice, watchdog }) => {
+test('deleting an account signs its other devices out and removes its posts', async ({
+  server,
+  openDevice,
+  watchdog,
+}) => {
   // Requests that are under way when the account goes are refused.
   watchdog.allowErrors(/status of 401/);
   const [leaver, reader] = await Promise.all([server.signUp(), server.signUp()]);

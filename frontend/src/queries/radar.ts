@@ -60,7 +60,7 @@ export function useRequestCount(): number {
   );
 }
 
-export function refreshRadar(): Promise<void> {
+function refreshRadar(): Promise<void> {
   return refreshQueries({ queryKey: RADAR_KEY });
 }
 

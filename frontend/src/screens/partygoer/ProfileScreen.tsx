@@ -17,7 +17,7 @@ import { SkeletonList } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
 import { useProfile, useSetBlocked } from '../../queries/people';
 import type { ScreenProps } from '../../routes';
-import { confirm, showError, showMenu, showToast } from '../../store/slices/overlays';
+import { confirm, showMenu, showToast } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 
 export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): ReactElement {

@@ -22,7 +22,7 @@ export interface MenuAction {
   onPress: () => void;
 }
 
-export interface Menu {
+interface Menu {
   title?: string;
   actions: MenuAction[];
 }
