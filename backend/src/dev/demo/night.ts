@@ -10,7 +10,7 @@ import { seededRandom } from '../random';
 import { CITIES, SPOTS, type SpotName } from './places';
 import type { Troupe } from './troupe';
 
-export interface DemoVenue extends Venue {
+interface DemoVenue extends Venue {
   look: Look;
   music: string[];
 }

@@ -9,20 +9,17 @@ export type { Photo };
 /** A photo of ordinary detail fits at the first. Pure noise fits by the last. */
 const JPEG_QUALITIES = [0.82, 0.65, 0.45, 0.25];
 
-/** The message is ready to show. */
-export class PhotoError extends Error {}
-
 /** Turns any image that the device can read, HEIC included, into an upright JPEG fit to upload. */
 export async function preparePhoto(uri: string): Promise<Photo> {
   const image = await openImage(uri).catch((cause: unknown) => {
-    throw new PhotoError(t('camera.photo.unreadable'), { cause });
+    throw new Error(t('camera.photo.unreadable'), { cause });
   });
   try {
     for (const quality of JPEG_QUALITIES) {
       const { photo, bytes } = await image.saveJpeg(quality);
       if (bytes <= PHOTO_MAX_BYTES) return photo;
     }
-    throw new PhotoError(t('camera.photo.tooLarge'));
+    throw new Error(t('camera.photo.tooLarge'));
   } finally {
     image.release();
   }
@@ -30,12 +27,12 @@ export async function preparePhoto(uri: string): Promise<Photo> {
 
 /**
  * Opens the system's photo picker, which needs no permission, and gives null when it is closed.
- * Rejects with a `PhotoError`.
+ * Its errors are ready to show.
  */
 export async function pickPhoto(): Promise<Photo | null> {
   const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images', quality: 1 }).catch(
     (cause: unknown) => {
-      throw new PhotoError(t('camera.photo.unreadable'), { cause });
+      throw new Error(t('camera.photo.unreadable'), { cause });
     },
   );
   const [asset] = assets ?? [];
@@ -43,6 +40,6 @@ export async function pickPhoto(): Promise<Photo | null> {
   return preparePhoto(asset.uri).catch((cause: unknown) => {
     const isHeic =
       /hei[cf]$/i.test(asset.mimeType ?? '') || /\.hei[cf]$/i.test(asset.fileName ?? '');
-    throw isHeic ? new PhotoError(t('camera.photo.heic'), { cause }) : cause;
+    throw isHeic ? new Error(t('camera.photo.heic'), { cause }) : cause;
   });
 }
