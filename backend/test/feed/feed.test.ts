@@ -93,14 +93,17 @@ describe('paging', () => {
     expect(await feedIds(localView(venue))).toEqual([arrival.id, ...older.toSpliced(19, 1)]);
   });
 
-  test('finds a post that lies behind a busy venue just out of reach', async () => {
+  test.each([
+    ['older', MIN_HELD + 5, 4 * HOUR_MS],
+    ['recent', 2100, HOUR_MS],
+  ])('finds a post behind many %s ones that are just out of reach', async (_name, count, age) => {
     const town = north(newTown(), 1000);
     const [inside, outside] = [
       await addVenue(author, north(town, 24_500)),
       await addVenue(author, north(town, 25_500)),
     ];
-    const wanted = await insertPosts(server, author, inside, [9 * HOUR_MS]);
-    await insertPosts(server, author, outside, Array(MIN_HELD + 5).fill(4 * HOUR_MS));
+    const wanted = await insertPosts(server, author, inside, [age + HOUR_MS]);
+    await insertPosts(server, author, outside, Array(count).fill(age));
     expect(await feedIds(localView(town))).toEqual(wanted);
   });
 });
@@ -170,5 +173,22 @@ describe('hot right now', () => {
     expect(await strip(localView(town))).toEqual(['Verified 1', 'Unverified 1', 'Earlier 1']);
     expect(await strip(localView(town, true))).toEqual([]);
     expect(await strip(localView(newTown()))).toEqual([]);
+  });
+
+  test('keeps the ten hottest, and a new post lifts a venue into them at once', async () => {
+    const town = newTown();
+    const venues = [];
+    for (let index = 0; index < 12; index++) {
+      if (index % 4 === 0) author = await server.signUp();
+      venues.push(await addVenue(author, town, `V${index}`));
+      await post(author, venues[index]!, { taggedAt: ago((index + 1) * 10 * MINUTE_MS) });
+    }
+    const firstTen = venues.slice(0, 10).map(({ name }) => `${name} 1`);
+    expect([await strip(localView(town)), await strip(localView(town))]).toEqual([
+      firstTen,
+      firstTen,
+    ]);
+    await post(reader, venues[11]!, { occupancy: 'packed' });
+    expect(await strip(localView(town))).toEqual(['V11 2', ...firstTen.slice(0, 9)]);
   });
 });

@@ -13,9 +13,10 @@ import { postVisibleTo, taggedAfter } from '../posts/post-rows';
 import { isLocalSql } from '../venues/local';
 import { maySee } from '../visibility/policy';
 import { viewerStates } from '../visibility/viewer-state';
+import { newestFirst, type Ordered } from './held-area';
 import type { HeldPost } from './held-posts';
 import { recentLikes } from './recent-likes';
-import { newestFirst, recentPosts } from './recent-posts';
+import { recentPosts } from './recent-posts';
 import { areasOf, sourcesOf, toView, viewHolds, type View } from './view';
 
 interface PageRequest {
@@ -23,6 +24,9 @@ interface PageRequest {
   since: Date;
   cursor: string | undefined;
 }
+
+/** Past this many posts of an area, the database's indexes find a sparse view's posts sooner. */
+const MAX_SCANNED = 2000;
 
 /** Null when the page reaches further back than what is held. */
 async function pageFromMemory(
@@ -41,18 +45,23 @@ async function pageFromMemory(
   const sinceMs = since.getTime();
   const wanted = POSTS_PAGE_SIZE + 1;
   const found: HeldPost[] = [];
-  for (const { held } of areas) {
+  const horizons: Ordered[] = [];
+  for (const area of areas) {
+    const start = after ? area.countUpTo(after) : 0;
+    const end = Math.min(area.posts.length, start + MAX_SCANNED);
     const enough = found.length + wanted;
-    for (const post of held) {
-      if (found.length === enough) break;
-      if (post.taggedAtMs <= sinceMs || (after && newestFirst(post, after) <= 0)) continue;
-      if (viewHolds(view, state, post) && maySee(state, post)) found.push(post);
+    for (let index = start; index < end && found.length < enough; index++) {
+      const post = area.posts[index]!;
+      if (post.taggedAtMs > sinceMs && viewHolds(view, state, post) && maySee(state, post))
+        found.push(post);
     }
+    const horizon = end < area.posts.length ? area.posts[end - 1] : area.horizon;
+    if (horizon) horizons.push(horizon);
   }
   const page = found.sort(newestFirst).slice(0, wanted);
 
-  const end = page[wanted - 1] ?? { createdAtMs: sinceMs, id: '' };
-  if (areas.some(({ horizon }) => horizon && newestFirst(end, horizon) > 0)) return null;
+  const last = page[wanted - 1] ?? { createdAtMs: sinceMs, id: '' };
+  if (horizons.some((horizon) => newestFirst(last, horizon) > 0)) return null;
   return toPostPage(
     page.map(({ id, post }) => (liked.has(id) ? { ...post, likedByMe: true } : post)),
   );

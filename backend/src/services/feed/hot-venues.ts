@@ -4,10 +4,10 @@ import type { FeedView } from '@nightlife/contract/schemas/post';
 import type { HotVenue } from '@nightlife/contract/schemas/venue';
 import type { Context } from '../../context';
 import type { Page } from '../cursor';
-import { groupBy } from '../group-by';
 import type { Actor } from '../people/actor';
 import { maySee } from '../visibility/policy';
 import { viewerStates } from '../visibility/viewer-state';
+import { newestFirst } from './held-area';
 import type { HeldPost } from './held-posts';
 import { recentPosts } from './recent-posts';
 import { areasOf, toView, viewHolds } from './view';
@@ -24,20 +24,39 @@ interface Candidate {
   heat: number;
 }
 
+const TOP_LEVEL = OCCUPANCIES.length - 1;
+
+function levelOf({ post }: HeldPost): number {
+  return OCCUPANCIES.indexOf(post.occupancy);
+}
+
+function weightOf({ post, taggedAtMs }: HeldPost, nowMs: number): number {
+  const trust = post.locationVerified ? 1 : UNVERIFIED_WEIGHT;
+  return trust * 0.5 ** ((nowMs - taggedAtMs) / HALF_LIFE_MS);
+}
+
 /** The weighted mean occupancy of each person's latest post at one venue. */
-function assess(postsAtVenue: HeldPost[], nowMs: number): Candidate {
-  postsAtVenue.sort((a, b) => b.taggedAtMs - a.taggedAtMs);
+function assess(posts: HeldPost[], nowMs: number): Candidate {
+  posts.sort((a, b) => b.taggedAtMs - a.taggedAtMs || newestFirst(a, b));
   const people = new Set<string>();
   let [levels, weights] = [0, DOUBT];
-  for (const { authorId, taggedAtMs, post } of postsAtVenue) {
-    if (people.has(authorId)) continue;
-    people.add(authorId);
-    const trust = post.locationVerified ? 1 : UNVERIFIED_WEIGHT;
-    const weight = trust * 0.5 ** ((nowMs - taggedAtMs) / HALF_LIFE_MS);
-    levels += weight * OCCUPANCIES.indexOf(post.occupancy);
+  for (const post of posts) {
+    if (people.has(post.authorId)) continue;
+    people.add(post.authorId);
+    const weight = weightOf(post, nowMs);
+    levels += weight * levelOf(post);
     weights += weight;
   }
-  return { latest: postsAtVenue[0]!, peopleCount: people.size, heat: levels / weights };
+  return { latest: posts[0]!, peopleCount: people.size, heat: levels / weights };
+}
+
+/**
+ * No selection of these posts can be hotter, now or later: at best all their weighted levels count,
+ * and carry the least weight that they could.
+ */
+function heatCeiling(posts: HeldPost[], nowMs: number): number {
+  const levels = posts.reduce((sum, post) => sum + weightOf(post, nowMs) * levelOf(post), 0);
+  return levels / (levels / TOP_LEVEL + DOUBT);
 }
 
 function toHotVenue({ latest: { post }, peopleCount }: Candidate): HotVenue {
@@ -59,14 +78,19 @@ export async function listHotVenues(
   const nowMs = context.clock.now().getTime();
   const counts = (post: HeldPost): boolean =>
     post.taggedAtMs > nowMs - LIVE_WINDOW_MS && viewHolds(view, state, post) && maySee(state, post);
-  const byVenue = groupBy(
-    areas.flatMap(({ held }) => held.filter(counts)),
-    (post) => post.venueId,
-  );
 
-  const hottest = Array.from(byVenue.values(), (postsAtVenue) => assess(postsAtVenue, nowMs))
-    .filter(({ latest }) => latest.post.occupancy !== 'empty')
-    .sort((a, b) => b.heat - a.heat)
-    .slice(0, STRIP_LENGTH);
+  const hottest: Candidate[] = [];
+  for (const area of areas) {
+    for (const venue of area.byVenue.values()) {
+      // A world has thousands of venues, and few of them stand a chance.
+      const heatToBeat = hottest[STRIP_LENGTH - 1]?.heat ?? 0;
+      if (venue.heatCeiling <= heatToBeat || !venue.posts.some(counts)) continue;
+      venue.heatCeiling = heatCeiling(venue.posts, nowMs);
+      const candidate = assess(venue.posts.filter(counts), nowMs);
+      if (candidate.heat <= heatToBeat || candidate.latest.post.occupancy === 'empty') continue;
+      hottest.push(candidate);
+      hottest.sort((a, b) => b.heat - a.heat).splice(STRIP_LENGTH);
+    }
+  }
   return { items: hottest.map(toHotVenue), nextCursor: null };
 }

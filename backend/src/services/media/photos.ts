@@ -4,6 +4,7 @@ import { and, eq, inArray, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import { renderPhoto } from '../../adapters/images';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { media } from '../../db/schema/media';
 import { invalid, unavailable } from '../../errors';
 import { randomToken } from '../ids';
@@ -40,6 +41,20 @@ export async function storePhoto(
   return key;
 }
 
+const attach = prepared((db) => {
+  const [usage, attachedTo] = [
+    sql`${sql.placeholder('usage')}`,
+    sql`${sql.placeholder('attachedTo')}`,
+  ];
+  const isFree = and(eq(media.ownerId, sql.placeholder('ownerId')), isNull(media.usage));
+  const isAlreadyThere = and(eq(media.usage, usage), eq(media.attachedTo, attachedTo));
+  return db
+    .update(media)
+    .set({ usage, attachedTo })
+    .where(and(eq(media.key, sql.placeholder('key')), or(isFree, isAlreadyThere)))
+    .returning({ blurhash: media.blurhash });
+});
+
 /** An upload belongs to one thing, and only its uploader can attach it. */
 export async function attachPhoto(
   context: Context,
@@ -48,13 +63,7 @@ export async function attachPhoto(
   usage: PhotoUsage,
   attachedTo: string,
 ): Promise<{ blurhash: string }> {
-  const isFree = and(eq(media.ownerId, ownerId), isNull(media.usage));
-  const isAlreadyThere = and(eq(media.usage, usage), eq(media.attachedTo, attachedTo));
-  const [photo] = await context.db
-    .update(media)
-    .set({ usage, attachedTo })
-    .where(and(eq(media.key, key), or(isFree, isAlreadyThere)))
-    .returning({ blurhash: media.blurhash });
+  const [photo] = await attach(context.db).execute({ ownerId, key, usage, attachedTo });
   if (!photo) throw invalid('That photo cannot be used. Upload it again.', 'photo_unavailable');
   return photo;
 }

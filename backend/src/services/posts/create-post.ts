@@ -1,8 +1,9 @@
 import { HOUR_MS, POSTS_PER_HOUR, VERIFIED_RADIUS_M } from '@nightlife/contract/limits';
 import { presenceAt } from '@nightlife/contract/rules/distance';
 import type { Post, PostInput } from '@nightlife/contract/schemas/post';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { posts } from '../../db/schema/posts';
 import { invalid } from '../../errors';
 import { cellOf } from '../geo/grid';
@@ -12,19 +13,27 @@ import { attachPhoto } from '../media/photos';
 import type { Actor } from '../people/actor';
 import { lockPerson } from '../people/find-person';
 import { alertIfTurnedPacked } from '../radar/packed-alert';
-import { enforceRollingLimit, type RollingLimit } from '../rolling-limit';
+import { defineRollingLimit } from '../rolling-limit';
 import { transact } from '../transact';
 import { holdVenue } from '../venues/find-venue';
-import { selectPosts } from './find-posts';
+import { postGone, selectPosts } from './find-posts';
+import { toPost } from './post-rows';
 import { announcePosts, postPlaceColumns } from './post-signals';
 
-const HOURLY_POSTS: RollingLimit = {
+const enforceHourlyLimit = defineRollingLimit({
   owner: posts.userId,
   time: posts.createdAt,
   limit: POSTS_PER_HOUR,
   windowMs: HOUR_MS,
   message: `You can post ${POSTS_PER_HOUR} times an hour. Try again later.`,
-};
+});
+
+const userId = sql.placeholder('userId');
+const isThisPost = and(eq(posts.userId, userId), eq(posts.clientId, sql.placeholder('clientId')));
+const earlierAttempt = prepared((db) =>
+  db.select({ postId: posts.id, status: posts.status }).from(posts).where(isThisPost),
+);
+const result = prepared((db) => selectPosts(db, userId, isThisPost));
 
 function clampToNow(taggedAt: string | undefined, now: Date): Date {
   return taggedAt ? new Date(Math.max(0, Math.min(Date.parse(taggedAt), now.getTime()))) : now;
@@ -39,7 +48,7 @@ async function publish(tx: Context, viewer: Actor, input: PostInput): Promise<vo
       'too_far',
     );
   }
-  await enforceRollingLimit(tx, HOURLY_POSTS, viewer.id);
+  await enforceHourlyLimit(tx, viewer.id);
 
   const id = newId();
   const now = tx.clock.now();
@@ -73,19 +82,18 @@ async function publish(tx: Context, viewer: Actor, input: PostInput): Promise<vo
 }
 
 export async function createPost(context: Context, viewer: Actor, input: PostInput): Promise<Post> {
-  const isThisPost = and(eq(posts.userId, viewer.id), eq(posts.clientId, input.clientId));
+  const thisPost = { userId: viewer.id, clientId: input.clientId };
   await transact(context, async (tx) => {
     // One person's posts take turns, which is what holds the hourly limit and the client id.
     await lockPerson(tx, viewer.id);
-    const [first] = await tx.db
-      .select({ postId: posts.id, status: posts.status })
-      .from(posts)
-      .where(isThisPost);
+    const [first] = await earlierAttempt(tx.db).execute(thisPost);
     if (!first) return publish(tx, viewer, input);
-    // A retry gets the first result, so its sender has to hear again that the post is gone.
-    if (first.status !== 'published')
+    if (first.status !== 'published') {
+      // A retry gets the first result, so its sender has to hear again that the post is gone.
       emitToUsers(tx, [viewer.id], 'post.removed', { postId: first.postId });
+    }
   });
-  const [post] = await selectPosts(context, viewer, isThisPost);
-  return post!;
+  const [row] = await result(context.db).execute(thisPost);
+  if (!row) throw postGone();
+  return toPost(row);
 }

@@ -2,38 +2,61 @@ import { POSTS_PAGE_SIZE } from '@nightlife/contract/limits';
 import type { Post } from '@nightlife/contract/schemas/post';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
+import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import { posts } from '../../db/schema/posts';
 import { users } from '../../db/schema/users';
 import { venues } from '../../db/schema/venues';
 import { notFound, type ApiError } from '../../errors';
 import { decodeCursor, timeAndIdCursor, toPage, type Page } from '../cursor';
 import type { Actor } from '../people/actor';
-import { atVenue, byAuthor, likedBy, postColumns, postVisibleTo, toPost } from './post-rows';
+import type { UserRef } from '../visibility/policy';
+import {
+  atVenue,
+  byAuthor,
+  likedBy,
+  postColumns,
+  postVisibleTo,
+  toPost,
+  type PostRow,
+} from './post-rows';
 
 export function postGone(): ApiError {
   return notFound('This post is no longer available.');
 }
 
+type Statement = {
+  prepare(name: string): { execute(values: Record<string, unknown>): Promise<PostRow[]> };
+};
+
 /** Applies no policy of its own: `where` decides. */
-export async function selectPosts(context: Context, viewer: Actor, where?: SQL): Promise<Post[]> {
-  const rows = await context.db
-    .select({ ...postColumns, likedByMe: likedBy(viewer.id) })
+export function selectPosts(
+  db: Db,
+  viewerId: UserRef,
+  where?: SQL,
+): Statement & Promise<PostRow[]> {
+  return db
+    .select({ ...postColumns, likedByMe: likedBy(viewerId) })
     .from(posts)
     .innerJoin(users, byAuthor)
     .innerJoin(venues, atVenue)
     .where(where)
     .orderBy(desc(posts.createdAt), desc(posts.id));
-  return rows.map(toPost);
 }
 
-export async function getPost(context: Context, viewer: Actor, id: string): Promise<Post> {
-  const [post] = await selectPosts(
-    context,
-    viewer,
-    and(eq(posts.id, id), postVisibleTo(viewer.id)),
+const visiblePost = prepared((db) => {
+  const viewerId = sql.placeholder('viewerId');
+  return selectPosts(
+    db,
+    viewerId,
+    and(eq(posts.id, sql.placeholder('id')), postVisibleTo(viewerId)),
   );
-  if (!post) throw postGone();
-  return post;
+});
+
+export async function getPost(context: Context, viewer: Actor, id: string): Promise<Post> {
+  const [row] = await visiblePost(context.db).execute({ id, viewerId: viewer.id });
+  if (!row) throw postGone();
+  return toPost(row);
 }
 
 /** One index range that holds posts newest first, or one such range for each of `keys`. */
@@ -71,5 +94,6 @@ export async function pageOfPosts(
     postVisibleTo(viewer.id),
   );
   const ids = newestIds(list.sources, where, POSTS_PAGE_SIZE + 1);
-  return toPostPage(await selectPosts(context, viewer, sql`${posts.id} = any(${ids})`));
+  const rows = await selectPosts(context.db, viewer.id, sql`${posts.id} = any(${ids})`);
+  return toPostPage(rows.map(toPost));
 }

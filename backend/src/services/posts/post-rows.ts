@@ -1,5 +1,5 @@
 import type { Post } from '@nightlife/contract/schemas/post';
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { likes, posts } from '../../db/schema/posts';
 import { users } from '../../db/schema/users';
@@ -30,7 +30,7 @@ export const postColumns = {
 export const byAuthor = eq(users.id, posts.userId);
 export const atVenue = eq(venues.id, posts.venueId);
 
-type PostRow = SelectResultFields<typeof postColumns> & { likedByMe: boolean };
+export type PostRow = SelectResultFields<typeof postColumns> & { likedByMe: boolean };
 
 export function toPost(row: PostRow): Post {
   return {
@@ -45,7 +45,7 @@ export function toPost(row: PostRow): Post {
 export const isPublished = sql`${posts.status} = 'published'`;
 
 /** A post is never tagged after it is created, and it is `createdAt` that the indexes hold. */
-export function taggedAfter(since: Date): SQL {
+export function taggedAfter(since: Date | Placeholder): SQL {
   return and(gt(posts.createdAt, since), gt(posts.taggedAt, since))!;
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { likes, posts } from '../../db/schema/posts';
 import { venues } from '../../db/schema/venues';
@@ -6,41 +6,41 @@ import { forbidden } from '../../errors';
 import { releasePhotos } from '../media/photos';
 import type { Actor } from '../people/actor';
 import { transact } from '../transact';
+import { isListed } from '../venues/find-venue';
 import { getPost } from './find-posts';
 import { atVenue, isPublished } from './post-rows';
 import { announcePosts, postPlaceColumns } from './post-signals';
 
-function setStatus(
-  context: Context,
-  which: SQL | undefined,
-  status: 'published' | 'hidden',
-): Promise<void> {
+function hide(context: Context, which: SQL): Promise<void> {
   return transact(context, async (tx) => {
     const places = await tx.db
       .update(posts)
-      .set({ status })
-      .where(which)
+      .set({ status: 'hidden' })
+      .where(and(which, isPublished))
       .returning(postPlaceColumns);
-    announcePosts(tx, status === 'published' ? 'shown' : 'removed', places);
+    announcePosts(tx, 'removed', places);
   });
 }
 
 export function hidePost(context: Context, id: string): Promise<void> {
-  return setStatus(context, and(eq(posts.id, id), isPublished), 'hidden');
+  return hide(context, eq(posts.id, id));
 }
 
 export function hidePostsAt(context: Context, venueId: string): Promise<void> {
-  return setStatus(context, and(eq(posts.venueId, venueId), isPublished), 'hidden');
+  return hide(context, eq(posts.venueId, venueId));
 }
 
-/** A post whose venue was removed stays hidden. */
+/** Its venue may have moved in the meantime. If the venue was removed, the post stays hidden. */
 export function restorePost(context: Context, id: string): Promise<void> {
-  const venueStands = sql`(select ${venues.removedAt} is null from ${venues} where ${atVenue})`;
-  return setStatus(
-    context,
-    and(eq(posts.id, id), eq(posts.status, 'hidden'), venueStands),
-    'published',
-  );
+  return transact(context, async (tx) => {
+    const places = await tx.db
+      .update(posts)
+      .set({ status: 'published', lat: venues.lat, lng: venues.lng, cell: venues.cell })
+      .from(venues)
+      .where(and(eq(posts.id, id), eq(posts.status, 'hidden'), atVenue, isListed))
+      .returning(postPlaceColumns);
+    announcePosts(tx, 'shown', places);
+  });
 }
 
 /** The emptied row stays, to count towards the hourly limit and to answer a late retry. */

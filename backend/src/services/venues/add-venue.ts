@@ -4,19 +4,19 @@ import type { Context } from '../../context';
 import { venues } from '../../db/schema/venues';
 import { newId } from '../ids';
 import type { Actor } from '../people/actor';
-import { enforceRollingLimit, type RollingLimit } from '../rolling-limit';
+import { defineRollingLimit } from '../rolling-limit';
 import { transact } from '../transact';
 import { findSameVenues, lockVenueList } from './find-venue';
 import { describePlace, type Place } from './place';
 import { venueColumns } from './venue-columns';
 
-const DAILY_VENUES: RollingLimit = {
+const enforceDailyLimit = defineRollingLimit({
   owner: venues.addedBy,
   time: venues.createdAt,
   limit: VENUES_PER_DAY,
   windowMs: DAY_MS,
   message: `You can add ${VENUES_PER_DAY} venues a day. Try again later.`,
-};
+});
 
 export function venueFields(input: VenueInput): Place & Pick<Venue, 'address' | 'category'> {
   return {
@@ -33,7 +33,7 @@ export function addVenue(context: Context, viewer: Actor, input: VenueInput): Pr
     await lockVenueList(tx);
     const [listed] = await findSameVenues(tx, fields);
     if (listed) return listed;
-    await enforceRollingLimit(tx, DAILY_VENUES, viewer.id);
+    await enforceDailyLimit(tx, viewer.id);
     const [added] = await tx.db
       .insert(venues)
       .values({

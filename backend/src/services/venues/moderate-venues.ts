@@ -1,5 +1,5 @@
 import type { Venue, VenueInput } from '@nightlife/contract/schemas/venue';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
 import { radarVenues } from '../../db/schema/relationships';
@@ -11,6 +11,7 @@ import { cellOf } from '../geo/grid';
 import { recordAction } from '../moderation/record-action';
 import { cancelPartiesAt } from '../parties/cancel-party';
 import { relistPartiesAt } from '../parties/listing-times';
+import { isPublished } from '../posts/post-rows';
 import { announcePosts, recentPlaces } from '../posts/post-signals';
 import { hidePostsAt } from '../posts/post-status';
 import { announceRadars } from '../radar/radar-changes';
@@ -64,10 +65,10 @@ export async function followVenueChange(
   venue: Pick<Venue, 'id' | 'lat' | 'lng'>,
 ): Promise<void> {
   const { id, lat, lng } = venue;
-  const isThere: SQL = eq(posts.venueId, id);
+  const isThere = eq(posts.venueId, id);
   const before = await recentPlaces(tx, isThere);
   const place = { lat, lng, cell: cellOf(venue) };
-  await tx.db.update(posts).set(place).where(isThere);
+  await tx.db.update(posts).set(place).where(and(isThere, isPublished));
   announcePosts(tx, 'edited', [...before, ...before.map((post) => ({ ...post, ...place }))]);
 }
 
