@@ -25,10 +25,17 @@ describe('cities', () => {
     expect((await person.call('GET /cities', { query: { q } })).items[0]!.name).toBe(name);
   });
 
-  test('a point names its city, not its district', async () => {
-    const { items } = await person.call('GET /cities', { query: { lat: 52.5, lng: 13.403 } });
-    expect(items).toMatchObject([{ name: 'Berlin', country: 'DE' }]);
-  });
+  test.each([
+    ['Berlin', 52.5, 13.403],
+    ['London', 51.5285, -0.1257],
+    ['Potsdam', 52.4, 13.06],
+  ])(
+    'a point in %s names that city, not a district or a larger neighbour',
+    async (name, lat, lng) => {
+      const { items } = await person.call('GET /cities', { query: { lat, lng } });
+      expect(items).toMatchObject([{ name }]);
+    },
+  );
 });
 
 describe('adding a venue', () => {

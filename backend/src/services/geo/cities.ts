@@ -21,6 +21,7 @@ interface Gazetteer {
   names: string[];
   searchNames: string[];
   countries: string[];
+  populations: Uint32Array;
   lats: Float64Array;
   lngs: Float64Array;
   southToNorth: Uint32Array;
@@ -29,6 +30,9 @@ interface Gazetteer {
 /** Districts of a city, and places where nobody lives any more. */
 const NOT_CITIES = new Set(['PPLX', 'PPLH', 'PPLQ', 'PPLW', 'PPLCH']);
 const MAX_MATCHES = 30;
+
+/** A place this close to the centre of a metropolis this many times its size is a part of it. */
+const METROPOLIS = { population: 1_000_000, reachM: 10_000, timesLarger: 10 };
 
 let loaded: Gazetteer | undefined;
 
@@ -47,6 +51,7 @@ function gazetteer(): Gazetteer {
     names: places.map((place) => place.name),
     searchNames: places.map((place) => foldText(place.name)),
     countries: places.map((place) => place.country),
+    populations: Uint32Array.from(places, (place) => place.population),
     lats,
     lngs: Float64Array.from(places, (place) => place.loc.coordinates[0]),
     southToNorth: Uint32Array.from(places.keys()).sort((a, b) => lats[a]! - lats[b]!),
@@ -76,7 +81,7 @@ export function searchCities(text: string): City[] {
   return [...best, ...containing].slice(0, MAX_MATCHES).map(cityAt);
 }
 
-export function nearestCity(point: Point): City {
+function nearestPlace(point: Point): number {
   const { lats, lngs, southToNorth } = gazetteer();
   let [start, end] = [0, southToNorth.length];
   while (start < end) {
@@ -98,6 +103,19 @@ export function nearestCity(point: Point): City {
   for (let step = 0; ; step++) {
     const north = visit(southToNorth[start + step]);
     const south = visit(southToNorth[start - step - 1]);
-    if (!north && !south) return cityAt(best.index);
+    if (!north && !south) return best.index;
   }
+}
+
+/** The list has boroughs such as Camden Town among its cities; those count as their metropolis. */
+export function nearestCity(point: Point): City {
+  const { populations } = gazetteer();
+  const index = nearestPlace(point);
+  const place = cityAt(index);
+  const minimum = Math.max(METROPOLIS.population, populations[index]! * METROPOLIS.timesLarger);
+  for (let larger = 0; populations[larger]! >= minimum; larger++) {
+    const city = cityAt(larger);
+    if (city.country === place.country && distanceM(city, place) <= METROPOLIS.reachM) return city;
+  }
+  return place;
 }
