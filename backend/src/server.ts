@@ -21,6 +21,8 @@ import { clearDeliveredMarkers, repairLostEvents } from './services/live/deliver
 import { repeat } from './services/repeat';
 
 const SHUTDOWN_GRACE_MS = 20_000;
+/** After an outage every client reconnects at once, and Node's default of 511 turns many away. */
+const ACCEPT_BACKLOG = 8192;
 
 export interface ServerOptions {
   /** Added to the product's own, such as the demo night. */
@@ -41,7 +43,7 @@ export interface RunningServer {
 
 async function listen(app: FastifyInstance, config: Config): Promise<string> {
   const { HOST: host, PORT: port } = config;
-  await app.listen({ host, port }).catch((error: unknown) => {
+  await app.listen({ host, port, backlog: ACCEPT_BACKLOG }).catch((error: unknown) => {
     const code = errorCode(error);
     if (!code?.startsWith('E')) throw error;
     throw new OperatorError(`Cannot listen on ${host}:${port} (${code}). Check HOST and PORT.`);
