@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
   },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
 });
