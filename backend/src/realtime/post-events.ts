@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { FEED_WINDOW_MS } from '@nightlife/contract/limits';
 import type { Context } from '../context';
 import { readChangedPosts, readHeldPosts, type HeldPost } from '../services/feed/held-posts';
@@ -28,7 +29,7 @@ function mayHaveSeen(viewer: ViewerState, place: PostPlace): boolean {
 export class PostEvents {
   private queue: Promise<void> = Promise.resolve();
   private readonly likedPostIds = new Set<string>();
-  private likeTimer: NodeJS.Timeout | undefined;
+  private isSendingLikes = false;
   private isStopped = false;
 
   constructor(
@@ -41,13 +42,12 @@ export class PostEvents {
     );
     likeChanged.listen(context, ({ postId }) => {
       this.likedPostIds.add(postId);
-      if (!this.likeTimer) this.flushLikes();
+      if (!this.isSendingLikes) void this.sendLikes();
     });
   }
 
   async stop(): Promise<void> {
     this.isStopped = true;
-    clearTimeout(this.likeTimer);
     await this.queue;
   }
 
@@ -59,14 +59,20 @@ export class PostEvents {
     });
   }
 
-  /** The first like goes out at once, and those behind it when the interval is over. */
-  private flushLikes(): void {
-    const ids = [...this.likedPostIds];
-    this.likedPostIds.clear();
-    this.likeTimer = undefined;
-    if (ids.length === 0) return;
-    this.likeTimer = setTimeout(() => this.flushLikes(), LIKE_INTERVAL_MS).unref();
-    this.inTurn(() => this.sendLikeCounts(ids));
+  /**
+   * The first like goes out at once. The pause starts when a batch is out, so a busy server sends
+   * counts less often rather than falling behind with everything else.
+   */
+  private async sendLikes(): Promise<void> {
+    this.isSendingLikes = true;
+    while (this.likedPostIds.size > 0) {
+      const ids = [...this.likedPostIds];
+      this.likedPostIds.clear();
+      this.inTurn(() => this.sendLikeCounts(ids));
+      await this.queue;
+      await pause(LIKE_INTERVAL_MS, undefined, { ref: false });
+    }
+    this.isSendingLikes = false;
   }
 
   private isInFeeds(post: PostPlace): boolean {

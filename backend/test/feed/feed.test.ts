@@ -175,6 +175,21 @@ describe('hot right now', () => {
     expect(await strip(localView(newTown()))).toEqual([]);
   });
 
+  test("on the Radar, rests on friends' posts and watched venues", async () => {
+    const town = newTown();
+    const friend = await server.signUp();
+    const watched = await addVenue(author, town, 'Watched');
+    const visited = await addVenue(author, town, 'Visited');
+    await befriend(reader, friend);
+    await reader.put(`/radar/venue/${watched.id}`);
+    await post(author, watched, { occupancy: 'packed' });
+    await post(author, visited);
+    const params = await post(friend, visited);
+    expect(await strip(localView(town, true))).toEqual(['Watched 1', 'Visited 1']);
+    await friend.call('DELETE /posts/:id', { params });
+    expect(await strip({ scope: 'global', radar: true })).toEqual(['Watched 1']);
+  });
+
   test('keeps the ten hottest, and a new post lifts a venue into them at once', async () => {
     const town = newTown();
     const venues = [];

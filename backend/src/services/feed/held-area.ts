@@ -21,6 +21,7 @@ export class HeldArea {
   readonly posts: HeldPost[] = [];
   readonly byId = new Map<string, HeldPost>();
   readonly byVenue = new Map<string, HeldVenue>();
+  readonly byAuthor = new Map<string, HeldPost[]>();
   /** Anything older than this is in the database alone. Null if nothing is left out. */
   horizon: Ordered | null = null;
 
@@ -47,6 +48,7 @@ export class HeldArea {
     const posts = this.byVenue.get(post.venueId)?.posts ?? [];
     posts.push(post);
     this.byVenue.set(post.venueId, { posts, heatCeiling: Infinity });
+    this.byAuthor.set(post.authorId, [...(this.byAuthor.get(post.authorId) ?? []), post]);
   }
 
   remove(id: string): void {
@@ -57,6 +59,9 @@ export class HeldArea {
     const { posts } = this.byVenue.get(post.venueId)!;
     posts.splice(posts.indexOf(post), 1);
     if (posts.length === 0) this.byVenue.delete(post.venueId);
+    const others = this.byAuthor.get(post.authorId)!.filter((other) => other !== post);
+    if (others.length > 0) this.byAuthor.set(post.authorId, others);
+    else this.byAuthor.delete(post.authorId);
   }
 
   /** Lets the oldest post go for as long as `isSpare` says so. */

@@ -6,8 +6,8 @@ import type { Context } from '../../context';
 import type { Page } from '../cursor';
 import type { Actor } from '../people/actor';
 import { maySee } from '../visibility/policy';
-import { viewerStates } from '../visibility/viewer-state';
-import { newestFirst } from './held-area';
+import { viewerStates, type ViewerState } from '../visibility/viewer-state';
+import { newestFirst, type HeldArea, type HeldVenue } from './held-area';
 import type { HeldPost } from './held-posts';
 import { recentPosts } from './recent-posts';
 import { areasOf, toView, viewHolds } from './view';
@@ -59,6 +59,15 @@ function heatCeiling(posts: HeldPost[], nowMs: number): number {
   return levels / (levels / TOP_LEVEL + DOUBT);
 }
 
+/** The watched venues, and those that friends posted from. */
+function venuesOnRadar(area: HeldArea, { friends, radarVenues }: ViewerState): HeldVenue[] {
+  const ids = new Set(radarVenues);
+  for (const friend of friends) {
+    for (const post of area.byAuthor.get(friend) ?? []) ids.add(post.venueId);
+  }
+  return [...ids].flatMap((id) => area.byVenue.get(id) ?? []);
+}
+
 function toHotVenue({ latest: { post }, peopleCount }: Candidate): HotVenue {
   const { venue, occupancy, photoKey, taggedAt } = post;
   return { venue, occupancy, peopleCount, photoKey, latestAt: taggedAt };
@@ -81,7 +90,7 @@ export async function listHotVenues(
 
   const hottest: Candidate[] = [];
   for (const area of areas) {
-    for (const venue of area.byVenue.values()) {
+    for (const venue of view.radar ? venuesOnRadar(area, state) : area.byVenue.values()) {
       // A world has thousands of venues, and few of them stand a chance.
       const heatToBeat = hottest[STRIP_LENGTH - 1]?.heat ?? 0;
       if (venue.heatCeiling <= heatToBeat || !venue.posts.some(counts)) continue;

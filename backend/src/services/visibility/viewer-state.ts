@@ -1,5 +1,4 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { defineExactCache } from '../exact-cache';
 import { defineSignal } from '../live/signals';
@@ -53,8 +52,3 @@ export const viewerStates = defineExactCache<string, ViewerState>({
     viewerChanged.listen(context, (userIds) => userIds.forEach(cache.drop));
   },
 });
-
-/** Those who get no event and no notification about this user. */
-export async function blockedWith(context: Context, userId: string): Promise<ReadonlySet<string>> {
-  return (await viewerStates.get(context, userId)).blocked;
-}
