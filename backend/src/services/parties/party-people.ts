@@ -1,23 +1,25 @@
 import type { PartyHost } from '@nightlife/contract/schemas/party';
 import type { RelatedPerson } from '@nightlife/contract/schemas/person';
-import { and, desc, eq, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { partyHosts, rsvps } from '../../db/schema/parties';
 import { friendships } from '../../db/schema/relationships';
 import { users } from '../../db/schema/users';
 import { friendshipWith, viewerFriendship } from '../people/friendship-column';
 import { personColumns } from '../people/person-columns';
+import { friendIds } from '../radar/radar-members';
 import { personVisibleTo } from '../visibility/policy';
 
 const ATTENDEES_SHOWN = 12;
+/** Leaves room for those whom the viewer cannot see. */
+const ATTENDEES_READ = 3 * ATTENDEES_SHOWN;
 
-/** Invitations are left out, except for a host and for the person invited. */
-export async function listHosts(
-  context: Context,
-  viewerId: string,
-  partyId: string,
-): Promise<PartyHost[]> {
-  const hosts = await context.db
+const viewer = sql.placeholder('viewerId');
+const party = sql.placeholder('partyId');
+
+const selectHosts = prepared((db) =>
+  db
     .select({
       person: personColumns,
       role: partyHosts.role,
@@ -25,41 +27,38 @@ export async function listHosts(
     })
     .from(partyHosts)
     .innerJoin(users, eq(users.id, partyHosts.userId))
-    .where(and(eq(partyHosts.partyId, partyId), personVisibleTo(viewerId)))
-    .orderBy(partyHosts.acceptedAt, users.username);
+    .where(and(eq(partyHosts.partyId, party), personVisibleTo(viewer)))
+    .orderBy(partyHosts.acceptedAt, users.username),
+);
+
+/** Invitations are left out, except for a host and for the person invited. */
+export async function listHosts(context: Context, viewerId: string, partyId: string): Promise<PartyHost[]> {
+  const hosts = await selectHosts(context.db).execute({ viewerId, partyId });
   const viewerIsHost = hosts.some(({ person, accepted }) => accepted && person.id === viewerId);
   return hosts.filter(({ person, accepted }) => accepted || viewerIsHost || person.id === viewerId);
 }
 
-/** Friends and others are read apart, so that neither read sorts the whole guest list. */
-export async function listAttendees(
-  context: Context,
-  viewerId: string,
-  partyId: string,
-): Promise<RelatedPerson[]> {
-  const latestGoing = (where: SQL): Promise<RelatedPerson[]> =>
-    context.db
-      .select({ ...personColumns, friendship: friendshipWith(viewerId) })
-      .from(rsvps)
-      .innerJoin(users, eq(users.id, rsvps.userId))
-      .leftJoin(friendships, viewerFriendship(viewerId))
-      .where(
-        and(
-          eq(rsvps.partyId, partyId),
-          eq(rsvps.status, 'going'),
-          personVisibleTo(viewerId),
-          where,
-        ),
-      )
-      .orderBy(desc(rsvps.updatedAt))
-      .limit(ATTENDEES_SHOWN);
+const latestGoing = (where: SQL): SQL => sql`(
+  select ${rsvps.userId}, ${rsvps.updatedAt} from ${rsvps}
+  where ${rsvps.partyId} = ${party} and ${rsvps.status} = 'going' and ${where}
+  order by ${rsvps.updatedAt} desc limit ${sql.raw(String(ATTENDEES_READ))})`;
 
-  const friends = await latestGoing(eq(friendships.state, 'friends'));
-  const others = await latestGoing(
-    notInArray(
-      rsvps.userId,
-      friends.map(({ id }) => id),
-    ),
-  );
-  return [...friends, ...others].slice(0, ATTENDEES_SHOWN);
+// Friends and others are picked apart, so that the whole guest list is never sorted.
+const selectAttendees = prepared((db) =>
+  db
+    .select({ ...personColumns, friendship: friendshipWith(viewer) })
+    .from(users)
+    .innerJoin(
+      sql`(${latestGoing(sql`${rsvps.userId} = any(array${friendIds(viewer)})`)}
+        union ${latestGoing(sql`true`)}) as picked`,
+      sql`picked.user_id = ${users.id}`,
+    )
+    .leftJoin(friendships, viewerFriendship(viewer))
+    .where(personVisibleTo(viewer))
+    .orderBy(desc(sql`${friendships.state} = 'friends' is true`), sql`picked.updated_at desc`)
+    .limit(ATTENDEES_SHOWN),
+);
+
+export function listAttendees(context: Context, viewerId: string, partyId: string): Promise<RelatedPerson[]> {
+  return selectAttendees(context.db).execute({ viewerId, partyId });
 }
