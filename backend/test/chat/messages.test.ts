@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_UNREAD_COUNT, MINUTE_MS } from '@nightlife/contract/limits';
 import { describe, expect, it } from 'vitest';
+import { saveProfile } from '../../src/services/account/me';
+import { createAccount } from '../../src/services/auth/accounts';
+import { addMember, lockPartyChat } from '../../src/services/chat/membership';
 import { sendMessage } from '../../src/services/chat/send-message';
 import { transact } from '../../src/services/transact';
 import {
@@ -199,6 +202,26 @@ describe('a party chat', () => {
       { id: regular.id, partiesInCommon: 2 },
     ]);
     expect(idsOf(items.slice(3)).sort()).toEqual([me.id, stranger.id].sort());
+  });
+
+  it('pages through members, each once', async () => {
+    const { party, host } = await partyWithGuests(server);
+    await transact(server.context, async (tx) => {
+      for (let n = 0; n < 50; n++) {
+        const guest = { id: await createAccount(tx, null) };
+        await saveProfile(tx, guest, {
+          displayName: `Guest ${n}`,
+          birthDate: '1990-01-01',
+          gender: 'man',
+        });
+        await addMember(tx, await lockPartyChat(tx, party.id), guest.id);
+      }
+    });
+    const path = `/conversations/${party.conversationId}/members`;
+    const first = (await host.get(path)).body;
+    const second = (await host.get(`${path}?cursor=${first.nextCursor}`)).body;
+    expect([first.items.length, second.items.length, second.nextCursor]).toEqual([50, 4, null]);
+    expect(new Set(idsOf([...first.items, ...second.items])).size).toBe(54);
   });
 
   it('hides a blocked person from history, counts, previews and quotes, both ways', async () => {

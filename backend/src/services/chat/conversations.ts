@@ -17,7 +17,7 @@ import { transact } from '../transact';
 import { findPinned } from './history';
 import { membershipOf } from './membership';
 import { messageVisibleTo } from './message-visibility';
-import { messageQuery, viewerPlaceholder } from './read-messages';
+import { firstRows, messageQuery, viewerPlaceholder } from './read-messages';
 import { NO_SEAT, peerIdOfViewer, requireSeat, viewerHasSeat } from './seat';
 import { writeAccessOf } from './write-access';
 
@@ -42,7 +42,7 @@ const unreadCount = sql<number>`(select count(*) from (
   select from ${messages}
   where ${shownInThisChat} and ${messages.seq} > ${memberships.lastReadSeq}
     and (${messages.isNotice} or ${messages.senderId} <> ${viewerPlaceholder})
-  order by ${messages.seq} desc limit ${sql.raw(String(MAX_UNREAD_COUNT))}) as unread)`;
+  order by ${messages.seq} desc limit ${firstRows(MAX_UNREAD_COUNT)}) as unread)`;
 
 const selectByIds = messageQuery({
   where: [sql`${messages.id} = any(${sql.placeholder('ids')})`],

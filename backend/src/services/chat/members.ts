@@ -1,9 +1,10 @@
+import type { HostRole } from '@nightlife/contract/enums';
 import type { ChatMember } from '@nightlife/contract/schemas/chat';
 import type { List } from '@nightlife/contract/schemas/common';
-import { and, desc, eq, ne, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { conversations, memberships } from '../../db/schema/chat';
 import { parties, partyHosts, rsvps } from '../../db/schema/parties';
 import { friendships } from '../../db/schema/relationships';
@@ -14,9 +15,11 @@ import { emitToUsers } from '../live/events';
 import type { Actor } from '../people/actor';
 import { friendshipWith, viewerFriendship } from '../people/friendship-column';
 import { personColumns } from '../people/person-columns';
+import { friendIds } from '../radar/radar-members';
 import { transact } from '../transact';
 import { personVisibleTo } from '../visibility/policy';
 import { membershipOf } from './membership';
+import { viewerPlaceholder } from './read-messages';
 import { memberIsHost, requireSeat } from './seat';
 
 const PAGE_SIZE = 50;
@@ -25,71 +28,76 @@ const PARTIES_COMPARED = 50;
 
 const memberCursor = z.tuple([z.int32(), z.int32(), z.guid()]);
 
+const party = sql.placeholder('partyId');
+
+/** One JSON object from user id to count, which each member then looks up with no join. */
+const sharedParties = sql`(select jsonb_object_agg(user_id, total) from (
+  select ${rsvps.userId}, count(*) as total from ${rsvps}
+  where ${rsvps.status} = 'going' and ${rsvps.userId} <> ${viewerPlaceholder}
+    and ${rsvps.partyId} = any(array(
+      select ${parties.id} from ${rsvps} join ${parties} on ${parties.id} = ${rsvps.partyId}
+      where ${rsvps.userId} = ${viewerPlaceholder} and ${rsvps.status} = 'going'
+        and ${parties.status} = 'published' and ${parties.id} is distinct from ${party}
+      order by ${rsvps.updatedAt} desc limit ${sql.raw(String(PARTIES_COMPARED))}))
+  group by 1) as shared)`;
+
+/** Ranks bare ids, so that only one page of people is ever joined. */
+const ranked = sql`(
+  select ${memberships.userId}, ${memberships.silenced},
+    case when ${memberships.userId} in (select ${partyHosts.userId} from ${partyHosts}
+        where ${partyHosts.partyId} = ${party} and ${partyHosts.acceptedAt} is not null) then 2
+      when ${memberships.userId} in ${friendIds(viewerPlaceholder)} then 1 else 0 end as tier,
+    coalesce((${sharedParties} ->> ${memberships.userId}::text)::int, 0) as in_common
+  from ${memberships}
+  where ${memberships.conversationId} = ${sql.placeholder('conversationId')} and ${memberships.active}
+  order by tier desc, in_common desc, user_id desc offset 0) as ranked`;
+
+const selectMembers = prepared((db) => {
+  const shown = db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(sql`${users.id} = ranked.user_id`, personVisibleTo(viewerPlaceholder)));
+  const { placeholder } = sql;
+  const page = sql`(select * from ${ranked}
+    where (tier, in_common, user_id)
+        < (${placeholder('tier')}, ${placeholder('inCommon')}, ${placeholder('userId')})
+      and ${shown} is not distinct from user_id
+    order by tier desc, in_common desc, user_id desc
+    limit ${sql.raw(String(PAGE_SIZE + 1))}) as page`;
+  return db
+    .select({
+      ...personColumns,
+      friendship: friendshipWith(viewerPlaceholder),
+      role: sql<HostRole | null>`case when page.tier = 2 then (select ${partyHosts.role}
+        from ${partyHosts} where ${partyHosts.partyId} = ${party} and ${partyHosts.userId} = ${users.id}) end`,
+      silenced: sql<boolean>`page.silenced`,
+      partiesInCommon: sql<number>`page.in_common`,
+      tier: sql<number>`page.tier`,
+    })
+    .from(users)
+    .innerJoin(page, sql`page.user_id = ${users.id}`)
+    .leftJoin(friendships, viewerFriendship(viewerPlaceholder))
+    .orderBy(sql`page.tier desc, page.in_common desc, page.user_id desc`);
+});
+
+const ABOVE_HOSTS = 3;
+
 export async function listMembers(
   context: Context,
   viewer: Actor,
   conversationId: string,
   cursor: string | undefined,
 ): Promise<List<ChatMember>> {
-  const { db } = context;
   const seat = await requireSeat(context, viewer.id, conversationId);
-  const mine = alias(rsvps, 'mine');
-  const myOtherParties = db
-    .select({ id: mine.partyId })
-    .from(mine)
-    .innerJoin(parties, and(eq(parties.id, mine.partyId), eq(parties.status, 'published')))
-    .where(
-      and(
-        eq(mine.userId, viewer.id),
-        eq(mine.status, 'going'),
-        seat.party ? ne(mine.partyId, seat.party.id) : undefined,
-      ),
-    )
-    .orderBy(desc(mine.updatedAt))
-    .limit(PARTIES_COMPARED);
-  const shared = db
-    .select({ userId: rsvps.userId, total: sql<number>`count(*)`.as('total') })
-    .from(rsvps)
-    .where(
-      and(
-        sql`${rsvps.partyId} = any(array(${myOtherParties}))`,
-        eq(rsvps.status, 'going'),
-        ne(rsvps.userId, viewer.id),
-      ),
-    )
-    .groupBy(rsvps.userId)
-    .as('shared');
-
-  const partiesInCommon = sql<number>`coalesce(${shared.total}, 0)`;
-  const tier = sql<number>`case when ${partyHosts.role} is not null then 2
-    when ${friendships.state} = 'friends' then 1 else 0 end`;
-  const after = decodeCursor(cursor, memberCursor);
-  const rows = await db
-    .select({
-      ...personColumns,
-      friendship: friendshipWith(viewer.id),
-      role: partyHosts.role,
-      silenced: memberships.silenced,
-      partiesInCommon,
-      tier,
-    })
-    .from(memberships)
-    .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .leftJoin(partyHosts, memberIsHost)
-    .leftJoin(friendships, viewerFriendship(viewer.id))
-    .leftJoin(shared, eq(shared.userId, users.id))
-    .where(
-      and(
-        eq(memberships.conversationId, conversationId),
-        eq(memberships.active, true),
-        personVisibleTo(viewer.id),
-        after &&
-          sql`(${tier}, ${partiesInCommon}, ${users.id}) < (${after[0]}, ${after[1]}, ${after[2]})`,
-      ),
-    )
-    .orderBy(desc(tier), desc(partiesInCommon), desc(users.id))
-    .limit(PAGE_SIZE + 1);
+  const [tier, inCommon, userId] = decodeCursor(cursor, memberCursor) ?? [ABOVE_HOSTS, 0, null];
+  const rows = await selectMembers(context.db).execute({
+    viewerId: viewer.id,
+    conversationId,
+    partyId: seat.party?.id ?? null,
+    tier,
+    inCommon,
+    userId,
+  });
 
   const page = toPage(rows, PAGE_SIZE, (row) => [row.tier, row.partiesInCommon, row.id]);
   const items = page.items.map(({ tier, silenced, ...member }) => ({

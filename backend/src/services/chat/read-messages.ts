@@ -1,5 +1,5 @@
 import type { Message } from '@nightlife/contract/schemas/chat';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
@@ -57,6 +57,14 @@ function toMessage({ stored, isVisible, ...joined }: MessageRow): Message {
   };
 }
 
+/**
+ * A limit that the planner cannot see, so it picks the plan that yields first rows soonest. Shown
+ * the number, it plans for the average chat, which is short, and sorts the whole of a long one.
+ */
+export function firstRows(count: number): SQL {
+  return sql.raw(`(select ${count})`);
+}
+
 interface MessageSelection {
   where: (SQL | undefined)[];
   orderBy?: SQL;
@@ -83,7 +91,8 @@ export function messageQuery({ where, orderBy, limit }: MessageSelection): Messa
       .leftJoin(users, eq(users.id, messages.senderId))
       .where(and(...where))
       .orderBy(...(orderBy ? [orderBy] : []))
-      .limit(limit),
+      // Drizzle writes any SQL as a limit, though its types name only placeholders.
+      .limit(limit > 1 ? (firstRows(limit) as unknown as Placeholder) : limit),
   );
   return async (context, values) => (await statement(context.db).execute(values)).map(toMessage);
 }

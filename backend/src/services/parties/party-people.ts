@@ -32,7 +32,11 @@ const selectHosts = prepared((db) =>
 );
 
 /** Invitations are left out, except for a host and for the person invited. */
-export async function listHosts(context: Context, viewerId: string, partyId: string): Promise<PartyHost[]> {
+export async function listHosts(
+  context: Context,
+  viewerId: string,
+  partyId: string,
+): Promise<PartyHost[]> {
   const hosts = await selectHosts(context.db).execute({ viewerId, partyId });
   const viewerIsHost = hosts.some(({ person, accepted }) => accepted && person.id === viewerId);
   return hosts.filter(({ person, accepted }) => accepted || viewerIsHost || person.id === viewerId);
@@ -59,6 +63,10 @@ const selectAttendees = prepared((db) =>
     .limit(ATTENDEES_SHOWN),
 );
 
-export function listAttendees(context: Context, viewerId: string, partyId: string): Promise<RelatedPerson[]> {
+export function listAttendees(
+  context: Context,
+  viewerId: string,
+  partyId: string,
+): Promise<RelatedPerson[]> {
   return selectAttendees(context.db).execute({ viewerId, partyId });
 }
