@@ -1,6 +1,5 @@
 import type { DevicePlatform } from '@nightlife/contract/enums';
 import type { AppNotification } from '@nightlife/contract/schemas/notification';
-import type { Logger } from 'pino';
 import { z } from 'zod';
 
 /** One notification for one person. */
@@ -17,12 +16,10 @@ export const pushOutcome = z.object({
   /** Tokens that will never work again. The server forgets them. */
   unregistered: z.array(z.string()),
 });
-export type PushOutcome = z.infer<typeof pushOutcome>;
+type PushOutcome = z.infer<typeof pushOutcome>;
 
+/** What the default export of `PUSH_MODULE` returns, given `{ log }`. */
 export interface PushSender {
   /** Throwing means "try again later", so the same push can arrive twice. */
   send(push: Push): Promise<PushOutcome>;
 }
-
-/** The default export of the module that `PUSH_MODULE` names. */
-export type CreatePushSender = (tools: { log: Logger }) => PushSender | Promise<PushSender>;

@@ -13,7 +13,7 @@ import { peopleWhoCannotSee } from './message-visibility';
 import { refreshMessagesOf, renumberMessages } from './renumber-messages';
 import { findSeatedMessage } from './seat';
 
-export const NO_SUCH_MESSAGE = 'This message is no longer there.';
+const NO_SUCH_MESSAGE = 'This message is no longer there.';
 
 const NO_CONTENT = { body: null, photoKey: null, replyToId: null, quotedPostId: null };
 

@@ -9,7 +9,7 @@ import { notifications } from '../../db/schema/notifications';
 import { messageVisibleTo } from '../chat/message-visibility';
 import { defineTask } from '../jobs/job';
 
-export const KEPT_MS = DAY_MS;
+const KEPT_MS = DAY_MS;
 const SHOWN_ON_CONNECT = 20;
 
 export const notificationColumns = {
