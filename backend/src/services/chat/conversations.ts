@@ -4,6 +4,7 @@ import type { List } from '@nightlife/contract/schemas/common';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
+import { firstRows } from '../../db/first-rows';
 import { prepared } from '../../db/prepared';
 import { conversations, memberships, messages } from '../../db/schema/chat';
 import { parties } from '../../db/schema/parties';
@@ -17,7 +18,7 @@ import { transact } from '../transact';
 import { findPinned } from './history';
 import { membershipOf } from './membership';
 import { messageVisibleTo } from './message-visibility';
-import { firstRows, messageQuery, viewerPlaceholder } from './read-messages';
+import { messageQuery, viewerPlaceholder } from './read-messages';
 import { NO_SEAT, peerIdOfViewer, requireSeat, viewerHasSeat } from './seat';
 import { writeAccessOf } from './write-access';
 

@@ -2,6 +2,7 @@ import type { Message } from '@nightlife/contract/schemas/chat';
 import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
+import { firstRows } from '../../db/first-rows';
 import { prepared } from '../../db/prepared';
 import { messages } from '../../db/schema/chat';
 import { posts } from '../../db/schema/posts';
@@ -55,14 +56,6 @@ function toMessage({ stored, isVisible, ...joined }: MessageRow): Message {
     replyTo: null,
     quotedPost: null,
   };
-}
-
-/**
- * A limit that the planner cannot see, so it picks the plan that yields first rows soonest. Shown
- * the number, it plans for the average chat, which is short, and sorts the whole of a long one.
- */
-export function firstRows(count: number): SQL {
-  return sql.raw(`(select ${count})`);
 }
 
 interface MessageSelection {

@@ -2,6 +2,7 @@ import type { PartyHost } from '@nightlife/contract/schemas/party';
 import type { RelatedPerson } from '@nightlife/contract/schemas/person';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { firstRows } from '../../db/first-rows';
 import { prepared } from '../../db/prepared';
 import { partyHosts, rsvps } from '../../db/schema/parties';
 import { friendships } from '../../db/schema/relationships';
@@ -45,7 +46,7 @@ export async function listHosts(
 const latestGoing = (where: SQL): SQL => sql`(
   select ${rsvps.userId}, ${rsvps.updatedAt} from ${rsvps}
   where ${rsvps.partyId} = ${party} and ${rsvps.status} = 'going' and ${where}
-  order by ${rsvps.updatedAt} desc limit ${sql.raw(String(ATTENDEES_READ))})`;
+  order by ${rsvps.updatedAt} desc limit ${firstRows(ATTENDEES_READ)})`;
 
 // Friends and others are picked apart, so that the whole guest list is never sorted.
 const selectAttendees = prepared((db) =>
