@@ -1,5 +1,6 @@
 import { PAYMENT_RESULTS } from '@nightlife/contract/enums';
 import { HOUR_MS, MINUTE_MS } from '@nightlife/contract/limits';
+import type { Order } from '@nightlife/contract/schemas/order';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
@@ -20,7 +21,7 @@ type RefundFault = 'none' | 'refused' | 'reply lost';
 
 /** One party's night. The provider's webhooks pile up, to be delivered late, twice or never. */
 class Night {
-  readonly placed: { id: string }[] = [];
+  readonly placed: Order[] = [];
   readonly webhooks: WebhookRequest[] = [];
   readonly refundCalls: RefundRequest[] = [];
   refundFault: RefundFault = 'none';
@@ -40,7 +41,9 @@ class Night {
     const order = this.placed.at(-1 - (age % this.placed.length));
     if (!order) return;
     this.webhooks.push(await finishSession(server.context, order.id, result));
-    if (isDelivered) await this.deliver(0);
+    // Look-ups end an hour after the hold, so a payment made near or past that needs its webhook.
+    const isVeryLate = server.now().getTime() > Date.parse(order.createdAt) + HOUR_MS / 2;
+    if (isDelivered || isVeryLate) await this.deliver(0);
   }
 
   async deliver(age: number) {

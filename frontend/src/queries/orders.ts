@@ -27,10 +27,13 @@ const wallet = infiniteQueryOptions({
 });
 
 function withOrder(list: Pages<Order>, order: Order): Pages<Order> {
-  const isListed = itemsOf(list).some(({ id }) => id === order.id);
+  const known = itemsOf(list);
+  // An order that is older than all of these belongs to a page that is not loaded.
+  const isNew =
+    known.every(({ id }) => id !== order.id) && (known.at(-1)?.createdAt ?? '') <= order.createdAt;
   const pages = list.pages.map((page, index) => {
     const items = page.items.map((listed) => (listed.id === order.id ? order : listed));
-    return { ...page, items: isListed || index > 0 ? items : [order, ...items] };
+    return { ...page, items: isNew && index === 0 ? [order, ...items] : items };
   });
   return { ...list, pages };
 }

@@ -9,6 +9,7 @@ import { Chip, ChipRow } from '../ui/Chip';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
 import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 import { itemLabel, priceLabel, statusBadge, timesLabel } from './order-labels';
 
 export function OrderRow({ order }: { order: Order }): ReactElement {
@@ -21,9 +22,9 @@ export function OrderRow({ order }: { order: Order }): ReactElement {
         trailing={order.qrCode ? <Icon name="qr-code" size={28} color={colors.text} /> : undefined}
         onPress={() => navigation.navigate('Order', { orderId: order.id })}
       >
+        <Text color={colors.textSoft}>{itemLabel(order)}</Text>
         <ChipRow style={styles.facts}>
           <Badge {...statusBadge(order)} />
-          <Chip label={itemLabel(order)} />
           <Chip label={priceLabel(order.totalMinor, order.currency)} />
         </ChipRow>
       </Row>
