@@ -10,7 +10,11 @@ import type { TestServer } from './server';
 type Chat = Pick<Party, 'conversationId'>;
 
 /** Starts in an hour and lasts five, unless `fields` say otherwise. */
-export function partyInput(server: TestServer, venueId: string, fields: Partial<PartyInput> = {}) {
+export function partyInput(
+  server: Pick<TestServer, 'now'>,
+  venueId: string,
+  fields: Partial<PartyInput> = {},
+) {
   const inHours = (hours: number) => new Date(+server.now() + hours * HOUR_MS).toISOString();
   return {
     clientId: randomUUID(),
@@ -25,7 +29,7 @@ export function partyInput(server: TestServer, venueId: string, fields: Partial<
 }
 
 export async function throwParty(
-  server: TestServer,
+  server: Pick<TestServer, 'now'>,
   host: Person,
   fields: Partial<PartyInput> = {},
 ) {

@@ -19,7 +19,7 @@ export const OFFERS = {
 };
 
 /** An owner and one of everything that can be owned. Each thing is made when first asked for. */
-export function createScene(server: TestServer) {
+export function createScene(server: Pick<TestServer, 'context' | 'nobody' | 'now' | 'signUp'>) {
   const owner = once(() => server.signUp());
   const other = once(() => server.signUp());
   const venue = once(async () => addVenue(await owner(), { lat: 48.2, lng: 16.37 }));
