@@ -22,13 +22,22 @@ export interface Database {
 // count() and sum() give bigints, which `pg` would hand over as strings.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
+const SESSION_SETTINGS = `
+  set timezone = 'UTC';
+  set jit = off;
+  set tcp_keepalives_idle = 10;
+  set tcp_keepalives_interval = 5;
+  set tcp_keepalives_count = 4`;
+
 function openServerPool(connectionString: string, max: number): Connections {
   const pool = new pg.Pool({
     connectionString,
     max,
     connectionTimeoutMillis: 30_000,
+    // Both ends probe, so that a vanished machine leaves no query hanging and no lock held.
     keepAlive: true,
-    onConnect: (client) => client.query("set timezone = 'UTC'; set jit = off"),
+    keepAliveInitialDelayMillis: 10_000,
+    onConnect: (client) => client.query(SESSION_SETTINGS),
   });
   return { pool, close: () => pool.end() };
 }

@@ -48,6 +48,8 @@ export class JobRunner {
   }
 
   async runTasksNow(): Promise<void> {
+    // A run that is under way would put off the one that is asked for here.
+    await Promise.all(this.running.values());
     await this.scheduleTasks(() => 0);
     await this.drain();
   }
