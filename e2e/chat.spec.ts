@@ -183,5 +183,5 @@ test('a stranger writes from a post, and photos and replies follow once answered
   const reply = bubble(page, 'Here now');
   await expect(reply.getByRole('img', { name: 'Sent' })).toBeVisible();
   await expect(reply).toContainText('Ten minutes');
-  await expect(reply.getByRole('img', { name: 'Photo' })).toHaveJSProperty('naturalWidth', 400);
+  await expect(reply.getByRole('img', { name: 'Photo' })).toHaveJSProperty('naturalHeight', 300);
 });

@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { flexShrink: 1, fontSize: 13 },
   // A fixed shape, so that nothing moves when the photo arrives.
-  photo: { width: '100%', aspectRatio: 1, marginTop: space.xs, borderRadius: radius.chip },
+  photo: { width: '100%', aspectRatio: 4 / 5, marginTop: space.xs, borderRadius: radius.chip },
   ending: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.sm },
   body: { flexShrink: 1, maxWidth: '100%', fontSize: 15 },
   footnote: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: 2 },
