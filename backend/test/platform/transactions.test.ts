@@ -10,7 +10,7 @@ import { eventsLost } from '../../src/services/live/signals';
 import { afterCommit, lockKey, transact } from '../../src/services/transact';
 import { useServer } from '../support/server';
 
-const work = vi.fn(async (_payload: string) => {});
+const work = vi.fn<(payload: string) => Promise<void>>(async () => {});
 const sweep = vi.fn(async () => {});
 const job = defineJob<string>('test-job', (_context, payload) => work(payload));
 const roomsOf = vi.fn(async (): Promise<string[]> => []);
