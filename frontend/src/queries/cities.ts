@@ -19,6 +19,7 @@ export function useCitySearch(search: string): UseQueryResult<City[]> {
 /** The name of the city that Local shows: the chosen one, or the one nearest the device. */
 export function useLocalCityName(): string | undefined {
   const chosen = useView((view) => view.city);
+  const isDenied = useDeviceLocation((location) => location.status === 'denied');
   const { key, centre } = useArea();
   const nearest = useQuery({
     queryKey: ['cities', 'nearest', key],
@@ -29,5 +30,6 @@ export function useLocalCityName(): string | undefined {
     enabled: centre !== null && !chosen,
     staleTime: Infinity,
   });
-  return chosen?.name ?? nearest.data ?? undefined;
+  if (chosen || isDenied) return chosen?.name;
+  return nearest.data ?? undefined;
 }

@@ -4,6 +4,7 @@ import type { FeedView, Post } from '@nightlife/contract/schemas/post';
 import {
   useInfiniteQuery,
   type InfiniteData,
+  type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { request } from '../services/api/request';
@@ -113,6 +114,9 @@ export function addToFeed(post: Post): void {
   }
 }
 
-onLiveEvent('radar.changed', () =>
-  refreshQueries({ queryKey: postKeys.feeds, predicate: ({ queryKey }) => !!queryKey.at(-1) }),
-);
+export function refreshRadarFeeds(): Promise<void> {
+  const predicate = ({ queryKey }: { queryKey: QueryKey }): boolean => queryKey.at(-1) === true;
+  return refreshQueries({ queryKey: postKeys.feeds, predicate });
+}
+
+onLiveEvent('radar.changed', refreshRadarFeeds);

@@ -10,7 +10,7 @@ import { useEffect } from 'react';
 import { request } from '../services/api/request';
 import { onLiveEvent } from '../services/connection/live-events';
 import { showError } from '../store/slices/overlays';
-import { postKeys } from './post-cache';
+import { refreshRadarFeeds } from './feed';
 import { patchQueries, queryClient, refreshQueries } from './query-client';
 import { watchRadar } from './watched';
 
@@ -66,10 +66,7 @@ function refreshRadar(): Promise<void> {
 
 /** Fetches again all that depends on whether this person or venue is on the Radar. */
 export async function afterRadarChange(targetId: string): Promise<void> {
-  void refreshQueries({
-    queryKey: postKeys.feeds,
-    predicate: ({ queryKey }) => queryKey.at(-1) === true,
-  });
+  void refreshRadarFeeds();
   await Promise.all([
     refreshRadar(),
     refreshQueries({ predicate: ({ queryKey }) => queryKey.includes(targetId) }),

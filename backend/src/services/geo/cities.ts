@@ -8,6 +8,8 @@ import {
 import type { City } from '@nightlife/contract/schemas/venue';
 import { foldText } from './fold-text';
 
+const countryNames = new Intl.DisplayNames('en', { type: 'region' });
+
 interface GeoNamesPlace {
   name: string;
   country: string;
@@ -61,7 +63,8 @@ function gazetteer(): Gazetteer {
 
 function cityAt(index: number): City {
   const { names, countries, lats, lngs } = gazetteer();
-  return { name: names[index]!, country: countries[index]!, lat: lats[index]!, lng: lngs[index]! };
+  const country = countryNames.of(countries[index]!) ?? '';
+  return { name: names[index]!, country, lat: lats[index]!, lng: lngs[index]! };
 }
 
 /** Names that start with the text, then names that contain it; the largest first in each. */

@@ -1,5 +1,5 @@
 import type { Post } from '@nightlife/contract/schemas/post';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Animated, Pressable, StyleSheet } from 'react-native';
 import { setLiked } from '../../queries/likes';
 import { haptic } from '../../services/haptics';
@@ -24,7 +24,6 @@ export function DoubleTapLike({ post, tap, children }: DoubleTapLikeProps): Reac
   const heart = useAnimatedValue(0);
   const isMotionReduced = useReducedMotion();
   const firstTap = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(firstTap.current), []);
 
   function like(): void {
     haptic('medium');

@@ -1,10 +1,10 @@
 import type { Post } from '@nightlife/contract/schemas/post';
-import { useIsFocused, useScrollToTop } from '@react-navigation/native';
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Animated, RefreshControl, StyleSheet, View } from 'react-native';
 import { useArea } from '../../queries/area';
-import { useFeed } from '../../queries/feed';
+import { reloadFeed, useFeed } from '../../queries/feed';
 import { useQueuedPosts, type QueuedPost } from '../../queries/post-outbox';
 import { useDeviceLocation } from '../../store/slices/location';
 import { useView } from '../../store/slices/view';
@@ -23,6 +23,7 @@ import { PostCard } from './PostCard';
 import { QueuedPostCard } from './QueuedPostCard';
 import { useHeldPosts } from './use-held-posts';
 import { TOP_ZONE, useReadingPosition } from './use-reading-position';
+import { useShowOwnPost } from './use-show-own-post';
 import { useSlideIn } from './use-slide-in';
 
 // The lead is a row, not a header. FlashList keeps the first visible row still: at the top that is
@@ -39,6 +40,9 @@ function rowsOf(queued: QueuedPost[], posts: Post[]): Row[] {
     ...posts.map((post): Row => ({ type: 'post', id: post.id, post })),
   ];
 }
+
+/** Back at the top, a longer feed than this starts afresh, so a night of reading costs no memory. */
+const MOST_POSTS_AT_TOP = 120;
 
 const keyOf = (row: Row): string => row.id;
 const typeOf = (row: Row): string => row.type;
@@ -81,6 +85,11 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
     if (isRefreshing) scrollToTop();
   }, [isRefreshing, scrollToTop]);
   useShowOwnPost(queued.at(-1)?.queuedAt ?? 0, scrollToTop);
+
+  const isOvergrown = isAtTop && posts.length > MOST_POSTS_AT_TOP;
+  useEffect(() => {
+    if (isOvergrown) void reloadFeed();
+  }, [isOvergrown]);
 
   function loadMore(): void {
     if (feed.hasNextPage && area.query) void feed.fetchNextPage({ cancelRefetch: false });
@@ -159,19 +168,6 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
       <NewPostsPill count={held} onPress={scrollToTop} />
     </View>
   );
-}
-
-/** Whoever comes back from the camera wants to see their post, wherever they had scrolled to. */
-function useShowOwnPost(lastQueuedAt: number, scrollToTop: () => void): void {
-  const isFocused = useIsFocused();
-  const seen = useRef({ queuedAt: lastQueuedAt, isShown: true });
-  useEffect(() => {
-    if (lastQueuedAt > seen.current.queuedAt)
-      seen.current = { queuedAt: lastQueuedAt, isShown: false };
-    if (!isFocused || seen.current.isShown) return;
-    seen.current.isShown = true;
-    scrollToTop();
-  }, [lastQueuedAt, isFocused, scrollToTop]);
 }
 
 const styles = StyleSheet.create({

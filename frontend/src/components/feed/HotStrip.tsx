@@ -9,9 +9,12 @@ import { alpha, colors, heat } from '../../theme/colors';
 import { GUTTER, radius, space } from '../../theme/layout';
 import { Photo } from '../ui/Photo';
 import { SectionBreak } from '../ui/SectionBreak';
+import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { useNow } from '../ui/use-now';
+
+const TILE_HEIGHT = 50;
 
 function HotTile({ venue, occupancy, peopleCount, photoKey }: HotVenue): ReactElement {
   const { t } = useTranslation();
@@ -45,10 +48,10 @@ function HotTile({ venue, occupancy, peopleCount, photoKey }: HotVenue): ReactEl
 export function HotStrip(): ReactElement | null {
   const { t } = useTranslation();
   const now = useNow();
-  const venues = useHotVenues().data?.filter(
-    ({ latestAt }) => now - Date.parse(latestAt) < LIVE_WINDOW_MS,
-  );
-  if (!venues?.length) return null;
+  const { data, isLoading } = useHotVenues();
+  const venues = data?.filter(({ latestAt }) => now - Date.parse(latestAt) < LIVE_WINDOW_MS);
+  // Its place is kept while it loads, or its arrival would move the first post from under a thumb.
+  if (!isLoading && !venues?.length) return null;
 
   return (
     <View role="region" aria-label={t('feed.hot.title')}>
@@ -60,7 +63,8 @@ export function HotStrip(): ReactElement | null {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tiles}
       >
-        {venues.map((hot) => (
+        {isLoading && <Skeleton width={160} height={TILE_HEIGHT} />}
+        {venues?.map((hot) => (
           <HotTile key={hot.venue.id} {...hot} />
         ))}
       </ScrollView>
@@ -73,6 +77,7 @@ const styles = StyleSheet.create({
   tiles: { gap: space.sm, paddingHorizontal: GUTTER },
   tile: {
     maxWidth: 230,
+    minHeight: TILE_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -4,8 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatDistance } from '../../services/format';
+import { formatAge, formatDistance } from '../../services/format';
 import { colors, heat } from '../../theme/colors';
+import { fontScale } from '../../theme/font-scale';
 import { space } from '../../theme/layout';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -19,11 +20,12 @@ interface PostHeadingProps {
   origin?: Point | null;
 }
 
-/** Where the post is from, and how full it was. */
+/** Where the post is from, how full it was, and how long ago. */
 export function PostHeading({ post, origin }: PostHeadingProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isFresh = readingStrength(post, useNow()) === 1;
+  const now = useNow();
+  const isFresh = readingStrength(post, now) === 1;
   const { venue, occupancy } = post;
   const place = origin
     ? t('post.place', { city: venue.city, distance: formatDistance(distanceM(origin, venue)) })
@@ -36,7 +38,7 @@ export function PostHeading({ post, origin }: PostHeadingProps): ReactElement {
         onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
         style={styles.venue}
       >
-        <Text variant="cardTitle" numberOfLines={2} style={styles.name}>
+        <Text variant="cardTitle" numberOfLines={3} style={styles.name}>
           {venue.name}
         </Text>
         <View style={styles.place}>
@@ -52,7 +54,7 @@ export function PostHeading({ post, origin }: PostHeadingProps): ReactElement {
       </Touchable>
       <View style={styles.reading}>
         <Text variant="label" color={isFresh ? heat[occupancy].text : colors.textMuted}>
-          {t(isFresh ? 'post.fresh' : 'post.earlier')}
+          {formatAge(post.taggedAt, now)}
         </Text>
         <Text variant="figure" color={heat[occupancy].text}>
           {t(`common.occupancy.${occupancy}`)}
@@ -63,10 +65,22 @@ export function PostHeading({ post, origin }: PostHeadingProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  venue: { flex: 1, justifyContent: 'center', gap: 2 },
+  // With large text the reading drops to a line of its own, and leaves the name the whole width.
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: space.md,
+  },
+  venue: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 120 * fontScale,
+    justifyContent: 'center',
+    gap: 2,
+  },
   name: { fontSize: 18, lineHeight: 23 },
   place: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   shrinks: { flexShrink: 1 },
-  reading: { alignItems: 'flex-end' },
+  reading: { alignItems: 'flex-end', marginLeft: 'auto' },
 });

@@ -2,11 +2,9 @@ import type { Vibe } from '@nightlife/contract/enums';
 import type { Post } from '@nightlife/contract/schemas/post';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatAge } from '../../services/format';
 import { colors } from '../../theme/colors';
 import { Chip, ChipRow } from '../ui/Chip';
 import type { IconName } from '../ui/Icon';
-import { useNow } from '../ui/use-now';
 
 const VIBE_ICONS: Record<Vibe, IconName> = {
   chill: 'moon',
@@ -15,12 +13,11 @@ const VIBE_ICONS: Record<Vibe, IconName> = {
   lame: 'bed',
 };
 
-type Tags = Pick<Post, 'vibe' | 'taggedAt'> &
+type Tags = Pick<Post, 'vibe'> &
   Partial<Pick<Post, 'music' | 'genderRatioWomenPct' | 'locationVerified' | 'fromLibrary'>>;
 
 export function PostTags({ post }: { post: Tags }): ReactElement {
   const { t } = useTranslation();
-  const now = useNow();
   const ratio = post.genderRatioWomenPct ?? null;
   return (
     <ChipRow>
@@ -31,7 +28,6 @@ export function PostTags({ post }: { post: Tags }): ReactElement {
       />
       {post.music ? <Chip icon="musical-notes" label={post.music} /> : null}
       {ratio !== null && <Chip icon="people" label={t('post.ratio', { value: ratio })} />}
-      <Chip icon="time-outline" label={formatAge(post.taggedAt, now)} />
       {post.fromLibrary && <Chip icon="images-outline" label={t('post.fromLibrary')} />}
       {post.locationVerified === false && (
         <Chip icon="help-circle-outline" label={t('post.unverified')} />

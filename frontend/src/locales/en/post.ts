@@ -4,8 +4,6 @@ export const post = {
   open: 'Open post at {{venue}} by {{name}}',
   openProfile: "Open {{name}}'s profile",
   place: '{{city}} · {{distance}}',
-  fresh: 'Now',
-  earlier: 'Earlier',
   ratio: '{{value}}% women',
   verified: 'Posted from the venue',
   unverified: 'Location unverified',

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { FeedHeader } from '../../components/feed/FeedHeader';
 import { FeedList } from '../../components/feed/FeedList';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
@@ -26,14 +26,20 @@ export function FeedScreen(): ReactElement {
   return (
     <Screen header={<FeedHeader isRefreshing={isRefreshing} onRefresh={refresh} />}>
       <OfflineBanner />
-      <View style={styles.pills}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.bar}
+        contentContainerStyle={styles.pills}
+      >
         <ScopePills withRadar />
-      </View>
+      </ScrollView>
       <FeedList key={`${area.key} ${radar}`} isRefreshing={isRefreshing} onRefresh={refresh} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0 },
   pills: { paddingHorizontal: GUTTER, paddingVertical: space.xs },
 });
