@@ -26,7 +26,6 @@ export async function openApp<Screens>(
 ): Promise<RunningApp<Screens>> {
   let latest: Screens;
   function OpenScreens() {
-    // eslint-disable-next-line react-hooks/globals -- handing each render to the test is the point
     latest = useScreens();
     return null;
   }

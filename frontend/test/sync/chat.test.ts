@@ -8,7 +8,7 @@ import {
   trySay,
 } from '../../../backend/test/support/partying';
 import { Person } from '../../../backend/test/support/person';
-import { useServer } from '../../../backend/test/support/server';
+import { useServer as serverForFile } from '../../../backend/test/support/server';
 import { useChatHistory, useLoadOlder } from '../../src/queries/chat-history';
 import { markRead, useConversation, useConversations } from '../../src/queries/conversations';
 import { queueMessage } from '../../src/queries/message-outbox';
@@ -18,7 +18,7 @@ import { anyFault, inflict, runSettings } from './faults';
 import { pick } from './feed-night';
 import { network } from './network';
 
-const server = useServer();
+const server = serverForFile();
 network.server = server;
 
 /** Enough for a second page. */

@@ -1,8 +1,8 @@
 import { POSTS_PER_HOUR } from '@nightlife/contract/limits';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { befriend, postInput, wholeFeed } from '../../../backend/test/support/posting';
-import { useServer } from '../../../backend/test/support/server';
+import { useServer as serverForFile } from '../../../backend/test/support/server';
 import { setLiked } from '../../src/queries/likes';
 import { queuePost } from '../../src/queries/post-outbox';
 import { chooseScope, showRadar } from '../../src/store/slices/view';
@@ -10,7 +10,7 @@ import { anyFault, inflict, runSettings } from './faults';
 import { PHOTO_URI, pick, startNight, type Night } from './feed-night';
 import { network } from './network';
 
-const server = useServer();
+const server = serverForFile();
 network.server = server;
 
 interface Choice {
