@@ -43,6 +43,8 @@ function rowsOf(queued: QueuedPost[], posts: Post[]): Row[] {
 
 /** Back at the top, a longer feed than this starts afresh, so a night of reading costs no memory. */
 const MOST_POSTS_AT_TOP = 120;
+/** Left alone, the list keeps every card that it ever mounted, each with its photo. */
+const SPARE_CARDS = 2;
 
 const keyOf = (row: Row): string => row.id;
 const typeOf = (row: Row): string => row.type;
@@ -152,6 +154,7 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
         ListFooterComponent={renderEnd()}
         contentContainerStyle={{ paddingBottom }}
         drawDistance={600}
+        maxItemsInRecyclePool={SPARE_CARDS}
         onScroll={onScroll}
         onEndReached={loadMore}
         onEndReachedThreshold={3}
