@@ -42,6 +42,15 @@ export default defineConfig({
           hookTimeout: 120_000,
         },
       },
+      {
+        test: {
+          name: 'real',
+          include: ['backend/test/real/*.real.ts'],
+          globalSetup: 'backend/test/support/setup/embedded.ts',
+          testTimeout: 120_000,
+          hookTimeout: 120_000,
+        },
+      },
       apiProject('api', 'embedded', [CLUSTER_TESTS]),
       apiProject('postgres', 'postgres', [CLUSTER_TESTS, EMBEDDED_TESTS]),
       apiProject('cluster', 'cluster', [EMBEDDED_TESTS]),

@@ -14,8 +14,5 @@ if (!process.argv[2] || !existsSync(join(folder, 'SOURCES.md'))) {
 }
 
 process.env.REAL_FILES = folder;
-const vitest = await startVitest('test', [], {
-  config: 'backend/test/real/vitest.config.ts',
-  watch: false,
-});
+const vitest = await startVitest('test', [], { project: 'real', watch: false });
 await vitest.close();

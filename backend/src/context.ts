@@ -36,7 +36,7 @@ export interface Context {
 }
 
 /** The context outside any transaction, for work that outlives the one in hand. */
-export function outsideTransaction(context: Context): Context {
+function outsideTransaction(context: Context): Context {
   return { ...context, db: context.database.db, deferred: undefined };
 }
 

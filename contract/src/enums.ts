@@ -52,7 +52,6 @@ export const REPORT_TARGETS = ['post', 'message', 'user', 'party'] as const;
 export type ReportTarget = (typeof REPORT_TARGETS)[number];
 
 export const REPORT_STATUSES = ['open', 'actioned', 'dismissed'] as const;
-export type ReportStatus = (typeof REPORT_STATUSES)[number];
 
 export const REPORT_ACTIONS = ['hide', 'dismiss', 'ban'] as const;
 export type ReportAction = (typeof REPORT_ACTIONS)[number];

@@ -8,7 +8,7 @@ export const LOCAL_RADIUS_M = 25_000;
 export const VERIFIED_RADIUS_M = 500;
 export const SAME_VENUE_RADIUS_M = 50;
 
-export const FEED_WINDOW_MS = DAY_MS;
+export const FEED_WINDOW_MS = 24 * HOUR_MS;
 export const LIVE_WINDOW_MS = 3 * HOUR_MS;
 export const CHAT_OPEN_AFTER_END_MS = 12 * HOUR_MS;
 export const ORDER_HOLD_MS = 10 * MINUTE_MS;

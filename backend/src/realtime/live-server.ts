@@ -27,7 +27,7 @@ export interface LiveHooks {
   clientEvents?: ClientEventHandler[];
 }
 
-export function socketsOfUser(io: LiveServer, userId: string): LiveSocket[] {
+function socketsOfUser(io: LiveServer, userId: string): LiveSocket[] {
   const ids = io.sockets.adapter.rooms.get(userRoom(userId)) ?? [];
   return [...ids].flatMap((id) => io.sockets.sockets.get(id) ?? []);
 }

@@ -27,7 +27,7 @@ export function decodeCursor<Values>(
   }
 }
 
-export const cursorTime = z.iso
+const cursorTime = z.iso
   .datetime()
   .transform((text) => new Date(text))
   .refine((time) => time.getTime() >= 0);

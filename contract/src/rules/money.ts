@@ -2,7 +2,7 @@ import { currencyDecimals } from './currencies';
 
 export const MAX_AMOUNT_MINOR = 2_000_000_000;
 
-export type AmountProblem =
+type AmountProblem =
   'empty' | 'not_a_number' | 'negative' | 'ambiguous' | 'too_many_decimals' | 'too_large';
 
 export type ParsedAmount = { minor: number; problem?: undefined } | { problem: AmountProblem };

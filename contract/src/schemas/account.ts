@@ -11,7 +11,7 @@ export const email = z
   .max(254, EMAIL_MESSAGE)
   .pipe(z.email(EMAIL_MESSAGE));
 
-export const signInCode = z
+const signInCode = z
   .string('Enter the six-digit code.')
   .trim()
   .regex(/^\d{6}$/, 'Enter the six-digit code.');

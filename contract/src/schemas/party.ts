@@ -11,7 +11,7 @@ const MAX_CO_HOSTS = 20;
 
 export const hostRole = z.enum(HOST_ROLES);
 
-export const partyHost = z.object({ person, role: hostRole, accepted: z.boolean() });
+const partyHost = z.object({ person, role: hostRole, accepted: z.boolean() });
 export type PartyHost = z.infer<typeof partyHost>;
 
 export const partyCard = z.object({

@@ -3,7 +3,7 @@ import { id, timestamp } from './common';
 import { person } from './person';
 import { venueRef, venueSummary } from './venue';
 
-export const radarFriend = z.object({
+const radarFriend = z.object({
   person,
   /** Where they posted from in the last three hours. */
   outAt: z.object({ venue: venueRef, taggedAt: timestamp }).nullable(),
@@ -11,7 +11,7 @@ export const radarFriend = z.object({
 });
 export type RadarFriend = z.infer<typeof radarFriend>;
 
-export const radarVenue = z.object({
+const radarVenue = z.object({
   venue: venueRef,
   summary: venueSummary,
   alertWhenPacked: z.boolean(),

@@ -18,7 +18,7 @@ export type StatusChange = LiveEvents['message.status'];
 export const EMPTY_HISTORY: ChatHistory = { messages: [], floorSeq: 0, headSeq: 0, removedAt: {} };
 
 /** Keeps the latest version of each message, in whatever order versions arrive. */
-export function mergeMessages(history: ChatHistory, incoming: readonly Message[]): ChatHistory {
+function mergeMessages(history: ChatHistory, incoming: readonly Message[]): ChatHistory {
   const byId = new Map(history.messages.map((message) => [message.id, message]));
   const removedAt = { ...history.removedAt };
 

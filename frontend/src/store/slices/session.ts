@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export type SessionStatus = 'restoring' | 'signed_out' | 'signed_in' | 'banned';
+type SessionStatus = 'restoring' | 'signed_out' | 'signed_in' | 'banned';
 
 interface SessionState {
   status: SessionStatus;
