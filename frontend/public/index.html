@@ -29,11 +29,29 @@
         scrollbar-width: thin;
         scrollbar-color: #252530 transparent;
       }
+      /* As on a phone, a long word breaks before it pushes its text out of the box. */
+      body [dir='auto'] {
+        overflow-wrap: anywhere;
+      }
+      input {
+        text-overflow: ellipsis;
+      }
       :focus-visible {
         outline: 2px solid #fff;
         outline-offset: -2px;
       }
-      input:focus-visible,
+      /* A control's photo or gradient would be painted over its own outline. */
+      [role]:not([role='dialog']):focus-visible::after {
+        content: '';
+        position: absolute;
+        inset: 0;
+        z-index: 1;
+        border: 2px solid #fff;
+        border-radius: inherit;
+        pointer-events: none;
+      }
+      /* Their caret shows the focus. */
+      input:not([type='date'], [type='time']):focus-visible,
       textarea:focus-visible {
         outline: none;
       }

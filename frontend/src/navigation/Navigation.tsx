@@ -11,7 +11,7 @@ import type { StackParams } from '../routes';
 import { usePendingLink } from '../store/slices/links';
 import { colors } from '../theme/colors';
 import { useReducedMotion } from '../theme/motion';
-import { stackCover } from './covered-screens';
+import { stackCover, useFocusReturn } from './covered-screens';
 import * as screens from './lazy-screens';
 import { followPath, linking } from './linking';
 import { screenLayout } from './screen-layout';
@@ -30,6 +30,7 @@ export function Navigation(): ReactElement {
   const [ready, setReady] = useState(false);
   const path = usePendingLink((link) => link.path);
   const reduced = useReducedMotion();
+  useFocusReturn(navigation);
 
   useEffect(() => {
     if (!ready || path === null) return;

@@ -117,15 +117,13 @@ function TabItem({ name, active, count, onPress }: TabItemProps): ReactElement {
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
-        <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} color={color} />
-        <View style={styles.count}>
-          <CountBadge count={count} />
-        </View>
-      </View>
+      <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} color={color} />
       <Text variant="label" color={color} maxFontSizeMultiplier={1} style={styles.label}>
         {title}
       </Text>
+      <View style={styles.count}>
+        <CountBadge count={count} />
+      </View>
     </Touchable>
   );
 }
@@ -145,9 +143,15 @@ const styles = StyleSheet.create({
     backgroundColor: Platform.OS === 'android' ? colors.page : colors.bar,
   },
   tabs: { height: TAB_BAR_HEIGHT, flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    borderRadius: radius.button,
+  },
   label: { letterSpacing: 0.5, fontWeight: '700' },
-  count: { position: 'absolute', top: -6, left: 14 },
+  count: { position: 'absolute', top: 6, left: '50%', marginLeft: 3 },
   disc: {
     width: 50,
     height: 50,

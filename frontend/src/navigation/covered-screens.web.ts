@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import type { ViewStyle } from 'react-native';
 import { colors } from '../theme/colors';
 import type * as native from './covered-screens';
@@ -15,3 +16,28 @@ export const stackCover: typeof native.stackCover = (isFocused) => ({
 export const tabCover: typeof native.tabCover = (isFocused) => ({
   sceneStyle: isFocused ? undefined : hidden,
 });
+
+/** Back hands the keyboard's focus to the control that opened the screen. */
+export const useFocusReturn: typeof native.useFocusReturn = (navigation) => {
+  useEffect(() => {
+    const focusedAtDepth = new Map<number, HTMLElement>();
+    let depth = 0;
+    const remember = ({ target }: FocusEvent): void => {
+      if (target instanceof HTMLElement && target.matches('main [role]:focus-visible')) {
+        focusedAtDepth.set(depth, target);
+      } else {
+        focusedAtDepth.delete(depth);
+      }
+    };
+    const stopListening = navigation.addListener('state', () => {
+      const before = depth;
+      depth = navigation.getRootState()?.index ?? 0;
+      if (depth < before) focusedAtDepth.get(depth)?.focus({ preventScroll: true });
+    });
+    document.addEventListener('focusin', remember);
+    return () => {
+      stopListening();
+      document.removeEventListener('focusin', remember);
+    };
+  }, [navigation]);
+};

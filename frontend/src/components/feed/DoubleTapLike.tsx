@@ -54,7 +54,7 @@ export function DoubleTapLike({ post, tap, children }: DoubleTapLikeProps): Reac
       role={tap && 'button'}
       aria-label={tap?.label}
       onPress={handlePress}
-      style={({ pressed }) => pressed && tap && styles.pressed}
+      style={({ pressed }) => (tap ? pressed && styles.pressed : styles.inert)}
     >
       {children}
       <Animated.View style={[styles.heart, { opacity, transform: [{ scale }] }]}>
@@ -65,6 +65,7 @@ export function DoubleTapLike({ post, tap, children }: DoubleTapLikeProps): Reac
 }
 
 const styles = StyleSheet.create({
+  inert: { cursor: 'auto' },
   pressed: { opacity: 0.85 },
   heart: {
     ...StyleSheet.absoluteFill,

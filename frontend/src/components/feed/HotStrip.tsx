@@ -23,7 +23,6 @@ function HotTile({ venue, occupancy, peopleCount, photoKey }: HotVenue): ReactEl
   return (
     <Touchable
       role="link"
-      label={t('feed.hot.venue', { venue: venue.name, occupancy: word })}
       haptic="light"
       onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
       style={[styles.tile, { borderColor: alpha(heat[occupancy].rim, 0.4) }]}

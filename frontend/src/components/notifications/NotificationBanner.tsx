@@ -15,6 +15,8 @@ import { Touchable } from '../ui/Touchable';
 import { useIsAppInFront } from '../ui/use-is-app-in-front';
 
 const SHOWN_FOR_MS = 8000;
+/** It hangs below the header, which leaves Back and the header's other buttons in reach. */
+const HEADER_HEIGHT = 80;
 
 const dismiss = (): void => useBanner.setState({ notification: null });
 
@@ -39,14 +41,14 @@ export function NotificationBanner({
   };
 
   return (
-    <View role="alert" style={[styles.banner, { top: top + space.sm }]}>
+    <View role="alert" style={[styles.banner, { top: top + HEADER_HEIGHT }]}>
       <Touchable onPress={open} style={styles.main}>
         <Icon name="notifications" color={colors.pink} />
         <View style={styles.lines}>
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {notification.title}
           </Text>
-          <Text color={colors.textSoft} numberOfLines={2}>
+          <Text color={colors.textSoft} numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {notification.body}
           </Text>
         </View>

@@ -19,6 +19,7 @@ export function VenueField({ value, error, onChange }: VenueFieldProps): ReactEl
     <FieldFrame label={t('partyEditor.venue')} error={error}>
       <Panel flush>
         <Row
+          brief
           icon="location-outline"
           title={value?.name ?? t('partyEditor.chooseVenue')}
           subtitle={value?.address ?? value?.city}

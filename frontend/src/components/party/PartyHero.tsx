@@ -42,7 +42,7 @@ export function PartyHero({ party }: { party: Party }): ReactElement {
           style={styles.line}
         >
           <Icon name="location" size={16} color={colors.pink} />
-          <Text variant="strong" style={styles.text}>
+          <Text variant="strong" numberOfLines={3} style={styles.text}>
             {venue.name}
             <Text color={colors.textSoft}> · {venue.address ?? venue.city}</Text>
           </Text>

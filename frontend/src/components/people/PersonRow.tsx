@@ -21,6 +21,7 @@ export function PersonRow({ person, subtitle, accent, ...row }: PersonRowProps):
     <Panel flush accent={accent}>
       <Row
         {...row}
+        brief
         title={person.displayName}
         subtitle={subtitle ?? t('profile.handle', { username: person.username })}
         leading={<Avatar user={person} size={44} ring={accent} />}

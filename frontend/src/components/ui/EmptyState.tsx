@@ -11,6 +11,8 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   accent?: string;
+  /** 1 on a screen that has no header. */
+  headingLevel?: 1 | 2;
   action?: ButtonProps;
   children?: ReactNode;
 }
@@ -20,6 +22,7 @@ export function EmptyState({
   title,
   message,
   accent = colors.textMuted,
+  headingLevel = 2,
   action,
   children,
 }: EmptyStateProps): ReactElement {
@@ -28,7 +31,7 @@ export function EmptyState({
       <View style={styles.disc}>
         <Icon name={icon} size={48} color={accent} />
       </View>
-      <Text role="heading" aria-level={2} variant="heading" center style={styles.text}>
+      <Text role="heading" aria-level={headingLevel} variant="heading" center style={styles.text}>
         {title}
       </Text>
       {message ? (

@@ -7,6 +7,10 @@ import { GUTTER, space } from '../../theme/layout';
 import { BackButton } from './Header';
 import { Photo } from './Photo';
 
+/** Behind the caption's first line, however long the caption: a flyer has lettering of its own. */
+const SHADE = alpha(colors.page, 0.75);
+const FADE_HEIGHT = 110;
+
 interface HeroProps {
   photoKey?: string | null;
   blurhash?: string | null;
@@ -33,11 +37,8 @@ export function Hero({
         />
       )}
       <View style={styles.caption}>
-        <LinearGradient
-          colors={[alpha(colors.page, 0), alpha(colors.page, 0.7), colors.page]}
-          locations={[0, 0.35, 1]}
-          style={styles.fade}
-        />
+        <LinearGradient colors={[alpha(colors.page, 0), SHADE]} style={styles.fade} />
+        <LinearGradient colors={[SHADE, colors.page]} style={StyleSheet.absoluteFill} />
         {children}
       </View>
     </View>
@@ -57,8 +58,7 @@ export function HeroBar({ actions }: { actions?: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { justifyContent: 'flex-end', paddingTop: 120 },
-  // It grows with the caption, so that a long name never stands on the bare photo.
-  fade: { ...StyleSheet.absoluteFill, top: -110 },
+  fade: { position: 'absolute', top: -FADE_HEIGHT, left: 0, right: 0, height: FADE_HEIGHT },
   caption: { gap: space.sm, paddingHorizontal: GUTTER },
   bar: {
     position: 'absolute',

@@ -48,6 +48,8 @@ export function PagedList<Item>({
           }
           ListHeaderComponent={header}
           ListEmptyComponent={empty}
+          // A keyboard must be able to scroll a list whose rows have no control.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom }}

@@ -13,6 +13,8 @@ interface RowProps extends Pick<
 > {
   title: string;
   subtitle?: string;
+  /** Keeps the title and the subtitle to two lines each, for what users wrote. */
+  brief?: boolean;
   icon?: IconName;
   color?: string;
   /** In place of the icon, such as an avatar. */
@@ -29,6 +31,7 @@ interface RowProps extends Pick<
 export function Row({
   title,
   subtitle,
+  brief,
   icon,
   color,
   leading,
@@ -38,6 +41,7 @@ export function Row({
   children,
   ...press
 }: RowProps): ReactElement {
+  const numberOfLines = brief ? 2 : undefined;
   const chevron = press.onPress && !actions && (
     <Icon name="chevron-forward" size={16} color={colors.textMuted} />
   );
@@ -45,11 +49,11 @@ export function Row({
     <>
       {leading ?? (icon && <Icon name={icon} size={20} color={color ?? colors.textSoft} />)}
       <View style={styles.lines}>
-        <Text variant="button" color={color} style={styles.title}>
+        <Text variant="button" color={color} numberOfLines={numberOfLines} style={styles.title}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="meta" color={colors.textMuted}>
+          <Text variant="meta" color={colors.textMuted} numberOfLines={numberOfLines}>
             {subtitle}
           </Text>
         ) : null}

@@ -34,6 +34,7 @@ export function Text({
   ];
   return (
     <NativeText
+      aria-level={props.role === 'heading' ? 1 : undefined}
       {...props}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[styles, scaleFont(styles, maxFontSizeMultiplier)]}

@@ -21,12 +21,20 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children?: ReactNode;
 }
 
-/** On the web the space bar presses only buttons, though it should press these roles too. */
-function spaceKeyProps(role: Role, onPress: PressableProps['onPress']): object | undefined {
-  if (Platform.OS !== 'web' || !['radio', 'checkbox', 'switch', 'tab'].includes(role)) return;
+/** The key that should press each of these roles, and that react-native-web does not answer. */
+const UNANSWERED_KEYS: Partial<Record<Role, string>> = {
+  radio: ' ',
+  checkbox: ' ',
+  switch: ' ',
+  tab: ' ',
+  link: 'Enter',
+};
+
+function keyProps(role: Role, onPress: PressableProps['onPress']): object | undefined {
+  if (Platform.OS !== 'web' || !UNANSWERED_KEYS[role]) return;
   return {
     onKeyDown(event: GestureResponderEvent & { key: string }) {
-      if (event.key !== ' ') return;
+      if (event.key !== UNANSWERED_KEYS[role]) return;
       event.preventDefault();
       onPress?.(event);
     },
@@ -48,7 +56,7 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={label}
-      {...spaceKeyProps(role, disabled ? null : onPress)}
+      {...keyProps(role, disabled ? null : onPress)}
       {...props}
       disabled={disabled}
       onPress={(event) => {

@@ -13,7 +13,6 @@ export const feed = {
   newPosts: '{{count}} new',
   hot: {
     title: 'Hot right now',
-    venue: '{{venue}}, {{occupancy}}',
     people_one: '{{count}} person',
     people_other: '{{count}} people',
   },

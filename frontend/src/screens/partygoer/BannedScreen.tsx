@@ -13,6 +13,7 @@ export function BannedScreen(): ReactElement {
   return (
     <Screen scroll>
       <EmptyState
+        headingLevel={1}
         icon="ban-outline"
         accent={colors.error}
         title={t('account.banned.title')}
