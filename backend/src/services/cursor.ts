@@ -1,10 +1,7 @@
+import type { List } from '@nightlife/contract/schemas/common';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { invalid } from '../errors';
-
-export interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
 
 type CursorValue = string | number | boolean | Date | null;
 
@@ -34,12 +31,23 @@ const cursorTime = z.iso
 
 export const timeAndIdCursor = z.tuple([cursorTime, z.guid()]);
 
+/** Selects the rows after a time-and-id cursor, in a list that is sorted by those two columns. */
+export function pastCursor(
+  cursor: string | undefined,
+  [time, id]: [Column, Column],
+  order: 'desc' | 'asc' = 'desc',
+): SQL | undefined {
+  const last = decodeCursor(cursor, timeAndIdCursor);
+  const beyond = sql.raw(order === 'desc' ? '<' : '>');
+  return last && sql`(${time}, ${id}) ${beyond} (${last[0].toISOString()}, ${last[1]})`;
+}
+
 /** Makes a page from rows that were fetched with a limit of `size + 1`. */
 export function toPage<Row>(
   rows: Row[],
   size: number,
   cursorOf: (row: Row) => readonly CursorValue[],
-): Page<Row> {
+): List<Row> {
   const items = rows.slice(0, size);
   const last = items.at(-1);
   return { items, nextCursor: rows.length > size && last ? encodeCursor(cursorOf(last)) : null };

@@ -1,5 +1,6 @@
+import type { List } from '@nightlife/contract/schemas/common';
 import { z } from 'zod';
-import { decodeCursor, toPage, type Page } from './cursor';
+import { decodeCursor, toPage } from './cursor';
 
 const PAGE_SIZE = 30;
 
@@ -12,7 +13,7 @@ const offsetCursor = z.tuple([z.int().min(0).max(MAX_MATCHES)]);
 export async function searchPage<Row>(
   cursor: string | undefined,
   fetchRows: (offset: number, limit: number) => Promise<Row[]>,
-): Promise<Page<Row>> {
+): Promise<List<Row>> {
   const [offset] = decodeCursor(cursor, offsetCursor) ?? [0];
   const next = offset + PAGE_SIZE;
   const rows = await fetchRows(offset, next < MAX_MATCHES ? PAGE_SIZE + 1 : PAGE_SIZE);

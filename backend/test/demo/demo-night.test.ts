@@ -7,10 +7,10 @@ import { useServer } from '../support/server';
 
 // Drawing is nearly all of the demo's cost, and has tests of its own.
 const blank = () => solidImage(16, 20).jpeg().toBuffer();
-vi.mock('../../src/dev/pictures/photo', () => ({ renderPhoto: () => blank() }));
+vi.mock('../../src/dev/pictures/photo', () => ({ drawPhoto: () => blank() }));
 vi.mock('../../src/dev/pictures/artwork', () => ({
-  renderFlyer: () => blank(),
-  renderAvatar: () => blank(),
+  drawFlyer: () => blank(),
+  drawAvatar: () => blank(),
 }));
 
 const BERLIN = { lat: 52.52, lng: 13.405 };

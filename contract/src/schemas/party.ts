@@ -72,5 +72,6 @@ export const partiesQuery = scopeQuery.safeExtend({
   range: z.enum(['today', 'week']).default('today'),
   ...pageQuery.shape,
 });
+export type PartiesQuery = z.infer<typeof partiesQuery>;
 
 export const rsvpInput = z.object({ status: z.enum(RSVP_STATUSES) });

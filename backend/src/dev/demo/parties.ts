@@ -13,7 +13,7 @@ import { acceptHosting } from '../../services/parties/hosting';
 import { setRsvp } from '../../services/parties/rsvp';
 import { createParty } from '../../services/parties/save-party';
 import { finishSession } from '../payments/stand-in-provider';
-import { renderFlyer } from '../pictures/artwork';
+import { drawFlyer } from '../pictures/artwork';
 import type { Night } from './night';
 import { CHATTER, HEADLINE, type Billing } from './programme';
 import { inThePast, unlessRefused, withoutAlerts } from './stagecraft';
@@ -51,7 +51,7 @@ export async function announceParty(
 
   const turn = Date.parse(date) / DAY_MS + venue.name.length;
   const title = billing.titles[turn % billing.titles.length] ?? venue.name;
-  const flyerKey = await storePhoto(context, host.id, await renderFlyer(title, billing.palette));
+  const flyerKey = await storePhoto(context, host.id, await drawFlyer(title, billing.palette));
   return inThePast(context, ANNOUNCED_MINUTES_AGO, async (past) => {
     const party = await createParty(past, host, {
       clientId: newId(),

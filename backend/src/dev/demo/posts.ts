@@ -7,7 +7,7 @@ import { newId } from '../../services/ids';
 import { storePhoto } from '../../services/media/photos';
 import { createPost } from '../../services/posts/create-post';
 import { setLike } from '../../services/posts/likes';
-import { renderPhoto } from '../pictures/photo';
+import { drawPhoto } from '../pictures/photo';
 import { seededRandom } from '../random';
 import type { Night } from './night';
 import { CAPTIONS, type Moment } from './script';
@@ -52,7 +52,7 @@ export async function postMoment(
   const photoKey = await storePhoto(
     context,
     author.id,
-    await renderPhoto({ seed: clientId, ...venue.look, occupancy, vibe }),
+    await drawPhoto({ seed: clientId, ...venue.look, occupancy, vibe }),
   );
   const input = {
     clientId,

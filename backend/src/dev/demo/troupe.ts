@@ -4,7 +4,7 @@ import { findOrCreateAccount } from '../../services/auth/accounts';
 import type { Viewer } from '../../services/auth/viewer';
 import { storePhoto } from '../../services/media/photos';
 import { askOrAccept } from '../../services/people/friends';
-import { renderAvatar } from '../pictures/artwork';
+import { drawAvatar } from '../pictures/artwork';
 import { CROWD, emailOf, LEADS, type Character, type Lead } from './cast';
 import { unlessRefused } from './stagecraft';
 
@@ -25,7 +25,7 @@ async function join(context: Context, character: Character): Promise<Member> {
   const isNew = !me.profileComplete;
   if (isNew) {
     const { username, displayName, gender } = character;
-    const avatarKey = await storePhoto(context, id, await renderAvatar(username));
+    const avatarKey = await storePhoto(context, id, await drawAvatar(username));
     me = await saveProfile(
       context,
       { id },

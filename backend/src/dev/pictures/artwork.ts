@@ -34,7 +34,7 @@ function stageFor(seed: string, palette: keyof typeof PALETTES): Stage {
 }
 
 /** A poster: the title in neon over a bold motif, with a crowd along the foot. */
-export function renderFlyer(title: string, palette: keyof typeof PALETTES): Promise<Buffer> {
+export function drawFlyer(title: string, palette: keyof typeof PALETTES): Promise<Buffer> {
   const stage = stageFor(title, palette);
   const { canvas, random } = stage;
   const { main, accent } = stage.palette;
@@ -63,7 +63,7 @@ export function renderFlyer(title: string, palette: keyof typeof PALETTES): Prom
 }
 
 /** A head and shoulders against coloured light. */
-export function renderAvatar(seed: string): Promise<Buffer> {
+export function drawAvatar(seed: string): Promise<Buffer> {
   const palettes = Object.keys(PALETTES) as (keyof typeof PALETTES)[];
   const { canvas, random, palette } = stageFor(seed, seededRandom(`${seed} colour`).pick(palettes));
   const content =

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
-import { renderAvatar, renderFlyer } from './artwork';
-import { renderPhoto, type PhotoOptions } from './photo';
+import { drawAvatar, drawFlyer } from './artwork';
+import { drawPhoto, type PhotoOptions } from './photo';
 
 const club: PhotoOptions = {
   seed: 'one',
@@ -12,17 +12,17 @@ const club: PhotoOptions = {
 };
 
 it('draws the same picture for a seed, and another for other tags', async () => {
-  const first = await renderPhoto(club);
-  expect(first.equals(await renderPhoto(club))).toBe(true);
-  expect(first.equals(await renderPhoto({ ...club, occupancy: 'empty' }))).toBe(false);
+  const first = await drawPhoto(club);
+  expect(first.equals(await drawPhoto(club))).toBe(true);
+  expect(first.equals(await drawPhoto({ ...club, occupancy: 'empty' }))).toBe(false);
 });
 
 it.each([
-  ['a disco', () => renderPhoto({ ...club, room: 'disco', occupancy: 'packed', vibe: 'wild' })],
-  ['a bar', () => renderPhoto({ ...club, room: 'bar', occupancy: 'quiet', vibe: 'chill' })],
-  ['a rooftop', () => renderPhoto({ ...club, room: 'rooftop', occupancy: 'empty', vibe: 'lame' })],
-  ['a flyer', () => renderFlyer('Deep <Water> & 2', 'ice')],
-  ['an avatar', () => renderAvatar('one')],
+  ['a disco', () => drawPhoto({ ...club, room: 'disco', occupancy: 'packed', vibe: 'wild' })],
+  ['a bar', () => drawPhoto({ ...club, room: 'bar', occupancy: 'quiet', vibe: 'chill' })],
+  ['a rooftop', () => drawPhoto({ ...club, room: 'rooftop', occupancy: 'empty', vibe: 'lame' })],
+  ['a flyer', () => drawFlyer('Deep <Water> & 2', 'ice')],
+  ['an avatar', () => drawAvatar('one')],
 ])('draws %s that is not blank', async (_, render) => {
   expect((await sharp(await render()).stats()).entropy).toBeGreaterThan(5);
 });

@@ -28,7 +28,7 @@ export interface PhotoOptions extends Look {
 const SOFT_SCALE = 0.6;
 
 /** A JPEG of a room that is as full and as lively as the tags say. */
-export async function renderPhoto({ seed, room, palette, ...tags }: PhotoOptions): Promise<Buffer> {
+export async function drawPhoto({ seed, room, palette, ...tags }: PhotoOptions): Promise<Buffer> {
   const random = seededRandom(seed);
   const colors = tags.vibe === 'lame' ? washedOut(PALETTES[palette]) : PALETTES[palette];
   const stage: Stage = { canvas: new Canvas(), random, palette: colors, ...tags };

@@ -10,6 +10,7 @@ import { isSameSecret, keyedHash } from '../ids';
 import { consumeRate, refundRate, type RateLimit } from '../rate-limit';
 import { transact } from '../transact';
 import { findOrCreateAccount } from './accounts';
+import { signInsPerNetwork } from './network-limit';
 import { startSession } from './sessions';
 
 const CODE_MINUTES = 10;
@@ -22,13 +23,7 @@ const UNUSED_CODES_PER_EMAIL: RateLimit = {
   message: 'Too many codes were sent to this address. Try again later.',
 };
 
-/** Generous, because a whole club shares one network address. */
-const CODES_PER_NETWORK: RateLimit = {
-  name: 'codes-per-network',
-  limit: 1200,
-  windowMs: MINUTE_MS,
-  message: 'Too many people are signing in from this network. Try again in a minute.',
-};
+const CODES_PER_NETWORK = signInsPerNetwork('codes-per-network');
 
 const hashEmail = (context: Context, email: string): string => keyedHash(context, 'email', email);
 const hashCode = (context: Context, email: string, code: string): string =>

@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { MINUTE_MS } from '@nightlife/contract/limits';
 import { email, type Tokens } from '@nightlife/contract/schemas/account';
 import { and, eq } from 'drizzle-orm';
 import type { Handshake, Identity, Issuer } from '../../adapters/identity/issuer';
@@ -7,9 +6,10 @@ import type { Context } from '../../context';
 import { identities } from '../../db/schema/identities';
 import { invalid, notFound, unavailable } from '../../errors';
 import { randomToken } from '../ids';
-import { consumeRate, type RateLimit } from '../rate-limit';
+import { consumeRate } from '../rate-limit';
 import { lockKey, transact } from '../transact';
 import { createAccount, findOrCreateAccount } from './accounts';
+import { signInsPerNetwork } from './network-limit';
 import { startSession } from './sessions';
 import { openAttempt, sealAttempt, type SocialAttempt } from './social-attempt';
 
@@ -17,13 +17,7 @@ const WEB_PATH = /^\/(?![/\\])[!"$-~]*$/;
 const APP_LINK = /^nightlife:\/\/[!"$-~]*$/;
 const EXPO_GO_LINK = /^exp:\/\/[!"$-~]*$/;
 
-/** Generous, because a whole club shares one network address. */
-const ANSWERS_PER_NETWORK: RateLimit = {
-  name: 'social-answers-per-network',
-  limit: 1200,
-  windowMs: MINUTE_MS,
-  message: 'Too many people are signing in from this network. Try again in a minute.',
-};
+const ANSWERS_PER_NETWORK = signInsPerNetwork('social-answers-per-network');
 
 function findIssuer(context: Context, id: string): Issuer {
   const issuer = context.issuers.find((candidate) => candidate.id === id);

@@ -1,11 +1,12 @@
 import { FEED_WINDOW_MS, POSTS_PAGE_SIZE } from '@nightlife/contract/limits';
 import type { Point } from '@nightlife/contract/rules/distance';
+import type { List } from '@nightlife/contract/schemas/common';
 import type { FeedView, Post } from '@nightlife/contract/schemas/post';
 import { and, not, sql } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
-import { decodeCursor, timeAndIdCursor, type Page } from '../cursor';
+import { decodeCursor, timeAndIdCursor } from '../cursor';
 import { mayUseCaches } from '../exact-cache';
 import type { Actor } from '../people/actor';
 import { newestIds, pageOfPosts, toPostPage } from '../posts/find-posts';
@@ -33,7 +34,7 @@ async function pageFromMemory(
   context: Context,
   viewer: Actor,
   { view, since, cursor }: PageRequest,
-): Promise<Page<Post> | null> {
+): Promise<List<Post> | null> {
   const position = decodeCursor(cursor, timeAndIdCursor);
   const after = position && { createdAtMs: position[0].getTime(), id: position[1] };
   const [state, liked, areas] = await Promise.all([
@@ -71,7 +72,7 @@ function pageFromDatabase(
   context: Context,
   viewer: Actor,
   { view, since, cursor }: PageRequest,
-): Promise<Page<Post>> {
+): Promise<List<Post>> {
   const where = and(taggedAfter(since), view.centre ? isLocalSql(view.centre, posts) : undefined);
   return pageOfPosts(context, viewer, { sources: sourcesOf(view, viewer.id), where, cursor });
 }
@@ -92,7 +93,7 @@ export async function getFeed(
   context: Context,
   viewer: Actor,
   query: FeedView & { cursor?: string },
-): Promise<Page<Post> & { radarPostsElsewhere?: boolean }> {
+): Promise<List<Post> & { radarPostsElsewhere?: boolean }> {
   const view = toView(query);
   const request = { view, since: fromNow(context.clock, -FEED_WINDOW_MS), cursor: query.cursor };
   const page =

@@ -8,10 +8,10 @@ import { users } from '../../db/schema/users';
 import { venues } from '../../db/schema/venues';
 import { atVenue, byAuthor, isPublished, postColumns, toPost } from '../posts/post-rows';
 import type { PostPlace, PostsChange } from '../posts/post-signals';
-import { inGoodStanding, type Content } from '../visibility/policy';
+import { inGoodStanding, type AuthoredItem } from '../visibility/policy';
 
 /** A published post as the server holds it for all viewers at once. */
-export interface HeldPost extends PostPlace, Content {
+export interface HeldPost extends PostPlace, AuthoredItem {
   post: Post;
   createdAtMs: number;
   likeVersion: number;

@@ -1,9 +1,9 @@
 import { OCCUPANCIES } from '@nightlife/contract/enums';
 import { HOUR_MS, LIVE_WINDOW_MS } from '@nightlife/contract/limits';
+import type { List } from '@nightlife/contract/schemas/common';
 import type { FeedView } from '@nightlife/contract/schemas/post';
 import type { HotVenue } from '@nightlife/contract/schemas/venue';
 import type { Context } from '../../context';
-import type { Page } from '../cursor';
 import type { Actor } from '../people/actor';
 import { maySee } from '../visibility/policy';
 import { viewerStates, type ViewerState } from '../visibility/viewer-state';
@@ -77,7 +77,7 @@ export async function listHotVenues(
   context: Context,
   viewer: Actor,
   query: FeedView,
-): Promise<Page<HotVenue>> {
+): Promise<List<HotVenue>> {
   const view = toView(query);
   const [state, areas] = await Promise.all([
     viewerStates.get(context, viewer.id),

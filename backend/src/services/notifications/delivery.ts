@@ -5,6 +5,7 @@ import { createSocketSender } from '../../adapters/push/socket-sender';
 import { perServer, type Context } from '../../context';
 import { devices, notifications } from '../../db/schema/notifications';
 import { users } from '../../db/schema/users';
+import { batchesOf } from '../batches';
 import { defineJob } from '../jobs/job';
 import { emitToUsers } from '../live/events';
 import { forgetDevices } from './devices';
@@ -71,7 +72,7 @@ export const sendNotifications = defineJob<string[]>('send-notifications', async
   if (failure) throw failure.reason;
 });
 
-export interface Content {
+interface NotificationContent {
   title: string;
   body: string;
   messageId?: string;
@@ -84,7 +85,7 @@ export interface Content {
 export async function queueNotifications(
   tx: Context,
   recipients: SQLWrapper,
-  content: Content,
+  content: NotificationContent,
 ): Promise<void> {
   const { title, body, messageId, conversationId, partyId, venueId } = content;
   const { rows } = await tx.db.execute<{ id: string }>(sql`
@@ -95,7 +96,5 @@ export async function queueNotifications(
     from ${recipients} as recipient (id)
     on conflict do nothing returning id`);
   const ids = rows.map(({ id }) => id);
-  for (let start = 0; start < ids.length; start += PUSHES_PER_JOB) {
-    await sendNotifications.enqueue(tx, ids.slice(start, start + PUSHES_PER_JOB));
-  }
+  await sendNotifications.enqueueMany(tx, batchesOf(ids, PUSHES_PER_JOB));
 }

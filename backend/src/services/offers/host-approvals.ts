@@ -1,3 +1,4 @@
+import type { List } from '@nightlife/contract/schemas/common';
 import type { HostAwaitingApproval } from '@nightlife/contract/schemas/moderation';
 import { and, eq, exists, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
@@ -7,7 +8,7 @@ import { parties } from '../../db/schema/parties';
 import { users } from '../../db/schema/users';
 import { venues } from '../../db/schema/venues';
 import { notFound } from '../../errors';
-import { decodeCursor, toPage, type Page } from '../cursor';
+import { decodeCursor, toPage } from '../cursor';
 import { recordAction } from '../moderation/record-action';
 import { announcePartyChange } from '../parties/party-events';
 import { personColumns } from '../people/person-columns';
@@ -32,7 +33,7 @@ function wouldSell(context: Context): SQL | undefined {
 export async function listHostsAwaitingApproval(
   context: Context,
   { cursor }: { cursor?: string },
-): Promise<Page<HostAwaitingApproval>> {
+): Promise<List<HostAwaitingApproval>> {
   const last = decodeCursor(cursor, idCursor);
   if (context.config.isDev) return { items: [], nextCursor: null };
   const hosts = await context.db

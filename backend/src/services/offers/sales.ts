@@ -1,4 +1,5 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { Context } from '../../context';
 import { offers, orders } from '../../db/schema/orders';
 import { parties } from '../../db/schema/parties';
@@ -16,16 +17,7 @@ export const salesColumns = {
   sellerApprovedAt: users.approvedToSellAt,
 };
 
-export interface Sales {
-  partyId: string;
-  title: string;
-  status: (typeof parties.$inferSelect)['status'];
-  endsAt: Date;
-  currency: string | null;
-  sellerId: string | null;
-  sellerBannedAt: Date | null;
-  sellerApprovedAt: Date | null;
-}
+export type Sales = SelectResultFields<typeof salesColumns>;
 
 export type Offer = typeof offers.$inferSelect;
 export type StockedOffer = Offer & { held: number };

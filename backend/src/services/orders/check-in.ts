@@ -3,9 +3,9 @@ import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { orders } from '../../db/schema/orders';
 import { conflict, notFound, type ApiError } from '../../errors';
-import { requireHost } from './hosts';
 import { transact } from '../transact';
 import type { Viewer } from '../auth/viewer';
+import { requireHost } from '../parties/hosts';
 import { tellBuyers, tellHosts } from './order-events';
 import { findReservations } from './reservations';
 

@@ -5,7 +5,7 @@ import { offers, orders } from '../../db/schema/orders';
 import { emitToPartyWatchers } from '../feed/watchers';
 import { emitToUsers } from '../live/events';
 import { availableOf, findOffers } from '../offers/sales';
-import { hostIdsOf } from './hosts';
+import { hostIdsOf } from '../parties/hosts';
 import { findOrders, type OrderRow } from './order-view';
 
 /** Above this, one order cannot change what anyone else may buy. */

@@ -1,17 +1,17 @@
+import type { List } from '@nightlife/contract/schemas/common';
 import type { Order } from '@nightlife/contract/schemas/order';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { orders } from '../../db/schema/orders';
 import { notFound } from '../../errors';
-import { decodeCursor, timeAndIdCursor, toPage, type Page } from '../cursor';
+import { pastCursor, toPage } from '../cursor';
 import type { Viewer } from '../auth/viewer';
 import { findOrders } from './order-view';
 
 export const ORDERS_PAGE_SIZE = 50;
 
 export function olderThan(cursor: string | undefined): SQL | undefined {
-  const last = decodeCursor(cursor, timeAndIdCursor);
-  return last && sql`(${orders.createdAt}, ${orders.id}) < (${last[0]}, ${last[1]})`;
+  return pastCursor(cursor, [orders.createdAt, orders.id]);
 }
 
 export async function getOrder(context: Context, viewer: Viewer, orderId: string): Promise<Order> {
@@ -25,7 +25,7 @@ export async function listOrders(
   context: Context,
   viewer: Viewer,
   { cursor }: { cursor?: string },
-): Promise<Page<Order>> {
+): Promise<List<Order>> {
   const own = and(eq(orders.userId, viewer.id), olderThan(cursor));
   const found = await findOrders(context, own, ORDERS_PAGE_SIZE + 1);
   return toPage(

@@ -1,6 +1,7 @@
 import { and, eq, isNull, notExists } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { orders, payments, refunds } from '../../db/schema/orders';
+import { batchesOf } from '../batches';
 import { newId } from '../ids';
 import { defineJob } from '../jobs/job';
 import { transact } from '../transact';
@@ -64,8 +65,7 @@ export async function startRefunds(
   reason: RefundReason,
 ): Promise<void> {
   const createdAt = context.clock.now();
-  for (let start = 0; start < paymentIds.length; start += INSERT_BATCH) {
-    const batch = paymentIds.slice(start, start + INSERT_BATCH);
+  for (const batch of batchesOf(paymentIds, INSERT_BATCH)) {
     const started = await context.db
       .insert(refunds)
       .values(batch.map((paymentId) => ({ id: newId(), paymentId, reason, createdAt })))

@@ -4,9 +4,9 @@ import type { Context } from '../../context';
 import { orders } from '../../db/schema/orders';
 import { users } from '../../db/schema/users';
 import { toPage } from '../cursor';
-import { requireHost } from './hosts';
 import { personColumns } from '../people/person-columns';
 import type { Viewer } from '../auth/viewer';
+import { requireHost } from '../parties/hosts';
 import { toSale } from './order-view';
 import { olderThan, ORDERS_PAGE_SIZE } from './read-orders';
 

@@ -1,16 +1,8 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { partyHosts, rsvps } from '../../db/schema/parties';
+import { rsvps } from '../../db/schema/parties';
 import { addMember, lockPartyChat, removeMember } from '../chat/membership';
-import { hostIdsOf } from '../orders/hosts';
-
-export function hostingOf(partyId: string, userId: string): SQL | undefined {
-  return and(eq(partyHosts.partyId, partyId), eq(partyHosts.userId, userId));
-}
-
-export async function isHost(tx: Context, partyId: string, userId: string): Promise<boolean> {
-  return (await hostIdsOf(tx, partyId)).includes(userId);
-}
+import { isHost } from './hosts';
 
 export async function isGoing(tx: Context, partyId: string, userId: string): Promise<boolean> {
   const going = and(

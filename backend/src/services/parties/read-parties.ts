@@ -2,16 +2,16 @@ import type { RsvpStatus } from '@nightlife/contract/enums';
 import { DAY_MS, MAX_PARTY_DAYS } from '@nightlife/contract/limits';
 import type { PartyRange } from '@nightlife/contract/rules/nights';
 import type { List } from '@nightlife/contract/schemas/common';
-import type { Party, PartyCard } from '@nightlife/contract/schemas/party';
+import type { PartiesQuery, Party, PartyCard } from '@nightlife/contract/schemas/party';
 import type { Venue } from '@nightlife/contract/schemas/venue';
-import { and, between, desc, eq, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, inArray, isNull, lte, type SQL } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { conversations } from '../../db/schema/chat';
 import { parties, partyHosts, rsvps } from '../../db/schema/parties';
 import { venues } from '../../db/schema/venues';
 import { notFound } from '../../errors';
-import { decodeCursor, timeAndIdCursor, toPage } from '../cursor';
+import { pastCursor, toPage } from '../cursor';
 import { readOffers, type PartyOffers } from '../offers/read-offers';
 import type { Actor } from '../people/actor';
 import { requireVenue } from '../venues/find-venue';
@@ -37,7 +37,7 @@ function findParties(
   context: Context,
   viewerId: string,
   where: SQL | undefined,
-  order: 'soonest' | 'latest' = 'soonest',
+  order: 'asc' | 'desc' = 'asc',
 ): Promise<FoundParty[]> {
   const byStart = [parties.startsAt, parties.id];
   return context.db
@@ -52,7 +52,7 @@ function findParties(
     .innerJoin(conversations, eq(conversations.partyId, parties.id))
     .leftJoin(rsvps, and(eq(rsvps.partyId, parties.id), eq(rsvps.userId, viewerId)))
     .where(where)
-    .orderBy(...(order === 'soonest' ? byStart : byStart.map((column) => desc(column))))
+    .orderBy(...(order === 'asc' ? byStart : byStart.map((column) => desc(column))))
     .limit(PAGE_SIZE + 1);
 }
 
@@ -79,27 +79,16 @@ async function pageOfCards(
   viewerId: string,
   where: SQL | undefined,
   cursor: string | undefined,
-  order: 'soonest' | 'latest' = 'soonest',
+  order: 'asc' | 'desc' = 'asc',
 ): Promise<List<PartyCard>> {
-  const after = decodeCursor(cursor, timeAndIdCursor);
-  const beyond = sql.raw(order === 'soonest' ? '>' : '<');
-  const pastCursor =
-    after && sql`(${parties.startsAt}, ${parties.id}) ${beyond} (${after[0]}, ${after[1]})`;
-  const found = await findParties(context, viewerId, and(where, pastCursor), order);
+  const isOnPage = pastCursor(cursor, [parties.startsAt, parties.id], order);
+  const found = await findParties(context, viewerId, and(where, isOnPage), order);
   const page = toPage(found, PAGE_SIZE, ({ party }) => [party.startsAt, party.id]);
   const offersOf = await readOffers(
     context,
     page.items.map(({ party }) => party.id),
   );
   return { ...page, items: page.items.map((row) => toCard(context, row, offersOf(row.party.id))) };
-}
-
-interface PartiesQuery {
-  range: PartyRange;
-  scope: 'local' | 'global';
-  lat?: number;
-  lng?: number;
-  cursor?: string;
 }
 
 export function listParties(
@@ -145,7 +134,7 @@ export async function listHostedParties(
     .where(eq(partyHosts.userId, viewer.id));
   const isInvited = new Map(hosting.map(({ partyId, acceptedAt }) => [partyId, !acceptedAt]));
   const where = inArray(parties.id, [...isInvited.keys()]);
-  const page = await pageOfCards(context, viewer.id, where, cursor, 'latest');
+  const page = await pageOfCards(context, viewer.id, where, cursor, 'desc');
   const items = page.items.map((card) => ({ ...card, invited: isInvited.get(card.id) ?? false }));
   return { ...page, items };
 }

@@ -1,3 +1,4 @@
+import type { List } from '@nightlife/contract/schemas/common';
 import type { Person } from '@nightlife/contract/schemas/person';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -6,7 +7,7 @@ import { users } from '../../db/schema/users';
 import { invalid } from '../../errors';
 import { endDirectChat } from '../chat/direct-chats';
 import { refreshMessagesBetween } from '../chat/renumber-messages';
-import { decodeCursor, timeAndIdCursor, toPage, type Page } from '../cursor';
+import { pastCursor, toPage } from '../cursor';
 import { emitToUsers } from '../live/events';
 import { transact } from '../transact';
 import { viewerChanged } from '../visibility/viewer-state';
@@ -53,8 +54,7 @@ export async function listBlocked(
   context: Context,
   viewer: Actor,
   cursor?: string,
-): Promise<Page<Person>> {
-  const after = decodeCursor(cursor, timeAndIdCursor);
+): Promise<List<Person>> {
   const rows = await context.db
     .select({ person: personColumns, blockedAt: blocks.createdAt })
     .from(blocks)
@@ -63,7 +63,7 @@ export async function listBlocked(
       and(
         eq(blocks.blockerId, viewer.id),
         sql`${users.displayName} is not null`,
-        after && sql`(${blocks.createdAt}, ${users.id}) < (${after[0].toISOString()}, ${after[1]})`,
+        pastCursor(cursor, [blocks.createdAt, users.id]),
       ),
     )
     .orderBy(desc(blocks.createdAt), desc(users.id))

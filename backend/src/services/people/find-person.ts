@@ -1,3 +1,4 @@
+import type { List } from '@nightlife/contract/schemas/common';
 import type { RelatedPerson } from '@nightlife/contract/schemas/person';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -6,7 +7,6 @@ import { friendships } from '../../db/schema/relationships';
 import { personWords, users } from '../../db/schema/users';
 import { folded, hasWordsStarting } from '../../db/schema/word-search';
 import { notFound, unauthorized, type ApiError } from '../../errors';
-import type { Page } from '../cursor';
 import { MAX_MATCHES, searchPage } from '../search-page';
 import { personVisibleTo } from '../visibility/policy';
 import type { Actor } from './actor';
@@ -68,7 +68,7 @@ export async function searchPeople(
   context: Context,
   viewer: Actor,
   query: { q?: string; cursor?: string },
-): Promise<Page<RelatedPerson>> {
+): Promise<List<RelatedPerson>> {
   const text = query.q?.replace(/^@(?=.)/, '');
   if (!text) return { items: [], nextCursor: null };
   const wordsMatch = hasWordsStarting(personWords(users), folded(sql`${text}::text`));

@@ -1,4 +1,5 @@
 import { FEED_WINDOW_MS } from '@nightlife/contract/limits';
+import type { List } from '@nightlife/contract/schemas/common';
 import type { Profile, RelatedPerson } from '@nightlife/contract/schemas/person';
 import type { Post } from '@nightlife/contract/schemas/post';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
@@ -6,7 +7,6 @@ import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
 import { users } from '../../db/schema/users';
-import type { Page } from '../cursor';
 import { pageOfPosts } from '../posts/find-posts';
 import { postVisibleTo, taggedAfter } from '../posts/post-rows';
 import { friendIds } from '../radar/radar-members';
@@ -36,7 +36,7 @@ export async function listPostsBy(
   viewer: Actor,
   id: string,
   cursor?: string,
-): Promise<Page<Post>> {
+): Promise<List<Post>> {
   const where = inGridOf(context, await getPerson(context, viewer, id));
   return pageOfPosts(context, viewer, { sources: [{ where }], cursor });
 }

@@ -1,4 +1,5 @@
 import { POSTS_PAGE_SIZE } from '@nightlife/contract/limits';
+import type { List } from '@nightlife/contract/schemas/common';
 import type { Post } from '@nightlife/contract/schemas/post';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -8,7 +9,7 @@ import { posts } from '../../db/schema/posts';
 import { users } from '../../db/schema/users';
 import { venues } from '../../db/schema/venues';
 import { notFound, type ApiError } from '../../errors';
-import { decodeCursor, timeAndIdCursor, toPage, type Page } from '../cursor';
+import { pastCursor, toPage } from '../cursor';
 import type { Actor } from '../people/actor';
 import type { UserRef } from '../visibility/policy';
 import {
@@ -78,7 +79,7 @@ export function newestIds(sources: PostSource[], where: SQL | undefined, limit: 
     order by created_at desc, id desc limit ${limit})`;
 }
 
-export function toPostPage(found: Post[]): Page<Post> {
+export function toPostPage(found: Post[]): List<Post> {
   return toPage(found, POSTS_PAGE_SIZE, (post) => [post.createdAt, post.id]);
 }
 
@@ -86,11 +87,10 @@ export async function pageOfPosts(
   context: Context,
   viewer: Actor,
   list: { sources: PostSource[]; where?: SQL; cursor?: string },
-): Promise<Page<Post>> {
-  const after = decodeCursor(list.cursor, timeAndIdCursor);
+): Promise<List<Post>> {
   const where = and(
     list.where,
-    after && sql`(${posts.createdAt}, ${posts.id}) < (${after[0].toISOString()}, ${after[1]})`,
+    pastCursor(list.cursor, [posts.createdAt, posts.id]),
     postVisibleTo(viewer.id),
   );
   const ids = newestIds(list.sources, where, POSTS_PAGE_SIZE + 1);

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
 import { venues } from '../../db/schema/venues';
-
+import { batchesOf } from '../batches';
 import { transact } from '../transact';
 import { lockVenueList } from '../venues/find-venue';
 import { followVenueChange } from '../venues/moderate-venues';
@@ -39,24 +39,26 @@ export async function importVenues(
 ): Promise<ImportReport> {
   const file = readVenueFile(bytes);
   const entries: Entry[] = [];
-  await inBatches(file.venues, async (batch, done) => {
+  for (const batch of batchesOf(file.venues, BATCH_SIZE)) {
     entries.push(...batch.map((entry) => ({ ...entry, place: describePlace(entry.venue) })));
-    onProgress?.(done, file.venues.length, 'Checking');
+    onProgress?.(entries.length, file.venues.length, 'Checking');
     await yieldToServer();
-  });
+  }
 
   return transact(context, async (tx) => {
     await lockVenueList(tx);
     const stored = await tx.db.select().from(venues).orderBy(venues.id);
     const { added, updated, skips } = planImport(entries, stored, tx.clock.now());
     const rows = [...added, ...updated];
-    await inBatches(rows, async (batch, done) => {
+    let saved = 0;
+    for (const batch of batchesOf(rows, BATCH_SIZE)) {
       await tx.db
         .insert(venues)
         .values(batch)
         .onConflictDoUpdate({ target: venues.id, set: takeNewValues });
-      onProgress?.(done, rows.length, 'Saving');
-    });
+      saved += batch.length;
+      onProgress?.(saved, rows.length, 'Saving');
+    }
     await updatePostsAt(tx, updated);
     return { added: added.length, updated: updated.length, skips: [...file.skips, ...skips] };
   });
@@ -70,14 +72,4 @@ async function updatePostsAt(tx: Context, updated: VenueRow[]): Promise<void> {
     .where(sql`${posts.venueId} = any(${sql.param(updated.map(({ id }) => id))})`);
   const ids = new Set(withPosts.map(({ id }) => id));
   for (const venue of updated) if (ids.has(venue.id)) await followVenueChange(tx, venue);
-}
-
-async function inBatches<Item>(
-  items: Item[],
-  work: (batch: Item[], done: number) => Promise<void>,
-): Promise<void> {
-  for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    const batch = items.slice(start, start + BATCH_SIZE);
-    await work(batch, start + batch.length);
-  }
 }

@@ -1,3 +1,4 @@
+import type { List } from '@nightlife/contract/schemas/common';
 import type { Venue, VenueInput } from '@nightlife/contract/schemas/venue';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -6,7 +7,7 @@ import { radarVenues } from '../../db/schema/relationships';
 import { venues } from '../../db/schema/venues';
 import { conflict } from '../../errors';
 import type { Viewer } from '../auth/viewer';
-import { decodeCursor, timeAndIdCursor, toPage, type Page } from '../cursor';
+import { pastCursor, toPage } from '../cursor';
 import { cellOf } from '../geo/grid';
 import { recordAction } from '../moderation/record-action';
 import { cancelPartiesAt } from '../parties/cancel-party';
@@ -29,8 +30,7 @@ const isAddedByUser = and(sql`${venues.source} = 'user'`, isListed);
 export async function listAddedVenues(
   context: Context,
   query: { q?: string; cursor?: string },
-): Promise<Page<Venue>> {
-  const after = decodeCursor(query.cursor, timeAndIdCursor);
+): Promise<List<Venue>> {
   const rows = await context.db
     .select({ venue: venueColumns, createdAt: venues.createdAt })
     .from(venues)
@@ -38,8 +38,7 @@ export async function listAddedVenues(
       and(
         isAddedByUser,
         query.q ? nameContains(query.q) : undefined,
-        after &&
-          sql`(${venues.createdAt}, ${venues.id}) < (${after[0].toISOString()}, ${after[1]})`,
+        pastCursor(query.cursor, [venues.createdAt, venues.id]),
       ),
     )
     .orderBy(desc(venues.createdAt), desc(venues.id))

@@ -1,10 +1,10 @@
 import type { Point } from '@nightlife/contract/rules/distance';
+import type { List } from '@nightlife/contract/schemas/common';
 import type { NearbyVenue } from '@nightlife/contract/schemas/venue';
 import { and, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { venues } from '../../db/schema/venues';
 import { hasWordsStarting, wordsOf } from '../../db/schema/word-search';
-import type { Page } from '../cursor';
 import { foldText } from '../geo/fold-text';
 import { distanceSql } from '../geo/grid';
 import { MAX_MATCHES, searchPage } from '../search-page';
@@ -30,7 +30,7 @@ function matching(text: string, centre: Point | null): SQL {
 export function searchVenues(
   context: Context,
   { text, centre, cursor }: { text?: string; centre: Point | null; cursor?: string },
-): Promise<Page<NearbyVenue>> {
+): Promise<List<NearbyVenue>> {
   const distance = centre && distanceSql(centre, venues);
   const which = text ? matching(text, centre) : centre && withinLocalRadius(centre, venues);
   return searchPage(cursor, (offset, limit) =>

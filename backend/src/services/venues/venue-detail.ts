@@ -1,11 +1,11 @@
 import { FEED_WINDOW_MS, HOUR_MS, LIVE_WINDOW_MS } from '@nightlife/contract/limits';
+import type { List } from '@nightlife/contract/schemas/common';
 import type { Post } from '@nightlife/contract/schemas/post';
 import type { VenueDetail } from '@nightlife/contract/schemas/venue';
 import { eq } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
-import type { Page } from '../cursor';
 import type { Actor } from '../people/actor';
 import { pageOfPosts } from '../posts/find-posts';
 import { taggedAfter } from '../posts/post-rows';
@@ -43,7 +43,7 @@ export async function listVenuePosts(
   viewer: Actor,
   id: string,
   cursor?: string,
-): Promise<Page<Post>> {
+): Promise<List<Post>> {
   await requireVenue(context, id);
   return pageOfPosts(context, viewer, {
     sources: [{ where: eq(posts.venueId, id) }],

@@ -62,14 +62,17 @@ export interface Sight {
   reported: ReadonlySet<string>;
 }
 
-export interface Content {
+export interface AuthoredItem {
   id: string;
   authorId: string;
   authorInGoodStanding: boolean;
 }
 
 /** `contentVisibleTo`, for something already in hand. */
-export function maySee(sight: Sight, { id, authorId, authorInGoodStanding }: Content): boolean {
+export function maySee(
+  sight: Sight,
+  { id, authorId, authorInGoodStanding }: AuthoredItem,
+): boolean {
   if (sight.reported.has(id)) return false;
   if (authorId === sight.userId) return true;
   return authorInGoodStanding && !sight.blocked.has(authorId) && !sight.reported.has(authorId);
