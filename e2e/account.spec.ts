@@ -18,6 +18,7 @@ async function fillProfile(page: Page, birthDate: string) {
   await page.getByLabel('Display name').fill('Noa');
   await page.getByLabel('Birth date').fill(birthDate);
   await page.getByRole('radio', { name: 'Non-binary' }).click();
+  await page.getByRole('checkbox', { name: /^I accept the terms/ }).check();
   await button(page, 'Continue').click();
 }
 
@@ -35,6 +36,9 @@ test('a 16-year-old cannot finish signing up, and an adult lands on the link the
   await expect(page.getByRole('alert')).toContainText('code');
   await page.getByLabel('Code', { exact: true }).fill(code);
 
+  await button(page, 'Continue').click();
+  await expect(page.getByText('Accept the terms to continue.')).toBeVisible();
+
   await fillProfile(page, `${new Date().getFullYear() - 16}-01-01`);
   await expect(page.getByRole('alert')).toHaveText('You must be 18 or older to use Nightlife.');
   const account = await server.signIn(email);
@@ -42,6 +46,7 @@ test('a 16-year-old cannot finish signing up, and an adult lands on the link the
 
   await fillProfile(page, '1999-01-01');
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  expect((await account.call('GET /me')).termsAcceptedAt).not.toBeNull();
   await button(page, 'Back').click();
   await expect(page.getByRole('tab', { name: 'Profile' })).toHaveAttribute('aria-selected', 'true');
   await expect(page).toHaveURL('/me');

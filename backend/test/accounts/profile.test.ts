@@ -1,3 +1,4 @@
+import { DAY_MS } from '@nightlife/contract/limits';
 import { describe, expect, it } from 'vitest';
 import { useServer } from '../support/server';
 
@@ -15,6 +16,29 @@ describe('finishing sign-up', () => {
     expect(body).toMatchObject({ ...profile, username: 'zoeng', profileComplete: true });
     expect((await person.put('/me/notifications', {})).status).toBe(200);
     (await person.connect()).close();
+  });
+
+  it('records when the terms were accepted, and only if they were', async () => {
+    const person = await server.signIn();
+    expect(await person.put('/me', { ...profile, acceptsTerms: false })).toMatchObject({
+      status: 422,
+      body: { message: 'Accept the terms to continue.' },
+    });
+    expect((await person.put('/me', profile)).body).toMatchObject({
+      profileComplete: true,
+      termsAcceptedAt: null,
+    });
+
+    await server.advance(DAY_MS);
+    const before = +server.now();
+    const { termsAcceptedAt } = (await person.put('/me', { ...profile, acceptsTerms: true })).body;
+    expect(Date.parse(termsAcceptedAt)).toBeGreaterThanOrEqual(before);
+    await server.advance(DAY_MS);
+    for (const acceptsTerms of [true, undefined]) {
+      expect((await person.put('/me', { ...profile, acceptsTerms })).body).toMatchObject({
+        termsAcceptedAt,
+      });
+    }
   });
 
   it('refuses someone under 18 and keeps nothing', async () => {

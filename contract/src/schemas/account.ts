@@ -36,6 +36,8 @@ export const profileInput = z.object({
   username: username.optional(),
   /** Left out, the avatar stays; null removes it. */
   avatarKey: mediaKey.nullish(),
+  /** Records that the person accepted the terms and the privacy policy. The first time is kept. */
+  acceptsTerms: z.literal(true, 'Accept the terms to continue.').optional(),
 });
 export type ProfileInput = z.infer<typeof profileInput>;
 
@@ -57,6 +59,7 @@ export const me = z.object({
   profileComplete: z.boolean(),
   isModerator: z.boolean(),
   notifications: notificationSettings,
+  termsAcceptedAt: timestamp.nullable(),
   createdAt: timestamp,
 });
 export type Me = z.infer<typeof me>;

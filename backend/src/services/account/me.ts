@@ -33,6 +33,7 @@ function toMe(context: Context, user: UserRow | undefined): Me {
       partyUpdates: user.notifyPartyUpdates,
       venueAlerts: user.notifyVenueAlerts,
     },
+    termsAcceptedAt: user.termsAcceptedAt?.toISOString() ?? null,
     createdAt: user.createdAt.toISOString(),
   };
 }
@@ -44,14 +45,13 @@ export async function getMe(context: Context, viewer: Pick<Viewer, 'id'>): Promi
 
 async function signUpFields(tx: Context, input: ProfileInput): Promise<Partial<UserRow>> {
   const { birthDate, gender } = input;
-  const now = tx.clock.now();
   if (!birthDate || birthDate < EARLIEST_BIRTH_DATE) throw invalid('Enter your birth date.');
-  if (!isAdult(birthDate, now.toISOString().slice(0, 10))) {
+  if (!isAdult(birthDate, tx.clock.now().toISOString().slice(0, 10))) {
     throw invalid(`You must be ${MIN_AGE_YEARS} or older to join.`, 'under_age');
   }
   if (!gender) throw invalid('Choose a gender, or "prefer not to say".');
   const username = input.username ?? (await generateUsername(tx, input.displayName));
-  return { birthDate, username, termsAcceptedAt: now };
+  return { birthDate, username };
 }
 
 export function saveProfile(
@@ -68,10 +68,11 @@ export function saveProfile(
     }
     const { displayName, gender, username, avatarKey } = input;
     const signUp = user.birthDate ? {} : await signUpFields(tx, input);
+    const termsAcceptedAt = user.termsAcceptedAt ?? (input.acceptsTerms && tx.clock.now());
 
     const [saved] = await tx.db
       .update(users)
-      .set({ displayName, gender, username, avatarKey, ...signUp })
+      .set({ displayName, gender, username, avatarKey, termsAcceptedAt, ...signUp })
       .where(isViewer)
       .returning()
       .catch((error: unknown) => {

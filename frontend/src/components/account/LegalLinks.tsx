@@ -33,30 +33,22 @@ export function useLegalLinks(): LegalLink[] {
   );
 }
 
-export function LegalLinks({ note }: { note?: string }): ReactElement {
+export function LegalLinks(): ReactElement {
   const links = useLegalLinks();
   return (
-    <View>
-      {note ? (
-        <Text variant="meta" color={colors.textMuted} center style={styles.note}>
-          {note}
-        </Text>
-      ) : null}
-      <View style={styles.links}>
-        {links.map(({ title, open }) => (
-          <Touchable key={title} role="link" onPress={open} style={styles.link}>
-            <Text variant="meta" color={colors.textSoft} style={styles.title}>
-              {title}
-            </Text>
-          </Touchable>
-        ))}
-      </View>
+    <View style={styles.links}>
+      {links.map(({ title, open }) => (
+        <Touchable key={title} role="link" onPress={open} style={styles.link}>
+          <Text variant="meta" color={colors.textSoft} style={styles.title}>
+            {title}
+          </Text>
+        </Touchable>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { fontWeight: '400' },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   link: { justifyContent: 'center', paddingHorizontal: space.md },
   title: { textDecorationLine: 'underline' },

@@ -10,12 +10,13 @@ import { serverNow } from '../../services/api/server-clock';
 const avatarUri = z.string().nullish();
 export type AvatarChoice = z.infer<typeof avatarUri>;
 
-const { displayName, birthDate, gender, username } = profileInput.shape;
+const { displayName, birthDate, gender, username, acceptsTerms } = profileInput.shape;
 const shared = { displayName, gender: gender.unwrap(), avatarUri };
 
 // The age is checked here first, so that nothing of a minor's profile ever leaves the device.
 export const signUpForm = z.object({
   ...shared,
+  acceptsTerms: acceptsTerms.unwrap(),
   birthDate: birthDate
     .unwrap()
     .refine((date) => isAdult(date, lightFormat(serverNow(), 'yyyy-MM-dd')), {

@@ -15,8 +15,9 @@ export const account = {
     changeEmail: 'Use another email',
   },
   legal: {
-    acceptance:
-      'By continuing you confirm that you are 18 or older, and accept the terms and the privacy policy.',
+    accept: 'I accept the terms and the privacy policy',
+    houseRules:
+      'No harassment, hate or photos of people who object. Moderators remove such content and ban its authors.',
     terms: 'Terms',
     privacy: 'Privacy policy',
     contact: 'Contact us',

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CodeStep } from '../../components/account/CodeStep';
 import { EmailStep } from '../../components/account/EmailStep';
 import { LegalLinks } from '../../components/account/LegalLinks';
@@ -8,7 +7,6 @@ import { DevPanel } from '../../components/dev/DevPanel';
 import { Screen } from '../../components/ui/Screen';
 
 export function SignInScreen(): ReactElement {
-  const { t } = useTranslation();
   const [{ email, codeSent }, setStep] = useState({ email: '', codeSent: false });
   return (
     <Screen scroll>
@@ -26,7 +24,7 @@ export function SignInScreen(): ReactElement {
           <DevPanel />
         </>
       )}
-      <LegalLinks note={t('account.legal.acceptance')} />
+      <LegalLinks />
     </Screen>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AvatarField } from '../../components/account/AvatarField';
 import { GenderField } from '../../components/account/GenderField';
-import { LegalLinks } from '../../components/account/LegalLinks';
 import { avatarKeyFor, signUpForm } from '../../components/account/profile-form';
+import { TermsField } from '../../components/account/TermsField';
 import { Button } from '../../components/ui/Button';
 import { DateField } from '../../components/ui/DateField';
 import { Field } from '../../components/ui/Field';
@@ -22,7 +22,13 @@ export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
   const save = useSaveProfile();
   const form = useForm({
-    initialValues: { displayName: '', birthDate: '', gender: null, avatarUri: undefined },
+    initialValues: {
+      displayName: '',
+      birthDate: '',
+      gender: null,
+      avatarUri: undefined,
+      acceptsTerms: false,
+    },
     schema: signUpForm,
     onSubmit: async ({ avatarUri, ...profile }) =>
       save.mutateAsync({ ...profile, avatarKey: await avatarKeyFor(avatarUri) }),
@@ -47,7 +53,8 @@ export function SignUpScreen(): ReactElement {
       }
       footer={
         <Footer>
-          <ErrorText message={form.submitError} />
+          {/* Here, because on a small phone the terms lie below the fold. */}
+          <ErrorText message={errorOf('acceptsTerms') ?? form.submitError} />
           <Button
             title={t('account.form.continue')}
             loading={form.isSubmitting}
@@ -82,7 +89,10 @@ export function SignUpScreen(): ReactElement {
         error={errorOf('gender')}
         onChange={(gender) => setFieldValue('gender', gender)}
       />
-      <LegalLinks note={t('account.legal.acceptance')} />
+      <TermsField
+        value={values.acceptsTerms}
+        onChange={(accepts) => setFieldValue('acceptsTerms', accepts)}
+      />
     </Screen>
   );
 }
