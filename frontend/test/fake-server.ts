@@ -132,7 +132,7 @@ class FakeServer {
     this.on('POST /auth/refresh', ({ body }) =>
       signedIn(this.users.find(({ id }) => id === body.refreshToken)),
     );
-    this.on('POST /auth/sign-out', undefined);
+    this.on('DELETE /auth/sessions/:id', undefined);
     this.on('GET /me', ({ user }) => user!);
     this.on('PUT /me', ({ user, body }) => Object.assign(user!, body, { profileComplete: true }));
     this.on('PUT /devices', undefined);

@@ -20,6 +20,7 @@ function user(number: number, displayName: string): Me & Person {
     profileComplete: true,
     isModerator: false,
     notifications: { directMessages: true, partyUpdates: true, venueAlerts: true },
+    termsAcceptedAt: '2024-01-01T00:00:00.000Z',
     createdAt: '2024-01-01T00:00:00.000Z',
   };
 }
@@ -29,7 +30,7 @@ export const ben = user(2, 'Ben');
 
 /** The same every time. A refresh moves on to the next `generation`. */
 export function tokensOf({ id }: { id: string }, generation = 0): Tokens {
-  const claims = JSON.stringify({ sub: id, exp: YEAR_2100, generation });
+  const claims = JSON.stringify({ sub: id, sid: `session-${id}`, exp: YEAR_2100, generation });
   return {
     accessToken: `header.${Buffer.from(claims).toString('base64url')}.signature`,
     refreshToken: id,

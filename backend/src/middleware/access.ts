@@ -1,7 +1,7 @@
 import type { Access } from '@nightlife/contract/endpoints/endpoint';
 import type { Context } from '../context';
 import { banned, forbidden, unauthorized } from '../errors';
-import { readAccessToken } from '../services/auth/access-tokens';
+import { readAccessToken, type Claims } from '../services/auth/access-tokens';
 import { loadViewer, type Viewer } from '../services/auth/viewer';
 
 export function requireAccess(viewer: Viewer | null, access: Access): Viewer {
@@ -16,19 +16,22 @@ export function requireAccess(viewer: Viewer | null, access: Access): Viewer {
   return viewer;
 }
 
+export function readClaims(context: Context, header = ''): Promise<Claims> {
+  return readAccessToken(context, header.replace(/^Bearer /i, ''));
+}
+
 export async function authorize(
   context: Context,
   access: Access,
   header: string | undefined,
 ): Promise<Viewer | null> {
   if (access === 'dev') return null;
-  const token = header?.replace(/^Bearer /i, '') ?? '';
   if (access !== 'public') {
-    const { userId } = await readAccessToken(context, token);
+    const { userId } = await readClaims(context, header);
     return requireAccess(await loadViewer(context, userId), access);
   }
   // A stale token must not keep anyone from signing in or refreshing.
-  const claims = token && (await readAccessToken(context, token).catch(() => null));
+  const claims = header && (await readClaims(context, header).catch(() => null));
   const viewer = claims ? await loadViewer(context, claims.userId) : null;
   return viewer?.isBanned ? null : viewer;
 }

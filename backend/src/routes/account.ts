@@ -1,9 +1,7 @@
 import { deleteAccount } from '../services/account/delete-account';
 import { getMe, saveNotificationSettings, saveProfile } from '../services/account/me';
 import { sendSignInCode, signInWithCode } from '../services/auth/email-sign-in';
-import { endSession, refreshSession } from '../services/auth/sessions';
-import { forgetDevices } from '../services/notifications/devices';
-import { transact } from '../services/transact';
+import { endSession, refreshSession, signOut } from '../services/auth/sessions';
 import { route } from './route';
 
 export const accountRoutes = [
@@ -13,12 +11,10 @@ export const accountRoutes = [
     return {};
   }),
   route('POST /auth/refresh', ({ context, body }) => refreshSession(context, body.refreshToken)),
-  route('POST /auth/sign-out', async ({ context, body }) => {
-    await transact(context, async (tx) => {
-      const userId = await endSession(tx, body.refreshToken);
-      if (userId && body.deviceToken) await forgetDevices(tx, userId, [body.deviceToken]);
-    });
-  }),
+  route('POST /auth/sign-out', ({ context, body }) =>
+    signOut(context, body.refreshToken, body.deviceToken),
+  ),
+  route('DELETE /auth/sessions/:id', ({ context, params }) => endSession(context, params.id)),
   route('GET /me', ({ context, viewer }) => getMe(context, viewer)),
   route('PUT /me', ({ context, viewer, body }) => saveProfile(context, viewer, body)),
   route('DELETE /me', ({ context, viewer }) => deleteAccount(context, viewer)),

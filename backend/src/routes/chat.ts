@@ -1,3 +1,4 @@
+import { readClaims } from '../middleware/access';
 import {
   getConversation,
   listConversations,
@@ -42,5 +43,7 @@ export const chatRoutes = [
   route('PUT /conversations/:id/members/:userId', ({ context, viewer, params, body }) =>
     setSilenced(context, viewer, params, body.silenced),
   ),
-  route('PUT /devices', ({ context, viewer, body }) => registerDevice(context, viewer, body)),
+  route('PUT /devices', async ({ context, request, body }) =>
+    registerDevice(context, await readClaims(context, request.headers.authorization), body),
+  ),
 ];

@@ -1,5 +1,6 @@
 import { listBans, unban } from '../services/moderation/bans';
 import { fileReport } from '../services/moderation/file-report';
+import { listHiddenItems, restoreItem } from '../services/moderation/hidden-items';
 import { listReportedItems } from '../services/moderation/report-queue';
 import { resolveReport } from '../services/moderation/resolve-report';
 import { route } from './route';
@@ -9,6 +10,10 @@ export const moderationRoutes = [
   route('GET /reports', ({ context, query }) => listReportedItems(context, query.cursor)),
   route('POST /reports/:id/resolution', ({ context, viewer, params, body }) =>
     resolveReport(context, viewer, params.id, body.action),
+  ),
+  route('GET /hidden-items', ({ context, query }) => listHiddenItems(context, query.cursor)),
+  route('DELETE /hidden-items/:id', ({ context, viewer, params }) =>
+    restoreItem(context, viewer, params.id),
   ),
   route('GET /bans', ({ context, query }) => listBans(context, query.cursor)),
   route('DELETE /bans/:userId', ({ context, viewer, params }) =>

@@ -52,6 +52,9 @@ export const samples: Samples = {
   'POST /auth/sign-out': async (scene) => ({
     body: { ...(await session(scene)), deviceToken: 'device' },
   }),
+  'DELETE /auth/sessions/:id': async (scene) => ({
+    params: { id: (await scene.other()).sessionId },
+  }),
   'POST /auth/social/start': () => ({
     body: { issuerId: 'unknown', codeChallenge: pkce, returnTo: '/' },
   }),
@@ -65,6 +68,7 @@ export const samples: Samples = {
       gender: 'man',
       username: undefined,
       avatarKey: null,
+      acceptsTerms: true,
     },
   }),
   'DELETE /me': bare,
@@ -192,6 +196,8 @@ export const samples: Samples = {
     params: await idOf(scene, 'report'),
     body: { action: 'dismiss' },
   }),
+  'GET /hidden-items': paged,
+  'DELETE /hidden-items/:id': async (scene) => ({ params: { id: (await scene.hiddenPost()).id } }),
   'GET /bans': paged,
   'DELETE /bans/:userId': aboutUser('banned'),
   'GET /host-approvals': paged,

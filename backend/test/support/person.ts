@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ProfileInput, Tokens } from '@nightlife/contract/schemas/account';
+import { decodeJwt } from 'jose';
 import { Client } from './client';
 import { LiveClient } from './live-client';
 
@@ -24,6 +25,10 @@ export class Person extends Client {
     this.refreshToken = tokens.refreshToken;
   }
 
+  get sessionId() {
+    return decodeJwt<{ sid: string }>(this.accessToken!).sid;
+  }
+
   /** Signs in through the dev mailbox, leaving the profile as it is. */
   static async signIn(server: { url: string }, email = newEmail()) {
     const nobody = new Client(server);
@@ -31,9 +36,7 @@ export class Person extends Client {
     const { code } = await nobody.call('GET /dev/mail', { query: { to: email } });
     const tokens = await nobody.call('POST /auth/email', { body: { email, code } });
     const person = new Person(server, email, tokens as Tokens);
-    person.id = JSON.parse(
-      Buffer.from(tokens.accessToken!.split('.')[1]!, 'base64url').toString(),
-    ).sub;
+    person.id = decodeJwt(tokens.accessToken!).sub!;
     return person;
   }
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { users } from '../../src/db/schema/users';
 import { accountChanged } from '../../src/services/auth/viewer';
+import { hideItem } from '../../src/services/moderation/hidden-items';
 import { transact } from '../../src/services/transact';
 import { rsvp, say, throwParty } from './partying';
 import { addVenue, post, upload } from './posting';
@@ -70,6 +71,12 @@ export function createScene(server: Pick<TestServer, 'context' | 'nobody' | 'now
         `select id from reports where target_id = '${targetId}'`,
       );
       return rows[0]!;
+    }),
+    hiddenPost: once(async () => {
+      const [hider, hidden] = [await other(), await ownPost()];
+      const item = { targetKind: 'post', targetId: hidden.id } as const;
+      await transact(server.context, (tx) => hideItem(tx, hider, item));
+      return hidden;
     }),
     banned: once(async () => {
       const person = await server.signUp();

@@ -9,6 +9,7 @@ import {
   signOutInput,
   tokens,
 } from '../schemas/account';
+import { idParams } from '../schemas/common';
 import { deviceInput } from '../schemas/notification';
 import type { EndpointTable } from './endpoint';
 
@@ -40,6 +41,11 @@ export const accountEndpoints = {
     access: 'public',
     body: signOutInput,
   },
+  'DELETE /auth/sessions/:id': {
+    summary: 'End a session by its secret id, the `sid` of its access tokens',
+    access: 'public',
+    params: idParams,
+  },
   'GET /me': {
     summary: 'Get the own account',
     access: 'account',
@@ -62,7 +68,7 @@ export const accountEndpoints = {
     response: me,
   },
   'PUT /devices': {
-    summary: 'Register a device for notifications',
+    summary: 'Register a device for notifications, until this session ends',
     access: 'member',
     body: deviceInput,
   },

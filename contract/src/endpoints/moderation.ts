@@ -1,6 +1,7 @@
 import { idParams, listOf, pageQuery, searchQuery, userIdParams } from '../schemas/common';
 import {
   bannedPerson,
+  hiddenItem,
   hostAwaitingApproval,
   reportInput,
   reportedItem,
@@ -26,6 +27,17 @@ export const moderationEndpoints = {
     access: 'moderator',
     params: idParams,
     body: resolutionInput,
+  },
+  'GET /hidden-items': {
+    summary: 'List what moderators hid and can restore, newest first',
+    access: 'moderator',
+    query: pageQuery,
+    response: listOf(hiddenItem),
+  },
+  'DELETE /hidden-items/:id': {
+    summary: 'Show a hidden post, message, person or party again',
+    access: 'moderator',
+    params: idParams,
   },
   'GET /bans': {
     summary: 'List banned people',

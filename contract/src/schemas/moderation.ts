@@ -27,6 +27,12 @@ export const reportedItem = z.object({
 });
 export type ReportedItem = z.infer<typeof reportedItem>;
 
+/** Something that a moderator hid and that can be shown again, under its own id. */
+export const hiddenItem = reportedItem
+  .pick({ id: true, targetKind: true, author: true, text: true, photoKey: true })
+  .extend({ hiddenAt: timestamp });
+export type HiddenItem = z.infer<typeof hiddenItem>;
+
 export const resolutionInput = z.object({ action: z.enum(REPORT_ACTIONS) });
 
 export const bannedPerson = person.extend({ bannedAt: timestamp });

@@ -2,6 +2,7 @@ import { useReactQueryDevTools } from '@dev-plugins/react-query';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { currentAccount } from '../services/session/account';
+import { resumeEndingSessions } from '../services/session/ended-sessions';
 import { restoreSession } from '../services/session/session';
 import { useSession } from '../store/slices/session';
 import { useFollowDevice } from './area';
@@ -26,6 +27,7 @@ export function DataProvider({ children }: { children: ReactNode }): ReactElemen
   useReactQueryDevTools(queryClient);
   useEffect(() => {
     if (useSession.getState().status === 'restoring') void restoreSession();
+    return resumeEndingSessions();
   }, []);
 
   return (

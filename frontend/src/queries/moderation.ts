@@ -2,6 +2,7 @@ import type { ReportAction } from '@nightlife/contract/enums';
 import type { List } from '@nightlife/contract/schemas/common';
 import type {
   BannedPerson,
+  HiddenItem,
   HostAwaitingApproval,
   ReportedItem,
 } from '@nightlife/contract/schemas/moderation';
@@ -38,6 +39,10 @@ export function useReportedItems(): UseInfiniteQueryResult<ReportedItem[]> {
   return useList(['reports'], (cursor) => request('GET /reports', { query: { cursor } }));
 }
 
+export function useHiddenItems(): UseInfiniteQueryResult<HiddenItem[]> {
+  return useList(['hidden'], (cursor) => request('GET /hidden-items', { query: { cursor } }));
+}
+
 export function useBans(): UseInfiniteQueryResult<BannedPerson[]> {
   return useList(['bans'], (cursor) => request('GET /bans', { query: { cursor } }));
 }
@@ -59,6 +64,10 @@ async function thenRefresh(action: Promise<unknown>): Promise<void> {
 
 export function resolveReport(id: string, action: ReportAction): Promise<void> {
   return thenRefresh(request('POST /reports/:id/resolution', { params: { id }, body: { action } }));
+}
+
+export function restoreItem(id: string): Promise<void> {
+  return thenRefresh(request('DELETE /hidden-items/:id', { params: { id } }));
 }
 
 export function liftBan(userId: string): Promise<void> {

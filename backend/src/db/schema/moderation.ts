@@ -1,4 +1,5 @@
 import { REPORT_ACTIONS, REPORT_TARGETS } from '@nightlife/contract/enums';
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { users } from './users';
@@ -10,16 +11,28 @@ export const moderatorActions = pgTable(
     id: uuid().primaryKey(),
     moderatorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     action: text({
-      enum: [...REPORT_ACTIONS, 'unban', 'approve_host', 'correct_venue', 'remove_venue'],
+      enum: [
+        ...REPORT_ACTIONS,
+        'restore',
+        'unban',
+        'approve_host',
+        'correct_venue',
+        'remove_venue',
+      ],
     }).notNull(),
     targetKind: text({ enum: [...REPORT_TARGETS, 'venue'] }).notNull(),
     /** Null once a person who was the target has deleted their account. */
     targetId: uuid(),
     createdAt: instant().notNull(),
+    /** Set on a hide once it is undone, or repeated by a later one. */
+    supersededAt: instant(),
   },
   (table) => [
     index('moderator_actions_target').on(table.targetId),
     index('moderator_actions_moderator').on(table.moderatorId),
+    index('moderator_actions_hides')
+      .on(table.createdAt, table.id)
+      .where(sql`${table.action} = 'hide' and ${table.supersededAt} is null`),
   ],
 );
 

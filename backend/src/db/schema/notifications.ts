@@ -1,5 +1,6 @@
 import { DEVICE_PLATFORMS } from '@nightlife/contract/enums';
 import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { sessions } from './auth';
 import { instant } from './columns';
 import { users } from './users';
 
@@ -12,10 +13,12 @@ export const devices = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    /** The device is forgotten when this session ends. Null if release 1.0.0 registered it. */
+    sessionId: uuid().references(() => sessions.id, { onDelete: 'cascade' }),
     platform: text({ enum: DEVICE_PLATFORMS }).notNull(),
     registeredAt: instant().notNull(),
   },
-  (table) => [index('devices_user').on(table.userId)],
+  (table) => [index('devices_user').on(table.userId), index('devices_session').on(table.sessionId)],
 );
 
 export const notifications = pgTable(

@@ -7,6 +7,7 @@ import { sessions } from '../../db/schema/auth';
 import { unauthorized } from '../../errors';
 import { isSameSecret, keyedHash, newId } from '../ids';
 import { defineSignal } from '../live/signals';
+import { forgetDevices, forgetDevicesWithNoSession } from '../notifications/devices';
 import { transact } from '../transact';
 import { signAccessToken } from './access-tokens';
 
@@ -64,14 +65,22 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
   return issueTokens(context, session.userId, { ...token, generation: token.generation + 1 });
 }
 
-/** Returns whose session it was, or null if it had ended already. */
-export async function endSession(context: Context, refreshToken: string): Promise<string | null> {
-  const token = readRefreshToken(context, refreshToken);
-  if (!token) return null;
+/** Its devices get no more notifications. Ending a session that has ended already is harmless. */
+export function endSession(context: Context, id: string, deviceToken?: string): Promise<void> {
   return transact(context, async (tx) => {
-    const [session] = await tx.db.delete(sessions).where(eq(sessions.id, token.id)).returning();
-    if (!session) return null;
+    const [session] = await tx.db.delete(sessions).where(eq(sessions.id, id)).returning();
+    if (!session) return;
     sessionEnded.send(tx, { userId: session.userId, sessionId: session.id });
-    return session.userId;
+    if (deviceToken) await forgetDevices(tx, session.userId, [deviceToken]);
+    else await forgetDevicesWithNoSession(tx, session.userId);
   });
+}
+
+export async function signOut(
+  context: Context,
+  refreshToken: string,
+  deviceToken?: string,
+): Promise<void> {
+  const token = readRefreshToken(context, refreshToken);
+  if (token) await endSession(context, token.id, deviceToken);
 }

@@ -1,4 +1,3 @@
-import { REPORT_TARGETS } from '@nightlife/contract/enums';
 import type { List } from '@nightlife/contract/schemas/common';
 import type { ReportedItem } from '@nightlife/contract/schemas/moderation';
 import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
@@ -8,24 +7,12 @@ import { reports } from '../../db/schema/reports';
 import { users } from '../../db/schema/users';
 import { decodeCursor, timeAndIdCursor, toPage } from '../cursor';
 import { personColumns } from '../people/person-columns';
-import { findContent, type Content } from './reported-content';
+import { contentOf } from './reported-content';
 
 const PAGE_SIZE = 20;
 const REASONS_SHOWN = 50;
 
 const isOpen = eq(reports.status, 'open');
-
-async function contentOf(
-  context: Context,
-  rows: Pick<ReportedItem, 'targetKind' | 'targetId'>[],
-): Promise<Map<string, Content>> {
-  const found: Content[] = [];
-  for (const kind of REPORT_TARGETS) {
-    const ids = rows.filter((row) => row.targetKind === kind).map((row) => row.targetId);
-    if (ids.length > 0) found.push(...(await findContent[kind](context, ids)));
-  }
-  return new Map(found.map((content) => [content.id, content]));
-}
 
 export async function listReportedItems(
   context: Context,

@@ -1,4 +1,4 @@
-import type { ReportTarget } from '@nightlife/contract/enums';
+import { REPORT_TARGETS, type ReportTarget } from '@nightlife/contract/enums';
 import { and, inArray, isNotNull, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { messages } from '../../db/schema/chat';
@@ -71,3 +71,16 @@ export const findContent: Record<
       .from(parties)
       .where(and(inArray(parties.id, ids), ne(parties.status, 'draft'))),
 };
+
+/** By the id of each item. */
+export async function contentOf(
+  context: Context,
+  rows: { targetKind: ReportTarget; targetId: string }[],
+): Promise<Map<string, Content>> {
+  const found: Content[] = [];
+  for (const kind of REPORT_TARGETS) {
+    const ids = rows.filter((row) => row.targetKind === kind).map((row) => row.targetId);
+    if (ids.length > 0) found.push(...(await findContent[kind](context, ids)));
+  }
+  return new Map(found.map((content) => [content.id, content]));
+}

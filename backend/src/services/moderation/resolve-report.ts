@@ -1,34 +1,28 @@
 import type { ReportAction } from '@nightlife/contract/enums';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { moderatorActions } from '../../db/schema/moderation';
 import { reports } from '../../db/schema/reports';
 import { conflict, notFound } from '../../errors';
 import type { Actor } from '../people/actor';
 import { transact } from '../transact';
 import { ban } from './bans';
 import { lockReportsOn, openReportsOn } from './file-report';
+import { hideItem, isHiddenByModerator } from './hidden-items';
 import { hidingOf } from './hiding';
 import { recordAction } from './record-action';
 
 type Report = typeof reports.$inferSelect;
 
-async function hideForGood(tx: Context, moderator: Actor, report: Report): Promise<void> {
-  const { targetKind, targetId } = report;
-  await hidingOf[targetKind].hide(tx, targetId);
-  await hidingOf[targetKind].makeFinal?.(tx, targetId);
-  await recordAction(tx, moderator, 'hide', targetKind, targetId);
-}
-
 /** Undoes what reports hid, but never what a moderator hid. */
 async function lift(tx: Context, { targetKind, targetId }: Report): Promise<void> {
-  const decided = and(eq(moderatorActions.targetId, targetId), eq(moderatorActions.action, 'hide'));
-  if (!(await tx.db.$count(moderatorActions, decided)))
-    await hidingOf[targetKind].restore(tx, targetId);
+  if (!(await isHiddenByModerator(tx, targetId))) await hidingOf[targetKind].restore(tx, targetId);
 }
 
-const ACTIONS: Record<ReportAction, typeof hideForGood> = {
-  hide: hideForGood,
+const ACTIONS: Record<
+  ReportAction,
+  (tx: Context, moderator: Actor, report: Report) => Promise<void>
+> = {
+  hide: hideItem,
   async dismiss(tx, moderator, report) {
     await lift(tx, report);
     await recordAction(tx, moderator, 'dismiss', report.targetKind, report.targetId);
@@ -37,7 +31,7 @@ const ACTIONS: Record<ReportAction, typeof hideForGood> = {
     if (!report.authorId) throw conflict('The author has deleted their account.');
     await ban(tx, moderator, report.authorId);
     // The ban now hides a reported person, so that lifting it brings them back.
-    await (report.targetKind === 'user' ? lift(tx, report) : hideForGood(tx, moderator, report));
+    await (report.targetKind === 'user' ? lift(tx, report) : hideItem(tx, moderator, report));
   },
 };
 

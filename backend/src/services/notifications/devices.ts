@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
 import type { DevicePlatform } from '@nightlife/contract/enums';
-import { and, desc, eq, inArray, notInArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, notInArray } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { devices } from '../../db/schema/notifications';
-import type { Actor } from '../people/actor';
+import { isForeignKeyViolation, unauthorized } from '../../errors';
+import type { Claims } from '../auth/access-tokens';
 
 const DEVICES_PER_USER = 10;
 
@@ -12,16 +13,20 @@ const hashToken = (token: string): string => createHash('sha256').update(token).
 /** A device belongs to whoever registered it last, so a shared phone alerts one account. */
 export async function registerDevice(
   { db, clock }: Context,
-  viewer: Actor,
+  { userId, sessionId }: Claims,
   { token, platform }: { token: string; platform: DevicePlatform },
 ): Promise<void> {
-  const registration = { userId: viewer.id, platform, registeredAt: clock.now() };
+  const registration = { userId, sessionId, platform, registeredAt: clock.now() };
   await db
     .insert(devices)
     .values({ tokenHash: hashToken(token), token, ...registration })
-    .onConflictDoUpdate({ target: devices.tokenHash, set: registration });
+    .onConflictDoUpdate({ target: devices.tokenHash, set: registration })
+    .catch((error: unknown) => {
+      // An access token outlives its session by some minutes.
+      throw isForeignKeyViolation(error) ? unauthorized() : error;
+    });
 
-  const ofViewer = eq(devices.userId, viewer.id);
+  const ofViewer = eq(devices.userId, userId);
   const newest = db
     .select({ tokenHash: devices.tokenHash })
     .from(devices)
@@ -40,4 +45,11 @@ export async function forgetDevices(
   await context.db
     .delete(devices)
     .where(and(eq(devices.userId, userId), inArray(devices.tokenHash, tokens.map(hashToken))));
+}
+
+/** Any of them may be the one that is signing out. The others register again at their next launch. */
+export async function forgetDevicesWithNoSession(context: Context, userId: string): Promise<void> {
+  await context.db
+    .delete(devices)
+    .where(and(eq(devices.userId, userId), isNull(devices.sessionId)));
 }

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { confirm, showError, showToast } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 import { Button, type ButtonProps } from '../ui/Button';
@@ -9,17 +10,22 @@ interface ModeratorButtonProps extends Omit<ButtonProps, 'onPress'> {
   question?: { title: string; message: string };
   act: () => Promise<void>;
   done: string;
+  /** Offered afterwards, for an action that can. */
+  undo?: () => Promise<void>;
 }
 
 export function ModeratorButton({
   question,
   act,
   done,
+  undo,
   ...button
 }: ModeratorButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const action = undo && { label: t('common.undo'), onPress: () => void undo().catch(showError) };
   const { mutate, isPending } = useMutation({
     mutationFn: act,
-    onSuccess: () => showToast({ message: done, tone: 'success' }),
+    onSuccess: () => showToast({ message: done, tone: 'success', action }),
     onError: showError,
   });
   const press = async (): Promise<void> => {

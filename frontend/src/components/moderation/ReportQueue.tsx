@@ -2,24 +2,32 @@ import type { ReportedItem } from '@nightlife/contract/schemas/moderation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { resolveReport, useReportedItems } from '../../queries/moderation';
+import { resolveReport, restoreItem, useReportedItems } from '../../queries/moderation';
 import { formatAge } from '../../services/format';
 import { colors } from '../../theme/colors';
-import { radius, space } from '../../theme/layout';
-import { Avatar } from '../ui/Avatar';
+import { space } from '../../theme/layout';
 import { Badge } from '../ui/Badge';
 import { Chip, ChipRow } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
 import { Panel } from '../ui/Panel';
-import { Photo } from '../ui/Photo';
-import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { useNow } from '../ui/use-now';
+import { ModeratedContent } from './ModeratedContent';
 import { ModeratorButton } from './ModeratorButton';
 
-function Decisions({ item: { id, targetKind, author } }: { item: ReportedItem }): ReactElement {
+function Decisions({ item }: { item: ReportedItem }): ReactElement {
   const { t } = useTranslation();
+  const { id, targetKind, targetId, author } = item;
+  const hideSafeguard =
+    targetKind === 'party'
+      ? {
+          question: {
+            title: t('moderation.reports.hidePartyTitle'),
+            message: t('moderation.reports.hidePartyMessage'),
+          },
+        }
+      : { undo: () => restoreItem(targetId) };
   return (
     <View style={styles.decisions}>
       <ModeratorButton
@@ -31,12 +39,9 @@ function Decisions({ item: { id, targetKind, author } }: { item: ReportedItem })
       />
       <ModeratorButton
         title={t('moderation.reports.hide')}
-        question={{
-          title: t('moderation.reports.hideTitle'),
-          message: t(`moderation.reports.hideMessage.${targetKind}`),
-        }}
+        {...hideSafeguard}
         act={() => resolveReport(id, 'hide')}
-        done={t('moderation.reports.hid')}
+        done={t(`moderation.reports.hid.${targetKind}`)}
         style={styles.decision}
       />
       {author && (
@@ -58,7 +63,6 @@ function Decisions({ item: { id, targetKind, author } }: { item: ReportedItem })
 
 function ReportCard({ item, now }: { item: ReportedItem; now: number }): ReactElement {
   const { t } = useTranslation();
-  const { author } = item;
   return (
     <Panel role="article">
       <ChipRow>
@@ -68,23 +72,7 @@ function ReportCard({ item, now }: { item: ReportedItem; now: number }): ReactEl
           <Chip icon="eye-off" accent={colors.orange} label={t('moderation.reports.hidden')} />
         )}
       </ChipRow>
-      <Row
-        title={author?.displayName ?? t('common.deletedUser')}
-        subtitle={author ? t('profile.handle', { username: author.username }) : undefined}
-        leading={<Avatar user={author && { displayName: author.displayName }} />}
-        style={styles.author}
-      />
-      {item.photoKey && (
-        <Photo
-          restricted
-          photoKey={item.photoKey}
-          size="full"
-          contentFit="contain"
-          label={t('moderation.reports.photo')}
-          style={styles.photo}
-        />
-      )}
-      {item.text ? <Text selectable>{item.text}</Text> : null}
+      <ModeratedContent {...item} />
       {item.reports.map(({ id, reason, createdAt }) => (
         <View key={id} style={styles.reason}>
           <Text variant="strong" color={colors.textSoft}>
@@ -122,8 +110,6 @@ export function ReportQueue(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  author: { marginHorizontal: -14, marginVertical: -space.md },
-  photo: { height: 240, borderRadius: radius.field, backgroundColor: colors.page },
   reason: { paddingLeft: space.md, borderLeftWidth: 2, borderLeftColor: colors.staff },
   decisions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   decision: { flexGrow: 1 },

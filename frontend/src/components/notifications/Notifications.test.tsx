@@ -87,12 +87,14 @@ it('asks only when told to, takes no for an answer, and then stays quiet', async
 it('registers the device, and has it forgotten with its alerts at sign-out', async () => {
   await launch();
   await emit('notification', announcement);
-  const { token, platform } = server.calls('PUT /devices')[0]!.body;
-  expect(platform).toBe(Platform.OS);
+  expect(server.calls('PUT /devices')[0]!.body).toEqual({
+    token: expect.stringMatching(/^local:/),
+    platform: Platform.OS,
+  });
 
   await act(signOut);
   await settle();
 
-  expect(server.calls('POST /auth/sign-out')[0]?.body.deviceToken).toBe(token);
+  expect(server.calls('DELETE /auth/sessions/:id')).toHaveLength(1);
   await waitFor(() => expect(tray.shown).toEqual([]));
 });

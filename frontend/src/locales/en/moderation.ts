@@ -1,6 +1,6 @@
 export const moderation = {
   title: 'Moderation',
-  tabs: { reports: 'Reports', hosts: 'Hosts', bans: 'Bans', venues: 'Venues' },
+  tabs: { reports: 'Reports', hosts: 'Hosts', hidden: 'Hidden', bans: 'Bans', venues: 'Venues' },
   reports: {
     empty: 'No open reports',
     emptyHint: 'New reports appear here, oldest first.',
@@ -10,16 +10,17 @@ export const moderation = {
     hidden: 'Hidden for review',
     photo: 'The reported photo',
     dismiss: 'Dismiss',
-    dismissed: 'Dismissed. It is visible again.',
+    dismissed: 'Reports dismissed',
     hide: 'Hide',
-    hideTitle: 'Hide this for good?',
-    hideMessage: {
-      post: 'The post leaves every feed and venue.',
-      message: 'The message leaves its chat.',
-      user: 'Their profile and posts are hidden from everyone.',
-      party: 'The party is cancelled, and every paid order is refunded.',
+    hidePartyTitle: 'Hide and cancel this party?',
+    hidePartyMessage:
+      'Unless it ended over 12 hours ago, the party is cancelled and every paid order is refunded. That cannot be undone.',
+    hid: {
+      post: 'Post hidden',
+      message: 'Message hidden',
+      user: 'Profile and posts hidden',
+      party: 'Party hidden',
     },
-    hid: 'Hidden.',
     ban: 'Ban',
     banTitle: 'Ban {{name}}?',
     banMessage:
@@ -36,6 +37,12 @@ export const moderation = {
     approveMessage:
       'Their paid offers go on sale, for later parties too. Check that they may sell for these venues.',
     approved: 'Approved {{name}}',
+  },
+  hidden: {
+    empty: 'Nothing is hidden',
+    emptyHint: 'What a moderator hides appears here, and can be restored.',
+    restore: 'Restore',
+    restored: 'Restored',
   },
   bans: {
     empty: 'Nobody is banned',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AddedVenues } from '../../components/moderation/AddedVenues';
 import { Bans } from '../../components/moderation/Bans';
+import { HiddenItems } from '../../components/moderation/HiddenItems';
 import { ReportQueue } from '../../components/moderation/ReportQueue';
 import { WaitingHosts } from '../../components/moderation/WaitingHosts';
 import { ChipRow, FilterChip } from '../../components/ui/Chip';
@@ -14,6 +15,7 @@ import { CARD_GAP, GUTTER } from '../../theme/layout';
 const TABS = [
   { name: 'reports', List: ReportQueue },
   { name: 'hosts', List: WaitingHosts },
+  { name: 'hidden', List: HiddenItems },
   { name: 'bans', List: Bans },
   { name: 'venues', List: AddedVenues },
 ] as const;

@@ -6,7 +6,7 @@ import type { PushGateway } from './push-gateway';
 
 /** Alerts an account through a gateway. Returns the function that stops it and clears its alerts. */
 export function startNotifications(account: Account, gateway: PushGateway): () => void {
-  const token = gateway.getToken(account).then((value) => (account.deviceToken = value));
+  const token = gateway.getToken(account);
   let isRegistered = false;
 
   async function register(): Promise<void> {

@@ -12,8 +12,6 @@ export interface Account {
   tokens: Tokens;
   /** The refresh in flight, which every request that needs one shares. */
   refreshing?: Promise<void>;
-  /** This device's push token, which sign-out asks the server to forget. */
-  deviceToken?: string;
 }
 
 /** `expired` keeps what the account stored, so that its queue is sent after the next sign-in. */
@@ -31,7 +29,7 @@ export function currentAccount(): Account | null {
   return current?.account ?? null;
 }
 
-export function claimsOf(tokens: Tokens): { sub: string; exp: number } {
+export function claimsOf(tokens: Tokens): { sub: string; sid: string; exp: number } {
   return jwtDecode(tokens.accessToken);
 }
 

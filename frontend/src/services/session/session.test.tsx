@@ -65,12 +65,33 @@ describe('tokens', () => {
     expect(sessionStatus()).toBe('signed_out');
     expect(device.keychain.size).toBe(0);
   });
+});
 
-  it('tells the server of a sign-out', async () => {
+describe('a sign-out', () => {
+  const ended = () => server.calls('DELETE /auth/sessions/:id').map(({ params }) => params.id);
+  const isTold = () => waitFor(() => expect(ended()).toEqual([`session-${ada.id}`]));
+
+  async function signOutOffline() {
     await start();
+    server.isReachable = false;
     await act(signOut);
+    expect([sessionStatus(), device.keychain.size, ended()]).toEqual(['signed_out', 0, []]);
+  }
+
+  it('made offline reaches the server once the network is back', async () => {
+    await signOutOffline();
+    server.isReachable = true;
+    await isTold();
+  });
+
+  it('made offline outlasts a restart, and is forgotten once the server has heard', async () => {
+    await signOutOffline();
+    await killApp();
+    server.isReachable = true;
+    await start(null);
+    await isTold();
     await settle();
-    expect(server.calls('POST /auth/sign-out')[0]?.body).toEqual({ refreshToken: ada.id });
+    expect(await storedText()).not.toContain(ada.id);
   });
 });
 

@@ -21,3 +21,6 @@ export async function writeVault(value: string): Promise<void> {
 export async function clearVault(): Promise<void> {
   await SecureStore.deleteItemAsync(KEY, OPTIONS);
 }
+
+/** A phone runs the app once, so nothing else clears its vault. */
+export const onVaultClearedElsewhere: (listener: () => void) => void = () => undefined;

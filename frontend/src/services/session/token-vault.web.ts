@@ -11,3 +11,10 @@ export async function writeVault(value: string): Promise<void> {
 export async function clearVault(): Promise<void> {
   localStorage.removeItem(KEY);
 }
+
+/** Tabs share the vault, and a sign-out in one must not leave the account open in another. */
+export function onVaultClearedElsewhere(listener: () => void): void {
+  window.addEventListener('storage', ({ key, newValue }) => {
+    if (key === KEY && newValue === null) listener();
+  });
+}
