@@ -110,17 +110,14 @@ export function RatioSlider({ value, onChange }: RatioSliderProps): ReactElement
             />
           </View>
         </View>
-        {value !== null ? (
-          <IconButton
-            kind="plain"
-            icon="close-circle"
-            color={colors.textMuted}
-            label={t('camera.ratio.clear')}
-            onPress={() => onChange(null)}
-          />
-        ) : (
-          <View style={styles.spacer} />
-        )}
+        <IconButton
+          kind="plain"
+          icon="close-circle"
+          color={colors.textMuted}
+          label={t('camera.ratio.clear')}
+          onPress={() => onChange(null)}
+          disabled={value === null}
+        />
       </View>
     </View>
   );
@@ -130,12 +127,12 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   label: { flexGrow: 1 },
   row: { flexDirection: 'row' },
-  spacer: { width: TOUCH_TARGET },
   slider: {
     flex: 1,
     height: TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: THUMB / 2,
+    borderRadius: radius.field,
     userSelect: 'none',
     cursor: 'pointer',
   },

@@ -1,6 +1,7 @@
 import type { Message } from '@nightlife/contract/schemas/chat';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../ui/Button';
 import { Photo } from '../ui/Photo';
 import { Sheet } from '../ui/Sheet';
@@ -38,7 +39,12 @@ export function MessageSheet({ message, onOptions, onClose }: MessageSheetProps)
           style={{ aspectRatio }}
         />
       )}
-      {message.body ? <Text selectable>{message.body}</Text> : null}
+      {message.body ? (
+        // A keyboard scrolls only what holds its focus.
+        <View tabIndex={0}>
+          <Text selectable>{message.body}</Text>
+        </View>
+      ) : null}
     </Sheet>
   );
 }

@@ -8,6 +8,12 @@ import { Text } from './Text';
 
 const ACCENTS = [colors.pink, colors.orange, colors.purple, colors.cyan, colors.green, colors.blue];
 
+/** The same for a person everywhere, which helps to tell voices apart in a chat. */
+export function colorOfName(name: string): string {
+  const sum = [...name].reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  return ACCENTS[sum % ACCENTS.length] ?? colors.pink;
+}
+
 interface AvatarProps {
   /** `null` for someone who deleted their account. */
   user: { displayName: string; avatarKey?: string | null } | null;
@@ -19,28 +25,26 @@ interface AvatarProps {
 
 /** Decorative: the name always stands beside it, or in the control's label. */
 export function Avatar({ user, uri, size = 40, ring }: AvatarProps): ReactElement {
-  const letters = [...(user?.displayName.trim() ?? '')];
-  const accent =
-    ACCENTS[letters.reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % ACCENTS.length] ??
-    colors.pink;
+  const name = user?.displayName.trim() ?? '';
+  const [initial] = name;
   return (
     <View
       aria-hidden
       style={[
         styles.avatar,
-        { width: size, height: size, backgroundColor: alpha(accent, 0.22) },
+        { width: size, height: size, backgroundColor: alpha(colorOfName(name), 0.22) },
         ring !== undefined && { borderWidth: 2, borderColor: ring },
       ]}
     >
       {uri || user?.avatarKey ? (
         <Photo uri={uri} photoKey={user?.avatarKey} size="thumb" style={StyleSheet.absoluteFill} />
-      ) : letters[0] ? (
+      ) : initial ? (
         <Text
           variant="cardTitle"
           maxFontSizeMultiplier={1}
           style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
         >
-          {letters[0].toUpperCase()}
+          {initial.toUpperCase()}
         </Text>
       ) : (
         <Icon name="person" size={size / 2} color={colors.textSoft} />

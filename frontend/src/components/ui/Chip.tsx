@@ -98,7 +98,12 @@ const styles = StyleSheet.create({
     borderColor: colors.chipBorder,
     backgroundColor: colors.chip,
   },
-  target: { maxWidth: '100%', paddingVertical: 3, justifyContent: 'center' },
+  target: {
+    maxWidth: '100%',
+    borderRadius: radius.sheet,
+    paddingVertical: 3,
+    justifyContent: 'center',
+  },
   filter: {
     flexDirection: 'row',
     alignItems: 'center',
