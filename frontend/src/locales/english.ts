@@ -12,14 +12,12 @@ import { notifications } from './en/notifications';
 import { orders } from './en/orders';
 import { parties } from './en/parties';
 import { partyEditor } from './en/party-editor';
-import { photos } from './en/photos';
 import { post } from './en/post';
 import { profile } from './en/profile';
 import { radar } from './en/radar';
 import { report } from './en/report';
 import { settings } from './en/settings';
 import { share } from './en/share';
-import { social } from './en/social';
 import { venue } from './en/venue';
 
 export const en = {
@@ -37,13 +35,11 @@ export const en = {
   orders,
   parties,
   partyEditor,
-  photos,
   post,
   profile,
   radar,
   report,
   settings,
   share,
-  social,
   venue,
 } as const;

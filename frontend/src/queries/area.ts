@@ -1,11 +1,11 @@
 import type { FeedScope } from '@nightlife/contract/enums';
 import { roundForReads, type Point } from '@nightlife/contract/rules/distance';
 import { useEffect, useMemo } from 'react';
-import { AppState } from 'react-native';
+import { onAppActive } from '../services/app-state';
 import { locateDevice } from '../services/location/location';
 import { useDeviceLocation } from '../store/slices/location';
 import { useView, type ViewState } from '../store/slices/view';
-import { refreshQueries } from './query-client';
+import { refreshQueriesAbout } from './query-client';
 
 /**
  * Stands in a query key for the device's coordinates. They are never written to disk this way,
@@ -54,14 +54,11 @@ export function useFollowDevice(isSignedIn: boolean): void {
   useEffect(() => {
     if (!isNeeded) return;
     void locateDevice();
-    const appState = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void locateDevice();
-    });
-    return () => appState.remove();
+    return onAppActive(locateDevice);
   }, [isNeeded]);
 }
 
 /** The key stays the same when the device moves, so its queries are told to fetch again. */
 export function refreshAroundDevice(): Promise<void> {
-  return refreshQueries({ predicate: ({ queryKey }) => queryKey.includes(AROUND_DEVICE) });
+  return refreshQueriesAbout(AROUND_DEVICE);
 }

@@ -10,7 +10,7 @@ import {
 import { request } from '../services/api/request';
 import { reconnectNow } from '../services/connection/connection';
 import { onLiveEvent } from '../services/connection/live-events';
-import { useConnection } from '../store/slices/connection';
+import { isOffline } from '../store/slices/connection';
 import { useSession } from '../store/slices/session';
 import { useView } from '../store/slices/view';
 import { currentArea, useArea, type Area } from './area';
@@ -87,7 +87,7 @@ export function reloadFeed(): Promise<void> {
     pageParams: pageParams.slice(0, 1),
   });
   // Offline, the older pages are all that there is to read.
-  if (useConnection.getState().status === 'offline') reconnectNow();
+  if (isOffline()) reconnectNow();
   else patchQueries(filters, firstPageOnly);
   return refreshQueries(filters);
 }

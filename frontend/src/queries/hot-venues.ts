@@ -3,7 +3,7 @@ import type { HotVenue } from '@nightlife/contract/schemas/venue';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { request } from '../services/api/request';
 import { onLiveEvent } from '../services/connection/live-events';
-import { onSignOut } from '../services/session/session';
+import { onAccountClose } from '../services/session/account';
 import { useView } from '../store/slices/view';
 import { useArea } from './area';
 import { viewToFetch } from './feed';
@@ -50,4 +50,4 @@ onLiveEvent('post.new', () => {
 });
 onLiveEvent('post.removed', refreshHotVenues);
 onLiveEvent('radar.changed', refreshHotVenues);
-onSignOut(stopWaiting);
+onAccountClose(stopWaiting);

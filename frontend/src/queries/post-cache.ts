@@ -1,6 +1,6 @@
 import type { Post } from '@nightlife/contract/schemas/post';
 import type { QueryKey } from '@tanstack/react-query';
-import type { Pages } from './paging';
+import { changeItems, type Pages } from './paging';
 import { patchQueries } from './query-client';
 
 /** Every cached post lives under these keys, so one change reaches every screen that shows it. */
@@ -26,11 +26,9 @@ function changePost(postId: string, change: (post: Post) => Post | null): void {
   patchQueries<Post | null>({ queryKey: postKeys.one(postId) }, (post) => post && change(post));
   patchQueries<Pages<Post>>({ queryKey: postKeys.lists }, (data) => {
     if (!data.pages.some((page) => page.items.some(isIt))) return data;
-    const pages = data.pages.map((page) => ({
-      ...page,
-      items: page.items.flatMap((post) => (isIt(post) ? (change(post) ?? []) : post)),
-    }));
-    return { ...data, pages };
+    return changeItems(data, (posts) =>
+      posts.flatMap((post) => (isIt(post) ? (change(post) ?? []) : post)),
+    );
   });
 }
 

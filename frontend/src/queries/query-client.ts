@@ -2,7 +2,7 @@ import { DAY_MS } from '@nightlife/contract/limits';
 import { QueryClient, type Query, type QueryFilters } from '@tanstack/react-query';
 import { ApiError } from '../services/api/api-error';
 import { backoffDelay } from '../services/backoff';
-import { useConnection } from '../store/slices/connection';
+import { isOffline } from '../store/slices/connection';
 
 const MAX_RETRIES = 2;
 /** How often an open screen tries again once its retries are spent. */
@@ -11,7 +11,7 @@ const REPAIR_INTERVAL_MS = 10_000;
 /** Offline, nothing is tried again until the connection is back and catches up. */
 function mayPassSoon(error: Error | null): boolean {
   const isPassing = error instanceof ApiError && (error.status === 0 || error.status >= 500);
-  return isPassing && useConnection.getState().status !== 'offline';
+  return isPassing && !isOffline();
 }
 
 // The connection decides when to catch up, so React Query's own guesses are off. Offline, a
@@ -78,4 +78,9 @@ export async function refreshQueries(filters: QueryFilters = {}): Promise<void> 
       await queryClient.invalidateQueries({ queryKey, exact: true });
     }),
   ]);
+}
+
+/** Fetches again every query that has this id in its key. */
+export function refreshQueriesAbout(id: string): Promise<void> {
+  return refreshQueries({ predicate: ({ queryKey }) => queryKey.includes(id) });
 }

@@ -4,6 +4,7 @@ import type {
   Venue,
   VenueDetail,
   VenueInput,
+  VenueRef,
 } from '@nightlife/contract/schemas/venue';
 import { MINUTE_MS } from '@nightlife/contract/limits';
 import {
@@ -24,7 +25,7 @@ import { queryClient, refreshQueries } from './query-client';
 import { useWatched } from './watched';
 
 /** Enough to post at. Venues known only from a cached post have no address. */
-export type KnownVenue = Pick<Venue, 'id' | 'name' | 'city' | 'lat' | 'lng'> & Partial<Venue>;
+export type KnownVenue = VenueRef & Partial<Venue>;
 
 const venueKeys = {
   details: ['venues', 'one'],

@@ -1,7 +1,7 @@
 import type { Watched } from '@nightlife/contract/events';
 import { useEffect } from 'react';
 import { keepWatching } from '../services/connection/connection';
-import { refreshQueries } from './query-client';
+import { refreshQueriesAbout } from './query-client';
 
 /** A deep stack of screens watches its topmost ones. */
 const MAX_WATCHED_PER_KIND = 20;
@@ -40,7 +40,7 @@ export function useWatched(kind: 'venue' | 'post' | 'party', id: string | undefi
     ids.push(id);
     if (isNew) {
       void tellServer().then((confirmed) => {
-        if (confirmed) void refreshQueries({ predicate: ({ queryKey }) => queryKey.includes(id) });
+        if (confirmed) void refreshQueriesAbout(id);
       });
     }
     return () => {

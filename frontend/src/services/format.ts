@@ -15,3 +15,22 @@ export function formatDistance(metres: number): string {
   const kilometres = rounded / 1000;
   return t('post.distance.kilometres', { value: kilometres.toFixed(kilometres < 10 ? 1 : 0) });
 }
+
+export function formatAddress({
+  address,
+  city,
+}: {
+  address?: string | null;
+  city: string;
+}): string {
+  return [address, city].filter(Boolean).join(', ');
+}
+
+/** Null stands for someone who has deleted their account. */
+export function nameOf(person: { displayName: string } | null): string {
+  return person?.displayName ?? t('common.deletedUser');
+}
+
+export function handleOf({ username }: { username: string }): string {
+  return t('profile.handle', { username });
+}

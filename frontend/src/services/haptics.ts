@@ -8,7 +8,6 @@ import {
 const feedback = {
   light: () => impactAsync(ImpactFeedbackStyle.Light),
   medium: () => impactAsync(ImpactFeedbackStyle.Medium),
-  heavy: () => impactAsync(ImpactFeedbackStyle.Heavy),
   success: () => notificationAsync(NotificationFeedbackType.Success),
   error: () => notificationAsync(NotificationFeedbackType.Error),
 };

@@ -8,3 +8,5 @@ export const CONTROL_HEIGHT = 52;
 export const TAB_BAR_HEIGHT = 64;
 /** On a wide window the app is a centred column of this width. */
 export const COLUMN_WIDTH = 480;
+/** The shape that the server crops a photo to for the feed. */
+export const PHOTO_ASPECT = 4 / 5;

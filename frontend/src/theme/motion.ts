@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
+import { create } from 'zustand';
 
 /** Spread into every `Animated` config: the web has no native driver. */
 export const driver = { useNativeDriver: Platform.OS !== 'web' } as const;
@@ -9,23 +9,8 @@ export const springs = {
   sheet: { tension: 100, friction: 12, ...driver },
 } as const;
 
-let reduced = false;
-const listeners = new Set<() => void>();
+export const useReducedMotion = create(() => false);
 
-function update(value: boolean): void {
-  if (value === reduced) return;
-  reduced = value;
-  listeners.forEach((listener) => listener());
-}
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
-void AccessibilityInfo.isReduceMotionEnabled().then(update);
-AccessibilityInfo.addEventListener('reduceMotionChanged', update);
-
-export function useReducedMotion(): boolean {
-  return useSyncExternalStore(subscribe, () => reduced);
-}
+const setReduced = (isReduced: boolean): void => useReducedMotion.setState(isReduced);
+void AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
+AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { pickPhoto, preparePhoto, type Photo } from '../../services/photos';
 import { showError, showToast } from '../../store/slices/overlays';
 import { brandGradient, colors, glow } from '../../theme/colors';
-import { GUTTER, radius, space } from '../../theme/layout';
+import { GUTTER, PHOTO_ASPECT, radius, space } from '../../theme/layout';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
@@ -176,7 +176,7 @@ const styles = StyleSheet.create({
   // The shape of a feed card's photo, so that what is framed is what others see.
   frame: {
     width: '100%',
-    aspectRatio: 4 / 5,
+    aspectRatio: PHOTO_ASPECT,
     flexShrink: 1,
     borderRadius: radius.sheet,
     overflow: 'hidden',

@@ -1,6 +1,6 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { onAppActive } from '../../services/app-state';
 
 export interface CameraAccess {
   status: 'asking' | 'granted' | 'denied';
@@ -13,10 +13,7 @@ export interface CameraAccess {
 export function useCameraAccess(): CameraAccess {
   const [permission, request, check] = useCameraPermissions({ request: true });
   useEffect(() => {
-    const appState = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void check();
-    });
-    return () => appState.remove();
+    return onAppActive(check);
   }, [check]);
 
   const answer = permission?.granted ? 'granted' : 'denied';

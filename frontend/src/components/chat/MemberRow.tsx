@@ -2,6 +2,7 @@ import type { ChatMember } from '@nightlife/contract/schemas/chat';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { handleOf } from '../../services/format';
 import { colors } from '../../theme/colors';
 import { RoleBadge } from '../party/RoleBadge';
 import { Avatar } from '../ui/Avatar';
@@ -22,7 +23,7 @@ export function MemberRow({ member, onSilence }: MemberRowProps): ReactElement {
   const navigation = useNavigation();
   const { role, friendship, partiesInCommon: count, silenced, displayName: name } = member;
   const isFriend = friendship === 'friends';
-  const inCommon = count > 0 ? t('chat.members.inCommon', { count }) : `@${member.username}`;
+  const inCommon = count > 0 ? t('chat.members.inCommon', { count }) : handleOf(member);
 
   return (
     <Panel flush>

@@ -2,6 +2,7 @@ import type { Reservation } from '@nightlife/contract/schemas/order';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { handleOf, nameOf } from '../../services/format';
 import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
 import { itemLabel, priceLabel, statusBadge } from '../orders/order-labels';
@@ -20,7 +21,7 @@ interface GuestRowProps {
 export function GuestRow({ reservation, onAdmit }: GuestRowProps): ReactElement {
   const { t } = useTranslation();
   const { buyer, status, admits, admitted, totalMinor, currency } = reservation;
-  const name = buyer?.displayName ?? t('common.deletedUser');
+  const name = nameOf(buyer);
   const isValid = status === 'paid';
   const admitButton = onAdmit && isValid && admitted < admits && (
     <Button
@@ -37,7 +38,7 @@ export function GuestRow({ reservation, onAdmit }: GuestRowProps): ReactElement 
     <Panel flush>
       <Row
         title={name}
-        subtitle={buyer ? `@${buyer.username}` : undefined}
+        subtitle={buyer ? handleOf(buyer) : undefined}
         leading={<Avatar user={buyer} size={40} />}
       >
         <ChipRow style={styles.facts}>

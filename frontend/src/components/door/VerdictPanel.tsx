@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { nameOf } from '../../services/format';
 import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
 import { itemLabel } from '../orders/order-labels';
@@ -19,12 +20,11 @@ const LOOKS = {
 } as const;
 
 function Details({ verdict }: { verdict: Verdict }): ReactElement {
-  const { t } = useTranslation();
   if (verdict.kind !== 'admitted') return <Text>{verdict.message}</Text>;
   const { reservation } = verdict;
   return (
     <View>
-      <Text variant="cardTitle">{reservation.buyer?.displayName ?? t('common.deletedUser')}</Text>
+      <Text variant="cardTitle">{nameOf(reservation.buyer)}</Text>
       <Text color={colors.textSoft}>{itemLabel(reservation)}</Text>
     </View>
   );

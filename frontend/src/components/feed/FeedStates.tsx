@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { chooseScope, useView } from '../../store/slices/view';
 import { colors, tint } from '../../theme/colors';
-import { GUTTER, radius, space } from '../../theme/layout';
+import { GUTTER, PHOTO_ASPECT, radius, space } from '../../theme/layout';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionBreak } from '../ui/SectionBreak';
 import { Skeleton, SkeletonList } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
-import { PHOTO_ASPECT } from './PostCard';
 
 export function FeedSkeleton(): ReactElement {
   return (

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme/layout';
+import { PHOTO_ASPECT, space } from '../../theme/layout';
 import { HeatCard } from '../ui/HeatCard';
 import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
@@ -14,8 +14,6 @@ import { readingStrength } from './post-age';
 import { PostByline } from './PostByline';
 import { PostHeading } from './PostHeading';
 import { PostTags } from './PostTags';
-
-export const PHOTO_ASPECT = 4 / 5;
 
 interface PostCardProps {
   post: Post;

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAddedVenues } from '../../queries/moderation';
+import { formatAddress } from '../../services/format';
 import { colors } from '../../theme/colors';
 import { CARD_GAP, GUTTER } from '../../theme/layout';
 import { EmptyState } from '../ui/EmptyState';
@@ -42,7 +43,7 @@ export function AddedVenues(): ReactElement {
           <Panel flush>
             <Row
               title={venue.name}
-              subtitle={[venue.address, venue.city].filter(Boolean).join(', ')}
+              subtitle={formatAddress(venue)}
               onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
               actions={
                 <IconButton

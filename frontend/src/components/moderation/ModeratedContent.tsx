@@ -2,6 +2,7 @@ import type { HiddenItem } from '@nightlife/contract/schemas/moderation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { handleOf, nameOf } from '../../services/format';
 import { colors } from '../../theme/colors';
 import { radius, space } from '../../theme/layout';
 import { Avatar } from '../ui/Avatar';
@@ -16,8 +17,8 @@ export function ModeratedContent({ author, photoKey, text }: Content): ReactElem
   return (
     <>
       <Row
-        title={author?.displayName ?? t('common.deletedUser')}
-        subtitle={author ? t('profile.handle', { username: author.username }) : undefined}
+        title={nameOf(author)}
+        subtitle={author ? handleOf(author) : undefined}
         leading={<Avatar user={author && { displayName: author.displayName }} />}
         style={styles.author}
       />

@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useVenuePosts } from '../../queries/posts';
 import { formatAge } from '../../services/format';
 import { colors, heat } from '../../theme/colors';
-import { CARD_GAP, radius, space } from '../../theme/layout';
+import { CARD_GAP, PHOTO_ASPECT, radius, space } from '../../theme/layout';
 import { Photo } from '../ui/Photo';
 import { SectionBreak } from '../ui/SectionBreak';
 import { Text } from '../ui/Text';
@@ -63,5 +63,10 @@ export function VenuePostStrip({ venue }: { venue: VenueRef }): ReactElement | n
 const styles = StyleSheet.create({
   strip: { gap: CARD_GAP },
   post: { width: 112 },
-  photo: { aspectRatio: 4 / 5, marginBottom: space.xs, borderRadius: radius.field, borderWidth: 1 },
+  photo: {
+    aspectRatio: PHOTO_ASPECT,
+    marginBottom: space.xs,
+    borderRadius: radius.field,
+    borderWidth: 1,
+  },
 });

@@ -1,6 +1,6 @@
 import type { Person } from '@nightlife/contract/schemas/person';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { handleOf } from '../../services/format';
 import { Avatar } from '../ui/Avatar';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
@@ -16,14 +16,13 @@ interface PersonRowProps {
 }
 
 export function PersonRow({ person, subtitle, accent, ...row }: PersonRowProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Panel flush accent={accent}>
       <Row
         {...row}
         brief
         title={person.displayName}
-        subtitle={subtitle ?? t('profile.handle', { username: person.username })}
+        subtitle={subtitle ?? handleOf(person)}
         leading={<Avatar user={person} size={44} ring={accent} />}
       />
     </Panel>

@@ -2,6 +2,7 @@ import type { Profile } from '@nightlife/contract/schemas/person';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { handleOf } from '../../services/format';
 import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
 import { Avatar } from '../ui/Avatar';
@@ -36,7 +37,7 @@ export function ProfileCard({
           {profile.displayName}
         </Text>
         <Text color={colors.textMuted} center>
-          {t('profile.handle', { username: profile.username })}
+          {handleOf(profile)}
         </Text>
       </View>
       <View style={styles.row}>

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useVenuePosts } from '../../queries/posts';
 import { formatAge } from '../../services/format';
 import { alpha, colors, heat } from '../../theme/colors';
-import { radius, space } from '../../theme/layout';
+import { PHOTO_ASPECT, radius, space } from '../../theme/layout';
 import { Button } from '../ui/Button';
 import { Photo } from '../ui/Photo';
 import { QueryState } from '../ui/QueryState';
@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -3 },
   slot: { width: '33.33%', padding: 3 },
   tile: {
-    aspectRatio: 4 / 5,
+    aspectRatio: PHOTO_ASPECT,
     justifyContent: 'flex-end',
     borderRadius: radius.field,
     borderWidth: 1,

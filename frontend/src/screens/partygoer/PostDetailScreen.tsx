@@ -7,7 +7,6 @@ import { FeedSkeleton } from '../../components/feed/FeedStates';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
 import { PostActions } from '../../components/feed/PostActions';
 import { PostByline } from '../../components/feed/PostByline';
-import { PHOTO_ASPECT } from '../../components/feed/PostCard';
 import { PostHeading } from '../../components/feed/PostHeading';
 import { PostTags } from '../../components/feed/PostTags';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -19,7 +18,7 @@ import { Text } from '../../components/ui/Text';
 import { usePost } from '../../queries/posts';
 import type { ScreenProps } from '../../routes';
 import { colors } from '../../theme/colors';
-import { GUTTER, space } from '../../theme/layout';
+import { GUTTER, PHOTO_ASPECT, space } from '../../theme/layout';
 
 /** A photo taller than this is fitted, so that its tags stay within a short scroll. */
 const TALLEST_ASPECT = 3 / 4;

@@ -20,6 +20,7 @@ import { useSetRadarVenue } from '../../queries/radar';
 import { useVenue } from '../../queries/venues';
 import type { ScreenProps } from '../../routes';
 import { openDirections } from '../../services/directions';
+import { formatAddress } from '../../services/format';
 import { showError } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 import { GUTTER, space } from '../../theme/layout';
@@ -73,7 +74,7 @@ function VenueContent({ venue }: { venue: VenueDetail }): ReactElement {
         </Text>
         <View style={styles.where}>
           <Text color={colors.textSoft} style={styles.address}>
-            {[venue.address, venue.city].filter(Boolean).join(', ')}
+            {formatAddress(venue)}
           </Text>
           <Button
             compact

@@ -1,7 +1,7 @@
 import type { Reply } from '@nightlife/contract/endpoints';
 import type { PhotoSize } from '@nightlife/contract/enums';
 import { useEffect, useMemo, useState } from 'react';
-import { useConnection } from '../../store/slices/connection';
+import { useIsOffline } from '../../store/slices/connection';
 import { currentAccount } from '../session/account';
 import { getAccessToken } from '../session/tokens';
 import { apiUrl } from './http';
@@ -35,7 +35,7 @@ export function usePrivatePhotoSource(
   key: string | null | undefined,
   size?: PhotoSize,
 ): PrivatePhotoSource | null {
-  const isOffline = useConnection((state) => state.status === 'offline');
+  const isOffline = useIsOffline();
   const [token, setToken] = useState<string | null>(null);
   useEffect(() => {
     // With no network to refresh it, the old token still lets a cached photo show.

@@ -1,10 +1,10 @@
 import type { Acknowledgement, ClientEvents } from '@nightlife/contract/events';
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
 import type { Socket } from 'socket.io-client';
 import { useConnection, type ConnectionStatus } from '../../store/slices/connection';
 import { onServerContact } from '../api/http';
 import { request } from '../api/request';
+import { onAppActive } from '../app-state';
 import { backoffDelay } from '../backoff';
 import { markBanned, type Account } from '../session/account';
 import { signOut } from '../session/session';
@@ -45,11 +45,8 @@ class Connection {
 
   start(): void {
     void this.connect();
-    const appState = AppState.addEventListener('change', (state) => {
-      if (state === 'active') this.check();
-    });
     this.stopListening = [
-      () => appState.remove(),
+      onAppActive(() => this.check()),
       onServerContact((reached) => this.noteContact(reached)),
       NetInfo.addEventListener(({ isConnected }) => {
         if (isConnected === false) this.goOffline();

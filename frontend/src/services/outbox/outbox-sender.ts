@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { useConnection } from '../../store/slices/connection';
+import { isOffline, useConnection } from '../../store/slices/connection';
 import type { OutboxItem } from '../../store/slices/outbox';
 import { ApiError, errorMessage } from '../api/api-error';
 import { uploadPhoto } from '../api/media';
@@ -42,7 +42,7 @@ export class OutboxSender {
   }
 
   sendWaiting(): void {
-    if (this.isStopped || useConnection.getState().status === 'offline') return;
+    if (this.isStopped || isOffline()) return;
     const seenLanes = new Set<string>();
     for (const item of outboxItems()) {
       if (item.state === 'failed' || seenLanes.has(item.lane)) continue;

@@ -1,6 +1,6 @@
 import type { Tokens } from '@nightlife/contract/schemas/account';
 import { restoreServerClock } from '../api/server-clock';
-import { claimsOf, closeAccount, currentAccount, onAccountClose, openAccount } from './account';
+import { claimsOf, closeAccount, currentAccount, openAccount } from './account';
 import { endSession } from './ended-sessions';
 import { clearVault, onVaultClearedElsewhere } from './token-vault';
 import { readStoredTokens, storeTokens } from './tokens';
@@ -30,11 +30,6 @@ export async function signOut(): Promise<void> {
     closeAccount('signed_out'),
     clearVault(),
   ]);
-}
-
-/** Registers clean-up for whenever an account leaves the app, by choice or not. */
-export function onSignOut(cleanUp: () => unknown): () => void {
-  return onAccountClose(() => cleanUp());
 }
 
 onVaultClearedElsewhere(() => void closeAccount('expired'));

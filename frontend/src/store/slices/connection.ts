@@ -8,3 +8,7 @@ export const useConnection = create<{ status: ConnectionStatus }>(() => ({ statu
 export function useIsOffline(): boolean {
   return useConnection((state) => state.status === 'offline');
 }
+
+export function isOffline(): boolean {
+  return useConnection.getState().status === 'offline';
+}
