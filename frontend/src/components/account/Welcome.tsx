@@ -20,7 +20,6 @@ function Equaliser(): ReactElement {
   return (
     <View style={styles.bars}>
       <View style={styles.row}>
-        {' '}
         {LEVELS.map((level, index) => (
           <Pulse
             key={index}
