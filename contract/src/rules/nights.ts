@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '../limits';
+import { formatFor } from './time-zones';
 
 /** A calendar date, as `2027-01-08`. */
 export type CalendarDate = string;
@@ -9,25 +10,6 @@ export type PartyRange = 'today' | 'week';
 
 const NIGHT_ENDS_AT_HOUR = 6;
 const NIGHTS_AHEAD: Record<PartyRange, number> = { today: 0, week: 6 };
-
-const formats = new Map<string, Intl.DateTimeFormat>();
-
-// Numeric fields alone: Hermes lacks the offset names that time zone libraries read.
-function formatFor(timeZone: string): Intl.DateTimeFormat {
-  const format =
-    formats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-      hour12: false,
-    });
-  formats.set(timeZone, format);
-  return format;
-}
 
 /** The wall clock's reading, held as if it were UTC so that arithmetic on it ignores the zone. */
 function readingMs(instant: Instant, timeZone: string): number {

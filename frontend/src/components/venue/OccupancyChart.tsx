@@ -4,6 +4,7 @@ import type { VenueDetail } from '@nightlife/contract/schemas/venue';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { clockAt } from '../../services/party/party-times';
 import { colors, heat } from '../../theme/colors';
 import { space } from '../../theme/layout';
 import { SectionBreak } from '../ui/SectionBreak';
@@ -33,12 +34,7 @@ export function OccupancyChart({ venue, now }: OccupancyChartProps): ReactElemen
   const last = Math.max(slotOf(now), ...readings.map(({ slot }) => slot));
   const first = Math.min(earliest.slot, last - SLOTS.min + 1);
   const slots = Array.from({ length: last - first + 1 }, (_, index) => first + index);
-  const clock = (slot: number): string =>
-    new Date(slot * SLOT_MS).toLocaleTimeString(undefined, {
-      hour: 'numeric',
-      minute: '2-digit',
-      timeZone: venue.timeZone,
-    });
+  const clock = (slot: number): string => clockAt(slot * SLOT_MS, venue.timeZone);
   const spoken = readings.map(({ slot, level }) =>
     t('venue.chart.point', {
       time: clock(slot),
