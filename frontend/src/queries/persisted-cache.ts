@@ -18,7 +18,8 @@ declare module '@tanstack/react-query' {
 const KEY = 'cache';
 /** Raise it when the shape of cached data changes. */
 const CACHE_VERSION = '1';
-// Android cannot read back a stored value of more than 2 MB.
+/** Android cannot read back a value over 2 MB, and the outbox shares its 6 MB in all. */
+const MAX_BYTES = 1_000_000;
 const MAX_RECENT_QUERIES = 40;
 const MAX_PAGES = 2;
 
@@ -46,12 +47,24 @@ function asSaved(query: SavedQuery): SavedQuery {
   };
 }
 
-function serialize(client: PersistedClient): string {
-  const queries = [...client.clientState.queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter(({ meta }, rank) => meta?.persist === 'always' || rank < MAX_RECENT_QUERIES)
-    .map(asSaved);
-  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+const isKept = ({ meta }: SavedQuery): boolean => meta?.persist === 'always';
+
+/** Saves what is always kept, such as tickets, and then the most recent queries that still fit. */
+function serialize({ buster, timestamp, clientState }: PersistedClient): string {
+  const newestFirst = [...clientState.queries].sort(
+    (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+  );
+  const recent = newestFirst.slice(0, MAX_RECENT_QUERIES).filter((query) => !isKept(query));
+
+  const queries: SavedQuery[] = [];
+  let room = MAX_BYTES;
+  for (const query of [...newestFirst.filter(isKept), ...recent].map(asSaved)) {
+    const bytes = new TextEncoder().encode(JSON.stringify(query)).length;
+    if (bytes > room) continue;
+    room -= bytes;
+    queries.push(query);
+  }
+  return JSON.stringify({ buster, timestamp, clientState: { queries, mutations: [] } });
 }
 
 onAccountOpen(({ storage, closed }) => {
