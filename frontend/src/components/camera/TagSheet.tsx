@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme/colors';
 import { GUTTER, radius, space } from '../../theme/layout';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
+import { FormScroll } from '../ui/FormScroll';
 import { IconButton } from '../ui/IconButton';
 import { Photo } from '../ui/Photo';
 import { Screen } from '../ui/Screen';
@@ -59,11 +60,7 @@ export function TagSheet({
         label={t('camera.tag.preview')}
         style={[styles.photo, { height: top + photoHeight + radius.sheet }]}
       />
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <FormScroll ref={scrollRef} contentContainerStyle={styles.content}>
         <View style={[styles.bar, { height: photoHeight }]}>
           <IconButton kind="overPhoto" icon="close" label={t('common.close')} onPress={onClose} />
           <Button
@@ -77,7 +74,7 @@ export function TagSheet({
           />
         </View>
         <View style={styles.sheet}>{children}</View>
-      </ScrollView>
+      </FormScroll>
     </Screen>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme/colors';
 import { CARD_GAP, GUTTER, space } from '../../theme/layout';
+import { useHomeBarInset } from './use-home-bar-inset';
 
 /** Keeps a screen's main actions in reach. In a `row`, give each button `flexGrow: 1`. */
 export function Footer({ row, children }: { row?: boolean; children: ReactNode }): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useHomeBarInset();
   return (
     <View style={[styles.footer, row && styles.row, { paddingBottom: Math.max(bottom, space.md) }]}>
       {children}

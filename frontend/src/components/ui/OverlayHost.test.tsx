@@ -12,17 +12,20 @@ function ask() {
   return answer;
 }
 
-it("takes Android's back button as a no", async () => {
+it("takes Android's back button and VoiceOver's escape as a no", async () => {
   render(<OverlayHost />);
   const answer = ask();
 
-  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  fireEvent(
+    screen.getByText('Sure?'),
+    Platform.OS === 'ios' ? 'accessibilityEscape' : 'requestClose',
+  );
 
   expect(await answer).toBe(false);
   expect(screen.queryByText('Sure?')).toBeNull();
 });
 
-it('asks from inside an open sheet, the only place from which iOS presents another modal', async () => {
+it('asks from inside an open sheet, with no second modal for iOS to leave up', async () => {
   const app = (visible: boolean) => (
     <>
       <Sheet visible={visible} title="Editor" onClose={jest.fn()} />
@@ -34,6 +37,7 @@ it('asks from inside an open sheet, the only place from which iOS presents anoth
   const answer = ask();
 
   expect(screen.getAllByText('Sure?')).toHaveLength(1);
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
   fireEvent.press(
     within(screen.UNSAFE_getAllByType(Modal)[0]!).getByRole('button', { name: 'Yes' }),
   );

@@ -1,6 +1,6 @@
 import { useEffect, useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useOverlays } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 import { Button } from './Button';
@@ -31,7 +31,7 @@ export function OverlayHost(): ReactElement | null {
     <>
       {toast && <ToastView toast={toast} />}
       {question ? (
-        <SheetFrame visible title={question.title} onClose={() => question.answer(false)}>
+        <SheetFrame visible inPlace title={question.title} onClose={() => question.answer(false)}>
           {question.message ? <Text color={colors.textSoft}>{question.message}</Text> : null}
           <Button
             title={question.confirmLabel}
@@ -45,13 +45,7 @@ export function OverlayHost(): ReactElement | null {
           />
         </SheetFrame>
       ) : menu ? (
-        // An action often opens a sheet, and iOS presents no modal while another is leaving.
-        <SheetFrame
-          visible
-          inPlace={Platform.OS === 'ios'}
-          title={menu.title ?? t('common.more')}
-          onClose={closeMenu}
-        >
+        <SheetFrame visible inPlace title={menu.title ?? t('common.more')} onClose={closeMenu}>
           {menu.actions.map(({ label, icon, destructive, onPress }) => (
             <Row
               key={label}

@@ -2,7 +2,6 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   View,
   type StyleProp,
@@ -11,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme/colors';
 import { GUTTER, TAB_BAR_HEIGHT, space } from '../../theme/layout';
+import { FormScroll } from './FormScroll';
 
 /** The bottom padding that keeps the end of a list clear of the tab bar and the home bar. */
 export function useBottomClearance(): number {
@@ -47,8 +47,7 @@ export function Screen({
     >
       {header}
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScroll
           contentContainerStyle={[
             styles.scrolled,
             !edgeToEdge && styles.padded,
@@ -57,7 +56,7 @@ export function Screen({
           ]}
         >
           {children}
-        </ScrollView>
+        </FormScroll>
       ) : (
         <View style={[styles.fill, contentStyle]}>{children}</View>
       )}

@@ -3,6 +3,16 @@ import { OverlayHost } from './OverlayHost';
 import { SheetFrame, type SheetProps } from './SheetFrame';
 
 /** A bottom sheet. Its children exist only while it is visible. */
-export function Sheet(props: SheetProps): ReactElement {
-  return <SheetFrame {...props} overlay={<OverlayHost />} />;
+export function Sheet({ overlay, ...props }: SheetProps): ReactElement {
+  return (
+    <SheetFrame
+      {...props}
+      overlay={
+        <>
+          {overlay}
+          <OverlayHost />
+        </>
+      }
+    />
+  );
 }

@@ -2,11 +2,12 @@ import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   PanResponder,
+  Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -14,9 +15,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme/colors';
 import { COLUMN_WIDTH, radius, space } from '../../theme/layout';
 import { springs, useReducedMotion } from '../../theme/motion';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useAnimatedValue } from './use-animation';
+import { useHomeBarInset } from './use-home-bar-inset';
 
 const RISE = 320;
 const DRAG_TO_CLOSE = 90;
@@ -29,17 +32,18 @@ export interface SheetProps {
   tall?: boolean;
   /** Turn it off when the child is a list. */
   scroll?: boolean;
+  /**
+   * On iOS, covers its parent with no native modal. iOS opens no modal while another is leaving,
+   * and of two that close together it leaves one up, unseen and taking every touch.
+   */
+  inPlace?: boolean;
+  /** Drawn over the sheet. A second sheet goes here, with `inPlace`. */
+  overlay?: ReactNode;
   footer?: ReactNode;
   children?: ReactNode;
 }
 
-interface FrameProps extends SheetProps {
-  overlay?: ReactNode;
-  /** Covers its parent, with no native modal. */
-  inPlace?: boolean;
-}
-
-export function SheetFrame({ visible, ...props }: FrameProps): ReactElement | null {
+export function SheetFrame({ visible, ...props }: SheetProps): ReactElement | null {
   return visible ? <OpenSheet {...props} /> : null;
 }
 
@@ -52,9 +56,10 @@ function OpenSheet({
   overlay,
   inPlace,
   children,
-}: Omit<FrameProps, 'visible'>): ReactElement {
+}: Omit<SheetProps, 'visible'>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const homeBar = useHomeBarInset();
   const offset = useAnimatedValue(useReducedMotion() ? 0 : RISE);
   const settle = useMemo(
     () => () =>
@@ -62,6 +67,10 @@ function OpenSheet({
     [offset],
   );
   useEffect(settle, [settle]);
+  useEffect(() => {
+    // A keyboard that is already open would cover the sheet.
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
 
   const drag = useMemo(
     () =>
@@ -93,7 +102,7 @@ function OpenSheet({
           styles.sheet,
           tall && styles.tall,
           {
-            paddingBottom: Math.max(insets.bottom, space.lg),
+            paddingBottom: Math.max(homeBar, space.lg),
             transform: [{ translateY: offset }],
           },
         ]}
@@ -114,9 +123,7 @@ function OpenSheet({
           />
         </View>
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
         ) : (
           <View style={[styles.content, tall && styles.fill]}>{children}</View>
         )}
@@ -125,10 +132,11 @@ function OpenSheet({
     </KeyboardAvoidingView>
   );
 
-  if (inPlace) {
+  if (inPlace && Platform.OS === 'ios') {
     return (
       <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
         {body}
+        {overlay}
       </View>
     );
   }

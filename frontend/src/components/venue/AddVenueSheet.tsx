@@ -37,6 +37,7 @@ export function AddVenueSheet({ name, onAdded, onClose }: AddVenueSheetProps): R
   return (
     <Sheet
       visible
+      inPlace
       title={t('venue.add.title')}
       onClose={onClose}
       footer={

@@ -63,6 +63,11 @@ function OpenVenuePicker({
       scroll={false}
       title={t('venue.picker.title')}
       onClose={onClose}
+      overlay={
+        isAdding && (
+          <AddVenueSheet name={typed.trim()} onAdded={pick} onClose={() => setAdding(false)} />
+        )
+      }
       footer={
         <Button
           kind="secondary"
@@ -93,9 +98,6 @@ function OpenVenuePicker({
         )}
         {venues.length > 0 && <OsmCredit />}
       </ScrollView>
-      {isAdding && (
-        <AddVenueSheet name={typed.trim()} onAdded={pick} onClose={() => setAdding(false)} />
-      )}
     </Sheet>
   );
 }

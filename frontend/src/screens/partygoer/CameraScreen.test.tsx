@@ -2,7 +2,7 @@ import type { NearbyVenue } from '@nightlife/contract/schemas/venue';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { Linking } from 'react-native';
+import { Linking, Modal, Platform } from 'react-native';
 import { device } from '../../../test/fake-device';
 import { images } from '../../../test/fake-images';
 import { server } from '../../../test/fake-server';
@@ -171,6 +171,21 @@ test('with location denied, a venue is chosen by hand and the post is unverified
   expect(screen.getByText(/location unverified/)).toBeOnTheScreen();
   await tagAndPost();
   expect(await sentPost()).toMatchObject({ venueId: far.id, position: null });
+});
+
+test('adds a venue over the picker with no second modal on iOS, and closes both', async () => {
+  server.on('POST /venues', venueAt('Back Room', 0));
+  await renderScreen(CameraScreen);
+  await shoot();
+  await tap('button', /Neon Cellar/);
+  await tap('button', 'Add a missing venue');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
+
+  fireEvent.changeText(screen.getByLabelText('Venue name'), 'Back Room');
+  await tap('button', 'Add venue');
+
+  expect(await screen.findByRole('button', { name: /Back Room/ })).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]);
 });
 
 test('offline, the post waits with the last known venue', async () => {

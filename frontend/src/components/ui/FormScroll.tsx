@@ -1,0 +1,52 @@
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  TextInput,
+  type HostInstance,
+  type ScrollViewProps,
+} from 'react-native';
+import { space } from '../../theme/layout';
+
+/** Room for the hint or error beneath a field. */
+const MARGIN = space.xxl;
+
+interface FormScrollProps extends Pick<ScrollViewProps, 'children' | 'contentContainerStyle'> {
+  ref?: Ref<ScrollView>;
+}
+
+/** Keeps the focused field above the keyboard. iOS does not do that for a field of many lines. */
+export function FormScroll({ ref, ...props }: FormScrollProps): ReactElement {
+  const scroll = useRef<ScrollView>(null);
+  const viewport = useRef({ top: 0, height: 0 });
+  useImperativeHandle(ref, () => scroll.current as ScrollView);
+
+  const content = useRef<HostInstance>(null);
+  const revealField = (): void => {
+    if (!content.current || !Keyboard.isVisible()) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, y, _w, height) => {
+      const top = Math.min(y, y + height + MARGIN - viewport.current.height);
+      if (top > viewport.current.top) scroll.current?.scrollTo({ y: top });
+    });
+  };
+  // The view shrinks before the keyboard is reported on iOS, and after it on Android.
+  useEffect(() => {
+    const shown = Keyboard.addListener('keyboardDidShow', revealField);
+    return () => shown.remove();
+  }, []);
+
+  return (
+    <ScrollView
+      {...props}
+      ref={scroll}
+      innerViewRef={content as ScrollViewProps['innerViewRef']}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => {
+        viewport.current.height = nativeEvent.layout.height;
+        revealField();
+      }}
+    />
+  );
+}
