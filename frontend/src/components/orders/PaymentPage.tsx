@@ -1,22 +1,35 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { showToast } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 import { EmptyState } from '../ui/EmptyState';
 import { SkeletonList } from '../ui/Skeleton';
 import { useBottomClearance } from '../ui/Screen';
+
+const PAGE_SCHEMES = /^(https?|about|blob|data):/i;
 
 /** Shows the provider's page and learns nothing from it: only the server knows what was paid. */
 export function PaymentPage({ url }: { url: string }): ReactElement {
   const { t } = useTranslation();
   const [attempt, setAttempt] = useState(0);
   const loadAgain = (): void => setAttempt((count) => count + 1);
+  // The web view's own hand-over opens only the apps that the build names, which is no bank's.
+  const staysInPage = ({ url: target }: { url: string }): boolean => {
+    if (PAGE_SCHEMES.test(target)) return true;
+    Linking.openURL(target).catch(() =>
+      showToast({ message: t('orders.payment.noApp'), tone: 'error' }),
+    );
+    return false;
+  };
   return (
     <WebView
       key={attempt}
       aria-label={t('orders.payment.page')}
       source={{ uri: url }}
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={staysInPage}
       startInLoadingState
       renderLoading={() => (
         <View style={styles.cover}>

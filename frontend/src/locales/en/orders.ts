@@ -46,6 +46,7 @@ export const orders = {
     timeLeft: 'Held for {{time}}',
     checking: 'Checking your payment',
     ownWindow: 'Open in a new window',
+    noApp: 'That app is not on this phone. Choose another way to pay.',
     failedTitle: 'The payment page did not load',
     failedMessage: 'Your order is still held. Check your connection and try again.',
   },

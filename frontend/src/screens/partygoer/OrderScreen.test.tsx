@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { aParty } from '../../../test/chat-fixtures';
 import { server } from '../../../test/fake-server';
 import { listOf } from '../../../test/fixtures';
@@ -36,6 +37,20 @@ it('opens a new web view when the system ends the old one', async () => {
   const ended = await screen.findByLabelText('Payment page');
   fireEvent(ended, 'contentProcessDidTerminate');
   expect(screen.getByLabelText('Payment page') === ended).toBe(false);
+});
+
+it("hands a bank's link to its app, and says so when there is none", async () => {
+  server.on('GET /orders/:id', aPendingOrder());
+  await openOrder();
+  const { onShouldStartLoadWithRequest: loads } = (await screen.findByLabelText('Payment page'))
+    .props;
+  jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No Activity found'));
+
+  const urls = ['https://bank.test/confirm', 'about:srcdoc', 'bank://confirm'];
+  expect(urls.map((url) => loads({ url }))).toEqual([true, true, false]);
+
+  expect(jest.mocked(Linking.openURL).mock.calls).toEqual([['bank://confirm']]);
+  expect(await screen.findByText(/not on this phone/)).toBeOnTheScreen();
 });
 
 it('shows a ticket offline that was never opened on this device', async () => {
