@@ -7,6 +7,7 @@ function freshDevice() {
     keychain: new Map<string, string>(),
     /** By address. A copy holds the address that the file first came from. */
     files: new Map<string, string>(),
+    documents: 'file:///documents',
     locationPermission: 'granted' as 'granted' | 'denied' | 'undetermined',
     /** Null where there is no fix. */
     position: { ...BERLIN, accuracyM: 20 } as Position | null,
@@ -18,6 +19,12 @@ export const device = freshDevice();
 
 export function resetDevice() {
   Object.assign(device, freshDevice());
+}
+
+/** iOS gives the app's folders a new address at each update. */
+export function moveDocuments(to: string) {
+  const files = [...device.files].map(([uri, from]) => [uri.replace(device.documents, to), from]);
+  Object.assign(device, { documents: to, files: new Map(files as [string, string][]) });
 }
 
 /** All that the app has stored outside the keychain, as text to search. */
@@ -42,11 +49,11 @@ export const location = {
   getForegroundPermissionsAsync: permission,
   requestForegroundPermissionsAsync: jest.fn(permission),
   getLastKnownPositionAsync: async () => null,
-  async getCurrentPositionAsync() {
+  getCurrentPositionAsync: jest.fn(async () => {
     if (!device.position) throw new Error('Current location is unavailable.');
     const { lat, lng, accuracyM } = device.position;
     return { coords: { latitude: lat, longitude: lng, accuracy: accuracyM } };
-  },
+  }),
 };
 
 class Entry {
@@ -74,5 +81,10 @@ class Entry {
 export const fileSystem = {
   File: Entry,
   Directory: Entry,
-  Paths: { document: new Entry('file:///documents'), cache: new Entry('file:///cache') },
+  Paths: {
+    get document() {
+      return new Entry(device.documents);
+    },
+    cache: new Entry('file:///cache'),
+  },
 };

@@ -13,9 +13,12 @@ function positionOf({ coords }: Location.LocationObject): Position {
 }
 
 /** Null when the device cannot tell in time, as in a basement. */
-function freshFix(accuracy: Location.Accuracy): Promise<Position | null> {
+function freshFix(
+  accuracy: Location.Accuracy,
+  mayShowUserSettingsDialog = false,
+): Promise<Position | null> {
   // Without `maximumAge`, the web build is content with a fix of any age.
-  const options = { accuracy, maximumAge: 0 };
+  const options = { accuracy, mayShowUserSettingsDialog, maximumAge: 0 };
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, FIX_TIMEOUT_MS, null);
     Location.getCurrentPositionAsync(options)
@@ -48,7 +51,9 @@ export async function locateDevice(
     }
     const recent = await Location.getLastKnownPositionAsync({ maxAge: RECENT_FIX_MS });
     if (recent && !useDeviceLocation.getState().point) publish(positionOf(recent));
-    const fresh = await freshFix(Location.Accuracy.Balanced);
+    // Android's offer to turn location on comes only on request. Closing it counts as a return to
+    // the app, which locates again, so offered every time it could never be declined.
+    const fresh = await freshFix(Location.Accuracy.Balanced, ask === 'again');
     if (fresh) publish(fresh);
   } catch (error) {
     console.warn(error);

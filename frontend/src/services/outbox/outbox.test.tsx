@@ -1,7 +1,7 @@
 import type { Post } from '@nightlife/contract/schemas/post';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { device, storedText } from '../../../test/fake-device';
+import { device, moveDocuments, storedText } from '../../../test/fake-device';
 import { lostReply, refusal, server, type Call } from '../../../test/fake-server';
 import {
   ada,
@@ -63,7 +63,7 @@ beforeEach(async () => {
   await renderScreen(FeedScreen);
 });
 
-it('sends a post that was queued before the app was killed, once, from durable storage', async () => {
+it('sends a post that was queued before an update moved the app, once', async () => {
   await waitFor(async () => expect(await storedText()).toContain(ada.username));
   await goOffline();
   await post('From the basement');
@@ -71,6 +71,7 @@ it('sends a post that was queued before the app was killed, once, from durable s
   const { taggedAt } = useOutbox.getState().items[0]!.payload as { taggedAt: string };
 
   await killApp();
+  moveDocuments('file:///updated/documents');
   await renderScreen(FeedScreen);
   expect(screen.getByText('Waiting to send: 1 post')).toBeOnTheScreen();
   await goOnline();
@@ -79,7 +80,7 @@ it('sends a post that was queued before the app was killed, once, from durable s
   expect(sentPosts()).toMatchObject([
     { caption: 'From the basement', photoKey: 'upload-1', taggedAt },
   ]);
-  expect(photoForm).toHaveBeenCalledWith(expect.stringMatching(/^file:\/\/\/documents\//));
+  expect(photoForm).toHaveBeenCalledWith(expect.stringMatching(/^file:\/\/\/updated\//));
   await waitFor(() => expect(device.files.size).toBe(0));
 });
 
