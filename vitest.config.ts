@@ -29,7 +29,7 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['{backend,contract}/src/**/*.test.ts'],
+          include: ['{backend,contract}/src/**/*.test.ts', 'frontend/test/*.test.ts'],
           testTimeout: 60_000,
         },
       },
