@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { buildAll } from './build-all';
 import { startDevServer } from './dev-server';
@@ -23,23 +24,26 @@ console.log(`
 The demo is open to your local network at ${PUBLIC_URL}.
 Anyone there who loads the app can sign in as anyone, so use a network that you trust.
 Scan the code below with a phone on the same network. If the address is wrong, set HOST.
+On an iPhone, Expo Go also needs a sign-in: see docs/phone.md.
 `);
 
-// Expo prints the code, and tells the app this machine's address.
-const bundler = spawn('npx expo start --go', {
-  cwd: 'frontend',
-  shell: true,
-  stdio: 'inherit',
-  env: {
-    ...process.env,
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    REACT_NATIVE_PACKAGER_HOSTNAME: HOST,
-    EXPO_PUBLIC_SERVER_PORT: PORT,
-    EXPO_PUBLIC_DEV_KEY: DEV_KEY,
+// Expo prints the code. It starts with no shell between, so that stopping it stops the bundler.
+const bundler = spawn(
+  process.execPath,
+  ['expo-cli.js', 'start', '--go', ...process.argv.slice(2)],
+  {
+    cwd: 'frontend',
+    stdio: 'inherit',
+    env: {
+      ...process.env,
+      REACT_NATIVE_PACKAGER_HOSTNAME: HOST,
+      EXPO_PUBLIC_SERVER_URL: PUBLIC_URL,
+      EXPO_PUBLIC_DEV_KEY: DEV_KEY,
+    },
   },
-});
-// Expo reads the keyboard, so Ctrl-C reaches it alone.
-bundler.once('exit', () => process.kill(process.pid, 'SIGTERM'));
-await startDevServer({ demo: true, settings: { HOST, PORT, PUBLIC_URL, DEV_KEY } });
+);
+// Either one ends the other. Expo reads the keyboard, so Ctrl-C reaches it alone.
+const until = once(bundler, 'exit');
+await startDevServer({ demo: true, settings: { HOST, PORT, PUBLIC_URL, DEV_KEY }, until });
 bundler.kill();
+process.exitCode ||= bundler.exitCode ?? 0;
