@@ -26,6 +26,15 @@ const LAYERS = {
   'contract/src': [['endpoints'], ['schemas'], ['rules']],
 };
 
+/** What the types allow and Hermes, the phones' JavaScript engine, lacks. */
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'crypto' },
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+];
+
 function layerRules(root, rows) {
   const otherPackages = ['frontend', 'backend'].filter((name) => !root.startsWith(name));
   return rows.map((row, depth) => {
@@ -59,6 +68,16 @@ export default defineConfig(
     files: ['frontend/**'],
     // The compiler resolves imports, platform twins included, and does it faster.
     rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' },
+  },
+  {
+    files: ['frontend/src/**', 'contract/src/**'],
+    ignores: [...tests, '**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...NOT_IN_HERMES.map((missing) => ({ ...missing, message: 'Phones do not have it.' })),
+      ],
+    },
   },
   Object.entries(LAYERS).flatMap(([root, rows]) => layerRules(root, rows)),
   {

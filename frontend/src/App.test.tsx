@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addEventListener, getLinkingURL } from 'expo-linking';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { server, SIGN_IN_CODE } from '../test/fake-server';
 import { ada, listOf } from '../test/fixtures';
 import { launch, settle } from '../test/render';
 import { App } from './App';
+import { usePendingLink } from './store/slices/links';
 
 beforeEach(() => server.on('GET /blocks', listOf([])));
 
@@ -29,6 +31,26 @@ it.each(['nightlife://settings/blocked', 'exp://192.168.1.7:8081/--/settings/blo
     expect(await screen.findByRole('tab', { name: 'Profile' })).toBeSelected();
   },
 );
+
+it("goes back a screen on Android's back button", async () => {
+  jest.mocked(getLinkingURL).mockReturnValueOnce('nightlife://settings/blocked');
+  await launch(<App />);
+  await screen.findByText('You have blocked nobody');
+
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  await settle();
+
+  expect(screen.queryByText('You have blocked nobody') === null).toBe(Platform.OS === 'android');
+});
+
+it('keeps a link through the return from a sign-in issuer, which Android reports as one', async () => {
+  await launch(<App />, null);
+  await openLink('nightlife://settings/blocked');
+  await openLink('nightlife://social-sign-in#code=abc');
+
+  expect(usePendingLink.getState().path).toBe('/settings/blocked');
+  act(() => usePendingLink.setState({ path: null }));
+});
 
 it('keeps a link that arrives on the sign-in screen until someone has signed in', async () => {
   await launch(<App />, null);

@@ -6,6 +6,7 @@ import { vi } from 'vitest';
 import '../../src/locales/i18n';
 import { network, throughNetwork } from './network';
 
+vi.hoisted(() => vi.stubGlobal('__DEV__', false));
 environmentManager.setIsServer(() => false);
 // Every request in flight listens for the sign-out, and Node suspects a leak above ten.
 setMaxListeners(100);

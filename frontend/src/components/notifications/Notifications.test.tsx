@@ -38,6 +38,7 @@ it('shows a repeated notification once, acknowledges each, and opens its chat on
   expect(tray.shown).toMatchObject([
     { content: { title: 'Basement Heat' }, trigger: { channelId: 'chats' } },
   ]);
+  expect(Object.values(tray.shown[0].content.data)).not.toContain(null);
   expect(tray.channels.includes('chats')).toBe(Platform.OS === 'android');
   expect(acknowledged()).toHaveLength(2);
 

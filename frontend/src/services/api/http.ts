@@ -12,8 +12,8 @@ const GATEWAY_STATUSES = [502, 504];
 const client = create({
   timeout: TIMEOUT_MS,
   validateStatus: null,
-  // Set by `npm run phone` alone, whose server is open to the local network.
-  headers: { 'x-dev-key': process.env.EXPO_PUBLIC_DEV_KEY },
+  // Set by `npm run phone`, whose server is open to the local network. A release drops it.
+  headers: __DEV__ ? { 'x-dev-key': process.env.EXPO_PUBLIC_DEV_KEY } : {},
 });
 const contacts = createListeners<[reached: boolean]>();
 

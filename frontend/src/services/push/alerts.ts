@@ -29,9 +29,11 @@ export async function askToNotify(): Promise<void> {
   await Notifications.requestPermissionsAsync();
 }
 
-export async function showAlert({ id, title, body, ...data }: AppNotification): Promise<void> {
+export async function showAlert({ id, title, body, ...target }: AppNotification): Promise<void> {
   if (!(await Notifications.getPermissionsAsync()).granted) return;
   await createChannels();
+  // iOS stores the data as a property list, which has no null.
+  const data = Object.fromEntries(Object.entries(target).filter(([, value]) => value !== null));
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, data, sound: true },
