@@ -4,6 +4,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import type { Context } from './context';
 import { notFound } from './errors';
 import type { Feature } from './features/feature';
+import { explainFailure } from './middleware/access';
 import { acceptJsonAndUploads, acceptRawBytes, MAX_BODY_BYTES } from './middleware/body';
 import { sendError, toApiError } from './middleware/error-reply';
 import { observeRequests } from './middleware/observe';
@@ -80,7 +81,9 @@ export function createApp(
     frameworkErrors: (error, _request, reply) => sendError(reply, toApiError(context, error)),
   });
   app.decorateRequest('viewer', null);
-  app.setErrorHandler((error, _request, reply) => sendError(reply, toApiError(context, error)));
+  app.setErrorHandler(async (error, { viewer }, reply) =>
+    sendError(reply, toApiError(context, await explainFailure(context, viewer, error))),
+  );
   void app.register((api) => serveApi(api, context, features, checkResponses), { prefix: '/api' });
   void app.register((web) => serveWebApp(web, context.config));
   return app;

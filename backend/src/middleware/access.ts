@@ -1,7 +1,8 @@
 import type { Access } from '@nightlife/contract/endpoints/endpoint';
 import type { Context } from '../context';
-import { banned, forbidden, unauthorized } from '../errors';
+import { banned, forbidden, isForeignKeyViolation, unauthorized } from '../errors';
 import { readAccessToken, type Claims } from '../services/auth/access-tokens';
+import { accountExists } from '../services/auth/accounts';
 import { loadViewer, type Viewer } from '../services/auth/viewer';
 
 export function requireAccess(viewer: Viewer | null, access: Access): Viewer {
@@ -34,4 +35,17 @@ export async function authorize(
   const claims = header && (await readClaims(context, header).catch(() => null));
   const viewer = claims ? await loadViewer(context, claims.userId) : null;
   return viewer?.isBanned ? null : viewer;
+}
+
+/** An account can be deleted after its request was let in, which breaks whatever refers to it. */
+export async function explainFailure(
+  context: Context,
+  viewer: Viewer | null,
+  error: unknown,
+): Promise<unknown> {
+  const isGone =
+    viewer &&
+    isForeignKeyViolation(error) &&
+    !(await accountExists(context, viewer.id).catch(() => true));
+  return isGone ? unauthorized() : error;
 }

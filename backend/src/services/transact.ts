@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Context, Deferred } from '../context';
-import { errorCode } from '../errors';
+import { errorCode, isForeignKeyViolation } from '../errors';
 import { confirmDelivery, markUndelivered } from './live/delivery-markers';
 import { broadcastSignals } from './live/signals';
 
@@ -8,6 +8,11 @@ const DEADLOCK = '40P01';
 const MAX_ATTEMPTS = 3;
 
 type Work<Result> = (tx: Context) => Promise<Result>;
+
+/** A broken reference means that a row was deleted after it was read. The next attempt sees that. */
+function hasLostRace(error: unknown): boolean {
+  return errorCode(error) === DEADLOCK || isForeignKeyViolation(error);
+}
 
 async function transactOnce<Result>(context: Context, work: Work<Result>): Promise<Result> {
   const deferred: Deferred = { signals: [], callbacks: [] };
@@ -35,7 +40,7 @@ async function transactOnce<Result>(context: Context, work: Work<Result>): Promi
 
 /**
  * Runs `work` in a transaction, or in the caller's if there is one. Events go out after the commit.
- * A deadlock runs it again, so it must touch nothing but the database.
+ * Losing a race runs it again, so it must touch nothing but the database.
  */
 export async function transact<Result>(context: Context, work: Work<Result>): Promise<Result> {
   if (context.deferred) return work(context);
@@ -43,7 +48,7 @@ export async function transact<Result>(context: Context, work: Work<Result>): Pr
     try {
       return await transactOnce(context, work);
     } catch (error) {
-      if (errorCode(error) !== DEADLOCK || attempt === MAX_ATTEMPTS) throw error;
+      if (!hasLostRace(error) || attempt === MAX_ATTEMPTS) throw error;
     }
   }
 }

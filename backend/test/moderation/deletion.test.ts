@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'drizzle-orm';
 import { beforeAll, expect, it } from 'vitest';
+import { placesHolding } from '../support/contents';
 import {
   addDevice,
   ban,
@@ -25,26 +25,6 @@ import { useServer } from '../support/server';
 const server = useServer();
 let moderator: Person;
 beforeAll(async () => void (moderator = await server.moderator()));
-
-/** Names each table, and the photo store, that holds any of the traces. */
-async function placesHolding(traces: string[]) {
-  const { db, storage } = server.context;
-  const contents = new Map([['photo store', '']]);
-  for await (const name of storage.list())
-    contents.set('photo store', `${contents.get('photo store')} ${name}`);
-  const tables = await db.execute<{ name: string }>(
-    sql`select tablename as name from pg_tables where schemaname = 'public'`,
-  );
-  for (const { name } of tables.rows) {
-    const { rows } = await db.execute(
-      sql`select whole::text from ${sql.identifier(name)} as whole`,
-    );
-    contents.set(name, JSON.stringify(rows));
-  }
-  const holds = (text: string) =>
-    traces.some((trace) => text.toLowerCase().includes(trace.toLowerCase()));
-  return [...contents].filter(([, text]) => holds(text)).map(([place]) => place);
-}
 
 const PAID = { currency: 'EUR', ticketTypes: [{ name: 'Entry', priceMinor: 1500, quantity: 5 }] };
 
@@ -115,7 +95,7 @@ it('leaves nothing of a person in any table or in the photo store', async () => 
   await server.finishJobs();
 
   const traces = [zelda.id, zelda.email, 'zelda', '1987-03-21', ...keys];
-  expect(await placesHolding(traces)).toEqual(
+  expect(await placesHolding(server.context, traces)).toEqual(
     expect.arrayContaining([
       'photo store',
       'users',
@@ -130,7 +110,7 @@ it('leaves nothing of a person in any table or in the photo store', async () => 
   await zelda.call('DELETE /me');
   await live.closed;
   await server.finishJobs();
-  expect(await placesHolding(traces)).toEqual([]);
+  expect(await placesHolding(server.context, traces)).toEqual([]);
 
   expect(live.received('account.closed')).toEqual([{ reason: 'deleted' }]);
   expect((await zelda.get('/me')).status).toBe(401);
@@ -160,7 +140,7 @@ it('leaves nothing of a person in any table or in the photo store', async () => 
 
   await friend.call('DELETE /me');
   await server.finishJobs();
-  expect(await placesHolding([friend.id, direct.conversationId])).toEqual([]);
+  expect(await placesHolding(server.context, [friend.id, direct.conversationId])).toEqual([]);
 });
 
 it('lets a banned person delete, and keeps the ban without keeping their address', async () => {
@@ -168,7 +148,7 @@ it('lets a banned person delete, and keeps the ban without keeping their address
   await ban(moderator, banned);
   await Promise.all([banned.call('DELETE /me'), innocent.call('DELETE /me')]);
 
-  expect(await placesHolding([banned.id, banned.email])).toEqual([]);
+  expect(await placesHolding(server.context, [banned.id, banned.email])).toEqual([]);
   await expect(server.signIn(banned.email)).rejects.toThrow(/403.*"banned":true/);
   expect((await server.signIn(innocent.email)).id).not.toBe(innocent.id);
 });

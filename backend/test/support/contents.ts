@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import type { Context } from '../../src/context';
 import { listTables } from '../../src/db/table-copy';
 
@@ -22,4 +23,23 @@ export async function contentsOf({ database, storage }: Context) {
     contents[name] = [(await storage.get(name))!.toString('base64')];
   }
   return contents;
+}
+
+/** Names each table, and the photo store, that holds any of the traces. */
+export async function placesHolding({ db, storage }: Context, traces: string[]) {
+  const contents = new Map([['photo store', '']]);
+  for await (const name of storage.list())
+    contents.set('photo store', `${contents.get('photo store')} ${name}`);
+  const tables = await db.execute<{ name: string }>(
+    sql`select tablename as name from pg_tables where schemaname = 'public'`,
+  );
+  for (const { name } of tables.rows) {
+    const { rows } = await db.execute(
+      sql`select whole::text from ${sql.identifier(name)} as whole`,
+    );
+    contents.set(name, JSON.stringify(rows));
+  }
+  const holds = (text: string) =>
+    traces.some((trace) => text.toLowerCase().includes(trace.toLowerCase()));
+  return [...contents].filter(([, text]) => holds(text)).map(([place]) => place);
 }

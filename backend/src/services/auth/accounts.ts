@@ -41,3 +41,7 @@ export function findOrCreateAccount(context: Context, email: string): Promise<st
     return createAccount(tx, email);
   });
 }
+
+export async function accountExists(context: Context, userId: string): Promise<boolean> {
+  return (await context.db.$count(users, eq(users.id, userId))) > 0;
+}

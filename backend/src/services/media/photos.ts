@@ -6,7 +6,7 @@ import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { media } from '../../db/schema/media';
-import { invalid, unavailable } from '../../errors';
+import { invalid, unauthorized, unavailable } from '../../errors';
 import { randomToken } from '../ids';
 import { defineJob, defineTask } from '../jobs/job';
 import { transact } from '../transact';
@@ -37,6 +37,11 @@ export async function storePhoto(
   } catch (err) {
     context.log.error({ err }, 'could not store a photo');
     throw unavailable('The photo cannot be saved just now. Try again in a moment.');
+  }
+  // Deleting the account meanwhile removed the row, and only the files that were written by then.
+  if (!(await context.db.$count(media, eq(media.key, key)))) {
+    await removePhotoFiles.enqueue(context, [key]);
+    throw unauthorized();
   }
   return key;
 }

@@ -1,0 +1,157 @@
+import { endpoints, type EndpointKey } from '@nightlife/contract/endpoints';
+import { sql } from 'drizzle-orm';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import type { Context } from '../../src/context';
+import type { Feature } from '../../src/features/feature';
+import { deleteAccount } from '../../src/services/account/delete-account';
+import { transact } from '../../src/services/transact';
+import { samples, sendAs } from '../every-route/samples';
+import type { Response } from '../support/client';
+import { placesHolding } from '../support/contents';
+import { eventually } from '../support/live-client';
+import { openDirect, partyWithGuests, textsOf, trySay } from '../support/partying';
+import type { Person } from '../support/person';
+import { addVenue, befriend, post, sendFile, solidImage } from '../support/posting';
+import { createScene } from '../support/scene';
+import { useServer } from '../support/server';
+
+let holdNextRequest: ((carryOn: () => Promise<unknown>) => Promise<unknown>) | undefined;
+
+/** Lets a test step in between a request's sign-in check and its work. */
+const gate: Feature = {
+  wrapRoute: (route) => ({
+    ...route,
+    handle(call) {
+      const hold = holdNextRequest;
+      holdNextRequest = undefined;
+      return hold ? hold(async () => route.handle(call)) : route.handle(call);
+    },
+  }),
+};
+const server = useServer({}, [gate]);
+
+async function holdsSomeoneUp({ db, database }: Context) {
+  if (database.isEmbedded) return database.waitingCount() > 0;
+  const { rows } = await db.execute(
+    sql`select 1 from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`,
+  );
+  return rows.length > 0;
+}
+
+/** The write starts while the deletion is uncommitted, and gets as far as the database lets it. */
+async function whileDeleting(leaver: Person, write: () => Promise<Response>) {
+  holdNextRequest = async (carryOn) => {
+    let start!: () => void;
+    let isDone = false;
+    const result = new Promise<void>((resolve) => (start = resolve)).then(carryOn);
+    result.catch(() => {}).then(() => (isDone = true));
+    await transact(server.context, async (tx) => {
+      await deleteAccount(tx, leaver);
+      start();
+      await eventually(async () => expect(isDone || (await holdsSomeoneUp(tx))).toBe(true));
+    });
+    return result;
+  };
+  const { status } = await write();
+  await server.finishJobs();
+  expect(await placesHolding(server.context, [leaver.id, leaver.email])).toEqual([]);
+  return status;
+}
+
+describe("a write that races its author's deletion", () => {
+  const writes = (Object.keys(endpoints) as EndpointKey[]).filter(
+    (key) => /^(PUT|POST)/.test(key) && ['account', 'member'].includes(endpoints[key].access),
+  );
+
+  it.each(writes)('%s fails cleanly or leaves nothing', async (key) => {
+    const scene = createScene(server);
+    const [owner, parts] = [await scene.owner(), await samples[key](scene)];
+    expect(await whileDeleting(owner, () => sendAs(owner, key, parts))).toBeLessThan(500);
+  });
+
+  it('leaves no file of a photo that was being stored', async () => {
+    const leaver = await server.signUp();
+    const { storage } = server.context;
+    const put = storage.put.bind(storage);
+    let deletion: Promise<unknown> | undefined;
+    const slowPut = vi.spyOn(storage, 'put').mockImplementation(async (name, bytes) => {
+      await (deletion ??= leaver.call('DELETE /me').then(server.finishJobs));
+      return put(name, bytes);
+    });
+    onTestFinished(() => slowPut.mockRestore());
+
+    const { status } = await sendFile(leaver, await solidImage(8, 8).jpeg().toBuffer());
+    await server.finishJobs();
+    expect(
+      await placesHolding(
+        server.context,
+        slowPut.mock.calls.map(([name]) => name),
+      ),
+    ).toEqual([]);
+    expect(status).toBe(401);
+  });
+});
+
+describe("someone else's write that races a deletion", () => {
+  type Write = (person: Person, leaver: Person) => Promise<() => Promise<Response>>;
+  const postOf = async (person: Person) => post(person, await addVenue(person));
+
+  it.each<[string, number, Write]>([
+    [
+      'a friend request',
+      404,
+      async (person, { id }) =>
+        () =>
+          person.put(`/friends/${id}`),
+    ],
+    [
+      'a block',
+      404,
+      async (person, { id }) =>
+        () =>
+          person.put(`/blocks/${id}`),
+    ],
+    [
+      'a report',
+      404,
+      async (person, { id }) =>
+        () =>
+          person.post('/reports', { targetKind: 'user', targetId: id, reason: 'Spam' }),
+    ],
+    [
+      'a like',
+      404,
+      async (person, leaver) => {
+        const { id } = await postOf(leaver);
+        return () => person.put(`/posts/${id}/like`);
+      },
+    ],
+    [
+      'a new chat',
+      404,
+      async (person, leaver) => {
+        const { id } = await postOf(leaver);
+        return () => person.post('/conversations', { postId: id });
+      },
+    ],
+    [
+      'a direct message',
+      409,
+      async (person, leaver) => {
+        await befriend(person, leaver);
+        const chat = await openDirect(person, { userId: leaver.id });
+        return () => trySay(person, chat, 'Hello?');
+      },
+    ],
+  ])('%s is answered with %i', async (_name, status, prepare) => {
+    const [person, leaver] = await Promise.all([server.signUp(), server.signUp()]);
+    expect(await whileDeleting(leaver, await prepare(person, leaver))).toBe(status);
+  });
+
+  it('an announcement still reaches the other guests', async () => {
+    const { party, host, guests } = await partyWithGuests(server);
+    const announce = () => trySay(host, party, 'Doors at ten', { isAnnouncement: true });
+    expect(await whileDeleting(guests[0], announce)).toBe(200);
+    expect(await textsOf(guests[1], party)).toEqual(['Doors at ten']);
+  });
+});
