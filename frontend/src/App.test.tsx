@@ -43,6 +43,17 @@ it("goes back a screen on Android's back button", async () => {
   expect(screen.queryByText('You have blocked nobody') === null).toBe(Platform.OS === 'android');
 });
 
+it("returns from the code to the email on Android's back button", async () => {
+  await launch(<App />, null);
+  fireEvent.changeText(await screen.findByLabelText('Email'), ada.email);
+  await press('Email me a code');
+  await screen.findByLabelText('Code');
+
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+  expect(screen.getByLabelText(Platform.OS === 'android' ? 'Email' : 'Code')).toBeOnTheScreen();
+});
+
 it('keeps a link through the return from a sign-in issuer, which Android reports as one', async () => {
   await launch(<App />, null);
   await openLink('nightlife://settings/blocked');

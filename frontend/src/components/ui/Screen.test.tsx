@@ -6,6 +6,7 @@ import {
   KeyboardAvoidingView,
   Platform,
   ScrollView,
+  StyleSheet,
   TextInput,
   View,
 } from 'react-native';
@@ -14,6 +15,7 @@ import { settle } from '../../../test/render';
 import { Footer } from './Footer';
 import { Screen } from './Screen';
 import { Sheet } from './Sheet';
+import { ToastView } from './ToastView';
 
 const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 
@@ -60,6 +62,13 @@ it('opens a sheet clear of the keyboard, and lifts it when one is typed in', asy
 
   await keyboard('Show');
   expect(hostOf(KeyboardAvoidingView)).toHaveStyle({ paddingBottom: 344 });
+});
+
+it('shows a toast above an open keyboard', async () => {
+  await keyboard('Show');
+  render(<ToastView toast={{ message: 'Not sent' }} />);
+
+  expect(StyleSheet.flatten(hostOf(ToastView).props.style).bottom).toBeGreaterThan(344);
 });
 
 it.each([

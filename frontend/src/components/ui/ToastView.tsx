@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOverlays, type Toast } from '../../store/slices/overlays';
 import { colors, glow } from '../../theme/colors';
@@ -25,7 +25,8 @@ const dismiss = (): void => useOverlays.setState({ toast: null });
 
 export function ToastView({ toast }: { toast: Toast }): ReactElement {
   const { message, tone = 'info', action } = toast;
-  const { bottom } = useSafeAreaInsets();
+  const keyboard = Keyboard.isVisible() ? Keyboard.metrics() : undefined;
+  const bottom = useSafeAreaInsets().bottom + (keyboard?.height ?? 0);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
