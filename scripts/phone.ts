@@ -36,6 +36,8 @@ const bundler = spawn(
     stdio: 'inherit',
     env: {
       ...process.env,
+      // The bundler hands out the key, so it does not announce itself to the network.
+      EXPO_UNSTABLE_BONJOUR: '0',
       REACT_NATIVE_PACKAGER_HOSTNAME: HOST,
       EXPO_PUBLIC_SERVER_URL: PUBLIC_URL,
       EXPO_PUBLIC_DEV_KEY: DEV_KEY,
