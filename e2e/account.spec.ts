@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
+import { BoxOffice } from '../backend/test/orders/box-office';
+import { openDirect, pushesTo, say } from '../backend/test/support/partying';
 import { newEmail } from '../backend/test/support/person';
-import { addVenue, post, solidImage } from '../backend/test/support/posting';
+import { addVenue, befriend, post, solidImage } from '../backend/test/support/posting';
 import type { AppServer } from './support/app-server';
 import { expect, test } from './support/test';
 
@@ -115,6 +117,59 @@ test('settings are saved, and signing out leaves nothing to come back to', async
   await expect(button(phone.page, 'Email me a code')).toBeVisible();
   await expect(phone.page).toHaveURL('/');
   await expect(button(await phone.relaunch('/me'), 'Email me a code')).toBeVisible();
+});
+
+test('after a sign-out with no network, the next launch stops the pushes to that device', async ({
+  server,
+  openDevice,
+}) => {
+  const [person, friend] = await Promise.all([server.signUp(), server.signUp()]);
+  await befriend(person, friend);
+  const chat = await openDirect(friend, { userId: person.id });
+  const phone = await openDevice({ path: '/settings' });
+  const code = await askForCode(phone.page, server, person.email);
+  const registered = phone.page.waitForResponse('**/api/devices');
+  await phone.page.getByLabel('Code', { exact: true }).fill(code);
+  await registered;
+  await say(friend, chat, 'Before');
+  await expect.poll(() => pushesTo(server, person)).toHaveLength(1);
+  const { refreshToken } = JSON.parse(await phone.page.evaluate(() => localStorage.tokens));
+
+  await phone.goOffline();
+  await phone.page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(button(phone.page, 'Email me a code')).toBeVisible();
+  expect(JSON.stringify(await phone.context.storageState())).not.toContain(refreshToken);
+  await phone.page.close();
+  await phone.goOnline();
+  const told = phone.context.waitForEvent('response', (reply) =>
+    reply.url().includes('/auth/sessions/'),
+  );
+  await phone.relaunch();
+  await told;
+
+  await say(friend, chat, 'After');
+  // Setting the clock waits for the jobs that are due.
+  await server.setClock(new Date());
+  expect(await pushesTo(server, person)).toHaveLength(1);
+  expect((await server.nobody.post('/auth/refresh', { refreshToken })).status).toBe(401);
+});
+
+test('deleting an account warns of unused tickets, and can be called off', async ({
+  server,
+  openDevice,
+}) => {
+  const office = await BoxOffice.open(server);
+  const person = await server.signUp();
+  await office.scan({ qrCode: (await office.buy(person)).qrCode });
+  await office.buy(person);
+  const { page } = await openDevice({ person, path: '/settings' });
+
+  await button(page, 'Delete account').click();
+  await expect(page.getByText('You have 1 unused ticket or table order.')).toBeVisible();
+  await button(page, 'Cancel').click();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect((await person.get('/me')).status).toBe(200);
 });
 
 test('deleting an account signs its other devices out and removes its posts', async ({

@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { BoxOffice, statusOf } from '../backend/test/orders/box-office';
+import { report } from '../backend/test/support/partying';
 import { addVenue, newTown, post } from '../backend/test/support/posting';
 import { expect, test } from './support/test';
 
@@ -51,6 +53,53 @@ test('three reports hide a post live, and dismissing them brings it back', async
   await expect(readers.getByText('Disputed photo')).toBeVisible();
 });
 
+test('a hide lands on an open feed, and is undone at once or from the hidden list', async ({
+  server,
+  openDevice,
+}) => {
+  const [author, reader, first, second] = await Promise.all(
+    [1, 2, 3, 4].map(() => server.signUp()),
+  );
+  const venue = await addVenue(author!);
+  const disputed = await post(author!, venue, { caption: 'Disputed photo' });
+  await report(first!, 'post', disputed);
+  const inFeed = (await openDevice({ person: reader, at: venue })).page.getByText('Disputed photo');
+  await expect(inFeed).toBeVisible();
+  const moderator = await openDevice({ person: await server.moderator(), path: '/moderation' });
+
+  await button(moderator.page, 'Hide').click();
+  await button(moderator.page, 'Undo').click();
+  await expect(moderator.page.getByText('Restored', { exact: true })).toBeVisible();
+  await expect(inFeed).toBeVisible();
+
+  await report(second!, 'post', disputed);
+  const page = await moderator.relaunch('/moderation');
+  await button(page, 'Hide').click();
+  await expect(inFeed).toBeHidden();
+  await page.getByRole('radio', { name: 'Hidden' }).click();
+  await expect(page.getByAltText('The reported photo')).toHaveJSProperty('naturalWidth', 16);
+  await button(page, 'Restore').click();
+
+  await expect(page.getByText('Nothing is hidden')).toBeVisible();
+  await expect(inFeed).toBeVisible();
+});
+
+test('hiding a party asks first, then cancels it and refunds its tickets', async ({
+  server,
+  openDevice,
+}) => {
+  const office = await BoxOffice.open(server);
+  const buyer = await server.signUp();
+  const order = await office.buy(buyer);
+  await report(await server.signUp(), 'party', office.party);
+  const { page } = await openDevice({ person: await server.moderator(), path: '/moderation' });
+
+  await pressAndConfirm(page, 'Hide');
+
+  await expect(page.getByText('No open reports')).toBeVisible();
+  await expect.poll(() => statusOf(buyer, order)).toBe('refunded');
+});
+
 test('a ban lands on an open app, outlasts a restart, and can be lifted', async ({
   server,
   openDevice,
@@ -98,4 +147,5 @@ test('a moderator corrects a venue that a user added, then removes it', async ({
   expect((await person.get(`/venues/${id}`)).body).toMatchObject({ name: 'Dock 9', lat: 52.5 });
   await pressAndConfirm(page, 'Remove venue');
   await expect(page.getByText('No added venues')).toBeVisible();
+  expect((await person.get(`/venues/${id}`)).status).toBe(404);
 });

@@ -5,12 +5,15 @@ import { fileURLToPath } from 'node:url';
 import { Client } from '../../backend/test/support/client';
 import { Person, type SignUpOptions } from '../../backend/test/support/person';
 import { freePort, Program } from '../../backend/test/support/services/program';
+import type { MailServer } from '../../backend/test/support/services/smtp';
 
 const SERVE = fileURLToPath(new URL('../../backend/dist/serve.js', import.meta.url));
 const MODERATOR_EMAIL = 'moderator@example.com';
 
 export interface ServerOptions {
   demo?: boolean;
+  /** Runs the server in production mode, sending its mail here. */
+  mail?: MailServer;
   settings?: Record<string, string>;
 }
 
@@ -22,18 +25,23 @@ export class AppServer {
     readonly url: string,
     private readonly dataDir: string,
     private readonly program: Program,
+    readonly mail?: MailServer,
   ) {}
 
-  static async create({ demo, settings }: ServerOptions = {}) {
+  static async create({ demo, mail, settings }: ServerOptions = {}) {
     const PORT = String(await freePort());
     const DATA_DIR = await mkdtemp(join(tmpdir(), 'nightlife-e2e-'));
     await cp(process.env.TEMPLATE_DIR!, DATA_DIR, { recursive: true });
+    const url = `http://127.0.0.1:${PORT}`;
+    const mode = mail
+      ? { SMTP_URL: mail.url, PUBLIC_URL: url, APP_MODE: 'production' }
+      : { APP_MODE: 'dev' };
     const program = new Program(
       [process.execPath, SERVE, ...(demo ? ['--demo'] : [])],
       (output) => output.includes('Listening on'),
-      { env: { APP_MODE: 'dev', PORT, DATA_DIR, MODERATOR_EMAILS: MODERATOR_EMAIL, ...settings } },
+      { env: { ...mode, PORT, DATA_DIR, MODERATOR_EMAILS: MODERATOR_EMAIL, ...settings } },
     );
-    return new AppServer(`http://127.0.0.1:${PORT}`, DATA_DIR, await program.start());
+    return new AppServer(url, DATA_DIR, await program.start(), mail);
   }
 
   get output() {

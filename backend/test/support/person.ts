@@ -6,6 +6,9 @@ import { LiveClient } from './live-client';
 
 export type SignUpOptions = Partial<ProfileInput> & { email?: string };
 
+/** A server with a `mail` of its own is in production mode, which has no dev mailbox. */
+type Server = { url: string; mail?: { codeFor(email: string): string } };
+
 export const newEmail = () => `${randomUUID()}@example.com`;
 
 /** Someone who is signed in. Like the app, they refresh once on a 401, so the clock may move. */
@@ -29,18 +32,20 @@ export class Person extends Client {
     return decodeJwt<{ sid: string }>(this.accessToken!).sid;
   }
 
-  /** Signs in through the dev mailbox, leaving the profile as it is. */
-  static async signIn(server: { url: string }, email = newEmail()) {
+  /** Signs in by email, leaving the profile as it is. */
+  static async signIn(server: Server, email = newEmail()) {
     const nobody = new Client(server);
     await nobody.call('POST /auth/email', { body: { email } });
-    const { code } = await nobody.call('GET /dev/mail', { query: { to: email } });
+    const code =
+      server.mail?.codeFor(email) ??
+      (await nobody.call('GET /dev/mail', { query: { to: email } })).code;
     const tokens = await nobody.call('POST /auth/email', { body: { email, code } });
     const person = new Person(server, email, tokens as Tokens);
     person.id = decodeJwt(tokens.accessToken!).sub!;
     return person;
   }
 
-  static async signUp(server: { url: string }, { email, ...profile }: SignUpOptions = {}) {
+  static async signUp(server: Server, { email, ...profile }: SignUpOptions = {}) {
     const person = await Person.signIn(server, email);
     const me = await person.call('PUT /me', {
       body: { displayName: 'Test Person', birthDate: '1995-05-05', gender: 'woman', ...profile },

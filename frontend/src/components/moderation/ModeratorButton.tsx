@@ -22,7 +22,11 @@ export function ModeratorButton({
   ...button
 }: ModeratorButtonProps): ReactElement {
   const { t } = useTranslation();
-  const action = undo && { label: t('common.undo'), onPress: () => void undo().catch(showError) };
+  const action = undo && {
+    label: t('common.undo'),
+    onPress: () =>
+      void undo().then(() => showToast({ message: t('moderation.hidden.restored') }), showError),
+  };
   const { mutate, isPending } = useMutation({
     mutationFn: act,
     onSuccess: () => showToast({ message: done, tone: 'success', action }),
