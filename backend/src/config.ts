@@ -42,6 +42,7 @@ const settingsSchema = z.object({
   WEB_DIR: z.string().default(WEB_DIR),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
   METRICS_TOKEN: secret.optional(),
+  READS_PER_MINUTE: whole(0, 1_000_000_000).optional(),
   DEV_KEY: z.string().min(16, 'must be at least 16 characters long').optional(),
 
   JWT_SECRET: secret.optional(),

@@ -1,25 +1,52 @@
 import { MINUTE_MS } from '@nightlife/contract/limits';
+import type { FastifyRequest } from 'fastify';
 import { perServer, type Context } from '../context';
 import { tooOften } from '../errors';
 
-export const ACTIONS_PER_MINUTE = 3000;
-
-const windowOf = perServer(() => ({ endsAt: 0, counts: new Map<string, number>() }));
-
-/**
- * Stops one account from swamping this server with writes and socket events. It counts in memory,
- * so that a refusal costs no query. The product's own limits are in the database.
+/*
+ * Stops one caller from swamping this server. It counts in memory, so that a refusal costs no
+ * query. The product's own limits are in the database.
  */
+
+export const ACTIONS_PER_MINUTE = 3000;
+const READS_PER_MINUTE = 12_000;
+/** A whole club shares one network address, and photos are fetched with no token. */
+export const ACCOUNTS_PER_ADDRESS = 25;
+
+const READING = new Set(['GET', 'HEAD']);
+
+type Guard = (context: Context, caller: string, limit: number) => void;
+
+function defineGuard(): Guard {
+  const windowOf = perServer(() => ({ endsAt: 0, counts: new Map<string, number>() }));
+  return (context, caller, limit) => {
+    const window = windowOf(context);
+    const now = context.clock.now().getTime();
+    if (now >= window.endsAt || now < window.endsAt - MINUTE_MS) {
+      window.endsAt = now + MINUTE_MS;
+      window.counts.clear();
+    }
+    const count = (window.counts.get(caller) ?? 0) + 1;
+    window.counts.set(caller, count);
+    if (count > limit)
+      throw tooOften('That is too much at once. Wait a moment.', window.endsAt - now);
+  };
+}
+
+const [countAction, countRead] = [defineGuard(), defineGuard()];
+
+/** For a write or a socket event. */
 export function guardAgainstFlood(context: Context, userId: string): void {
-  const window = windowOf(context);
-  const now = context.clock.now().getTime();
-  if (now >= window.endsAt || now < window.endsAt - MINUTE_MS) {
-    window.endsAt = now + MINUTE_MS;
-    window.counts.clear();
-  }
-  const count = (window.counts.get(userId) ?? 0) + 1;
-  window.counts.set(userId, count);
-  if (count > ACTIONS_PER_MINUTE) {
-    throw tooOften('That is too much at once. Wait a moment.', window.endsAt - now);
-  }
+  countAction(context, userId, ACTIONS_PER_MINUTE);
+}
+
+/** A request with no account counts as a read by its address, whatever its method. */
+export function limitRequest(context: Context, request: FastifyRequest): void {
+  const { config } = context;
+  const { viewer } = request;
+  if (viewer && !READING.has(request.method)) return guardAgainstFlood(context, viewer.id);
+  const limit = config.READS_PER_MINUTE ?? (config.isDev ? 0 : READS_PER_MINUTE);
+  if (limit === 0) return;
+  if (viewer) countRead(context, viewer.id, limit);
+  else countRead(context, request.ip, limit * ACCOUNTS_PER_ADDRESS);
 }

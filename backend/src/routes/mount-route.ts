@@ -6,7 +6,7 @@ import type { z } from 'zod';
 import type { Context } from '../context';
 import { authorize } from '../middleware/access';
 import { requireDevKey } from '../middleware/dev-key';
-import { guardAgainstFlood } from '../middleware/flood-guard';
+import { limitRequest } from '../middleware/flood-guard';
 import { parseInput } from '../middleware/input';
 import type { Viewer } from '../services/auth/viewer';
 import { RawBody, type Route } from './route';
@@ -39,7 +39,7 @@ export function mountRoute(
     onRequest: async (request) => {
       if (access === 'dev') requireDevKey(context, request);
       request.viewer = await authorize(context, access, request.headers.authorization);
-      if (request.viewer && method !== 'GET') guardAgainstFlood(context, request.viewer.id);
+      limitRequest(context, request);
     },
     handler: async (request, reply) => {
       const result = await handle({

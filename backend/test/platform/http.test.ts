@@ -3,9 +3,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { brotliCompressSync } from 'node:zlib';
 import { MINUTE_MS } from '@nightlife/contract/limits';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { MAX_BODY_BYTES } from '../../src/middleware/body';
-import { ACTIONS_PER_MINUTE } from '../../src/middleware/flood-guard';
+import { ACCOUNTS_PER_ADDRESS, ACTIONS_PER_MINUTE } from '../../src/middleware/flood-guard';
+import type { Response } from '../support/client';
 import { LiveClient } from '../support/live-client';
 import { useServer } from '../support/server';
 
@@ -80,6 +81,29 @@ describe('limits', () => {
     expect((await other.put('/me/notifications', {})).status).toBe(200);
     await server.advance(MINUTE_MS);
     expect((await flooder.put('/me/notifications', {})).status).toBe(200);
+  });
+
+  it('count reads by account, and by address only for those with none', async () => {
+    const [reader, neighbour] = [await server.signUp(), await server.signUp()];
+    const { config } = server.context;
+    config.READS_PER_MINUTE = 2;
+    onTestFinished(() => void delete config.READS_PER_MINUTE);
+    const refusals = async (count: number, read: () => Promise<Response>) =>
+      (await Promise.all(Array.from({ length: count }, read))).filter(
+        ({ status }) => status === 429,
+      );
+    const fromAfar = (address: string) => () =>
+      server.nobody.request('GET', '/config', undefined, { 'x-forwarded-for': address });
+
+    const refused = await refusals(3, () => reader.get('/me'));
+    expect(refused.map(({ headers }) => headers.has('retry-after'))).toEqual([true]);
+    expect(await refusals(2, () => neighbour.get('/me'))).toEqual([]);
+    expect((await reader.put('/me/notifications', {})).status).toBe(200);
+
+    expect(await refusals(2 * ACCOUNTS_PER_ADDRESS + 1, fromAfar('192.0.2.1'))).toHaveLength(1);
+    expect(await refusals(1, fromAfar('192.0.2.2'))).toEqual([]);
+    await server.advance(MINUTE_MS);
+    expect(await refusals(2, () => reader.get('/me'))).toEqual([]);
   });
 });
 
