@@ -15,6 +15,7 @@ import {
   openDirect,
   partyWithGuests,
   pushesTo,
+  report,
   rsvp,
   say,
   signUpMany,
@@ -313,6 +314,19 @@ describe('a direct chat', () => {
     expect((await detailOf(stranger, chat)).readOnly).toBe('awaiting_reply');
     await say(author, chat, 'Yes');
     expect((await trySay(stranger, chat, null, photo)).status).toBe(200);
+  });
+
+  it('does not show a quoted post to someone who reported it, live or later', async () => {
+    const [author, reader] = (await signUpMany(server, 2)) as [Person, Person];
+    const quoted = await post(author, await addVenue(author));
+    const chat = await openDirect(reader, { postId: quoted.id });
+    await report(reader, 'post', quoted);
+    const live = await reader.connect();
+    await say(author, chat, 'Look again', { quotedPostId: quoted.id });
+
+    const arrived = await live.next('message.new');
+    expect(arrived).toMatchObject({ body: 'Look again', quotedPost: null });
+    expect(await historyOf(reader, chat)).toEqual([arrived]);
   });
 
   it('ends with a block, and stays ended after the unblock', async () => {

@@ -1,6 +1,9 @@
 import { open, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { eq } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
+import { rateCounters } from '../../src/db/schema/operations';
+import { keyedHash } from '../../src/services/ids';
 import { eventually } from '../support/live-client';
 import { sendFile, solidImage } from '../support/posting';
 import { useServer } from '../support/server';
@@ -27,6 +30,10 @@ it('loses nothing, and keeps no half-written photo, when the disk fills up', asy
   const failingWrite = await fillDisk();
   const refusal = await sendFile(person, await solidImage(20, 20).jpeg().toBuffer());
   expect([refusal.status, refusal.headers.has('retry-after')]).toEqual([503, true]);
+  const uploads = eq(rateCounters.key, keyedHash(server.context, 'uploads', person.id));
+  expect(await server.context.db.select().from(rateCounters).where(uploads)).toMatchObject([
+    { count: 0 },
+  ]);
   await eventually(() => expect(failingWrite.mock.calls.length).toBeGreaterThan(12));
   failingWrite.mockRestore();
   await traffic.expectNothingLost();

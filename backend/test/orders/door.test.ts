@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { ORDERS_PAGE_SIZE } from '../../src/services/orders/read-orders';
 import type { Person } from '../support/person';
@@ -52,6 +53,14 @@ describe('the door', () => {
     const doors = [office.host, ben, office.host, ben];
     const replies = await Promise.all(doors.map((door) => office.scan({ qrCode }, door)));
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409]);
+  });
+
+  it('is not found at a party that is missing, or a draft of someone else', async () => {
+    const draft = await BoxOffice.open(server, { ...tickets(10), status: 'draft' });
+    for (const id of [randomUUID(), draft.party.id]) {
+      expect((await ada.post(`/parties/${id}/check-ins`, { qrCode: 'any' })).status).toBe(404);
+      expect((await ada.get(`/parties/${id}/reservations`)).status).toBe(404);
+    }
   });
 
   it('refuses unpaid orders, other parties’ codes and refunded tickets', async () => {

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { venues } from '../../src/db/schema/venues';
 import { importVenues } from '../../src/services/venue-import/import-venues';
 import { formatImportReport } from '../../src/services/venue-import/report';
+import { throwParty } from '../support/partying';
 import { localView, post, wholeFeed } from '../support/posting';
 import { useServer } from '../support/server';
 
@@ -93,6 +94,19 @@ describe('importing venues', () => {
       .where(eq(venues.name, 'Gone'));
     expect((await run(file)).skips).toEqual([{ location: 'node/3', reason: 'removed' }]);
     expect(await venuesNamed('Gone')).toEqual([]);
+  });
+
+  it("lists a party by its venue's new clock when the venue moves", async () => {
+    await server.setClock('2031-06-06T20:00:00Z');
+    await run({ elements: [node(77, 'Wanderer', 21.3, -157.85)] });
+    const [host, [venue]] = [await server.signUp(), await venuesNamed('Wanderer')];
+    const times = { startsAt: '2031-06-07T10:00:00Z', endsAt: '2031-06-07T12:00:00Z' };
+    const { id } = await throwParty(server, host, { venueId: venue!.id, ...times });
+    const today = async () => (await host.call('GET /parties', { query: {} })).items;
+    expect(await today()).toMatchObject([{ id }]);
+
+    await run({ elements: [node(77, 'Wanderer', 51.5, -0.12)] });
+    expect(await today()).toEqual([]);
   });
 
   it('adds nothing twice when two imports race', async () => {

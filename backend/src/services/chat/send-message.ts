@@ -86,14 +86,15 @@ async function emitMessage(
 ): Promise<void> {
   const event = message.isAnnouncement ? 'announcement' : 'message.new';
   const excluded = await peopleWhoCannotSee(tx, { id: message.id, senderId });
-  const { replyTo } = message;
+  const { replyTo, quotedPost } = message;
   const unseeing = replyTo
     ? await peopleWhoCannotSee(tx, { id: replyTo.id, senderId: replyTo.sender?.id ?? null })
     : [];
+  if (quotedPost) unseeing.push(...(await peopleWhoCannotSee(tx, { id: quotedPost.id, senderId })));
   const withoutQuote = unseeing.filter((userId) => !excluded.includes(userId));
   emitToChat(tx, conversation, event, message, [...excluded, ...withoutQuote]);
   const members = await membersAmong(tx, conversation.id, withoutQuote);
-  emitToUsers(tx, members, event, { ...message, replyTo: null });
+  emitToUsers(tx, members, event, { ...message, replyTo: null, quotedPost: null });
 }
 
 export function sendMessage(

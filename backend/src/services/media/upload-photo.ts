@@ -1,7 +1,8 @@
 import { HOUR_MS } from '@nightlife/contract/limits';
 import type { Context } from '../../context';
+import { ApiError } from '../../errors';
 import type { Actor } from '../people/actor';
-import { consumeRate, type RateLimit } from '../rate-limit';
+import { consumeRate, refundRate, type RateLimit } from '../rate-limit';
 import { storePhoto } from './photos';
 
 const UPLOADS: RateLimit = {
@@ -18,5 +19,12 @@ export async function uploadPhoto(
   readFile: () => Promise<Buffer>,
 ): Promise<{ key: string }> {
   await consumeRate(context, UPLOADS, viewer.id);
-  return { key: await storePhoto(context, viewer.id, await readFile()) };
+  try {
+    return { key: await storePhoto(context, viewer.id, await readFile()) };
+  } catch (error) {
+    // The app retries throughout an outage, and must not find its hour used up afterwards.
+    const isOurFault = error instanceof ApiError && error.status === 503;
+    if (isOurFault) await refundRate(context, UPLOADS, viewer.id);
+    throw error;
+  }
 }

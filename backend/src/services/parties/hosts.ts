@@ -1,8 +1,9 @@
 import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { partyHosts } from '../../db/schema/parties';
-import { forbidden } from '../../errors';
+import { parties, partyHosts } from '../../db/schema/parties';
+import { forbidden, notFound } from '../../errors';
 import type { Actor } from '../people/actor';
+import { NO_SUCH_PARTY, partyVisibleTo } from './party-access';
 
 export async function hostIdsOf(context: Context, partyId: string): Promise<string[]> {
   const hosts = await context.db
@@ -21,7 +22,8 @@ export async function isHost(tx: Context, partyId: string, userId: string): Prom
 }
 
 export async function requireHost(context: Context, viewer: Actor, partyId: string): Promise<void> {
-  if (!(await isHost(context, partyId, viewer.id))) {
-    throw forbidden('Only the hosts of this party can do that.');
-  }
+  if (await isHost(context, partyId, viewer.id)) return;
+  const isVisible = and(eq(parties.id, partyId), partyVisibleTo(viewer.id));
+  if (!(await context.db.$count(parties, isVisible))) throw notFound(NO_SUCH_PARTY);
+  throw forbidden('Only the hosts of this party can do that.');
 }

@@ -1,5 +1,5 @@
 import type { Venue } from '@nightlife/contract/schemas/venue';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { conversations, memberships } from '../../db/schema/chat';
 import { postNotice } from '../chat/append-message';
@@ -19,7 +19,7 @@ export async function tellGuests(tx: Context, party: PartyRow, text: string): Pr
       and(
         eq(conversations.partyId, party.id),
         eq(memberships.active, true),
-        inArray(memberships.userId, buyerIds),
+        sql`${memberships.userId} = any(${sql.param(buyerIds)})`,
       ),
     );
   const told = new Set(inChat.map(({ userId }) => userId));

@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
 import { venues } from '../../db/schema/venues';
 import { batchesOf } from '../batches';
+import { relistPartiesAt } from '../parties/listing-times';
 import { transact } from '../transact';
 import { lockVenueList } from '../venues/find-venue';
 import { followVenueChange } from '../venues/moderate-venues';
@@ -48,6 +49,7 @@ export async function importVenues(
   return transact(context, async (tx) => {
     await lockVenueList(tx);
     const stored = await tx.db.select().from(venues).orderBy(venues.id);
+    const zoneBefore = new Map(stored.map(({ id, timeZone }) => [id, timeZone]));
     const { added, updated, skips } = planImport(entries, stored, tx.clock.now());
     const rows = [...added, ...updated];
     let saved = 0;
@@ -60,6 +62,9 @@ export async function importVenues(
       onProgress?.(saved, rows.length, 'Saving');
     }
     await updatePostsAt(tx, updated);
+    for (const venue of updated) {
+      if (venue.timeZone !== zoneBefore.get(venue.id)) await relistPartiesAt(tx, venue);
+    }
     return { added: added.length, updated: updated.length, skips: [...file.skips, ...skips] };
   });
 }
