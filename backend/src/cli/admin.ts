@@ -1,5 +1,7 @@
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { loadConfig, type Config } from '../config';
+import { embeddedFolder } from '../db/database';
 import { isFolderInUse, lockDataFolder } from '../db/folder-lock';
 import { OperatorError } from '../errors';
 import { closeContext, openContext } from '../open-context';
@@ -28,6 +30,12 @@ function progressPrinter(): ShowProgress {
 }
 
 async function run(config: Config, name: OnlineCommand | 'restore', file: string): Promise<string> {
+  // Opening it would make an empty database, and the backup of that would look like a success.
+  if (name === 'backup' && !config.DATABASE_URL && !existsSync(embeddedFolder(config))) {
+    throw new OperatorError(
+      `There is no database in ${config.DATA_DIR}. Give the server's DATA_DIR or DATABASE_URL.`,
+    );
+  }
   const show = progressPrinter();
   if (name !== 'restore' && (await isFolderInUse(config.DATA_DIR))) {
     return runThroughServer(config.DATA_DIR, name, file, show);

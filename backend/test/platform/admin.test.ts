@@ -1,11 +1,14 @@
 import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+import { createFileStorage } from '../../src/adapters/storage/file-storage';
 import { acceptAdminCommands } from '../../src/cli/admin/remote';
 import { restore } from '../../src/cli/admin/commands';
 import { loadConfig } from '../../src/config';
+import { writeBackup } from '../../src/services/backup/write-backup';
 import { createScene } from '../support/scene';
 import { contentsOf } from '../support/contents';
 import { freshEnvironment } from '../support/environment';
@@ -50,6 +53,20 @@ it('names the cause when it cannot do a job, and keeps an existing backup', asyn
     { code: 1, output: `There is no such file or folder: ${join(folder, 'no.csv')}\n` },
   ]);
   expect(await digest()).toBe(before);
+});
+
+it('writes no backup that lacks the database or the photos', async () => {
+  const file = join(folder, 'hollow.tar');
+  const elsewhere = { APP_MODE: 'dev', DATA_DIR: join(folder, 'mistyped') };
+  expect(await runCli('admin', elsewhere, 'backup', file)).toEqual({
+    code: 1,
+    output: expect.stringContaining('There is no database'),
+  });
+  const storage = createFileStorage(elsewhere.DATA_DIR);
+  await expect(writeBackup({ ...server.context, storage }, file, () => {})).rejects.toThrow(
+    'photos',
+  );
+  expect(existsSync(file)).toBe(false);
 });
 
 it('restores a whole backup into an empty installation, and nothing else', async () => {

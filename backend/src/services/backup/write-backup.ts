@@ -4,10 +4,12 @@ import { once } from 'node:events';
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
+import { isNotNull } from 'drizzle-orm';
 import { pack } from 'tar-stream';
 import { syncToDisk } from '../../adapters/storage/file-storage';
 import type { Context } from '../../context';
 import { schemaVersionOf } from '../../db/migrate';
+import { media } from '../../db/schema/media';
 import { listTables, readSnapshot, readTable } from '../../db/table-copy';
 import { OperatorError } from '../../errors';
 import { keyedHash } from '../ids';
@@ -43,6 +45,11 @@ async function addEverything(context: Context, add: AddEntry, report: Progress):
     await add(`photos/${name}`, photo);
     totals.photos++;
     report(totals);
+  }
+  if (totals.photos === 0 && (await context.db.$count(media, isNotNull(media.usage))) > 0) {
+    throw new OperatorError(
+      "None of the database's photos was found. Give the server's DATA_DIR or S3_URL.",
+    );
   }
   await add(TOTALS, JSON.stringify(totals));
   return totals;
