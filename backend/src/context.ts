@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import type { Bus } from './adapters/bus';
+import type { Bus } from './adapters/bus/bus';
 import type { Issuer } from './adapters/identity/issuer';
 import type { Mailer } from './adapters/mail/mailer';
 import type { PaymentProvider } from './adapters/payments/payment-provider';
@@ -10,7 +10,7 @@ import type { Database, Db } from './db/database';
 
 /** What a transaction has put off until it commits. */
 export interface Deferred {
-  signals: { name: string; payload: unknown }[];
+  signals: { name: string; payload: unknown; isVital?: boolean }[];
   callbacks: (() => void)[];
 }
 

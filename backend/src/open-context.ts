@@ -1,4 +1,4 @@
-import { connectRedisBus, createSoloBus } from './adapters/bus';
+import { openBus } from './adapters/bus/open-bus';
 import { createOidcIssuer } from './adapters/identity/oidc-issuer';
 import { createSmtpMailer } from './adapters/mail/mailer';
 import { loadPaymentProvider } from './adapters/payments/load-provider';
@@ -40,9 +40,7 @@ export async function openContext(config: Config): Promise<Context> {
       database,
       db: database.db,
       clock: createClock(),
-      bus: config.REDIS_URL
-        ? await connectRedisBus(config.REDIS_URL, channel, log)
-        : createSoloBus(),
+      bus: await openBus(config, database.db, channel, log),
       storage: openStorage(config),
       mailer: smtp && !config.isDev ? smtp : withDevMailbox(() => context, smtp),
       issuers:
@@ -53,9 +51,7 @@ export async function openContext(config: Config): Promise<Context> {
     };
     if (config.isDev) context.payments ??= createStandInProvider(context);
     context.bus.events.on('message', (signals) => deliverSignals(context, signals));
-    context.bus.events.on('reconnected', () =>
-      deliverSignals(context, [CACHES_STALE, EVENTS_LOST]),
-    );
+    context.bus.events.on('gap', () => deliverSignals(context, [CACHES_STALE, EVENTS_LOST]));
     keepViewersFresh(context);
     return context;
   } catch (error) {
@@ -65,6 +61,6 @@ export async function openContext(config: Config): Promise<Context> {
 }
 
 export async function closeContext(context: Context): Promise<void> {
-  context.bus.close();
+  await context.bus.close();
   await context.database.close();
 }

@@ -29,15 +29,20 @@ const SESSION_SETTINGS = `
   set tcp_keepalives_interval = 5;
   set tcp_keepalives_count = 4`;
 
-function openServerPool(connectionString: string, max: number): Connections {
+export function openServerPool(
+  options: pg.PoolConfig,
+  prepare?: (client: pg.ClientBase) => Promise<void>,
+): Connections {
   const pool = new pg.Pool({
-    connectionString,
-    max,
     connectionTimeoutMillis: 30_000,
     // Both ends probe, so that a vanished machine leaves no query hanging and no lock held.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    onConnect: (client) => client.query(SESSION_SETTINGS),
+    ...options,
+    async onConnect(client) {
+      await client.query(SESSION_SETTINGS);
+      await prepare?.(client);
+    },
   });
   return { pool, close: () => pool.end() };
 }
@@ -52,7 +57,7 @@ function drizzleOver(client: Pick<pg.PoolClient, 'query'>): Db {
 
 export async function openDatabase(config: Config, log: Logger): Promise<Database> {
   const { pool, close } = config.DATABASE_URL
-    ? openServerPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE)
+    ? openServerPool({ connectionString: config.DATABASE_URL, max: config.DATABASE_POOL_SIZE })
     : await openEmbeddedPool(embeddedFolder(config));
   pool.on('error', (err) => log.warn({ err }, 'lost an idle database connection'));
   // A lent connection that breaks fails its queries, but unheard it would also end the process.

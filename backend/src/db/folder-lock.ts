@@ -54,11 +54,11 @@ async function listenOn(path: string): Promise<FolderLock> {
 
 /**
  * Holds the data folder by listening on a socket in it. The system stops answering the moment
- * that the holder dies, so a crash leaves nothing to wait out. Servers that are linked by Redis
- * keep nothing there that they cannot share, and get null.
+ * that the holder dies, so a crash leaves nothing to wait out. A server that keeps neither its
+ * database nor its secret there can share the folder, and gets null.
  */
 export async function lockDataFolder(config: Config): Promise<FolderLock | null> {
-  if (config.REDIS_URL) return null;
+  if (config.DATABASE_URL && config.JWT_SECRET) return null;
   const folder = config.DATA_DIR;
   const path = await folderSocketPath(folder);
   // Two processes that start together must not both replace a dead socket.

@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { createSoloBus } from '../adapters/bus';
+import { createSoloBus } from '../adapters/bus/bus';
 import type { Context } from '../context';
 import { defineExactCache, type CacheEditor } from './exact-cache';
 import { cachesStale } from './live/signals';

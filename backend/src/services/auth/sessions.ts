@@ -13,7 +13,10 @@ import { signAccessToken } from './access-tokens';
 
 const IDLE_SESSION_MS = 180 * DAY_MS;
 
-export const sessionEnded = defineSignal<{ userId: string; sessionId: string }>('session.ended');
+export const sessionEnded = defineSignal<{ userId: string; sessionId: string }>(
+  'session.ended',
+  () => true,
+);
 
 interface TokenId {
   id: string;

@@ -15,7 +15,7 @@ export interface Viewer {
 }
 
 /** Send it when an account is banned, unbanned or deleted. It also closes the account's sockets. */
-export const accountChanged = defineSignal<{ userId: string }>('account.changed');
+export const accountChanged = defineSignal<{ userId: string }>('account.changed', () => true);
 
 type UserRow = typeof users.$inferSelect;
 
@@ -52,7 +52,7 @@ export function keepViewersFresh(context: Context): void {
 /** Null once the account is deleted. Not for use inside a transaction. */
 export function loadViewer(context: Context, userId: string): Promise<Viewer | null> {
   const cache = cacheOf(context);
-  const cached = cache.get(userId);
+  const cached = context.bus.isConnected() && cache.get(userId);
   if (cached) return cached;
   const loading = selectAccount(context.database.db)
     .execute({ userId })

@@ -6,6 +6,7 @@ import pg from 'pg';
 import { extract } from 'tar-stream';
 import type { Context } from '../../context';
 import { latestSchemaVersion, migrateDatabase, schemaVersionOf } from '../../db/migrate';
+import { listPeers } from '../../db/peers';
 import { installation } from '../../db/schema/operations';
 import { listTables, withoutForeignKeys, writeRows } from '../../db/table-copy';
 import { errorCode, OperatorError } from '../../errors';
@@ -98,6 +99,9 @@ export async function restoreBackup(
   file: string,
   report: Progress,
 ): Promise<Totals & { isMadeUnder(secret: Buffer): boolean }> {
+  if ((await listPeers(target.database.db)).length > 0) {
+    throw new OperatorError('A server is running on this database. Stop it before a restore.');
+  }
   const entries = readEntries(file);
   const manifest = await readManifest(target, entries);
   // The rows go into the schema that they came from, and later migrations then carry them forward.

@@ -4,7 +4,7 @@ import { perServer, type Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { deliveryMarkers } from '../../db/schema/operations';
 import { newId } from '../ids';
-import { broadcastSignals, CACHES_STALE, deliverSignals, EVENTS_LOST } from './signals';
+import { broadcastSignals, CACHES_STALE, EVENTS_LOST } from './signals';
 
 const LOST_AFTER_MS = 5000;
 
@@ -39,12 +39,8 @@ export async function clearDeliveredMarkers(context: Context): Promise<void> {
   for (const id of ids) delivered.delete(id);
 }
 
-/** A marker that nobody cleared means that a server died, or lost Redis, just after a commit. */
+/** A marker that nobody cleared means that a server died, or was cut off, just after a commit. */
 export async function repairLostEvents(context: Context): Promise<void> {
-  if (!context.bus.isConnected()) {
-    deliverSignals(context, [CACHES_STALE]);
-    return clearDeliveredMarkers(context);
-  }
   await clearDeliveredMarkers(context);
   const overdue = lt(deliveryMarkers.createdAt, fromNow(context.clock, -LOST_AFTER_MS));
   if ((await context.db.$count(deliveryMarkers, overdue)) === 0) return;

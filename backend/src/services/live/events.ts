@@ -7,13 +7,13 @@ export const eventEmitted = defineSignal<{
   except: string[];
   event: LiveEventName;
   payload: unknown;
-}>('event.emitted');
+}>('event.emitted', ({ event }) => event === 'message.status');
 
 export const membershipChanged = defineSignal<{
   userIds: string[];
   room: string;
   isMember: boolean;
-}>('membership.changed');
+}>('membership.changed', () => true);
 
 export const GROUP_PREFIX = 'group:';
 

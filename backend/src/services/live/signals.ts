@@ -14,11 +14,19 @@ export interface Signal<Payload> {
   listen(context: Context, listener: (payload: Payload) => void | Promise<void>): void;
 }
 
-export function defineSignal<Payload = null>(name: string): Signal<Payload> {
+/**
+ * Whatever takes something from a user's sight is vital: it travels by PostgreSQL as well as Redis,
+ * so that no server goes on showing it during an outage. That costs a query, so the rest are not.
+ */
+export function defineSignal<Payload = null>(
+  name: string,
+  isVital: (payload: Payload) => boolean = () => false,
+): Signal<Payload> {
   return {
     send(context, payload) {
-      if (context.deferred) context.deferred.signals.push({ name, payload });
-      else void broadcastSignals(context, [{ name, payload }]);
+      const signal = { name, payload, isVital: isVital(payload) };
+      if (context.deferred) context.deferred.signals.push(signal);
+      else void broadcastSignals(context, [signal]);
     },
     listen(context, listener) {
       const listeners = listenersOf(context);
@@ -42,8 +50,9 @@ export function deliverSignals(context: Context, signals: Deferred['signals']): 
 
 /** Tells whether the other servers were reached. */
 export function broadcastSignals(context: Context, signals: Deferred['signals']): Promise<boolean> {
+  const isVital = signals.some((signal) => signal.isVital);
   // Published first, so that signals which the listeners send arrive after their cause.
-  const published = context.bus.publish(signals);
+  const published = context.bus.publish(signals, isVital);
   deliverSignals(context, signals);
   return published.then(
     () => true,
@@ -52,7 +61,7 @@ export function broadcastSignals(context: Context, signals: Deferred['signals'])
 }
 
 export const CACHES_STALE = { name: 'caches.stale', payload: null };
-export const EVENTS_LOST = { name: 'events.lost', payload: null };
+export const EVENTS_LOST = { name: 'events.lost', payload: null, isVital: true };
 
 /** Signals may have been missed. Whatever caches the database listens, and empties itself. */
 export const cachesStale = defineSignal(CACHES_STALE.name);

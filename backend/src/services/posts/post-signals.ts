@@ -35,7 +35,10 @@ export interface PostsChange {
  * Carries no content. Signals from two servers can overtake each other, so each server reads the
  * posts again and goes by what it finds.
  */
-export const postsChanged = defineSignal<PostsChange>('posts.changed');
+export const postsChanged = defineSignal<PostsChange>(
+  'posts.changed',
+  ({ change }) => change === 'removed',
+);
 
 export function announcePosts(
   context: Context,

@@ -12,7 +12,7 @@ export interface ViewerState extends Sight {
 }
 
 /** The blocks, reports, friends or Radar venues of these users changed. */
-export const viewerChanged = defineSignal<string[]>('viewer.changed');
+export const viewerChanged = defineSignal<string[]>('viewer.changed', () => true);
 
 const NOBODY: ReadonlySet<string> = new Set();
 

@@ -33,9 +33,20 @@ export async function startRelay(serviceUrl: string) {
     isCut = true;
     for (const socket of sockets) socket.destroy();
   };
+  /** Connections stay open and carry nothing, as when a cable is pulled. */
+  const stall = () => {
+    isCut = true;
+    for (const socket of sockets) socket.unpipe();
+  };
   onTestFinished(() => {
     cut();
     server.close();
   });
-  return { url: url.href, cut, mend: () => void (isCut = false), refusedCount: () => refusedCount };
+  return {
+    url: url.href,
+    cut,
+    stall,
+    mend: () => void (isCut = false),
+    refusedCount: () => refusedCount,
+  };
 }

@@ -2,31 +2,21 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { Redis } from 'ioredis';
 import type { Logger } from 'pino';
-import { errorCode, OperatorError } from '../errors';
+import { errorCode, OperatorError } from '../../errors';
+import type { Bus } from './bus';
 
-/**
- * Carries messages to the other servers in the order sent. It emits `message` for each of theirs,
- * and `reconnected` after a gap in which some may have been missed.
- */
-export interface Bus {
-  events: EventEmitter;
-  isConnected(): boolean;
-  publish(message: unknown): Promise<void>;
-  close(): void;
-}
-
-export function createSoloBus(): Bus {
-  return {
-    events: new EventEmitter(),
-    isConnected: () => true,
-    publish: () => Promise.resolve(),
-    close: () => {},
-  };
+export interface RedisLink extends Bus {
+  /** Tells whether all that Redis has accepted so far got here. A dead link is closed. */
+  isUpToDate(): Promise<boolean>;
 }
 
 const HEARTBEAT_MS = 5000;
 
-export async function connectRedisBus(url: string, channel: string, log: Logger): Promise<Bus> {
+export async function connectRedisLink(
+  url: string,
+  channel: string,
+  log: Logger,
+): Promise<RedisLink> {
   const events = new EventEmitter();
   const serverId = randomUUID();
   // A request must not wait on Redis, so a publish fails at once while it is away.
@@ -46,7 +36,7 @@ export async function connectRedisBus(url: string, channel: string, log: Logger)
 
   // A subscriber only listens, so without traffic of its own it would never notice a dead link.
   const heartbeat = setInterval(() => void subscriber.ping().catch(warn), HEARTBEAT_MS);
-  const close = (): void => {
+  const close = async (): Promise<void> => {
     clearInterval(heartbeat);
     for (const client of clients) client.disconnect();
   };
@@ -55,7 +45,7 @@ export async function connectRedisBus(url: string, channel: string, log: Logger)
     await Promise.all(clients.map((client) => client.connect()));
     await subscriber.subscribe(channel);
   } catch (error) {
-    close();
+    await close();
     throw new OperatorError(`Cannot reach REDIS_URL (${errorCode(error) ?? 'no connection'}).`);
   }
 
@@ -65,7 +55,7 @@ export async function connectRedisBus(url: string, channel: string, log: Logger)
     subscriber.subscribe(channel).then(
       () => {
         isSubscribed = true;
-        events.emit('reconnected');
+        events.emit('gap');
       },
       () => subscriber.disconnect(true),
     );
@@ -80,6 +70,15 @@ export async function connectRedisBus(url: string, channel: string, log: Logger)
     async publish(message) {
       await publisher.publish(channel, serverId + JSON.stringify(message));
     },
+    isUpToDate: () =>
+      subscriber.ping().then(
+        () => true,
+        () => {
+          if (isSubscribed) subscriber.disconnect(true);
+          isSubscribed = false;
+          return false;
+        },
+      ),
     close,
   };
 }
