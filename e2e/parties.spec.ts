@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { rsvp, say } from '../backend/test/support/partying';
 import { solidImage } from '../backend/test/support/posting';
-import { BERLIN, berlinTime, bubble, button, fridayNight } from './support/night-out';
+import { BERLIN } from './support/feed';
+import { berlinTime, bubble, button, fridayNight } from './support/night-out';
 import { expect, test } from './support/test';
 
 const cards = (page: Page) => page.getByRole('button', { name: /Kellerlicht/ });

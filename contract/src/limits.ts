@@ -10,6 +10,8 @@ export const SAME_VENUE_RADIUS_M = 50;
 
 export const FEED_WINDOW_MS = 24 * HOUR_MS;
 export const LIVE_WINDOW_MS = 3 * HOUR_MS;
+/** A venue's history has one level for each stretch of this length. */
+export const OCCUPANCY_SLOT_MS = 30 * MINUTE_MS;
 export const CHAT_OPEN_AFTER_END_MS = 12 * HOUR_MS;
 export const ORDER_HOLD_MS = 10 * MINUTE_MS;
 

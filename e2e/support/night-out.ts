@@ -4,8 +4,7 @@ import type { Page } from '@playwright/test';
 import { rsvp } from '../../backend/test/support/partying';
 import { addVenue } from '../../backend/test/support/posting';
 import type { AppServer } from './app-server';
-
-export const BERLIN = { lat: 52.52, lng: 13.405 };
+import { BERLIN } from './feed';
 
 /** A time on Berlin's clock in January 2030, as `11T23:00`. The 11th is a Friday. */
 export const berlinTime = (dayAndTime: string) => `2030-01-${dayAndTime}:00+01:00`;

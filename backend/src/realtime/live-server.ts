@@ -15,6 +15,7 @@ import {
 } from '../services/live/events';
 import { eventsLost } from '../services/live/signals';
 import { answerClientEvents } from './client-events';
+import { replaceRooms, socketsIn } from './rooms';
 import type { ClientEventHandler, LiveServer, LiveSocket } from './socket';
 import { createStandingLoader, type RoomsOf } from './standing';
 
@@ -28,8 +29,7 @@ export interface LiveHooks {
 }
 
 function socketsOfUser(io: LiveServer, userId: string): LiveSocket[] {
-  const ids = io.sockets.adapter.rooms.get(userRoom(userId)) ?? [];
-  return [...ids].flatMap((id) => io.sockets.sockets.get(id) ?? []);
+  return socketsIn(io, userRoom(userId));
 }
 
 /** Closing the transport, unlike `disconnect`, has the client reconnect by itself. */
@@ -54,9 +54,7 @@ function applyAccount(socket: LiveSocket, viewer: Viewer | null): void {
 }
 
 function applyRooms(socket: LiveSocket, names: string[]): void {
-  if (!socket.connected) return;
-  for (const room of [...socket.rooms]) if (room.startsWith(GROUP_PREFIX)) void socket.leave(room);
-  void socket.join(names.map(groupRoom));
+  if (socket.connected) replaceRooms(socket, GROUP_PREFIX, names.map(groupRoom));
 }
 
 function followSignals(context: Context, io: LiveServer): void {

@@ -9,6 +9,7 @@ import { cellOf, cellsWithin } from '../services/geo/grid';
 import { userRoom } from '../services/live/events';
 import type { PostPlace } from '../services/posts/post-signals';
 import { viewerStates } from '../services/visibility/viewer-state';
+import { replaceRooms, socketsIn } from './rooms';
 import { onClientEvent, type LiveServer, type LiveSocket } from './socket';
 
 const FEED_ROOM_PREFIX = 'feed:';
@@ -17,11 +18,6 @@ const WHOLE_RADAR: View = { centre: null, radar: true };
 const MAX_WATCHED = 600;
 
 const views = new WeakMap<LiveSocket, View>();
-
-function replaceRooms(socket: LiveSocket, prefix: string, rooms: string[]): void {
-  for (const room of [...socket.rooms]) if (room.startsWith(prefix)) void socket.leave(room);
-  void socket.join(rooms);
-}
 
 const watchedIds = z.array(id).max(MAX_WATCHED).default([]);
 const watched = z.object({
@@ -60,9 +56,8 @@ export interface Watcher {
 export function watchersNear(io: LiveServer, post: PostPlace): Watcher[] {
   const found = new Map<string, Watcher>();
   const addRoom = (room: string, isFeed: boolean): void => {
-    for (const socketId of io.sockets.adapter.rooms.get(room) ?? []) {
-      const socket = io.sockets.sockets.get(socketId);
-      if (socket) found.set(socketId, { socket, view: isFeed ? views.get(socket) : undefined });
+    for (const socket of socketsIn(io, room)) {
+      found.set(socket.id, { socket, view: isFeed ? views.get(socket) : undefined });
     }
   };
   for (const area of [WORLD, ...cellsWithin(post, LOCAL_RADIUS_M)])
@@ -71,9 +66,6 @@ export function watchersNear(io: LiveServer, post: PostPlace): Watcher[] {
   addRoom(screenRoom('post', post.id), false);
   addRoom(userRoom(post.authorId), false);
   // A socket may be listed once more for its Radar. A broadcast still reaches it once.
-  const radars = [...(io.sockets.adapter.rooms.get(RADAR_ROOM) ?? [])].flatMap((socketId) => {
-    const socket = io.sockets.sockets.get(socketId);
-    return socket ? { socket, view: WHOLE_RADAR } : [];
-  });
+  const radars = socketsIn(io, RADAR_ROOM).map((socket) => ({ socket, view: WHOLE_RADAR }));
   return [...found.values(), ...radars];
 }

@@ -1,14 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, it } from 'vitest';
 import { placesHolding } from '../support/contents';
 import {
   addDevice,
   ban,
   block,
+  buyTicket,
   changesOf,
   detailOf,
   historyOf,
   openDirect,
+  PAID_ENTRY,
   partyWithGuests,
   queuedReportOn,
   report,
@@ -26,28 +27,12 @@ const server = useServer();
 let moderator: Person;
 beforeAll(async () => void (moderator = await server.moderator()));
 
-const PAID = { currency: 'EUR', ticketTypes: [{ name: 'Entry', priceMinor: 1500, quantity: 5 }] };
-
-async function buyTicket(buyer: Person, party: { id: string; ticketTypes: { id: string }[] }) {
-  const order = await buyer.call('POST /orders', {
-    body: {
-      clientId: randomUUID(),
-      partyId: party.id,
-      kind: 'ticket',
-      itemId: party.ticketTypes[0]!.id,
-      quantity: 1,
-    },
-  });
-  await buyer.post(`/dev/payments/${order.id}`, { result: 'paid' });
-  return order;
-}
-
 it('leaves nothing of a person in any table or in the photo store', async () => {
   const {
     party,
     host,
     guests: [friend, foe, reporter],
-  } = await partyWithGuests(server, PAID);
+  } = await partyWithGuests(server, PAID_ENTRY);
   const zelda = await server.signUp({
     displayName: 'Zelda Quux',
     username: 'zelda_quux',
@@ -74,7 +59,7 @@ it('leaves nothing of a person in any table or in the photo store', async () => 
   await say(zelda, direct, 'Zelda whispers');
 
   const alone = await throwParty(server, zelda, {
-    ...PAID,
+    ...PAID_ENTRY,
     venueId: venue.id,
     flyerKey,
     description: 'Ask for Zelda',

@@ -1,13 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { moderatorActions } from '../../src/db/schema/moderation';
 import {
   ban,
   block,
+  buyTicket,
   changesOf,
   editParty,
   openDirect,
+  PAID_ENTRY,
   partyWithGuests,
   queuedReportOn,
   report,
@@ -152,22 +153,12 @@ describe('reports', () => {
   });
 
   it('take a party off the listings, and only a moderator cancels it, with refunds', async () => {
-    const ticketTypes = [{ name: 'Entry', priceMinor: 1500, quantity: 5 }];
     const {
       party,
       host,
       guests: [buyer],
-    } = await partyWithGuests(server, { ticketTypes, currency: 'EUR' });
-    const order = await buyer.call('POST /orders', {
-      body: {
-        clientId: randomUUID(),
-        partyId: party.id,
-        kind: 'ticket',
-        itemId: party.ticketTypes[0]!.id,
-        quantity: 1,
-      },
-    });
-    await buyer.post(`/dev/payments/${order.id}`, { result: 'paid' });
+    } = await partyWithGuests(server, PAID_ENTRY);
+    const order = await buyTicket(buyer, party);
     const states = async () => {
       await server.finishJobs();
       return [

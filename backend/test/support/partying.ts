@@ -63,6 +63,26 @@ export async function partyWithGuests(server: TestServer, fields?: Partial<Party
   return { party, host, guests };
 }
 
+export const PAID_ENTRY = {
+  currency: 'EUR',
+  ticketTypes: [{ name: 'Entry', priceMinor: 1500, quantity: 5 }],
+};
+
+/** Orders one of the first ticket type, and pays for it. */
+export async function buyTicket(buyer: Person, party: Party) {
+  const order = await buyer.call('POST /orders', {
+    body: {
+      clientId: randomUUID(),
+      partyId: party.id,
+      kind: 'ticket',
+      itemId: party.ticketTypes[0]!.id,
+      quantity: 1,
+    },
+  });
+  await buyer.post(`/dev/payments/${order.id}`, { result: 'paid' });
+  return order;
+}
+
 export function trySay(
   person: Person,
   chat: Chat,

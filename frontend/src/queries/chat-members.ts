@@ -1,24 +1,20 @@
 import type { ChatMember } from '@nightlife/contract/schemas/chat';
 import {
-  useInfiniteQuery,
   useMutation,
   type UseInfiniteQueryResult,
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { request } from '../services/api/request';
 import { membersKey } from './conversations';
-import { byCursor, itemsOf } from './paging';
+import { useList } from './paging';
 import { refreshQueries } from './query-client';
 
 export function useChatMembers(id: string): UseInfiniteQueryResult<ChatMember[]> {
-  return useInfiniteQuery({
-    ...byCursor,
-    queryKey: membersKey(id),
-    queryFn: ({ pageParam: cursor }) =>
-      request('GET /conversations/:id/members', { params: { id }, query: { cursor } }),
-    select: itemsOf<ChatMember>,
-    meta: { persist: 'never' },
-  });
+  return useList(
+    membersKey(id),
+    (cursor) => request('GET /conversations/:id/members', { params: { id }, query: { cursor } }),
+    { meta: { persist: 'never' } },
+  );
 }
 
 interface Silencing {

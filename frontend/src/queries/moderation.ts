@@ -7,27 +7,19 @@ import type {
   ReportedItem,
 } from '@nightlife/contract/schemas/moderation';
 import type { Venue, VenueInput } from '@nightlife/contract/schemas/venue';
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { request } from '../services/api/request';
-import { byCursor, itemsOf } from './paging';
+import { useList } from './paging';
 import { refreshQueries } from './query-client';
 
 const MODERATION_KEY = ['moderation'];
 const REFRESH_MS = 30_000;
 
-function useList<Item>(
+function useModeratorList<Item>(
   key: string[],
   fetchPage: (cursor: string | undefined) => Promise<List<Item>>,
 ): UseInfiniteQueryResult<Item[]> {
-  return useInfiniteQuery({
-    ...byCursor,
-    queryKey: [...MODERATION_KEY, ...key],
-    queryFn: ({ pageParam }) => fetchPage(pageParam),
-    select: itemsOf<Item>,
+  return useList([...MODERATION_KEY, ...key], fetchPage, {
     placeholderData: keepPreviousData,
     refetchInterval: REFRESH_MS,
     // Reported content must not stay on a moderator's device.
@@ -36,23 +28,27 @@ function useList<Item>(
 }
 
 export function useReportedItems(): UseInfiniteQueryResult<ReportedItem[]> {
-  return useList(['reports'], (cursor) => request('GET /reports', { query: { cursor } }));
+  return useModeratorList(['reports'], (cursor) => request('GET /reports', { query: { cursor } }));
 }
 
 export function useHiddenItems(): UseInfiniteQueryResult<HiddenItem[]> {
-  return useList(['hidden'], (cursor) => request('GET /hidden-items', { query: { cursor } }));
+  return useModeratorList(['hidden'], (cursor) =>
+    request('GET /hidden-items', { query: { cursor } }),
+  );
 }
 
 export function useBans(): UseInfiniteQueryResult<BannedPerson[]> {
-  return useList(['bans'], (cursor) => request('GET /bans', { query: { cursor } }));
+  return useModeratorList(['bans'], (cursor) => request('GET /bans', { query: { cursor } }));
 }
 
 export function useWaitingHosts(): UseInfiniteQueryResult<HostAwaitingApproval[]> {
-  return useList(['hosts'], (cursor) => request('GET /host-approvals', { query: { cursor } }));
+  return useModeratorList(['hosts'], (cursor) =>
+    request('GET /host-approvals', { query: { cursor } }),
+  );
 }
 
 export function useAddedVenues(q: string): UseInfiniteQueryResult<Venue[]> {
-  return useList(['venues', q], (cursor) =>
+  return useModeratorList(['venues', q], (cursor) =>
     request('GET /added-venues', { query: { cursor, q: q || undefined } }),
   );
 }

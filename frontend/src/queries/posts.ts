@@ -1,6 +1,5 @@
 import type { Post } from '@nightlife/contract/schemas/post';
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
   type UseInfiniteQueryResult,
@@ -12,7 +11,7 @@ import { request } from '../services/api/request';
 import { onLiveEvent } from '../services/connection/live-events';
 import { addToFeed } from './feed';
 import { refreshHotVenues } from './hot-venues';
-import { byCursor, itemsOf, type Pages } from './paging';
+import { itemsOf, useList, type Pages } from './paging';
 import { insertPost, postKeys, removePost } from './post-cache';
 import { queryClient, refreshQueries } from './query-client';
 import { useWatched } from './watched';
@@ -42,23 +41,15 @@ export function usePost(postId: string): UseQueryResult<Post | null> {
 /** A venue's posts of the last 24 hours, live. */
 export function useVenuePosts(venueId: string): UseInfiniteQueryResult<Post[]> {
   useWatched('venue', venueId);
-  return useInfiniteQuery({
-    ...byCursor,
-    queryKey: postKeys.ofVenue(venueId),
-    queryFn: ({ pageParam: cursor }) =>
-      request('GET /venues/:id/posts', { params: { id: venueId }, query: { cursor } }),
-    select: itemsOf<Post>,
-  });
+  return useList(postKeys.ofVenue(venueId), (cursor) =>
+    request('GET /venues/:id/posts', { params: { id: venueId }, query: { cursor } }),
+  );
 }
 
 export function useUserPosts(userId: string): UseInfiniteQueryResult<Post[]> {
-  return useInfiniteQuery({
-    ...byCursor,
-    queryKey: postKeys.ofUser(userId),
-    queryFn: ({ pageParam: cursor }) =>
-      request('GET /users/:id/posts', { params: { id: userId }, query: { cursor } }),
-    select: itemsOf<Post>,
-  });
+  return useList(postKeys.ofUser(userId), (cursor) =>
+    request('GET /users/:id/posts', { params: { id: userId }, query: { cursor } }),
+  );
 }
 
 export function useDeletePost(): UseMutationResult<unknown, Error, Post> {

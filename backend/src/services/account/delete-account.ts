@@ -5,15 +5,17 @@ import { keepEmailBanned } from '../auth/accounts';
 import { accountChanged } from '../auth/viewer';
 import { leaveEveryChat } from '../chat/membership';
 import { eraseMessagesOf } from '../chat/message-status';
+import { releasePhotosOf } from '../media/photos';
 import { eraseFromReports } from '../moderation/file-report';
 import { detachBuyer } from '../orders/close-orders';
 import { giveUpPartiesOf } from '../parties/cancel-party';
 import { withdrawRsvpsOf } from '../parties/rsvp';
 import type { Actor } from '../people/actor';
-import { erasePostsAndLinks } from '../people/erase-person';
+import { announcePerson } from '../people/person-changes';
+import { withdrawAllLikes } from '../posts/likes';
 import { transact } from '../transact';
 
-/** One transaction, so an account is never half gone. Sessions and devices go with the row. */
+/** One transaction, so an account is never half gone. */
 export function deleteAccount(context: Context, { id }: Actor): Promise<void> {
   return transact(context, async (tx) => {
     // This lock also holds back every new row that would point at the account.
@@ -28,7 +30,10 @@ export function deleteAccount(context: Context, { id }: Actor): Promise<void> {
     await eraseMessagesOf(tx, id);
     await leaveEveryChat(tx, id);
     await eraseFromReports(tx, id);
-    await erasePostsAndLinks(tx, id);
+    await announcePerson(tx, id, 'hidden');
+    await withdrawAllLikes(tx, { id });
+    await releasePhotosOf(tx, id);
+    // Sessions, devices, posts, friendships, blocks and the Radar go with the row.
     await tx.db.delete(users).where(eq(users.id, id));
   });
 }

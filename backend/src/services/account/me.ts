@@ -7,6 +7,7 @@ import { users } from '../../db/schema/users';
 import { conflict, invalid, isUniqueViolation, unauthorized } from '../../errors';
 import { accountChanged, toViewer, type Viewer } from '../auth/viewer';
 import { attachPhoto, releasePhotos } from '../media/photos';
+import type { Actor } from '../people/actor';
 import { announcePerson } from '../people/person-changes';
 import { transact } from '../transact';
 import { generateUsername } from './usernames';
@@ -38,7 +39,7 @@ function toMe(context: Context, user: UserRow | undefined): Me {
   };
 }
 
-export async function getMe(context: Context, viewer: Pick<Viewer, 'id'>): Promise<Me> {
+export async function getMe(context: Context, viewer: Actor): Promise<Me> {
   const [user] = await context.db.select().from(users).where(eq(users.id, viewer.id));
   return toMe(context, user);
 }
@@ -54,11 +55,7 @@ async function signUpFields(tx: Context, input: ProfileInput): Promise<Partial<U
   return { birthDate, username };
 }
 
-export function saveProfile(
-  context: Context,
-  viewer: Pick<Viewer, 'id'>,
-  input: ProfileInput,
-): Promise<Me> {
+export function saveProfile(context: Context, viewer: Actor, input: ProfileInput): Promise<Me> {
   const isViewer = eq(users.id, viewer.id);
   return transact(context, async (tx) => {
     const [user] = await tx.db.select().from(users).where(isViewer).for('no key update');

@@ -7,6 +7,7 @@ import { prepared } from '../../db/prepared';
 import { conversations, memberships } from '../../db/schema/chat';
 import { parties } from '../../db/schema/parties';
 import { emitToRoom, emitToUsers } from '../live/events';
+import type { Actor } from '../people/actor';
 import type { ConversationRow } from './seat';
 
 /** An older chat is long read-only. Its rare removals reach a device when it next catches up. */
@@ -29,7 +30,7 @@ const selectLiveParties = prepared((db) =>
     ),
 );
 
-export async function chatRoomsOf(context: Context, viewer: { id: string }): Promise<string[]> {
+export async function chatRoomsOf(context: Context, viewer: Actor): Promise<string[]> {
   const live = await selectLiveParties(context.db).execute({
     userId: viewer.id,
     endedAfter: fromNow(context.clock, -LIVE_AFTER_END_MS),

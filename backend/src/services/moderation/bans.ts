@@ -7,7 +7,7 @@ import { users } from '../../db/schema/users';
 import { conflict, notFound } from '../../errors';
 import { accountChanged, toViewer } from '../auth/viewer';
 import { refreshMessagesOf } from '../chat/renumber-messages';
-import { decodeCursor, timeAndIdCursor, toPage } from '../cursor';
+import { pastCursor, toPage } from '../cursor';
 import { lockParties } from '../parties/party-access';
 import { announcePartyChange } from '../parties/party-events';
 import type { Actor } from '../people/actor';
@@ -53,16 +53,10 @@ export async function listBans(
   context: Context,
   cursor: string | undefined,
 ): Promise<List<BannedPerson>> {
-  const after = decodeCursor(cursor, timeAndIdCursor);
   const rows = await context.db
     .select({ ...personColumns, bannedAt: sql`${users.bannedAt}`.mapWith(users.createdAt) })
     .from(users)
-    .where(
-      and(
-        isNotNull(users.bannedAt),
-        after && sql`(${users.bannedAt}, ${users.id}) < (${after[0]}, ${after[1]})`,
-      ),
-    )
+    .where(and(isNotNull(users.bannedAt), pastCursor(cursor, [users.bannedAt, users.id])))
     .orderBy(desc(users.bannedAt), desc(users.id))
     .limit(PAGE_SIZE + 1);
   const people = rows.map((row) => ({ ...row, bannedAt: row.bannedAt.toISOString() }));

@@ -10,7 +10,7 @@ import { posts } from '../../db/schema/posts';
 import { users } from '../../db/schema/users';
 import { venues } from '../../db/schema/venues';
 import { conflict } from '../../errors';
-import { decodeCursor, timeAndIdCursor, toPage } from '../cursor';
+import { pastCursor, toPage } from '../cursor';
 import type { Actor } from '../people/actor';
 import { personColumns } from '../people/person-columns';
 import { atVenue } from '../posts/post-rows';
@@ -87,17 +87,10 @@ export async function listHiddenItems(
   context: Context,
   cursor: string | undefined,
 ): Promise<List<HiddenItem>> {
-  const after = decodeCursor(cursor, timeAndIdCursor);
   const hides = await context.db
     .select({ id, createdAt, ...targetColumns })
     .from(moderatorActions)
-    .where(
-      and(
-        isStandingHide,
-        canReturn,
-        after && sql`(${createdAt}, ${id}) < (${after[0]}, ${after[1]})`,
-      ),
-    )
+    .where(and(isStandingHide, canReturn, pastCursor(cursor, [createdAt, id])))
     .orderBy(desc(createdAt), desc(id))
     .limit(PAGE_SIZE + 1);
   const page = toPage(hides, PAGE_SIZE, (hide) => [hide.createdAt, hide.id]);

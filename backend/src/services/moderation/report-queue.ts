@@ -5,7 +5,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
 import { reports } from '../../db/schema/reports';
 import { users } from '../../db/schema/users';
-import { decodeCursor, timeAndIdCursor, toPage } from '../cursor';
+import { pastCursor, toPage } from '../cursor';
 import { personColumns } from '../people/person-columns';
 import { contentOf } from './reported-content';
 
@@ -19,7 +19,6 @@ export async function listReportedItems(
   cursor: string | undefined,
 ): Promise<List<ReportedItem>> {
   const { db } = context;
-  const after = decodeCursor(cursor, timeAndIdCursor);
   const earlier = alias(reports, 'earlier');
   const earlierOnSameItem = db
     .select({ id: earlier.id })
@@ -47,7 +46,7 @@ export async function listReportedItems(
       and(
         isOpen,
         notExists(earlierOnSameItem),
-        after && sql`(${reports.createdAt}, ${reports.id}) > (${after[0]}, ${after[1]})`,
+        pastCursor(cursor, [reports.createdAt, reports.id], 'asc'),
       ),
     )
     .orderBy(reports.createdAt, reports.id)

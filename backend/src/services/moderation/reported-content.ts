@@ -7,7 +7,7 @@ import { posts } from '../../db/schema/posts';
 import { users } from '../../db/schema/users';
 
 /** An item as it stands now, whoever is blocked or banned. */
-export interface Content {
+export interface ReportedContent {
   id: string;
   authorId: string | null;
   text: string | null;
@@ -18,7 +18,7 @@ export interface Content {
 /** Each leaves out what has been deleted, or was never shown to anyone. */
 export const findContent: Record<
   ReportTarget,
-  (context: Context, ids: string[]) => Promise<Content[]>
+  (context: Context, ids: string[]) => Promise<ReportedContent[]>
 > = {
   post: ({ db }, ids) =>
     db
@@ -76,8 +76,8 @@ export const findContent: Record<
 export async function contentOf(
   context: Context,
   rows: { targetKind: ReportTarget; targetId: string }[],
-): Promise<Map<string, Content>> {
-  const found: Content[] = [];
+): Promise<Map<string, ReportedContent>> {
+  const found: ReportedContent[] = [];
   for (const kind of REPORT_TARGETS) {
     const ids = rows.filter((row) => row.targetKind === kind).map((row) => row.targetId);
     if (ids.length > 0) found.push(...(await findContent[kind](context, ids)));

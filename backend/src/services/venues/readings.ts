@@ -1,5 +1,5 @@
 import { OCCUPANCIES } from '@nightlife/contract/enums';
-import { MIN_POSTS_FOR_RATIO, MINUTE_MS } from '@nightlife/contract/limits';
+import { MIN_POSTS_FOR_RATIO, OCCUPANCY_SLOT_MS } from '@nightlife/contract/limits';
 import type { VenueDetail, VenueSummary } from '@nightlife/contract/schemas/venue';
 import { and, desc, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -7,8 +7,6 @@ import { posts } from '../../db/schema/posts';
 import { groupBy } from '../group-by';
 import type { Actor } from '../people/actor';
 import { postVisibleTo, taggedAfter } from '../posts/post-rows';
-
-const SLOT_MS = 30 * MINUTE_MS;
 
 const { venueId, occupancy, vibe, genderRatioWomenPct, photoKey, taggedAt } = posts;
 const readingColumns = { venueId, occupancy, vibe, genderRatioWomenPct, photoKey, taggedAt };
@@ -49,9 +47,11 @@ export function summarise(readings: Reading[]): VenueSummary {
 }
 
 export function occupancyHistory(readings: Reading[]): VenueDetail['occupancyHistory'] {
-  const slots = groupBy(readings, (reading) => Math.floor(reading.taggedAt.getTime() / SLOT_MS));
+  const slots = groupBy(readings, (reading) =>
+    Math.floor(reading.taggedAt.getTime() / OCCUPANCY_SLOT_MS),
+  );
   return Array.from(slots, ([slot, inSlot]) => ({
-    at: new Date(slot * SLOT_MS).toISOString(),
+    at: new Date(slot * OCCUPANCY_SLOT_MS).toISOString(),
     level: mean(inSlot.map((reading) => OCCUPANCIES.indexOf(reading.occupancy))),
   })).reverse();
 }

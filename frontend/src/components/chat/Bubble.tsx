@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BubbleLayout, MessageDraft } from '../../services/chat/timeline';
 import { alpha, colors, tint } from '../../theme/colors';
-import { radius, space } from '../../theme/layout';
+import { PHOTO_ASPECT, radius, space } from '../../theme/layout';
 import { RoleBadge } from '../party/RoleBadge';
 import { Icon, type IconName } from '../ui/Icon';
 import { Photo } from '../ui/Photo';
@@ -126,7 +126,12 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { flexShrink: 1, fontSize: 13 },
   // A fixed shape, so that nothing moves when the photo arrives.
-  photo: { width: '100%', aspectRatio: 4 / 5, marginTop: space.xs, borderRadius: radius.chip },
+  photo: {
+    width: '100%',
+    aspectRatio: PHOTO_ASPECT,
+    marginTop: space.xs,
+    borderRadius: radius.chip,
+  },
   ending: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.sm },
   body: { flexShrink: 1, maxWidth: '100%', fontSize: 15 },
   footnote: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: 2 },

@@ -1,5 +1,5 @@
 import { OCCUPANCIES, type Occupancy } from '@nightlife/contract/enums';
-import { MINUTE_MS } from '@nightlife/contract/limits';
+import { OCCUPANCY_SLOT_MS } from '@nightlife/contract/limits';
 import type { VenueDetail } from '@nightlife/contract/schemas/venue';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,6 @@ import { space } from '../../theme/layout';
 import { SectionBreak } from '../ui/SectionBreak';
 import { Text } from '../ui/Text';
 
-const SLOT_MS = 30 * MINUTE_MS;
 const SLOTS = { min: 8, max: 24 };
 const HEIGHT = 72;
 
@@ -24,7 +23,7 @@ const nearestOccupancy = (level: number): Occupancy => OCCUPANCIES[Math.round(le
 /** One bar for each half hour up to now. A half hour without posts is a gap, not an empty room. */
 export function OccupancyChart({ venue, now }: OccupancyChartProps): ReactElement | null {
   const { t } = useTranslation();
-  const slotOf = (time: number): number => Math.floor(time / SLOT_MS);
+  const slotOf = (time: number): number => Math.floor(time / OCCUPANCY_SLOT_MS);
   const readings = venue.occupancyHistory
     .map(({ at, level }) => ({ slot: slotOf(Date.parse(at)), level }))
     .filter(({ slot }) => slot > slotOf(now) - SLOTS.max);
@@ -34,7 +33,7 @@ export function OccupancyChart({ venue, now }: OccupancyChartProps): ReactElemen
   const last = Math.max(slotOf(now), ...readings.map(({ slot }) => slot));
   const first = Math.min(earliest.slot, last - SLOTS.min + 1);
   const slots = Array.from({ length: last - first + 1 }, (_, index) => first + index);
-  const clock = (slot: number): string => clockAt(slot * SLOT_MS, venue.timeZone);
+  const clock = (slot: number): string => clockAt(slot * OCCUPANCY_SLOT_MS, venue.timeZone);
   const spoken = readings.map(({ slot, level }) =>
     t('venue.chart.point', {
       time: clock(slot),

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useNearbyVenues, useVenueSearch, type KnownVenue } from '../../queries/venues';
-import { formatDistance } from '../../services/format';
+import { formatAddress, formatDistance } from '../../services/format';
 import { useDeviceLocation } from '../../store/slices/location';
 import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
@@ -83,7 +83,7 @@ function OpenVenuePicker({
           <Row
             key={venue.id}
             title={venue.name}
-            subtitle={[venue.address, venue.city].filter(Boolean).join(', ')}
+            subtitle={formatAddress(venue)}
             trailing={from && <Chip label={formatDistance(distanceM(from, venue))} />}
             onPress={() => pick(venue)}
           />

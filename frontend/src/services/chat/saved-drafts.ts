@@ -1,16 +1,6 @@
 import { useDrafts } from '../../store/slices/chat';
-import { onAccountOpen } from '../session/account';
+import { onAccountClose } from '../session/account';
+import { saveWithAccount } from '../session/saved-store';
 
-const KEY = 'drafts';
-
-onAccountOpen(async ({ storage, closed }) => {
-  useDrafts.setState(JSON.parse((await storage.getItem(KEY)) ?? '{}'), true);
-
-  const stopSaving = useDrafts.subscribe((drafts) => {
-    storage.setItem(KEY, JSON.stringify(drafts)).catch(console.warn);
-  });
-  closed.addEventListener('abort', () => {
-    stopSaving();
-    useDrafts.setState({}, true);
-  });
-});
+saveWithAccount(useDrafts, 'drafts');
+onAccountClose(() => useDrafts.setState({}, true));
