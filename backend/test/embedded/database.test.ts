@@ -28,6 +28,17 @@ describe('a running embedded database', () => {
     expect(stats).toEqual({ vacuum_count: 1, analyze_count: 1, n_dead_tup: 0 });
   });
 
+  it('leaves a large table alone after a few changes, also when its statistics were lost', async () => {
+    await query('create table large as select generate_series(1, 5000) as n');
+    await server.advance(0);
+    await query('select pg_stat_reset()');
+    await query('delete from large where n <= 100');
+    await server.advance(0);
+    const [stats] = await query(`
+      select vacuum_count, n_dead_tup from pg_stat_user_tables where relname = 'large'`);
+    expect(stats).toEqual({ vacuum_count: 0, n_dead_tup: 100 });
+  });
+
   it('answers a socket while a query is running', async () => {
     const live = await (await server.signUp()).connect();
     let isDone = false;
