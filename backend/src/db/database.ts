@@ -22,9 +22,13 @@ export interface Database {
 // count() and sum() give bigints, which `pg` would hand over as strings.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
+// The default page cost suits spinning disks, and has 250 rows joined by reading a whole table.
 const SESSION_SETTINGS = `
   set timezone = 'UTC';
   set jit = off;
+  set random_page_cost = 1.1`;
+
+const KEEP_ALIVE_SETTINGS = `
   set tcp_keepalives_idle = 10;
   set tcp_keepalives_interval = 5;
   set tcp_keepalives_count = 4`;
@@ -40,7 +44,7 @@ export function openServerPool(
     keepAliveInitialDelayMillis: 10_000,
     ...options,
     async onConnect(client) {
-      await client.query(SESSION_SETTINGS);
+      await client.query(`${SESSION_SETTINGS}; ${KEEP_ALIVE_SETTINGS}`);
       await prepare?.(client);
     },
   });
@@ -58,7 +62,7 @@ function drizzleOver(client: Pick<pg.PoolClient, 'query'>): Db {
 export async function openDatabase(config: Config, log: Logger): Promise<Database> {
   const { pool, close } = config.DATABASE_URL
     ? openServerPool({ connectionString: config.DATABASE_URL, max: config.DATABASE_POOL_SIZE })
-    : await openEmbeddedPool(embeddedFolder(config));
+    : await openEmbeddedPool(embeddedFolder(config), SESSION_SETTINGS);
   pool.on('error', (err) => log.warn({ err }, 'lost an idle database connection'));
   // A lent connection that breaks fails its queries, but unheard it would also end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
