@@ -15,10 +15,11 @@ import { emitToUsers } from '../live/events';
 import type { Actor } from '../people/actor';
 import { personColumns } from '../people/person-columns';
 import { transact } from '../transact';
+import { viewerPlaceholder } from '../visibility/policy';
 import { findPinned } from './history';
 import { membershipOf } from './membership';
 import { messageVisibleTo } from './message-visibility';
-import { messageQuery, viewerPlaceholder } from './read-messages';
+import { messageQuery } from './read-messages';
 import { NO_SEAT, peerIdOfViewer, requireSeat, viewerHasSeat } from './seat';
 import { writeAccessOf } from './write-access';
 

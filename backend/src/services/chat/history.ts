@@ -5,8 +5,9 @@ import type { Context } from '../../context';
 import { messages } from '../../db/schema/chat';
 import { decodeCursor, toPage } from '../cursor';
 import type { Actor } from '../people/actor';
+import { viewerPlaceholder } from '../visibility/policy';
 import { messageVisibleTo } from './message-visibility';
-import { messageQuery, viewerPlaceholder } from './read-messages';
+import { messageQuery } from './read-messages';
 import { requireSeat } from './seat';
 
 const HISTORY_PAGE_SIZE = 50;

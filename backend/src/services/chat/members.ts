@@ -17,9 +17,8 @@ import { friendshipWith, viewerFriendship } from '../people/friendship-column';
 import { personColumns } from '../people/person-columns';
 import { friendIds } from '../radar/radar-members';
 import { transact } from '../transact';
-import { personVisibleTo } from '../visibility/policy';
+import { personVisibleTo, viewerPlaceholder } from '../visibility/policy';
 import { membershipOf } from './membership';
-import { viewerPlaceholder } from './read-messages';
 import { memberIsHost, requireSeat } from './seat';
 
 const PAGE_SIZE = 50;

@@ -9,10 +9,8 @@ import { posts } from '../../db/schema/posts';
 import { users } from '../../db/schema/users';
 import { venues } from '../../db/schema/venues';
 import { personColumns } from '../people/person-columns';
-import { contentVisibleTo } from '../visibility/policy';
+import { contentVisibleTo, viewerPlaceholder } from '../visibility/policy';
 import { messageVisibleTo } from './message-visibility';
-
-export const viewerPlaceholder = sql.placeholder('viewerId');
 
 const original = alias(messages, 'original');
 

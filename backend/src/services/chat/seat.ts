@@ -6,8 +6,9 @@ import { prepared } from '../../db/prepared';
 import { conversations, memberships } from '../../db/schema/chat';
 import { parties, partyHosts } from '../../db/schema/parties';
 import { notFound } from '../../errors';
+import { viewerPlaceholder } from '../visibility/policy';
 import { senderVisibleTo } from './message-visibility';
-import { readMessage, viewerPlaceholder } from './read-messages';
+import { readMessage } from './read-messages';
 
 export type ConversationRow = typeof conversations.$inferSelect;
 

@@ -11,10 +11,11 @@ import { attachPhoto } from '../media/photos';
 import type { Actor } from '../people/actor';
 import { consumeRate, type RateLimit } from '../rate-limit';
 import { lockKey, transact } from '../transact';
+import { viewerPlaceholder } from '../visibility/policy';
 import { insertMessage, takeNextSeq } from './append-message';
 import { emitToChat, pairOf } from './chat-events';
 import { peopleWhoCannotSee } from './message-visibility';
-import { messageQuery, readMessage, viewerPlaceholder } from './read-messages';
+import { messageQuery, readMessage } from './read-messages';
 import { NO_SEAT, requireSeat, type ConversationRow, type Seat } from './seat';
 import { refusalToWrite, writeAccessOf } from './write-access';
 

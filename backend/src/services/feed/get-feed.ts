@@ -1,30 +1,20 @@
 import { FEED_WINDOW_MS, POSTS_PAGE_SIZE } from '@nightlife/contract/limits';
-import type { Point } from '@nightlife/contract/rules/distance';
 import type { List } from '@nightlife/contract/schemas/common';
 import type { FeedView, Post } from '@nightlife/contract/schemas/post';
-import { and, not, sql } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
-import { posts } from '../../db/schema/posts';
 import { decodeCursor, timeAndIdCursor } from '../cursor';
 import { mayUseCaches } from '../exact-cache';
 import type { Actor } from '../people/actor';
-import { newestIds, pageOfPosts, toPostPage } from '../posts/find-posts';
-import { postVisibleTo, taggedAfter } from '../posts/post-rows';
-import { isLocalSql } from '../venues/local';
+import { toPostPage } from '../posts/find-posts';
 import { maySee } from '../visibility/policy';
 import { viewerStates } from '../visibility/viewer-state';
 import { newestFirst, type Ordered } from './held-area';
 import type { HeldPost } from './held-posts';
 import { recentLikes } from './recent-likes';
 import { recentPosts } from './recent-posts';
-import { areasOf, sourcesOf, toView, viewHolds, type View } from './view';
-
-interface PageRequest {
-  view: View;
-  since: Date;
-  cursor: string | undefined;
-}
+import { hasRadarPostsBeyond, pageFromDatabase, type PageRequest } from './stored-feed';
+import { areasOf, toView, viewHolds } from './view';
 
 /** Past this many posts of an area, the database's indexes find a sparse view's posts sooner. */
 const MAX_SCANNED = 2000;
@@ -68,27 +58,6 @@ async function pageFromMemory(
   );
 }
 
-function pageFromDatabase(
-  context: Context,
-  viewer: Actor,
-  { view, since, cursor }: PageRequest,
-): Promise<List<Post>> {
-  const where = and(taggedAfter(since), view.centre ? isLocalSql(view.centre, posts) : undefined);
-  return pageOfPosts(context, viewer, { sources: sourcesOf(view, viewer.id), where, cursor });
-}
-
-async function hasRadarPostsBeyond(
-  context: Context,
-  viewer: Actor,
-  centre: Point,
-  since: Date,
-): Promise<boolean> {
-  const where = and(taggedAfter(since), not(isLocalSql(centre, posts)), postVisibleTo(viewer.id));
-  const ids = newestIds(sourcesOf({ centre: null, radar: true }, viewer.id), where, 1);
-  const { rows } = await context.db.execute(sql`select 1 where cardinality(${ids}) > 0`);
-  return rows.length > 0;
-}
-
 export async function getFeed(
   context: Context,
   viewer: Actor,
@@ -100,11 +69,5 @@ export async function getFeed(
     (mayUseCaches(context) && (await pageFromMemory(context, viewer, request))) ||
     (await pageFromDatabase(context, viewer, request));
   if (!view.radar || !view.centre || query.cursor) return page;
-  const radarPostsElsewhere = await hasRadarPostsBeyond(
-    context,
-    viewer,
-    view.centre,
-    request.since,
-  );
-  return { ...page, radarPostsElsewhere };
+  return { ...page, radarPostsElsewhere: await hasRadarPostsBeyond(context, viewer, request) };
 }

@@ -1,12 +1,8 @@
 import { LOCAL_RADIUS_M } from '@nightlife/contract/limits';
 import { isLocal, type Point } from '@nightlife/contract/rules/distance';
 import type { FeedView } from '@nightlife/contract/schemas/post';
-import { sql } from 'drizzle-orm';
-import { posts } from '../../db/schema/posts';
 import { cellsWithin } from '../geo/grid';
-import type { PostSource } from '../posts/find-posts';
 import type { PostPlace } from '../posts/post-signals';
-import { friendIds, radarVenueIds } from '../radar/radar-members';
 import type { ViewerState } from '../visibility/viewer-state';
 import { WORLD } from './recent-posts';
 
@@ -30,16 +26,4 @@ export function viewHolds(view: View, viewer: ViewerState, post: PostPlace): boo
     return false;
   }
   return !view.centre || isLocal(view.centre, post);
-}
-
-/** Where the database finds a view's posts. Local ones still need the distance test. */
-export function sourcesOf(view: View, viewerId: string): PostSource[] {
-  if (view.radar) {
-    return [
-      { column: posts.userId, keys: friendIds(viewerId) },
-      { column: posts.venueId, keys: radarVenueIds(viewerId) },
-    ];
-  }
-  if (!view.centre) return [{}];
-  return [{ column: posts.cell, keys: sql`unnest(${sql.param(areasOf(view))}::int[])` }];
 }

@@ -47,10 +47,13 @@ export function cellsWithin(centre: Point, radiusM: number): number[] {
   return cells;
 }
 
+/** A point, or the columns or placeholders that hold one. */
+export type PointRef = Record<keyof Point, number | SQLWrapper>;
+
 /** `distanceM` for the database: the great-circle distance from a point to a row's place. */
-export function distanceSql(from: Point, to: { lat: SQLWrapper; lng: SQLWrapper }): SQL<number> {
+export function distanceSql(from: PointRef, to: PointRef): SQL<number> {
   const haversine = sql`sin(radians(${to.lat} - ${from.lat}) / 2) ^ 2
-    + ${Math.cos(toRadians(from.lat))} * cos(radians(${to.lat}))
+    + cos(radians(${from.lat})) * cos(radians(${to.lat}))
     * sin(radians(${to.lng} - ${from.lng}) / 2) ^ 2`;
   return sql<number>`(${2 * EARTH_RADIUS_M} * asin(least(1, sqrt(${haversine}))))`;
 }

@@ -1,4 +1,4 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { conversations, memberships } from '../../db/schema/chat';
 import { parties, partyHosts } from '../../db/schema/parties';
@@ -15,7 +15,7 @@ const creatorNotBanned = sql`not exists (select from ${users}
 export const partyInGoodStanding = sql`(${parties.hiddenAt} is null and ${creatorNotBanned})`;
 
 /** Whether a party belongs in a list of what is coming. */
-export function partyListedFor(viewerId: UserRef, now: Date): SQL {
+export function partyListedFor(viewerId: UserRef, now: Date | Placeholder): SQL {
   return sql`(${parties.status} = 'published' and ${partyInGoodStanding}
     and ${parties.endsAt} > ${now} and ${notReported(viewerId, parties.id)})`;
 }

@@ -10,13 +10,12 @@ import { users } from '../../db/schema/users';
 import { friendshipWith, viewerFriendship } from '../people/friendship-column';
 import { personColumns } from '../people/person-columns';
 import { friendIds } from '../radar/radar-members';
-import { personVisibleTo } from '../visibility/policy';
+import { personVisibleTo, viewerPlaceholder } from '../visibility/policy';
 
 const ATTENDEES_SHOWN = 12;
 /** Leaves room for those whom the viewer cannot see. */
 const ATTENDEES_READ = 3 * ATTENDEES_SHOWN;
 
-const viewer = sql.placeholder('viewerId');
 const party = sql.placeholder('partyId');
 
 const selectHosts = prepared((db) =>
@@ -28,7 +27,7 @@ const selectHosts = prepared((db) =>
     })
     .from(partyHosts)
     .innerJoin(users, eq(users.id, partyHosts.userId))
-    .where(and(eq(partyHosts.partyId, party), personVisibleTo(viewer)))
+    .where(and(eq(partyHosts.partyId, party), personVisibleTo(viewerPlaceholder)))
     .orderBy(partyHosts.acceptedAt, users.username),
 );
 
@@ -51,15 +50,15 @@ const latestGoing = (where: SQL): SQL => sql`(
 // Friends and others are picked apart, so that the whole guest list is never sorted.
 const selectAttendees = prepared((db) =>
   db
-    .select({ ...personColumns, friendship: friendshipWith(viewer) })
+    .select({ ...personColumns, friendship: friendshipWith(viewerPlaceholder) })
     .from(users)
     .innerJoin(
-      sql`(${latestGoing(sql`${rsvps.userId} = any(array${friendIds(viewer)})`)}
+      sql`(${latestGoing(sql`${rsvps.userId} = any(array${friendIds(viewerPlaceholder)})`)}
         union ${latestGoing(sql`true`)}) as picked`,
       sql`picked.user_id = ${users.id}`,
     )
-    .leftJoin(friendships, viewerFriendship(viewer))
-    .where(personVisibleTo(viewer))
+    .leftJoin(friendships, viewerFriendship(viewerPlaceholder))
+    .where(personVisibleTo(viewerPlaceholder))
     .orderBy(desc(sql`${friendships.state} = 'friends' is true`), sql`picked.updated_at desc`)
     .limit(ATTENDEES_SHOWN),
 );

@@ -4,9 +4,10 @@ import type { PartyRange } from '@nightlife/contract/rules/nights';
 import type { List } from '@nightlife/contract/schemas/common';
 import type { PartiesQuery, Party, PartyCard } from '@nightlife/contract/schemas/party';
 import type { Venue } from '@nightlife/contract/schemas/venue';
-import { and, between, desc, eq, inArray, isNull, lte, type SQL } from 'drizzle-orm';
+import { and, between, eq, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
+import { firstRows } from '../../db/first-rows';
 import { conversations } from '../../db/schema/chat';
 import { parties, partyHosts, rsvps } from '../../db/schema/parties';
 import { venues } from '../../db/schema/venues';
@@ -33,13 +34,16 @@ interface FoundParty {
   myRsvp: RsvpStatus | null;
 }
 
+function byStart(order: 'asc' | 'desc'): SQL {
+  return sql`${parties.startsAt} ${sql.raw(order)}, ${parties.id} ${sql.raw(order)}`;
+}
+
 function findParties(
   context: Context,
   viewerId: string,
   where: SQL | undefined,
   order: 'asc' | 'desc' = 'asc',
 ): Promise<FoundParty[]> {
-  const byStart = [parties.startsAt, parties.id];
   return context.db
     .select({
       party: parties,
@@ -52,8 +56,7 @@ function findParties(
     .innerJoin(conversations, eq(conversations.partyId, parties.id))
     .leftJoin(rsvps, and(eq(rsvps.partyId, parties.id), eq(rsvps.userId, viewerId)))
     .where(where)
-    .orderBy(...(order === 'asc' ? byStart : byStart.map((column) => desc(column))))
-    .limit(PAGE_SIZE + 1);
+    .orderBy(byStart(order));
 }
 
 function toCard(context: Context, found: FoundParty, offers: PartyOffers): PartyCard {
@@ -81,8 +84,12 @@ async function pageOfCards(
   cursor: string | undefined,
   order: 'asc' | 'desc' = 'asc',
 ): Promise<List<PartyCard>> {
-  const isOnPage = pastCursor(cursor, [parties.startsAt, parties.id], order);
-  const found = await findParties(context, viewerId, and(where, isOnPage), order);
+  // The ids are picked first, so that only one page of parties is ever joined.
+  const isOnPage = sql`${parties.id} = any(array(
+    select ${parties.id} from ${parties} join ${venues} on ${venues.id} = ${parties.venueId}
+    where ${and(where, pastCursor(cursor, [parties.startsAt, parties.id], order))}
+    order by ${byStart(order)} limit ${firstRows(PAGE_SIZE + 1)}))`;
+  const found = await findParties(context, viewerId, isOnPage, order);
   const page = toPage(found, PAGE_SIZE, ({ party }) => [party.startsAt, party.id]);
   const offersOf = await readOffers(
     context,

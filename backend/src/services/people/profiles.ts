@@ -2,30 +2,34 @@ import { FEED_WINDOW_MS } from '@nightlife/contract/limits';
 import type { List } from '@nightlife/contract/schemas/common';
 import type { Profile, RelatedPerson } from '@nightlife/contract/schemas/person';
 import type { Post } from '@nightlife/contract/schemas/post';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
 import { users } from '../../db/schema/users';
-import { pageOfPosts } from '../posts/find-posts';
+import { definePostList } from '../posts/post-lists';
 import { postVisibleTo, taggedAfter } from '../posts/post-rows';
 import { friendIds } from '../radar/radar-members';
 import { personVisibleTo } from '../visibility/policy';
 import type { Actor } from './actor';
 import { getPerson } from './find-person';
 
+const BEFORE_ANY_POST = new Date(-1);
+
 /** A grid is a history of where someone has been, so strangers see only its last day. */
-function inGridOf(context: Context, person: RelatedPerson): SQL | undefined {
+function gridStart(context: Context, person: RelatedPerson): Date {
   const seesAll = person.friendship === 'friends' || person.friendship === 'self';
-  const since = fromNow(context.clock, -FEED_WINDOW_MS);
-  return and(eq(posts.userId, person.id), seesAll ? undefined : taggedAfter(since));
+  return seesAll ? BEFORE_ANY_POST : fromNow(context.clock, -FEED_WINDOW_MS);
 }
+
+const postsByPerson = definePostList([{ where: eq(posts.userId, sql.placeholder('id')) }]);
 
 export async function getProfile(context: Context, viewer: Actor, id: string): Promise<Profile> {
   const person = await getPerson(context, viewer, id);
+  const isInGrid = and(eq(posts.userId, id), taggedAfter(gridStart(context, person)));
   const isFriend = sql`${users.id} = any(array${friendIds(id)})`;
   const [postCount, friendCount] = await Promise.all([
-    context.db.$count(posts, and(inGridOf(context, person), postVisibleTo(viewer.id))),
+    context.db.$count(posts, and(isInGrid, postVisibleTo(viewer.id))),
     context.db.$count(users, and(isFriend, personVisibleTo(viewer.id))),
   ]);
   return { ...person, postCount, friendCount };
@@ -37,6 +41,6 @@ export async function listPostsBy(
   id: string,
   cursor?: string,
 ): Promise<List<Post>> {
-  const where = inGridOf(context, await getPerson(context, viewer, id));
-  return pageOfPosts(context, viewer, { sources: [{ where }], cursor });
+  const since = gridStart(context, await getPerson(context, viewer, id));
+  return postsByPerson(context, { viewerId: viewer.id, id, since, cursor });
 }

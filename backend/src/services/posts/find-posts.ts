@@ -9,9 +9,9 @@ import { posts } from '../../db/schema/posts';
 import { users } from '../../db/schema/users';
 import { venues } from '../../db/schema/venues';
 import { notFound, type ApiError } from '../../errors';
-import { pastCursor, toPage } from '../cursor';
+import { toPage } from '../cursor';
 import type { Actor } from '../people/actor';
-import type { UserRef } from '../visibility/policy';
+import { viewerPlaceholder, type UserRef } from '../visibility/policy';
 import {
   atVenue,
   byAuthor,
@@ -45,14 +45,13 @@ export function selectPosts(
     .orderBy(desc(posts.createdAt), desc(posts.id));
 }
 
-const visiblePost = prepared((db) => {
-  const viewerId = sql.placeholder('viewerId');
-  return selectPosts(
+const visiblePost = prepared((db) =>
+  selectPosts(
     db,
-    viewerId,
-    and(eq(posts.id, sql.placeholder('id')), postVisibleTo(viewerId)),
-  );
-});
+    viewerPlaceholder,
+    and(eq(posts.id, sql.placeholder('id')), postVisibleTo(viewerPlaceholder)),
+  ),
+);
 
 export async function getPost(context: Context, viewer: Actor, id: string): Promise<Post> {
   const [row] = await visiblePost(context.db).execute({ id, viewerId: viewer.id });
@@ -60,40 +59,6 @@ export async function getPost(context: Context, viewer: Actor, id: string): Prom
   return toPost(row);
 }
 
-/** One index range that holds posts newest first, or one such range for each of `keys`. */
-export type PostSource = { where?: SQL } | { column: PostKeyColumn; keys: SQL };
-type PostKeyColumn = typeof posts.cell | typeof posts.userId | typeof posts.venueId;
-
-/** The ids of the newest posts that meet `where`. No range is read further than `limit` matches. */
-export function newestIds(sources: PostSource[], where: SQL | undefined, limit: number): SQL {
-  const newestOf = (range: SQL | undefined): SQL =>
-    sql`(select ${posts.id}, ${posts.createdAt} from ${posts} where ${and(range, where)}
-      order by ${posts.createdAt} desc, ${posts.id} desc limit ${limit})`;
-  const lists = sources.map((source) =>
-    'keys' in source
-      ? sql`(select newest.* from ${source.keys} as source(key)
-          cross join lateral ${newestOf(sql`${source.column} = source.key`)} as newest)`
-      : newestOf(source.where),
-  );
-  return sql`array(select id from (${sql.join(lists, sql` union `)}) as merged
-    order by created_at desc, id desc limit ${limit})`;
-}
-
 export function toPostPage(found: Post[]): List<Post> {
   return toPage(found, POSTS_PAGE_SIZE, (post) => [post.createdAt, post.id]);
-}
-
-export async function pageOfPosts(
-  context: Context,
-  viewer: Actor,
-  list: { sources: PostSource[]; where?: SQL; cursor?: string },
-): Promise<List<Post>> {
-  const where = and(
-    list.where,
-    pastCursor(list.cursor, [posts.createdAt, posts.id]),
-    postVisibleTo(viewer.id),
-  );
-  const ids = newestIds(list.sources, where, POSTS_PAGE_SIZE + 1);
-  const rows = await selectPosts(context.db, viewer.id, sql`${posts.id} = any(${ids})`);
-  return toPostPage(rows.map(toPost));
 }

@@ -6,7 +6,7 @@ import { users } from '../../db/schema/users';
 import { venues } from '../../db/schema/venues';
 import { personColumns } from '../people/person-columns';
 import { venueRefColumns } from '../venues/venue-columns';
-import { contentVisibleTo, type UserRef } from '../visibility/policy';
+import { contentVisibleTo, viewerPlaceholder, type UserRef } from '../visibility/policy';
 
 /** For a query that joins `users` on `byAuthor` and `venues` on `atVenue`. */
 export const postColumns = {
@@ -54,6 +54,12 @@ export function postVisibleTo(viewerId: UserRef): SQL {
   return sql`(${isPublished}
     and (select ${contentVisibleTo(viewerId, posts.id)} from ${users} where ${byAuthor}))`;
 }
+
+/** For a prepared statement that is run with a `viewerId` and a `since`. */
+export const isShownSince = and(
+  taggedAfter(sql.placeholder('since')),
+  postVisibleTo(viewerPlaceholder),
+);
 
 export function likedBy(viewerId: UserRef): SQL<boolean> {
   return sql<boolean>`coalesce((select true from ${likes}

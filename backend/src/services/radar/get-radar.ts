@@ -1,9 +1,10 @@
 import { LIVE_WINDOW_MS } from '@nightlife/contract/limits';
 import type { Person } from '@nightlife/contract/schemas/person';
 import type { Radar, RadarFriend, RadarVenue } from '@nightlife/contract/schemas/radar';
-import { and, desc, eq, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, lte, sql, type Column, type SQL } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { parties, rsvps } from '../../db/schema/parties';
 import { posts } from '../../db/schema/posts';
 import { friendships, radarVenues } from '../../db/schema/relationships';
@@ -13,41 +14,44 @@ import { groupBy } from '../group-by';
 import { partyListedFor } from '../parties/party-access';
 import type { Actor } from '../people/actor';
 import { personColumns } from '../people/person-columns';
-import { atVenue, postVisibleTo, taggedAfter } from '../posts/post-rows';
-import { latestTaggedFirst, readingsAt, summarise } from '../venues/readings';
+import { atVenue, isShownSince } from '../posts/post-rows';
+import { defineReadings, latestTaggedFirst, summarise } from '../venues/readings';
 import { venueRefColumns } from '../venues/venue-columns';
-import { personVisibleTo } from '../visibility/policy';
+import { personVisibleTo, viewerPlaceholder } from '../visibility/policy';
 import { friendIds, RADAR_CAPACITY, radarVenueIds } from './radar-members';
 
 type ByFriend<Key extends keyof RadarFriend> = Map<string, RadarFriend[Key]>;
+type Values = { viewerId: string; now: Date; since: Date };
 
-async function peopleIn(
-  context: Context,
-  viewer: Actor,
-  state: typeof friendships.$inferSelect.state,
-): Promise<Person[]> {
-  return context.db
+const isFriend = (userId: Column): SQL =>
+  sql`${userId} = any(array${friendIds(viewerPlaceholder)})`;
+
+const peopleByState = prepared((db) =>
+  db
     .select(personColumns)
     .from(friendships)
     .innerJoin(users, eq(users.id, friendships.otherId))
     .where(
       and(
-        eq(friendships.userId, viewer.id),
-        eq(friendships.state, state),
-        personVisibleTo(viewer.id),
+        eq(friendships.userId, viewerPlaceholder),
+        eq(friendships.state, sql.placeholder('state')),
+        personVisibleTo(viewerPlaceholder),
       ),
     )
     .orderBy(desc(friendships.createdAt), users.id)
-    .limit(RADAR_CAPACITY);
+    .limit(RADAR_CAPACITY),
+);
+
+function peopleIn(
+  context: Context,
+  values: Values,
+  state: typeof friendships.$inferSelect.state,
+): Promise<Person[]> {
+  return peopleByState(context.db).execute({ ...values, state });
 }
 
-async function whereFriendsAre(
-  context: Context,
-  viewer: Actor,
-  since: Date,
-): Promise<ByFriend<'outAt'>> {
-  const byFriend = sql`${posts.userId} = any(array${friendIds(viewer.id)})`;
-  const rows = await context.db
+const latestPosts = prepared((db) =>
+  db
     .selectDistinctOn([posts.userId], {
       id: posts.userId,
       venue: venueRefColumns,
@@ -55,14 +59,17 @@ async function whereFriendsAre(
     })
     .from(posts)
     .innerJoin(venues, atVenue)
-    .where(and(byFriend, taggedAfter(since), postVisibleTo(viewer.id)))
-    .orderBy(posts.userId, latestTaggedFirst);
+    .where(and(isFriend(posts.userId), isShownSince))
+    .orderBy(posts.userId, latestTaggedFirst),
+);
+
+async function whereFriendsAre(context: Context, values: Values): Promise<ByFriend<'outAt'>> {
+  const rows = await latestPosts(context.db).execute(values);
   return new Map(rows.map(({ id, venue, at }) => [id, { venue, taggedAt: at.toISOString() }]));
 }
 
-async function whereFriendsAreGoing(context: Context, viewer: Actor): Promise<ByFriend<'goingTo'>> {
-  const now = context.clock.now();
-  const rows = await context.db
+const nextParties = prepared((db) =>
+  db
     .selectDistinctOn([rsvps.userId], {
       id: rsvps.userId,
       partyId: parties.id,
@@ -74,13 +81,20 @@ async function whereFriendsAreGoing(context: Context, viewer: Actor): Promise<By
     .innerJoin(venues, eq(venues.id, parties.venueId))
     .where(
       and(
-        sql`${rsvps.userId} = any(array${friendIds(viewer.id)})`,
+        isFriend(rsvps.userId),
         eq(rsvps.status, 'going'),
-        partyListedFor(viewer.id, now),
-        lte(parties.todayFrom, now),
+        partyListedFor(viewerPlaceholder, sql.placeholder('now')),
+        lte(parties.todayFrom, sql.placeholder('now')),
       ),
     )
-    .orderBy(rsvps.userId, parties.startsAt, parties.id);
+    .orderBy(rsvps.userId, parties.startsAt, parties.id),
+);
+
+async function whereFriendsAreGoing(
+  context: Context,
+  values: Values,
+): Promise<ByFriend<'goingTo'>> {
+  const rows = await nextParties(context.db).execute(values);
   return new Map(rows.map(({ id, ...party }) => [id, party]));
 }
 
@@ -91,11 +105,11 @@ function latestFirst(a: string | null | undefined, b: string | null | undefined)
   return (b ? Date.parse(b) : 0) - (a ? Date.parse(a) : 0);
 }
 
-async function friendRows(context: Context, viewer: Actor, since: Date): Promise<RadarFriend[]> {
+async function friendRows(context: Context, values: Values): Promise<RadarFriend[]> {
   const [people, outAt, goingTo] = await Promise.all([
-    peopleIn(context, viewer, 'friends'),
-    whereFriendsAre(context, viewer, since),
-    whereFriendsAreGoing(context, viewer),
+    peopleIn(context, values, 'friends'),
+    whereFriendsAre(context, values),
+    whereFriendsAreGoing(context, values),
   ]);
   return people
     .map((person) => ({
@@ -111,20 +125,23 @@ async function friendRows(context: Context, viewer: Actor, since: Date): Promise
     );
 }
 
-async function venueRows(context: Context, viewer: Actor, since: Date): Promise<RadarVenue[]> {
+const watchedVenues = prepared((db) =>
+  db
+    .select({ venue: venueRefColumns, alertWhenPacked: radarVenues.alertWhenPacked })
+    .from(radarVenues)
+    .innerJoin(venues, eq(venues.id, radarVenues.venueId))
+    .where(eq(radarVenues.userId, viewerPlaceholder))
+    .orderBy(venues.searchName, venues.id),
+);
+
+const watchedReadings = defineReadings(
+  sql`${posts.venueId} = any(array${radarVenueIds(viewerPlaceholder)})`,
+);
+
+async function venueRows(context: Context, values: Values): Promise<RadarVenue[]> {
   const [watched, readings] = await Promise.all([
-    context.db
-      .select({ venue: venueRefColumns, alertWhenPacked: radarVenues.alertWhenPacked })
-      .from(radarVenues)
-      .innerJoin(venues, eq(venues.id, radarVenues.venueId))
-      .where(eq(radarVenues.userId, viewer.id))
-      .orderBy(venues.searchName, venues.id),
-    readingsAt(
-      context,
-      viewer,
-      sql`${posts.venueId} = any(array${radarVenueIds(viewer.id)})`,
-      since,
-    ),
+    watchedVenues(context.db).execute(values),
+    watchedReadings(context, values),
   ]);
   const byVenue = groupBy(readings, (reading) => reading.venueId);
   return watched
@@ -135,11 +152,12 @@ async function venueRows(context: Context, viewer: Actor, since: Date): Promise<
 /** Friends who are out and venues with a live reading come first. */
 export async function getRadar(context: Context, viewer: Actor): Promise<Radar> {
   const since = fromNow(context.clock, -LIVE_WINDOW_MS);
+  const values = { viewerId: viewer.id, now: context.clock.now(), since };
   const [friends, watched, incoming, requested] = await Promise.all([
-    friendRows(context, viewer, since),
-    venueRows(context, viewer, since),
-    peopleIn(context, viewer, 'incoming'),
-    peopleIn(context, viewer, 'requested'),
+    friendRows(context, values),
+    venueRows(context, values),
+    peopleIn(context, values, 'incoming'),
+    peopleIn(context, values, 'requested'),
   ]);
   return { friends, venues: watched, incoming, requested };
 }

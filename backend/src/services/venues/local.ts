@@ -1,12 +1,12 @@
 import { LOCAL_RADIUS_M } from '@nightlife/contract/limits';
 import type { Point } from '@nightlife/contract/rules/distance';
 import { inArray, sql, type Column, type SQL } from 'drizzle-orm';
-import { cellsWithin, distanceSql } from '../geo/grid';
+import { cellsWithin, distanceSql, type PointRef } from '../geo/grid';
 
 type Located = Record<'lat' | 'lng' | 'cell', Column>;
 
 /** CASE hides the test from the planner, whose guess at it would talk it out of the index. */
-export function isLocalSql(centre: Point, place: Located): SQL {
+export function isLocalSql(centre: PointRef, place: Located): SQL {
   return sql`case when ${distanceSql(centre, place)} <= ${LOCAL_RADIUS_M} then true else false end`;
 }
 

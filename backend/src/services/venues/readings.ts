@@ -3,10 +3,10 @@ import { MIN_POSTS_FOR_RATIO, OCCUPANCY_SLOT_MS } from '@nightlife/contract/limi
 import type { VenueDetail, VenueSummary } from '@nightlife/contract/schemas/venue';
 import { and, desc, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { posts } from '../../db/schema/posts';
 import { groupBy } from '../group-by';
-import type { Actor } from '../people/actor';
-import { postVisibleTo, taggedAfter } from '../posts/post-rows';
+import { isShownSince } from '../posts/post-rows';
 
 const { venueId, occupancy, vibe, genderRatioWomenPct, photoKey, taggedAt } = posts;
 const readingColumns = { venueId, occupancy, vibe, genderRatioWomenPct, photoKey, taggedAt };
@@ -16,18 +16,21 @@ export type Reading = Pick<typeof posts.$inferSelect, keyof typeof readingColumn
 
 export const latestTaggedFirst = sql`${desc(posts.taggedAt)}, ${desc(posts.createdAt)}, ${desc(posts.id)}`;
 
-/** Latest first, and only from posts that this viewer may see. */
-export function readingsAt(
+type ReadingsQuery = (
   context: Context,
-  viewer: Actor,
-  where: SQL,
-  since: Date,
-): Promise<Reading[]> {
-  return context.db
-    .select(readingColumns)
-    .from(posts)
-    .where(and(where, taggedAfter(since), postVisibleTo(viewer.id)))
-    .orderBy(latestTaggedFirst);
+  values: { viewerId: string; since: Date } & Record<string, unknown>,
+) => Promise<Reading[]>;
+
+/** Latest first, and only from posts that the viewer may see. */
+export function defineReadings(where: SQL): ReadingsQuery {
+  const statement = prepared((db) =>
+    db
+      .select(readingColumns)
+      .from(posts)
+      .where(and(where, isShownSince))
+      .orderBy(latestTaggedFirst),
+  );
+  return (context, values) => statement(context.db).execute(values);
 }
 
 function mean(values: number[]): number {

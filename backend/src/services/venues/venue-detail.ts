@@ -2,18 +2,21 @@ import { FEED_WINDOW_MS, HOUR_MS, LIVE_WINDOW_MS } from '@nightlife/contract/lim
 import type { List } from '@nightlife/contract/schemas/common';
 import type { Post } from '@nightlife/contract/schemas/post';
 import type { VenueDetail } from '@nightlife/contract/schemas/venue';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
 import type { Actor } from '../people/actor';
-import { pageOfPosts } from '../posts/find-posts';
-import { taggedAfter } from '../posts/post-rows';
+import { definePostList } from '../posts/post-lists';
 import { viewerStates } from '../visibility/viewer-state';
 import { requireVenue } from './find-venue';
-import { occupancyHistory, readingsAt, summarise, type Reading } from './readings';
+import { defineReadings, occupancyHistory, summarise, type Reading } from './readings';
 
 const NIGHT_MS = 12 * HOUR_MS;
+
+const isAtVenue = eq(posts.venueId, sql.placeholder('id'));
+const readingsAtVenue = defineReadings(isAtVenue);
+const postsAtVenue = definePostList([{ where: isAtVenue }]);
 
 export async function getVenueDetail(
   context: Context,
@@ -23,7 +26,11 @@ export async function getVenueDetail(
   const [venue, state, readings] = await Promise.all([
     requireVenue(context, id),
     viewerStates.get(context, viewer.id),
-    readingsAt(context, viewer, eq(posts.venueId, id), fromNow(context.clock, -FEED_WINDOW_MS)),
+    readingsAtVenue(context, {
+      viewerId: viewer.id,
+      id,
+      since: fromNow(context.clock, -FEED_WINDOW_MS),
+    }),
   ]);
   const within = (windowMs: number): Reading[] => {
     const since = fromNow(context.clock, -windowMs);
@@ -45,9 +52,6 @@ export async function listVenuePosts(
   cursor?: string,
 ): Promise<List<Post>> {
   await requireVenue(context, id);
-  return pageOfPosts(context, viewer, {
-    sources: [{ where: eq(posts.venueId, id) }],
-    where: taggedAfter(fromNow(context.clock, -FEED_WINDOW_MS)),
-    cursor,
-  });
+  const since = fromNow(context.clock, -FEED_WINDOW_MS);
+  return postsAtVenue(context, { viewerId: viewer.id, id, since, cursor });
 }

@@ -11,6 +11,9 @@ import { users } from '../../db/schema/users';
 /** A user's id, or a column or placeholder that holds one. */
 export type UserRef = string | SQLWrapper;
 
+/** Stands for the viewer in a prepared statement, which is then run with a `viewerId`. */
+export const viewerPlaceholder = sql.placeholder('viewerId');
+
 /** Everyone the viewer blocked, and everyone who blocked the viewer. */
 export function blockedIds(viewerId: UserRef): SQL {
   return sql`(select ${blocks.blockedId} from ${blocks} where ${blocks.blockerId} = ${viewerId}
