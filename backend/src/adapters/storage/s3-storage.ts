@@ -15,7 +15,11 @@ export function createS3Storage(bucketUrl: string, config: Config): Storage {
   });
 
   /** Null stands for a missing object. A missing bucket is an error like any other. */
-  async function call(method: string, path: string, body?: Uint8Array): Promise<Buffer | null> {
+  async function call(
+    method: string,
+    path: string,
+    body?: Uint8Array<ArrayBuffer>,
+  ): Promise<Buffer | null> {
     const signal = AbortSignal.timeout(TIMEOUT_MS);
     const response = await client.fetch(`${bucket}/${path}`, { method, body, signal });
     const reply = Buffer.from(await response.arrayBuffer());
@@ -27,7 +31,7 @@ export function createS3Storage(bucketUrl: string, config: Config): Storage {
 
   return {
     async put(name, bytes) {
-      await call('PUT', checkedName(name), bytes);
+      await call('PUT', checkedName(name), new Uint8Array(bytes));
     },
     get: (name) => call('GET', checkedName(name)),
     async remove(name) {

@@ -39,7 +39,7 @@ export async function createDatabase(
 }
 
 /** Starts on a new cluster, or on a copy of the folder of a stopped one. */
-export async function startPostgres(savedFolder?: string) {
+export async function startPostgres({ savedFolder = '', fsync = 'off' } = {}) {
   const folder = await mkdtemp(join(tmpdir(), 'nightlife-postgres-'));
   if (savedFolder) await cp(savedFolder, folder, { recursive: true });
   const user = unprivilegedUser();
@@ -71,7 +71,7 @@ export async function startPostgres(savedFolder?: string) {
     'unix_socket_directories=',
     'max_connections=300',
     // Only a power cut needs it, and no test pulls the plug.
-    'fsync=off',
+    `fsync=${fsync}`,
   ];
   const program = await new Program(
     [findPostgresProgram('postgres'), '-D', folder, ...settings.flatMap((line) => ['-c', line])],
