@@ -1,3 +1,8 @@
+import { fontScale } from './font-scale';
+
+/** Decoration gives way, to leave the room to words. */
+export const isTextLarge = fontScale > 1.4;
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 } as const;
 export const radius = { chip: 8, field: 14, button: 16, card: 20, sheet: 24, round: 999 } as const;
 

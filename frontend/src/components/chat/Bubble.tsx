@@ -6,6 +6,7 @@ import type { BubbleLayout, MessageDraft } from '../../services/chat/timeline';
 import { alpha, colors, tint } from '../../theme/colors';
 import { PHOTO_ASPECT, radius, space } from '../../theme/layout';
 import { RoleBadge } from '../party/RoleBadge';
+import { colorOfName } from '../ui/Avatar';
 import { Icon, type IconName } from '../ui/Icon';
 import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
@@ -62,7 +63,8 @@ export function Bubble({
           {sender !== undefined && (
             <Text
               variant="strong"
-              color={senderRole ? colors.gold : colors.purple}
+              color={senderRole ? colors.gold : colorOfName(nameOf(sender))}
+              numberOfLines={1}
               style={styles.name}
             >
               {nameOf(sender)}

@@ -21,6 +21,7 @@ export function FoundVenueRow({ venue }: { venue: VenueRef }): ReactElement {
   return (
     <Panel flush>
       <Row
+        brief
         icon="location-outline"
         title={name}
         subtitle={device ? `${city} · ${formatDistance(distanceM(device, venue))}` : city}
@@ -32,7 +33,7 @@ export function FoundVenueRow({ venue }: { venue: VenueRef }): ReactElement {
             accent={onRadar ? colors.green : colors.pink}
             icon={onRadar ? 'checkmark' : 'add'}
             title={t(onRadar ? 'radar.added' : 'radar.add')}
-            label={t(onRadar ? 'radar.removeNamed' : 'radar.addNamed', { name })}
+            label={t(onRadar ? 'radar.addedNamed' : 'radar.addNamed', { name })}
             loading={setVenue.isPending}
             onPress={() => setVenue.mutate({ venueId, onRadar: !onRadar })}
           />

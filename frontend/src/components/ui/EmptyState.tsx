@@ -1,10 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors } from '../../theme/colors';
-import { radius, space } from '../../theme/layout';
+import { isTextLarge, radius, space } from '../../theme/layout';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
+import { useBottomClearance } from './Screen';
 import { Text } from './Text';
+
+/** A window of this height has no room to spare above the icon. */
+const SHORT_WINDOW = 560;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -26,11 +30,19 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactElement {
+  const paddingTop = space.lg + Math.max(0, useWindowDimensions().height - SHORT_WINDOW) / 5;
+  const paddingBottom = useBottomClearance();
   return (
-    <View style={styles.state}>
-      <View style={styles.disc}>
-        <Icon name={icon} size={48} color={accent} />
-      </View>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.state, { paddingTop, paddingBottom }]}
+    >
+      {!isTextLarge && (
+        <View style={styles.disc}>
+          <Icon name={icon} size={48} color={accent} />
+        </View>
+      )}
       <Text role="heading" aria-level={headingLevel} variant="heading" center style={styles.text}>
         {title}
       </Text>
@@ -41,18 +53,15 @@ export function EmptyState({
       ) : null}
       {action && <Button {...action} style={styles.action} />}
       {children}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   state: {
-    flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: space.sm,
     paddingHorizontal: space.xl,
-    paddingVertical: space.xxl,
   },
   disc: {
     width: 100,
@@ -63,6 +72,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.panel,
   },
-  text: { alignSelf: 'stretch' },
+  text: { width: '100%', maxWidth: 320 },
   action: { marginTop: space.lg, paddingHorizontal: space.xxl, maxWidth: '100%' },
 });

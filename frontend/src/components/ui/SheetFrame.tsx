@@ -13,12 +13,13 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme/colors';
-import { COLUMN_WIDTH, radius, space } from '../../theme/layout';
+import { COLUMN_WIDTH, isTextLarge, radius, space } from '../../theme/layout';
 import { springs, useReducedMotion } from '../../theme/motion';
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useAnimatedValue } from './use-animation';
+import { useIsCovered } from './use-is-covered';
 import { useHomeBarInset } from './use-home-bar-inset';
 
 const RISE = 320;
@@ -60,11 +61,19 @@ function OpenSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const homeBar = useHomeBarInset();
-  const offset = useAnimatedValue(useReducedMotion() ? 0 : RISE);
+  const isCovered = useIsCovered();
+  const reduced = useReducedMotion();
+  const offset = useAnimatedValue(reduced ? 0 : RISE);
   const settle = useMemo(
     () => () =>
-      Animated.spring(offset, { toValue: 0, overshootClamping: true, ...springs.sheet }).start(),
-    [offset],
+      reduced
+        ? offset.setValue(0)
+        : Animated.spring(offset, {
+            toValue: 0,
+            overshootClamping: true,
+            ...springs.sheet,
+          }).start(),
+    [offset, reduced],
   );
   useEffect(settle, [settle]);
   useEffect(() => {
@@ -91,12 +100,6 @@ function OpenSheet({
       behavior="padding"
       style={[styles.backdrop, { paddingTop: insets.top + space.lg }]}
     >
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={onClose}
-        style={StyleSheet.absoluteFill}
-      />
       <Animated.View
         style={[
           styles.sheet,
@@ -119,6 +122,7 @@ function OpenSheet({
             icon="close"
             color={colors.textSoft}
             label={t('common.close')}
+            style={styles.close}
             onPress={onClose}
           />
         </View>
@@ -129,6 +133,8 @@ function OpenSheet({
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
+      {/* After the sheet, because a browser focuses whatever comes first. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
     </KeyboardAvoidingView>
   );
 
@@ -146,6 +152,7 @@ function OpenSheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
     >
       {body}
@@ -161,7 +168,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     backgroundColor: colors.backdrop,
   },
+  outside: { ...StyleSheet.absoluteFill, cursor: 'auto' },
   sheet: {
+    zIndex: 1,
     width: '100%',
     maxWidth: COLUMN_WIDTH,
     flexShrink: 1,
@@ -169,8 +178,9 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.panel,
   },
-  tall: { height: '85%' },
-  head: { flexDirection: 'row', alignItems: 'flex-end', paddingRight: space.sm },
+  tall: { height: isTextLarge ? '100%' : '85%' },
+  head: { flexDirection: 'row', alignItems: 'flex-start', paddingRight: space.sm },
+  close: { marginTop: space.xl },
   grip: { flex: 1, paddingLeft: space.xl, paddingTop: 28, paddingBottom: space.sm },
   handle: {
     position: 'absolute',

@@ -82,6 +82,7 @@ function OpenVenuePicker({
         {venues.map((venue) => (
           <Row
             key={venue.id}
+            brief
             title={venue.name}
             subtitle={formatAddress(venue)}
             trailing={from && <Chip label={formatDistance(distanceM(from, venue))} />}

@@ -25,6 +25,7 @@ export const radar = {
   addNamed: 'Add {{name}} to My Radar',
   add: 'Add',
   added: 'Added',
+  addedNamed: 'Added: remove {{name}} from My Radar',
   removed: 'Removed {{name}}',
   alert: 'Tell me when {{name}} is packed',
   alertOn: 'You will hear when {{name}} is packed, once a night at most.',
