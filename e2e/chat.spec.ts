@@ -27,10 +27,16 @@ test('an announcement alerts those going, and a tap opens that chat', async ({
   };
 
   await announce('Doors are open');
-  await page
-    .getByRole('alert')
-    .getByRole('button', { name: /Doors are open/ })
-    .click();
+  const banner = page.getByRole('alert').getByRole('button', { name: /Doors are open/ });
+  await banner.waitFor();
+  // The header's buttons stay in reach. Back has this one's place on other screens.
+  const { x, y } = (await button(page, 'Refresh').boundingBox())!;
+  const reached = await page.evaluate(
+    ([left, top]) => document.elementFromPoint(left!, top!)?.closest('button')?.ariaLabel,
+    [x + 22, y + 40],
+  );
+  expect(reached).toBe('Refresh');
+  await banner.click();
 
   await expect(page).toHaveURL(chatPath);
   await expect(button(page, /Pinned · Noor Doors are open/i)).toBeVisible();

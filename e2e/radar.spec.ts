@@ -43,7 +43,7 @@ test("the Radar filter shows only its venues' and friends' posts", async ({
   await page.getByLabel('Add friends and venues').fill('neon');
   await expect(button(page, 'Add Dock 9 to My Radar')).toBeHidden();
   await button(page, 'Add Neon Cellar to My Radar').click();
-  await expect(button(page, 'Remove Neon Cellar from My Radar')).toBeVisible();
+  await expect(button(page, 'Added: remove Neon Cellar from My Radar')).toBeVisible();
   await button(page, 'Show Radar posts').click();
 
   await expect(page.getByRole('checkbox', { name: 'My Radar' })).toBeChecked();

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApiError, errorMessage, hasStatus } from '../../services/api/api-error';
+import { errorMessage, hasStatus } from '../../services/api/api-error';
 import { EmptyState } from './EmptyState';
 import { SkeletonList } from './Skeleton';
 
@@ -19,9 +19,15 @@ export function QueryState<Data>({
   const { t } = useTranslation();
   const { data, error } = query;
   // The server says that this is missing or not the viewer's to see, so a cached copy goes too.
-  if (error instanceof ApiError && [403, 404].includes(error.status)) {
+  const isGone = hasStatus(error, 403) || hasStatus(error, 404);
+  // A link that was cut short is refused as malformed, and trying again cannot help.
+  if (isGone || (hasStatus(error, 422) && data === undefined)) {
     return (
-      <EmptyState icon="eye-off-outline" title={t('common.goneTitle')} message={error.message} />
+      <EmptyState
+        icon="eye-off-outline"
+        title={t('common.goneTitle')}
+        message={errorMessage(error)}
+      />
     );
   }
   if (data !== undefined) return <>{children(data)}</>;
