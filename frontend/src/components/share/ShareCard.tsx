@@ -128,6 +128,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingBottom: space.lg,
   },
-  wordmark: { fontWeight: '900', letterSpacing: 3, textTransform: 'uppercase' },
+  wordmark: { flexShrink: 0, fontWeight: '900', letterSpacing: 3, textTransform: 'uppercase' },
   author: { flexShrink: 1 },
 });

@@ -69,7 +69,7 @@ describe('what the feed shows', () => {
   });
 
   it('says why it did not load, and tries again', async () => {
-    server.on('GET /feed', () => Promise.reject(refusal(422, 'Not tonight.')));
+    server.on('GET /feed', () => Promise.reject(refusal(429, 'Not tonight.')));
     await renderScreen(FeedScreen);
     await screen.findByText('Not tonight.');
     server.on('GET /feed', listOf([postAt('Back Room')]));
