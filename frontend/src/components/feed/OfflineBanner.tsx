@@ -5,9 +5,10 @@ import { reconnectNow } from '../../services/connection/connection';
 import { useIsOffline } from '../../store/slices/connection';
 import { useOutbox } from '../../store/slices/outbox';
 import { colors, tint } from '../../theme/colors';
-import { GUTTER, space } from '../../theme/layout';
+import { GUTTER, isTextLarge, space } from '../../theme/layout';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
 const KINDS = ['post', 'message', 'like'] as const;
@@ -41,13 +42,23 @@ export function OfflineBanner(): ReactElement | null {
         </Text>
         <Waiting />
       </View>
-      <Button
-        compact
-        kind="plain"
-        accent={colors.orange}
-        title={t('connection.retry')}
-        onPress={reconnectNow}
-      />
+      {isTextLarge ? (
+        <IconButton
+          kind="plain"
+          icon="refresh"
+          color={colors.orange}
+          label={t('connection.retry')}
+          onPress={reconnectNow}
+        />
+      ) : (
+        <Button
+          compact
+          kind="plain"
+          accent={colors.orange}
+          title={t('connection.retry')}
+          onPress={reconnectNow}
+        />
+      )}
     </View>
   );
 }
@@ -58,6 +69,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
+    marginBottom: space.sm,
     paddingLeft: GUTTER,
     borderBottomWidth: 1,
   },

@@ -64,12 +64,16 @@ export function FriendRow({ friend, now }: { friend: RadarFriend; now: number })
           }
         >
           {outAt && (
-            <Text variant="meta" color={colors.green}>
+            <Text variant="meta" color={colors.green} numberOfLines={2}>
               {t('radar.outAt', { venue: outAt.venue.name, age: formatAge(outAt.taggedAt, now) })}
             </Text>
           )}
           {goingTo && (
-            <Text variant="meta" color={colors.purple}>
+            <Text
+              variant="meta"
+              color={outAt ? colors.textMuted : colors.purple}
+              numberOfLines={outAt ? 1 : 2}
+            >
               {t('radar.goingTo', { title: goingTo.title, venue: goingTo.venueName })}
             </Text>
           )}
