@@ -88,6 +88,29 @@ test('a library photo is turned upright and posted at a venue added on the spot'
   expect(await sharp(body).metadata()).toMatchObject({ width: 1200, height: 1600 });
 });
 
+test('what is transparent in a PNG is white in the post, as it is through the API', async ({
+  server,
+  openDevice,
+}) => {
+  const person = await server.signUp();
+  await addVenue(person, HERE, 'Basement');
+  const { page } = await openDevice({ person, at: HERE, path: '/camera' });
+  await pick(
+    page,
+    'clear.png',
+    await solidImage(40, 50).ensureAlpha(0).png().toBuffer(),
+    'image/png',
+  );
+  await tag(page);
+  await expect(button(page, 'Venue: Basement. Change')).toBeVisible();
+  await button(page, 'Post').click();
+
+  const feed = () => wholeFeed(person, { scope: 'global' });
+  await expect.poll(feed).toHaveLength(1);
+  const { body } = await person.get(`/media/${(await feed())[0]!.photoKey}`);
+  expect((await sharp(body).stats()).channels.map(({ min }) => min)).toEqual([255, 255, 255]);
+});
+
 test('opened offline, the camera still knows the venues around it', async ({
   server,
   openDevice,

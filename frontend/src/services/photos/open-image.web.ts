@@ -11,6 +11,9 @@ export async function openImage(uri: string): Promise<OpenImage> {
   const canvas = new OffscreenCanvas(size.width, size.height);
   const drawing = canvas.getContext('2d');
   if (!drawing) throw new Error('The browser gave no 2D canvas.');
+  // JPEG would turn what is transparent black, where the server makes it white.
+  drawing.fillStyle = 'white';
+  drawing.fillRect(0, 0, size.width, size.height);
   drawing.imageSmoothingQuality = 'high';
   drawing.drawImage(source, 0, 0, size.width, size.height);
 
