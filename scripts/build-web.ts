@@ -5,11 +5,12 @@ import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { filesAt } from './files';
+import { writeIconFont } from './icon-font';
 import { run } from './run';
 
 const OUTPUT = 'frontend/dist';
 const BUILT_FROM = 'frontend/.cache/built-from';
-const NOT_SOURCE = /^(\.|node_modules$|dist$|test$|ios$|android$)/;
+const NOT_SOURCE = /^(\.|node_modules$|dist$|generated$|test$|ios$|android$)/;
 const COMPRESSIBLE = /\.(js|html|css|json|svg|ttf|wasm)$/;
 /** The top level takes ten times as long for a few percent. */
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
@@ -38,6 +39,7 @@ export async function buildWebApp(): Promise<void> {
 
   console.log('Building the web app. The first time takes about a minute…');
   await rm(BUILT_FROM, { force: true });
+  await writeIconFont();
   run('npm run build --silent --workspace frontend');
   const texts = filesAt(OUTPUT).filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(texts.map(compress));

@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ui/ErrorBoundary';
 import { OverlayHost } from './components/ui/OverlayHost';
 import { Gate } from './navigation/Gate';
+import { PreloadScreens } from './navigation/lazy-screens';
 import { useSystemLinks } from './navigation/system-links';
 import { DataProvider } from './queries/DataProvider';
 import { colors } from './theme/colors';
@@ -22,6 +23,7 @@ export function App(): ReactElement {
               <Gate />
             </Suspense>
             <OverlayHost />
+            <PreloadScreens />
           </DataProvider>
         </ErrorBoundary>
       </View>

@@ -3,13 +3,12 @@ import { Notifications } from '../components/notifications/Notifications';
 import { QueryState } from '../components/ui/QueryState';
 import { useMe } from '../queries/me';
 import { useSession } from '../store/slices/session';
-import { Banned, SignIn, SignUp, usePreloadedScreens } from './lazy-screens';
+import { Banned, SignIn, SignUp } from './lazy-screens';
 import { Navigation } from './Navigation';
 
 /** Nothing of the app exists until someone is signed in with a finished profile. */
 export function Gate(): ReactElement | null {
   const { status, userId } = useSession();
-  usePreloadedScreens();
   switch (status) {
     case 'restoring':
       return null;

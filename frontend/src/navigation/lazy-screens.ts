@@ -1,3 +1,4 @@
+import { useIsFetching } from '@tanstack/react-query';
 import { lazy, useEffect, type ComponentType } from 'react';
 import { Platform } from 'react-native';
 import type * as laterScreens from './later-screens';
@@ -14,14 +15,19 @@ function later<Name extends keyof Screens>(name: Name): Screens[Name] {
   return screen as unknown as Screens[Name];
 }
 
-/** In a browser, fetches the other screens once the first has settled, so they open offline too. */
-export function usePreloadedScreens(): void {
+/**
+ * In a browser, fetches the other screens so that they open offline too. It waits for a pause in
+ * the requests, because on a slow network they would hold up the first post and its photo.
+ */
+export function PreloadScreens(): null {
+  const isBusy = useIsFetching() > 0;
   useEffect(() => {
-    if (Platform.OS !== 'web') return;
+    if (Platform.OS !== 'web' || isBusy) return;
     // If this fails, they are asked for again when one is opened.
     const timer = setTimeout(() => load().catch(() => undefined), PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [isBusy]);
+  return null;
 }
 
 export const SignIn = lazy(async () => ({
