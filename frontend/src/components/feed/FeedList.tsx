@@ -45,6 +45,8 @@ function rowsOf(queued: QueuedPost[], posts: Post[]): Row[] {
 const MOST_POSTS_AT_TOP = 120;
 /** Left alone, the list keeps every card that it ever mounted, each with its photo. */
 const SPARE_CARDS = 2;
+/** The next page is asked for this far from the end, about half a page, to outrun a flick. */
+const SCREENS_AHEAD = 8;
 
 const keyOf = (row: Row): string => row.id;
 const typeOf = (row: Row): string => row.type;
@@ -157,7 +159,7 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
         maxItemsInRecyclePool={SPARE_CARDS}
         onScroll={onScroll}
         onEndReached={loadMore}
-        onEndReachedThreshold={3}
+        onEndReachedThreshold={SCREENS_AHEAD}
         refreshControl={
           <RefreshControl
             refreshing={isRefreshing}

@@ -27,7 +27,7 @@ function HotTile({ venue, occupancy, peopleCount, photoKey }: HotVenue): ReactEl
       onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
       style={[styles.tile, { borderColor: alpha(heat[occupancy].rim, 0.4) }]}
     >
-      <Photo photoKey={photoKey} size="thumb" style={styles.photo} />
+      <Photo photoKey={photoKey} size="thumb" priority="low" style={styles.photo} />
       <View style={styles.lines}>
         <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {venue.name}

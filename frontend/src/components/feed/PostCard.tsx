@@ -38,7 +38,12 @@ export const PostCard = memo(function PostCard({ post, origin }: PostCardProps):
         contentStyle={styles.body}
         media={
           <DoubleTapLike post={post} tap={open}>
-            <Photo photoKey={post.photoKey} blurhash={post.blurhash} style={styles.photo} />
+            <Photo
+              photoKey={post.photoKey}
+              blurhash={post.blurhash}
+              loading="eager"
+              style={styles.photo}
+            />
           </DoubleTapLike>
         }
       >
