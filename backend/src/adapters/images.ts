@@ -12,7 +12,10 @@ export interface RenderedPhoto {
 const MAX_MEGAPIXELS = 64;
 
 /** The feed's card is 4:5, so pixels outside that crop would be sent and never seen. */
-const CARD = { width: 864, height: 1080, quality: 66 };
+const CARD = { width: 864, height: 1080 };
+/** Grain and confetti cost the most bytes and hide compression best, so they get more of it. */
+const CARD_QUALITIES = [66, 52, 40];
+const CARD_BYTES = 110_000;
 const THUMB = { side: 360, quality: 66 };
 const FULL_QUALITIES = [82, 65, 45, 25];
 /** Of libjpeg's tables, the one that keeps the most detail per byte. */
@@ -83,12 +86,17 @@ function crop(pixels: Pixels, width: number, height: number): Sharp {
   return open(pixels).resize(scaled(width), scaled(height));
 }
 
+/** At the first quality that fits in that many bytes, or else at the last. */
+async function toJpegWithin(image: Sharp, qualities: number[], bytes: number): Promise<Buffer> {
+  const [quality, ...lower] = qualities;
+  const jpeg = await toJpeg(image, quality!);
+  return jpeg.length <= bytes || lower.length === 0 ? jpeg : toJpegWithin(image, lower, bytes);
+}
+
 async function fullSize(pixels: Pixels): Promise<Buffer> {
-  for (const quality of FULL_QUALITIES) {
-    const jpeg = await toJpeg(open(pixels), quality);
-    if (jpeg.length <= PHOTO_MAX_BYTES) return jpeg;
-  }
-  throw tooLarge('That photo cannot be made small enough.');
+  const jpeg = await toJpegWithin(open(pixels), FULL_QUALITIES, PHOTO_MAX_BYTES);
+  if (jpeg.length > PHOTO_MAX_BYTES) throw tooLarge('That photo cannot be made small enough.');
+  return jpeg;
 }
 
 async function blurhashOf(pixels: Pixels): Promise<string> {
@@ -104,7 +112,7 @@ export async function renderPhoto(bytes: Buffer): Promise<RenderedPhoto> {
   const pixels = await decode(bytes);
   const [full, feed, thumb, blurhash] = await Promise.all([
     fullSize(pixels),
-    toJpeg(crop(pixels, CARD.width, CARD.height), CARD.quality),
+    toJpegWithin(crop(pixels, CARD.width, CARD.height), CARD_QUALITIES, CARD_BYTES),
     toJpeg(crop(pixels, THUMB.side, THUMB.side), THUMB.quality),
     blurhashOf(pixels),
   ]);
