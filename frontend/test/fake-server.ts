@@ -137,6 +137,7 @@ class FakeServer {
     this.on('PUT /me', ({ user, body }) => Object.assign(user!, body, { profileComplete: true }));
     this.on('PUT /devices', undefined);
     this.on('POST /media', () => ({ key: `upload-${this.calls('POST /media').length}` }));
+    this.on('DELETE /media/:key', undefined);
     this.on('GET /radar', { friends: [], venues: [], incoming: [], requested: [] });
     this.on('GET /cities', listOf([]));
     this.on('GET /feed', listOf([]));

@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyRequest } from 'fastify';
 import { invalid } from '../errors';
+import { withdrawUpload } from '../services/media/photos';
 import { readPhoto } from '../services/media/read-photo';
 import { uploadPhoto } from '../services/media/upload-photo';
 import { RawBody, route } from './route';
@@ -19,6 +20,9 @@ async function readUpload(request: FastifyRequest): Promise<Buffer> {
 export const mediaRoutes = [
   route('POST /media', ({ context, viewer, request }) =>
     uploadPhoto(context, viewer, () => readUpload(request)),
+  ),
+  route('DELETE /media/:key', ({ context, viewer, params }) =>
+    withdrawUpload(context, viewer.id, params.key),
   ),
   route('GET /media/:key', async ({ context, viewer, params, query, reply }) => {
     const { bytes, isPublic } = await readPhoto(context, viewer, params.key, query.size);

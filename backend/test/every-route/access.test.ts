@@ -42,6 +42,8 @@ const rules: Record<EndpointKey, Rule> = {
 
   'POST /media': accounts,
   'GET /media/:key': { ...anyone(404), owner: 'ok' },
+  // It removes only the caller's own upload, which for a stranger changes nothing.
+  'DELETE /media/:key': accounts,
   'POST /posts': ownerOnly(422),
   'GET /posts/:id': members,
   'DELETE /posts/:id': ownerOnly(403),

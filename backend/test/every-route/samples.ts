@@ -86,6 +86,7 @@ export const samples: Samples = {
     params: { key: await scene.upload() },
     query: { size: 'thumb' },
   }),
+  'DELETE /media/:key': async (scene) => ({ params: { key: await scene.upload() } }),
   'POST /posts': async (scene) => ({
     body: await postInput(await scene.owner(), await scene.venue(), {
       music: 'House',

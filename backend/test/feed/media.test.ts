@@ -61,6 +61,19 @@ describe('re-encoding', () => {
     expect((await served(bytes)).length).toBeLessThanOrEqual(2_000_000);
   });
 
+  test('a grainy photo is compressed harder for the feed', async () => {
+    const grainy = await sharp(await noise(300).png().toBuffer())
+      .resize(1200)
+      .jpeg()
+      .toBuffer();
+    const atFirstQuality = sharp(grainy)
+      .resize(864, 1080)
+      .jpeg({ quality: 66, quantisationTable: 3 });
+    expect((await served(grainy, 'feed')).length).toBeLessThan(
+      0.8 * (await atFirstQuality.toBuffer()).length,
+    );
+  });
+
   test('the feed size is a 4:5 crop and the thumbnail a square', async () => {
     const photo = await solidImage(1600, 1200).jpeg().toBuffer();
     expect(await sharp(await served(photo, 'feed')).metadata()).toMatchObject({
@@ -218,6 +231,20 @@ describe('who gets a photo', () => {
     expect(await statuses()).toEqual([404, 200]);
     await setAvatar(owner, null);
     expect(await statuses()).toEqual([404, 404]);
+  });
+
+  test('only its uploader can take an upload back, and only while nothing uses it', async () => {
+    const key = await upload(owner);
+    const { photoKey } = await post(owner, await addVenue(owner));
+    const statusAfterDeleting = async (person: Person, key: string) => {
+      await person.call('DELETE /media/:key', { params: { key } });
+      return (await owner.get(`/media/${key}`)).status;
+    };
+    expect(await statusAfterDeleting(stranger, key)).toBe(200);
+    expect(await statusAfterDeleting(owner, photoKey)).toBe(200);
+    expect(await statusAfterDeleting(owner, key)).toBe(404);
+    await server.advance(HOUR_MS);
+    expect(await filesOf(key)).toEqual([]);
   });
 
   test('unattached uploads are swept after two days', async () => {

@@ -17,6 +17,11 @@ export const feedEndpoints = {
     params: z.object({ key: mediaKey }),
     query: z.object({ size: z.enum(PHOTO_SIZES).default('full') }),
   },
+  'DELETE /media/:key': {
+    summary: 'Take back an own upload that nothing uses. Any other key is left as it is',
+    access: 'account',
+    params: z.object({ key: mediaKey }),
+  },
   'POST /posts': {
     summary: 'Post a tagged photo',
     access: 'member',

@@ -99,6 +99,14 @@ export async function releasePhotos(
   if (given.length > 0) await release(context, sql`${media.key} = any(${sql.param(given)})`);
 }
 
+export async function withdrawUpload(
+  context: Context,
+  ownerId: string,
+  key: string,
+): Promise<void> {
+  await release(context, and(eq(media.key, key), eq(media.ownerId, ownerId), isNull(media.usage)));
+}
+
 /** All but flyers, which stay with a party that passes to another host. */
 export async function releasePhotosOf(context: Context, userId: string): Promise<void> {
   await release(

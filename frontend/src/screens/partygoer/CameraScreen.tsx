@@ -13,6 +13,7 @@ import { VenuePicker } from '../../components/venue/VenuePicker';
 import { queuePost } from '../../queries/post-outbox';
 import type { ScreenProps } from '../../routes';
 import { haptic } from '../../services/haptics';
+import { useEarlyUpload } from '../../services/outbox/early-uploads';
 import { showError } from '../../store/slices/overlays';
 
 export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): ReactElement {
@@ -25,6 +26,8 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
   const [isPosting, setPosting] = useState(false);
   const sheet = useRef<ScrollView>(null);
   const markSaved = useDiscardGuard(shot !== null || tags !== NO_TAGS);
+  // A photo that is only looked at never leaves the phone.
+  useEarlyUpload(tags === NO_TAGS ? undefined : shot?.photo.uri);
 
   const close = (): void => navigation.goBack();
   if (!shot) return <Viewfinder venueName={venue?.name} onShot={setShot} onClose={close} />;

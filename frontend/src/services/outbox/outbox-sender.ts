@@ -5,6 +5,7 @@ import { ApiError, errorMessage } from '../api/api-error';
 import { uploadPhoto } from '../api/media';
 import { backoffDelay } from '../backoff';
 import type { Account } from '../session/account';
+import { takeEarlyUpload } from './early-uploads';
 import { findItem, outboxItems, putItem, removeItem } from './outbox-items';
 import { queuedPhotoUri } from './queued-photos';
 
@@ -93,13 +94,17 @@ export class OutboxSender {
   }
 
   private async upload(item: OutboxItem): Promise<string> {
+    const photoKey = (await takeEarlyUpload(item.id)) ?? (await this.uploadQueuedPhoto(item));
+    await this.amend(item, { photoKey });
+    return photoKey;
+  }
+
+  private async uploadQueuedPhoto(item: OutboxItem): Promise<string> {
     const uri = await queuedPhotoUri(item.id);
     if (!uri) {
       throw new ApiError({ status: 410, code: 'photo_lost', message: t('connection.photoLost') });
     }
-    const photoKey = await uploadPhoto(uri, this.account);
-    await this.amend(item, { photoKey });
-    return photoKey;
+    return uploadPhoto(uri, this.account);
   }
 
   private async setBack(

@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useOutbox, type OutboxItem } from '../../store/slices/outbox';
 import { serverNow } from '../api/server-clock';
 import { currentAccount, type Account } from '../session/account';
+import { handOverUpload } from './early-uploads';
 import { findItem, outboxItems, putItem, removeItem } from './outbox-items';
 import { OutboxSender, type OutboxHandler } from './outbox-sender';
 import { keepQueuedPhoto, queuedPhotoUri } from './queued-photos';
@@ -41,6 +42,7 @@ async function enqueue(kind: string, newItem: NewItem<unknown>): Promise<void> {
   beingStored.add(id);
   try {
     await putItem(account, item);
+    if (photoUri) handOverUpload(photoUri, id);
     if (account.closed.aborted) await removeItem(account, item);
   } catch (error) {
     await removeItem(account, item);
