@@ -20,7 +20,7 @@ const PEOPLE_BESIDE_VENUES = 4;
 /** One search for both things that a Radar holds. */
 export function RadarSearch({ text }: { text: string }): ReactElement {
   const { t } = useTranslation();
-  const peopleSearch = usePeopleSearch(text.replace(/^@(?=.)/, ''));
+  const peopleSearch = usePeopleSearch(text);
   const venueSearch = useVenueSearch(text);
   const paddingBottom = useBottomClearance();
 

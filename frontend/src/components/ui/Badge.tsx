@@ -2,23 +2,20 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, tint } from '../../theme/colors';
 import { radius, space } from '../../theme/layout';
-import { Icon, type IconName } from './Icon';
 import { Pulse } from './Pulse';
 import { Text } from './Text';
 
 interface BadgeProps {
   label: string;
   accent?: string;
-  icon?: IconName;
   /** Leads with a pulsing dot. */
   live?: boolean;
 }
 
-export function Badge({ label, accent = colors.pink, icon, live }: BadgeProps): ReactElement {
+export function Badge({ label, accent = colors.pink, live }: BadgeProps): ReactElement {
   return (
     <View style={[styles.badge, tint(accent)]}>
       {live && <Pulse periodMs={1800} style={[styles.dot, { backgroundColor: accent }]} />}
-      {icon && <Icon name={icon} size={11} color={accent} />}
       <Text variant="label" color={accent} maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </Text>

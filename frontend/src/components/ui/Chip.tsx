@@ -32,7 +32,6 @@ interface FilterChipProps extends ChipProps {
   /** `radio` for one of several, `checkbox` for an independent filter. */
   role?: 'radio' | 'checkbox';
   count?: number;
-  disabled?: boolean;
 }
 
 export function FilterChip({

@@ -22,7 +22,6 @@ interface HeatCardProps {
   strength?: number;
   /** Drawn edge to edge above the body, such as a photo. */
   media?: ReactNode;
-  style?: StyleProp<ViewStyle>;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -32,7 +31,6 @@ export function HeatCard({
   accent = colors.slate,
   strength = 1,
   media,
-  style,
   contentStyle,
   children,
 }: HeatCardProps): ReactElement {
@@ -40,7 +38,7 @@ export function HeatCard({
   const level = INTENSITY[occupancy ?? 'quiet'];
   const rim = [styles.rim, { borderColor: alpha(color, level.rim * strength) }];
   return (
-    <View style={[styles.card, glow(color, level.blur, level.glow * strength), style]}>
+    <View style={[styles.card, glow(color, level.blur, level.glow * strength)]}>
       <View style={styles.clip}>
         {media}
         <View>

@@ -13,26 +13,18 @@ const FADE_HEIGHT = 110;
 
 interface HeroProps {
   photoKey?: string | null;
-  blurhash?: string | null;
-  /** Lights the hero when there is no photo. */
-  accent?: string;
   /** Drawn at the bottom left, over the fade. */
   children: ReactNode;
 }
 
-export function Hero({
-  photoKey,
-  blurhash,
-  accent = colors.pink,
-  children,
-}: HeroProps): ReactElement {
+export function Hero({ photoKey, children }: HeroProps): ReactElement {
   return (
     <View style={[styles.hero, { minHeight: photoKey ? 380 : 260 }]}>
       {photoKey ? (
-        <Photo photoKey={photoKey} blurhash={blurhash} style={StyleSheet.absoluteFill} />
+        <Photo photoKey={photoKey} style={StyleSheet.absoluteFill} />
       ) : (
         <LinearGradient
-          colors={[alpha(accent, 0.35), colors.page]}
+          colors={[alpha(colors.pink, 0.35), colors.page]}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -12,7 +12,6 @@ import { Input } from './Input';
 interface SearchFieldProps {
   label: string;
   value: string;
-  autoFocus?: boolean;
   onChangeText: (text: string) => void;
 }
 

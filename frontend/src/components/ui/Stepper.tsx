@@ -8,12 +8,11 @@ import { Text } from './Text';
 interface StepperProps {
   label: string;
   value: number;
-  min?: number;
   max: number;
   onChange: (value: number) => void;
 }
 
-export function Stepper({ label, value, min = 1, max, onChange }: StepperProps): ReactElement {
+export function Stepper({ label, value, max, onChange }: StepperProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
@@ -23,7 +22,7 @@ export function Stepper({ label, value, min = 1, max, onChange }: StepperProps):
       <IconButton
         icon="remove"
         label={t('common.decrease', { label })}
-        disabled={value <= min}
+        disabled={value <= 1}
         onPress={() => onChange(value - 1)}
       />
       <Text variant="figure" center aria-live="polite" style={styles.value}>

@@ -2,26 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme/colors';
 import { radius } from '../../theme/layout';
-import type { IconName } from './Icon';
 import { Row } from './Row';
 
 interface SwitchRowProps {
   title: string;
   subtitle?: string;
-  icon?: IconName;
-  accent?: string;
   value: boolean;
-  disabled?: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** The whole row is the switch, so the target is as wide as the screen. */
-export function SwitchRow({
-  value,
-  onChange,
-  accent = colors.pink,
-  ...row
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactElement {
   return (
     <Row
       {...row}
@@ -30,7 +21,7 @@ export function SwitchRow({
       aria-checked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View style={[styles.track, value && { backgroundColor: accent, alignItems: 'flex-end' }]}>
+        <View style={[styles.track, value && styles.on]}>
           <View style={styles.thumb} />
         </View>
       }
@@ -40,5 +31,6 @@ export function SwitchRow({
 
 const styles = StyleSheet.create({
   track: { width: 48, padding: 3, borderRadius: radius.round, backgroundColor: colors.slate },
+  on: { backgroundColor: colors.pink, alignItems: 'flex-end' },
   thumb: { width: 22, height: 22, borderRadius: radius.round, backgroundColor: colors.text },
 });

@@ -7,12 +7,12 @@ export function useAnimatedValue(initial: number): Animated.Value {
   return useState(() => new Animated.Value(initial))[0];
 }
 
-/** Runs from 0 to 1 over and over. It rests at 0 with no duration, or when motion is reduced. */
-export function useLoop(durationMs: number | undefined): Animated.Value {
+/** Runs from 0 to 1 over and over. It rests at 0 when motion is reduced. */
+export function useLoop(durationMs: number): Animated.Value {
   const progress = useAnimatedValue(0);
   const reduced = useReducedMotion();
   useEffect(() => {
-    if (reduced || !durationMs) return;
+    if (reduced) return;
     const loop = Animated.loop(
       Animated.timing(progress, {
         toValue: 1,

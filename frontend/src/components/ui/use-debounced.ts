@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 
+const PAUSE_MS = 200;
+
 /** The value once it has stopped changing, for searching as someone types. */
-export function useDebounced<Value>(value: Value, delayMs = 200): Value {
+export function useDebounced<Value>(value: Value): Value {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), delayMs);
+    const timer = setTimeout(() => setSettled(value), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [value, delayMs]);
+  }, [value]);
   return settled;
 }
