@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { loadConfig } from '../../src/config';
+import { ban } from '../support/partying';
 import { newEmail, Person } from '../support/person';
 import { useServer } from '../support/server';
 import { TestIssuer } from '../support/services/oidc';
@@ -60,6 +61,20 @@ describe('social sign-in', () => {
     const owner = await server.signUp();
     issuer.account.email = owner.email.toUpperCase();
     expect((await signIn()).id).toBe(owner.id);
+  });
+
+  it('keeps the ban of a deleted account that had no email', async () => {
+    issuer.account.email_verified = false;
+    const troll = new Person(server, '', (await finish(await visitIssuer())).body);
+    const body = { displayName: 'Troll', birthDate: '1990-01-01', gender: 'man' } as const;
+    troll.id = (await troll.call('PUT /me', { body })).id;
+    await ban(await server.moderator(), troll);
+    await troll.call('DELETE /me');
+
+    expect(await finish(await visitIssuer())).toMatchObject({
+      status: 403,
+      body: { banned: true },
+    });
   });
 
   it('neither matches nor stores an unverified email', async () => {

@@ -9,7 +9,7 @@ import { samples, sendAs } from '../every-route/samples';
 import type { Response } from '../support/client';
 import { placesHolding } from '../support/contents';
 import { eventually } from '../support/live-client';
-import { openDirect, partyWithGuests, textsOf, trySay } from '../support/partying';
+import { openDirect, partyWithGuests, report, resolve, textsOf, trySay } from '../support/partying';
 import type { Person } from '../support/person';
 import { addVenue, befriend, post, sendFile, solidImage } from '../support/posting';
 import { createScene } from '../support/scene';
@@ -146,6 +146,15 @@ describe("someone else's write that races a deletion", () => {
   ])('%s is answered with %i', async (_name, status, prepare) => {
     const [person, leaver] = await Promise.all([server.signUp(), server.signUp()]);
     expect(await whileDeleting(leaver, await prepare(person, leaver))).toBe(status);
+  });
+
+  it("a moderator's restore leaves no record that points at the person", async () => {
+    const [moderator, leaver] = await Promise.all([server.moderator(), server.signUp()]);
+    await report(moderator, 'user', leaver);
+    await resolve(moderator, leaver, 'hide');
+    expect(await whileDeleting(leaver, () => moderator.delete(`/hidden-items/${leaver.id}`))).toBe(
+      409,
+    );
   });
 
   it('an announcement still reaches the other guests', async () => {

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { users } from '../../db/schema/users';
-import { keepEmailBanned } from '../auth/accounts';
+import { keepBan } from '../auth/kept-bans';
 import { accountChanged } from '../auth/viewer';
 import { leaveEveryChat } from '../chat/membership';
 import { eraseMessagesOf } from '../chat/message-status';
@@ -22,7 +22,7 @@ export function deleteAccount(context: Context, { id }: Actor): Promise<void> {
     const [user] = await tx.db.select().from(users).where(eq(users.id, id)).for('update');
     if (!user) return;
     accountChanged.send(tx, { userId: id });
-    if (user.bannedAt && user.email) await keepEmailBanned(tx, user.email);
+    if (user.bannedAt) await keepBan(tx, user);
 
     await giveUpPartiesOf(tx, id);
     await detachBuyer(tx, id);

@@ -1,22 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { bannedEmails } from '../../db/schema/moderation';
 import { users } from '../../db/schema/users';
-import { banned } from '../../errors';
 import { placeholderUsername } from '../account/usernames';
-import { keyedHash, newId } from '../ids';
+import { newId } from '../ids';
 import { lockKey, transact } from '../transact';
-
-const banHash = (context: Context, email: string): string => keyedHash(context, 'ban', email);
-
-/** Call it when a banned account is deleted, so that its address cannot sign up again. */
-export async function keepEmailBanned(context: Context, email: string): Promise<void> {
-  const emailHash = banHash(context, email);
-  await context.db
-    .insert(bannedEmails)
-    .values({ emailHash, bannedAt: context.clock.now() })
-    .onConflictDoNothing();
-}
+import { refuseKeptBan } from './kept-bans';
 
 /** Returns the id of a new account whose profile is still to be filled in. */
 export async function createAccount(context: Context, email: string | null): Promise<string> {
@@ -33,11 +21,7 @@ export function findOrCreateAccount(context: Context, email: string): Promise<st
     await lockKey(tx, `email:${email}`);
     const [user] = await tx.db.select({ id: users.id }).from(users).where(eq(users.email, email));
     if (user) return user.id;
-    const isBanned = await tx.db.$count(
-      bannedEmails,
-      eq(bannedEmails.emailHash, banHash(tx, email)),
-    );
-    if (isBanned) throw banned();
+    await refuseKeptBan(tx, email);
     return createAccount(tx, email);
   });
 }

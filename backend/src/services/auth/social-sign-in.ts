@@ -9,6 +9,7 @@ import { randomToken } from '../ids';
 import { consumeRate } from '../rate-limit';
 import { lockKey, transact } from '../transact';
 import { createAccount, findOrCreateAccount } from './accounts';
+import { refuseKeptBan } from './kept-bans';
 import { signInsPerNetwork } from './network-limit';
 import { startSession } from './sessions';
 import { openAttempt, sealAttempt, type SocialAttempt } from './social-attempt';
@@ -63,6 +64,7 @@ async function accountOf(tx: Context, issuer: string, identity: Identity): Promi
     .from(identities)
     .where(and(eq(identities.issuer, issuer), eq(identities.subject, subject)));
   if (known) return known.userId;
+  await refuseKeptBan(tx, { issuer, subject });
 
   const address = email.safeParse(verifiedEmail).data;
   const userId = await (address ? findOrCreateAccount(tx, address) : createAccount(tx, null));

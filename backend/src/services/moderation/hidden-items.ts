@@ -74,7 +74,8 @@ export function restoreItem(context: Context, moderator: Actor, itemId: string):
     const [item] = await tx.db
       .select(targetColumns)
       .from(moderatorActions)
-      .where(and(standingHideOf(itemId), canReturn));
+      .where(and(standingHideOf(itemId), canReturn))
+      .for('update');
     if (!item)
       throw conflict('This has been restored already, or is gone for good.', 'not_restorable');
     await hidingOf[item.targetKind].restore(tx, item.targetId);
