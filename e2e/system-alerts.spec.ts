@@ -75,3 +75,10 @@ test('without permission there is no system alert, and the chat still works', as
   await banner.click();
   await expect(page).toHaveURL(chatPath);
 });
+
+test('Settings fires a test notification', async ({ server, openDevice }) => {
+  const person = await server.signUp();
+  const { page } = await openDevice({ person, path: '/settings', permissions: ['notifications'] });
+  await page.getByRole('button', { name: 'Send a test notification' }).click();
+  await expect(page.getByRole('alert')).toContainText('Alerts work on this device.');
+});

@@ -76,7 +76,7 @@ function ReportCard({ item, now }: { item: ReportedItem; now: number }): ReactEl
       {item.reports.map(({ id, reason, createdAt }) => (
         <View key={id} style={styles.reason}>
           <Text variant="strong" color={colors.textSoft}>
-            {reason}
+            {reason || t('moderation.reports.reasonErased')}
           </Text>
           <Text variant="meta" color={colors.textMuted}>
             {formatAge(createdAt, now)}

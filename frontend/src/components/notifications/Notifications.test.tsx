@@ -1,6 +1,6 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { CHAT_ID } from '../../../test/chat-fixtures';
 import { notifications, tapNotification, tray } from '../../../test/fake-notifications';
 import { server } from '../../../test/fake-server';
@@ -10,6 +10,7 @@ import { signOut } from '../../services/session/session';
 import { useChatOnScreen } from '../../store/slices/chat';
 import { useSession } from '../../store/slices/session';
 import { Notifications } from './Notifications';
+import { tryNotification } from './try-notification';
 
 const announcement = {
   id: 'alert-1',
@@ -83,6 +84,19 @@ it('asks only when told to, takes no for an answer, and then stays quiet', async
   expect(notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
   expect(tray.shown).toEqual([]);
   expect(acknowledged()).toHaveLength(1);
+});
+
+it('fires a test notification, or leads to Settings when alerts are refused', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  tray.permission = 'refused';
+  await launch();
+  await act(tryNotification);
+  fireEvent.press(screen.getByRole('button', { name: 'Settings' }));
+  expect([openSettings.mock.calls.length, tray.shown]).toEqual([1, []]);
+
+  tray.permission = 'granted';
+  await act(tryNotification);
+  expect(tray.shown).toMatchObject([{ content: { title: 'Test notification' } }]);
 });
 
 it('registers the device, and has it forgotten with its alerts at sign-out', async () => {

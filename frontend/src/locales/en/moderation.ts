@@ -9,6 +9,7 @@ export const moderation = {
     count_other: '{{count}} reports',
     hidden: 'Hidden for review',
     photo: 'The reported photo',
+    reasonErased: 'The reason was erased with a deleted account.',
     dismiss: 'Dismiss',
     dismissed: 'Reports dismissed',
     hide: 'Hide',

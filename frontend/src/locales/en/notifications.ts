@@ -1,4 +1,11 @@
 export const notifications = {
   dismiss: 'Dismiss notification',
+  test: {
+    send: 'Send a test notification',
+    title: 'Test notification',
+    body: 'Alerts work on this device.',
+  },
+  denied: 'Notifications are off for this app. Chats still work.',
+  openSettings: 'Settings',
   channels: { chats: 'Messages and announcements', updates: 'Parties and venues' },
 } as const;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { askToDeleteAccount, askToSignOut } from '../../components/account/leaving';
 import { useLegalLinks } from '../../components/account/LegalLinks';
+import { tryNotification } from '../../components/notifications/try-notification';
 import { Header } from '../../components/ui/Header';
 import { Icon } from '../../components/ui/Icon';
 import { Panel } from '../../components/ui/Panel';
@@ -65,6 +66,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           SWITCHES.map((name) => (
             <NotificationSwitch key={name} name={name} saved={me.notifications[name]} />
           ))}
+        <Row
+          icon="notifications-outline"
+          title={t('notifications.test.send')}
+          trailing={null}
+          onPress={() => tryNotification().catch(showError)}
+        />
       </Group>
       <Group title={t('settings.privacy')}>
         <Row

@@ -29,8 +29,12 @@ export async function askToNotify(): Promise<void> {
   await Notifications.requestPermissionsAsync();
 }
 
+export async function canAlert(): Promise<boolean> {
+  return (await Notifications.getPermissionsAsync()).granted;
+}
+
 export async function showAlert({ id, title, body, ...target }: AppNotification): Promise<void> {
-  if (!(await Notifications.getPermissionsAsync()).granted) return;
+  if (!(await canAlert())) return;
   await createChannels();
   // iOS stores the data as a property list, which has no null.
   const data = Object.fromEntries(Object.entries(target).filter(([, value]) => value !== null));

@@ -14,6 +14,11 @@ export async function askToNotify(): Promise<void> {
   if (permission() === 'default') await Notification.requestPermission();
 }
 
+/** The page's own banner needs no permission. */
+export async function canAlert(): Promise<boolean> {
+  return true;
+}
+
 /** The page's own banner, and the system's too while the page is out of sight. */
 export async function showAlert(notification: AppNotification): Promise<void> {
   useBanner.setState({ notification });

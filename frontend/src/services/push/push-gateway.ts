@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { request } from '../api/request';
 import { emitLive } from '../connection/connection';
 import { onLiveEvent } from '../connection/live-events';
+import { createListeners } from '../listeners';
 import type { Account } from '../session/account';
 
 /** How notifications reach this device. It pairs with the server's push sender. */
@@ -13,9 +14,12 @@ export interface PushGateway {
   registerDevice(token: string): Promise<void>;
   /** Returns the function that stops listening. */
   onNotification(handler: (notification: AppNotification) => Promise<void>): () => void;
+  /** Gives the handlers a notification that leads nowhere, to show that alerts work. */
+  fireTest(content: Pick<AppNotification, 'title' | 'body'>): Promise<void>;
 }
 
 const TOKEN_KEY = 'device-token';
+const tests = createListeners<[AppNotification]>();
 
 /** Needs no vendor: notifications come over the app's own socket, so only while the app runs. */
 export const pushGateway: PushGateway = {
@@ -33,7 +37,8 @@ export const pushGateway: PushGateway = {
   onNotification(handler) {
     // The server repeats a notification until it hears back, and that answer can get lost.
     const handled = new Set<string>();
-    return onLiveEvent('notification', async (notification) => {
+    const stopTests = tests.add(handler);
+    const stopEvents = onLiveEvent('notification', async (notification) => {
       const { id } = notification;
       if (!handled.has(id)) {
         handled.add(id);
@@ -41,5 +46,18 @@ export const pushGateway: PushGateway = {
       }
       await emitLive('notification.received', { id });
     });
+    return () => {
+      stopTests();
+      stopEvents();
+    };
   },
+
+  fireTest: (content) =>
+    tests.notify({
+      ...content,
+      id: randomUUID(),
+      conversationId: null,
+      partyId: null,
+      venueId: null,
+    }),
 };
