@@ -3,6 +3,7 @@ import {
   useMutation,
   useQuery,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -41,14 +42,23 @@ function engineOf(id: string): ChatEngine {
   return engine;
 }
 
-/** A chat's messages, live. The stored copy shows at once, offline too. */
-export function useChatHistory(conversationId: string): UseQueryResult<ChatHistory> {
-  useEffect(() => engineOf(conversationId).open(), [conversationId]);
-  return useQuery({
+function historyOptions(conversationId: string): UseQueryOptions<ChatHistory> {
+  return {
     queryKey: historyKey(conversationId),
     queryFn: () => engineOf(conversationId).sync(),
     meta: { shorten: (history) => keepNewest(history as ChatHistory, STORED_MESSAGES) },
-  });
+  };
+}
+
+/** For a chat that is about to open, whose messages would otherwise wait for its details. */
+export function prefetchHistory(conversationId: string): void {
+  void queryClient.prefetchQuery(historyOptions(conversationId));
+}
+
+/** A chat's messages, live. The stored copy shows at once, offline too. */
+export function useChatHistory(conversationId: string): UseQueryResult<ChatHistory> {
+  useEffect(() => engineOf(conversationId).open(), [conversationId]);
+  return useQuery(historyOptions(conversationId));
 }
 
 export function useLoadOlder(conversationId: string): UseMutationResult<unknown, Error, void> {

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { prefetchHistory } from '../../queries/chat-history';
 import { useQueuedMessages } from '../../queries/message-outbox';
 import type { QueuedMessage } from '../../services/chat/timeline';
 import { useDrafts } from '../../store/slices/chat';
@@ -53,7 +54,10 @@ export const ConversationRow = memo(function ConversationRow({
 
   return (
     <Touchable
-      onPress={() => navigation.navigate('Chat', { conversationId: chat.id })}
+      onPress={() => {
+        prefetchHistory(chat.id);
+        navigation.navigate('Chat', { conversationId: chat.id });
+      }}
       style={styles.row}
     >
       <ChatPicture chat={chat} size={52} />

@@ -6,6 +6,7 @@ import { serveChat } from '../../../test/fake-chat';
 import { lostReply, refusal, server } from '../../../test/fake-server';
 import { ada, personOf } from '../../../test/fixtures';
 import { emit, goOffline, goOnline, killApp, renderScreen, settle } from '../../../test/render';
+import * as bubbles from '../../components/chat/Bubble';
 import { queryClient } from '../../queries/query-client';
 import { pickPhoto } from '../../services/photos';
 import { ChatScreen } from './ChatScreen';
@@ -44,6 +45,22 @@ it('shows history with badges, the pin and the unread marker, and marks it read'
   expect(screen.getByText('Deleted user')).toBeOnTheScreen();
   await waitFor(() => expect(chat.lastReadSeq).toBe(3));
   expect(screen.getByText('New messages')).toBeOnTheScreen();
+});
+
+it('renders only the row of a new message', async () => {
+  const bubble = jest.spyOn(bubbles, 'Bubble');
+  const { log, chat } = serveChat();
+  for (const body of ['One', 'Two', 'Three']) log.add({ body });
+  await openChat();
+  await screen.findByText('Three');
+  await waitFor(() => expect(chat.lastReadSeq).toBe(3));
+  await settle();
+
+  bubble.mockClear();
+  await emit('message.new', log.add({ body: 'Four' }));
+  await screen.findByText('Four');
+  expect(bubble.mock.calls.map(([{ content }]) => content.body)).toEqual(['Four']);
+  bubble.mockRestore();
 });
 
 it('sends a message written offline once the connection is back', async () => {

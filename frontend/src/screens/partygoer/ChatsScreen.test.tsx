@@ -41,6 +41,8 @@ it('counts messages from others once each, with no request, and opens the chat',
   expect(server.calls('GET /conversations')).toHaveLength(fetches);
   fireEvent.press(screen.getByRole('button', { name: /Noor: Doors open/ }));
   expect(currentRoute()).toEqual({ name: 'Chat', params: { conversationId: CHAT_ID } });
+  // The messages are asked for before the chat's screen has loaded anything.
+  await waitFor(() => expect(server.calls('GET /conversations/:id/messages')).toHaveLength(1));
 });
 
 it('follows a read on another device', async () => {
