@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { openDirect, pushesTo, rsvp, say, textsOf } from '../backend/test/support/partying';
 import { befriend, post, solidImage } from '../backend/test/support/posting';
+import { expectStored } from './support/feed';
 import { bubble, button, fridayNight, write } from './support/night-out';
 import { expect, test } from './support/test';
 
@@ -151,14 +152,55 @@ test('a chat opens at its first unread message, and reading clears every device'
   openDevice,
 }) => {
   const { host, guest, party, chatPath } = await fridayNight(server);
-  for (let line = 1; line <= 30; line++) await say(host, party, `Line ${line}`);
+  for (let line = 1; line <= 130; line++) await say(host, party, `Line ${line}`);
   const tablet = (await openDevice({ person: guest, path: '/chats' })).page;
-  await expect(button(tablet, /Noor: Line 30 30 unread$/)).toBeVisible();
+  await expect(button(tablet, /Noor: Line 130 .* unread$/)).toBeVisible();
 
   const { page } = await openDevice({ person: guest, path: chatPath });
 
   await expect(page.getByText('New messages')).toBeInViewport();
-  await expect(button(tablet, /Noor: Line 30$/)).toBeVisible();
+  await expect(button(tablet, /Noor: Line 130$/)).toBeVisible();
+  await expect(bubble(page, 'Line 1')).toBeInViewport();
+});
+
+test('a stored chat that fell far behind opens at its first unread message too', async ({
+  server,
+  openDevice,
+}) => {
+  const { host, guest, party, chatPath } = await fridayNight(server);
+  await say(guest, party, 'See you there');
+  const phone = await openDevice({ person: guest, path: chatPath });
+  await expect(bubble(phone.page, 'See you there')).toBeVisible();
+  await button(phone.page, 'Back').click();
+  await say(host, party, 'Line 1');
+  await expectStored(phone.page, 'Line 1');
+  await phone.page.close();
+  for (let line = 2; line <= 80; line++) await say(host, party, `Line ${line}`);
+
+  const page = await phone.relaunch(chatPath);
+
+  await expect(bubble(page, 'Line 5')).toBeInViewport();
+  await expect(page.getByText('New messages')).toBeInViewport();
+});
+
+test('a tap on a quote leads to the original, however far back it was loaded', async ({
+  server,
+  openDevice,
+}) => {
+  const { host, guest, party, chatPath } = await fridayNight(server);
+  await rsvp(guest, party, 'not_going');
+  const lines = [];
+  for (let line = 1; line <= 130; line++) lines.push(await say(host, party, `Line ${line}`));
+  await say(host, party, 'As I said', { replyToId: lines[19]!.id });
+  await rsvp(guest, party);
+  const { page } = await openDevice({ person: guest, path: chatPath });
+
+  await bubble(page, 'As I said').getByText('Line 20').click();
+
+  await expect(bubble(page, 'Line 21')).toBeInViewport({ ratio: 1 });
+  await expect(bubble(page, 'Line 20').first()).toBeInViewport({ ratio: 1 });
+  await button(page, 'Jump to latest').click();
+  await expect(bubble(page, 'As I said')).toBeInViewport();
 });
 
 test('a stranger writes from a post, and photos and replies follow once answered', async ({

@@ -6,7 +6,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { request } from '../services/api/request';
 import { ChatEngine, STORED_MESSAGES } from '../services/chat/chat-engine';
 import { keepNewest, type ChatHistory } from '../services/chat/history';
@@ -51,18 +51,30 @@ function historyOptions(conversationId: string): UseQueryOptions<ChatHistory> {
 }
 
 /** For a chat that is about to open, whose messages would otherwise wait for its details. */
-export function prefetchHistory(conversationId: string): void {
+export function prefetchHistory(conversationId: string, lastReadSeq: number): void {
+  engineOf(conversationId).resumeAt(lastReadSeq);
   void queryClient.prefetchQuery(historyOptions(conversationId));
 }
 
 /** A chat's messages, live. The stored copy shows at once, offline too. */
-export function useChatHistory(conversationId: string): UseQueryResult<ChatHistory> {
-  useEffect(() => engineOf(conversationId).open(), [conversationId]);
+export function useChatHistory(
+  conversationId: string,
+  lastReadSeq = Infinity,
+): UseQueryResult<ChatHistory> {
+  const [leftOffAt] = useState(lastReadSeq);
+  useEffect(() => {
+    engineOf(conversationId).resumeAt(leftOffAt);
+    return engineOf(conversationId).open();
+  }, [conversationId, leftOffAt]);
   return useQuery(historyOptions(conversationId));
 }
 
 export function useLoadOlder(conversationId: string): UseMutationResult<unknown, Error, void> {
   return useMutation({ mutationFn: () => engineOf(conversationId).loadOlder() });
+}
+
+export function loadBackTo(conversationId: string, messageId: string): Promise<boolean> {
+  return engineOf(conversationId).loadBackTo(messageId);
 }
 
 export function refreshHistory(conversationId: string): Promise<void> {

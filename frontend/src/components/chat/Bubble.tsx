@@ -1,7 +1,7 @@
 import type { Message } from '@nightlife/contract/schemas/chat';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import type { BubbleLayout, MessageDraft } from '../../services/chat/timeline';
 import { alpha, colors, tint } from '../../theme/colors';
 import { PHOTO_ASPECT, radius, space } from '../../theme/layout';
@@ -24,6 +24,8 @@ interface BubbleProps {
   status?: { icon: IconName; label?: string; color?: string };
   onPress: () => void;
   onLongPress: () => void;
+  onPressReply?: () => void;
+  onPressPost?: () => void;
 }
 
 export function Bubble({
@@ -33,6 +35,8 @@ export function Bubble({
   photo,
   footnote,
   status,
+  onPressReply,
+  onPressPost,
   ...press
 }: BubbleProps): ReactElement {
   const { t } = useTranslation();
@@ -77,13 +81,17 @@ export function Bubble({
         (row.replyRemoved ? (
           <Quote title={t('chat.removed')} />
         ) : (
-          <Quote title={nameOf(replyTo.sender)} text={gistOf(replyTo)} />
+          <Shortcut {...press} onPress={onPressReply ?? press.onPress}>
+            <Quote title={nameOf(replyTo.sender)} text={gistOf(replyTo)} />
+          </Shortcut>
         ))}
       {quotedPost && (
-        <Quote
-          photoKey={quotedPost.photoKey}
-          title={t('chat.quotedPost', { venue: quotedPost.venueName })}
-        />
+        <Shortcut {...press} onPress={onPressPost ?? press.onPress}>
+          <Quote
+            photoKey={quotedPost.photoKey}
+            title={t('chat.quotedPost', { venue: quotedPost.venueName })}
+          />
+        </Shortcut>
       )}
       {photo && <Photo {...photo} restricted label={t('chat.photo')} style={styles.photo} />}
       <View style={styles.ending}>
@@ -102,6 +110,13 @@ export function Bubble({
       </View>
     </Touchable>
   );
+}
+
+/** For fingers alone, as controls cannot nest. The message's menu offers the same. */
+function Shortcut(
+  props: Pick<BubbleProps, 'onPress' | 'onLongPress'> & { children: ReactNode },
+): ReactElement {
+  return <Pressable accessible={false} tabIndex={-1} {...props} />;
 }
 
 function Line({ children }: { children: ReactNode }): ReactElement {

@@ -22,6 +22,7 @@ import { MessageSheet } from './MessageSheet';
 import { PinnedAnnouncement } from './PinnedAnnouncement';
 import { Timeline } from './Timeline';
 import { useMessageOptions } from './use-message-options';
+import { useOriginal } from './use-original';
 import { useReading } from './use-reading';
 
 interface ChatRoomProps {
@@ -33,7 +34,7 @@ interface ChatRoomProps {
 export function ChatRoom({ chat, isCurrent }: ChatRoomProps): ReactElement {
   const { t } = useTranslation();
   const viewerId = useSession((session) => session.userId);
-  const query = useChatHistory(chat.id);
+  const query = useChatHistory(chat.id, chat.lastReadSeq);
   const history = query.data ?? EMPTY_HISTORY;
   const queued = useQueuedMessages(chat.id);
   const unread = useReading(chat, isCurrent);
@@ -50,7 +51,12 @@ export function ChatRoom({ chat, isCurrent }: ChatRoomProps): ReactElement {
     message && !(message.id in history.removedAt) ? message : null;
   const shownInFull = unlessRemoved(viewed);
 
-  const openOptions = useMessageOptions(chat, { onReply: setReplyTo, onReport: setReported });
+  const { sought, showOriginal } = useOriginal();
+  const openOptions = useMessageOptions(chat, {
+    onReply: setReplyTo,
+    onReport: setReported,
+    onShowOriginal: showOriginal,
+  });
   const onOptions = useCallback(
     (message: Message) => {
       setViewed(null);
@@ -84,10 +90,13 @@ export function ChatRoom({ chat, isCurrent }: ChatRoomProps): ReactElement {
         <Timeline
           conversationId={chat.id}
           rows={rows}
+          isCurrent={isCurrent && !query.isFetching}
+          sought={sought}
           hasOlder={!query.data || history.floorSeq > 0}
           showsSenders={chat.kind === 'party'}
           onOptions={onOptions}
           onViewPhoto={setViewed}
+          onShowOriginal={showOriginal}
         />
       ) : (
         <QueryState query={query}>

@@ -55,7 +55,7 @@ export const ConversationRow = memo(function ConversationRow({
   return (
     <Touchable
       onPress={() => {
-        prefetchHistory(chat.id);
+        prefetchHistory(chat.id, chat.lastReadSeq);
         navigation.navigate('Chat', { conversationId: chat.id });
       }}
       style={styles.row}

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BubbleLayout } from '../../services/chat/timeline';
-import { colors } from '../../theme/colors';
+import { alpha, colors } from '../../theme/colors';
 import { space, TOUCH_TARGET } from '../../theme/layout';
 import { Avatar } from '../ui/Avatar';
 import { Touchable } from '../ui/Touchable';
@@ -14,12 +14,14 @@ import { formatClock } from './chat-text';
 export interface MessageHandlers {
   onOptions: (message: Message) => void;
   onViewPhoto: (message: Message) => void;
+  onShowOriginal: (reply: Message) => void;
 }
 
 interface SentMessageProps extends BubbleLayout, MessageHandlers {
   message: Message;
   /** A party's chat says who is speaking; a direct one has no need to. */
   showsSenders: boolean;
+  isSought: boolean;
 }
 
 /** A plain press opens the options too, which is how a keyboard or a screen reader reaches them. */
@@ -28,16 +30,25 @@ export const SentMessage = memo(function SentMessage({
   showsSenders,
   onOptions,
   onViewPhoto,
+  onShowOriginal,
+  isSought,
   ...row
 }: SentMessageProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sender, photoKey } = message;
+  const { sender, photoKey, quotedPost } = message;
   const hasGutter = showsSenders && !row.mine;
   const isNamed = hasGutter && row.startsGroup;
 
   return (
-    <View style={[styles.row, row.mine && styles.mine, row.startsGroup && styles.first]}>
+    <View
+      style={[
+        styles.row,
+        row.mine && styles.mine,
+        row.startsGroup && styles.first,
+        isSought && styles.sought,
+      ]}
+    >
       {isNamed && sender ? (
         <Touchable
           label={t('chat.profileOf', { name: sender.displayName })}
@@ -60,6 +71,10 @@ export const SentMessage = memo(function SentMessage({
         status={row.mine ? { icon: 'checkmark', label: t('chat.status.sent') } : undefined}
         onPress={() => (photoKey ? onViewPhoto : onOptions)(message)}
         onLongPress={() => onOptions(message)}
+        onPressReply={() => onShowOriginal(message)}
+        onPressPost={() =>
+          quotedPost && navigation.navigate('PostDetail', { postId: quotedPost.id })
+        }
       />
     </View>
   );
@@ -74,5 +89,6 @@ const styles = StyleSheet.create({
   },
   mine: { justifyContent: 'flex-end' },
   first: { paddingTop: space.md },
+  sought: { backgroundColor: alpha(colors.pink, 0.16) },
   gutter: { width: TOUCH_TARGET },
 });

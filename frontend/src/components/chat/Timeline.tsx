@@ -24,6 +24,10 @@ const KEEP_PLACE = {
 interface TimelineProps extends MessageHandlers {
   conversationId: string;
   rows: TimelineRow[];
+  /** The rows have been fetched since the chat opened. */
+  isCurrent: boolean;
+  /** A message to scroll to and light up. */
+  sought: { id: string } | null;
   hasOlder: boolean;
   showsSenders: boolean;
 }
@@ -31,16 +35,20 @@ interface TimelineProps extends MessageHandlers {
 export function Timeline({
   conversationId,
   rows,
+  isCurrent,
+  sought,
   hasOlder,
   showsSenders,
   onOptions,
   onViewPhoto,
+  onShowOriginal,
 }: TimelineProps): ReactElement {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<TimelineRow>>(null);
-  const { startIndex, missed, jumpToLatest, onScroll, onLoad, onLayout } = useTimelineScroll(
+  const { start, missed, jumpToLatest, onScroll, onLoad, onLayout } = useTimelineScroll(
     list,
     rows,
+    { isCurrent, sought },
   );
   const older = useLoadOlder(conversationId);
 
@@ -57,18 +65,24 @@ export function Timeline({
           return <UnsentMessage item={row.item} row={row} />;
         case 'sent': {
           const { key, kind, ...sent } = row;
-          return <SentMessage {...sent} {...{ showsSenders, onOptions, onViewPhoto }} />;
+          return (
+            <SentMessage
+              {...sent}
+              {...{ showsSenders, onOptions, onViewPhoto, onShowOriginal }}
+              isSought={sent.message.id === sought?.id}
+            />
+          );
         }
       }
     },
-    [showsSenders, onOptions, onViewPhoto],
+    [showsSenders, sought, onOptions, onViewPhoto, onShowOriginal],
   );
 
   return (
     <View style={styles.fill} onLayout={onLayout}>
       <FlashList
-        key={startIndex}
-        initialScrollIndex={startIndex}
+        key={start.key}
+        initialScrollIndex={start.index}
         ref={list}
         testID="timeline"
         data={rows}

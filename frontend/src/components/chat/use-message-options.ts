@@ -13,12 +13,13 @@ import { useSilence } from './use-silence';
 interface Handlers {
   onReply: (message: Message) => void;
   onReport: (message: Message) => void;
+  onShowOriginal: (reply: Message) => void;
 }
 
 /** Gives the function that opens a message's menu, with what this viewer may do to it. */
 export function useMessageOptions(
   { id, myRole, readOnly }: ConversationDetail,
-  { onReply, onReport }: Handlers,
+  { onReply, onReport, onShowOriginal }: Handlers,
 ): (message: Message) => void {
   const navigation = useNavigation();
   const viewerId = useSession((session) => session.userId);
@@ -52,6 +53,13 @@ export function useMessageOptions(
         });
       }
       copyActions(message.body).forEach(offer);
+      if (message.replyTo) {
+        offer({
+          label: t('chat.actions.showOriginal'),
+          icon: 'arrow-up-outline',
+          onPress: () => onShowOriginal(message),
+        });
+      }
       if (quotedPost) {
         offer({
           label: t('chat.actions.viewPost'),
@@ -84,6 +92,16 @@ export function useMessageOptions(
       haptic('medium');
       showMenu({ title: isMine ? t('chat.actions.title') : nameOf(sender), actions });
     },
-    [deleteMessage, myRole, navigation, onReply, onReport, readOnly, silence, viewerId],
+    [
+      deleteMessage,
+      myRole,
+      navigation,
+      onReply,
+      onReport,
+      onShowOriginal,
+      readOnly,
+      silence,
+      viewerId,
+    ],
   );
 }

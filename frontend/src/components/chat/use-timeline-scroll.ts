@@ -11,8 +11,8 @@ interface TimelineScroll {
   onLoad: () => void;
   /** For the view around the list: keeps the end in sight as a keyboard or the composer grows. */
   onLayout: (event: LayoutChangeEvent) => void;
-  /** Left out, the list starts at its end. A list that has started ignores it, so use it as a key. */
-  startIndex: number | undefined;
+  /** With no index the list starts at its end. One that has started needs a new key to move. */
+  start: { index?: number; key?: string };
   /** How many messages came since the reader scrolled up; null while they are at the end. */
   missed: number | null;
   jumpToLatest: () => void;
@@ -22,11 +22,14 @@ interface TimelineScroll {
 export function useTimelineScroll(
   list: RefObject<FlashListRef<TimelineRow> | null>,
   rows: TimelineRow[],
+  { isCurrent, sought }: { isCurrent: boolean; sought: { id: string } | null },
 ): TimelineScroll {
   const animated = !useReducedMotion();
   const [isLaidOut, setLaidOut] = useState(false);
   const [leftAtSeq, setLeftAtSeq] = useState<number | null>(null);
-  const [start, setStart] = useState<{ index?: number } | null>(null);
+  const [start, setStart] = useState<TimelineScroll['start']>({});
+  const [isStartFinal, setStartFinal] = useState(false);
+  const shownSought = useRef(sought);
   const frame = useRef({ height: 0, isAtEnd: false });
 
   const received = rows.flatMap((row) => (row.kind === 'sent' && !row.mine ? row.message.seq : []));
@@ -35,16 +38,28 @@ export function useTimelineScroll(
   const justQueued = last?.kind === 'queued' ? last.key : null;
   const isAway = leftAtSeq !== null;
 
-  // The marker can come after the stored messages do. Once the reader has scrolled, it is too late.
-  if (!start && isAway) setStart({});
-  else if (!start && markerIndex >= 0) setStart({ index: Math.max(markerIndex - 1, 0) });
+  // The stored messages come first, and may lack the marker or what follows it. Once the reader
+  // has scrolled, it is too late to start again.
+  if (!isStartFinal) {
+    if (!isAway && markerIndex >= 0 && start.key !== last?.key) {
+      setStart({ index: Math.max(markerIndex - 1, 0), key: last?.key });
+    } else if (isAway || isCurrent) setStartFinal(true);
+  }
+
+  useEffect(() => {
+    if (!sought || sought === shownSought.current) return;
+    const index = rows.findIndex((row) => row.kind === 'sent' && row.message.id === sought.id);
+    if (index < 0) return;
+    shownSought.current = sought;
+    void list.current?.scrollToIndex({ index, viewPosition: 0.3, animated: false });
+  }, [list, rows, sought]);
 
   useEffect(() => {
     if (justQueued) void list.current?.scrollToEnd({ animated: false });
   }, [list, justQueued]);
 
   return {
-    startIndex: start?.index,
+    start,
     onLoad: () => setLaidOut(true),
     onLayout({ nativeEvent: { layout } }) {
       const { height, isAtEnd } = frame.current;

@@ -1,7 +1,7 @@
 import type { Message, MessagePage } from '@nightlife/contract/schemas/chat';
 import * as fc from 'fast-check';
 import { ChatLog } from '../../../test/chat-fixtures';
-import { ChatEngine, STORED_MESSAGES } from './chat-engine';
+import { ChatEngine, MAX_REACH, STORED_MESSAGES } from './chat-engine';
 import { pinnedMessage, type ChatHistory } from './history';
 
 /** A device whose replies can be held back or lost after the server has read them. */
@@ -46,6 +46,30 @@ function logOf(count: number, pageSize = 3) {
 async function settle() {
   for (let turn = 0; turn < 20; turn += 1) await Promise.resolve();
 }
+
+it('opens as far back as the last read message, unless that is out of reach', async () => {
+  const near = device(logOf(12));
+  await near.engine.sync();
+  near.engine.resumeAt(5);
+  await near.engine.sync();
+  expect(near.seqs()).toEqual([4, 5, 6, 7, 8, 9, 10, 11, 12]);
+
+  const far = device(logOf(MAX_REACH + 10));
+  far.engine.resumeAt(5);
+  await far.engine.sync();
+  expect(far.network.requests).toBe(1);
+});
+
+it('pages back to a quoted message, and gives up on one that is out of reach', async () => {
+  const log = logOf(MAX_REACH + 400, 100);
+  const phone = device(log);
+  await phone.engine.sync();
+
+  expect(await phone.engine.loadBackTo(log.all.at(-150)!.id)).toBe(true);
+  expect(phone.seqs()).toHaveLength(200);
+  expect(await phone.engine.loadBackTo(log.all[0]!.id)).toBe(false);
+  expect(phone.seqs()).toHaveLength(200 + MAX_REACH);
+});
 
 it('opens on the newest page and pages back to the start', async () => {
   const phone = device(logOf(7));

@@ -15,6 +15,8 @@ import {
 export const STORED_MESSAGES = 60;
 /** After a longer absence, starting from the newest messages is quicker than replaying changes. */
 const MAX_CATCH_UP_PAGES = 4;
+/** How many messages are loaded to get to the first unread one, or to a quoted one. */
+export const MAX_REACH = 500;
 
 export interface ChatSource {
   /** The newest messages, or the newest of those before a place. */
@@ -37,6 +39,8 @@ export class ChatEngine {
   private heardSeq = 0;
   private needsReread = true;
   private viewers = 0;
+  /** Where the reader left off, until the chat has been loaded back to there. */
+  private lastReadSeq = Infinity;
   private timesForgotten = 0;
 
   constructor(
@@ -61,6 +65,12 @@ export class ChatEngine {
       this.needsReread = true;
       this.applyLive(0, (history) => history);
     };
+  }
+
+  /** Makes the next sync reach back to the last message that was read. */
+  resumeAt(lastReadSeq: number): void {
+    this.lastReadSeq = lastReadSeq;
+    if (lastReadSeq < this.history.floorSeq) this.needsReread = true;
   }
 
   receive(message: Message): void {
@@ -112,6 +122,18 @@ export class ChatEngine {
     });
   }
 
+  /** Pages back to a message, and tells whether it was within reach. */
+  async loadBackTo(messageId: string): Promise<boolean> {
+    const limit = this.history.messages.length + MAX_REACH;
+    for (;;) {
+      const { messages, floorSeq } = this.history;
+      const index = messages.findIndex(({ id }) => id === messageId);
+      // The oldest loaded message is not drawn while there are more before it.
+      if (index > 0 || floorSeq === 0 || messages.length >= limit) return index >= 0;
+      await this.loadOlder();
+    }
+  }
+
   private async replayChanges(): Promise<void> {
     for (let pages = 0; pages < MAX_CATCH_UP_PAGES; pages += 1) {
       const page = await this.unlessForgotten(this.source.fetchChanges(this.history.headSeq));
@@ -121,18 +143,21 @@ export class ChatEngine {
     await this.reread(0);
   }
 
-  /** Reads at least as far back as the reader has scrolled, unless that is now very far. */
+  /** Reads back to where the reader has scrolled, or left off, unless that is now very far. */
   private async reread(loadedCount: number): Promise<void> {
     const oldestSeq = this.history.messages[0]?.seq ?? Infinity;
     let newest = await this.unlessForgotten(this.source.fetchMessages());
-    for (;;) {
+    const readSeq = newest.headSeq - this.lastReadSeq <= MAX_REACH ? this.lastReadSeq : Infinity;
+    while (newest.nextCursor) {
       const reached = newest.items.at(-1)?.seq ?? 0;
-      if (!newest.nextCursor || reached <= oldestSeq || newest.items.length > loadedCount) break;
+      const hasLoaded = reached <= oldestSeq || newest.items.length > loadedCount;
+      if (hasLoaded && reached <= readSeq) break;
       const older = await this.unlessForgotten(this.source.fetchMessages(reached));
       newest = { ...older, headSeq: newest.headSeq, items: [...newest.items, ...older.items] };
     }
     this.storage.write(restartFrom(this.history, newest));
     this.needsReread = false;
+    this.lastReadSeq = Infinity;
   }
 
   private applyLive(changeSeq: number, change: (history: ChatHistory) => ChatHistory): void {
