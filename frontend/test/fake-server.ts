@@ -120,6 +120,7 @@ class FakeServer {
       publicUrl: 'https://nightlife.test',
       issuers: [],
       paymentsEnabled: true,
+      defaultCurrency: 'EUR',
       termsUrl: null,
       privacyUrl: null,
       contactEmail: null,

@@ -12,6 +12,7 @@ export function aTicketType(changes: Partial<TicketType> = {}): TicketType {
     quantity: 50,
     sold: 0,
     available: 50,
+    maxPerPerson: null,
     onSale: true,
     ...changes,
   };

@@ -1,8 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import { approveHost, listHostsAwaitingApproval } from '../services/offers/host-approvals';
-import { checkIn } from '../services/orders/check-in';
+import { checkIn, undoCheckIn } from '../services/orders/check-in';
 import { placeOrder } from '../services/orders/place-order';
 import { getOrder, listOrders } from '../services/orders/read-orders';
+import { refundOrder } from '../services/orders/refund-order';
 import { listReservations } from '../services/orders/reservations';
 import { receiveWebhook } from '../services/orders/settle-payment';
 import { sendPage } from './html-page';
@@ -17,6 +18,12 @@ export const orderRoutes = [
   ),
   route('POST /parties/:id/check-ins', ({ context, viewer, params, body }) =>
     checkIn(context, viewer, params.id, body),
+  ),
+  route('DELETE /parties/:id/check-ins/:orderId', ({ context, viewer, params, query }) =>
+    undoCheckIn(context, viewer, params, query.keep),
+  ),
+  route('POST /parties/:id/refunds', ({ context, viewer, params, body }) =>
+    refundOrder(context, viewer, params.id, body.orderId),
   ),
   route(
     'POST /payments/webhook',

@@ -98,6 +98,8 @@ const rules: Record<EndpointKey, Rule> = {
   'GET /orders/:id': ownerOnly(404),
   'GET /parties/:id/reservations': ownerOnly(403),
   'POST /parties/:id/check-ins': ownerOnly(403),
+  'DELETE /parties/:id/check-ins/:orderId': ownerOnly(403),
+  'POST /parties/:id/refunds': ownerOnly(403),
   'POST /payments/webhook': anyone(403),
 
   'POST /reports': members,

@@ -15,6 +15,7 @@ const pkce = 'v'.repeat(43);
 
 type Thing = 'post' | 'venue' | 'party' | 'owner' | 'order' | 'message' | 'invitation' | 'report';
 const idOf = async (scene: Scene, thing: Thing) => ({ id: (await scene[thing]()).id });
+const paidOrderId = (scene: Scene) => scene.qrCode().then(async () => (await scene.order()).id);
 const chatOf = async (scene: Scene) => ({ id: (await scene.party()).conversationId });
 
 const bare = () => ({});
@@ -186,6 +187,14 @@ export const samples: Samples = {
   'POST /parties/:id/check-ins': async (scene) => ({
     params: await idOf(scene, 'party'),
     body: { qrCode: await scene.qrCode(), orderId: undefined, count: 1 },
+  }),
+  'DELETE /parties/:id/check-ins/:orderId': async (scene) => ({
+    params: { ...(await idOf(scene, 'party')), orderId: await paidOrderId(scene) },
+    query: { keep: 0 },
+  }),
+  'POST /parties/:id/refunds': async (scene) => ({
+    params: await idOf(scene, 'party'),
+    body: { orderId: await paidOrderId(scene) },
   }),
   'POST /payments/webhook': () => ({ body: { result: 'paid' } as never }),
 

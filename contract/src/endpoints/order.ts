@@ -1,4 +1,5 @@
-import { idParams, listOf, pageQuery, searchQuery } from '../schemas/common';
+import { z } from 'zod';
+import { id, idParams, listOf, numberInput, pageQuery, searchQuery } from '../schemas/common';
 import { checkInInput, order, orderInput, reservation, reservationPage } from '../schemas/order';
 import type { EndpointTable } from './endpoint';
 
@@ -33,6 +34,20 @@ export const orderEndpoints = {
     access: 'member',
     params: idParams,
     body: checkInInput,
+    response: reservation,
+  },
+  'DELETE /parties/:id/check-ins/:orderId': {
+    summary: "Undo an order's admissions, all but `keep` of them, as a host",
+    access: 'member',
+    params: idParams.extend({ orderId: id }),
+    query: z.object({ keep: numberInput.pipe(z.int32().nonnegative()).default(0) }),
+    response: reservation,
+  },
+  'POST /parties/:id/refunds': {
+    summary: "Cancel and refund one order, as the party's creator",
+    access: 'member',
+    params: idParams,
+    body: z.object({ orderId: id }),
     response: reservation,
   },
   'POST /payments/webhook': {

@@ -70,6 +70,7 @@ export const serverInfo = z.object({
   publicUrl: z.string(),
   issuers: z.array(z.object({ id: z.string(), name: z.string() })),
   paymentsEnabled: z.boolean(),
+  defaultCurrency: z.string(),
   termsUrl: z.string().nullable(),
   privacyUrl: z.string().nullable(),
   contactEmail: z.string().nullable(),

@@ -26,6 +26,12 @@ export const ticketTypeInput = z.object({
     .int('Enter a quantity.')
     .min(0, 'A quantity cannot be negative.')
     .max(MAX_QUANTITY, `A quantity can be at most ${MAX_QUANTITY}.`),
+  /** Over all of one person's orders. Null is no limit; left out, it stays as it is. */
+  maxPerPerson: z
+    .int('Enter a whole number.')
+    .min(1, 'A limit is at least 1.')
+    .max(MAX_QUANTITY, `A limit can be at most ${MAX_QUANTITY}.`)
+    .nullish(),
 });
 export type TicketTypeInput = z.infer<typeof ticketTypeInput>;
 
@@ -46,6 +52,7 @@ export const ticketType = z.object({
   quantity: count,
   sold: count,
   available: count,
+  maxPerPerson: count.nullable(),
   /** False while a paid offer waits for its host's approval, and once sales have stopped. */
   onSale: z.boolean(),
 });

@@ -28,6 +28,8 @@ export const offers = pgTable(
     priceMinor: integer().notNull(),
     quantity: integer().notNull(),
     sold: integer().notNull().default(0),
+    /** Over all of one person's orders. Null is no limit. */
+    maxPerPerson: integer(),
     /** Null for tickets, like capacity. */
     minSpendMinor: integer(),
     capacity: integer(),
@@ -102,7 +104,7 @@ export const refunds = pgTable('refunds', {
     .unique()
     .references(() => payments.id),
   reason: text({
-    enum: ['party_cancelled', 'not_available', 'wrong_amount', 'paid_twice'],
+    enum: ['party_cancelled', 'not_available', 'wrong_amount', 'paid_twice', 'by_host'],
   }).notNull(),
   createdAt: instant().notNull(),
   confirmedAt: instant(),

@@ -35,6 +35,7 @@ function toTicketType(context: Context, { offer, sales }: OfferRow): TicketType 
     quantity: offer.quantity,
     sold: offer.sold,
     available: availableOf(offer),
+    maxPerPerson: offer.maxPerPerson,
     onSale: isSelling(context, sales) && !awaitsApproval(context, sales, offer),
   };
 }

@@ -50,6 +50,10 @@ async function replaceOffers(
       wanted.map((offer, position) => ({
         ...offer,
         id: offer.id ?? newId(),
+        maxPerPerson:
+          offer.maxPerPerson === undefined
+            ? stored.find(({ id }) => id === offer.id)?.maxPerPerson
+            : offer.maxPerPerson,
         partyId,
         kind,
         position,
@@ -62,6 +66,7 @@ async function replaceOffers(
         name: sql`excluded.name`,
         priceMinor: sql`excluded.price_minor`,
         quantity: sql`excluded.quantity`,
+        maxPerPerson: sql`excluded.max_per_person`,
         minSpendMinor: sql`excluded.min_spend_minor`,
         capacity: sql`excluded.capacity`,
       },

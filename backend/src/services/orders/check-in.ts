@@ -1,5 +1,5 @@
 import type { CheckInInput, Reservation } from '@nightlife/contract/schemas/order';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { orders } from '../../db/schema/orders';
 import { conflict, notFound, type ApiError } from '../../errors';
@@ -7,7 +7,7 @@ import { transact } from '../transact';
 import type { Viewer } from '../auth/viewer';
 import { requireHost } from '../parties/hosts';
 import { tellBuyers, tellHosts } from './order-events';
-import { findReservations } from './reservations';
+import { findReservations, listedOrder, requireReservation } from './reservations';
 
 function refusalOf({ status, admits, admitted, buyer, itemName }: Reservation): ApiError {
   const guest = buyer ? `${buyer.displayName}, ${itemName}` : itemName;
@@ -47,6 +47,28 @@ export async function checkIn(
     if (!admitted) throw refusalOf(reservation);
 
     await tellBuyers(tx, [admitted.id]);
+    await tellHosts(tx, partyId);
+    return reservation;
+  });
+}
+
+/** Takes back mistaken admissions. It names how many stay inside, so a repeat changes nothing. */
+export async function undoCheckIn(
+  context: Context,
+  viewer: Viewer,
+  { id: partyId, orderId }: { id: string; orderId: string },
+  keep: number,
+): Promise<Reservation> {
+  await requireHost(context, viewer, partyId);
+  const listed = listedOrder(partyId, orderId);
+
+  return transact(context, async (tx) => {
+    await tx.db
+      .update(orders)
+      .set({ admitted: keep })
+      .where(and(listed, gt(orders.admitted, keep)));
+    const reservation = await requireReservation(tx, listed);
+    await tellBuyers(tx, [orderId]);
     await tellHosts(tx, partyId);
     return reservation;
   });

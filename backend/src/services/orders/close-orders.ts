@@ -1,10 +1,13 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { offers, orders, payments } from '../../db/schema/orders';
 import { lockSales } from '../offers/sales';
 import { announceOrders, tellBuyers, tellHosts } from './order-events';
 import { dropHolds } from './order-status';
-import { startRefunds } from './refunds';
+import type { OrderRow } from './order-view';
+import { startRefunds, type RefundReason } from './refunds';
+
+const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
 /** Those who hold a ticket or a table, whether or not they said Going. */
 export async function buyerIdsOf(context: Context, partyId: string): Promise<string[]> {
@@ -15,27 +18,34 @@ export async function buyerIdsOf(context: Context, partyId: string): Promise<str
   return buyers.flatMap(({ userId }) => userId ?? []);
 }
 
-/** Voids every order of a cancelled party and refunds what was paid, in the caller's transaction. */
-export async function refundPartyOrders(context: Context, partyId: string): Promise<void> {
-  await lockSales(context, partyId);
-  const ofParty = eq(orders.partyId, partyId);
+/** Ends the matching orders and refunds what was paid. The caller holds the lock and frees the stock. */
+export async function voidOrders(
+  context: Context,
+  which: SQL,
+  reason: RefundReason,
+): Promise<OrderRow[]> {
   const taken = await context.db
     .select({ id: payments.id })
     .from(payments)
     .innerJoin(orders, eq(orders.id, payments.orderId))
-    .where(and(ofParty, eq(orders.status, 'paid')));
+    .where(and(which, eq(orders.status, 'paid')));
   const voided = await context.db
     .update(orders)
     .set({
       status: sql`case when ${orders.status} = 'paid' and ${orders.totalMinor} > 0
         then 'refund_pending' else 'cancelled' end`,
     })
-    .where(and(ofParty, inArray(orders.status, ['pending', 'paid'])))
-    .returning({ id: orders.id });
-  await context.db.update(offers).set({ sold: 0 }).where(eq(offers.partyId, partyId));
+    .where(and(which, inArray(orders.status, ['pending', 'paid'])))
+    .returning();
+  await startRefunds(context, idsOf(taken), reason);
+  return voided;
+}
 
-  const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
-  await startRefunds(context, idsOf(taken), 'party_cancelled');
+/** Voids every order of a cancelled party and refunds what was paid, in the caller's transaction. */
+export async function refundPartyOrders(context: Context, partyId: string): Promise<void> {
+  await lockSales(context, partyId);
+  const voided = await voidOrders(context, eq(orders.partyId, partyId), 'party_cancelled');
+  await context.db.update(offers).set({ sold: 0 }).where(eq(offers.partyId, partyId));
   await tellBuyers(context, idsOf(voided));
   await tellHosts(context, partyId);
 }

@@ -1,6 +1,6 @@
 import { ORDER_HOLD_MS } from '@nightlife/contract/limits';
 import type { Order, OrderInput } from '@nightlife/contract/schemas/order';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sum } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { offers, orders } from '../../db/schema/orders';
@@ -37,6 +37,23 @@ function checkOnSale(context: Context, sales: Sales, offer: StockedOffer, quanti
   if (available < quantity) throw conflict(`Only ${available} left`, 'not_enough_left');
 }
 
+async function checkLimit(
+  context: Context,
+  viewer: Viewer,
+  { id, maxPerPerson }: StockedOffer,
+  quantity: number,
+): Promise<void> {
+  if (maxPerPerson === null) return;
+  const [bought] = await context.db
+    .select({ total: sum(orders.quantity) })
+    .from(orders)
+    .where(and(eq(orders.userId, viewer.id), eq(orders.itemId, id), eq(orders.status, 'paid')));
+  const owned = Number(bought?.total ?? 0);
+  if (owned + quantity <= maxPerPerson) return;
+  const already = owned > 0 ? `, and you have ${owned}` : '';
+  throw conflict(`The limit is ${maxPerPerson} per person${already}.`, 'over_limit');
+}
+
 /** Null for tickets. A table with no party size given is booked for all its seats. */
 function partySizeOf(offer: StockedOffer, { quantity, partySize }: OrderInput): number | null {
   if (offer.capacity === null) return null;
@@ -70,6 +87,7 @@ async function holdStock(
   if (!offer) throw notFound('That offer is no longer available.');
   const partySize = partySizeOf(offer, input);
   checkOnSale(context, sales, offer, quantity);
+  await checkLimit(context, viewer, offer, quantity);
 
   const totalMinor = offer.priceMinor * quantity;
   if (input.expectedTotalMinor !== undefined && input.expectedTotalMinor !== totalMinor) {

@@ -9,7 +9,7 @@ import { tellBuyers, tellHosts } from './order-events';
 import { lockOrder } from './order-status';
 import { requireProvider } from './provider';
 
-type RefundReason = (typeof refunds.$inferSelect)['reason'];
+export type RefundReason = (typeof refunds.$inferSelect)['reason'];
 
 async function confirmRefund(context: Context, refundId: string, orderId: string): Promise<void> {
   await lockOrder(context, orderId);

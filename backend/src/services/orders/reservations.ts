@@ -3,6 +3,7 @@ import { and, desc, eq, isNotNull, or, sql, type SQL, type SQLWrapper } from 'dr
 import type { Context } from '../../context';
 import { orders } from '../../db/schema/orders';
 import { users } from '../../db/schema/users';
+import { notFound } from '../../errors';
 import { toPage } from '../cursor';
 import { personColumns } from '../people/person-columns';
 import type { Viewer } from '../auth/viewer';
@@ -24,6 +25,20 @@ export async function findReservations(
     .orderBy(desc(orders.createdAt), desc(orders.id))
     .limit(limit);
   return rows.map(({ row, buyer }) => ({ ...toSale(row), buyer }));
+}
+
+/** An order on this party's guest list, which holds every order that was ever valid. */
+export function listedOrder(partyId: string, orderId: string): SQL | undefined {
+  return and(eq(orders.id, orderId), eq(orders.partyId, partyId), isNotNull(orders.qrCode));
+}
+
+export async function requireReservation(
+  context: Context,
+  where: SQL | undefined,
+): Promise<Reservation> {
+  const [reservation] = await findReservations(context, where, 1);
+  if (!reservation) throw notFound('That order is not on this guest list.');
+  return reservation;
 }
 
 function matching(search: string | undefined): SQL | undefined {

@@ -1,0 +1,1 @@
+ALTER TABLE "offers" ADD COLUMN "max_per_person" integer;
