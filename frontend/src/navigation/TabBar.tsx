@@ -10,7 +10,7 @@ import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { useAnimatedValue } from '../components/ui/use-animation';
 import { useUnreadTotal } from '../queries/conversations';
-import { useRequestCount } from '../queries/radar';
+import { useRequestCount } from '../queries/radar-edits';
 import type { TabParams } from '../routes';
 import { alpha, brandGradient, colors, glow } from '../theme/colors';
 import { TAB_BAR_HEIGHT, radius } from '../theme/layout';

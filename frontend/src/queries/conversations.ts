@@ -3,17 +3,17 @@ import type { List } from '@nightlife/contract/schemas/common';
 import {
   infiniteQueryOptions,
   useInfiniteQuery,
-  useMutation,
   useQuery,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { hasStatus } from '../services/api/api-error';
 import { request } from '../services/api/request';
 import { onLiveEvent } from '../services/connection/live-events';
+import { defineOutboxKind } from '../services/outbox/outbox';
 import { useChatOnScreen } from '../store/slices/chat';
 import { useConnection } from '../store/slices/connection';
+import { showError } from '../store/slices/overlays';
 import { useSession } from '../store/slices/session';
 import { addToHistory, dropHistoriesExcept, dropHistory } from './chat-history';
 import { byCursor, changeItems, itemsOf, type Pages } from './paging';
@@ -35,6 +35,26 @@ const listOptions = infiniteQueryOptions({
   meta: { persist: 'always' },
 });
 
+const muteOutbox = defineOutboxKind<{ id: string; muted: boolean }, Conversation>('mute', {
+  send: ({ payload: { id, muted } }) =>
+    request('PUT /conversations/:id/membership', { params: { id }, body: { muted } }),
+  onSent: ({ id, muted }) => patchConversation(id, () => ({ muted })),
+  onRefused(error) {
+    // A chat that has been left needs no muting.
+    if (!hasStatus(error, 403) && !hasStatus(error, 404)) showError(error);
+  },
+});
+
+export function setMuted(id: string, muted: boolean): Promise<void> {
+  return muteOutbox.enqueue({ id: `mute:${id}`, lane: 'mutes', payload: { id, muted } });
+}
+
+/** Gives the test of whether a chat is muted, in which the viewer's unsent wish counts. */
+export function useIsMuted(): (chat: Conversation) => boolean {
+  const wishes = muteOutbox.useItems();
+  return ({ id, muted }) => wishes.find(({ payload }) => payload.id === id)?.payload.muted ?? muted;
+}
+
 function byLatestActivity(data: { pages: List<Conversation>[] }): Conversation[] {
   return itemsOf(data).sort((a, b) => b.lastActivityAt.localeCompare(a.lastActivityAt));
 }
@@ -45,10 +65,11 @@ export function useConversations(): UseInfiniteQueryResult<Conversation[]> {
 
 /** The tab's badge. A muted chat counts in its own row alone. */
 export function useUnreadTotal(): number {
+  const isMuted = useIsMuted();
   const { data = 0 } = useInfiniteQuery({
     ...listOptions,
     select: (list) =>
-      itemsOf(list).reduce((sum, { muted, unreadCount }) => sum + (muted ? 0 : unreadCount), 0),
+      itemsOf(list).reduce((sum, chat) => sum + (isMuted(chat) ? 0 : chat.unreadCount), 0),
   });
   return data;
 }
@@ -138,15 +159,6 @@ export async function markRead(id: string): Promise<void> {
 
 export function hasUnmarkedMessages({ lastMessage, lastReadSeq }: Conversation): boolean {
   return (lastMessage?.seq ?? 0) > lastReadSeq;
-}
-
-export function useMute(id: string): UseMutationResult<Conversation, Error, boolean> {
-  return useMutation({
-    mutationFn: (muted: boolean) =>
-      request('PUT /conversations/:id/membership', { params: { id }, body: { muted } }),
-    onSuccess: ({ muted }) => patchConversation(id, () => ({ muted })),
-    scope: { id: `mute:${id}` },
-  });
 }
 
 /** Moves a chat up the list without a request, since a big party's every message comes here. */

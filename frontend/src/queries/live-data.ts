@@ -3,9 +3,10 @@ import '../services/session/saved-view';
 import './likes';
 import './message-outbox';
 import './orders';
-import './parties';
 import './persisted-cache';
 import './post-outbox';
+import './radar-edits';
+import './rsvps';
 
 import { startConnection } from '../services/connection/connection';
 import { onCatchUp } from '../services/connection/live-events';

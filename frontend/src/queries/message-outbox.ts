@@ -9,7 +9,7 @@ import { defineOutboxKind, discardItem } from '../services/outbox/outbox';
 import { useSession } from '../store/slices/session';
 import { addMessage, refreshConversation } from './conversations';
 
-const laneOf = (conversationId: string): string => `chat:${conversationId}`;
+export const chatLane = (conversationId: string): string => `chat:${conversationId}`;
 
 const messageOutbox = defineOutboxKind<MessageDraft, Message>('message', {
   async send({ id: clientId, photoKey, payload }) {
@@ -37,12 +37,12 @@ const messageOutbox = defineOutboxKind<MessageDraft, Message>('message', {
 
 /** Settles once the message is safe on the device. */
 export function queueMessage(payload: MessageDraft, photoUri?: string): Promise<void> {
-  return messageOutbox.enqueue({ lane: laneOf(payload.conversationId), payload, photoUri });
+  return messageOutbox.enqueue({ lane: chatLane(payload.conversationId), payload, photoUri });
 }
 
 /** Oldest first. */
 export function useQueuedMessages(conversationId: string): QueuedMessage[] {
-  return messageOutbox.useItems(laneOf(conversationId));
+  return messageOutbox.useItems(chatLane(conversationId));
 }
 
 function settleIfOwn({ sender, clientId }: Message): Promise<void> | undefined {

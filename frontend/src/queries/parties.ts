@@ -1,5 +1,4 @@
 import type { Reply } from '@nightlife/contract/endpoints';
-import type { RsvpStatus } from '@nightlife/contract/enums';
 import type { PartyRange } from '@nightlife/contract/rules/nights';
 import type { Party, PartyCard, PartyInput } from '@nightlife/contract/schemas/party';
 import {
@@ -13,7 +12,6 @@ import {
 import { request } from '../services/api/request';
 import { onLiveEvent } from '../services/connection/live-events';
 import { byNight, type NightEntry } from '../services/party/party-times';
-import { askToNotify } from '../services/push/alerts';
 import { useArea } from './area';
 import { joinConversation, leaveConversation } from './conversations';
 import { byCursor, changeItems, itemsOf, type Pages } from './paging';
@@ -77,9 +75,18 @@ export async function refreshParty(id: string): Promise<void> {
   await Promise.all([refreshQueries({ queryKey: partyKey(id) }), refreshPartyLists()]);
 }
 
+function patchCards(partyId: string, changes: Partial<PartyCard>): void {
+  patchQueries<Pages<PartyCard>>({ queryKey: LISTS }, (list) =>
+    changeItems(list, (cards) =>
+      cards.map((card) => (card.id === partyId ? { ...card, ...changes } : card)),
+    ),
+  );
+}
+
 /** Takes in the party that a write answered with, and the chat access that follows from it. */
-function acceptParty(party: Party): void {
+export function acceptParty(party: Party): void {
   queryClient.setQueryData(partyKey(party.id), party);
+  patchCards(party.id, { myRsvp: party.myRsvp, goingCount: party.goingCount });
   void refreshParty(party.id);
   if (canOpenChat(party)) void joinConversation(party.conversationId);
   else leaveConversation(party.conversationId);
@@ -87,18 +94,6 @@ function acceptParty(party: Party): void {
 
 export function canOpenChat({ myRsvp, myRole }: Party): boolean {
   return myRsvp === 'going' || myRole !== null;
-}
-
-export function useRsvp(id: string): UseMutationResult<Party, Error, RsvpStatus> {
-  return useMutation({
-    mutationFn(status: RsvpStatus) {
-      // Going is the moment at which alerts from the hosts start to matter.
-      if (status === 'going') void askToNotify();
-      return request('PUT /parties/:id/rsvp', { params: { id }, body: { status } });
-    },
-    onSuccess: acceptParty,
-    scope: { id: `rsvp:${id}` },
-  });
 }
 
 export async function saveParty(body: PartyInput, id?: string): Promise<Party> {
@@ -137,12 +132,8 @@ function refreshPartyOfChat({ conversationId }: { conversationId: string }): Pro
 }
 
 onLiveEvent('party.going', ({ partyId, goingCount }) => {
-  const withCount = <Card extends PartyCard>(card: Card): Card =>
-    card.id === partyId ? { ...card, goingCount } : card;
-  patchQueries<Party>({ queryKey: partyKey(partyId) }, withCount);
-  patchQueries<Pages<PartyCard>>({ queryKey: LISTS }, (list) =>
-    changeItems(list, (cards) => cards.map(withCount)),
-  );
+  patchQueries<Party>({ queryKey: partyKey(partyId) }, (party) => ({ ...party, goingCount }));
+  patchCards(partyId, { goingCount });
   // The event has no faces, and they only change while there is room for more or some leave.
   const shown = queryClient.getQueryData<Party>(partyKey(partyId))?.attendees.length ?? 0;
   if (goingCount <= shown + 1) return refreshQueries({ queryKey: partyKey(partyId) });

@@ -14,7 +14,6 @@ import { showError } from '../store/slices/overlays';
 import { byCursor, itemsOf } from './paging';
 import { removePostsBy } from './posts';
 import { refreshQueries } from './query-client';
-import { afterRadarChange } from './radar';
 
 const peopleKeys = {
   all: ['people'],
@@ -23,7 +22,7 @@ const peopleKeys = {
   blocked: ['people', 'blocked'],
 };
 
-const refreshPeople = (): Promise<void> => refreshQueries({ queryKey: peopleKeys.all });
+export const refreshPeople = (): Promise<void> => refreshQueries({ queryKey: peopleKeys.all });
 
 /** Fetches again each time `isShown` turns true, since the counts change with no event. */
 export function useProfile(userId: string, isShown: boolean): UseQueryResult<Profile> {
@@ -49,19 +48,6 @@ export function useBlockedPeople(): UseInfiniteQueryResult<Person[]> {
     queryKey: peopleKeys.blocked,
     queryFn: ({ pageParam: cursor }) => request('GET /blocks', { query: { cursor } }),
     select: itemsOf<Person>,
-  });
-}
-
-/** `true` asks or accepts; `false` declines, withdraws or unfriends. */
-export function useSetFriendship(userId: string): UseMutationResult<void, Error, boolean> {
-  return useMutation({
-    async mutationFn(wanted: boolean) {
-      await request(wanted ? 'PUT /friends/:userId' : 'DELETE /friends/:userId', {
-        params: { userId },
-      });
-      await Promise.all([afterRadarChange(userId), refreshPeople()]);
-    },
-    onError: (error) => showError(error),
   });
 }
 

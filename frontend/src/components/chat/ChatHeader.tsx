@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMute } from '../../queries/conversations';
+import { setMuted, useIsMuted } from '../../queries/conversations';
 import { useWatched } from '../../queries/watched';
 import { showError, showToast } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
@@ -18,9 +18,9 @@ import { ChatPicture } from './ChatPicture';
 export function ChatHeader({ chat }: { chat: ConversationDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const mute = useMute(chat.id);
+  const isMuted = useIsMuted();
   const { party, peer } = chat;
-  const muted = mute.isPending ? mute.variables : chat.muted;
+  const muted = isMuted(chat);
   // The member count follows the party's RSVPs.
   useWatched('party', party?.id);
 
@@ -28,11 +28,12 @@ export function ChatHeader({ chat }: { chat: ConversationDetail }): ReactElement
     if (party) navigation.navigate('Party', { partyId: party.id });
     else if (peer) navigation.navigate('Profile', { userId: peer.id });
   };
-  const toggleMute = (): void =>
-    mute.mutate(!muted, {
-      onSuccess: (saved) => saved.muted && showToast({ message: t('chat.mutedNow') }),
-      onError: showError,
-    });
+  const toggleMute = (): void => {
+    setMuted(chat.id, !muted).then(
+      () => muted || showToast({ message: t('chat.mutedNow') }),
+      showError,
+    );
+  };
 
   return (
     <View style={styles.header}>

@@ -4,6 +4,7 @@ import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { prefetchHistory } from '../../queries/chat-history';
+import { useIsMuted } from '../../queries/conversations';
 import { useQueuedMessages } from '../../queries/message-outbox';
 import type { QueuedMessage } from '../../services/chat/timeline';
 import { useDrafts } from '../../store/slices/chat';
@@ -44,7 +45,9 @@ export const ConversationRow = memo(function ConversationRow({
   const viewerId = useSession((session) => session.userId);
   const draft = useDrafts((drafts) => drafts[chat.id]?.text.trim());
   const unsent = unsentLine(useQueuedMessages(chat.id));
-  const { muted, unreadCount } = chat;
+  const isMuted = useIsMuted();
+  const muted = isMuted(chat);
+  const { unreadCount } = chat;
 
   const own = unsent ?? (draft && unreadCount === 0 ? t('chat.list.draft', { text: draft }) : null);
   const line = own ?? lastLine(chat, viewerId);

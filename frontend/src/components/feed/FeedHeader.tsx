@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLocalCityName } from '../../queries/cities';
-import { useRequestCount } from '../../queries/radar';
+import { useRequestCount } from '../../queries/radar-edits';
 import { useConnection } from '../../store/slices/connection';
 import { useDeviceLocation } from '../../store/slices/location';
 import { useView } from '../../store/slices/view';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { reconnectNow } from '../../services/connection/connection';
 import { useIsOffline } from '../../store/slices/connection';
-import { useOutbox } from '../../store/slices/outbox';
+import { useOutbox, type OutboxItem } from '../../store/slices/outbox';
 import { colors, tint } from '../../theme/colors';
 import { GUTTER, isTextLarge, space } from '../../theme/layout';
 import { Button } from '../ui/Button';
@@ -11,13 +11,16 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
-const KINDS = ['post', 'message', 'like'] as const;
+const KINDS = ['post', 'message', 'like', 'change'] as const;
+
+/** An RSVP, a mute and a Radar edit all count as a change. */
+const kindOf = (item: OutboxItem): string => KINDS.find((kind) => kind === item.kind) ?? 'change';
 
 function Waiting(): ReactElement {
   const { t } = useTranslation();
   const items = useOutbox((outbox) => outbox.items);
   const waiting = KINDS.flatMap((kind) => {
-    const count = items.filter((item) => item.kind === kind && item.state === 'queued').length;
+    const count = items.filter((item) => kindOf(item) === kind && item.state === 'queued').length;
     return count > 0 ? t(`connection.items.${kind}`, { count }) : [];
   });
   return (

@@ -1,7 +1,9 @@
+import type { Party } from '@nightlife/contract/schemas/party';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { canOpenChat, useParty, useRsvp } from '../../queries/parties';
+import { canOpenChat, useParty } from '../../queries/parties';
+import { setRsvp, useWithRsvp } from '../../queries/rsvps';
 import { useIsOffline } from '../../store/slices/connection';
 import { showError } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
@@ -10,30 +12,37 @@ import { Footer } from '../ui/Footer';
 
 /** Buying does not RSVP, so a ticket offers it, and then the chat that it opens. */
 export function GoingAction({ partyId }: { partyId: string }): ReactElement | null {
+  const { data: party } = useParty(partyId);
+  return party?.status === 'published' ? (
+    <Footer>
+      <NextStep saved={party} />
+    </Footer>
+  ) : null;
+}
+
+function NextStep({ saved }: { saved: Party }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const { data: party } = useParty(partyId);
-  const rsvp = useRsvp(partyId);
-  if (party?.status !== 'published') return null;
+  const party = useWithRsvp(saved);
+  if (!canOpenChat(party)) {
+    return (
+      <Button
+        title={t('orders.order.going')}
+        onPress={() => setRsvp(party, 'going').catch(showError)}
+      />
+    );
+  }
+  const isJoining = !canOpenChat(saved);
   return (
-    <Footer>
-      {canOpenChat(party) ? (
-        <Button
-          title={t('orders.order.openChat')}
-          icon="chatbubbles"
-          kind="tinted"
-          accent={colors.green}
-          onPress={() => navigation.navigate('Chat', { conversationId: party.conversationId })}
-        />
-      ) : (
-        <Button
-          title={t('orders.order.going')}
-          loading={rsvp.isPending}
-          disabled={isOffline}
-          onPress={() => rsvp.mutate('going', { onError: showError })}
-        />
-      )}
-    </Footer>
+    <Button
+      title={t(isJoining ? 'parties.rsvp.joined' : 'orders.order.openChat')}
+      icon={isJoining ? 'time-outline' : 'chatbubbles'}
+      kind="tinted"
+      accent={colors.green}
+      disabled={isJoining}
+      loading={isJoining && !isOffline}
+      onPress={() => navigation.navigate('Chat', { conversationId: party.conversationId })}
+    />
   );
 }

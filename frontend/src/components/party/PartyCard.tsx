@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useWithRsvp } from '../../queries/rsvps';
 import { clockAt, formatDate } from '../../services/party/party-times';
 import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
@@ -28,9 +29,10 @@ function PriceChip({ party }: { party: Card }): ReactElement | null {
   return <Chip icon="ticket" label={label} accent={colors.gold} />;
 }
 
-export function PartyCard({ party }: { party: Card & { invited?: boolean } }): ReactElement {
+export function PartyCard({ party: saved }: { party: Card & { invited?: boolean } }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const party = useWithRsvp(saved);
   const { venue, startsAt } = party;
   const isGoing = party.myRsvp === 'going';
   const accent = isGoing ? colors.green : colors.pink;

@@ -4,9 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { canOpenChat, useRsvp } from '../../queries/parties';
+import { canOpenChat } from '../../queries/parties';
+import { setRsvp, useWithRsvp } from '../../queries/rsvps';
 import { haptic } from '../../services/haptics';
 import { statusAt } from '../../services/party/party-times';
+import { useIsOffline } from '../../store/slices/connection';
 import { showError } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 import { CARD_GAP } from '../../theme/layout';
@@ -32,17 +34,18 @@ function standing(party: Party, now: number): keyof typeof ACCENTS {
   return party.myRsvp === 'going' ? 'joined' : 'ask';
 }
 
-export function RsvpPanel({ party }: { party: Party }): ReactElement {
+export function RsvpPanel({ party: saved }: { party: Party }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const rsvp = useRsvp(party.id);
+  const party = useWithRsvp(saved);
+  const isWaiting = useIsOffline() && party.isRsvpUnsent;
   const state = standing(party, useNow());
-  const isMember = canOpenChat(party);
+  const isMember = canOpenChat(party) && canOpenChat(saved);
 
-  const answering = (status: RsvpStatus): { loading: boolean; onPress: () => void } => ({
-    loading: rsvp.isPending && rsvp.variables === status,
-    onPress: () => rsvp.mutate(status, { onSuccess: () => haptic('success'), onError: showError }),
-  });
+  const answer = (status: RsvpStatus): void => {
+    haptic('success');
+    setRsvp(party, status).catch(showError);
+  };
 
   return (
     <Panel accent={ACCENTS[state]}>
@@ -50,7 +53,9 @@ export function RsvpPanel({ party }: { party: Party }): ReactElement {
         <Text variant="heading" color={state === 'ask' ? colors.text : ACCENTS[state]}>
           {t(`parties.rsvp.${state}`)}
         </Text>
-        <Text color={colors.textSoft}>{t(`parties.rsvp.${state}Hint`)}</Text>
+        <Text color={colors.textSoft}>
+          {t(isWaiting ? 'parties.rsvp.waiting' : `parties.rsvp.${state}Hint`)}
+        </Text>
       </View>
       {state !== 'draft' && <Attendees party={party} />}
       <View style={styles.buttons}>
@@ -58,7 +63,7 @@ export function RsvpPanel({ party }: { party: Party }): ReactElement {
           <Button
             icon="checkmark"
             title={t('parties.rsvp.going')}
-            {...answering('going')}
+            onPress={() => answer('going')}
             style={styles.button}
           />
         )}
@@ -68,6 +73,7 @@ export function RsvpPanel({ party }: { party: Party }): ReactElement {
           accent={party.myRole ? colors.gold : colors.green}
           title={t('parties.rsvp.openChat')}
           disabled={!isMember}
+          loading={!isMember && state === 'joined' && !isWaiting}
           onPress={() => navigation.navigate('Chat', { conversationId: party.conversationId })}
           style={styles.button}
         />
@@ -75,7 +81,7 @@ export function RsvpPanel({ party }: { party: Party }): ReactElement {
           <Button
             kind="secondary"
             title={t('parties.rsvp.notGoing')}
-            {...answering('not_going')}
+            onPress={() => answer('not_going')}
             style={styles.button}
           />
         )}

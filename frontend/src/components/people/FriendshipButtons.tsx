@@ -2,7 +2,8 @@ import type { FriendshipState } from '@nightlife/contract/enums';
 import type { Person } from '@nightlife/contract/schemas/person';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useSetFriendship } from '../../queries/people';
+import { editFriendship, useFriendship } from '../../queries/radar-edits';
+import type { FriendshipEdit } from '../../services/radar/edited-radar';
 import { confirm } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 import { Button } from '../ui/Button';
@@ -20,67 +21,66 @@ export function confirmUnfriend({ displayName }: Person): Promise<boolean> {
 /** What the viewer can do next about a friendship, wherever that person is shown. */
 export function FriendshipButtons({
   person,
-  state,
+  state: saved,
 }: {
   person: Person;
   state: FriendshipState;
 }): ReactElement | null {
-  const { mutate, isPending } = useSetFriendship(person.id);
+  const shown = useFriendship(person.id, saved);
+  const set = (state: FriendshipEdit['state']): Promise<void> => editFriendship({ person, state });
   const name = person.displayName;
-  const button = { compact: true, loading: isPending };
 
-  switch (state) {
+  switch (shown) {
     case 'self':
       return null;
     case 'none':
       return (
         <Button
-          {...button}
+          compact
           kind="tinted"
           title={t('profile.friendship.add')}
           label={t('profile.friendship.addNamed', { name })}
-          onPress={() => mutate(true)}
+          onPress={() => set('requested')}
         />
       );
     case 'requested':
       return (
         <Button
-          {...button}
+          compact
           kind="secondary"
           title={t('profile.friendship.pending')}
           label={t('profile.friendship.withdrawNamed', { name })}
-          onPress={() => mutate(false)}
+          onPress={() => set('none')}
         />
       );
     case 'incoming':
       return (
         <>
           <Button
-            {...button}
+            compact
             title={t('profile.friendship.accept')}
             label={t('profile.friendship.acceptNamed', { name })}
-            onPress={() => mutate(true)}
+            onPress={() => set('friends')}
           />
           <IconButton
             kind="plain"
             icon="close"
             color={colors.textMuted}
-            disabled={isPending}
             label={t('profile.friendship.declineNamed', { name })}
-            onPress={() => mutate(false)}
+            onPress={() => set('none')}
           />
         </>
       );
     case 'friends':
       return (
         <Button
-          {...button}
+          compact
           kind="tinted"
           accent={colors.green}
           icon="checkmark"
           title={t('profile.friendship.friends')}
           label={t('profile.friendship.friendsNamed', { name })}
-          onPress={async () => (await confirmUnfriend(person)) && mutate(false)}
+          onPress={async () => (await confirmUnfriend(person)) && set('none')}
         />
       );
   }

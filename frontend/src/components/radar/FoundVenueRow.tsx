@@ -3,7 +3,7 @@ import type { VenueRef } from '@nightlife/contract/schemas/venue';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnRadar, useSetRadarVenue } from '../../queries/radar';
+import { editVenue, useIsOnRadar } from '../../queries/radar-edits';
 import { formatDistance } from '../../services/format';
 import { useDeviceLocation } from '../../store/slices/location';
 import { colors } from '../../theme/colors';
@@ -15,7 +15,6 @@ export function FoundVenueRow({ venue }: { venue: VenueRef }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: venueId, name, city } = venue;
-  const setVenue = useSetRadarVenue();
   const onRadar = useIsOnRadar(venueId);
   const device = useDeviceLocation((location) => location.point);
   return (
@@ -34,8 +33,7 @@ export function FoundVenueRow({ venue }: { venue: VenueRef }): ReactElement {
             icon={onRadar ? 'checkmark' : 'add'}
             title={t(onRadar ? 'radar.added' : 'radar.add')}
             label={t(onRadar ? 'radar.addedNamed' : 'radar.addNamed', { name })}
-            loading={setVenue.isPending}
-            onPress={() => setVenue.mutate({ venueId, onRadar: !onRadar })}
+            onPress={() => editVenue({ venue, onRadar: !onRadar })}
           />
         }
       />

@@ -2,7 +2,7 @@ import type { RadarFriend } from '@nightlife/contract/schemas/radar';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSetFriendship } from '../../queries/people';
+import { editFriendship } from '../../queries/radar-edits';
 import { formatAge } from '../../services/format';
 import { colors } from '../../theme/colors';
 import { confirmUnfriend } from '../people/FriendshipButtons';
@@ -15,11 +15,9 @@ export function FriendRow({ friend, now }: { friend: RadarFriend; now: number })
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { person, outAt, goingTo } = friend;
-  const friendship = useSetFriendship(person.id);
 
   const remove = async (): Promise<void> => {
-    // The mutation shows its own failure.
-    if (await confirmUnfriend(person)) await friendship.mutateAsync(false).catch(() => undefined);
+    if (await confirmUnfriend(person)) await editFriendship({ person, state: 'none' });
   };
 
   return (

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSetRadarVenue } from '../../queries/radar';
+import { editVenue } from '../../queries/radar-edits';
 import { formatAge } from '../../services/format';
 import { askToNotify } from '../../services/push/alerts';
 import { showError, showToast } from '../../store/slices/overlays';
@@ -18,34 +18,26 @@ import { SwipeToRemove } from './SwipeToRemove';
 export function VenueRow({ entry, now }: { entry: RadarVenue; now: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { venue, summary, alertWhenPacked } = entry;
+  const { venue, summary, alertWhenPacked: alertIsOn } = entry;
   const { id: venueId, name } = venue;
   const { occupancy, vibe, latestAt, postCount } = summary;
-  const setVenue = useSetRadarVenue();
-  const alertIsOn =
-    (setVenue.isPending ? setVenue.variables.alertWhenPacked : undefined) ?? alertWhenPacked;
+  const keep = (alertWhenPacked: boolean): Promise<void> =>
+    editVenue({ venue, onRadar: true, alertWhenPacked });
 
-  const remove = (): Promise<void> =>
-    setVenue.mutateAsync({ venueId, onRadar: false }).then(
-      () =>
-        showToast({
-          message: t('radar.removed', { name }),
-          action: {
-            label: t('common.undo'),
-            onPress: () => setVenue.mutate({ venueId, onRadar: true, alertWhenPacked }),
-          },
-        }),
-      // The mutation shows its own failure.
-      () => undefined,
-    );
+  const remove = (): Promise<void> => {
+    showToast({
+      message: t('radar.removed', { name }),
+      action: { label: t('common.undo'), onPress: () => keep(alertIsOn) },
+    });
+    return editVenue({ venue, onRadar: false });
+  };
 
-  const toggleAlert = (): void => {
-    if (alertIsOn) return setVenue.mutate({ venueId, onRadar: true, alertWhenPacked: false });
-    askToNotify().catch(showError);
-    setVenue.mutate(
-      { venueId, onRadar: true, alertWhenPacked: true },
-      { onSuccess: () => showToast({ message: t('radar.alertOn', { name }), tone: 'success' }) },
-    );
+  const toggleAlert = (): Promise<void> => {
+    if (!alertIsOn) {
+      askToNotify().catch(showError);
+      showToast({ message: t('radar.alertOn', { name }), tone: 'success' });
+    }
+    return keep(!alertIsOn);
   };
 
   return (

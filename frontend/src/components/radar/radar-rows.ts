@@ -2,6 +2,7 @@ import { OCCUPANCIES } from '@nightlife/contract/enums';
 import { LIVE_WINDOW_MS } from '@nightlife/contract/limits';
 import type { RelatedPerson } from '@nightlife/contract/schemas/person';
 import type { Radar, RadarFriend, RadarVenue } from '@nightlife/contract/schemas/radar';
+import { NO_READING } from '../../services/radar/edited-radar';
 
 export type RadarRow = { key: string } & (
   | { type: 'heading'; section: 'incoming' | 'out' | 'venues' | 'friends' | 'requested' }
@@ -9,14 +10,6 @@ export type RadarRow = { key: string } & (
   | { type: 'friend'; friend: RadarFriend }
   | { type: 'venue'; entry: RadarVenue }
 );
-
-const NO_READING = {
-  occupancy: null,
-  vibe: null,
-  genderRatioWomenPct: null,
-  postCount: 0,
-  latestAt: null,
-};
 
 /** A saved Radar can be hours old, and must not say that someone is out who has long gone home. */
 export function withoutStaleReadings(radar: Radar, now: number): Radar {

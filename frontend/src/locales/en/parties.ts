@@ -40,6 +40,7 @@ export const parties = {
     cancelledHint: 'Paid orders are refunded.',
     ended: 'This party is over',
     endedHint: 'Its chat stays open for 12 hours after the end.',
+    waiting: 'Your answer is saved, and is sent once you are back online.',
     going: 'Going',
     notGoing: 'Not going',
     openChat: 'Open chat',

@@ -16,7 +16,7 @@ import { SkeletonList } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
 import { useMe } from '../../queries/me';
 import { useProfile } from '../../queries/people';
-import { useRequestCount } from '../../queries/radar';
+import { useRequestCount } from '../../queries/radar-edits';
 import { colors } from '../../theme/colors';
 
 export function MeScreen(): ReactElement {

@@ -47,7 +47,7 @@ it('shows why an RSVP was refused', async () => {
 
   await press('Going');
 
-  expect(await screen.findByText('This party was cancelled.')).toBeOnTheScreen();
+  expect(await screen.findByText('Basement Heat: This party was cancelled.')).toBeOnTheScreen();
   expect(button('Open chat')).toBeDisabled();
 });
 

@@ -74,6 +74,6 @@ it('says why an alert was not saved, and shows it as off again', async () => {
 
   fireEvent.press(await screen.findByRole('switch'));
 
-  expect(await screen.findByText('Your Radar is full.')).toBeOnTheScreen();
+  expect(await screen.findByText('Dock 9: Your Radar is full.')).toBeOnTheScreen();
   await waitFor(() => expect(screen.getByRole('switch')).not.toBeChecked());
 });

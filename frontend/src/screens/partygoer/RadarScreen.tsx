@@ -17,6 +17,7 @@ import { SearchField } from '../../components/ui/SearchField';
 import { useDebounced } from '../../components/ui/use-debounced';
 import { useNow } from '../../components/ui/use-now';
 import { useLiveRadar } from '../../queries/radar';
+import { useRadarEdits } from '../../queries/radar-edits';
 import type { ScreenProps } from '../../routes';
 import { showRadar } from '../../store/slices/view';
 import { colors } from '../../theme/colors';
@@ -31,9 +32,10 @@ export function RadarScreen({ navigation }: ScreenProps<'Radar'>): ReactElement 
   const search = useDebounced(text.trim());
   const now = useNow();
   const query = useLiveRadar(useIsFocused());
+  const edited = useRadarEdits();
   const radar = useMemo(
-    () => query.data && withoutStaleReadings(query.data, now),
-    [query.data, now],
+    () => query.data && withoutStaleReadings(edited(query.data), now),
+    [query.data, edited, now],
   );
   const outCount = radar?.friends.filter((friend) => friend.outAt).length ?? 0;
 

@@ -16,7 +16,7 @@ import { OsmCredit } from '../../components/venue/OsmCredit';
 import { VenueParties } from '../../components/venue/VenueParties';
 import { VenuePosts } from '../../components/venue/VenuePosts';
 import { VenueSummaryPanel } from '../../components/venue/VenueSummaryPanel';
-import { useSetRadarVenue } from '../../queries/radar';
+import { editVenue, useIsOnRadar } from '../../queries/radar-edits';
 import { useVenue } from '../../queries/venues';
 import type { ScreenProps } from '../../routes';
 import { openDirections } from '../../services/directions';
@@ -32,8 +32,7 @@ export function VenueScreen({ route, navigation }: ScreenProps<'Venue'>): ReactE
   const { t } = useTranslation();
   const { venueId } = route.params;
   const query = useVenue(venueId);
-  const radar = useSetRadarVenue();
-  const onRadar = radar.isPending ? radar.variables.onRadar : query.data?.onRadar;
+  const onRadar = useIsOnRadar(venueId);
 
   const footer = query.data && (
     <Footer row>
@@ -42,7 +41,7 @@ export function VenueScreen({ route, navigation }: ScreenProps<'Venue'>): ReactE
         accent={colors.green}
         icon={onRadar ? 'checkmark' : 'radio-outline'}
         title={t(onRadar ? 'venue.radar.on' : 'venue.radar.add')}
-        onPress={() => radar.mutate({ venueId, onRadar: !onRadar })}
+        onPress={() => editVenue({ venue: query.data, onRadar: !onRadar })}
         style={styles.action}
       />
       <Button
