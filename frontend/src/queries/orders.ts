@@ -47,6 +47,13 @@ export function useOrders(): UseInfiniteQueryResult<Order[]> {
   return useInfiniteQuery({ ...wallet, select: itemsOf<Order> });
 }
 
+/** The viewer's orders for a party that are valid, or still being paid. */
+export function useOrdersAt(partyId: string): Order[] {
+  return (useOrders().data ?? []).filter(
+    (order) => order.partyId === partyId && ['paid', 'pending'].includes(order.status),
+  );
+}
+
 type OrderQuery = Pick<UseQueryResult<Order>, 'data' | 'error' | 'refetch'>;
 
 /** One order, live. With no connection it is the wallet's copy. */

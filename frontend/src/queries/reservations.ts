@@ -60,4 +60,18 @@ export function useCheckIn(partyId: string): UseMutationResult<Reservation, Erro
   });
 }
 
+/** Leaves `keep` of the order's guests inside. */
+export async function undoCheckIn(partyId: string, orderId: string, keep: number): Promise<void> {
+  await request('DELETE /parties/:id/check-ins/:orderId', {
+    params: { id: partyId, orderId },
+    query: { keep },
+  });
+  void refreshReservations(partyId);
+}
+
+export async function refundOrder(partyId: string, orderId: string): Promise<void> {
+  await request('POST /parties/:id/refunds', { params: { id: partyId }, body: { orderId } });
+  void refreshReservations(partyId);
+}
+
 onLiveEvent('reservations.changed', ({ partyId }) => refreshReservations(partyId));

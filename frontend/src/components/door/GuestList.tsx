@@ -15,10 +15,16 @@ interface GuestListProps {
   partyId: string;
   /** Above the guests while nobody is searched for. */
   summary?: ReactElement;
+  canRefund?: boolean;
   onAdmit?: (reservation: Reservation) => void;
 }
 
-export function GuestList({ partyId, summary, onAdmit }: GuestListProps): ReactElement {
+export function GuestList({
+  partyId,
+  summary,
+  canRefund = false,
+  onAdmit,
+}: GuestListProps): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed.trim());
@@ -42,7 +48,7 @@ export function GuestList({ partyId, summary, onAdmit }: GuestListProps): ReactE
           />
         }
       >
-        {(reservation) => <GuestRow reservation={reservation} onAdmit={onAdmit} />}
+        {(reservation) => <GuestRow {...{ partyId, reservation, canRefund, onAdmit }} />}
       </PagedList>
     </>
   );

@@ -3,26 +3,37 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { handleOf, nameOf } from '../../services/format';
+import { showMenu } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
 import { itemLabel, priceLabel, statusBadge } from '../orders/order-labels';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Chip, ChipRow } from '../ui/Chip';
+import { IconButton } from '../ui/IconButton';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
+import { corrections } from './corrections';
 
 interface GuestRowProps {
+  partyId: string;
   reservation: Reservation;
+  canRefund: boolean;
   /** Given at the door alone. */
   onAdmit?: (reservation: Reservation) => void;
 }
 
-export function GuestRow({ reservation, onAdmit }: GuestRowProps): ReactElement {
+export function GuestRow({
+  partyId,
+  reservation,
+  canRefund,
+  onAdmit,
+}: GuestRowProps): ReactElement {
   const { t } = useTranslation();
   const { buyer, status, admits, admitted, totalMinor, currency } = reservation;
   const name = nameOf(buyer);
   const isValid = status === 'paid';
+  const actions = isValid ? corrections(partyId, reservation, canRefund) : [];
   const admitButton = onAdmit && isValid && admitted < admits && (
     <Button
       title={t('door.admit')}
@@ -40,6 +51,16 @@ export function GuestRow({ reservation, onAdmit }: GuestRowProps): ReactElement 
         title={name}
         subtitle={buyer ? handleOf(buyer) : undefined}
         leading={<Avatar user={buyer} size={40} />}
+        actions={
+          actions.length > 0 && (
+            <IconButton
+              kind="plain"
+              icon="ellipsis-horizontal"
+              label={t('door.options', { name })}
+              onPress={() => showMenu({ title: name, actions })}
+            />
+          )
+        }
       >
         <ChipRow style={styles.facts}>
           <Chip label={itemLabel(reservation)} />

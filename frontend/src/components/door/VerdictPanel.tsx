@@ -60,7 +60,21 @@ export function VerdictPanel({ door }: { door: Door }): ReactElement | null {
               </Text>
             )}
           </View>
-          <Details verdict={verdict} />
+          <View style={styles.line}>
+            <View style={styles.details}>
+              <Details verdict={verdict} />
+            </View>
+            {group && (
+              <Button
+                compact
+                kind="secondary"
+                icon="arrow-undo-outline"
+                title={t('common.undo')}
+                disabled={isChecking}
+                onPress={door.undo}
+              />
+            )}
+          </View>
         </Panel>
         <View style={styles.line}>
           {group && waiting > 1 && (
@@ -90,5 +104,6 @@ export function VerdictPanel({ door }: { door: Door }): ReactElement | null {
 const styles = StyleSheet.create({
   sheet: { flexGrow: 0, maxHeight: '60%' },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  details: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   action: { flexGrow: 1, flexShrink: 1 },
 });

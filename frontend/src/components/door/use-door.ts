@@ -3,6 +3,8 @@ import { useRef, useState } from 'react';
 import { useCheckIn, type CheckIn } from '../../queries/reservations';
 import { ApiError, errorMessage } from '../../services/api/api-error';
 import { haptic } from '../../services/haptics';
+import { showError } from '../../store/slices/overlays';
+import { takeBack } from './corrections';
 
 /** A code counts as shown again only after it has been out of view for this long. */
 const OUT_OF_VIEW_MS = 2000;
@@ -10,7 +12,7 @@ const OUT_OF_VIEW_MS = 2000;
 const MAX_CODE_LENGTH = 200;
 
 export type Verdict =
-  | { kind: 'admitted'; reservation: Reservation }
+  | { kind: 'admitted'; reservation: Reservation; count: number }
   | { kind: 'used' | 'invalid' | 'unchecked'; message: string };
 
 export interface Door {
@@ -18,6 +20,8 @@ export interface Door {
   isChecking: boolean;
   scan: (code: string) => void;
   admit: (orderId: string, count: number) => void;
+  /** Takes back the admission on screen. */
+  undo: () => void;
   next: () => void;
 }
 
@@ -40,7 +44,11 @@ export function useDoor(partyId: string): Door {
     if (isBusy.current) return;
     isBusy.current = true;
     try {
-      setVerdict({ kind: 'admitted', reservation: await mutateAsync(checkIn) });
+      setVerdict({
+        kind: 'admitted',
+        reservation: await mutateAsync(checkIn),
+        count: checkIn.count ?? 1,
+      });
       haptic('success');
     } catch (error) {
       setVerdict(refusalOf(error));
@@ -63,14 +71,24 @@ export function useDoor(partyId: string): Door {
     void check({ qrCode: code.slice(0, MAX_CODE_LENGTH) });
   }
 
+  function next(): void {
+    codeOnScreen.current = undefined;
+    setVerdict(undefined);
+  }
+
+  async function undo(): Promise<void> {
+    if (verdict?.kind !== 'admitted' || isBusy.current) return;
+    isBusy.current = true;
+    await takeBack(partyId, verdict.reservation, verdict.count).then(next, showError);
+    isBusy.current = false;
+  }
+
   return {
     verdict,
     isChecking: isPending,
     scan,
     admit: (orderId, count) => void check({ orderId, count }),
-    next() {
-      codeOnScreen.current = undefined;
-      setVerdict(undefined);
-    },
+    undo: () => void undo(),
+    next,
   };
 }

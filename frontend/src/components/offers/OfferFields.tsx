@@ -75,6 +75,12 @@ export function OfferFields({ list, index, offer, onRemove }: OfferFieldsProps):
           />
         </View>
       )}
+      <OffersField
+        path={pathOf('maxPerPerson')}
+        label={t('orders.editor.maxPerPerson')}
+        hint={t('orders.editor.maxPerPersonHint')}
+        inputMode="numeric"
+      />
     </Panel>
   );
 }

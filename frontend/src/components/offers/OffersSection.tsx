@@ -3,6 +3,7 @@ import { FieldArray, useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useServerInfo } from '../../queries/server-info';
 import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
 import { Button } from '../ui/Button';
@@ -14,7 +15,9 @@ import { OffersField } from './OffersField';
 /** The tickets and tables of the party editor, kept under `offers` in the surrounding form. */
 export function OffersSection(): ReactElement {
   const { t } = useTranslation();
-  const { offers } = useFormikContext<{ offers: OffersValues }>().values;
+  const { values, setFieldValue } = useFormikContext<{ offers: OffersValues }>();
+  const { offers } = values;
+  const defaultCurrency = useServerInfo()?.defaultCurrency ?? '';
   const hasOrders = [...offers.ticketTypes, ...offers.tablePackages].some(({ taken }) => taken > 0);
   return (
     <View style={styles.section}>
@@ -50,7 +53,11 @@ export function OffersSection(): ReactElement {
                 accent={colors.gold}
                 compact
                 disabled={offers[list].length >= MAX_OFFERS_PER_KIND}
-                onPress={() => push(emptyOffer())}
+                onPress={() => {
+                  if (!offers.currency)
+                    void setFieldValue('offers.currency', defaultCurrency, false);
+                  push(emptyOffer());
+                }}
               />
             </>
           )}

@@ -18,7 +18,7 @@ it('sends back unchanged what it was opened with', () => {
   const values = offersValuesOf(
     aParty({ currency: 'EUR', ticketTypes: [aTicketType()], tablePackages: [table] }),
   );
-  const entry = { id: 'entry', name: 'Entry', priceMinor: 1999, quantity: 50 };
+  const entry = { id: 'entry', name: 'Entry', priceMinor: 1999, quantity: 50, maxPerPerson: null };
   expect(validateOffers(values)).toBeUndefined();
   expect(offersInputOf(values)).toEqual({
     currency: 'EUR',
@@ -35,6 +35,7 @@ it.each([
     'EUR',
     { name: 'Name is required.', quantity: 'Enter a quantity.' },
   ],
+  [{ maxPerPerson: '0' }, 'EUR', { maxPerPerson: 'A limit is at least 1.' }],
   [{ taken: 6 }, 'EUR', { quantity: 'At least 6: that many are sold or held.' }],
 ])('puts the cause beside the field for %j', (typed, currency, errors) => {
   expect(validateOffers(withTicket(typed, currency))).toEqual({ ticketTypes: [errors] });

@@ -1,3 +1,4 @@
+import { MAX_TICKETS_PER_ORDER } from '@nightlife/contract/limits';
 import { currencyDecimals } from '@nightlife/contract/rules/currencies';
 import { moneyToText, parseMoney } from '@nightlife/contract/rules/money';
 import {
@@ -16,7 +17,7 @@ import { t } from 'i18next';
 import type { z } from 'zod';
 
 export type OfferList = 'ticketTypes' | 'tablePackages';
-export type OfferField = 'name' | 'price' | 'quantity' | 'minSpend' | 'capacity';
+export type OfferField = 'name' | 'price' | 'quantity' | 'maxPerPerson' | 'minSpend' | 'capacity';
 
 /** Numbers stay as typed until the form is sent. */
 export interface OfferValues extends Record<OfferField, string> {
@@ -38,6 +39,8 @@ export function emptyOffer(): OfferValues {
     name: '',
     price: '',
     quantity: '',
+    // Unless the host lifts it, nobody takes a whole guest list by ordering again and again.
+    maxPerPerson: String(MAX_TICKETS_PER_ORDER),
     minSpend: '',
     capacity: '',
     taken: 0,
@@ -51,6 +54,7 @@ function offerValuesOf(offer: TicketType & Partial<TablePackage>): OfferValues {
     name: offer.name,
     price: moneyToText(offer.priceMinor, offer.currency),
     quantity: String(offer.quantity),
+    maxPerPerson: String(offer.maxPerPerson ?? ''),
     minSpend: offer.minSpendMinor ? moneyToText(offer.minSpendMinor, offer.currency) : '',
     capacity: String(offer.capacity ?? ''),
     taken: offer.quantity - offer.available,
@@ -74,11 +78,21 @@ function wholeOf(typed: string): number {
   return /^\d+$/.test(typed.trim()) ? Number(typed) : NaN;
 }
 
+function limitOf(typed: string): number | null {
+  return typed.trim() ? wholeOf(typed) : null;
+}
+
 function ticketInputOf(
-  { id, name, price, quantity }: OfferValues,
+  { id, name, price, quantity, maxPerPerson }: OfferValues,
   currency: string,
 ): TicketTypeInput {
-  return { id, name, priceMinor: minorOf(price, currency), quantity: wholeOf(quantity) };
+  return {
+    id,
+    name,
+    priceMinor: minorOf(price, currency),
+    quantity: wholeOf(quantity),
+    maxPerPerson: limitOf(maxPerPerson),
+  };
 }
 
 function tableInputOf(offer: OfferValues, currency: string): TablePackageInput {
@@ -114,6 +128,7 @@ function validateOffer(offer: OfferValues, list: OfferList, currency: string): O
       quantity < offer.taken
         ? t('orders.editor.belowTaken', { count: offer.taken })
         : errorOf(ticketTypeInput.shape.quantity, quantity),
+    maxPerPerson: errorOf(ticketTypeInput.shape.maxPerPerson, limitOf(offer.maxPerPerson)),
     ...(list === 'tablePackages' && {
       minSpend: amountError(offer.minSpend.trim() || '0', currency),
       capacity: errorOf(tablePackageInput.shape.capacity, wholeOf(offer.capacity)),

@@ -18,7 +18,7 @@ interface OfferOptionProps {
 
 export function OfferOption({ offer, selected, onSelect }: OfferOptionProps): ReactElement {
   const { t } = useTranslation();
-  const { available, onSale, capacity, minSpendMinor, currency } = offer;
+  const { available, onSale, capacity, maxPerPerson, minSpendMinor, currency } = offer;
   const price = priceLabel(offer.priceMinor, currency);
   const facts = [
     available === 0 && { label: t('orders.checkout.soldOut'), accent: colors.error },
@@ -28,6 +28,10 @@ export function OfferOption({ offer, selected, onSelect }: OfferOptionProps): Re
       available <= MAX_TICKETS_PER_ORDER && {
         label: t('orders.checkout.left', { count: available }),
         accent: colors.orange,
+      },
+    maxPerPerson &&
+      maxPerPerson < MAX_TICKETS_PER_ORDER && {
+        label: t('orders.checkout.limit', { count: maxPerPerson }),
       },
     capacity && { label: t('orders.checkout.seats', { count: capacity }) },
     minSpendMinor && {

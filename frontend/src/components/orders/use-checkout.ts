@@ -6,7 +6,7 @@ import type { Party } from '@nightlife/contract/schemas/party';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
-import { placeOrder, useOrders } from '../../queries/orders';
+import { placeOrder, useOrdersAt } from '../../queries/orders';
 import { refreshParty } from '../../queries/parties';
 import { useServerInfo } from '../../queries/server-info';
 import { ApiError } from '../../services/api/api-error';
@@ -43,9 +43,7 @@ export function useCheckout(
   const [chosenId, setChosenId] = useState<string>();
   const [wantedPeople, setPeople] = useState(kind === 'table' ? 2 : 1);
   const canTakePayments = useServerInfo()?.paymentsEnabled ?? true;
-  const unfinished = useOrders().data?.find(
-    ({ partyId, status }) => partyId === party.id && status === 'pending',
-  );
+  const unfinished = useOrdersAt(party.id).find(({ status }) => status === 'pending');
 
   const offers = (kind === 'table' ? party.tablePackages : party.ticketTypes).map(
     (offer): CheckoutOffer => {
@@ -57,7 +55,8 @@ export function useCheckout(
     },
   );
   const chosen = offers.find(({ id, canBuy }) => canBuy && (!chosenId || id === chosenId));
-  const maxPeople = chosen?.capacity ?? MAX_TICKETS_PER_ORDER;
+  const maxPeople =
+    chosen?.capacity ?? Math.min(chosen?.maxPerPerson ?? Infinity, MAX_TICKETS_PER_ORDER);
   const people = Math.min(wantedPeople, maxPeople);
   const quantity = kind === 'table' ? 1 : people;
   const totalMinor = (chosen?.priceMinor ?? 0) * quantity;

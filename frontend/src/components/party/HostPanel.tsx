@@ -11,6 +11,7 @@ import { CARD_GAP } from '../../theme/layout';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
+import { hasOffers } from './SalesFooter';
 
 /** A host's tools, or the invitation to become one. Guests see nothing. */
 export function HostPanel({ party }: { party: Party }): ReactElement | null {
@@ -67,6 +68,15 @@ export function HostPanel({ party }: { party: Party }): ReactElement | null {
           title={t('parties.host.reservations')}
           onPress={() => navigation.navigate('Reservations', { partyId })}
         />
+        {status === 'published' && hasOffers(party) && (
+          <Button
+            {...gold}
+            kind="tinted"
+            icon="scan"
+            title={t('door.title')}
+            onPress={() => navigation.navigate('Door', { partyId })}
+          />
+        )}
       </View>
       {party.awaitingHostApproval && (
         <Text variant="meta" color={colors.goldMuted}>

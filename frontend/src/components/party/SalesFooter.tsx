@@ -1,11 +1,13 @@
 import type { OrderKind } from '@nightlife/contract/enums';
+import type { TicketType } from '@nightlife/contract/schemas/offer';
 import type { Party } from '@nightlife/contract/schemas/party';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useOrdersAt } from '../../queries/orders';
 import { colors } from '../../theme/colors';
-import { Button } from '../ui/Button';
+import { Button, type ButtonProps } from '../ui/Button';
 import { Footer } from '../ui/Footer';
 
 export function hasOffers({ ticketTypes, tablePackages }: Party): boolean {
@@ -15,27 +17,30 @@ export function hasOffers({ ticketTypes, tablePackages }: Party): boolean {
 export function SalesFooter({ party }: { party: Party }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const checkOut = (kind: OrderKind): void =>
-    navigation.navigate('Checkout', { partyId: party.id, kind });
+  const held = useOrdersAt(party.id).find(({ status }) => status === 'pending');
+
+  function buttonFor(kind: OrderKind, offers: TicketType[]): ButtonProps {
+    // What the viewer holds is still theirs to order anew.
+    const isSoldOut = offers.every(({ id, available }) => available === 0 && id !== held?.itemId);
+    return {
+      title: t(`parties.${isSoldOut ? 'noneLeft' : 'buy'}.${kind}`),
+      disabled: isSoldOut,
+      onPress: () => navigation.navigate('Checkout', { partyId: party.id, kind }),
+      style: styles.button,
+    };
+  }
 
   return (
     <Footer row>
       {party.ticketTypes.length > 0 && (
-        <Button
-          icon="ticket"
-          title={t('parties.buyTickets')}
-          onPress={() => checkOut('ticket')}
-          style={styles.button}
-        />
+        <Button icon="ticket" {...buttonFor('ticket', party.ticketTypes)} />
       )}
       {party.tablePackages.length > 0 && (
         <Button
           kind="tinted"
           accent={colors.gold}
           icon="wine"
-          title={t('parties.reserveTable')}
-          onPress={() => checkOut('table')}
-          style={styles.button}
+          {...buttonFor('table', party.tablePackages)}
         />
       )}
     </Footer>

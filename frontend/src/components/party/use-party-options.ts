@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useCancelParty, useHosting } from '../../queries/parties';
 import { confirm, showError, type MenuAction } from '../../store/slices/overlays';
 import { useSession } from '../../store/slices/session';
+import { copyLink, usePublicLink } from '../share/links';
 
-/** The rarer things to do with a party: a guest reports it, its creator cancels, a co-host leaves. */
+/** The rarer things to do with a party: pass it on, report it, cancel it or stop hosting it. */
 export function usePartyOptions(
   partyId: string,
   party: Party | undefined,
@@ -14,9 +15,14 @@ export function usePartyOptions(
   const viewerId = useSession((session) => session.userId);
   const cancel = useCancelParty(partyId);
   const hosting = useHosting(partyId);
+  const link = usePublicLink(`/parties/${partyId}`);
+  const sharing: MenuAction[] =
+    party?.status === 'published'
+      ? [{ label: t('share.copyLink'), icon: 'link-outline', onPress: () => copyLink(link) }]
+      : [];
 
   if (!party?.myRole)
-    return [{ label: t('parties.report'), icon: 'flag-outline', onPress: onReport }];
+    return [...sharing, { label: t('parties.report'), icon: 'flag-outline', onPress: onReport }];
   if (party.status === 'cancelled' || party.status === 'ended') return [];
 
   const action = party.createdBy === viewerId ? 'cancel' : 'stepDown';
@@ -34,5 +40,5 @@ export function usePartyOptions(
       showError,
     );
   }
-  return [{ label, icon: 'close-circle-outline', destructive: true, onPress: act }];
+  return [...sharing, { label, icon: 'close-circle-outline', destructive: true, onPress: act }];
 }

@@ -3,14 +3,19 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
 import { photoUrl } from '../../services/api/media';
 import { alpha, colors, heat } from '../../theme/colors';
 import { radius, space } from '../../theme/layout';
 import { Text, type TextProps } from '../ui/Text';
 
+const QR_SIZE = 88;
+
 interface ShareCardProps {
   ref: Ref<View>;
   post: Post;
+  /** A picture cannot hold a link, so the card shows it as a QR code. */
+  link: string;
   onLoad: () => void;
   onError: () => void;
 }
@@ -20,7 +25,7 @@ function FixedText(props: TextProps): ReactElement {
   return <Text maxFontSizeMultiplier={1} {...props} />;
 }
 
-export function ShareCard({ ref, post, onLoad, onError }: ShareCardProps): ReactElement {
+export function ShareCard({ ref, post, link, onLoad, onError }: ShareCardProps): ReactElement {
   const { t } = useTranslation();
   const accent = heat[post.occupancy];
   const date = new Date(post.taggedAt).toLocaleDateString(undefined, {
@@ -76,17 +81,18 @@ export function ShareCard({ ref, post, onLoad, onError }: ShareCardProps): React
           ))}
         </View>
         <View style={styles.footer}>
-          <FixedText variant="cardTitle" color={colors.pink} style={styles.wordmark}>
-            {t('common.appName')}
-          </FixedText>
-          <FixedText
-            variant="meta"
-            color={colors.textMuted}
-            numberOfLines={1}
-            style={styles.author}
-          >
-            {t('share.card.by', { name: post.author.displayName })}
-          </FixedText>
+          <View style={styles.credits}>
+            <FixedText variant="cardTitle" color={colors.pink} style={styles.wordmark}>
+              {t('common.appName')}
+            </FixedText>
+            <FixedText variant="meta" numberOfLines={1}>
+              {t('share.card.by', { name: post.author.displayName })}
+            </FixedText>
+            <FixedText variant="meta" color={colors.textMuted}>
+              {t('share.card.scan')}
+            </FixedText>
+          </View>
+          <QRCode value={link} size={QR_SIZE} ecl="L" quietZone={8} />
         </View>
       </View>
     </View>
@@ -128,6 +134,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingBottom: space.lg,
   },
-  wordmark: { flexShrink: 0, fontWeight: '900', letterSpacing: 3, textTransform: 'uppercase' },
-  author: { flexShrink: 1 },
+  wordmark: { fontWeight: '900', letterSpacing: 3, textTransform: 'uppercase' },
+  credits: { flex: 1, gap: 2 },
 });

@@ -1,18 +1,16 @@
 import type { Post } from '@nightlife/contract/schemas/post';
 import { useMutation } from '@tanstack/react-query';
-import { setStringAsync } from 'expo-clipboard';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
-import { useServerInfo } from '../../queries/server-info';
 import { photoUrl } from '../../services/api/media';
-import { serverUrl } from '../../services/api/server-url';
 import { savePhoto, shareView } from '../../services/sharing';
 import { showToast } from '../../store/slices/overlays';
 import { space } from '../../theme/layout';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/FieldFrame';
 import { Sheet } from '../ui/Sheet';
+import { copyLink, usePublicLink } from './links';
 import { ShareCard } from './ShareCard';
 
 interface ShareSheetProps {
@@ -25,7 +23,7 @@ export function ShareSheet({ post, visible, onClose }: ShareSheetProps): ReactEl
   const { t } = useTranslation();
   const card = useRef<View>(null);
   const [photo, setPhoto] = useState<'loading' | 'loaded' | 'failed'>('loading');
-  const link = `${useServerInfo()?.publicUrl ?? serverUrl()}/posts/${post.id}`;
+  const link = usePublicLink(`/posts/${post.id}`);
   const onError = (): void => showToast({ message: t('share.failed'), tone: 'error' });
 
   const share = useMutation({
@@ -41,10 +39,6 @@ export function ShareSheet({ post, visible, onClose }: ShareSheetProps): ReactEl
     },
     onError,
   });
-  const copyLink = async (): Promise<void> => {
-    if (await setStringAsync(link)) showToast({ message: t('share.copied'), tone: 'success' });
-    else onError();
-  };
 
   return (
     <Sheet
@@ -75,7 +69,7 @@ export function ShareSheet({ post, visible, onClose }: ShareSheetProps): ReactEl
               kind="secondary"
               icon="link-outline"
               title={t('share.copyLink')}
-              onPress={() => void copyLink().catch(onError)}
+              onPress={() => copyLink(link)}
               style={styles.other}
             />
           </View>
@@ -85,6 +79,7 @@ export function ShareSheet({ post, visible, onClose }: ShareSheetProps): ReactEl
       <ShareCard
         ref={card}
         post={post}
+        link={link}
         onLoad={() => setPhoto('loaded')}
         onError={() => setPhoto('failed')}
       />

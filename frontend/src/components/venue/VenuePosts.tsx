@@ -8,6 +8,7 @@ import { useVenuePosts } from '../../queries/posts';
 import { formatAge } from '../../services/format';
 import { alpha, colors, heat } from '../../theme/colors';
 import { PHOTO_ASPECT, radius, space } from '../../theme/layout';
+import { QueuedPosts } from '../feed/QueuedPosts';
 import { Button } from '../ui/Button';
 import { Photo } from '../ui/Photo';
 import { QueryState } from '../ui/QueryState';
@@ -32,6 +33,7 @@ export function VenuePosts({ venueId, now }: { venueId: string; now: number }): 
   return (
     <View style={styles.section}>
       <SectionBreak label={t('venue.posts.title')} />
+      <QueuedPosts venueId={venueId} />
       <QueryState query={query} skeleton={<Skeleton height={140} />}>
         {(posts) => (
           <>

@@ -11,6 +11,16 @@ export const door = {
   admitOne: 'Admit one more',
   admitAll: 'Admit all',
   next: 'Next guest',
+  undoOne: 'Undo one admission',
+  undone: 'Undone. {{name}}: {{admitted}} of {{admits}} inside.',
+  options: 'Options for {{name}}',
+  refund: {
+    action: 'Refund {{total}}',
+    title: 'Refund {{name}}?',
+    message: 'They are told, their QR code stops working, and {{item}} goes back on sale.',
+    keep: 'Keep order',
+  },
+  cancel: { action: 'Cancel order', title: 'Cancel the order of {{name}}?' },
   checking: 'Checking',
   verdict: {
     admitted: 'Admitted',

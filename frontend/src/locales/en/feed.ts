@@ -13,8 +13,8 @@ export const feed = {
   newPosts: '{{count}} new',
   hot: {
     title: 'Hot right now',
-    people_one: '{{count}} person',
-    people_other: '{{count}} people',
+    people_one: '{{count}} posting',
+    people_other: '{{count}} posting',
   },
   radarElsewhere: 'Local hides some posts on your Radar.',
   showGlobal: 'Show Global',

@@ -51,8 +51,9 @@ export const parties = {
   hosts: 'Hosts',
   venuePosts: 'Live from {{venue}}',
   noVenuePosts: 'Nobody has posted from here in the last 24 hours.',
-  buyTickets: 'Buy tickets',
-  reserveTable: 'Reserve table',
+  buy: { ticket: 'Buy tickets', table: 'Reserve table' },
+  noneLeft: { ticket: 'Tickets sold out', table: 'No tables left' },
+  own: { ticket: 'Show your ticket', table: 'Show your table booking' },
   report: 'Report party',
   host: {
     edit: 'Edit',

@@ -15,6 +15,7 @@ export const share = {
     vibe: 'Vibe',
     music: 'Music',
     ratio: 'Women',
+    scan: 'Scan to open this post',
     by: 'Seen by {{name}}',
   },
 } as const;

@@ -10,6 +10,7 @@ import { Screen } from '../../components/ui/Screen';
 import { useParty } from '../../queries/parties';
 import { useSalesTotals } from '../../queries/reservations';
 import type { ScreenProps } from '../../routes';
+import { useSession } from '../../store/slices/session';
 import { colors } from '../../theme/colors';
 
 export function ReservationsScreen({
@@ -19,6 +20,7 @@ export function ReservationsScreen({
   const { t } = useTranslation();
   const { partyId } = route.params;
   const { data: party } = useParty(partyId);
+  const viewerId = useSession((session) => session.userId);
   const { data: totals } = useSalesTotals(partyId);
   return (
     <Screen
@@ -41,6 +43,7 @@ export function ReservationsScreen({
       <OfflineBanner />
       <GuestList
         partyId={partyId}
+        canRefund={party?.createdBy === viewerId && party.status === 'published'}
         summary={
           totals && party?.currency ? (
             <SalesTotals totals={totals} currency={party.currency} />

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
+import { QueuedPosts } from '../../components/feed/QueuedPosts';
 import { PostGrid } from '../../components/people/PostGrid';
 import { ProfileCard } from '../../components/people/ProfileCard';
 import { CountBadge } from '../../components/ui/Badge';
@@ -111,6 +112,7 @@ function OwnProfile({
           />
         )}
       </Panel>
+      <QueuedPosts />
     </PostGrid>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
 import { HostPanel } from '../../components/party/HostPanel';
 import { HostList } from '../../components/party/HostList';
+import { OwnOrders } from '../../components/party/OwnOrders';
 import { PartyHero } from '../../components/party/PartyHero';
 import { RsvpPanel } from '../../components/party/RsvpPanel';
 import { hasOffers, SalesFooter } from '../../components/party/SalesFooter';
@@ -62,6 +63,7 @@ export function PartyScreen({ route, navigation }: ScreenProps<'Party'>): ReactE
       <PartyHero party={party} />
       <OfflineBanner />
       <View style={styles.sections}>
+        <OwnOrders partyId={partyId} />
         <RsvpPanel party={party} />
         <HostPanel party={party} />
         {party.description ? (
