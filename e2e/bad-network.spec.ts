@@ -1,7 +1,7 @@
 import { detailOf, rsvp, say, textsOf } from '../backend/test/support/partying';
 import { befriend } from '../backend/test/support/posting';
-import { expectStored } from './support/feed';
-import { BERLIN, bubble, button, fridayNight, write } from './support/night-out';
+import { BERLIN, expectStored } from './support/feed';
+import { bubble, button, fridayNight, write } from './support/night-out';
 import { expect, test } from './support/test';
 
 test('Going and Radar edits made offline show at once, outlive a relaunch and are sent', async ({
@@ -24,11 +24,13 @@ test('Going and Radar edits made offline show at once, outlive a relaunch and ar
   await button(page, /^Accept Milo/).click();
   await button(page, /^Remove Noor/).click();
   await button(page, 'Unfriend').click();
-  await expect(page.getByText('Waiting to send: 3 changes')).toBeVisible();
+  await expect(
+    page.getByText('Waiting to send: 3 changes').filter({ visible: true }),
+  ).toBeVisible();
 
   page = await phone.relaunch(`/parties/${party.id}`);
   await button(page, 'Going').click();
-  await expect(page.getByText('2 going')).toBeVisible();
+  await expect(page.getByText('2 going', { exact: true })).toBeVisible();
   await expect(page.getByText('is sent once you are back online')).toBeVisible();
   await expect(button(page, 'Open chat')).toBeDisabled();
 

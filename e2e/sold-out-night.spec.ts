@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
-import { BERLIN, bubble, button, fridayNight, write } from './support/night-out';
+import { BERLIN } from './support/feed';
+import { bubble, button, fridayNight, write } from './support/night-out';
 import { expect, test } from './support/test';
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+test.use({ serverOptions: { settings: { DEFAULT_CURRENCY: 'EUR' } } });
 
 test('a promoter lists a night, sells it out, refunds a guest and has a co-host run the door', async ({
   server,

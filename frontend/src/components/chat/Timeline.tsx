@@ -12,6 +12,7 @@ import { Text } from '../ui/Text';
 import { SentMessage, type MessageHandlers } from './SentMessage';
 import { DayDivider, Notice, UnreadMarker } from './TimelineMarks';
 import { UnsentMessage } from './UnsentMessage';
+import type { Sought } from './use-original';
 import { useTimelineScroll } from './use-timeline-scroll';
 
 const KEEP_PLACE = {
@@ -26,8 +27,7 @@ interface TimelineProps extends MessageHandlers {
   rows: TimelineRow[];
   /** The rows have been fetched since the chat opened. */
   isCurrent: boolean;
-  /** A message to scroll to and light up. */
-  sought: { id: string } | null;
+  sought: Sought;
   hasOlder: boolean;
   showsSenders: boolean;
 }

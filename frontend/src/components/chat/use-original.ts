@@ -6,15 +6,17 @@ import { showError, showToast } from '../../store/slices/overlays';
 
 const HIGHLIGHT_MS = 2500;
 
+/** The message to scroll to and light up, and the reply that led there. Each tap makes a new one. */
+export type Sought = { id: string; replyId: string } | null;
+
 interface Original {
-  /** The message to scroll to and light up. Each request makes a new object. */
-  sought: { id: string } | null;
+  sought: Sought;
   showOriginal: (reply: Message) => void;
 }
 
 /** Finds the message that a reply quotes, loading older ones if it has to. */
 export function useOriginal(): Original {
-  const [sought, setSought] = useState<Original['sought']>(null);
+  const [sought, setSought] = useState<Sought>(null);
 
   useEffect(() => {
     if (!sought) return;
@@ -22,10 +24,10 @@ export function useOriginal(): Original {
     return () => clearTimeout(timer);
   }, [sought]);
 
-  const showOriginal = useCallback(({ conversationId, replyTo }: Message) => {
+  const showOriginal = useCallback(({ id: replyId, conversationId, replyTo }: Message) => {
     if (!replyTo) return;
     loadBackTo(conversationId, replyTo.id).then((isLoaded) => {
-      if (isLoaded) setSought({ id: replyTo.id });
+      if (isLoaded) setSought({ id: replyTo.id, replyId });
       else showToast({ message: t('chat.originalOutOfReach') });
     }, showError);
   }, []);

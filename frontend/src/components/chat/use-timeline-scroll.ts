@@ -3,8 +3,11 @@ import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { TimelineRow } from '../../services/chat/timeline';
 import { useReducedMotion } from '../../theme/motion';
+import type { Sought } from './use-original';
 
 const AWAY_FROM_END = 160;
+/** Rows farther apart than this have not all been measured, so a scroll would miss. */
+const GLIDE_ROWS = 10;
 
 interface TimelineScroll {
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
@@ -22,14 +25,14 @@ interface TimelineScroll {
 export function useTimelineScroll(
   list: RefObject<FlashListRef<TimelineRow> | null>,
   rows: TimelineRow[],
-  { isCurrent, sought }: { isCurrent: boolean; sought: { id: string } | null },
+  { isCurrent, sought }: { isCurrent: boolean; sought: Sought },
 ): TimelineScroll {
   const animated = !useReducedMotion();
   const [isLaidOut, setLaidOut] = useState(false);
   const [leftAtSeq, setLeftAtSeq] = useState<number | null>(null);
   const [start, setStart] = useState<TimelineScroll['start']>({});
   const [isStartFinal, setStartFinal] = useState(false);
-  const shownSought = useRef(sought);
+  const [jump, setJump] = useState<{ sought: Sought; glideTo?: number }>({ sought: null });
   const frame = useRef({ height: 0, isAtEnd: false });
 
   const received = rows.flatMap((row) => (row.kind === 'sent' && !row.mine ? row.message.seq : []));
@@ -46,13 +49,20 @@ export function useTimelineScroll(
     } else if (isAway || isCurrent) setStartFinal(true);
   }
 
+  const indexOf = (id: string): number =>
+    rows.findIndex((row) => row.kind === 'sent' && row.message.id === id);
+  if (sought && sought !== jump.sought && indexOf(sought.id) >= 0) {
+    const index = indexOf(sought.id);
+    const isNear = indexOf(sought.replyId) - index <= GLIDE_ROWS;
+    setJump({ sought, glideTo: isNear ? index : undefined });
+    if (!isNear) setStart({ index: Math.max(index - 2, 0), key: `${start.key} ${index}` });
+  }
+
   useEffect(() => {
-    if (!sought || sought === shownSought.current) return;
-    const index = rows.findIndex((row) => row.kind === 'sent' && row.message.id === sought.id);
-    if (index < 0) return;
-    shownSought.current = sought;
-    void list.current?.scrollToIndex({ index, viewPosition: 0.3, animated: false });
-  }, [list, rows, sought]);
+    const index = jump.glideTo;
+    if (index !== undefined)
+      void list.current?.scrollToIndex({ index, viewPosition: 0.3, animated });
+  }, [list, jump, animated]);
 
   useEffect(() => {
     if (justQueued) void list.current?.scrollToEnd({ animated: false });
