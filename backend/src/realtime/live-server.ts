@@ -37,6 +37,12 @@ function dropConnection(socket: LiveSocket): void {
   socket.conn.close();
 }
 
+/** Events that queued up behind one another go out in one system call, not in one each. */
+function writeInBatches(conn: LiveSocket['conn']): void {
+  const wire = conn.request.socket;
+  conn.on('flush', () => wire.cork()).on('drain', () => wire.uncork());
+}
+
 export function closeExpiredSockets(context: Context, io: LiveServer): void {
   const now = context.clock.now().getTime();
   for (const socket of io.sockets.sockets.values()) {
@@ -96,6 +102,7 @@ export function createLiveServer(
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     connectTimeout: 30_000,
   });
+  io.engine.on('connection', writeInBatches);
   const handlers = features.flatMap((feature) => feature.clientEvents ?? []);
   const loadStanding = createStandingLoader(
     context,

@@ -8,6 +8,7 @@ import { conversations, memberships } from '../../db/schema/chat';
 import { parties } from '../../db/schema/parties';
 import { emitToRoom, emitToUsers } from '../live/events';
 import type { Actor } from '../people/actor';
+import { defineSharedRead } from '../shared-read';
 import type { ConversationRow } from './seat';
 
 /** An older chat is long read-only. Its rare removals reach a device when it next catches up. */
@@ -17,24 +18,28 @@ export const partyChatRoom = (partyId: string): string => `chat:${partyId}`;
 
 const selectLiveParties = prepared((db) =>
   db
-    .select({ id: parties.id })
+    .select({ userId: memberships.userId, id: parties.id })
     .from(memberships)
     .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
     .innerJoin(parties, eq(parties.id, conversations.partyId))
     .where(
       and(
-        eq(memberships.userId, sql.placeholder('userId')),
+        sql`${memberships.userId} = any(${sql.placeholder('userIds')}::uuid[])`,
         sql`${memberships.active}`,
         gt(parties.endsAt, sql.placeholder('endedAfter')),
       ),
     ),
 );
 
-export async function chatRoomsOf(context: Context, viewer: Actor): Promise<string[]> {
-  const live = await selectLiveParties(context.db).execute({
-    userId: viewer.id,
+const livePartiesOf = defineSharedRead((context, userIds) =>
+  selectLiveParties(context.db).execute({
+    userIds,
     endedAfter: fromNow(context.clock, -LIVE_AFTER_END_MS),
-  });
+  }),
+);
+
+export async function chatRoomsOf(context: Context, viewer: Actor): Promise<string[]> {
+  const live = await livePartiesOf(context, viewer.id);
   return live.map(({ id }) => partyChatRoom(id));
 }
 

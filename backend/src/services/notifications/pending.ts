@@ -8,6 +8,7 @@ import { memberships, messages } from '../../db/schema/chat';
 import { notifications } from '../../db/schema/notifications';
 import { messageVisibleTo } from '../chat/message-visibility';
 import { defineTask } from '../jobs/job';
+import { defineSharedRead } from '../shared-read';
 
 const KEPT_MS = DAY_MS;
 const SHOWN_ON_CONNECT = 20;
@@ -36,20 +37,31 @@ export function stillWanted(also: SQL = sql`true`): SQL | undefined {
   );
 }
 
-const selectMissed = prepared((db) =>
-  db
-    .select(notificationColumns)
+const selectMissed = prepared((db) => {
+  const latest = db
+    .select({ id: notifications.id })
     .from(notifications)
     .where(
       and(
-        eq(notifications.userId, sql.placeholder('userId')),
+        sql`${notifications.userId} = person.id`,
         gt(notifications.createdAt, sql.placeholder('since')),
         isNull(notifications.receivedAt),
         stillWanted(gt(messages.seq, memberships.lastReadSeq)),
       ),
     )
     .orderBy(desc(notifications.createdAt))
-    .limit(SHOWN_ON_CONNECT),
+    .limit(SHOWN_ON_CONNECT);
+  const ids = sql`array(select latest.id
+    from unnest(${sql.placeholder('userIds')}::uuid[]) as person(id), lateral ${latest} as latest)`;
+  return db
+    .select({ userId: notifications.userId, notification: notificationColumns })
+    .from(notifications)
+    .where(sql`${notifications.id} = any(${ids})`)
+    .orderBy(notifications.createdAt);
+});
+
+const missedBy = defineSharedRead((context, userIds) =>
+  selectMissed(context.db).execute({ userIds, since: fromNow(context.clock, -KEPT_MS) }),
 );
 
 /** The latest that no device has acknowledged, oldest first. */
@@ -57,8 +69,7 @@ export async function missedNotifications(
   context: Context,
   userId: string,
 ): Promise<AppNotification[]> {
-  const since = fromNow(context.clock, -KEPT_MS);
-  return (await selectMissed(context.db).execute({ userId, since })).reverse();
+  return (await missedBy(context, userId)).map((row) => row.notification);
 }
 
 export async function markReceived(context: Context, userId: string, id: string): Promise<void> {
