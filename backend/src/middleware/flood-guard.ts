@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@nightlife/contract/limits';
 import type { FastifyRequest } from 'fastify';
 import { perServer, type Context } from '../context';
 import { tooOften } from '../errors';
+import type { Viewer } from '../services/auth/viewer';
 
 /*
  * Stops one caller from swamping this server. It counts in memory, so that a refusal costs no
@@ -41,7 +42,10 @@ export function guardAgainstFlood(context: Context, userId: string): void {
 }
 
 /** A request with no account counts as a read by its address, whatever its method. */
-export function limitRequest(context: Context, request: FastifyRequest): void {
+export function limitRequest(
+  context: Context,
+  request: FastifyRequest & { viewer: Viewer | null },
+): void {
   const { config } = context;
   const { viewer } = request;
   if (viewer && !READING.has(request.method)) return guardAgainstFlood(context, viewer.id);
