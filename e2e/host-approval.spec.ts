@@ -30,7 +30,7 @@ inProduction(
     await expect(buyers.getByText('once a moderator has approved the host')).toBeVisible();
 
     const { page } = await openDevice({ person: await server.moderator(), path: '/moderation' });
-    await page.getByRole('radio', { name: 'Hosts' }).click();
+    await page.getByRole('radio', { name: 'Hosts (1)' }).click();
     await expect(page.getByText('Night Shift at Cellar')).toBeVisible();
     await button(page, 'Approve Host').click();
     await button(page, 'Approve').click();

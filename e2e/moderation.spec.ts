@@ -41,7 +41,7 @@ test('three reports hide a post live, and dismissing them brings it back', async
   await expect(readers.getByText('Disputed photo')).toBeHidden();
 
   const { page } = await openDevice({ person: await server.moderator(), path: '/me' });
-  await button(page, 'Moderation').click();
+  await button(page, 'Moderation Reports (1)').click();
   const card = page.getByRole('article');
   await expect(card).toContainText(
     /3 reports.*Hidden for review.*Disputed photo.*I am in this photo/,

@@ -37,8 +37,8 @@ test('a message, a party and a person are each reported where they are shown', a
 
   const { page } = await openDevice({ person: await server.moderator(), path: '/moderation' });
   await expect(page.getByRole('article')).toContainText([
-    /Message.*Noor.*Something rude.*Harassment or hate/,
-    /Party.*Basement Heat.*Spam, scam or fake/,
+    /Message.*Noor.*Something rude.*In the chat of Basement Heat.*Harassment or hate/,
+    /Party.*Basement Heat.*At Kellerlicht · Fri 11 Jan · 23:00.*Spam, scam or fake/,
     /Person.*Noor.*Someone under 18/,
   ]);
 });

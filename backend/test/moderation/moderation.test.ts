@@ -69,6 +69,8 @@ describe('reports', () => {
     expect(queued).toMatchObject({
       author: { id: author.id },
       text: 'Look',
+      place: venue.name,
+      time: shown.taggedAt,
       photoKey: shown.photoKey,
       hidden: true,
       reportCount: 3,

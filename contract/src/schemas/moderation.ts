@@ -20,6 +20,12 @@ export const reportedItem = z.object({
   author: person.nullable(),
   text: z.string().nullable(),
   photoKey: mediaKey.nullable(),
+  /** The venue of a post or party, or the party whose chat a message is in. */
+  place: z.string().nullable(),
+  /** When a post was tagged, a message was sent or a party starts. */
+  time: timestamp.nullable(),
+  /** That of a party's venue. */
+  timeZone: z.string().nullable(),
   hidden: z.boolean(),
   reportCount: count,
   reports: z.array(z.object({ id, reason: z.string(), createdAt: timestamp })),

@@ -67,6 +67,9 @@ export async function listReportedItems(
       ...item,
       text: item.text ?? content?.text ?? null,
       photoKey: content?.photoKey ?? null,
+      place: content?.place ?? null,
+      time: content?.time?.toISOString() ?? null,
+      timeZone: content?.timeZone ?? null,
       hidden: content?.hidden ?? true,
       reportCount: onItem.length,
       reports: onItem

@@ -1,10 +1,12 @@
 import { REPORT_TARGETS, type ReportTarget } from '@nightlife/contract/enums';
-import { and, inArray, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { messages } from '../../db/schema/chat';
+import { conversations, messages } from '../../db/schema/chat';
 import { parties } from '../../db/schema/parties';
 import { posts } from '../../db/schema/posts';
 import { users } from '../../db/schema/users';
+import { venues } from '../../db/schema/venues';
+import { atVenue } from '../posts/post-rows';
 
 /** An item as it stands now, whoever is blocked or banned. */
 export interface ReportedContent {
@@ -13,6 +15,9 @@ export interface ReportedContent {
   text: string | null;
   photoKey: string | null;
   hidden: boolean;
+  place?: string | null;
+  time?: Date;
+  timeZone?: string;
 }
 
 /** Each leaves out what has been deleted, or was never shown to anyone. */
@@ -28,8 +33,11 @@ export const findContent: Record<
         text: sql<string | null>`nullif(concat_ws(e'\\n', ${posts.caption}, ${posts.music}), '')`,
         photoKey: posts.photoKey,
         hidden: sql<boolean>`${posts.status} = 'hidden'`,
+        place: venues.name,
+        time: posts.taggedAt,
       })
       .from(posts)
+      .innerJoin(venues, atVenue)
       .where(and(inArray(posts.id, ids), ne(posts.status, 'deleted'))),
   message: ({ db }, ids) =>
     db
@@ -39,8 +47,12 @@ export const findContent: Record<
         text: messages.body,
         photoKey: messages.photoKey,
         hidden: sql<boolean>`${messages.status} = 'hidden'`,
+        place: parties.title,
+        time: messages.createdAt,
       })
       .from(messages)
+      .innerJoin(conversations, eq(conversations.id, messages.conversationId))
+      .leftJoin(parties, eq(parties.id, conversations.partyId))
       .where(
         and(
           inArray(messages.id, ids),
@@ -67,8 +79,12 @@ export const findContent: Record<
         text: sql<string>`concat_ws(e'\\n', ${parties.title}, nullif(${parties.description}, ''))`,
         photoKey: parties.flyerKey,
         hidden: sql<boolean>`${parties.hiddenAt} is not null`,
+        place: venues.name,
+        time: parties.startsAt,
+        timeZone: venues.timeZone,
       })
       .from(parties)
+      .innerJoin(venues, eq(venues.id, parties.venueId))
       .where(and(inArray(parties.id, ids), ne(parties.status, 'draft'))),
 };
 

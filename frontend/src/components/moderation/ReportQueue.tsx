@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { resolveReport, restoreItem, useReportedItems } from '../../queries/moderation';
 import { formatAge } from '../../services/format';
+import { formatDayAndTime } from '../../services/party/party-times';
 import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
 import { Badge } from '../ui/Badge';
@@ -61,6 +62,18 @@ function Decisions({ item }: { item: ReportedItem }): ReactElement {
   );
 }
 
+/** Where and when the item appeared. A person has neither, nor has what its author deleted. */
+function Setting({ item, now }: { item: ReportedItem; now: number }): ReactElement | null {
+  const { t } = useTranslation();
+  const { targetKind, place, time, timeZone } = item;
+  if (!time) return null;
+  const where = place
+    ? t(`moderation.reports.${targetKind === 'message' ? 'inChat' : 'atVenue'}`, { place })
+    : t('moderation.reports.inDirectChat');
+  const when = timeZone ? formatDayAndTime(time, timeZone) : formatAge(time, now);
+  return <Text variant="meta" color={colors.textMuted}>{`${where} · ${when}`}</Text>;
+}
+
 function ReportCard({ item, now }: { item: ReportedItem; now: number }): ReactElement {
   const { t } = useTranslation();
   return (
@@ -73,6 +86,7 @@ function ReportCard({ item, now }: { item: ReportedItem; now: number }): ReactEl
         )}
       </ChipRow>
       <ModeratedContent {...item} />
+      <Setting item={item} now={now} />
       {item.reports.map(({ id, reason, createdAt }) => (
         <View key={id} style={styles.reason}>
           <Text variant="strong" color={colors.textSoft}>

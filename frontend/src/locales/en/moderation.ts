@@ -1,6 +1,7 @@
 export const moderation = {
   title: 'Moderation',
   tabs: { reports: 'Reports', hosts: 'Hosts', hidden: 'Hidden', bans: 'Bans', venues: 'Venues' },
+  waiting: '{{list}} ({{amount}})',
   reports: {
     empty: 'No open reports',
     emptyHint: 'New reports appear here, oldest first.',
@@ -9,6 +10,9 @@ export const moderation = {
     count_other: '{{count}} reports',
     hidden: 'Hidden for review',
     photo: 'The reported photo',
+    atVenue: 'At {{place}}',
+    inChat: 'In the chat of {{place}}',
+    inDirectChat: 'In a direct chat',
     reasonErased: 'The reason was erased with a deleted account.',
     dismiss: 'Dismiss',
     dismissed: 'Reports dismissed',

@@ -5,6 +5,7 @@ import { AddedVenues } from '../../components/moderation/AddedVenues';
 import { Bans } from '../../components/moderation/Bans';
 import { HiddenItems } from '../../components/moderation/HiddenItems';
 import { ReportQueue } from '../../components/moderation/ReportQueue';
+import { useWaiting } from '../../components/moderation/use-waiting';
 import { WaitingHosts } from '../../components/moderation/WaitingHosts';
 import { ChipRow, FilterChip } from '../../components/ui/Chip';
 import { Header } from '../../components/ui/Header';
@@ -23,6 +24,7 @@ const TABS = [
 export function ModerationScreen(): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState<(typeof TABS)[number]>(TABS[0]);
+  const waiting = useWaiting();
   return (
     <Screen header={<Header title={t('moderation.title')} accent={colors.staff} />}>
       <ChipRow label={t('moderation.title')} style={styles.tabs}>
@@ -30,7 +32,7 @@ export function ModerationScreen(): ReactElement {
           <FilterChip
             key={tab.name}
             accent={colors.staff}
-            label={t(`moderation.tabs.${tab.name}`)}
+            label={waiting[tab.name] ?? t(`moderation.tabs.${tab.name}`)}
             selected={tab === open}
             onPress={() => setOpen(tab)}
           />

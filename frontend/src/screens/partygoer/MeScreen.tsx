@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
 import { QueuedPosts } from '../../components/feed/QueuedPosts';
+import { ModerationRow } from '../../components/moderation/ModerationRow';
 import { PostGrid } from '../../components/people/PostGrid';
 import { ProfileCard } from '../../components/people/ProfileCard';
 import { CountBadge } from '../../components/ui/Badge';
@@ -103,14 +104,7 @@ function OwnProfile({
           title={t('profile.orders')}
           onPress={() => navigation.navigate('Orders')}
         />
-        {isModerator && (
-          <Row
-            icon="shield-checkmark-outline"
-            color={colors.staff}
-            title={t('moderation.title')}
-            onPress={() => navigation.navigate('Moderation')}
-          />
-        )}
+        {isModerator && <ModerationRow />}
       </Panel>
       <QueuedPosts />
     </PostGrid>

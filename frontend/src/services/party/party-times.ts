@@ -20,12 +20,15 @@ export function formatDate(date: CalendarDate, pattern = 'EEE d MMM'): string {
   return format(new Date(`${date}T12:00`), pattern);
 }
 
+/** As `Fri 8 Jan · 23:00`. */
+export function formatDayAndTime(instant: Instant, timeZone: string): string {
+  return `${formatDate(calendarDateAt(instant, timeZone))} · ${clockAt(instant, timeZone)}`;
+}
+
 /** As `Fri 8 Jan · 23:00 – 04:00`, on the venue's clock. A longer party names its last day too. */
 export function formatPartyTimes({ startsAt, endsAt, venue: { timeZone } }: Timed): string {
-  const withDate = (instant: Instant): string =>
-    `${formatDate(calendarDateAt(instant, timeZone))} · ${clockAt(instant, timeZone)}`;
   const isLong = Date.parse(endsAt) - Date.parse(startsAt) >= DAY_MS;
-  return `${withDate(startsAt)} – ${isLong ? withDate(endsAt) : clockAt(endsAt, timeZone)}`;
+  return `${formatDayAndTime(startsAt, timeZone)} – ${(isLong ? formatDayAndTime : clockAt)(endsAt, timeZone)}`;
 }
 
 export interface NightEntry {
