@@ -20,6 +20,11 @@ it('reads moderators without case or spacing', () => {
   expect(config.MODERATOR_EMAILS).toEqual(['a@x.com', 'b@x.com']);
 });
 
+it('takes proxies by name, address and range', () => {
+  const TRUSTED_PROXIES = 'loopback, 10.0.0.0/8,fd00::/8,192.0.2.7';
+  expect(loadConfig({ ...production, TRUSTED_PROXIES })).toMatchObject({ TRUSTED_PROXIES });
+});
+
 it.each([
   [{ SMTP_URL: '' }, 'SMTP_URL is required'],
   [{ PUBLIC_URL: '' }, 'PUBLIC_URL is required'],
@@ -32,6 +37,7 @@ it.each([
   [{ REDIS_URL: 'redis://cache' }, 'DATABASE_URL is required'],
   [{ REDIS_URL: 'redis://cache', DATABASE_URL: 'postgres://db' }, 'JWT_SECRET is required'],
   [{ S3_URL: 'https://s3.example.com/photos' }, 'S3_SECRET_ACCESS_KEY is required'],
+  [{ TRUSTED_PROXIES: '10.0.0.0/8, nginx' }, 'TRUSTED_PROXIES must be addresses'],
   [{ MODERATOR_EMAILS: 'everyone' }, 'MODERATOR_EMAILS must be email addresses'],
 ])('refuses %j by name', (change, message) => {
   expect(() => loadConfig({ ...production, ...change })).toThrow(message);

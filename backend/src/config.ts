@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { isCurrency } from '@nightlife/contract/rules/currencies';
 import { z } from 'zod';
@@ -12,6 +13,9 @@ const whole = (min: number, max: number): z.ZodCoercedNumber => {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number({ error }).int(error).min(min, error).max(max, error);
 };
+
+const isProxy = (entry: string): boolean =>
+  /^(loopback|linklocal|uniquelocal)$/.test(entry) || isIP(entry.replace(/\/[\d.]+$/, '')) !== 0;
 
 const ISSUERS_ERROR =
   'must be JSON such as [{"name":"Club ID","url":"https://id.example.com","clientId":"…","clientSecret":"…"}]';
@@ -37,7 +41,13 @@ const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: whole(0, 65535).default(3000),
   PUBLIC_URL: webUrl.transform((value) => value.replace(/\/+$/, '')).optional(),
-  TRUSTED_PROXIES: z.string().default('loopback'),
+  TRUSTED_PROXIES: z
+    .string()
+    .refine(
+      (list) => list.split(',').every((entry) => isProxy(entry.trim())),
+      'must be addresses, ranges, loopback or uniquelocal, separated by commas',
+    )
+    .default('loopback'),
   DATA_DIR: z.string().optional(),
   WEB_DIR: z.string().default(WEB_DIR),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),

@@ -5,9 +5,10 @@ import { embeddedFolder } from '../db/database';
 import { isFolderInUse, lockDataFolder } from '../db/folder-lock';
 import { OperatorError } from '../errors';
 import { closeContext, openContext } from '../open-context';
-import { explainFailure, isOnlineCommand, onlineCommands, restore } from './admin/commands';
+import { isOnlineCommand, onlineCommands, restore } from './admin/commands';
 import type { OnlineCommand, ShowProgress } from './admin/commands';
 import { runThroughServer } from './admin/remote';
+import { explainFailure } from './explain-failure';
 import { runCommand } from './run-command';
 
 const USAGE = `Usage: npm run admin -- COMMAND FILE

@@ -59,15 +59,25 @@ function drizzleOver(client: Pick<pg.PoolClient, 'query'>): Db {
   return drizzle({ client: client as pg.PoolClient, casing: 'snake_case' });
 }
 
+/** A database that lacks either would start, or half start, and fail later with a puzzling error. */
+async function requireFitness(pool: pg.Pool): Promise<void> {
+  const { rows } = await pool.query<{ encoding: string; mayCreate: boolean }>(`
+    select current_setting('server_encoding') as encoding,
+      has_database_privilege(current_database(), 'create') as "mayCreate"`);
+  const { encoding, mayCreate } = rows[0]!;
+  if (encoding !== 'UTF8') throw new Error(`its encoding is ${encoding}, and must be UTF8`);
+  if (!mayCreate) throw new Error('its user may not create tables. Make them the owner');
+}
+
 export async function openDatabase(config: Config, log: Logger): Promise<Database> {
   const { pool, close } = config.DATABASE_URL
     ? openServerPool({ connectionString: config.DATABASE_URL, max: config.DATABASE_POOL_SIZE })
-    : await openEmbeddedPool(embeddedFolder(config), SESSION_SETTINGS);
+    : await openEmbeddedPool(embeddedFolder(config), SESSION_SETTINGS, log);
   pool.on('error', (err) => log.warn({ err }, 'lost an idle database connection'));
   // A lent connection that breaks fails its queries, but unheard it would also end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
 
-  await pool.query('select 1').catch(async (error: unknown) => {
+  await requireFitness(pool).catch(async (error: unknown) => {
     await close();
     throw new OperatorError(
       `Cannot use DATABASE_URL: ${(error as Error).message || errorCode(error)}`,

@@ -1,4 +1,6 @@
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import pg from 'pg';
 import { expect, inject, it, onTestFinished } from 'vitest';
 import { contentsOf } from '../support/contents';
 import { freshEnvironment } from '../support/environment';
@@ -31,4 +33,24 @@ it('moves a stopped embedded installation to PostgreSQL and S3', async () => {
   expect(await contentsOf(large.context)).toEqual(contents);
   const { items } = await (await scene.owner()).via(large).call('GET /feed');
   expect(items).toMatchObject([{ id: (await scene.post()).id }]);
+});
+
+it('names what makes a database unfit', async () => {
+  const postgresUrl = inject('services').postgresUrl!;
+  const admin = new pg.Client(`${postgresUrl}/postgres`);
+  await admin.connect();
+  onTestFinished(() => admin.end());
+  await admin.query('create user visitor');
+  const unfit = {
+    'must be UTF8': await createDatabase(postgresUrl, "template0 encoding 'SQL_ASCII' locale 'C'"),
+    'may not create': (await createDatabase(postgresUrl)).replace('postgres@', 'visitor@'),
+  };
+  const environment = await freshEnvironment();
+  onTestFinished(() => rm(environment.DATA_DIR, { recursive: true }));
+  for (const [cause, DATABASE_URL] of Object.entries(unfit)) {
+    expect(await runCli('serve', { ...environment, DATABASE_URL })).toEqual({
+      code: 1,
+      output: expect.stringContaining(cause),
+    });
+  }
 });

@@ -1,8 +1,9 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { freshEnvironment } from '../support/environment';
+import { eventually } from '../support/live-client';
 import { useServer } from '../support/server';
 import { runCli, ServerProcess } from '../support/server-process';
 
@@ -83,4 +84,30 @@ it('syncs each commit to the disk, and starts again after kill -9', async () => 
   await server.stop('SIGKILL');
   await server.start();
   expect((await person.call('GET /me')).displayName).toBe('Edit 10');
+});
+
+it('exits rather than hang when its log cannot be written, and keeps every commit', async () => {
+  const environment = await freshEnvironment();
+  const [disk, isFull] = ['disk.cjs', 'full'].map((name) => join(environment.DATA_DIR, name));
+  await writeFile(
+    disk!,
+    `const fs = require('node:fs');
+     const { writeSync } = fs;
+     fs.writeSync = (file, ...rest) => {
+       if (file <= 2 || !fs.existsSync(${JSON.stringify(isFull)})) return writeSync(file, ...rest);
+       throw Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
+     };
+     require('node:module').syncBuiltinESMExports();`,
+  );
+  const server = await ServerProcess.forTest({ ...environment, NODE_OPTIONS: `--require ${disk}` });
+  const person = await server.signUp({ displayName: 'Saved' });
+
+  await writeFile(isFull!, '');
+  await expect(person.put('/me', { displayName: 'Too late' })).rejects.toThrow();
+  expect(await server.stop()).toBe(1);
+  await eventually(() => expect(server.output).toContain('the disk of DATA_DIR has space'));
+
+  await rm(isFull!);
+  await server.start();
+  expect((await person.call('GET /me')).displayName).toBe('Saved');
 });

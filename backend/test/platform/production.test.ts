@@ -114,6 +114,14 @@ describe('starting', () => {
     expect(output).toMatch(/^Check these settings:\n {2}SMTP_URL .*\n {2}PUBLIC_URL .*\n$/);
   });
 
+  it('names a data folder that it cannot use', async () => {
+    const DATA_DIR = import.meta.filename;
+    expect(await runCli('serve', { APP_MODE: 'dev', DATA_DIR })).toEqual({
+      code: 1,
+      output: `Cannot use DATA_DIR. That is a file, not a folder: ${DATA_DIR}\n`,
+    });
+  });
+
   it('refuses production a database that dev mode wrote', async () => {
     const environment = await freshEnvironment();
     onTestFinished(() => rm(environment.DATA_DIR, { recursive: true }));

@@ -3,7 +3,6 @@ import type { Config } from '../../config';
 import { openStorage } from '../../adapters/storage/open-storage';
 import type { Context } from '../../context';
 import { openDatabase } from '../../db/database';
-import { errorCode, OperatorError } from '../../errors';
 import { createLogger } from '../../logger';
 import type { Totals } from '../../services/backup/archive';
 import { restoreBackup } from '../../services/backup/restore-backup';
@@ -53,19 +52,4 @@ export async function restore(config: Config, file: string, show: ShowProgress):
     ? summary
     : `${summary}\nThe backup was made under another JWT_SECRET. Set that one to keep people ` +
         'signed in, and to keep the bans of deleted accounts.';
-}
-
-const FILE_PROBLEMS: Record<string, string> = {
-  ENOENT: 'There is no such file or folder',
-  EISDIR: 'That is a folder, not a file',
-  EACCES: 'Permission was denied',
-  ENOSPC: 'The disk is full',
-};
-
-/** Puts the failures that the operator can fix into their words. */
-export function explainFailure(error: unknown, file: string): unknown {
-  const problem = FILE_PROBLEMS[errorCode(error) ?? ''];
-  if (!problem) return error;
-  const path = error instanceof Error && 'path' in error ? error.path : file;
-  return new OperatorError(`${problem}: ${path}`);
 }

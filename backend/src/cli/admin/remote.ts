@@ -4,7 +4,8 @@ import { createInterface } from 'node:readline';
 import type { Context } from '../../context';
 import { folderSocketPath, type FolderLock } from '../../db/folder-lock';
 import { OperatorError } from '../../errors';
-import { explainFailure, isOnlineCommand, onlineCommands } from './commands';
+import { explainFailure } from '../explain-failure';
+import { isOnlineCommand, onlineCommands } from './commands';
 import type { OnlineCommand, ShowProgress } from './commands';
 
 /** The reply is one of these per line. */
