@@ -1,6 +1,7 @@
 # Two servers on PostgreSQL and Valkey, on ports 3001 and 3002. Besides PUBLIC_URL and SMTP_URL,
-# .env needs JWT_SECRET and POSTGRES_PASSWORD. The servers share a volume for photos; set S3_URL
-# when they move to separate machines.
+# .env needs JWT_SECRET and POSTGRES_PASSWORD, which goes into a URL: make each with
+# `openssl rand -hex 32`. The servers share a volume for photos; set S3_URL when they move to
+# separate machines.
 services:
   app:
     extends: { file: compose.yaml, service: app }

@@ -5,6 +5,10 @@ services:
     build: .
     env_file: .env
     environment:
+      # These outrank .env, where a value meant for the host would put the data outside the volume.
+      DATA_DIR: /data
+      HOST: 0.0.0.0
+      PORT: 3000
       # The proxy on the host reaches the container from Docker's private network.
       TRUSTED_PROXIES: ${TRUSTED_PROXIES:-uniquelocal}
     ports:
