@@ -15,6 +15,7 @@ import { standInIssuer } from './dev/stand-in-issuer';
 import { createLogger } from './logger';
 import { keepViewersFresh } from './services/auth/viewer';
 import { keyedHash } from './services/ids';
+import { clearDeliveredMarkers } from './services/live/delivery-markers';
 import { CACHES_STALE, deliverSignals, EVENTS_LOST } from './services/live/signals';
 import { loadSecret } from './services/secret';
 
@@ -61,6 +62,8 @@ export async function openContext(config: Config): Promise<Context> {
 }
 
 export async function closeContext(context: Context): Promise<void> {
+  // A marker that is left costs the other servers' clients a fetch, and nothing worse.
+  await clearDeliveredMarkers(context).catch(() => {});
   await context.bus.close();
   await context.database.close();
 }

@@ -17,7 +17,7 @@ import { closeContext, openContext } from './open-context';
 import { closeExpiredSockets, createLiveServer } from './realtime/live-server';
 import type { LiveServer } from './realtime/socket';
 import { JobRunner } from './services/jobs/job-runner';
-import { clearDeliveredMarkers, repairLostEvents } from './services/live/delivery-markers';
+import { repairLostEvents } from './services/live/delivery-markers';
 import { repeat } from './services/repeat';
 
 const SHUTDOWN_GRACE_MS = 20_000;
@@ -76,7 +76,6 @@ export async function startServer(
     undo.push(() => lock?.release());
     const context = await openContext(config);
     undo.push(() => closeContext(context));
-    undo.push(() => clearDeliveredMarkers(context).catch(() => {}));
 
     const features = [...productFeatures, ...(options.features ?? [])];
     const jobs = new JobRunner(

@@ -10,6 +10,7 @@ import { eventually } from '../support/live-client';
 import { ban, rsvp, say, throwParty } from '../support/partying';
 import { addVenue, idsOf, localView, post, wholeFeed } from '../support/posting';
 import { TestServer } from '../support/server';
+import { freePort } from '../support/services/program';
 import { startRelay } from '../support/services/relay';
 
 async function startWith(environment: Environment) {
@@ -92,7 +93,12 @@ describe('servers with no Redis', () => {
   });
 
   it('refuse a newcomer whose settings differ, until they have stopped', async () => {
-    const environment = await withoutRedis();
+    const environment = {
+      ...(await withoutRedis()),
+      APP_MODE: 'production',
+      PUBLIC_URL: 'https://night.example.com',
+      SMTP_URL: `smtp://127.0.0.1:${await freePort()}`,
+    };
     const running = await startWith(environment);
     const differences = {
       JWT_SECRET: randomBytes(32).toString('hex'),

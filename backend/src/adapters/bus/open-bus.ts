@@ -46,7 +46,8 @@ export async function openBus(config: Config, db: Db, channel: string, log: Logg
   const name = connectionNameFor({
     secret: channel.slice(-8),
     link: REDIS_URL ? 'redis' : 'postgres',
-    photos: await photoStoreId(config),
+    // Someone who tries out live events on two dev servers can do without the photos.
+    photos: config.isDev ? 'any' : await photoStoreId(config),
   });
   const postgres = await connectPostgresLink<Relayed>({ url, channel, name }, log);
   try {

@@ -42,6 +42,8 @@ export async function clearDeliveredMarkers(context: Context): Promise<void> {
 /** A marker that nobody cleared means that a server died, or was cut off, just after a commit. */
 export async function repairLostEvents(context: Context): Promise<void> {
   await clearDeliveredMarkers(context);
+  // A repair that cannot go out would be tried, and heard here, every second.
+  if (!context.bus.isConnected()) return;
   const overdue = lt(deliveryMarkers.createdAt, fromNow(context.clock, -LOST_AFTER_MS));
   if ((await context.db.$count(deliveryMarkers, overdue)) === 0) return;
 
