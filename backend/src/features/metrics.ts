@@ -23,7 +23,9 @@ export const metrics: Feature = {
 
     collectDefaultMetrics({ register });
     gauge('live_connections', 'Open sockets', () => io.sockets.sockets.size);
-    gauge('bus_connected', '0 while Redis is unreachable', () => Number(context.bus.isConnected()));
+    gauge('bus_connected', '0 while cut off from other servers', () =>
+      Number(context.bus.isConnected()),
+    );
     gauge('database_waiting', 'Queries waiting for a connection', context.database.waitingCount);
     gauge('jobs_retrying', 'Background jobs that have failed at least once', () =>
       // The other metrics matter most when the database is down.

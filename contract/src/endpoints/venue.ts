@@ -12,7 +12,7 @@ export const venueEndpoints = {
     response: listOf(city),
   },
   'GET /venues': {
-    summary: 'List or search venues, nearest first',
+    summary: 'List the venues within 25 km, or search all, nearest first',
     access: 'member',
     query: searchQuery.extend(pointQuery.shape),
     response: listOf(nearbyVenue),
