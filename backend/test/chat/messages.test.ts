@@ -329,6 +329,25 @@ describe('a direct chat', () => {
     expect(await historyOf(reader, chat)).toEqual([arrived]);
   });
 
+  it.each(['deleted', 'reported', 'erased with its author'] as const)(
+    'takes the quote of a post that is %s off a device that catches up',
+    async (fate) => {
+      const [author, reader] = (await signUpMany(server, 2)) as [Person, Person];
+      const quoted = await post(author, await addVenue(author));
+      const chat = await openDirect(reader, { postId: quoted.id });
+      const { id, changeSeq } = await say(reader, chat, 'Still on?', { quotedPostId: quoted.id });
+      const live = await reader.connect();
+
+      if (fate === 'reported') await report(reader, 'post', quoted);
+      else {
+        await author.delete(fate === 'deleted' ? `/posts/${quoted.id}` : '/me');
+        expect(await live.next('message.status')).toMatchObject({ messageId: id, status: 'sent' });
+      }
+      const { items } = await changesOf(reader, chat, changeSeq);
+      expect(items).toMatchObject([{ id, body: 'Still on?', quotedPost: null }]);
+    },
+  );
+
   it('ends with a block, and stays ended after the unblock', async () => {
     const [ana, ben] = (await signUpMany(server, 2)) as [Person, Person];
     await befriend(ana, ben);

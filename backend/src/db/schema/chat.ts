@@ -87,6 +87,9 @@ export const messages = pgTable(
     index('messages_replies')
       .on(table.replyToId)
       .where(sql`${table.replyToId} is not null`),
+    index('messages_quoting_post')
+      .on(table.quotedPostId)
+      .where(sql`${table.quotedPostId} is not null`),
     index('messages_announcements')
       .on(table.conversationId, table.seq)
       .where(sql`${table.isAnnouncement}`),

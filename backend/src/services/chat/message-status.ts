@@ -1,7 +1,8 @@
 import type { MessageStatus } from '@nightlife/contract/enums';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { messages } from '../../db/schema/chat';
+import { posts } from '../../db/schema/posts';
 import { forbidden, notFound } from '../../errors';
 import { emitToUsers } from '../live/events';
 import { releasePhotos } from '../media/photos';
@@ -17,6 +18,23 @@ const NO_SUCH_MESSAGE = 'This message is no longer there.';
 
 const NO_CONTENT = { body: null, photoKey: null, replyToId: null, quotedPostId: null };
 
+async function announceStatus(
+  tx: Context,
+  message: { id: string; senderId: string | null },
+  status: MessageStatus,
+): Promise<void> {
+  const excluded = await peopleWhoCannotSee(tx, message);
+  for (const chat of await renumberMessages(tx, eq(messages.id, message.id))) {
+    const change = {
+      messageId: message.id,
+      conversationId: chat.id,
+      status,
+      changeSeq: chat.headSeq,
+    };
+    emitToChat(tx, chat, 'message.status', change, excluded);
+  }
+}
+
 async function changeStatus(
   tx: Context,
   messageId: string,
@@ -31,16 +49,7 @@ async function changeStatus(
     .returning({ id: messages.id, senderId: messages.senderId });
   if (!message) return;
   await withdrawNotifications(tx, isMessage);
-  const excluded = await peopleWhoCannotSee(tx, message);
-  for (const chat of await renumberMessages(tx, isMessage)) {
-    const change = {
-      messageId: message.id,
-      conversationId: chat.id,
-      status,
-      changeSeq: chat.headSeq,
-    };
-    emitToChat(tx, chat, 'message.status', change, excluded);
-  }
+  await announceStatus(tx, message, status);
 }
 
 export function hideMessage(tx: Context, id: string): Promise<void> {
@@ -49,6 +58,16 @@ export function hideMessage(tx: Context, id: string): Promise<void> {
 
 export function restoreMessage(tx: Context, id: string): Promise<void> {
   return changeStatus(tx, id, ['hidden'], 'sent');
+}
+
+/** For posts that vanish or come back. Devices read the messages that quote them again. */
+export async function refreshQuotesOf(tx: Context, whichPosts: SQL): Promise<void> {
+  const quoting = await tx.db
+    .select({ id: messages.id, senderId: messages.senderId })
+    .from(messages)
+    .innerJoin(posts, eq(posts.id, messages.quotedPostId))
+    .where(and(whichPosts, eq(messages.status, 'sent')));
+  for (const message of quoting) await announceStatus(tx, message, 'sent');
 }
 
 /** Takes a message off the devices of the one person who can no longer see it. */

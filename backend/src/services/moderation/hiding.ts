@@ -1,10 +1,11 @@
 import type { ReportTarget } from '@nightlife/contract/enums';
 import { and, eq, isNotNull, isNull, ne } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { messages } from '../../db/schema/chat';
 import { parties } from '../../db/schema/parties';
 import { users } from '../../db/schema/users';
 import { hideMessage, hideMessageFrom, restoreMessage } from '../chat/message-status';
-import { refreshMessagesBetween } from '../chat/renumber-messages';
+import { refreshMessagesBetween, renumberMessages } from '../chat/renumber-messages';
 import { emitToUsers } from '../live/events';
 import { callOff } from '../parties/cancel-party';
 import { lockParties } from '../parties/party-access';
@@ -72,7 +73,11 @@ export const hidingOf: Record<ReportTarget, Hiding> = {
   post: {
     hide: hidePost,
     restore: restorePost,
-    hideFrom: (tx, postId, reporterId) => emitToUsers(tx, [reporterId], 'post.removed', { postId }),
+    async hideFrom(tx, postId, reporterId) {
+      // No event goes with this, since it would tell the author who reported them.
+      await renumberMessages(tx, eq(messages.quotedPostId, postId));
+      emitToUsers(tx, [reporterId], 'post.removed', { postId });
+    },
   },
   message: { hide: hideMessage, restore: restoreMessage, hideFrom: hideMessageFrom },
   user: person,

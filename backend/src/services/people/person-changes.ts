@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
 import { friendships } from '../../db/schema/relationships';
+import { refreshQuotesOf } from '../chat/message-status';
 import { defineSignal } from '../live/signals';
 import { announcePosts, recentPlaces } from '../posts/post-signals';
 import { announceRadars } from '../radar/radar-changes';
@@ -26,5 +27,7 @@ export async function announcePerson(
     tx,
     links.map((link) => link.otherId),
   );
-  if (change !== 'edited') standingChanged.send(tx, { userId });
+  if (change === 'edited') return;
+  await refreshQuotesOf(tx, eq(posts.userId, userId));
+  standingChanged.send(tx, { userId });
 }

@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import { likes, posts } from '../../db/schema/posts';
 import { venues } from '../../db/schema/venues';
 import { forbidden } from '../../errors';
+import { refreshQuotesOf } from '../chat/message-status';
 import { releasePhotos } from '../media/photos';
 import type { Actor } from '../people/actor';
 import { transact } from '../transact';
@@ -19,6 +20,7 @@ function hide(context: Context, which: SQL): Promise<void> {
       .where(and(which, isPublished))
       .returning(postPlaceColumns);
     announcePosts(tx, 'removed', places);
+    await refreshQuotesOf(tx, which);
   });
 }
 
@@ -40,6 +42,7 @@ export function restorePost(context: Context, id: string): Promise<void> {
       .where(and(eq(posts.id, id), eq(posts.status, 'hidden'), atVenue, isListed))
       .returning(postPlaceColumns);
     announcePosts(tx, 'shown', places);
+    await refreshQuotesOf(tx, eq(posts.id, id));
   });
 }
 
@@ -61,5 +64,6 @@ export function deletePost(context: Context, viewer: Actor, id: string): Promise
     await tx.db.delete(likes).where(eq(likes.postId, id));
     await releasePhotos(tx, [photoKey]);
     announcePosts(tx, 'removed', [place]);
+    await refreshQuotesOf(tx, eq(posts.id, id));
   });
 }

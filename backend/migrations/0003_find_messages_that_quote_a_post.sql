@@ -1,0 +1,1 @@
+CREATE INDEX "messages_quoting_post" ON "messages" USING btree ("quoted_post_id") WHERE "messages"."quoted_post_id" is not null;
