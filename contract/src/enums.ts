@@ -20,6 +20,9 @@ export type FriendshipState = (typeof FRIENDSHIP_STATES)[number];
 export const PARTY_STATUSES = ['draft', 'published', 'cancelled', 'ended'] as const;
 export type PartyStatus = (typeof PARTY_STATUSES)[number];
 
+export const PARTY_RANGES = ['today', 'week'] as const;
+export type PartyRange = (typeof PARTY_RANGES)[number];
+
 export const HOST_ROLES = ['promoter', 'performer', 'manager'] as const;
 export type HostRole = (typeof HOST_ROLES)[number];
 

@@ -1,3 +1,4 @@
+import type { PartyRange } from '../enums';
 import { DAY_MS, HOUR_MS } from '../limits';
 import { formatFor } from './time-zones';
 
@@ -6,7 +7,6 @@ export type CalendarDate = string;
 /** What a clock on the wall shows, as `2027-01-08T23:00`. It names no instant without a zone. */
 export type WallClock = string;
 export type Instant = Date | string | number;
-export type PartyRange = 'today' | 'week';
 
 const NIGHT_ENDS_AT_HOUR = 6;
 const NIGHTS_AHEAD: Record<PartyRange, number> = { today: 0, week: 6 };

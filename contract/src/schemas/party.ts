@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { HOST_ROLES, PARTY_STATUSES, RSVP_STATUSES } from '../enums';
+import { HOST_ROLES, PARTY_RANGES, PARTY_STATUSES, RSVP_STATUSES } from '../enums';
 import { MAX_OFFERS_PER_KIND, TEXT_LIMITS } from '../limits';
 import { username } from './account';
 import { count, id, mediaKey, pageQuery, scopeQuery, text, timeInput, timestamp } from './common';
@@ -69,7 +69,7 @@ export const partyEdit = partyInput.partial({ clientId: true });
 export type PartyEdit = z.infer<typeof partyEdit>;
 
 export const partiesQuery = scopeQuery.safeExtend({
-  range: z.enum(['today', 'week']).default('today'),
+  range: z.enum(PARTY_RANGES).default('today'),
   ...pageQuery.shape,
 });
 export type PartiesQuery = z.infer<typeof partiesQuery>;

@@ -12,7 +12,7 @@ import { request } from '../services/api/request';
 import { onLiveEvent } from '../services/connection/live-events';
 import { defineOutboxKind } from '../services/outbox/outbox';
 import { useChatOnScreen } from '../store/slices/chat';
-import { useConnection } from '../store/slices/connection';
+import { isOffline } from '../store/slices/connection';
 import { showError } from '../store/slices/overlays';
 import { useSession } from '../store/slices/session';
 import { addToHistory, dropHistoriesExcept, dropHistory } from './chat-history';
@@ -146,7 +146,7 @@ export async function openDirectChat(
 /** Marks a chat read as far as this device has seen it. Offline, it stays unread. */
 export async function markRead(id: string): Promise<void> {
   const chat = queryClient.getQueryData<ConversationDetail | null>(detailKey(id));
-  if (!chat || !hasUnmarkedMessages(chat) || useConnection.getState().status === 'offline') return;
+  if (!chat || !hasUnmarkedMessages(chat) || isOffline()) return;
   const read = await request('PUT /conversations/:id/membership', {
     params: { id },
     body: { lastReadSeq: chat.lastMessage?.seq },

@@ -1,5 +1,5 @@
 import type { Reply } from '@nightlife/contract/endpoints';
-import type { PartyRange } from '@nightlife/contract/rules/nights';
+import type { PartyRange } from '@nightlife/contract/enums';
 import type { Party, PartyCard, PartyInput } from '@nightlife/contract/schemas/party';
 import {
   useInfiniteQuery,
@@ -14,7 +14,7 @@ import { onLiveEvent } from '../services/connection/live-events';
 import { byNight, type NightEntry } from '../services/party/party-times';
 import { useArea } from './area';
 import { joinConversation, leaveConversation } from './conversations';
-import { byCursor, changeItems, itemsOf, type Pages } from './paging';
+import { byCursor, changeItems, itemsOf, useList, type Pages } from './paging';
 import { patchQueries, queryClient, refreshQueries } from './query-client';
 import { useWatched } from './watched';
 
@@ -40,22 +40,15 @@ export function useParties(range: PartyRange, now: number): UseInfiniteQueryResu
 
 /** The parties that the viewer hosts or is invited to host, drafts included. */
 export function useHostedParties(): UseInfiniteQueryResult<HostedParty[]> {
-  return useInfiniteQuery({
-    ...byCursor,
-    queryKey: [...LISTS, 'hosted'],
-    queryFn: ({ pageParam: cursor }) => request('GET /me/parties', { query: { cursor } }),
-    select: itemsOf<HostedParty>,
-  });
+  return useList([...LISTS, 'hosted'], (cursor) =>
+    request('GET /me/parties', { query: { cursor } }),
+  );
 }
 
 export function useVenueParties(venueId: string): UseInfiniteQueryResult<PartyCard[]> {
-  return useInfiniteQuery({
-    ...byCursor,
-    queryKey: [...LISTS, 'venue', venueId],
-    queryFn: ({ pageParam: cursor }) =>
-      request('GET /venues/:id/parties', { params: { id: venueId }, query: { cursor } }),
-    select: itemsOf<PartyCard>,
-  });
+  return useList([...LISTS, 'venue', venueId], (cursor) =>
+    request('GET /venues/:id/parties', { params: { id: venueId }, query: { cursor } }),
+  );
 }
 
 /** One party, live. */

@@ -1,7 +1,6 @@
 import type { Person, Profile, RelatedPerson } from '@nightlife/contract/schemas/person';
 import {
   keepPreviousData,
-  useInfiniteQuery,
   useMutation,
   useQuery,
   type UseInfiniteQueryResult,
@@ -11,7 +10,7 @@ import {
 import { request } from '../services/api/request';
 import { onLiveEvent } from '../services/connection/live-events';
 import { showError } from '../store/slices/overlays';
-import { byCursor, itemsOf } from './paging';
+import { useList } from './paging';
 import { removePostsBy } from './posts';
 import { refreshQueries } from './query-client';
 
@@ -43,12 +42,7 @@ export function usePeopleSearch(text: string): UseQueryResult<RelatedPerson[]> {
 }
 
 export function useBlockedPeople(): UseInfiniteQueryResult<Person[]> {
-  return useInfiniteQuery({
-    ...byCursor,
-    queryKey: peopleKeys.blocked,
-    queryFn: ({ pageParam: cursor }) => request('GET /blocks', { query: { cursor } }),
-    select: itemsOf<Person>,
-  });
+  return useList(peopleKeys.blocked, (cursor) => request('GET /blocks', { query: { cursor } }));
 }
 
 export function useSetBlocked(userId: string): UseMutationResult<void, Error, boolean> {

@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { request } from '../services/api/request';
 import { onLiveEvent } from '../services/connection/live-events';
 import { refreshRadarFeeds } from './feed';
-import { patchQueries, queryClient, refreshQueries } from './query-client';
+import { patchQueries, queryClient, refreshQueries, refreshQueriesAbout } from './query-client';
 import { watchRadar } from './watched';
 
 const RADAR_KEY = ['radar'];
@@ -57,10 +57,7 @@ function refreshRadar(): Promise<void> {
 /** Fetches again all that depends on whether this person or venue is on the Radar. */
 export async function afterRadarChange(targetId: string): Promise<void> {
   void refreshRadarFeeds();
-  await Promise.all([
-    refreshRadar(),
-    refreshQueries({ predicate: ({ queryKey }) => queryKey.includes(targetId) }),
-  ]);
+  await Promise.all([refreshRadar(), refreshQueriesAbout(targetId)]);
 }
 
 onLiveEvent('radar.changed', refreshRadar);

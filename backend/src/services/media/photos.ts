@@ -7,6 +7,7 @@ import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { media } from '../../db/schema/media';
 import { invalid, unauthorized, unavailable } from '../../errors';
+import { batchesOf } from '../batches';
 import { randomToken } from '../ids';
 import { defineJob, defineTask } from '../jobs/job';
 import { transact } from '../transact';
@@ -84,9 +85,7 @@ function release(context: Context, which: SQL | undefined): Promise<number> {
   return transact(context, async (tx) => {
     const rows = await tx.db.delete(media).where(which).returning({ key: media.key });
     const keys = rows.map((row) => row.key);
-    for (let start = 0; start < keys.length; start += KEYS_PER_BATCH) {
-      await removePhotoFiles.enqueue(tx, keys.slice(start, start + KEYS_PER_BATCH));
-    }
+    await removePhotoFiles.enqueueMany(tx, batchesOf(keys, KEYS_PER_BATCH));
     return keys.length;
   });
 }

@@ -1,6 +1,5 @@
-import type { RsvpStatus } from '@nightlife/contract/enums';
+import type { PartyRange, RsvpStatus } from '@nightlife/contract/enums';
 import { DAY_MS, MAX_PARTY_DAYS } from '@nightlife/contract/limits';
-import type { PartyRange } from '@nightlife/contract/rules/nights';
 import type { List } from '@nightlife/contract/schemas/common';
 import type { PartiesQuery, Party, PartyCard } from '@nightlife/contract/schemas/party';
 import type { Venue } from '@nightlife/contract/schemas/venue';

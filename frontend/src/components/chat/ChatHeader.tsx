@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { setMuted, useIsMuted } from '../../queries/conversations';
 import { useWatched } from '../../queries/watched';
+import { handleOf } from '../../services/format';
 import { showError, showToast } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
@@ -50,9 +51,7 @@ export function ChatHeader({ chat }: { chat: ConversationDetail }): ReactElement
             numberOfLines={1}
             maxFontSizeMultiplier={1.4}
           >
-            {party
-              ? t('chat.memberCount', { count: chat.memberCount })
-              : peer && `@${peer.username}`}
+            {party ? t('chat.memberCount', { count: chat.memberCount }) : peer && handleOf(peer)}
           </Text>
         </View>
       </Touchable>

@@ -1,4 +1,4 @@
-import type { PartyRange } from '@nightlife/contract/rules/nights';
+import type { PartyRange } from '@nightlife/contract/enums';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHostedParties, useParties } from '../../queries/parties';

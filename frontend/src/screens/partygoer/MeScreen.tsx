@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
 import { QueuedPosts } from '../../components/feed/QueuedPosts';
 import { ModerationRow } from '../../components/moderation/ModerationRow';
+import { EditProfileButton } from '../../components/people/EditProfileButton';
 import { PostGrid } from '../../components/people/PostGrid';
 import { ProfileCard } from '../../components/people/ProfileCard';
 import { CountBadge } from '../../components/ui/Badge';
@@ -77,20 +78,7 @@ function OwnProfile({
       }
     >
       <QueryState query={profile} skeleton={<SkeletonList rows={1} height={270} />}>
-        {(data) => (
-          <ProfileCard
-            profile={data}
-            actions={
-              <Button
-                compact
-                kind="secondary"
-                icon="create-outline"
-                title={t('account.form.editTitle')}
-                onPress={() => navigation.navigate('EditProfile')}
-              />
-            }
-          />
-        )}
+        {(data) => <ProfileCard profile={data} actions={<EditProfileButton />} />}
       </QueryState>
       <Panel flush>
         <Row

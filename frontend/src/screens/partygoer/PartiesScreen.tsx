@@ -1,3 +1,4 @@
+import { PARTY_RANGES, type PartyRange } from '@nightlife/contract/enums';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,12 +18,10 @@ import { useView } from '../../store/slices/view';
 import { colors } from '../../theme/colors';
 import { GUTTER, space } from '../../theme/layout';
 
-const RANGES = ['today', 'week'] as const;
-
 export function PartiesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [list, setList] = useState<(typeof RANGES)[number] | 'hosted'>('today');
+  const [list, setList] = useState<PartyRange | 'hosted'>('today');
   const hasArea = useArea().query !== null;
   const city = useView((view) => view.scope === 'local' && view.city?.name);
   const hosted = useHostedParties().data ?? [];
@@ -51,7 +50,7 @@ export function PartiesScreen(): ReactElement {
       <OfflineBanner />
       <View style={styles.filters}>
         <ChipRow label={t('parties.lists.label')}>
-          {RANGES.map((range) => (
+          {PARTY_RANGES.map((range) => (
             <FilterChip
               key={range}
               label={t(`parties.lists.${range}`)}

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDirectChat } from '../../components/chat/use-direct-chat';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
+import { EditProfileButton } from '../../components/people/EditProfileButton';
 import { FriendshipButtons } from '../../components/people/FriendshipButtons';
 import { PostGrid } from '../../components/people/PostGrid';
 import { ProfileCard } from '../../components/people/ProfileCard';
@@ -72,15 +73,7 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
           onPress={() => openChat.mutate({ userId })}
         />
       )}
-      {person.friendship === 'self' && (
-        <Button
-          compact
-          kind="secondary"
-          icon="create-outline"
-          title={t('account.form.editTitle')}
-          onPress={() => navigation.navigate('EditProfile')}
-        />
-      )}
+      {person.friendship === 'self' && <EditProfileButton />}
     </>
   );
 
