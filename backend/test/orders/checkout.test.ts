@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ORDER_HOLD_MS } from '@nightlife/contract/limits';
 import { afterEach, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { addDevice, pushesTo } from '../support/partying';
 import type { Person } from '../support/person';
 import { useServer } from '../support/server';
 import { BoxOffice, reread, statusOf, TABLE, tickets } from './box-office';
@@ -192,8 +193,14 @@ describe('outside dev mode', () => {
     ]);
     expect((await office.host.put(`/host-approvals/${office.host.id}`)).status).toBe(403);
 
-    await moderator.call('PUT /host-approvals/:userId', { params: { userId: office.host.id } });
+    await addDevice(office.host);
+    const approve = () =>
+      moderator.call('PUT /host-approvals/:userId', { params: { userId: office.host.id } });
+    await Promise.all([approve(), approve()]);
     expect((await office.order(ada)).status).toBe('pending');
     expect(await waiting()).toBeUndefined();
+    expect(await pushesTo(server, office.host)).toMatchObject([
+      { title: 'Night Shift', body: expect.stringContaining('on sale') },
+    ]);
   });
 });

@@ -10,6 +10,7 @@ import { venues } from '../../db/schema/venues';
 import { notFound } from '../../errors';
 import { decodeCursor, toPage } from '../cursor';
 import { recordAction } from '../moderation/record-action';
+import { notify } from '../notifications/notify';
 import { announcePartyChange } from '../parties/party-events';
 import { personColumns } from '../people/person-columns';
 import { transact } from '../transact';
@@ -62,18 +63,25 @@ export async function listHostsAwaitingApproval(
 
 export async function approveHost(context: Context, viewer: Viewer, userId: string): Promise<void> {
   await transact(context, async (tx) => {
+    const byId = eq(users.id, userId);
     const [host] = await tx.db
-      .update(users)
-      .set({ approvedToSellAt: sql`coalesce(${users.approvedToSellAt}, ${tx.clock.now()})` })
-      .where(eq(users.id, userId))
-      .returning({ id: users.id });
+      .select({ approvedAt: users.approvedToSellAt })
+      .from(users)
+      .where(byId)
+      .for('no key update');
     if (!host) throw notFound('That person was not found.');
+    if (!host.approvedAt)
+      await tx.db.update(users).set({ approvedToSellAt: tx.clock.now() }).where(byId);
     await recordAction(tx, viewer, 'approve_host', 'user', userId);
 
     const nowSelling = await tx.db
-      .select({ partyId: parties.id })
+      .select({ partyId: parties.id, title: parties.title })
       .from(parties)
       .where(and(eq(parties.createdBy, userId), wouldSell(tx)));
-    for (const { partyId } of nowSelling) announcePartyChange(tx, partyId);
+    const body = 'You are approved. Your tickets and tables are on sale.';
+    for (const party of nowSelling) {
+      announcePartyChange(tx, party.partyId);
+      if (!host.approvedAt) await notify(tx, [userId], { ...party, body });
+    }
   });
 }

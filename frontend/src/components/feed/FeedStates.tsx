@@ -46,7 +46,15 @@ export function EmptyFeed(): ReactElement {
         title: t('feed.empty.camera'),
         onPress: () => navigation.navigate('Camera'),
       }}
-    />
+    >
+      {scope === 'local' && (
+        <Button
+          kind="plain"
+          title={t('feed.empty.elsewhere')}
+          onPress={() => chooseScope('global')}
+        />
+      )}
+    </EmptyState>
   );
 }
 

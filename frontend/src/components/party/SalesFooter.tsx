@@ -24,7 +24,7 @@ export function SalesFooter({ party }: { party: Party }): ReactElement {
     const isSoldOut = offers.every(({ id, available }) => available === 0 && id !== held?.itemId);
     return {
       title: t(`parties.${isSoldOut ? 'noneLeft' : 'buy'}.${kind}`),
-      disabled: isSoldOut,
+      ...(isSoldOut && { kind: 'secondary', disabled: true }),
       onPress: () => navigation.navigate('Checkout', { partyId: party.id, kind }),
       style: styles.button,
     };

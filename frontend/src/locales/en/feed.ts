@@ -25,6 +25,7 @@ export const feed = {
     global: "No one's posting yet — be the first",
     message: 'One photo and two taps show everyone how the night is going.',
     camera: 'Take a photo',
+    elsewhere: 'See other cities',
     radar: 'Quiet on your Radar',
     radarMessage: 'Posts by your friends, and from the venues you follow, show up here.',
     radarAction: 'Add friends and venues',

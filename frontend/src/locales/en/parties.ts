@@ -18,7 +18,7 @@ export const parties = {
   },
   status: { draft: 'Draft', cancelled: 'Cancelled', ended: 'Ended', onNow: 'On now' },
   invited: 'Invited',
-  going_zero: 'Be the first to go',
+  going_zero: 'Nobody going yet',
   going_one: '{{count}} going',
   going_other: '{{count}} going',
   goingWithYou_one: 'You are going',

@@ -1,11 +1,14 @@
 import type { Party } from '@nightlife/contract/schemas/party';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { aParty, CHAT_ID, PARTY_ID } from '../../../test/chat-fixtures';
 import { tray } from '../../../test/fake-notifications';
 import { refusal, server } from '../../../test/fake-server';
 import { ada, listOf, personOf } from '../../../test/fixtures';
 import { currentRoute, emit, renderScreen, settle } from '../../../test/render';
 import { PartyScreen } from './PartyScreen';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 async function openParty(fields: Partial<Party> = {}) {
   const party = aParty(fields);
@@ -49,6 +52,17 @@ it('shows why an RSVP was refused', async () => {
 
   expect(await screen.findByText('Basement Heat: This party was cancelled.')).toBeOnTheScreen();
   expect(button('Open chat')).toBeDisabled();
+});
+
+it('copies a link to a published party', async () => {
+  await openParty();
+
+  await press('More options');
+  await press('Copy link');
+
+  expect(setStringAsync).toHaveBeenCalledWith(
+    expect.stringMatching(`^http.*/parties/${PARTY_ID}$`),
+  );
 });
 
 it('follows the going count live', async () => {
