@@ -186,7 +186,7 @@ export const samples: Samples = {
   }),
   'POST /parties/:id/check-ins': async (scene) => ({
     params: await idOf(scene, 'party'),
-    body: { qrCode: await scene.qrCode(), orderId: undefined, count: 1 },
+    body: { clientId: randomUUID(), qrCode: await scene.qrCode(), orderId: undefined, count: 1 },
   }),
   'DELETE /parties/:id/check-ins/:orderId': async (scene) => ({
     params: { ...(await idOf(scene, 'party')), orderId: await paidOrderId(scene) },

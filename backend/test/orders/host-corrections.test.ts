@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@nightlife/contract/limits';
 import { describe, expect, it } from 'vitest';
 import { addDevice, pushesTo } from '../support/partying';
@@ -59,6 +60,21 @@ describe('undoing an admission', () => {
     expect((await office.scan({ qrCode: order.qrCode })).body.admitted).toBe(2);
     await undo(office, order);
     expect((await reread(ada, order)).admitted).toBe(0);
+  });
+});
+
+describe('a check-in that is sent again', () => {
+  it('admits once, and is not called used when it took the last place', async () => {
+    const office = await BoxOffice.open(server);
+    const { qrCode } = await office.buy(await server.signUp(), { quantity: 2 });
+
+    for (const admitted of [1, 2]) {
+      const checkIn = { qrCode, clientId: randomUUID() };
+      const replies = await Promise.all([office.scan(checkIn), office.scan(checkIn)]);
+      expect(replies.map(({ body }) => body.admitted)).toEqual([admitted, admitted]);
+    }
+
+    expect((await office.scan({ qrCode, clientId: randomUUID() })).body.code).toBe('already_used');
   });
 });
 

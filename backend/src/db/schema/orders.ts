@@ -65,6 +65,8 @@ export const orders = pgTable(
     qrCode: text().unique(),
     admits: integer().notNull(),
     admitted: integer().notNull().default(0),
+    /** The `clientId` of the latest admission, so that a repeat of it lets nobody else in. */
+    lastCheckInId: uuid(),
     createdAt: instant().notNull(),
   },
   (table) => [

@@ -20,7 +20,7 @@ export async function checkIn(
   context: Context,
   viewer: Viewer,
   partyId: string,
-  { qrCode, orderId, count }: CheckInInput,
+  { clientId, qrCode, orderId, count }: CheckInInput,
 ): Promise<Reservation> {
   await requireHost(context, viewer, partyId);
   const presented = and(
@@ -33,18 +33,26 @@ export async function checkIn(
     // One conditional update, so that two doors cannot both take the last place.
     const [admitted] = await tx.db
       .update(orders)
-      .set({ admitted: sql`${orders.admitted} + ${count}` })
+      .set({ admitted: sql`${orders.admitted} + ${count}`, lastCheckInId: clientId ?? null })
       .where(
         and(
           presented,
           eq(orders.status, 'paid'),
           sql`${orders.admits} - ${orders.admitted} >= ${count}`,
+          clientId ? sql`${orders.lastCheckInId} is distinct from ${clientId}` : undefined,
         ),
       )
       .returning({ id: orders.id });
     const [reservation] = await findReservations(tx, presented, 1);
     if (!reservation) throw notFound('This is not a ticket for this party.', 'unknown_ticket');
-    if (!admitted) throw refusalOf(reservation);
+    if (!admitted) {
+      const isRepeat =
+        clientId &&
+        reservation.status === 'paid' &&
+        (await tx.db.$count(orders, and(presented, eq(orders.lastCheckInId, clientId))));
+      if (isRepeat) return reservation;
+      throw refusalOf(reservation);
+    }
 
     await tellBuyers(tx, [admitted.id]);
     await tellHosts(tx, partyId);
@@ -65,7 +73,7 @@ export async function undoCheckIn(
   return transact(context, async (tx) => {
     await tx.db
       .update(orders)
-      .set({ admitted: keep })
+      .set({ admitted: keep, lastCheckInId: null })
       .where(and(listed, gt(orders.admitted, keep)));
     const reservation = await requireReservation(tx, listed);
     await tellBuyers(tx, [orderId]);

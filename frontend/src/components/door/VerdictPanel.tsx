@@ -94,6 +94,14 @@ export function VerdictPanel({ door }: { door: Door }): ReactElement | null {
               onPress={() => door.admit(group.id, waiting)}
             />
           )}
+          {verdict.kind === 'unchecked' && (
+            <Button
+              {...action}
+              title={t('common.retry')}
+              accent={colors.gold}
+              onPress={door.retry}
+            />
+          )}
           <Button {...action} title={t('door.next')} kind="secondary" onPress={door.next} />
         </View>
       </Footer>

@@ -1,4 +1,5 @@
 import type { Reservation } from '@nightlife/contract/schemas/order';
+import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { useCheckIn, type CheckIn } from '../../queries/reservations';
 import { ApiError, errorMessage } from '../../services/api/api-error';
@@ -13,21 +14,25 @@ const MAX_CODE_LENGTH = 200;
 
 export type Verdict =
   | { kind: 'admitted'; reservation: Reservation; count: number }
-  | { kind: 'used' | 'invalid' | 'unchecked'; message: string };
+  | { kind: 'used' | 'invalid'; message: string }
+  | { kind: 'unchecked'; message: string; checkIn: CheckIn };
 
 export interface Door {
   verdict: Verdict | undefined;
   isChecking: boolean;
   scan: (code: string) => void;
   admit: (orderId: string, count: number) => void;
+  /** Sends an unanswered check-in again. It counts once, even if the first one arrived. */
+  retry: () => void;
   /** Takes back the admission on screen. */
   undo: () => void;
   next: () => void;
 }
 
-function refusalOf(error: unknown): Verdict {
+function refusalOf(error: unknown, checkIn: CheckIn): Verdict {
   const message = errorMessage(error);
-  if (!(error instanceof ApiError) || error.isTemporary) return { kind: 'unchecked', message };
+  if (!(error instanceof ApiError) || error.isTemporary)
+    return { kind: 'unchecked', message, checkIn };
   const isUsed = ['already_used', 'too_many_guests'].includes(error.code);
   return { kind: isUsed ? 'used' : 'invalid', message };
 }
@@ -51,7 +56,7 @@ export function useDoor(partyId: string): Door {
       });
       haptic('success');
     } catch (error) {
-      setVerdict(refusalOf(error));
+      setVerdict(refusalOf(error, checkIn));
       haptic('error');
     } finally {
       isBusy.current = false;
@@ -68,7 +73,7 @@ export function useDoor(partyId: string): Door {
     codeOnScreen.current = code;
     // The last guest's "Admitted" must not stand for this one while the server answers.
     setVerdict(undefined);
-    void check({ qrCode: code.slice(0, MAX_CODE_LENGTH) });
+    void check({ clientId: randomUUID(), qrCode: code.slice(0, MAX_CODE_LENGTH) });
   }
 
   function next(): void {
@@ -87,7 +92,8 @@ export function useDoor(partyId: string): Door {
     verdict,
     isChecking: isPending,
     scan,
-    admit: (orderId, count) => void check({ orderId, count }),
+    admit: (orderId, count) => void check({ clientId: randomUUID(), orderId, count }),
+    retry: () => void (verdict?.kind === 'unchecked' && check(verdict.checkIn)),
     undo: () => void undo(),
     next,
   };

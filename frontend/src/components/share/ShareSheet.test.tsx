@@ -4,6 +4,7 @@ import { File } from 'expo-file-system';
 import { requestPermissionsAsync, saveToLibraryAsync } from 'expo-media-library/legacy';
 import { shareAsync } from 'expo-sharing';
 import { Image, Linking, Platform } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
 import { captureRef } from 'react-native-view-shot';
 import { aPost } from '../../../test/fixtures';
 import { renderElement } from '../../../test/render';
@@ -40,6 +41,12 @@ test('shares the card as a file once its photo has loaded', async () => {
       'file:///tmp/card.jpg',
       expect.objectContaining({ mimeType: 'image/jpeg' }),
     ),
+  );
+});
+
+test('puts the link to the post on the card', () => {
+  expect(screen.UNSAFE_getByType(QRCode).props.value).toMatch(
+    new RegExp(`^http.*/posts/${post.id}$`),
   );
 });
 

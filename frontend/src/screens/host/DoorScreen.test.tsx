@@ -78,15 +78,20 @@ it('admits one of a group however long the code stays in view, then all', async 
   await press('Admit all');
   expect(await screen.findByText('4 of 4')).toBeOnTheScreen();
   expect(server.calls('POST /parties/:id/check-ins').map(({ body }) => body)).toEqual([
-    { qrCode: 'secret-code' },
-    { orderId: 'order-1', count: 3 },
+    { clientId: expect.any(String), qrCode: 'secret-code' },
+    { clientId: expect.any(String), orderId: 'order-1', count: 3 },
   ]);
 });
 
-it('does not call a ticket invalid when the server cannot be asked', async () => {
+it('does not call a ticket invalid when the server cannot be asked, and asks again as the same scan', async () => {
   await openDoor();
   await show('no signal');
   expect(await screen.findByText('Not checked')).toBeOnTheScreen();
+
+  await press('Try again');
+
+  const [first, second] = server.calls('POST /parties/:id/check-ins');
+  expect(second?.body).toEqual({ clientId: first!.body.clientId, qrCode: 'no signal' });
 });
 
 it('offers Settings and the guest list when the camera is denied', async () => {

@@ -41,6 +41,13 @@ describe('what the feed shows', () => {
     expect(currentRoute().name).toBe('Camera');
   });
 
+  it('leads from an empty Local to Global', async () => {
+    await renderScreen(FeedScreen);
+    await screen.findByText('See other cities');
+    await press('button', 'See other cities');
+    expect(await screen.findByText("No one's posting yet — be the first")).toBeOnTheScreen();
+  });
+
   it('shows a post with its distance and every tag, a ratio of 0 included', async () => {
     const tags = {
       occupancy: 'packed',

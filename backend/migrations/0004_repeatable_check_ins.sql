@@ -1,0 +1,1 @@
+ALTER TABLE "orders" ADD COLUMN "last_check_in_id" uuid;
