@@ -6,8 +6,9 @@ import type {
   Page,
   WebSocketRoute,
 } from '@playwright/test';
-import { Person } from '../../backend/test/support/person';
+import type { Person } from '../../backend/test/support/person';
 import type { AppServer } from './app-server';
+import { storageOf } from './signed-in';
 import type { Watchdog } from './watchdog';
 
 const API = '**/api/**';
@@ -18,12 +19,6 @@ export interface DeviceOptions extends BrowserContextOptions {
   /** Where the device is. Left out, location is denied. */
   at?: Point & { accuracy?: number };
   path?: string;
-}
-
-async function storageOf(server: AppServer, person: Person) {
-  const { accessToken, refreshToken } = await Person.signIn(server, person.email);
-  const localStorage = [{ name: 'tokens', value: JSON.stringify({ accessToken, refreshToken }) }];
-  return { cookies: [], origins: [{ origin: server.url, localStorage }] };
 }
 
 /** One phone: a browser context with its own storage, position and network. */
@@ -46,7 +41,7 @@ export class Device {
     const { person, at, path, ...contextOptions } = options;
     const context = await browser.newContext({
       baseURL: server.url,
-      storageState: person && (await storageOf(server, person)),
+      storageState: person && (await storageOf(server, person.email)),
       geolocation: at && { latitude: at.lat, longitude: at.lng, accuracy: at.accuracy ?? 20 },
       permissions: at ? ['camera', 'geolocation'] : ['camera'],
       ...contextOptions,
