@@ -1,6 +1,9 @@
 import { createHmac, randomBytes, randomUUID, timingSafeEqual } from 'node:crypto';
 import type { Context } from '../context';
 
+/** No row has this id, and it sorts before every other. */
+export const NIL_ID = '00000000-0000-0000-0000-000000000000';
+
 export function newId(): string {
   return randomUUID();
 }

@@ -129,6 +129,10 @@ export function changesOf(person: Person, chat: Chat, after: number, cursor?: st
   return person.call('GET /conversations/:id/changes', { params, query: { after, cursor } });
 }
 
+export async function chatsOf(person: Person) {
+  return (await person.call('GET /conversations')).items;
+}
+
 export function detailOf(person: Person, chat: Chat) {
   return person.call('GET /conversations/:id', { params: { id: chat.conversationId } });
 }

@@ -7,7 +7,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { hasStatus } from '../services/api/api-error';
+import { isGone } from '../services/api/api-error';
 import { request } from '../services/api/request';
 import { onLiveEvent } from '../services/connection/live-events';
 import { defineOutboxKind } from '../services/outbox/outbox';
@@ -41,7 +41,7 @@ const muteOutbox = defineOutboxKind<{ id: string; muted: boolean }, Conversation
   onSent: ({ id, muted }) => patchConversation(id, () => ({ muted })),
   onRefused(error) {
     // A chat that has been left needs no muting.
-    if (!hasStatus(error, 403) && !hasStatus(error, 404)) showError(error);
+    if (!isGone(error)) showError(error);
   },
 });
 
@@ -82,7 +82,7 @@ export function useConversation(id: string): UseQueryResult<ConversationDetail |
       try {
         return await request('GET /conversations/:id', { params: { id } });
       } catch (error) {
-        if (!hasStatus(error, 403) && !hasStatus(error, 404)) throw error;
+        if (!isGone(error)) throw error;
         dropHistory(id);
         return null;
       }

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { conversations, messages } from '../../db/schema/chat';
-import { newId } from '../ids';
+import { newId, NIL_ID } from '../ids';
 import { notifyAboutMessage } from '../notifications/message-notifications';
 import { emitToChat } from './chat-events';
 import { lockPartyChat } from './membership';
@@ -68,7 +68,7 @@ export async function insertMessage(
 }
 
 /** Nobody has this id, so nothing is hidden from it. */
-const ANYONE = '00000000-0000-0000-0000-000000000000';
+const ANYONE = NIL_ID;
 
 /** The party itself speaks, so blocks do not apply. */
 export async function postNotice(tx: Context, partyId: string, body: string): Promise<void> {

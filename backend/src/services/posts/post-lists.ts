@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { posts } from '../../db/schema/posts';
 import { decodeCursor, timeAndIdCursor } from '../cursor';
+import { NIL_ID } from '../ids';
 import { viewerPlaceholder } from '../visibility/policy';
 import { selectPosts, toPostPage } from './find-posts';
 import { isShownSince, toPost } from './post-rows';
@@ -38,7 +39,7 @@ export function newestIn(source: PostSource, where: SQL | undefined, count: numb
 
 const isPastCursor = sql`(${posts.createdAt}, ${posts.id})
   < (${sql.placeholder('lastTime')}, ${sql.placeholder('lastId')})`;
-const BEFORE_FIRST = ['infinity', '00000000-0000-0000-0000-000000000000'];
+const BEFORE_FIRST = ['infinity', NIL_ID];
 
 /** The sources' posts, newest first and a page at a time. Declare it at the top of a module. */
 export function definePostList(sources: PostSource[], where?: SQL): PostList {

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
-import { Linking, Platform } from 'react-native';
 import { locateDevice } from '../../services/location/location';
+import { openSettingsAction } from '../../services/open-settings';
 import { useDeviceLocation } from '../../store/slices/location';
 import { showToast } from '../../store/slices/overlays';
 import { chooseCity } from '../../store/slices/view';
@@ -11,11 +11,5 @@ export async function followMyLocation(): Promise<void> {
   const { status } = useDeviceLocation.getState();
   if (status === 'found') return chooseCity(null);
   if (status !== 'denied') return showToast({ message: t('cities.needed.unavailable') });
-
-  // A page cannot open the browser's settings.
-  const settings = { label: t('cities.openSettings'), onPress: () => Linking.openSettings() };
-  showToast({
-    message: t('cities.stillDenied'),
-    action: Platform.OS === 'web' ? undefined : settings,
-  });
+  showToast({ message: t('cities.stillDenied'), action: openSettingsAction() });
 }

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { Linking } from 'react-native';
+import { openSettingsAction } from '../../services/open-settings';
 import { askToNotify, canAlert } from '../../services/push/alerts';
 import { pushGateway } from '../../services/push/push-gateway';
 import { showToast } from '../../store/slices/overlays';
@@ -12,9 +12,5 @@ export async function tryNotification(): Promise<void> {
       body: t('notifications.test.body'),
     });
   }
-  const action = {
-    label: t('notifications.openSettings'),
-    onPress: () => void Linking.openSettings(),
-  };
-  showToast({ message: t('notifications.denied'), action });
+  showToast({ message: t('notifications.denied'), action: openSettingsAction() });
 }

@@ -2,8 +2,9 @@ import type { Post } from '@nightlife/contract/schemas/post';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { photoUrl } from '../../services/api/media';
+import { openSettingsAction } from '../../services/open-settings';
 import { savePhoto, shareView } from '../../services/sharing';
 import { showToast } from '../../store/slices/overlays';
 import { space } from '../../theme/layout';
@@ -33,7 +34,7 @@ export function ShareSheet({ post, visible, onClose }: ShareSheetProps): ReactEl
   const save = useMutation({
     mutationFn: () => savePhoto(photoUrl(post.photoKey), `nightlife-${post.id}.jpg`),
     onSuccess(result) {
-      const action = { label: t('share.settings'), onPress: () => void Linking.openSettings() };
+      const action = openSettingsAction();
       if (result === 'denied') showToast({ message: t('share.denied'), tone: 'error', action });
       else showToast({ message: t('share.saved'), tone: 'success' });
     },

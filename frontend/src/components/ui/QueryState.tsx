@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorMessage, hasStatus } from '../../services/api/api-error';
+import { errorMessage, hasStatus, isGone } from '../../services/api/api-error';
 import { EmptyState } from './EmptyState';
 import { SkeletonList } from './Skeleton';
 
@@ -18,10 +18,9 @@ export function QueryState<Data>({
 }: QueryStateProps<Data>): ReactElement {
   const { t } = useTranslation();
   const { data, error } = query;
-  // The server says that this is missing or not the viewer's to see, so a cached copy goes too.
-  const isGone = hasStatus(error, 403) || hasStatus(error, 404);
+  // What is gone takes its cached copy along.
   // A link that was cut short is refused as malformed, and trying again cannot help.
-  if (isGone || (hasStatus(error, 422) && data === undefined)) {
+  if (isGone(error) || (hasStatus(error, 422) && data === undefined)) {
     return (
       <EmptyState
         icon="eye-off-outline"

@@ -12,5 +12,4 @@ export const cities = {
     unavailable: "This device can't tell where it is. Pick a city to see what is happening there.",
   },
   stillDenied: 'Location is off. Allow it in the settings of this app or site, then try again.',
-  openSettings: 'Settings',
 } as const;

@@ -7,6 +7,7 @@ export const common = {
   save: 'Save',
   undo: 'Undo',
   retry: 'Try again',
+  openSettings: 'Settings',
   more: 'More options',
   loading: 'Loading',
   clearSearch: 'Clear search',

@@ -6,6 +6,5 @@ export const notifications = {
     body: 'Alerts work on this device.',
   },
   denied: 'Notifications are off for this app. Chats still work.',
-  openSettings: 'Settings',
   channels: { chats: 'Messages and announcements', updates: 'Parties and venues' },
 } as const;

@@ -8,7 +8,6 @@ export const share = {
   failed: 'That did not work. Check your connection and try again.',
   photoFailed: 'The photo did not load, so the card cannot be made yet.',
   denied: 'Allow Nightlife to add to your photos in Settings.',
-  settings: 'Settings',
   card: {
     label: 'Share card for {{venue}}',
     crowd: 'Crowd',

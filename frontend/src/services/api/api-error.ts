@@ -35,6 +35,11 @@ export function hasStatus(error: unknown, status: number): error is ApiError {
   return error instanceof ApiError && error.status === status;
 }
 
+/** The server says that the thing is missing, or not the viewer's to see. */
+export function isGone(error: unknown): boolean {
+  return hasStatus(error, 403) || hasStatus(error, 404);
+}
+
 export function errorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : t('connection.unexpected');
 }
