@@ -1,4 +1,4 @@
-import { and, eq, ne, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { likes, posts } from '../../db/schema/posts';
 import { venues } from '../../db/schema/venues';
@@ -20,7 +20,8 @@ function hide(context: Context, which: SQL): Promise<void> {
       .where(and(which, isPublished))
       .returning(postPlaceColumns);
     announcePosts(tx, 'removed', places);
-    await refreshQuotesOf(tx, which);
+    const ids = places.map((place) => place.id);
+    await refreshQuotesOf(tx, sql`${posts.id} = any(${sql.param(ids)})`);
   });
 }
 

@@ -5,6 +5,7 @@ import { posts } from '../../db/schema/posts';
 import { venues } from '../../db/schema/venues';
 import { batchesOf } from '../batches';
 import { relistPartiesAt } from '../parties/listing-times';
+import { isPublished } from '../posts/post-rows';
 import { transact } from '../transact';
 import { lockVenueList } from '../venues/find-venue';
 import { followVenueChange } from '../venues/moderate-venues';
@@ -74,7 +75,9 @@ async function updatePostsAt(tx: Context, updated: VenueRow[]): Promise<void> {
   const withPosts = await tx.db
     .selectDistinct({ id: posts.venueId })
     .from(posts)
-    .where(sql`${posts.venueId} = any(${sql.param(updated.map(({ id }) => id))})`);
+    .where(
+      sql`${posts.venueId} = any(${sql.param(updated.map(({ id }) => id))}) and ${isPublished}`,
+    );
   const ids = new Set(withPosts.map(({ id }) => id));
   for (const venue of updated) if (ids.has(venue.id)) await followVenueChange(tx, venue);
 }
