@@ -30,7 +30,8 @@
         scrollbar-color: #252530 transparent;
       }
       /* As on a phone, a long word breaks before it pushes its text out of the box. */
-      body [dir='auto'] {
+      body [dir='auto'],
+      body [dir='auto'] span {
         overflow-wrap: anywhere;
       }
       input {

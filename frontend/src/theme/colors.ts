@@ -12,7 +12,7 @@ export const colors = {
   border: '#252530',
   quiet: 'rgba(255,255,255,0.06)',
   hairline: 'rgba(255,255,255,0.08)',
-  bar: 'rgba(8,8,18,0.72)',
+  bar: 'rgba(8,8,18,0.85)',
   scrim: 'rgba(0,0,0,0.6)',
   backdrop: 'rgba(0,0,0,0.85)',
 

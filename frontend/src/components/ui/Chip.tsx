@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, tint } from '../../theme/colors';
-import { radius, space } from '../../theme/layout';
+import { GUTTER, radius, space } from '../../theme/layout';
 import { CountBadge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -84,6 +84,20 @@ export function ChipRow({ label, style, children }: ChipRowProps): ReactElement 
   );
 }
 
+/** Keeps a screen's filters to one line, which scrolls sideways when they run out of room. */
+export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
   fact: {
     maxWidth: '100%',
@@ -120,4 +134,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   // A filter chip's target is taller than its pill, which spaces the lines already.
   choices: { rowGap: 0 },
+  strip: { flexGrow: 0, flexShrink: 0 },
+  stripContent: { paddingHorizontal: GUTTER, paddingVertical: space.xs },
 });

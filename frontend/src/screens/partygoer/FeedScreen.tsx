@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { FeedHeader } from '../../components/feed/FeedHeader';
 import { FeedList } from '../../components/feed/FeedList';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
 import { ScopePills } from '../../components/feed/ScopePills';
+import { ChipStrip } from '../../components/ui/Chip';
 import { Screen } from '../../components/ui/Screen';
 import { relocateIfFollowing, useArea } from '../../queries/area';
 import { reloadFeed } from '../../queries/feed';
 import { refreshHotVenues } from '../../queries/hot-venues';
 import { useView } from '../../store/slices/view';
-import { GUTTER, space } from '../../theme/layout';
 
 export function FeedScreen(): ReactElement {
   const area = useArea();
@@ -26,20 +25,10 @@ export function FeedScreen(): ReactElement {
   return (
     <Screen header={<FeedHeader isRefreshing={isRefreshing} onRefresh={refresh} />}>
       <OfflineBanner />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.bar}
-        contentContainerStyle={styles.pills}
-      >
+      <ChipStrip>
         <ScopePills withRadar />
-      </ScrollView>
+      </ChipStrip>
       <FeedList key={`${area.key} ${radar}`} isRefreshing={isRefreshing} onRefresh={refresh} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  pills: { paddingHorizontal: GUTTER, paddingVertical: space.xs },
-});
