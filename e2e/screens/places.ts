@@ -1,0 +1,88 @@
+import { USER_TEXT, type LongNight } from './long-night';
+
+export type Name = string | RegExp;
+
+export interface Place {
+  /** The navigation route, or the component that draws a sheet. */
+  id: string;
+  /** Tells apart two rows of one id. */
+  variant?: string;
+  /** Who is signed in. Left out, it is the guest. */
+  as?: keyof LongNight['people'] | 'nobody';
+  /** The address that the visit starts at, and the controls that lead on from it. */
+  from: string;
+  /** A field, and what is typed into it before any press. */
+  type?: [string, string];
+  press: Name[];
+  /** Text that is there once it has loaded. */
+  shows: Name;
+  /** The refused request that the browser is expected to log. */
+  refusal?: RegExp;
+}
+
+export interface Screen extends Place {
+  path: string;
+  /** Where Back leads when a link opened it. A tab has no Back. */
+  tab?: string;
+}
+
+// prettier-ignore
+export const SCREENS: Screen[] = [
+  { id: 'Feed', from: '/', press: [], path: '/', shows: /^Caption/ },
+  { id: 'Parties', from: '/', press: ['Parties'], path: '/parties', shows: /^Partyw/ },
+  { id: 'Chats', from: '/', press: [/^Chats/], path: '/chats', shows: /^Partyw/ },
+  { id: 'Me', from: '/', press: [/^Profile/], path: '/me', shows: /^@guest/ },
+  { id: 'Camera', from: '/', press: ['Camera'], path: '/camera', tab: '/', shows: /^Venuew/ },
+  { id: 'PostDetail', from: '/', press: [/^Open post/], path: '/posts/:post', tab: '/', shows: /^Caption/ },
+  { id: 'Venue', from: '/posts/:post', press: [/^Venuew/], path: '/venues/:venue', tab: '/', shows: /^Partyw/ },
+  { id: 'Radar', from: '/me', press: [/^My Radar/], path: '/radar', tab: '/', shows: /^Strangerw/ },
+  { id: 'Profile', from: '/posts/:post', press: [/Friendw.*profile/], path: '/people/:friend', tab: '/', shows: /^@friend/ },
+  { id: 'EditProfile', from: '/me', press: ['Edit profile'], path: '/me/edit', tab: '/me', shows: 'Username' },
+  { id: 'Settings', from: '/me', press: ['Settings'], path: '/settings', tab: '/me', shows: 'Sign out' },
+  { id: 'BlockedPeople', from: '/settings', press: ['Blocked people'], path: '/settings/blocked', tab: '/me', shows: /^Blockedw/ },
+  { id: 'Party', from: '/parties', press: [/Partyw/], path: '/parties/:party', tab: '/parties', shows: /^Aboutw/ },
+  { id: 'Chat', from: '/chats', press: [/Partyw/], path: '/chats/:chat', tab: '/chats', shows: /^Latest/ },
+  { id: 'Members', as: 'host', from: '/chats/:chat', press: ['Members'], path: '/chats/:chat/members', tab: '/chats', shows: /^Guestw/ },
+  { id: 'Checkout', from: '/parties/:party', press: [/^Reserve table/], path: '/parties/:party/checkout/table', tab: '/parties', shows: /^Tablew/ },
+  { id: 'Orders', from: '/me', press: [/^(Orders|Tickets)/], path: '/orders', tab: '/me', shows: /^Partyw/ },
+  { id: 'Order', from: '/orders', press: [/Partyw/], path: '/orders/:order', tab: '/me', shows: /Ticketw/ },
+  { id: 'EditParty', as: 'host', from: '/parties/:party', press: ['Edit'], path: '/party-editor/:party', tab: '/parties', shows: 'Start date' },
+  { id: 'Reservations', as: 'host', from: '/parties/:party', press: ['Reservations'], path: '/parties/:party/reservations', tab: '/parties', shows: /^Guestw/ },
+  { id: 'Door', as: 'host', from: '/parties/:party/reservations', press: ['Open the door'], path: '/parties/:party/door', tab: '/parties', shows: /0 of 10/ },
+  { id: 'Moderation', as: 'moderator', from: '/me', press: [/^Moderation/], path: '/moderation', tab: '/me', shows: /^Reasonw/ },
+];
+
+/** What has no address of its own: the screens before sign-in, and the other faces of a screen. */
+// prettier-ignore
+export const VIEWS: Place[] = [
+  { id: 'SignIn', as: 'nobody', from: '/', press: [], shows: 'Dev mode' },
+  { id: 'SignIn', variant: 'code', as: 'nobody', from: '/', type: ['Email', `${USER_TEXT}steinhausenbergerdorff@example.com`], press: ['Email me a code'], shows: 'Check your email' },
+  { id: 'SignUp', as: 'unfinished', from: '/', press: [], shows: 'Birth date' },
+  { id: 'Banned', as: 'banned', from: '/', press: [], shows: 'Your account is banned', refusal: /status of 403/ },
+  { id: 'Camera', variant: 'tagging', from: '/camera', press: ['Take photo', 'Post'], shows: 'Choose a vibe.' },
+  { id: 'Radar', variant: 'empty', as: 'newcomer', from: '/radar', press: [], shows: /^Venuew/ },
+  { id: 'Radar', variant: 'search', from: '/radar', type: ['Add friends and venues', 'venue'], press: [], shows: 'Added' },
+  { id: 'Party', variant: 'hosting', as: 'host', from: '/parties/:party', press: [], shows: /^Aboutw/ },
+  { id: 'Chat', variant: 'hosting', as: 'host', from: '/chats/:chat', press: [], shows: /^Latest/ },
+  { id: 'Chat', variant: 'direct', from: '/chats/:direct', press: [], shows: /^Hello/ },
+  { id: 'Chat', variant: 'not going', as: 'newcomer', from: '/chats/:chat', press: [], shows: /not in this chat/, refusal: /404.*conversations/ },
+  { id: 'Order', variant: 'unpaid', as: 'stranger', from: '/orders/:unpaidOrder', press: [], shows: /Held for/ },
+  { id: 'Door', variant: 'guest list', as: 'host', from: '/parties/:party/door', press: ['Guest list'], shows: /^Guestw/ },
+  { id: 'Moderation', variant: 'venues', as: 'moderator', from: '/moderation', press: ['Venues'], shows: /^Venuew/ },
+  { id: 'Moderation', variant: 'bans', as: 'moderator', from: '/moderation', press: ['Bans'], shows: /^Bannedw/ },
+];
+
+// prettier-ignore
+export const SHEETS: Place[] = [
+  { id: 'CityPicker', from: '/', press: [/Change city/], shows: 'Use my location' },
+  { id: 'ShareSheet', from: '/posts/:ownPost', press: ['Save or share'], shows: /^Seen by/ },
+  { id: 'ReportSheet', from: '/posts/:post', press: ['Report'], shows: 'Something else' },
+  { id: 'VenuePicker', from: '/party-editor', press: [/Choose a venue/], shows: /^Venuew/ },
+  { id: 'AddVenueSheet', from: '/party-editor', press: [/Choose a venue/, 'Add a missing venue'], shows: 'Venue name' },
+  { id: 'MessageSheet', from: '/chats/:chat', press: [/^Pinned ·/], shows: /^Pinnedw/ },
+  { id: 'VenueEditor', as: 'moderator', from: '/moderation', press: ['Venues', /^Correct/], shows: 'Latitude' },
+  { id: 'OverlayHost', variant: 'menu', as: 'host', from: '/chats/:chat', press: [/Latestw/], shows: 'Reply' },
+  { id: 'OverlayHost', variant: 'question', from: '/radar', press: [/^Remove Friendw/], shows: 'Unfriend' },
+];
+
+export const titleOf = ({ id, variant }: Place) => (variant ? `${id}, ${variant}` : id);
