@@ -38,6 +38,21 @@ describe('a limit per person', () => {
     expect(await office.stock()).toMatchObject({ sold: 6 });
   });
 
+  it('holds for someone who pays both an order and the one that replaced it', async () => {
+    const office = await BoxOffice.open(server, {
+      ticketTypes: [{ name: 'Early bird', priceMinor: 500, quantity: 20, maxPerPerson: 2 }],
+    });
+    const ada = await server.signUp();
+    const order = () => office.order(ada, { quantity: 2 });
+    const [replaced, latest] = [await order(), await order()];
+    for (const paid of [latest, replaced]) await office.report(paid, 'paid');
+    await server.finishJobs();
+
+    expect((await reread(ada, latest)).status).toBe('paid');
+    expect((await reread(ada, replaced)).status).toBe('refunded');
+    expect(await office.stock()).toMatchObject({ sold: 2 });
+  });
+
   it('is absent unless set, stays through an edit that leaves it out, and is lifted by null', async () => {
     expect((await BoxOffice.open(server)).ticket.maxPerPerson).toBeNull();
     const office = await BoxOffice.open(server, limited(2));

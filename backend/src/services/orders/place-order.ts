@@ -1,6 +1,6 @@
 import { ORDER_HOLD_MS } from '@nightlife/contract/limits';
 import type { Order, OrderInput } from '@nightlife/contract/schemas/order';
-import { and, eq, isNull, sum } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { offers, orders } from '../../db/schema/orders';
@@ -22,7 +22,7 @@ import { announceOrders } from './order-events';
 import { dropHolds, markPaid } from './order-status';
 import type { OrderRow } from './order-view';
 import { requireProvider } from './provider';
-import { getOrder } from './read-orders';
+import { countBought, getOrder } from './read-orders';
 
 function checkOnSale(context: Context, sales: Sales, offer: StockedOffer, quantity: number): void {
   if (sales.status === 'cancelled') throw conflict('This party was cancelled.', 'sales_closed');
@@ -44,11 +44,7 @@ async function checkLimit(
   quantity: number,
 ): Promise<void> {
   if (maxPerPerson === null) return;
-  const [bought] = await context.db
-    .select({ total: sum(orders.quantity) })
-    .from(orders)
-    .where(and(eq(orders.userId, viewer.id), eq(orders.itemId, id), eq(orders.status, 'paid')));
-  const owned = Number(bought?.total ?? 0);
+  const owned = await countBought(context, viewer.id, id);
   if (owned + quantity <= maxPerPerson) return;
   const already = owned > 0 ? `, and you have ${owned}` : '';
   throw conflict(`The limit is ${maxPerPerson} per person${already}.`, 'over_limit');

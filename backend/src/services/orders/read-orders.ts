@@ -1,6 +1,6 @@
 import type { List } from '@nightlife/contract/schemas/common';
 import type { Order } from '@nightlife/contract/schemas/order';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sum, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { orders } from '../../db/schema/orders';
 import { notFound } from '../../errors';
@@ -33,4 +33,17 @@ export async function listOrders(
     ORDERS_PAGE_SIZE,
     ({ createdAt, id }) => [createdAt, id],
   );
+}
+
+/** How many of one offer a person has paid for. */
+export async function countBought(
+  context: Context,
+  userId: string,
+  itemId: string,
+): Promise<number> {
+  const [bought] = await context.db
+    .select({ total: sum(orders.quantity) })
+    .from(orders)
+    .where(and(eq(orders.userId, userId), eq(orders.itemId, itemId), eq(orders.status, 'paid')));
+  return Number(bought?.total ?? 0);
 }

@@ -11,6 +11,7 @@ import { announceOrders } from './order-events';
 import { dropHolds, lockOrder, markPaid } from './order-status';
 import type { OrderRow } from './order-view';
 import { requireProvider } from './provider';
+import { countBought } from './read-orders';
 import { startRefunds } from './refunds';
 
 type Capture = Extract<PaymentOutcome, { result: 'paid' }>;
@@ -20,7 +21,11 @@ async function canHonour(context: Context, order: OrderRow, sales: Sales): Promi
   if (!order.userId || order.currency !== sales.currency || !isSelling(context, sales))
     return false;
   const [offer] = await findOffers(context, eq(offers.id, order.itemId));
-  return offer !== undefined && availableOf(offer) >= order.quantity;
+  if (!offer || availableOf(offer) < order.quantity) return false;
+  if (offer.maxPerPerson === null) return true;
+  // A replaced order can still be paid, so the limit that each order met alone is checked again.
+  const owned = await countBought(context, order.userId, offer.id);
+  return owned === 0 || owned + order.quantity <= offer.maxPerPerson;
 }
 
 /** Every payment leaves here as a paid order or with a refund. */
