@@ -2,8 +2,8 @@ import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
 import { ApiError, errorCode, invalid, tooLarge, unavailable } from '../errors';
 
-/** Network failures, a full disk, and SQLSTATE classes for connections, resources and shutdowns. */
-const OUTAGE = /^(E(CONN|PIPE|TIMEDOUT|NOSPC|NOTFOUND|HOSTUNREACH)|08|53|57)/;
+/** Network failures, a full disk, and SQLSTATEs for connections, deadlocks, resources and shutdowns. */
+const OUTAGE = /^(E(CONN|PIPE|TIMEDOUT|NOSPC|NOTFOUND|HOSTUNREACH)|08|40P01|53|57)/;
 
 function isOutage(error: unknown): boolean {
   if (!(error instanceof Error)) return false;

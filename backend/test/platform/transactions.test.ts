@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { fromNow } from '../../src/clock';
 import { users } from '../../src/db/schema/users';
+import { toApiError } from '../../src/middleware/error-reply';
 import { accountChanged } from '../../src/services/auth/viewer';
 import { defineJob, defineTask } from '../../src/services/jobs/job';
 import { emitToRoom, emitToUsers, joinRoom, leaveRoom } from '../../src/services/live/events';
@@ -166,4 +167,10 @@ describe('live events', () => {
     expect(live.received('account.closed')).toEqual([{ reason: 'banned' }]);
     await expect(person.connect()).rejects.toMatchObject({ data: { status: 403, banned: true } });
   });
+});
+
+it('asks the client to try again when every attempt has met a deadlock', async () => {
+  const deadlock = sql.raw("do $$ begin raise exception using errcode = '40P01'; end $$");
+  const failure = await transact(server.context, (tx) => tx.db.execute(deadlock)).catch((e) => e);
+  expect(toApiError(server.context, failure)).toMatchObject({ status: 503, retryAfterSeconds: 5 });
 });
