@@ -1,6 +1,6 @@
 import { detailOf, rsvp, say, textsOf } from '../backend/test/support/partying';
 import { befriend } from '../backend/test/support/posting';
-import { BERLIN, expectStored } from './support/feed';
+import { BERLIN, expectStored, shootAndTag } from './support/feed';
 import { bubble, button, fridayNight, write } from './support/night-out';
 import { expect, test } from './support/test';
 
@@ -90,4 +90,30 @@ test('a mute waits for the network, and a goodbye is sent before Not going', asy
     .poll(async () => (await detailOf(host, party)).memberCount, { timeout: 30_000 })
     .toBe(1);
   expect(await textsOf(host, party)).toEqual(['Welcome', 'Sorry, I cannot make it']);
+});
+
+test('a slow post shows as sending on its venue and the profile too', async ({
+  server,
+  openDevice,
+}) => {
+  const { guest, venue } = await fridayNight(server);
+  const { page, context } = await openDevice({ person: guest, at: BERLIN });
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await context.route('**/api/posts', (route) => released.then(() => route.fallback()));
+  const sending = page.getByText('Sending…').filter({ visible: true });
+  await shootAndTag(page, venue.name);
+  await button(page, 'Post').click();
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await expect(page.getByRole('heading', { name: 'Milo' })).toBeVisible();
+  await expect(sending).toHaveCount(1);
+  await button(page, 'My Radar').click();
+  await button(page, /^Kellerlicht/).click();
+  await expect(button(page, 'Post here')).toBeVisible();
+  await expect(sending).toHaveCount(1);
+
+  release();
+  await expect(button(page, /by Milo$/)).toBeVisible();
+  await expect(sending).toHaveCount(0);
 });
