@@ -1,7 +1,8 @@
 function stopLoading(removed: Node): void {
   if (removed.isConnected || !(removed instanceof Element)) return;
   for (const image of [removed, ...removed.querySelectorAll('img')]) {
-    if (image instanceof HTMLImageElement && !image.complete) image.removeAttribute('src');
+    // Removing the attribute would stop it too, but Chromium then never frees the element.
+    if (image instanceof HTMLImageElement && !image.complete) image.src = '';
   }
 }
 
