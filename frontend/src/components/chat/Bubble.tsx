@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { BubbleLayout, MessageDraft } from '../../services/chat/timeline';
+import { nameOf } from '../../services/format';
 import { alpha, colors, tint } from '../../theme/colors';
 import { PHOTO_ASPECT, radius, space } from '../../theme/layout';
 import { RoleBadge } from '../party/RoleBadge';
@@ -11,7 +12,7 @@ import { Icon, type IconName } from '../ui/Icon';
 import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { gistOf, nameOf } from './chat-text';
+import { gistOf } from './chat-text';
 import { Quote } from './Quote';
 
 interface BubbleProps {

@@ -3,6 +3,7 @@ import type { ConversationDetail, Message } from '@nightlife/contract/schemas/ch
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { nameOf } from '../../services/format';
 import { editDraft } from '../../store/slices/chat';
 import { colors } from '../../theme/colors';
 import { space, TOUCH_TARGET } from '../../theme/layout';
@@ -10,7 +11,7 @@ import { ChipRow, FilterChip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { Input } from '../ui/Input';
 import { Text } from '../ui/Text';
-import { gistOf, nameOf } from './chat-text';
+import { gistOf } from './chat-text';
 import { composerInputProps } from './composer-input';
 import { Quote } from './Quote';
 import { useComposer } from './use-composer';

@@ -7,6 +7,7 @@ import { prefetchHistory } from '../../queries/chat-history';
 import { useIsMuted } from '../../queries/conversations';
 import { useQueuedMessages } from '../../queries/message-outbox';
 import type { QueuedMessage } from '../../services/chat/timeline';
+import { nameOf } from '../../services/format';
 import { useDrafts } from '../../store/slices/chat';
 import { useSession } from '../../store/slices/session';
 import { colors } from '../../theme/colors';
@@ -16,7 +17,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { useNow } from '../ui/use-now';
-import { formatActivity, gistOf, nameOf, titleOf } from './chat-text';
+import { formatActivity, gistOf, titleOf } from './chat-text';
 import { ChatPicture } from './ChatPicture';
 
 function lastLine({ kind, lastMessage }: Conversation, viewerId: string | null): string {

@@ -2,11 +2,11 @@ import type { Message } from '@nightlife/contract/schemas/chat';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { nameOf } from '../../services/format';
 import { Button } from '../ui/Button';
 import { Photo } from '../ui/Photo';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { nameOf } from './chat-text';
 
 interface MessageSheetProps {
   message: Message;

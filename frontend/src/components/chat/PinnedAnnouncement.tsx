@@ -2,12 +2,13 @@ import type { Message } from '@nightlife/contract/schemas/chat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { nameOf } from '../../services/format';
 import { colors, tint } from '../../theme/colors';
 import { GUTTER, space } from '../../theme/layout';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { gistOf, nameOf } from './chat-text';
+import { gistOf } from './chat-text';
 
 interface PinnedAnnouncementProps {
   message: Message;

@@ -3,10 +3,7 @@ import type { Conversation, Message } from '@nightlife/contract/schemas/chat';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { t } from 'i18next';
-
-export function nameOf(person: Message['sender']): string {
-  return person?.displayName ?? t('common.deletedUser');
-}
+import { nameOf } from '../../services/format';
 
 export function titleOf({ party, peer }: Conversation): string {
   return party?.title ?? nameOf(peer);

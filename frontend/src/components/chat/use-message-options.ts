@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useCallback } from 'react';
 import { useDeleteMessage } from '../../queries/chat-history';
+import { nameOf } from '../../services/format';
 import { haptic } from '../../services/haptics';
 import { confirm, showError, showMenu, type MenuAction } from '../../store/slices/overlays';
 import { useSession } from '../../store/slices/session';
-import { nameOf } from './chat-text';
 import { copyActions } from './copy-actions';
 import { useSilence } from './use-silence';
 

@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServerInfo } from '../../queries/server-info';
+import { hasOffers } from '../../services/party/has-offers';
 import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
 import { Button } from '../ui/Button';
 import { SectionBreak } from '../ui/SectionBreak';
 import { OfferFields } from './OfferFields';
-import { emptyOffer, hasOffers, type OffersValues } from './offers-form';
+import { emptyOffer, type OffersValues } from './offers-form';
 import { OffersField } from './OffersField';
 
 /** The tickets and tables of the party editor, kept under `offers` in the surrounding form. */

@@ -15,6 +15,7 @@ import { randomUUID } from 'expo-crypto';
 import type { FormikErrors } from 'formik';
 import { t } from 'i18next';
 import type { z } from 'zod';
+import { hasOffers } from '../../services/party/has-offers';
 
 export type OfferList = 'ticketTypes' | 'tablePackages';
 export type OfferField = 'name' | 'price' | 'quantity' | 'maxPerPerson' | 'minSpend' | 'capacity';
@@ -135,10 +136,6 @@ function validateOffer(offer: OfferValues, list: OfferList, currency: string): O
     }),
   };
   return Object.fromEntries(Object.entries(errors).filter(([, message]) => message));
-}
-
-export function hasOffers({ ticketTypes, tablePackages }: OffersValues): boolean {
-  return ticketTypes.length + tablePackages.length > 0;
 }
 
 const currencyOf = (values: OffersValues): string => values.currency.trim().toUpperCase();

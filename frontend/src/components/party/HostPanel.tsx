@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useHosting } from '../../queries/parties';
+import { hasOffers } from '../../services/party/has-offers';
 import { showError } from '../../store/slices/overlays';
 import { useSession } from '../../store/slices/session';
 import { colors } from '../../theme/colors';
@@ -11,7 +12,6 @@ import { CARD_GAP } from '../../theme/layout';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
-import { hasOffers } from './SalesFooter';
 
 /** A host's tools, or the invitation to become one. Guests see nothing. */
 export function HostPanel({ party }: { party: Party }): ReactElement | null {

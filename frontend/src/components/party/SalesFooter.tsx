@@ -10,10 +10,6 @@ import { colors } from '../../theme/colors';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Footer } from '../ui/Footer';
 
-export function hasOffers({ ticketTypes, tablePackages }: Party): boolean {
-  return ticketTypes.length + tablePackages.length > 0;
-}
-
 export function SalesFooter({ party }: { party: Party }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
