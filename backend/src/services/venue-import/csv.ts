@@ -6,6 +6,7 @@ import { VenueFileError, type RawRecord } from './records';
 const DELIMITERS = [',', ';', '\t', '|'];
 const REQUIRED_COLUMNS = { name: 'name', lat: 'latitude', lng: 'longitude' } as const;
 const HEADER_SEARCH_LINES = 50;
+const TOTALS_ROUNDING = 0.01;
 
 interface Header {
   delimiter: string;
@@ -38,7 +39,18 @@ export function readCsv(text: string): RawRecord[] {
     }
     line += cells.join().split('\n').length;
   }
-  return records;
+  return endsInTotals(records) ? records.slice(0, -1) : records;
+}
+
+/** A spreadsheet's row of totals sums the coordinates too, and in a short list they look real. */
+function endsInTotals(records: RawRecord[]): boolean {
+  const summed = records.slice(0, -1).flatMap(({ position }) => (position?.lat ? position : []));
+  const last = records.at(-1)?.position;
+  if (!last || summed.length < 2) return false;
+  return (['lat', 'lng'] as const).every((axis) => {
+    const sum = summed.reduce((total, position) => total + position[axis], 0);
+    return Math.abs(sum - last[axis]) < TOTALS_ROUNDING;
+  });
 }
 
 /** Titles and notes may stand above the header, so it is known by its columns and not its place. */

@@ -26,6 +26,14 @@ describe('CSV', () => {
     expect(read(text).skips).toEqual([]);
   });
 
+  it('passes over a row of totals, but not a bar of that name', () => {
+    const namesIn = (last: string) =>
+      venuesOf(`name,lat,lon\nA,6.45,3.39\nB,6.43,3.42\n${last}`).map(({ name }) => name);
+    expect(namesIn('Total,12.88,6.81')).toEqual(['A', 'B']);
+    expect(namesIn('Total,6.44,3.41')).toEqual(['A', 'B', 'Total']);
+    expect(venuesOf('name,lat,lon\nA,6.45,3.39\nB,0,0\nNext door,6.45,3.39')).toHaveLength(2);
+  });
+
   it('reads the optional columns', () => {
     expect(
       venuesOf('name,lat,lon,street,house number,town,type\nA,1,2,Quay,7,Cork,Wine bar'),
