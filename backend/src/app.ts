@@ -13,7 +13,7 @@ import { mountRoute } from './routes/mount-route';
 import { buildOpenApi } from './routes/openapi';
 import { serveWebApp } from './routes/web-app';
 
-/** Where Metro serves the web app while it is being worked on. */
+/** In dev mode, a page on another port of this machine may call the API. */
 const LOCAL_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
 async function serveApi(
