@@ -1,4 +1,3 @@
-import cors from '@fastify/cors';
 import { endpoints } from '@nightlife/contract/endpoints';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Context } from './context';
@@ -12,9 +11,6 @@ import { apiHeaders } from './middleware/security-headers';
 import { mountRoute } from './routes/mount-route';
 import { buildOpenApi } from './routes/openapi';
 import { serveWebApp } from './routes/web-app';
-
-/** In dev mode, a page on another port of this machine may call the API. */
-const LOCAL_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
 async function serveApi(
   api: FastifyInstance,
@@ -30,13 +26,6 @@ async function serveApi(
     done();
   });
   observeRequests(api, context);
-  if (config.isDev) {
-    await api.register(cors, {
-      origin: LOCAL_ORIGIN,
-      methods: ['GET', 'POST', 'PUT', 'DELETE'],
-      exposedHeaders: ['x-server-time', 'retry-after'],
-    });
-  }
   api.setNotFoundHandler((_request, reply) =>
     sendError(reply, notFound('There is no such route.')),
   );

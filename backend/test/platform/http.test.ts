@@ -116,6 +116,13 @@ it.each([undefined, 'junk', { a: 1 }, { toString: 1 }])(
   },
 );
 
+it('lets no page of another origin read the dev routes', async () => {
+  const headers = { origin: 'http://localhost:8081' };
+  const response = await fetch(`${server.url}/api/dev/people`, { headers });
+  expect(response.status).toBe(200);
+  expect(response.headers.has('access-control-allow-origin')).toBe(false);
+});
+
 it('shows metrics only to the holder of the token', async () => {
   expect((await server.nobody.get('/metrics')).status).toBe(401);
   await server.nobody.get('/health');
