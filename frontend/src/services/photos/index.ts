@@ -6,8 +6,16 @@ import type { Photo } from './photo';
 
 export type { Photo };
 
-/** A photo of ordinary detail fits at the first. Pure noise fits by the last. */
-const JPEG_QUALITIES = [0.82, 0.65, 0.45, 0.25];
+/** About what a slow network uploads in a second and a half. */
+const LIGHT_BYTES = 150_000;
+
+/** Grain and detail weigh the most and hide compression best. Pure noise fits by the last step. */
+const JPEG_STEPS = [
+  { quality: 0.82, maxBytes: LIGHT_BYTES },
+  { quality: 0.6, maxBytes: PHOTO_MAX_BYTES },
+  { quality: 0.45, maxBytes: PHOTO_MAX_BYTES },
+  { quality: 0.25, maxBytes: PHOTO_MAX_BYTES },
+];
 
 /** Turns any image that the device can read, HEIC included, into an upright JPEG fit to upload. */
 export async function preparePhoto(uri: string): Promise<Photo> {
@@ -15,9 +23,9 @@ export async function preparePhoto(uri: string): Promise<Photo> {
     throw new Error(t('camera.photo.unreadable'), { cause });
   });
   try {
-    for (const quality of JPEG_QUALITIES) {
+    for (const { quality, maxBytes } of JPEG_STEPS) {
       const { photo, bytes } = await image.saveJpeg(quality);
-      if (bytes <= PHOTO_MAX_BYTES) return photo;
+      if (bytes <= maxBytes) return photo;
     }
     throw new Error(t('camera.photo.tooLarge'));
   } finally {

@@ -27,6 +27,14 @@ test.each([
   expect(images.unreleased).toBe(0);
 });
 
+test.each([
+  ['light', 100_000, 0.82],
+  ['heavy', 500_000, 0.6],
+])('a %s photo of %i bytes is sent at quality %f', async (_, bytesAtFullQuality, compress) => {
+  images.add('file:///in', { width: 1600, height: 1200, bytesAtFullQuality });
+  expect(images.saved((await preparePhoto('file:///in')).uri)).toMatchObject({ compress });
+});
+
 test('lowers the quality until the file is within 2 MB', async () => {
   images.add('file:///noise', { width: 1600, height: 1600, bytesAtFullQuality: 4_000_000 });
   const { uri } = await preparePhoto('file:///noise');
