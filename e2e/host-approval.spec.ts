@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { BoxOffice } from '../backend/test/orders/box-office';
 import { MailServer } from '../backend/test/support/services/smtp';
+import { axeFaults } from './screens/access-faults';
 import { button } from './support/night-out';
 import { expect, test } from './support/test';
 
@@ -32,6 +33,8 @@ inProduction(
     const { page } = await openDevice({ person: await server.moderator(), path: '/moderation' });
     await page.getByRole('radio', { name: 'Hosts (1)' }).click();
     await expect(page.getByText('Night Shift at Cellar')).toBeVisible();
+    await expect(button(page, 'Approve Host')).toBeVisible();
+    await expect.poll(() => axeFaults(page)).toEqual([]);
     await button(page, 'Approve Host').click();
     await button(page, 'Approve').click();
 

@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { TEXT_LIMITS } from '@nightlife/contract/limits';
 import { drawPhoto } from '../../backend/src/dev/pictures/photo';
-import { ban, block, openDirect, report, rsvp, say } from '../../backend/test/support/partying';
+import {
+  ban,
+  block,
+  openDirect,
+  report,
+  resolve,
+  rsvp,
+  say,
+} from '../../backend/test/support/partying';
 import type { Person } from '../../backend/test/support/person';
 import { befriend, post, upload } from '../../backend/test/support/posting';
 import type { AppServer } from '../support/app-server';
@@ -94,6 +102,7 @@ export async function longNight(server: AppServer) {
       genderRatioWomenPct: 100,
       position: { ...BERLIN, accuracyM: 10 },
     });
+  const hiddenPost = await postBy(stranger);
   const reportedPost = await postBy(stranger);
   const ownPost = await postBy(guest);
   const friendsPost = await postBy(friend);
@@ -104,6 +113,8 @@ export async function longNight(server: AppServer) {
   await host.call('PUT /radar/:kind/:id', { params: { kind: 'venue', id: venue.id } });
   await block(guest, people.blocked);
   await ban(moderator, people.banned);
+  await report(host, 'post', hiddenPost);
+  await resolve(moderator, hiddenPost, 'hide');
   await report(host, 'post', reportedPost, longest('reportReason', 'Reason'));
 
   const party = await listParty(host, venue.id, friend, photo);

@@ -70,6 +70,7 @@ export const VIEWS: Place[] = [
   { id: 'Door', variant: 'guest list', as: 'host', from: '/parties/:party/door', press: ['Guest list'], shows: /^Guestw/ },
   { id: 'Moderation', variant: 'venues', as: 'moderator', from: '/moderation', press: ['Venues'], shows: /^Venuew/ },
   { id: 'Moderation', variant: 'bans', as: 'moderator', from: '/moderation', press: ['Bans'], shows: /^Bannedw/ },
+  { id: 'Moderation', variant: 'hidden', as: 'moderator', from: '/moderation', press: ['Hidden'], shows: 'Restore' },
 ];
 
 // prettier-ignore
