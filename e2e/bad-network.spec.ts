@@ -13,10 +13,11 @@ test('Going and Radar edits made offline show at once, outlive a relaunch and ar
   await befriend(yara, noor);
   await milo.call('PUT /friends/:userId', { params: { userId: yara.id } });
   const phone = await openDevice({ person: yara, at: BERLIN, path: `/parties/${party.id}` });
-  await expectStored(phone.page, 'Basement Heat');
+  // Lists hold the title and the people too, so each wait is for what one screen alone stores.
+  await expectStored(phone.page, party.conversationId);
   let page = await phone.relaunch('/radar');
   await expect(button(page, /^Add Kellerlicht/)).toBeVisible();
-  await expectStored(page, milo.username);
+  await expectStored(page, 'outAt');
   await phone.goOffline();
 
   await button(page, /^Add Kellerlicht/).click();
