@@ -28,12 +28,11 @@ export async function authorize(
 ): Promise<Viewer | null> {
   if (access === 'dev') return null;
   if (access !== 'public') {
-    const { userId } = await readClaims(context, header);
-    return requireAccess(await loadViewer(context, userId), access);
+    return requireAccess(await loadViewer(context, await readClaims(context, header)), access);
   }
   // A stale token must not keep anyone from signing in or refreshing.
   const claims = header && (await readClaims(context, header).catch(() => null));
-  const viewer = claims ? await loadViewer(context, claims.userId) : null;
+  const viewer = claims ? await loadViewer(context, claims) : null;
   return viewer?.isBanned ? null : viewer;
 }
 

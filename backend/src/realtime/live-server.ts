@@ -4,8 +4,8 @@ import type { Context } from '../context';
 import { requireAccess } from '../middleware/access';
 import { toApiError } from '../middleware/error-reply';
 import { readAccessToken } from '../services/auth/access-tokens';
-import { sessionEnded } from '../services/auth/sessions';
-import { accountChanged, loadViewer, type Viewer } from '../services/auth/viewer';
+import { accountExists } from '../services/auth/accounts';
+import { accountChanged, loadViewer, sessionEnded, type Viewer } from '../services/auth/viewer';
 import {
   eventEmitted,
   GROUP_PREFIX,
@@ -50,12 +50,17 @@ export function closeExpiredSockets(context: Context, io: LiveServer): void {
   }
 }
 
-function applyAccount(socket: LiveSocket, viewer: Viewer | null): void {
+async function applyAccount(
+  context: Context,
+  socket: LiveSocket,
+  viewer: Viewer | null,
+): Promise<void> {
   if (viewer && !viewer.isBanned) {
     socket.data.viewer = viewer;
     return;
   }
-  socket.emit('account.closed', { reason: viewer ? 'banned' : 'deleted' });
+  const isOnlySignedOut = !viewer && (await accountExists(context, socket.data.viewer.id));
+  if (!isOnlySignedOut) socket.emit('account.closed', { reason: viewer ? 'banned' : 'deleted' });
   socket.disconnect(true);
 }
 
@@ -75,10 +80,10 @@ function followSignals(context: Context, io: LiveServer): void {
     }
   });
   accountChanged.listen(context, async ({ userId }) => {
-    if (socketsOfUser(io, userId).length === 0) return;
+    const review = async (socket: LiveSocket): Promise<void> =>
+      applyAccount(context, socket, await loadViewer(context, socket.data.claims));
     try {
-      const viewer = await loadViewer(context, userId);
-      for (const socket of socketsOfUser(io, userId)) applyAccount(socket, viewer);
+      await Promise.all(socketsOfUser(io, userId).map(review));
     } catch {
       // It may have been a ban, and the next handshake will tell.
       socketsOfUser(io, userId).forEach(dropConnection);
@@ -115,7 +120,7 @@ export function createLiveServer(
     try {
       const { token } = socket.handshake.auth;
       const claims = await readAccessToken(context, typeof token === 'string' ? token : '');
-      const { viewer, rooms } = await loadStanding(claims.userId);
+      const { viewer, rooms } = await loadStanding(claims);
       socket.data = { viewer: requireAccess(viewer, 'member'), claims };
       firstRooms.set(socket, rooms);
       next();
@@ -147,8 +152,8 @@ export function createLiveServer(
     // One at a time, which also spreads the fetches that follow.
     for (const socket of [...io.sockets.sockets.values()]) {
       try {
-        const { viewer, rooms } = await loadStanding(socket.data.viewer.id);
-        applyAccount(socket, viewer);
+        const { viewer, rooms } = await loadStanding(socket.data.claims);
+        await applyAccount(context, socket, viewer);
         applyRooms(socket, rooms);
         socket.emit('resync', {});
       } catch {

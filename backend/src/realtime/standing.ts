@@ -1,5 +1,6 @@
 import type { Context } from '../context';
-import { accountChanged, loadViewer, type Viewer } from '../services/auth/viewer';
+import type { Claims } from '../services/auth/access-tokens';
+import { accountChanged, loadViewer, sessionEnded, type Viewer } from '../services/auth/viewer';
 import { membershipChanged } from '../services/live/events';
 import { eventsLost } from '../services/live/signals';
 
@@ -15,21 +16,23 @@ export interface Standing {
 export function createStandingLoader(
   context: Context,
   sources: RoomsOf[],
-): (userId: string) => Promise<Standing> {
+): (claims: Claims) => Promise<Standing> {
   const reads = new Set<{ userId: string; isStale: boolean }>();
   const markStale = (isAffected: (userId: string) => boolean): void => {
     for (const read of reads) read.isStale ||= isAffected(read.userId);
   };
   membershipChanged.listen(context, ({ userIds }) => markStale((id) => userIds.includes(id)));
-  accountChanged.listen(context, ({ userId }) => markStale((id) => id === userId));
+  const markUser = ({ userId }: { userId: string }): void => markStale((id) => id === userId);
+  accountChanged.listen(context, markUser);
+  sessionEnded.listen(context, markUser);
   eventsLost.listen(context, () => markStale(() => true));
 
-  return async (userId) => {
+  return async (claims) => {
     for (;;) {
-      const read = { userId, isStale: false };
+      const read = { userId: claims.userId, isStale: false };
       reads.add(read);
       try {
-        const viewer = await loadViewer(context, userId);
+        const viewer = await loadViewer(context, claims);
         const rooms = viewer ? await Promise.all(sources.map((of) => of(context, viewer))) : [];
         if (!read.isStale) return { viewer, rooms: rooms.flat() };
       } finally {

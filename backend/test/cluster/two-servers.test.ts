@@ -111,6 +111,16 @@ it("closes a banned account's sockets and requests on the other", async () => {
   expect(await reader.get('/me')).toMatchObject({ status: 403, body: { banned: true } });
 });
 
+it("voids a signed-out session on the other, and leaves the person's next one alone", async () => {
+  const { reader, live } = await openScene();
+  const laptop = (await east.signIn(reader.email)).via(west);
+  await laptop.call('GET /me');
+  await east.nobody.call('POST /auth/sign-out', { body: { refreshToken: reader.refreshToken } });
+  await live.closed;
+  expect((await reader.get('/feed')).status).toBe(401);
+  expect((await laptop.get('/feed')).status).toBe(200);
+});
+
 it('counts rates over both', async () => {
   const servers = (count: number) =>
     Array.from({ length: count }, (_, index) => (index % 2 ? east : west));

@@ -6,17 +6,12 @@ import type { Context } from '../../context';
 import { sessions } from '../../db/schema/auth';
 import { unauthorized } from '../../errors';
 import { isSameSecret, keyedHash, newId } from '../ids';
-import { defineSignal } from '../live/signals';
 import { forgetDevices, forgetDevicesWithNoSession } from '../notifications/devices';
 import { transact } from '../transact';
 import { signAccessToken } from './access-tokens';
+import { sessionEnded } from './viewer';
 
 const IDLE_SESSION_MS = 180 * DAY_MS;
-
-export const sessionEnded = defineSignal<{ userId: string; sessionId: string }>(
-  'session.ended',
-  () => true,
-);
 
 interface TokenId {
   id: string;

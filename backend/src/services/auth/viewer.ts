@@ -1,10 +1,12 @@
 import { MINUTE_MS } from '@nightlife/contract/limits';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { perServer, type Context } from '../../context';
 import { prepared } from '../../db/prepared';
+import { sessions } from '../../db/schema/auth';
 import { users } from '../../db/schema/users';
 import { cachesStale, defineSignal } from '../live/signals';
+import type { Claims } from './access-tokens';
 
 /** The signed-in person behind a request or a socket. */
 export interface Viewer {
@@ -16,6 +18,12 @@ export interface Viewer {
 
 /** Send it when an account is banned, unbanned or deleted. It also closes the account's sockets. */
 export const accountChanged = defineSignal<{ userId: string }>('account.changed', () => true);
+
+/** Voids the session's access tokens and closes its sockets. */
+export const sessionEnded = defineSignal<{ userId: string; sessionId: string }>(
+  'session.ended',
+  () => true,
+);
 
 type UserRow = typeof users.$inferSelect;
 
@@ -35,29 +43,39 @@ const { id, email, displayName, bannedAt } = users;
 const selectAccount = prepared((db) =>
   db
     .select({ id, email, displayName, bannedAt })
-    .from(users)
-    .where(eq(id, sql.placeholder('userId'))),
+    .from(sessions)
+    .innerJoin(users, eq(id, sessions.userId))
+    .where(and(eq(sessions.id, sql.placeholder('sessionId')), eq(id, sql.placeholder('userId')))),
 );
 
 // Holding the promise means that a change also drops a read that is still on its way.
+type ViewerBySession = Map<string, Promise<Viewer | null>>;
+
 const cacheOf = perServer(
-  () => new LRUCache<string, Promise<Viewer | null>>({ max: 100_000, ttl: 10 * MINUTE_MS }),
+  () => new LRUCache<string, ViewerBySession>({ max: 100_000, ttl: 10 * MINUTE_MS }),
 );
 
 export function keepViewersFresh(context: Context): void {
-  accountChanged.listen(context, ({ userId }) => void cacheOf(context).delete(userId));
+  const forget = ({ userId }: { userId: string }): void => void cacheOf(context).delete(userId);
+  accountChanged.listen(context, forget);
+  sessionEnded.listen(context, forget);
   cachesStale.listen(context, () => cacheOf(context).clear());
 }
 
-/** Null once the account is deleted. Not for use inside a transaction. */
-export function loadViewer(context: Context, userId: string): Promise<Viewer | null> {
+/** Null once the session has ended or the account is deleted. Not for use inside a transaction. */
+export function loadViewer(
+  context: Context,
+  { userId, sessionId }: Claims,
+): Promise<Viewer | null> {
   const cache = cacheOf(context);
-  const cached = context.bus.isConnected() && cache.get(userId);
+  const known = context.bus.isConnected() ? cache.get(userId) : undefined;
+  const cached = known?.get(sessionId);
   if (cached) return cached;
   const loading = selectAccount(context.database.db)
-    .execute({ userId })
+    .execute({ userId, sessionId })
     .then(([user]) => (user ? toViewer(context, user) : null));
-  cache.set(userId, loading);
+  if (known) known.set(sessionId, loading);
+  else cache.set(userId, new Map([[sessionId, loading]]));
   loading.catch(() => cache.delete(userId));
   return loading;
 }

@@ -22,7 +22,7 @@ export async function registerDevice(
     .values({ tokenHash: hashToken(token), token, ...registration })
     .onConflictDoUpdate({ target: devices.tokenHash, set: registration })
     .catch((error: unknown) => {
-      // An access token outlives its session by some minutes.
+      // The session can end after the request was let in.
       throw isForeignKeyViolation(error) ? unauthorized() : error;
     });
 
