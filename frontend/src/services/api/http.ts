@@ -12,6 +12,8 @@ const GATEWAY_STATUSES = [502, 504];
 const client = create({
   timeout: TIMEOUT_MS,
   validateStatus: null,
+  // The API has no cookies, and looking for one would hold each request until the page is idle.
+  withXSRFToken: false,
   // Set by `npm run phone`, whose server is open to the local network. A release drops it.
   headers: __DEV__ ? { 'x-dev-key': process.env.EXPO_PUBLIC_DEV_KEY } : {},
 });
