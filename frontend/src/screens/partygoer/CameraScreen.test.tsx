@@ -90,12 +90,14 @@ test('posts to the nearest venue with the exact position, and stops the camera',
     fromLibrary: false,
     position: { ...BERLIN, accuracyM: 20 },
   });
-  expect(currentRoute().name).toBe('Tabs');
+  await waitFor(() => expect(currentRoute().name).toBe('Tabs'));
 });
 
 describe('the photo travels while it is tagged', () => {
+  let cameraRoute: string;
   beforeEach(async () => {
     await renderScreen(CameraScreen);
+    cameraRoute = currentRoute().name;
     await shoot();
   });
 
@@ -112,6 +114,17 @@ describe('the photo travels while it is tagged', () => {
     expect(await sentPost()).toMatchObject({ photoKey: 'early' });
     expect(server.calls('POST /media')).toHaveLength(1);
     expect(server.calls('DELETE /media/:key')).toEqual([]);
+  });
+
+  test('once it is there, the post leaves before the Feed is drawn', async () => {
+    let sentFrom;
+    server.on('POST /posts', ({ body }) => {
+      sentFrom = currentRoute().name;
+      return aPost({ clientId: body.clientId });
+    });
+    await tagAndPost();
+    await waitFor(() => expect(currentRoute().name).toBe('Tabs'));
+    expect(sentFrom).toBe(cameraRoute);
   });
 
   test('a retake takes it back, and the new photo is the one posted', async () => {

@@ -60,6 +60,8 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
     });
     haptic('success');
     markSaved();
+    // Drawing the Feed holds the thread, so the queue gets a turn to send its request first.
+    await new Promise((resolve) => setTimeout(resolve));
     navigation.popTo('Tabs', { screen: 'Feed' });
   };
 

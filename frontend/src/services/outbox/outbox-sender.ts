@@ -87,6 +87,8 @@ export class OutboxSender {
     const photoKey = item.hasPhoto ? (item.photoKey ?? (await this.upload(item))) : undefined;
     if (!this.isCurrent(item)) return;
 
+    // The key only saves a second upload, so the request does not wait for it to be stored.
+    if (photoKey !== item.photoKey) this.amend(item, { photoKey }).catch(console.warn);
     const reply = await handler.send({ ...item, photoKey });
     if (this.account.closed.aborted) return;
     handler.onSent(reply, item);
@@ -94,12 +96,9 @@ export class OutboxSender {
   }
 
   private async upload(item: OutboxItem): Promise<string> {
-    const photoKey = (await takeEarlyUpload(item.id)) ?? (await this.uploadQueuedPhoto(item));
-    await this.amend(item, { photoKey });
-    return photoKey;
-  }
+    const earlyKey = await takeEarlyUpload(item.id);
+    if (earlyKey) return earlyKey;
 
-  private async uploadQueuedPhoto(item: OutboxItem): Promise<string> {
     const uri = await queuedPhotoUri(item.id);
     if (!uri) {
       throw new ApiError({ status: 410, code: 'photo_lost', message: t('connection.photoLost') });
