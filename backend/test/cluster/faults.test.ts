@@ -12,10 +12,10 @@ import { startRelay } from '../support/services/relay';
 import { MailServer } from '../support/services/smtp';
 import { Traffic } from '../support/traffic';
 
-async function startPair(environment: Environment) {
-  const start = () => ServerProcess.forTest({ ...environment, LOG_LEVEL: 'warn' });
-  return Promise.all([start(), start()]);
-}
+const start = (environment: Environment) =>
+  ServerProcess.forTest({ ...environment, LOG_LEVEL: 'warn' });
+const startPair = (environment: Environment) =>
+  Promise.all([start(environment), start(environment)]);
 
 describe('two servers under traffic lose nothing when', { timeout: 180_000 }, () => {
   it('one is killed, and the other is later stopped', async () => {
@@ -57,6 +57,17 @@ describe('two servers under traffic lose nothing when', { timeout: 180_000 }, ()
     await redis.program.stop('SIGKILL');
     await traffic.advance(20);
     await redis.program.start();
+    await traffic.expectNothingLost();
+  });
+
+  it.each(['cut', 'stall'] as const)('one stays away from Redis (%s)', async (fault) => {
+    const environment = await freshEnvironment();
+    const link = await startRelay(environment.REDIS_URL!);
+    const traffic = await Traffic.start(
+      await Promise.all([start(environment), start({ ...environment, REDIS_URL: link.url })]),
+    );
+    link[fault]();
+    await traffic.advance(20);
     await traffic.expectNothingLost();
   });
 

@@ -138,6 +138,56 @@ describe('while Redis is away', () => {
     },
   );
 
+  it.each(['cut', 'stall'] as const)(
+    'from one server (%s), its clients catch up and then hear everything once',
+    async (fault) => {
+      const { far, scene } = await openBehindRelays();
+      const { host, venue, party, live, shown, feed } = scene;
+      const written: string[] = [];
+      async function expectLiveDelivery(body: string) {
+        const { id } = await post(host, venue);
+        await say(host, party, body);
+        await live.next('post.new', (arrived) => arrived.id === id);
+        await live.next('message.new', (arrived) => arrived.body === body);
+        written.unshift(id);
+      }
+
+      far.link[fault]();
+      written.push((await post(host, venue)).id);
+      await live.next('resync');
+      expect(await feed()).toEqual([...written, shown.id]);
+      live.events.length = 0;
+      await expectLiveDelivery('Meanwhile');
+      expect(far.server.context.bus.isConnected()).toBe(false);
+
+      far.link.mend();
+      await eventually(() => expect(far.server.context.bus.isConnected()).toBe(true));
+      await live.next('resync');
+      await expectLiveDelivery('Afterwards');
+      await expectLiveDelivery('Last');
+      expect(live.received('message.new').map(({ body }) => body)).toEqual([
+        'Meanwhile',
+        'Afterwards',
+        'Last',
+      ]);
+      expect(await feed()).toEqual([...written, shown.id]);
+    },
+  );
+
+  it('from one server, its clients also hear a server that starts meanwhile', async () => {
+    const { near, far, scene } = await openBehindRelays();
+    const { host, party, live } = scene;
+    far.link.cut();
+    await live.next('resync');
+    await near.server.running.stop();
+    live.events.length = 0;
+
+    const late = await startWith(near.server.environment!);
+    await live.next('resync');
+    await say(host.via(late), party, 'From a new server');
+    expect(await live.next('message.new')).toMatchObject({ body: 'From a new server' });
+  });
+
   it('a ban reaches a server whose link has gone silent', async () => {
     const { far, scene } = await openBehindRelays();
     far.link.stall();

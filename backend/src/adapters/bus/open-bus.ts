@@ -5,6 +5,7 @@ import type { Db } from '../../db/database';
 import { connectionNameFor, requireLikePeers } from '../../db/peers';
 import { photoStoreId } from '../storage/open-storage';
 import { createSoloBus, type Bus } from './bus';
+import { Detour, type Notice } from './detour';
 import { connectPostgresLink } from './postgres-link';
 import { connectRedisLink, type RedisLink } from './redis-link';
 
@@ -12,17 +13,31 @@ interface Relayed {
   message: unknown;
   /** Redis took it too. */
   isCopy: boolean;
+  /** It was copied only because some server asked. */
+  isDetoured?: boolean;
+  notice?: Notice;
 }
 
 /** Redis carries what it can. PostgreSQL carries the rest, and a copy of whatever is vital. */
 function combine(postgres: Bus<Relayed>, redis: RedisLink | undefined): Bus {
   const events = new EventEmitter();
+  let isClosed = false;
+  const isCutOff = (): boolean => !isClosed && redis?.isConnected() === false;
+  const detour = new Detour({
+    isCutOff,
+    // A server of an earlier release takes it for an empty list of signals.
+    tell: (notice) => postgres.publish({ message: [], isCopy: false, notice }),
+    onGap: () => events.emit('gap'),
+  });
+
   for (const link of [postgres, redis]) link?.events.on('gap', () => events.emit('gap'));
+  redis?.events.on('lost', () => void detour.noteLoss());
   redis?.events.on('message', (message) => events.emit('message', message));
-  postgres.events.on('message', async ({ message, isCopy }: Relayed) => {
-    if (!isCopy || !redis?.isConnected()) events.emit('message', message);
+  postgres.events.on('message', async ({ message, isCopy, isDetoured, notice }: Relayed) => {
+    if (notice) detour.hear(notice);
+    else if (!isCopy || !redis?.isConnected()) events.emit('message', message);
     // The link may have died without a word. Once that is known, the copy could be out of date.
-    else if (!(await redis.isUpToDate())) events.emit('gap');
+    else if (!isDetoured && !(await redis.isUpToDate())) events.emit('gap');
   });
 
   return {
@@ -34,8 +49,13 @@ function combine(postgres: Bus<Relayed>, redis: RedisLink | undefined): Bus {
         () => false,
       );
       if (!isSent || isVital) await postgres.publish({ message, isCopy: isSent ?? false });
+      else if (detour.isOpen()) await postgres.publish({ message, isCopy: true, isDetoured: true });
     },
-    close: async () => void (await Promise.all([postgres.close(), redis?.close()])),
+    async close() {
+      isClosed = true;
+      detour.close();
+      await Promise.all([postgres.close(), redis?.close()]);
+    },
   };
 }
 

@@ -5,12 +5,15 @@ import type { Logger } from 'pino';
 import { errorCode, OperatorError } from '../../errors';
 import type { Bus } from './bus';
 
+/** It also emits `lost` when it stops hearing Redis. */
 export interface RedisLink extends Bus {
   /** Tells whether all that Redis has accepted so far got here. A dead link is closed. */
   isUpToDate(): Promise<boolean>;
 }
 
-const HEARTBEAT_MS = 5000;
+const HEARTBEAT_MS = 1000;
+/** A link that leaves a command unanswered for this long is dead. */
+const SILENCE_MS = 5000;
 
 export async function connectRedisLink(
   url: string,
@@ -26,7 +29,7 @@ export async function connectRedisLink(
     autoResubscribe: false,
     autoResendUnfulfilledCommands: false,
     commandTimeout: 2000,
-    socketTimeout: HEARTBEAT_MS,
+    socketTimeout: SILENCE_MS,
     retryStrategy: (attempt) => Math.min(attempt * 100, 1000),
   });
   const subscriber = publisher.duplicate();
@@ -35,7 +38,7 @@ export async function connectRedisLink(
   for (const client of clients) client.on('error', warn);
 
   // A subscriber only listens, so without traffic of its own it would never notice a dead link.
-  const heartbeat = setInterval(() => void subscriber.ping().catch(warn), HEARTBEAT_MS);
+  const heartbeat = setInterval(() => void subscriber.ping().catch(() => {}), HEARTBEAT_MS);
   const close = async (): Promise<void> => {
     clearInterval(heartbeat);
     for (const client of clients) client.disconnect();
@@ -50,7 +53,12 @@ export async function connectRedisLink(
   }
 
   let isSubscribed = true;
-  subscriber.on('close', () => (isSubscribed = false));
+  function noteLoss(): void {
+    if (!isSubscribed) return;
+    isSubscribed = false;
+    events.emit('lost');
+  }
+  subscriber.on('close', noteLoss);
   subscriber.on('ready', () => {
     subscriber.subscribe(channel).then(
       () => {
@@ -75,7 +83,7 @@ export async function connectRedisLink(
         () => true,
         () => {
           if (isSubscribed) subscriber.disconnect(true);
-          isSubscribed = false;
+          noteLoss();
           return false;
         },
       ),
