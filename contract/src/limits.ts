@@ -16,6 +16,8 @@ export const CHAT_OPEN_AFTER_END_MS = 12 * HOUR_MS;
 export const ORDER_HOLD_MS = 10 * MINUTE_MS;
 
 export const POSTS_PAGE_SIZE = 20;
+/** How many posts' like counts one device can follow at once. */
+export const MAX_COUNTED_POSTS = 50;
 export const POSTS_PER_HOUR = 10;
 export const VENUES_PER_DAY = 5;
 export const MIN_POSTS_FOR_RATIO = 3;

@@ -24,6 +24,9 @@ export interface DeviceOptions extends BrowserContextOptions {
 /** One phone: a browser context with its own storage, position and network. */
 export class Device {
   page!: Page;
+  /** The frames of all its sockets so far. */
+  readonly sent: string[] = [];
+  readonly received: string[] = [];
   private socketIsBlocked = false;
   private readonly sockets = new Set<WebSocketRoute>();
 
@@ -56,7 +59,15 @@ export class Device {
   private relay(socket: WebSocketRoute) {
     this.watchdog.noteRequest(socket.url());
     if (this.socketIsBlocked) return void socket.close();
-    socket.connectToServer();
+    const server = socket.connectToServer();
+    socket.onMessage((frame) => {
+      this.sent.push(frame.toString());
+      server.send(frame);
+    });
+    server.onMessage((frame) => {
+      this.received.push(frame.toString());
+      socket.send(frame);
+    });
     this.sockets.add(socket);
   }
 

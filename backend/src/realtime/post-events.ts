@@ -1,25 +1,16 @@
-import { setTimeout as pause } from 'node:timers/promises';
-import { FEED_WINDOW_MS } from '@nightlife/contract/limits';
 import type { Context } from '../context';
-import { readChangedPosts, readHeldPosts, type HeldPost } from '../services/feed/held-posts';
-import { viewHolds } from '../services/feed/view';
+import { readChangedPosts, type HeldPost } from '../services/feed/held-posts';
 import { groupBy } from '../services/group-by';
 import { CACHES_STALE, deliverSignals, EVENTS_LOST } from '../services/live/signals';
 import { standingChanged } from '../services/people/person-changes';
 import { likersOf } from '../services/posts/likes';
-import {
-  likeChanged,
-  postsChanged,
-  type PostPlace,
-  type PostsChange,
-} from '../services/posts/post-signals';
+import { postsChanged, type PostPlace, type PostsChange } from '../services/posts/post-signals';
 import { maySee } from '../services/visibility/policy';
-import { viewerStates, type ViewerState } from '../services/visibility/viewer-state';
+import type { ViewerState } from '../services/visibility/viewer-state';
+import { audienceAmong, isInFeeds, loadViewers, toSockets } from './audience';
+import { LikeEvents } from './like-events';
 import type { LiveServer, LiveSocket } from './socket';
 import { watchersNear } from './watching';
-
-/** However many likes a post gets, its count goes out at most this often. */
-const LIKE_INTERVAL_MS = 250;
 
 function mayHaveSeen(viewer: ViewerState, place: PostPlace): boolean {
   return maySee(viewer, { id: place.id, authorId: place.authorId, authorInGoodStanding: true });
@@ -28,8 +19,6 @@ function mayHaveSeen(viewer: ViewerState, place: PostPlace): boolean {
 /** Turns signals into events for this server's sockets, one at a time and in order. */
 export class PostEvents {
   private queue: Promise<void> = Promise.resolve();
-  private readonly likedPostIds = new Set<string>();
-  private isSendingLikes = false;
   private isStopped = false;
 
   constructor(
@@ -40,10 +29,7 @@ export class PostEvents {
     standingChanged.listen(context, (payload) =>
       this.inTurn(async () => void io.emit('person.changed', payload)),
     );
-    likeChanged.listen(context, ({ postId }) => {
-      this.likedPostIds.add(postId);
-      if (!this.isSendingLikes) void this.sendLikes();
-    });
+    new LikeEvents(context, io, (send) => this.inTurn(send)).start();
   }
 
   async stop(): Promise<void> {
@@ -51,63 +37,28 @@ export class PostEvents {
     await this.queue;
   }
 
-  private inTurn(send: () => Promise<void>): void {
-    if (this.isStopped || this.io.sockets.sockets.size === 0) return;
+  private inTurn(send: () => Promise<void>): Promise<void> {
+    if (this.isStopped || this.io.sockets.sockets.size === 0) return this.queue;
     this.queue = this.queue.then(send).catch((err) => {
       this.context.log.warn({ err }, 'could not send an event; telling clients to catch up');
       deliverSignals(this.context, [CACHES_STALE, EVENTS_LOST]);
     });
-  }
-
-  /**
-   * The first like goes out at once. The pause starts when a batch is out, so a busy server sends
-   * counts less often rather than falling behind with everything else.
-   */
-  private async sendLikes(): Promise<void> {
-    this.isSendingLikes = true;
-    while (this.likedPostIds.size > 0) {
-      const ids = [...this.likedPostIds];
-      this.likedPostIds.clear();
-      this.inTurn(() => this.sendLikeCounts(ids));
-      await this.queue;
-      await pause(LIKE_INTERVAL_MS, undefined, { ref: false });
-    }
-    this.isSendingLikes = false;
-  }
-
-  private isInFeeds(post: PostPlace): boolean {
-    return post.taggedAtMs > this.context.clock.now().getTime() - FEED_WINDOW_MS;
+    return this.queue;
   }
 
   private async audience(
     post: PostPlace,
     isTold: (viewer: ViewerState) => boolean,
   ): Promise<LiveSocket[]> {
-    const isInFeeds = this.isInFeeds(post);
-    const watchers = watchersNear(this.io, post).filter(({ view }) => isInFeeds || !view);
-    const viewerIds = watchers.map(({ socket }) => socket.data.viewer.id);
-    const viewers = await viewerStates.getMany(this.context, viewerIds);
-    return watchers
-      .filter(({ view }, index) => {
-        const viewer = viewers[index]!;
-        return isTold(viewer) && (!view || viewHolds(view, viewer, post));
-      })
-      .map(({ socket }) => socket);
-  }
-
-  private viewersOf(post: HeldPost): Promise<LiveSocket[]> {
-    return this.audience(post, (viewer) => maySee(viewer, post));
-  }
-
-  /** One broadcast encodes the event once. To Socket.IO, an empty list would mean everyone. */
-  private to(sockets: LiveSocket[]): ReturnType<LiveServer['to']> | undefined {
-    return sockets.length > 0 ? this.io.to(sockets.map((socket) => socket.id)) : undefined;
+    const watchers = watchersNear(this.io, post);
+    const viewers = await loadViewers(this.context, watchers);
+    return audienceAmong(this.context, watchers, viewers, post, isTold);
   }
 
   private async sendChange(signal: PostsChange): Promise<void> {
     const current = await readChangedPosts(this.context, signal);
     if (signal.change === 'shown') {
-      for (const post of current) if (this.isInFeeds(post)) await this.sendPost(post);
+      for (const post of current) if (isInFeeds(this.context, post)) await this.sendPost(post);
     } else if (signal.change === 'removed') {
       const byId = new Map(current.map((post) => [post.id, post]));
       for (const place of signal.places) await this.sendRemoval(place, byId.get(place.id));
@@ -119,12 +70,12 @@ export class PostEvents {
   private async sendPost(held: HeldPost): Promise<void> {
     // A post that comes back after a review brings its likes with it.
     const likers = held.post.likeCount > 0 ? await likersOf(this.context, held.id) : undefined;
-    const sockets = await this.viewersOf(held);
+    const sockets = await this.audience(held, (viewer) => maySee(viewer, held));
     for (const likedByMe of [false, true]) {
       const group = sockets.filter(
         ({ data }) => Boolean(likers?.has(data.viewer.id)) === likedByMe,
       );
-      this.to(group)?.emit('post.new', { ...held.post, likedByMe });
+      toSockets(this.io, group)?.emit('post.new', { ...held.post, likedByMe });
     }
   }
 
@@ -133,7 +84,7 @@ export class PostEvents {
       place,
       (viewer) => mayHaveSeen(viewer, place) && !(remaining && maySee(viewer, remaining)),
     );
-    this.to(sockets)?.emit('post.removed', { postId: place.id });
+    toSockets(this.io, sockets)?.emit('post.removed', { postId: place.id });
   }
 
   /** Edits are rare, so devices fetch the author's posts again. */
@@ -142,14 +93,7 @@ export class PostEvents {
       const audiences = await Promise.all(
         places.map((place) => this.audience(place, (viewer) => mayHaveSeen(viewer, place))),
       );
-      this.to(audiences.flat())?.emit('person.changed', { userId });
-    }
-  }
-
-  private async sendLikeCounts(postIds: string[]): Promise<void> {
-    for (const held of await readHeldPosts(this.context, postIds)) {
-      const payload = { postId: held.id, likeCount: held.post.likeCount };
-      this.to(await this.viewersOf(held))?.emit('like.changed', payload);
+      toSockets(this.io, audiences.flat())?.emit('person.changed', { userId });
     }
   }
 }

@@ -10,8 +10,11 @@ export function socketsIn(io: LiveServer, room: string): LiveSocket[] {
   return sockets;
 }
 
-/** Leaves every room of one kind, and joins these. */
+/** Joins these rooms, and leaves the others of their kind. */
 export function replaceRooms(socket: LiveSocket, prefix: string, rooms: string[]): void {
-  for (const room of [...socket.rooms]) if (room.startsWith(prefix)) void socket.leave(room);
+  const wanted = new Set(rooms);
+  for (const room of [...socket.rooms]) {
+    if (room.startsWith(prefix) && !wanted.has(room)) void socket.leave(room);
+  }
   void socket.join(rooms);
 }

@@ -1,7 +1,8 @@
-import { LOCAL_RADIUS_M } from '@nightlife/contract/limits';
+import { LOCAL_RADIUS_M, MAX_COUNTED_POSTS } from '@nightlife/contract/limits';
 import { id } from '@nightlife/contract/schemas/common';
 import { feedView } from '@nightlife/contract/schemas/post';
 import { z } from 'zod';
+import { perServer, type Context } from '../context';
 import { WORLD } from '../services/feed/recent-posts';
 import { toView, type View } from '../services/feed/view';
 import { SCREEN_ROOM_PREFIX, screenRoom } from '../services/feed/watchers';
@@ -17,7 +18,35 @@ const RADAR_ROOM = `${SCREEN_ROOM_PREFIX}radar`;
 const WHOLE_RADAR: View = { centre: null, radar: true };
 const MAX_WATCHED = 600;
 
+/** Which like counts a socket takes. Their feed rooms differ, so a like never walks past a crowd. */
+type Counts = 'all' | 'named';
+
 const views = new WeakMap<LiveSocket, View>();
+const namingSockets = new WeakSet<LiveSocket>();
+
+const countsOf = (socket: LiveSocket): Counts => (namingSockets.has(socket) ? 'named' : 'all');
+const feedRoom = (counts: Counts, area: number): string => `${FEED_ROOM_PREFIX}${counts}:${area}`;
+const countRoom = (postId: string): string => `${SCREEN_ROOM_PREFIX}count:${postId}`;
+
+type NamingListener = (socket: LiveSocket, postId: string) => void;
+
+const namingListenersOf = perServer((): NamingListener[] => []);
+
+/** Runs when a socket asks for the like count of a post that it was not following. */
+export function onPostNamed(context: Context, listener: NamingListener): void {
+  namingListenersOf(context).push(listener);
+}
+
+export function namesPost(socket: LiveSocket, postId: string): boolean {
+  return socket.rooms.has(countRoom(postId));
+}
+
+function joinFeedRoom(socket: LiveSocket): void {
+  const view = views.get(socket);
+  if (!view) return;
+  const area = view.centre ? cellOf(view.centre) : WORLD;
+  replaceRooms(socket, FEED_ROOM_PREFIX, [feedRoom(countsOf(socket), area)]);
+}
 
 const watchedIds = z.array(id).max(MAX_WATCHED).default([]);
 const watched = z.object({
@@ -25,24 +54,31 @@ const watched = z.object({
   postIds: watchedIds,
   partyIds: watchedIds,
   radar: z.boolean().optional(),
+  countedPostIds: z.array(id).max(MAX_COUNTED_POSTS).optional(),
 });
 
 export const watchEvents = [
   onClientEvent('feed.watch', feedView, async ({ context, viewer, socket, payload }) => {
-    const view = toView(payload);
-    views.set(socket, view);
-    const area = view.centre ? cellOf(view.centre) : WORLD;
-    replaceRooms(socket, FEED_ROOM_PREFIX, [FEED_ROOM_PREFIX + area]);
+    views.set(socket, toView(payload));
+    joinFeedRoom(socket);
     // Loaded now, so that the next post does not wait for it.
     await viewerStates.get(context, viewer.id);
   }),
-  onClientEvent('screens.watch', watched, ({ socket, payload }) => {
+  onClientEvent('screens.watch', watched, ({ context, socket, payload }) => {
+    const counted = payload.countedPostIds ?? [];
+    const newlyNamed = counted.filter((postId) => !namesPost(socket, postId));
     replaceRooms(socket, SCREEN_ROOM_PREFIX, [
       ...payload.venueIds.map((venueId) => screenRoom('venue', venueId)),
       ...payload.postIds.map((postId) => screenRoom('post', postId)),
       ...payload.partyIds.map((partyId) => screenRoom('party', partyId)),
       ...(payload.radar ? [RADAR_ROOM] : []),
+      ...counted.map(countRoom),
     ]);
+    namingSockets[payload.countedPostIds ? 'add' : 'delete'](socket);
+    joinFeedRoom(socket);
+    for (const postId of newlyNamed) {
+      for (const listener of namingListenersOf(context)) listener(socket, postId);
+    }
   }),
 ];
 
@@ -53,19 +89,30 @@ export interface Watcher {
 }
 
 /** This server's sockets that may be showing a post, before the viewer's own rules are applied. */
-export function watchersNear(io: LiveServer, post: PostPlace): Watcher[] {
+export function watchersNear(
+  io: LiveServer,
+  post: PostPlace,
+  kinds: Counts[] = ['all', 'named'],
+): Watcher[] {
   const found = new Map<string, Watcher>();
   const addRoom = (room: string, isFeed: boolean): void => {
     for (const socket of socketsIn(io, room)) {
       found.set(socket.id, { socket, view: isFeed ? views.get(socket) : undefined });
     }
   };
-  for (const area of [WORLD, ...cellsWithin(post, LOCAL_RADIUS_M)])
-    addRoom(FEED_ROOM_PREFIX + area, true);
+  for (const area of [WORLD, ...cellsWithin(post, LOCAL_RADIUS_M)]) {
+    for (const counts of kinds) addRoom(feedRoom(counts, area), true);
+  }
   addRoom(screenRoom('venue', post.venueId), false);
   addRoom(screenRoom('post', post.id), false);
   addRoom(userRoom(post.authorId), false);
   // A socket may be listed once more for its Radar. A broadcast still reaches it once.
   const radars = socketsIn(io, RADAR_ROOM).map((socket) => ({ socket, view: WHOLE_RADAR }));
-  return [...found.values(), ...radars];
+  return [...found.values(), ...radars].filter(({ socket }) => kinds.includes(countsOf(socket)));
+}
+
+/** Those who name the post, and those who name none and may be showing it. */
+export function countWatchers(io: LiveServer, post: PostPlace): Watcher[] {
+  const naming = socketsIn(io, countRoom(post.id)).map((socket) => ({ socket }));
+  return [...naming, ...watchersNear(io, post, ['all'])];
 }

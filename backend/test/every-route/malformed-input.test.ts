@@ -132,7 +132,12 @@ it.each(['/posts/%E0%A4%A', '/users?q=%00', '/users?q=a&q=b', '/feed?cursor=junk
 
 const events: ClientEvents = {
   'feed.watch': { scope: 'local', lat: 1, lng: 2, radar: false },
-  'screens.watch': { venueIds: [UNKNOWN_ID], postIds: [UNKNOWN_ID], partyIds: [UNKNOWN_ID] },
+  'screens.watch': {
+    venueIds: [UNKNOWN_ID],
+    postIds: [UNKNOWN_ID],
+    partyIds: [UNKNOWN_ID],
+    countedPostIds: [UNKNOWN_ID],
+  },
   'notification.received': { id: UNKNOWN_ID },
 };
 

@@ -12,6 +12,7 @@ import { startConnection } from '../services/connection/connection';
 import { onCatchUp } from '../services/connection/live-events';
 import { startOutbox } from '../services/outbox/outbox';
 import type { Account } from '../services/session/account';
+import { followCountedPosts } from './counted-posts';
 import { followFeedView } from './feed-view';
 import { refreshQueries } from './query-client';
 import { keepNearbyVenues } from './venues';
@@ -22,6 +23,7 @@ onCatchUp(() => refreshQueries());
 export function startLiveData(account: Account): () => void {
   const stops = [
     followFeedView(),
+    followCountedPosts(),
     keepNearbyVenues(),
     startConnection(account),
     startOutbox(account),

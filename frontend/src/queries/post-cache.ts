@@ -23,17 +23,22 @@ export function isNewer(post: Post, than: Pick<Post, 'id' | 'createdAt'>): boole
 /** Untouched posts keep their identity, so only the changed card renders again. */
 function changePost(postId: string, change: (post: Post) => Post | null): void {
   const isIt = (post: Post): boolean => post.id === postId;
+  const isChanged = (post: Post): boolean => isIt(post) && change(post) !== post;
   patchQueries<Post | null>({ queryKey: postKeys.one(postId) }, (post) => post && change(post));
   patchQueries<Pages<Post>>({ queryKey: postKeys.lists }, (data) => {
-    if (!data.pages.some((page) => page.items.some(isIt))) return data;
+    if (!data.pages.some((page) => page.items.some(isChanged))) return data;
     return changeItems(data, (posts) =>
       posts.flatMap((post) => (isIt(post) ? (change(post) ?? []) : post)),
     );
   });
 }
 
+/** A copy that already says the same is left alone, so a repeated count renders nothing. */
 export function patchPost(postId: string, changes: Partial<Post>): void {
-  changePost(postId, (post) => ({ ...post, ...changes }));
+  const fields = Object.keys(changes) as (keyof Post)[];
+  changePost(postId, (post) =>
+    fields.every((field) => post[field] === changes[field]) ? post : { ...post, ...changes },
+  );
 }
 
 /** Takes a post off every screen: it was deleted, hidden, or reported by this user. */

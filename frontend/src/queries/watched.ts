@@ -7,6 +7,7 @@ import { refreshQueriesAbout } from './query-client';
 const MAX_WATCHED_PER_KIND = 20;
 
 const watched: Watched = { venueIds: [], postIds: [], partyIds: [] };
+let countedPostIds: string[] = [];
 
 function tellServer(): Promise<boolean> {
   const latest = (ids: string[]): string[] => [...new Set(ids.slice(-MAX_WATCHED_PER_KIND))];
@@ -15,6 +16,7 @@ function tellServer(): Promise<boolean> {
     postIds: latest(watched.postIds),
     partyIds: latest(watched.partyIds),
     radar: watched.radar,
+    countedPostIds,
   });
 }
 
@@ -22,6 +24,16 @@ function tellServer(): Promise<boolean> {
 export function watchRadar(isWanted: boolean): Promise<boolean> {
   watched.radar = isWanted;
   return tellServer();
+}
+
+/** Asks for the like counts of these posts and no others. Tells whether that is a change. */
+export function watchCountedPosts(postIds: string[]): boolean {
+  const isSame =
+    postIds.length === countedPostIds.length && postIds.every((id) => countedPostIds.includes(id));
+  if (isSame) return false;
+  countedPostIds = postIds;
+  void tellServer();
+  return true;
 }
 
 export function isVenueWatched(venueId: string): boolean {

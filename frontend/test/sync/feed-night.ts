@@ -1,6 +1,8 @@
 import { DAY_MS } from '@nightlife/contract/limits';
 import type { Post } from '@nightlife/contract/schemas/post';
+import { useEffect } from 'react';
 import { expect } from 'vitest';
+import { create } from 'zustand';
 import { Person } from '../../../backend/test/support/person';
 import {
   addVenue,
@@ -11,6 +13,7 @@ import {
   wholeFeed,
 } from '../../../backend/test/support/posting';
 import type { TestServer } from '../../../backend/test/support/server';
+import { followLikeCount } from '../../src/queries/counted-posts';
 import { useFeed } from '../../src/queries/feed';
 import { currentFeedView } from '../../src/queries/feed-view';
 import { useVenuePosts } from '../../src/queries/posts';
@@ -25,6 +28,12 @@ export const PHOTO_URI = `data:image/jpeg;base64,${photo.toString('base64')}`;
 
 export function pick<Item>(items: Item[], index: number): Item | undefined {
   return items[index % items.length];
+}
+
+/** Stands for a card, which follows its post's count while it is mounted. */
+function useCard(postId: string | undefined) {
+  useEffect(() => (postId ? followLikeCount(postId) : undefined), [postId]);
+  return postId;
 }
 
 /** A day after the last: four people, two venues in town and one far away, and the app open. */
@@ -43,14 +52,25 @@ export async function startNight(server: TestServer) {
   );
 
   const watchedId = venues[0]!.id;
+  const useScroll = create(() => ({ top: 0 }));
   const app = await openApp(await Person.signIn(server, me.email), function useScreens() {
-    return { feed: { ...useFeed(false) }, venue: { ...useVenuePosts(watchedId) } };
+    const feed = useFeed(false);
+    const { top } = useScroll();
+    const [first, second, third] = feed.data?.posts.slice(top) ?? [];
+    const cardIds = [useCard(first?.id), useCard(second?.id), useCard(third?.id)];
+    return { feed: { ...feed }, venue: { ...useVenuePosts(watchedId) }, cardIds };
   });
   chooseCity({ name: 'Town', country: 'Nowhere', ...town });
 
+  /** Only a count that is on screen has to be current. */
+  function asSeen(list: Post[] | undefined) {
+    const { cardIds } = app.screens;
+    return list?.map((one) => (cardIds.includes(one.id) ? one : { ...one, likeCount: 'unseen' }));
+  }
+
   /** The app's copy must be the start of the server's list, and all of it if it claims to be. */
   function expectSame(held: Post[] | undefined, hasMore: boolean, fresh: Post[]) {
-    expect(held).toEqual(hasMore ? fresh.slice(0, held?.length) : fresh);
+    expect(asSeen(held)).toEqual(asSeen(hasMore ? fresh.slice(0, held?.length) : fresh));
   }
 
   async function expectCacheToBeFresh() {
@@ -76,6 +96,8 @@ export async function startNight(server: TestServer) {
     posts,
     /** What the app was asked to do. */
     wishes: { captions: [] as string[], likes: new Map<string, boolean>() },
+    /** Brings the card at this place in the feed to the top of the screen. */
+    scrollTo: (top: number) => useScroll.setState({ top }),
     expectCacheToBeFresh,
   };
 }

@@ -1,8 +1,9 @@
 import type { Post } from '@nightlife/contract/schemas/post';
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { followLikeCount } from '../../queries/counted-posts';
 import { setLiked, useLikes } from '../../queries/likes';
 import { showError } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
@@ -15,6 +16,8 @@ import { Touchable } from '../ui/Touchable';
 function LikeButton({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const { likedByMe, likeCount } = useLikes(post);
+  // A list mounts only the cards on or near the screen, so those are the counts that stay live.
+  useFocusEffect(useCallback(() => followLikeCount(post.id), [post.id]));
   const color = likedByMe ? colors.pink : colors.textSoft;
   return (
     <Touchable

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { refusal, server } from '../../../test/fake-server';
 import { ada, aPost, personOf } from '../../../test/fixtures';
 import { currentRoute, emit, renderScreen, settle } from '../../../test/render';
@@ -19,10 +19,8 @@ it('follows the likes of its post, and says when the post is gone', async () => 
   const post = await open();
   await emit('like.changed', { postId: post.id, likeCount: 12 });
   expect(screen.getByRole('button', { name: 'Like, 12 likes' })).toBeOnTheScreen();
-  expect(server.heard).toContainEqual({
-    name: 'screens.watch',
-    payload: { venueIds: [], postIds: [post.id], partyIds: [] },
-  });
+  const payload = { venueIds: [], postIds: [post.id], partyIds: [], countedPostIds: [post.id] };
+  await waitFor(() => expect(server.heard).toContainEqual({ name: 'screens.watch', payload }));
 
   await emit('post.removed', { postId: post.id });
   expect(screen.getByText('This post is gone')).toBeOnTheScreen();

@@ -18,7 +18,7 @@ type WatchName = 'feed.watch' | 'screens.watch';
 
 /** What every socket subscribes to before it counts as live. */
 const watches = new Map<WatchName, ClientEvents[WatchName]>([
-  ['screens.watch', { venueIds: [], postIds: [], partyIds: [] }],
+  ['screens.watch', { venueIds: [], postIds: [], partyIds: [], countedPostIds: [] }],
 ]);
 
 // NetInfo would otherwise poll a third party. Our own server's answers say more anyway.
