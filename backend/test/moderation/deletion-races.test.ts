@@ -1,15 +1,37 @@
+import { randomUUID } from 'node:crypto';
 import { endpoints, type EndpointKey } from '@nightlife/contract/endpoints';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import pg from 'pg';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import type { Context } from '../../src/context';
+import { conversations, messages } from '../../src/db/schema/chat';
+import { parties } from '../../src/db/schema/parties';
+import { errorCode } from '../../src/errors';
 import type { Feature } from '../../src/features/feature';
 import { deleteAccount } from '../../src/services/account/delete-account';
+import { lockConversation } from '../../src/services/chat/membership';
+import { sendMessage } from '../../src/services/chat/send-message';
+import { notifyAboutMessage } from '../../src/services/notifications/message-notifications';
+import { lockParties } from '../../src/services/parties/party-access';
+import { cancelParty } from '../../src/services/parties/cancel-party';
+import { setLike } from '../../src/services/posts/likes';
 import { transact } from '../../src/services/transact';
 import { samples, sendAs } from '../every-route/samples';
 import type { Response } from '../support/client';
 import { placesHolding } from '../support/contents';
 import { eventually } from '../support/live-client';
-import { openDirect, partyWithGuests, report, resolve, textsOf, trySay } from '../support/partying';
+import {
+  buyTicket,
+  openDirect,
+  PAID_ENTRY,
+  partyWithGuests,
+  report,
+  resolve,
+  rsvp,
+  say,
+  textsOf,
+  trySay,
+} from '../support/partying';
 import type { Person } from '../support/person';
 import { addVenue, befriend, post, sendFile, solidImage } from '../support/posting';
 import { createScene } from '../support/scene';
@@ -162,5 +184,83 @@ describe("someone else's write that races a deletion", () => {
     const announce = () => trySay(host, party, 'Doors at ten', { isAnnouncement: true });
     expect(await whileDeleting(guests[0], announce)).toBe(200);
     expect(await textsOf(guests[1], party)).toEqual(['Doors at ten']);
+  });
+});
+
+describe('a write that a deletion waits for meets no deadlock:', () => {
+  type Step = (tx: Context) => Promise<unknown>;
+
+  /** `begin` takes the write's first lock, and `finish` runs once `rival` waits for that lock. */
+  async function expectNoDeadlock(begin: Step, rival: () => Promise<Response>, finish: Step) {
+    const query = vi.spyOn(pg.Client.prototype, 'query');
+    onTestFinished(() => query.mockRestore());
+    let reply: Promise<Response> | undefined;
+    await transact(server.context, async (tx) => {
+      await begin(tx);
+      reply ??= rival();
+      await eventually(async () => expect(await holdsSomeoneUp(tx)).toBe(true));
+      await finish(tx);
+    });
+    expect((await reply)?.status).toBe(204);
+    const outcomes = query.mock.settledResults.map(({ value }) => errorCode(value));
+    expect(outcomes).not.toContain('40P01');
+  }
+
+  const lockChat =
+    ({ conversationId }: { conversationId: string }): Step =>
+    (tx) =>
+      lockConversation(tx, eq(conversations.id, conversationId));
+
+  it("the leaver's own message", async () => {
+    const { party, guests } = await partyWithGuests(server);
+    const input = { clientId: randomUUID(), body: 'Bye' };
+    await expectNoDeadlock(
+      lockChat(party),
+      () => guests[0].delete('/me'),
+      (tx) => sendMessage(tx, guests[0], party.conversationId, input),
+    );
+  });
+
+  it("the leaver's like of their own post", async () => {
+    const leaver = await server.signUp();
+    const { id } = await post(leaver, await addVenue(leaver));
+    await expectNoDeadlock(
+      (tx) => setLike(tx, leaver, id, false),
+      () => leaver.delete('/me'),
+      (tx) => setLike(tx, leaver, id, true),
+    );
+  });
+
+  it('the cancellation of a party that the leaver has a ticket for', async () => {
+    const { party, host, guests } = await partyWithGuests(server, PAID_ENTRY);
+    await buyTicket(guests[0], party);
+    await say(guests[0], party, 'I cannot come');
+    await rsvp(guests[0], party, 'not_going');
+    await expectNoDeadlock(
+      async (tx) => [await lockParties(tx, eq(parties.id, party.id)), await lockChat(party)(tx)],
+      () => guests[0].delete('/me'),
+      (tx) => cancelParty(tx, host, party.id),
+    );
+  });
+
+  it('the notification of a reply to the leaver', async () => {
+    const { party, host, guests } = await partyWithGuests(server);
+    const { id: replyToId } = await say(guests[0], party, 'When do doors open?');
+    const { id } = await say(host, party, 'At ten', { replyToId });
+    await expectNoDeadlock(
+      (tx) => tx.db.select().from(messages).where(eq(messages.id, id)).for('share'),
+      () => guests[0].delete('/me'),
+      (tx) => notifyAboutMessage.run(tx, id),
+    );
+  });
+
+  it('nor does a deletion that the removal of a message waits for', async () => {
+    const { party, host, guests } = await partyWithGuests(server);
+    const { id } = await say(guests[0], party, 'Spam');
+    await expectNoDeadlock(
+      lockChat(party),
+      () => host.delete(`/messages/${id}`),
+      (tx) => deleteAccount(tx, guests[0]),
+    );
   });
 });

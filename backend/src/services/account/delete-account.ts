@@ -14,12 +14,12 @@ import type { Actor } from '../people/actor';
 import { announcePerson } from '../people/person-changes';
 import { withdrawAllLikes } from '../posts/likes';
 import { transact } from '../transact';
+import { lockAccount } from './lock-account';
 
 /** One transaction, so an account is never half gone. */
 export function deleteAccount(context: Context, { id }: Actor): Promise<void> {
   return transact(context, async (tx) => {
-    // This lock also holds back every new row that would point at the account.
-    const [user] = await tx.db.select().from(users).where(eq(users.id, id)).for('update');
+    const user = await lockAccount(tx, id);
     if (!user) return;
     accountChanged.send(tx, { userId: id });
     if (user.bannedAt) await keepBan(tx, user);

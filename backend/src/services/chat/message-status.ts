@@ -11,7 +11,7 @@ import type { Actor } from '../people/actor';
 import { transact } from '../transact';
 import { emitToChat } from './chat-events';
 import { peopleWhoCannotSee } from './message-visibility';
-import { refreshMessagesOf, renumberMessages } from './renumber-messages';
+import { lockChatsHolding, refreshMessagesOf, renumberMessages } from './renumber-messages';
 import { findSeatedMessage } from './seat';
 
 const NO_SUCH_MESSAGE = 'This message is no longer there.';
@@ -42,6 +42,7 @@ async function changeStatus(
   status: MessageStatus,
 ): Promise<void> {
   const isMessage = eq(messages.id, messageId);
+  await lockChatsHolding(tx, isMessage);
   const [message] = await tx.db
     .update(messages)
     .set({ status, ...(status === 'deleted' && NO_CONTENT) })

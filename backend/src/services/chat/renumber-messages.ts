@@ -4,6 +4,17 @@ import { conversations, memberships, messages } from '../../db/schema/chat';
 import { emitToChat } from './chat-events';
 import type { ConversationRow } from './seat';
 
+/** A chat is locked before any of its messages is changed. */
+export function lockChatsHolding(tx: Context, where: SQL | undefined): Promise<{ id: string }[]> {
+  const holding = tx.db.select({ id: messages.conversationId }).from(messages).where(where);
+  return tx.db
+    .select({ id: conversations.id })
+    .from(conversations)
+    .where(inArray(conversations.id, holding))
+    .orderBy(conversations.id)
+    .for('no key update');
+}
+
 /**
  * Gives the matching messages, and the replies that quote them, new change numbers. Any device that
  * catches up then reads them again. A conversation's oldest match takes its new head number.
@@ -13,13 +24,7 @@ export async function renumberMessages(
   where: SQL | undefined,
 ): Promise<ConversationRow[]> {
   // A statement of its own, so that the next one sees every reply that committed before the lock.
-  const holding = tx.db.select({ id: messages.conversationId }).from(messages).where(where);
-  const locked = await tx.db
-    .select({ id: conversations.id })
-    .from(conversations)
-    .where(inArray(conversations.id, holding))
-    .orderBy(conversations.id)
-    .for('no key update');
+  const locked = await lockChatsHolding(tx, where);
   if (locked.length === 0) return [];
 
   await tx.db.execute(sql`

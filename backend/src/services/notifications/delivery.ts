@@ -81,7 +81,10 @@ interface NotificationContent {
   venueId?: string;
 }
 
-/** Writes one row per recipient, and the jobs that send them. `recipients` selects user ids. */
+/**
+ * Writes one row per recipient, and the jobs that send them. `recipients` selects user ids. An
+ * account that is being deleted is skipped, since its deletion may be waiting for this transaction.
+ */
 export async function queueNotifications(
   tx: Context,
   recipients: SQLWrapper,
@@ -93,7 +96,8 @@ export async function queueNotifications(
       (id, user_id, title, body, message_id, conversation_id, party_id, venue_id, created_at)
     select gen_random_uuid(), recipient.id, ${title}, ${body}, ${messageId ?? null},
       ${conversationId ?? null}, ${partyId ?? null}, ${venueId ?? null}, ${tx.clock.now()}
-    from ${recipients} as recipient (id)
+    from ${users} as recipient where recipient.id = any(array${recipients})
+    for key share skip locked
     on conflict do nothing returning id`);
   const ids = rows.map(({ id }) => id);
   await sendNotifications.enqueueMany(tx, batchesOf(ids, PUSHES_PER_JOB));
