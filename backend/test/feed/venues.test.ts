@@ -142,6 +142,21 @@ describe('the live summary', () => {
     expect(await summary()).toMatchObject({ genderRatioWomenPct: null, postCount: 3 });
   });
 
+  test('lets a post go as time passes, whatever the case of the id', async () => {
+    const { id } = await addVenue(person);
+    const detail = () => person.call('GET /venues/:id', { params: { id: id.toUpperCase() } });
+    await detail();
+    const { photoKey } = await post(
+      person,
+      { id },
+      { taggedAt: ago(24 * HOUR_MS - 5 * MINUTE_MS) },
+    );
+    expect((await detail()).coverPhotoKey).toBe(photoKey);
+    // Unlike the dev route, this leaves the caches as they are.
+    server.context.clock.setOffset(server.now().getTime() - Date.now() + 6 * MINUTE_MS);
+    expect((await detail()).coverPhotoKey).toBeNull();
+  });
+
   test('charts the night by half hours', async () => {
     const params = await addVenue(person);
     const taggedAt = ago(5 * HOUR_MS);

@@ -9,7 +9,7 @@ import { groupBy } from '../group-by';
 import { isShownSince } from '../posts/post-rows';
 
 const { venueId, occupancy, vibe, genderRatioWomenPct, photoKey, taggedAt } = posts;
-const readingColumns = { venueId, occupancy, vibe, genderRatioWomenPct, photoKey, taggedAt };
+export const readingColumns = { venueId, occupancy, vibe, genderRatioWomenPct, photoKey, taggedAt };
 
 /** What one post says about its venue. */
 export type Reading = Pick<typeof posts.$inferSelect, keyof typeof readingColumns>;

@@ -8,39 +8,36 @@ import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
 import type { Actor } from '../people/actor';
 import { definePostList } from '../posts/post-lists';
+import { maySee } from '../visibility/policy';
 import { viewerStates } from '../visibility/viewer-state';
 import { requireVenue } from './find-venue';
-import { defineReadings, occupancyHistory, summarise, type Reading } from './readings';
+import { heldReadings } from './held-readings';
+import { occupancyHistory, summarise, type Reading } from './readings';
 
 const NIGHT_MS = 12 * HOUR_MS;
 
-const isAtVenue = eq(posts.venueId, sql.placeholder('id'));
-const readingsAtVenue = defineReadings(isAtVenue);
-const postsAtVenue = definePostList([{ where: isAtVenue }]);
+const postsAtVenue = definePostList([{ where: eq(posts.venueId, sql.placeholder('id')) }]);
 
 export async function getVenueDetail(
   context: Context,
   viewer: Actor,
   id: string,
 ): Promise<VenueDetail> {
-  const [venue, state, readings] = await Promise.all([
-    requireVenue(context, id),
+  const venue = await requireVenue(context, id);
+  const [state, { readings }] = await Promise.all([
     viewerStates.get(context, viewer.id),
-    readingsAtVenue(context, {
-      viewerId: viewer.id,
-      id,
-      since: fromNow(context.clock, -FEED_WINDOW_MS),
-    }),
+    heldReadings.get(context, venue.id),
   ]);
+  const visible = readings.filter((reading) => maySee(state, reading));
   const within = (windowMs: number): Reading[] => {
-    const since = fromNow(context.clock, -windowMs);
-    return readings.filter((reading) => reading.taggedAt > since);
+    const sinceMs = context.clock.now().getTime() - windowMs;
+    return visible.filter((reading) => reading.taggedAt.getTime() > sinceMs);
   };
   return {
     ...venue,
     summary: summarise(within(LIVE_WINDOW_MS)),
     occupancyHistory: occupancyHistory(within(NIGHT_MS)),
-    coverPhotoKey: readings[0]?.photoKey ?? null,
+    coverPhotoKey: within(FEED_WINDOW_MS)[0]?.photoKey ?? null,
     onRadar: state.radarVenues.has(venue.id),
   };
 }
