@@ -76,6 +76,21 @@ describe('Local and Global', () => {
 });
 
 describe('paging', () => {
+  test('past what memory holds, finds posts at venues that are new or have moved', async () => {
+    const town = newTown();
+    const outOfReach = await addVenue(author, north(town, 25_010));
+    await insertPosts(server, author, outOfReach, Array(MIN_HELD + 1).fill(4 * HOUR_MS));
+    const moving = await addVenue(author, north(town, 25_020));
+    const old = await insertPosts(server, author, moving, [5 * HOUR_MS]);
+    expect(await feedIds(localView(town))).toEqual([]);
+
+    const { id } = await post(author, await addVenue(author, north(town, 24_990)));
+    expect(await feedIds(localView(town))).toEqual([id]);
+    const body = { name: moving.name, ...north(town, 24_980) };
+    await (await server.moderator()).call('PUT /venues/:id', { params: moving, body });
+    expect(await feedIds(localView(town))).toEqual([id, ...old]);
+  });
+
   test('gives each post once, through tied times and past what memory holds', async () => {
     const venue = await addVenue(author);
     const ages = Array.from({ length: MIN_HELD + 45 }, (_, index) => 4 * HOUR_MS + (index >> 3));

@@ -9,6 +9,7 @@ import { definePostList, newestIn, type PostSource } from '../posts/post-lists';
 import { friendIds, radarVenueIds } from '../radar/radar-members';
 import { isLocalSql } from '../venues/local';
 import { viewerPlaceholder } from '../visibility/policy';
+import { localSources } from './local-sources';
 import { areasOf, type View } from './view';
 
 export interface PageRequest {
@@ -21,22 +22,26 @@ const ON_RADAR: PostSource[] = [
   { column: posts.userId, keys: friendIds(viewerPlaceholder) },
   { column: posts.venueId, keys: radarVenueIds(viewerPlaceholder) },
 ];
-const IN_CELLS = { column: posts.cell, keys: sql`unnest(${sql.placeholder('cells')}::int[])` };
+const AROUND: PostSource[] = [
+  { column: posts.cell, keys: sql`unnest(${sql.placeholder('cells')}::int[])` },
+  { column: posts.venueId, keys: sql`unnest(${sql.placeholder('venueIds')}::uuid[])` },
+];
 const isNearby = isLocalSql({ lat: sql.placeholder('lat'), lng: sql.placeholder('lng') }, posts);
 
 const LISTS = {
   global: { all: definePostList([{}]), radar: definePostList(ON_RADAR) },
-  local: { all: definePostList([IN_CELLS], isNearby), radar: definePostList(ON_RADAR, isNearby) },
+  local: { all: definePostList(AROUND, isNearby), radar: definePostList(ON_RADAR, isNearby) },
 };
 
-export function pageFromDatabase(
+export async function pageFromDatabase(
   context: Context,
   viewer: Actor,
   { view, since, cursor }: PageRequest,
 ): Promise<List<Post>> {
   const list = LISTS[view.centre ? 'local' : 'global'][view.radar ? 'radar' : 'all'];
-  const place = { ...view.centre, cells: areasOf(view) };
-  return list(context, { viewerId: viewer.id, since, cursor, ...place });
+  const sources =
+    view.centre && !view.radar ? await localSources(context, view.centre, areasOf(view)) : null;
+  return list(context, { viewerId: viewer.id, since, cursor, ...view.centre, ...sources });
 }
 
 const firstBeyond = prepared((db) => {
