@@ -23,9 +23,11 @@ export interface Database {
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 // The default page cost suits spinning disks, and has 250 rows joined by reading a whole table.
+// Starting a parallel worker takes longer than any query that the planner would give it.
 const SESSION_SETTINGS = `
   set timezone = 'UTC';
   set jit = off;
+  set max_parallel_workers_per_gather = 0;
   set random_page_cost = 1.1`;
 
 const KEEP_ALIVE_SETTINGS = `

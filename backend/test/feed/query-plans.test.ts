@@ -2,6 +2,7 @@ import { HOUR_MS } from '@nightlife/contract/limits';
 import pg from 'pg';
 import { beforeAll, expect, test, vi } from 'vitest';
 import { encodeCursor } from '../../src/services/cursor';
+import { transact } from '../../src/services/transact';
 import {
   crowdCities,
   crowdId,
@@ -42,9 +43,10 @@ function rowsRead(nodes: PlanNode[], table: string): number {
   }, 0);
 }
 
-/** The plans of the queries behind a request, with every cache out of the way. */
-async function plansOf(path: string) {
-  const cutOff = vi.spyOn(server.context.bus, 'isConnected').mockReturnValue(false);
+/** The plans of the queries behind a request, with every cache either out of the way or full. */
+async function plansOf(path: string, { isWarm = false } = {}) {
+  if (isWarm) await viewer.get(path);
+  const cutOff = vi.spyOn(server.context.bus, 'isConnected').mockReturnValue(isWarm);
   const query = vi.spyOn(pg.Client.prototype, 'query');
   const { status } = await viewer.get(path);
   const calls = [...query.mock.calls] as unknown as [pg.QueryConfig, unknown[]][];
@@ -95,4 +97,26 @@ test.each([
 // For this many posts at once, tables as small as these are rightly joined whole.
 test('filling the cache reads only the newest posts of the area', async () => {
   expect(rowsRead(await plansOf(`/feed/hot?scope=local&${dense}`), 'posts')).toBeLessThan(MAX_ROWS);
+});
+
+test("a venue's page reads none of its posts again", async () => {
+  const plans = await plansOf(`/venues/${crowdId('venue', 0)}`, { isWarm: true });
+  expect([rowsRead(plans, 'venues'), rowsRead(plans, 'posts')]).toEqual([1, 0]);
+});
+
+test('a feed just outside a city does not step over its posts', async () => {
+  const { lat, lng } = crowdCities()[0]!;
+  const path = `/feed?scope=local&${near({ lat: lat + 0.33, lng })}&cursor=${earlier}`;
+  const plans = await plansOf(path, { isWarm: true });
+  expect(plans).not.toHaveLength(0);
+  expect(rowsRead(plans, 'posts')).toBeLessThan(20);
+});
+
+test('no query starts a parallel worker, however large its table seems', async () => {
+  const { rows } = await transact(server.context, async ({ db }) => {
+    await db.execute(`set local min_parallel_table_scan_size = 0;
+      set local parallel_setup_cost = 0; set local parallel_tuple_cost = 0`);
+    return db.execute('explain select count(caption) from posts');
+  });
+  expect(JSON.stringify(rows)).toMatch(/^(?!.*Gather).*Seq Scan on posts/);
 });
