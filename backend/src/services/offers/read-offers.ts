@@ -1,7 +1,8 @@
 import type { TicketType } from '@nightlife/contract/schemas/offer';
 import type { Party } from '@nightlife/contract/schemas/party';
-import { eq, inArray } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { offers } from '../../db/schema/orders';
 import { parties } from '../../db/schema/parties';
 import { users } from '../../db/schema/users';
@@ -62,18 +63,25 @@ function summarize(context: Context, rows: OfferRow[]): PartyOffers {
   };
 }
 
+// Shown how many ids there are, the planner would plan again for every call.
+const selectOffers = prepared((db) =>
+  db
+    .select({ offer: offers, held: heldCount(sql.placeholder('now')), sales: salesColumns })
+    .from(offers)
+    .innerJoin(parties, eq(parties.id, offers.partyId))
+    .leftJoin(users, eq(users.id, parties.createdBy))
+    .where(
+      sql`${offers.partyId} = any(array(select unnest(${sql.placeholder('partyIds')}::uuid[])))`,
+    )
+    .orderBy(offers.position),
+);
+
 /** Loads the offers of any number of parties in one query, and returns a look-up by party. */
 export async function readOffers(
   context: Context,
   partyIds: string[],
 ): Promise<(partyId: string) => PartyOffers> {
-  const found = await context.db
-    .select({ offer: offers, held: heldCount(context), sales: salesColumns })
-    .from(offers)
-    .innerJoin(parties, eq(parties.id, offers.partyId))
-    .leftJoin(users, eq(users.id, parties.createdBy))
-    .where(inArray(offers.partyId, partyIds))
-    .orderBy(offers.position);
+  const found = await selectOffers(context.db).execute({ partyIds, now: context.clock.now() });
   const rows = found.map(({ offer, held, sales }) => ({ offer: { ...offer, held }, sales }));
   return (partyId) =>
     summarize(

@@ -1,6 +1,7 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { offers, orders } from '../../db/schema/orders';
 import { parties } from '../../db/schema/parties';
 import { users } from '../../db/schema/users';
@@ -22,19 +23,23 @@ export type Sales = SelectResultFields<typeof salesColumns>;
 export type Offer = typeof offers.$inferSelect;
 export type StockedOffer = Offer & { held: number };
 
-/** Every change to a party's stock or orders takes this lock first, so they happen one at a time. */
-export async function lockSales(context: Context, partyId: string): Promise<Sales | undefined> {
-  await context.db
-    .select({ id: parties.id })
-    .from(parties)
-    .where(eq(parties.id, partyId))
-    .for('no key update');
-  // Read apart from the lock: a join that had to wait would keep its stale seller.
-  const [sales] = await context.db
+const isParty = eq(parties.id, sql.placeholder('partyId'));
+const lockParty = prepared((db) =>
+  db.select({ id: parties.id }).from(parties).where(isParty).for('no key update'),
+);
+const selectSales = prepared((db) =>
+  db
     .select(salesColumns)
     .from(parties)
     .leftJoin(users, eq(users.id, parties.createdBy))
-    .where(eq(parties.id, partyId));
+    .where(isParty),
+);
+
+/** Every change to a party's stock or orders takes this lock first, so they happen one at a time. */
+export async function lockSales(context: Context, partyId: string): Promise<Sales | undefined> {
+  await lockParty(context.db).execute({ partyId });
+  // Read apart from the lock: a join that had to wait would keep its stale seller.
+  const [sales] = await selectSales(context.db).execute({ partyId });
   return sales;
 }
 
@@ -48,10 +53,10 @@ export function awaitsApproval(context: Context, sales: Sales, offer: Offer): bo
 }
 
 /** How many of an offer are in unexpired holds. */
-export function heldCount(context: Context): SQL<number> {
+export function heldCount(now: Date | Placeholder): SQL<number> {
   const holds = sql`select coalesce(sum(${orders.quantity}), 0) from ${orders}
     where ${orders.itemId} = ${offers.id} and ${orders.status} = 'pending'
-      and ${orders.holdExpiresAt} > ${context.clock.now()}`;
+      and ${orders.holdExpiresAt} > ${now}`;
   return sql`(${holds})`.mapWith(Number);
 }
 
@@ -60,7 +65,7 @@ export async function findOffers(
   where: SQL | undefined,
 ): Promise<StockedOffer[]> {
   const rows = await context.db
-    .select({ offer: offers, held: heldCount(context) })
+    .select({ offer: offers, held: heldCount(context.clock.now()) })
     .from(offers)
     .where(where);
   return rows.map(({ offer, held }) => ({ ...offer, held }));

@@ -7,7 +7,7 @@ import { offers } from '../../db/schema/orders';
 import { parties } from '../../db/schema/parties';
 import { conflict, invalid } from '../../errors';
 import { newId } from '../ids';
-import { findOffers, lockSales, type StockedOffer } from './sales';
+import { findOffers, type StockedOffer } from './sales';
 
 export type OffersInput = Pick<PartyInput, 'currency' | 'ticketTypes' | 'tablePackages'>;
 type OfferInput = TicketTypeInput & Partial<TablePackageInput>;
@@ -73,13 +73,12 @@ async function replaceOffers(
     });
 }
 
-/** Saves a party's currency and offers in the caller's transaction. A list left out stays as it is. */
+/** Saves the currency and offers of a party that the caller has locked. A list left out stays as it is. */
 export async function saveOffers(
   context: Context,
-  partyId: string,
+  { id: partyId, currency: current }: Pick<typeof parties.$inferSelect, 'id' | 'currency'>,
   { currency: wantedCurrency, ticketTypes, tablePackages }: OffersInput,
 ): Promise<void> {
-  const current = (await lockSales(context, partyId))?.currency ?? null;
   const stored = await findOffers(context, eq(offers.partyId, partyId));
 
   const hasOffers = Boolean(ticketTypes?.length || tablePackages?.length);

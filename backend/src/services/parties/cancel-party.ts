@@ -28,18 +28,14 @@ export async function callOff(tx: Context, party: PartyRow): Promise<void> {
   announcePartyChange(tx, party.id);
 }
 
-export async function cancelParty(
-  context: Context,
-  viewer: Actor,
-  partyId: string,
-): Promise<Party> {
-  await transact(context, async (tx) => {
+export function cancelParty(context: Context, viewer: Actor, partyId: string): Promise<Party> {
+  return transact(context, async (tx) => {
     const party = await lockVisibleParty(tx, viewer.id, partyId);
     if (party.createdBy !== viewer.id) throw forbidden("Only the party's creator can cancel it.");
     if (partyStatusNow(tx, party) === 'ended') throw conflict('This party is over.', 'ended');
     await callOff(tx, party);
+    return getParty(tx, viewer, party.id);
   });
-  return getParty(context, viewer, partyId);
 }
 
 /** For a venue that is being removed. */

@@ -1,15 +1,22 @@
-import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { parties, partyHosts } from '../../db/schema/parties';
 import { forbidden, notFound } from '../../errors';
 import type { Actor } from '../people/actor';
 import { NO_SUCH_PARTY, partyVisibleTo } from './party-access';
 
-export async function hostIdsOf(context: Context, partyId: string): Promise<string[]> {
-  const hosts = await context.db
+const selectHostIds = prepared((db) =>
+  db
     .select({ userId: partyHosts.userId })
     .from(partyHosts)
-    .where(and(eq(partyHosts.partyId, partyId), isNotNull(partyHosts.acceptedAt)));
+    .where(
+      and(eq(partyHosts.partyId, sql.placeholder('partyId')), isNotNull(partyHosts.acceptedAt)),
+    ),
+);
+
+export async function hostIdsOf(context: Context, partyId: string): Promise<string[]> {
+  const hosts = await selectHostIds(context.db).execute({ partyId });
   return hosts.map(({ userId }) => userId);
 }
 

@@ -1,10 +1,11 @@
 import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { conversations, memberships } from '../../db/schema/chat';
 import { parties, partyHosts } from '../../db/schema/parties';
 import { users } from '../../db/schema/users';
 import { notFound } from '../../errors';
-import { notReported, type UserRef } from '../visibility/policy';
+import { notReported, viewerPlaceholder, type UserRef } from '../visibility/policy';
 import type { PartyRow } from './party-status';
 
 export const NO_SUCH_PARTY = 'This party is not available.';
@@ -41,12 +42,20 @@ export async function lockParties(tx: Context, where: SQL | undefined): Promise<
   return tx.db.select().from(parties).where(where).orderBy(parties.id).for('no key update');
 }
 
+const lockIfVisible = prepared((db) =>
+  db
+    .select()
+    .from(parties)
+    .where(and(eq(parties.id, sql.placeholder('id')), partyVisibleTo(viewerPlaceholder)))
+    .for('no key update'),
+);
+
 export async function lockVisibleParty(
   tx: Context,
   viewerId: string,
   id: string,
 ): Promise<PartyRow> {
-  const [party] = await lockParties(tx, and(eq(parties.id, id), partyVisibleTo(viewerId)));
+  const [party] = await lockIfVisible(tx.db).execute({ id, viewerId });
   if (!party) throw notFound(NO_SUCH_PARTY);
   return party;
 }

@@ -11,6 +11,7 @@ import type { PartyRow } from './party-status';
 export async function tellGuests(tx: Context, party: PartyRow, text: string): Promise<void> {
   await postNotice(tx, party.id, text);
   const buyerIds = await buyerIdsOf(tx, party.id);
+  if (buyerIds.length === 0) return;
   const inChat = await tx.db
     .select({ userId: memberships.userId })
     .from(memberships)

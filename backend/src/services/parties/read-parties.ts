@@ -6,7 +6,9 @@ import type { Venue } from '@nightlife/contract/schemas/venue';
 import { and, between, eq, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
+import type { Db } from '../../db/database';
 import { firstRows } from '../../db/first-rows';
+import { prepared } from '../../db/prepared';
 import { conversations } from '../../db/schema/chat';
 import { parties, partyHosts, rsvps } from '../../db/schema/parties';
 import { venues } from '../../db/schema/venues';
@@ -17,6 +19,7 @@ import type { Actor } from '../people/actor';
 import { requireVenue } from '../venues/find-venue';
 import { withinLocalRadius } from '../venues/local';
 import { venueColumns } from '../venues/venue-columns';
+import { viewerPlaceholder, type UserRef } from '../visibility/policy';
 import { NO_SUCH_PARTY, partyListedFor, partyVisibleTo } from './party-access';
 import { listAttendees, listHosts } from './party-people';
 import { partyStatusNow, type PartyRow } from './party-status';
@@ -33,17 +36,21 @@ interface FoundParty {
   myRsvp: RsvpStatus | null;
 }
 
+interface Statement {
+  execute(values: { viewerId: string; partyId: string }): Promise<FoundParty[]>;
+}
+
 function byStart(order: 'asc' | 'desc'): SQL {
   return sql`${parties.startsAt} ${sql.raw(order)}, ${parties.id} ${sql.raw(order)}`;
 }
 
 function findParties(
-  context: Context,
-  viewerId: string,
+  db: Db,
+  viewerId: UserRef,
   where: SQL | undefined,
   order: 'asc' | 'desc' = 'asc',
-): Promise<FoundParty[]> {
-  return context.db
+): Promise<FoundParty[]> & { prepare(name: string): Statement } {
+  return db
     .select({
       party: parties,
       venue: venueColumns,
@@ -88,7 +95,7 @@ async function pageOfCards(
     select ${parties.id} from ${parties} join ${venues} on ${venues.id} = ${parties.venueId}
     where ${and(where, pastCursor(cursor, [parties.startsAt, parties.id], order))}
     order by ${byStart(order)} limit ${firstRows(PAGE_SIZE + 1)}))`;
-  const found = await findParties(context, viewerId, isOnPage, order);
+  const found = await findParties(context.db, viewerId, isOnPage, order);
   const page = toPage(found, PAGE_SIZE, ({ party }) => [party.startsAt, party.id]);
   const offersOf = await readOffers(
     context,
@@ -145,13 +152,19 @@ export async function listHostedParties(
   return { ...page, items };
 }
 
-/** For the reply to a change that was allowed, even if the change took the party out of sight. */
-export async function describeParty(
+const isParty = eq(parties.id, sql.placeholder('partyId'));
+const selectParty = prepared((db) => findParties(db, viewerPlaceholder, isParty));
+const selectVisibleParty = prepared((db) =>
+  findParties(db, viewerPlaceholder, and(isParty, partyVisibleTo(viewerPlaceholder))),
+);
+
+async function describeParty(
   context: Context,
+  statement: Statement,
   viewerId: string,
-  where: SQL | undefined,
+  partyId: string,
 ): Promise<Party> {
-  const [found] = await findParties(context, viewerId, where);
+  const [found] = await statement.execute({ viewerId, partyId });
   if (!found) throw notFound(NO_SUCH_PARTY);
   const { id, description, createdBy } = found.party;
   const offers = (await readOffers(context, [id]))(id);
@@ -169,5 +182,10 @@ export async function describeParty(
 }
 
 export function getParty(context: Context, viewer: Actor, id: string): Promise<Party> {
-  return describeParty(context, viewer.id, and(eq(parties.id, id), partyVisibleTo(viewer.id)));
+  return describeParty(context, selectVisibleParty(context.db), viewer.id, id);
+}
+
+/** For the reply to a change that was allowed, even if the change took the party out of sight. */
+export function getChangedParty(context: Context, viewerId: string, id: string): Promise<Party> {
+  return describeParty(context, selectParty(context.db), viewerId, id);
 }

@@ -12,7 +12,7 @@ import { transact } from '../transact';
 import { lockVisibleParty } from './party-access';
 import { isGoing, settleChatAccess } from './party-chat';
 import { requireStillOn } from './party-status';
-import { describeParty } from './read-parties';
+import { getChangedParty } from './read-parties';
 
 async function addToGoingCount(tx: Context, where: SQL, change: number): Promise<void> {
   const counts = await tx.db
@@ -61,7 +61,7 @@ export async function setRsvp(
     emitToUsers(tx, [userId], 'party.changed', { partyId: party.id });
     await tellFriends(tx, userId);
   });
-  return describeParty(context, userId, eq(parties.id, partyId));
+  return getChangedParty(context, userId, partyId);
 }
 
 /** For an account that is about to be deleted, whose RSVP rows go with it. */

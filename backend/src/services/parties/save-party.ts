@@ -7,6 +7,7 @@ import type { Context } from '../../context';
 import { conversations } from '../../db/schema/chat';
 import { parties, partyHosts } from '../../db/schema/parties';
 import { conflict, forbidden, invalid } from '../../errors';
+import { addMember } from '../chat/membership';
 import { newId } from '../ids';
 import { attachPhoto, releasePhotos } from '../media/photos';
 import { hasSales } from '../offers/read-offers';
@@ -19,7 +20,6 @@ import { saveHosts } from './hosting';
 import { isHost } from './hosts';
 import { listingTimes } from './listing-times';
 import { lockVisibleParty } from './party-access';
-import { settleChatAccess } from './party-chat';
 import { announcePartyChange } from './party-events';
 import { describeMove, tellGuests } from './party-notices';
 import { requireStillOn, type PartyRow } from './party-status';
@@ -82,22 +82,19 @@ async function saveParts(
     await tx.db.update(parties).set({ flyerKey }).where(eq(parties.id, party.id));
   }
   await saveHosts(tx, editorId, party, input);
-  await saveOffers(tx, party.id, input);
+  await saveOffers(tx, party, input);
 }
 
-export async function createParty(
-  context: Context,
-  viewer: Actor,
-  input: PartyInput,
-): Promise<Party> {
+/** The reply is read before the commit, or it would queue behind the notifications that follow. */
+export function createParty(context: Context, viewer: Actor, input: PartyInput): Promise<Party> {
   const { clientId, myRole = 'promoter' } = input;
-  const partyId = await transact(context, async (tx) => {
+  return transact(context, async (tx) => {
     await lockKey(tx, `new-party:${viewer.id}`);
     const [first] = await tx.db
       .select({ id: parties.id })
       .from(parties)
       .where(and(eq(parties.createdBy, viewer.id), eq(parties.clientId, clientId)));
-    if (first) return first.id;
+    if (first) return getParty(tx, viewer, first.id);
     await consumeRate(tx, NEW_PARTIES, viewer.id);
 
     const now = tx.clock.now();
@@ -113,24 +110,26 @@ export async function createParty(
       createdAt: now,
     };
     await tx.db.insert(parties).values(party);
-    await tx.db.insert(conversations).values({ id: newId(), partyId: party.id });
+    const [chat] = await tx.db
+      .insert(conversations)
+      .values({ id: newId(), partyId: party.id })
+      .returning();
     await tx.db
       .insert(partyHosts)
       .values({ partyId: party.id, userId: viewer.id, role: myRole, acceptedAt: now });
-    await settleChatAccess(tx, party.id, viewer.id);
+    await addMember(tx, chat!, viewer.id);
     await saveParts(tx, viewer.id, party, input);
-    return party.id;
+    return getParty(tx, viewer, party.id);
   });
-  return getParty(context, viewer, partyId);
 }
 
-export async function editParty(
+export function editParty(
   context: Context,
   viewer: Actor,
   partyId: string,
   input: PartyEdit,
 ): Promise<Party> {
-  await transact(context, async (tx) => {
+  return transact(context, async (tx) => {
     const before = await lockVisibleParty(tx, viewer.id, partyId);
     if (!(await isHost(tx, before.id, viewer.id)))
       throw forbidden('Only a host can edit this party.');
@@ -148,6 +147,6 @@ export async function editParty(
     const move = describeMove(before, after, venue);
     if (move && before.status === 'published') await tellGuests(tx, after, move);
     announcePartyChange(tx, before.id);
+    return getParty(tx, viewer, before.id);
   });
-  return getParty(context, viewer, partyId);
 }
