@@ -70,7 +70,7 @@ export interface Watched {
   countedPostIds?: string[];
 }
 
-/** What the app sends. Each is acknowledged, and a new watch replaces the last of its kind. */
+/** What the app sends. Each is acknowledged if it asks to be, and a new watch replaces the last of its kind. */
 export interface ClientEvents {
   'feed.watch': FeedView;
   'screens.watch': Watched;

@@ -41,6 +41,10 @@ export class FakeSocket {
     return this;
   }
 
+  emit(name: string, payload: unknown) {
+    this.host.hear(name, payload).catch(() => {});
+  }
+
   timeout() {
     return { emitWithAck: this.host.hear };
   }

@@ -4,8 +4,9 @@ import { countedPosts, type CountedPost } from '../services/posts/like-counts';
 import { likeChanged } from '../services/posts/post-signals';
 import { maySee, type Sight } from '../services/visibility/policy';
 import { audienceAmong, loadViewers, toSockets } from './audience';
+import { namedPostsOf } from './named-posts';
 import type { LiveServer, LiveSocket } from './socket';
-import { countWatchers, namesPost, onPostNamed, type Watcher } from './watching';
+import { watchersNear, type Watcher } from './watching';
 
 /** However many likes a post gets, its count goes out at most this often. */
 const LIKE_INTERVAL_MS = 250;
@@ -34,7 +35,7 @@ export class LikeEvents {
 
   start(): void {
     likeChanged.listen(this.context, ({ postId }) => this.note(postId, { isChanged: true }));
-    onPostNamed(this.context, (socket, postId) => this.note(postId, { newcomer: socket }));
+    namedPostsOf(this.context).onNamed((socket, postId) => this.note(postId, { newcomer: socket }));
   }
 
   private note(postId: string, reason: { isChanged?: true; newcomer?: LiveSocket }): void {
@@ -75,11 +76,15 @@ export class LikeEvents {
   }
 
   private watchersOf(post: CountedPost, { isChanged, newcomers }: Due): Watcher[] {
-    if (isChanged) return countWatchers(this.io, post);
+    const named = namedPostsOf(this.context);
+    if (isChanged) {
+      const naming = named.socketsNaming(post.id).map((socket) => ({ socket }));
+      return [...naming, ...watchersNear(this.io, post, ['all'])];
+    }
     // Nobody can hold an old count of a post that has only ever had one.
     if (post.likeVersion === 0) return [];
     return [...newcomers]
-      .filter((socket) => namesPost(socket, post.id))
+      .filter((socket) => named.isNaming(socket, post.id))
       .map((socket) => ({ socket }));
   }
 }

@@ -2,7 +2,6 @@ import { LOCAL_RADIUS_M, MAX_COUNTED_POSTS } from '@nightlife/contract/limits';
 import { id } from '@nightlife/contract/schemas/common';
 import { feedView } from '@nightlife/contract/schemas/post';
 import { z } from 'zod';
-import { perServer, type Context } from '../context';
 import { WORLD } from '../services/feed/recent-posts';
 import { toView, type View } from '../services/feed/view';
 import { SCREEN_ROOM_PREFIX, screenRoom } from '../services/feed/watchers';
@@ -10,6 +9,7 @@ import { cellOf, cellsWithin } from '../services/geo/grid';
 import { userRoom } from '../services/live/events';
 import type { PostPlace } from '../services/posts/post-signals';
 import { viewerStates } from '../services/visibility/viewer-state';
+import { namedPostsOf } from './named-posts';
 import { replaceRooms, socketsIn } from './rooms';
 import { onClientEvent, type LiveServer, type LiveSocket } from './socket';
 
@@ -26,20 +26,6 @@ const namingSockets = new WeakSet<LiveSocket>();
 
 const countsOf = (socket: LiveSocket): Counts => (namingSockets.has(socket) ? 'named' : 'all');
 const feedRoom = (counts: Counts, area: number): string => `${FEED_ROOM_PREFIX}${counts}:${area}`;
-const countRoom = (postId: string): string => `${SCREEN_ROOM_PREFIX}count:${postId}`;
-
-type NamingListener = (socket: LiveSocket, postId: string) => void;
-
-const namingListenersOf = perServer((): NamingListener[] => []);
-
-/** Runs when a socket asks for the like count of a post that it was not following. */
-export function onPostNamed(context: Context, listener: NamingListener): void {
-  namingListenersOf(context).push(listener);
-}
-
-export function namesPost(socket: LiveSocket, postId: string): boolean {
-  return socket.rooms.has(countRoom(postId));
-}
 
 function joinFeedRoom(socket: LiveSocket): void {
   const view = views.get(socket);
@@ -65,20 +51,17 @@ export const watchEvents = [
     await viewerStates.get(context, viewer.id);
   }),
   onClientEvent('screens.watch', watched, ({ context, socket, payload }) => {
-    const counted = payload.countedPostIds ?? [];
-    const newlyNamed = counted.filter((postId) => !namesPost(socket, postId));
     replaceRooms(socket, SCREEN_ROOM_PREFIX, [
       ...payload.venueIds.map((venueId) => screenRoom('venue', venueId)),
       ...payload.postIds.map((postId) => screenRoom('post', postId)),
       ...payload.partyIds.map((partyId) => screenRoom('party', partyId)),
       ...(payload.radar ? [RADAR_ROOM] : []),
-      ...counted.map(countRoom),
     ]);
-    namingSockets[payload.countedPostIds ? 'add' : 'delete'](socket);
+    const { countedPostIds } = payload;
+    namedPostsOf(context).setList(socket, countedPostIds ?? []);
+    if (namingSockets.has(socket) === Boolean(countedPostIds)) return;
+    namingSockets[countedPostIds ? 'add' : 'delete'](socket);
     joinFeedRoom(socket);
-    for (const postId of newlyNamed) {
-      for (const listener of namingListenersOf(context)) listener(socket, postId);
-    }
   }),
 ];
 
@@ -109,10 +92,4 @@ export function watchersNear(
   // A socket may be listed once more for its Radar. A broadcast still reaches it once.
   const radars = socketsIn(io, RADAR_ROOM).map((socket) => ({ socket, view: WHOLE_RADAR }));
   return [...found.values(), ...radars].filter(({ socket }) => kinds.includes(countsOf(socket)));
-}
-
-/** Those who name the post, and those who name none and may be showing it. */
-export function countWatchers(io: LiveServer, post: PostPlace): Watcher[] {
-  const naming = socketsIn(io, countRoom(post.id)).map((socket) => ({ socket }));
-  return [...naming, ...watchersNear(io, post, ['all'])];
 }

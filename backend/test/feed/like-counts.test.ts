@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MAX_COUNTED_POSTS } from '@nightlife/contract/limits';
 import { expect, test } from 'vitest';
+import { namedPostsOf } from '../../src/realtime/named-posts';
 import { hidePost, restorePost } from '../../src/services/posts/post-status';
-import type { LiveClient } from '../support/live-client';
+import { eventually, type LiveClient } from '../support/live-client';
 import { ban } from '../support/partying';
 import { addVenue, localView, post } from '../support/posting';
 import { useServer } from '../support/server';
@@ -159,4 +160,13 @@ test('a list that no screen could hold is refused', async () => {
   const countedPostIds = Array.from({ length: MAX_COUNTED_POSTS + 1 }, () => randomUUID());
   expect(await live.send('screens.watch', { countedPostIds })).toMatchObject({ code: 'invalid' });
   await name(live, countedPostIds.slice(1));
+});
+
+test('a closed socket leaves no list behind', async () => {
+  const [live, postId] = [await (await server.signUp()).connect(), randomUUID()];
+  const naming = () => namedPostsOf(server.context).socketsNaming(postId);
+  live.socket.emit('screens.watch', { countedPostIds: [postId, postId] });
+  await eventually(() => expect(naming()).toHaveLength(1));
+  live.close();
+  await eventually(() => expect(naming()).toEqual([]));
 });

@@ -1,6 +1,6 @@
 import type { Watched } from '@nightlife/contract/events';
 import { useEffect } from 'react';
-import { keepWatching } from '../services/connection/connection';
+import { keepWatching, keepWatchingUnanswered } from '../services/connection/connection';
 import { refreshQueriesAbout } from './query-client';
 
 /** A deep stack of screens watches its topmost ones. */
@@ -9,15 +9,19 @@ const MAX_WATCHED_PER_KIND = 20;
 const watched: Watched = { venueIds: [], postIds: [], partyIds: [] };
 let countedPostIds: string[] = [];
 
-function tellServer(): Promise<boolean> {
+function currentWatch(): Watched {
   const latest = (ids: string[]): string[] => [...new Set(ids.slice(-MAX_WATCHED_PER_KIND))];
-  return keepWatching('screens.watch', {
+  return {
     venueIds: latest(watched.venueIds),
     postIds: latest(watched.postIds),
     partyIds: latest(watched.partyIds),
     radar: watched.radar,
     countedPostIds,
-  });
+  };
+}
+
+function tellServer(): Promise<boolean> {
+  return keepWatching('screens.watch', currentWatch());
 }
 
 /** Asks for the posts of all that is on the Radar. It is true once the server confirms. */
@@ -32,7 +36,7 @@ export function watchCountedPosts(postIds: string[]): boolean {
     postIds.length === countedPostIds.length && postIds.every((id) => countedPostIds.includes(id));
   if (isSame) return false;
   countedPostIds = postIds;
-  void tellServer();
+  keepWatchingUnanswered('screens.watch', currentWatch());
   return true;
 }
 

@@ -84,6 +84,10 @@ class Connection {
     return false;
   }
 
+  emitUnanswered(name: keyof ClientEvents, payload: unknown): void {
+    if (this.socket?.connected) this.socket.emit(name, payload);
+  }
+
   private async connect(): Promise<void> {
     this.hangUp();
     const attempt = (this.attempt = {});
@@ -184,6 +188,15 @@ export function keepWatching<Name extends WatchName>(
 ): Promise<boolean> {
   watches.set(name, payload);
   return emitLive(name, payload);
+}
+
+/** For a watch that changes often. An acknowledgement would double what it costs the server. */
+export function keepWatchingUnanswered<Name extends WatchName>(
+  name: Name,
+  payload: ClientEvents[Name],
+): void {
+  watches.set(name, payload);
+  connection?.emitUnanswered(name, payload);
 }
 
 onLiveEvent('account.closed', ({ reason }) => (reason === 'banned' ? markBanned() : signOut()));
