@@ -1,11 +1,20 @@
 // Loaded at launch for what they register: live-event handlers, outbox kinds and per-account state.
 import '../services/session/saved-view';
+import './chat-history';
+import './conversations';
+import './feed';
+import './hot-venues';
 import './likes';
 import './message-outbox';
 import './orders';
+import './parties';
+import './people';
 import './persisted-cache';
 import './post-outbox';
+import './posts';
+import './radar';
 import './radar-edits';
+import './reservations';
 import './rsvps';
 
 import { startConnection } from '../services/connection/connection';

@@ -11,7 +11,7 @@ import {
 } from '@tanstack/react-query';
 import { request } from '../services/api/request';
 import { onLiveEvent } from '../services/connection/live-events';
-import { byNight, type NightEntry } from '../services/party/party-times';
+import { byNight, type NightEntry } from '../services/party/by-night';
 import { useArea } from './area';
 import { joinConversation, leaveConversation } from './conversations';
 import { byCursor, changeItems, itemsOf, useList, type Pages } from './paging';

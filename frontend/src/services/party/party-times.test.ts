@@ -1,5 +1,6 @@
 import { aParty } from '../../../test/chat-fixtures';
-import { byNight, formatPartyTimes } from './party-times';
+import { byNight } from './by-night';
+import { formatPartyTimes } from './party-times';
 
 const inBerlin = (title: string, start: string, end: string) =>
   aParty({ title, startsAt: `2030-01-${start}:00+01:00`, endsAt: `2030-01-${end}:00+01:00` });

@@ -1,7 +1,6 @@
 import { DAY_MS } from '@nightlife/contract/limits';
 import {
   calendarDateAt,
-  nightOf,
   toWallClock,
   type CalendarDate,
   type Instant,
@@ -29,28 +28,6 @@ export function formatDayAndTime(instant: Instant, timeZone: string): string {
 export function formatPartyTimes({ startsAt, endsAt, venue: { timeZone } }: Timed): string {
   const isLong = Date.parse(endsAt) - Date.parse(startsAt) >= DAY_MS;
   return `${formatDayAndTime(startsAt, timeZone)} – ${(isLong ? formatDayAndTime : clockAt)(endsAt, timeZone)}`;
-}
-
-export interface NightEntry {
-  party: PartyCard;
-  /** Null for tonight, whose date differs around the world. */
-  night: CalendarDate | null;
-  startsNight: boolean;
-}
-
-/**
- * Orders parties night by night. One still running from an earlier night counts as tonight's, and
- * one that has ended since the list was stored is left out.
- */
-export function byNight(parties: PartyCard[], now: number): NightEntry[] {
-  return parties
-    .filter(({ endsAt }) => Date.parse(endsAt) > now)
-    .map((party) => {
-      const night = nightOf(party.startsAt, party.venue.timeZone);
-      return { party, night: night > nightOf(now, party.venue.timeZone) ? night : null };
-    })
-    .sort((a, b) => (a.night ?? '').localeCompare(b.night ?? ''))
-    .map((entry, index, all) => ({ ...entry, startsNight: entry.night !== all[index - 1]?.night }));
 }
 
 /** The status as a guest sees it. The server says "ended" only once the chat has closed too. */
