@@ -6,6 +6,7 @@ import { resumeEndingSessions } from '../services/session/ended-sessions';
 import { restoreSession } from '../services/session/session';
 import { useSession } from '../store/slices/session';
 import { useFollowDevice } from './area';
+import { askAhead } from './ask-ahead';
 import { startLiveData } from './live-data';
 import { useMe } from './me';
 import { queryClient } from './query-client';
@@ -26,7 +27,7 @@ export function DataProvider({ children }: { children: ReactNode }): ReactElemen
   const { status, userId } = useSession();
   useReactQueryDevTools(queryClient);
   useEffect(() => {
-    if (useSession.getState().status === 'restoring') void restoreSession();
+    if (useSession.getState().status === 'restoring') void restoreSession(askAhead);
     return resumeEndingSessions();
   }, []);
 

@@ -5,6 +5,7 @@ import {
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { request } from '../services/api/request';
@@ -17,7 +18,7 @@ import { currentArea, useArea, type Area } from './area';
 import { feedWatchInFlight } from './feed-view';
 import { byCursor, itemsOf, type Pages } from './paging';
 import { insertPost, isNewer, postKeys } from './post-cache';
-import { patchQueries, queryClient, refreshQueries } from './query-client';
+import { freshUntilCatchUp, patchQueries, queryClient, refreshQueries } from './query-client';
 import { isVenueWatched } from './watched';
 
 const MAX_PAGES_TO_BRIDGE = 5;
@@ -55,13 +56,12 @@ export async function viewToFetch(area: Area, radar: boolean): Promise<FeedView>
   return { scope: 'local', ...area.query, ...(latest.key === area.key && latest.query), radar };
 }
 
-/** `keepsPlace` is for a reader who has scrolled: a refresh then drops none of their posts. */
-export function useFeed(keepsPlace: boolean): UseInfiniteQueryResult<Feed> {
-  const area = useArea();
-  const radar = useView((view) => view.radar);
-  const queryKey = postKeys.feed(area.key, radar);
+type FeedQuery = UseInfiniteQueryOptions<FeedPage, Error, Feed, QueryKey, string | undefined>;
 
-  return useInfiniteQuery({
+/** `keepsPlace` is for a reader who has scrolled: a refresh then drops none of their posts. */
+export function feedQuery(area: Area, radar: boolean, keepsPlace: boolean): FeedQuery {
+  const queryKey = postKeys.feed(area.key, radar);
+  return {
     ...byCursor,
     queryKey,
     async queryFn({ pageParam: cursor }) {
@@ -71,8 +71,14 @@ export function useFeed(keepsPlace: boolean): UseInfiniteQueryResult<Feed> {
       return fetchDownTo(view, held?.pages[0]?.items.at(-1));
     },
     enabled: area.query !== null,
+    staleTime: freshUntilCatchUp,
     select: toFeed,
-  });
+  };
+}
+
+export function useFeed(keepsPlace: boolean): UseInfiniteQueryResult<Feed> {
+  const radar = useView((view) => view.radar);
+  return useInfiniteQuery(feedQuery(useArea(), radar, keepsPlace));
 }
 
 function currentFeedKey(): ReturnType<typeof postKeys.feed> {

@@ -1,28 +1,32 @@
 import { MINUTE_MS } from '@nightlife/contract/limits';
 import type { HotVenue } from '@nightlife/contract/schemas/venue';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { request } from '../services/api/request';
 import { onLiveEvent } from '../services/connection/live-events';
 import { onAccountClose } from '../services/session/account';
 import { useView } from '../store/slices/view';
-import { useArea } from './area';
+import { useArea, type Area } from './area';
 import { viewToFetch } from './feed';
-import { refreshQueries } from './query-client';
+import { freshUntilCatchUp, refreshQueries } from './query-client';
 
 const HOT_KEY = ['hot-venues'];
 const SPREAD_MS = 2000;
 const SHORTEST_GAP_MS = 15_000;
 
-export function useHotVenues(): UseQueryResult<HotVenue[]> {
-  const area = useArea();
-  const radar = useView((view) => view.radar);
-  return useQuery({
+export function hotVenuesQuery(area: Area, radar: boolean): UseQueryOptions<HotVenue[]> {
+  return {
     queryKey: [...HOT_KEY, area.key, radar],
     queryFn: async () =>
       (await request('GET /feed/hot', { query: await viewToFetch(area, radar) })).items,
     enabled: area.query !== null,
+    staleTime: freshUntilCatchUp,
     refetchInterval: 5 * MINUTE_MS,
-  });
+  };
+}
+
+export function useHotVenues(): UseQueryResult<HotVenue[]> {
+  const radar = useView((view) => view.radar);
+  return useQuery(hotVenuesQuery(useArea(), radar));
 }
 
 export function refreshHotVenues(): Promise<void> {

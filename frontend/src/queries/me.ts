@@ -1,5 +1,6 @@
 import type { Me, ProfileInput } from '@nightlife/contract/schemas/account';
 import {
+  queryOptions,
   useMutation,
   useQuery,
   type UseMutationResult,
@@ -9,22 +10,21 @@ import { request } from '../services/api/request';
 import { useSession } from '../store/slices/session';
 import { queryClient, refreshQueries } from './query-client';
 
-const ME_KEY = ['me'];
+export const meQuery = queryOptions({
+  queryKey: ['me'],
+  queryFn: () => request('GET /me'),
+  staleTime: Infinity,
+  meta: { persist: 'always' },
+});
 
 /** The signed-in account. It is cached on the device, so it is there on an offline launch too. */
 export function useMe(): UseQueryResult<Me> {
   const isSignedIn = useSession((session) => session.status === 'signed_in');
-  return useQuery({
-    queryKey: ME_KEY,
-    queryFn: () => request('GET /me'),
-    enabled: isSignedIn,
-    staleTime: Infinity,
-    meta: { persist: 'always' },
-  });
+  return useQuery({ ...meQuery, enabled: isSignedIn });
 }
 
 export function cacheMe(me: Me): void {
-  queryClient.setQueryData(ME_KEY, me);
+  queryClient.setQueryData(meQuery.queryKey, me);
 }
 
 export function useSaveProfile(): UseMutationResult<Me, Error, ProfileInput> {

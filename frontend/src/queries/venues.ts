@@ -65,6 +65,7 @@ const nearbyVenues = queryOptions({
 
 /** Fetches the venues around the device while there is a signal, for posting when there is none. */
 export function keepNearbyVenues(): () => void {
+  if (useDeviceLocation.getState().point) void queryClient.prefetchQuery(nearbyVenues);
   return useDeviceLocation.subscribe(({ point }, before) => {
     if (point && point !== before.point) void queryClient.prefetchQuery(nearbyVenues);
   });

@@ -34,20 +34,23 @@ function publish(position: Position): void {
   useDeviceLocation.setState({ status: 'found', point: roundForReads(position) });
 }
 
-async function isAllowed(ask: 'if_never_asked' | 'again'): Promise<boolean> {
+/** When the user may be prompted for the permission. */
+type Ask = 'never' | 'if_never_asked' | 'again';
+
+async function isAllowed(ask: Ask): Promise<boolean> {
   const { granted, status } = await Location.getForegroundPermissionsAsync();
-  const shouldAsk = ask === 'again' || status === 'undetermined';
+  const shouldAsk = ask === 'again' || (ask === 'if_never_asked' && status === 'undetermined');
   if (granted || !shouldAsk) return granted;
   return (await Location.requestForegroundPermissionsAsync()).status === 'granted';
 }
 
 /** Brings `useDeviceLocation` up to date. It never rejects. */
-export async function locateDevice(
-  ask: 'if_never_asked' | 'again' = 'if_never_asked',
-): Promise<void> {
+export async function locateDevice(ask: Ask = 'if_never_asked'): Promise<void> {
   try {
     if (!(await isAllowed(ask))) {
-      return useDeviceLocation.setState({ status: 'denied', point: null });
+      // Someone who was not asked has not refused.
+      if (ask !== 'never') useDeviceLocation.setState({ status: 'denied', point: null });
+      return;
     }
     const recent = await Location.getLastKnownPositionAsync({ maxAge: RECENT_FIX_MS });
     if (recent && !useDeviceLocation.getState().point) publish(positionOf(recent));

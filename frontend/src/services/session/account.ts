@@ -33,7 +33,10 @@ export function claimsOf(tokens: Tokens): { sub: string; sid: string; exp: numbe
   return jwtDecode(tokens.accessToken);
 }
 
-export async function openAccount(tokens: Tokens): Promise<void> {
+/** Runs once the account's stored data is back. The first screen waits for it. */
+export type Prepare = (account: Account) => Promise<void>;
+
+export async function openAccount(tokens: Tokens, prepare?: Prepare): Promise<void> {
   const userId = claimsOf(tokens).sub;
   const controller = new AbortController();
   const storage = createAccountStorage(userId, controller.signal);
@@ -42,6 +45,7 @@ export async function openAccount(tokens: Tokens): Promise<void> {
 
   // Stored data that cannot be read must not lock its owner out.
   await opening.notify(account).catch(console.warn);
+  if (!account.closed.aborted) await prepare?.(account);
   if (!account.closed.aborted) useSession.setState({ status: 'signed_in', userId });
 }
 

@@ -1,15 +1,15 @@
 import type { Tokens } from '@nightlife/contract/schemas/account';
 import { restoreServerClock } from '../api/server-clock';
-import { claimsOf, closeAccount, currentAccount, openAccount } from './account';
+import { claimsOf, closeAccount, currentAccount, openAccount, type Prepare } from './account';
 import { endSession } from './ended-sessions';
 import { clearVault, onVaultClearedElsewhere } from './token-vault';
 import { readStoredTokens, storeTokens } from './tokens';
 
 /** Picks up where the last launch left off. It needs no network. */
-export async function restoreSession(): Promise<void> {
+export async function restoreSession(prepare: Prepare): Promise<void> {
   try {
     const [tokens] = await Promise.all([readStoredTokens(), restoreServerClock()]);
-    if (tokens) return await openAccount(tokens);
+    if (tokens) return await openAccount(tokens, prepare);
   } catch (error) {
     console.warn(error);
   }

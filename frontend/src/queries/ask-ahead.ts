@@ -1,0 +1,44 @@
+import { locateDevice } from '../services/location/location';
+import type { Account } from '../services/session/account';
+import { useDeviceLocation } from '../store/slices/location';
+import { useView } from '../store/slices/view';
+import { currentArea } from './area';
+import { feedQuery } from './feed';
+import { hotVenuesQuery } from './hot-venues';
+import { meQuery } from './me';
+import { queryClient } from './query-client';
+
+/** Enough for a position that the device has at hand. The first screen waits for no other. */
+const POSITION_WAIT_MS = 100;
+
+/** Never prompts: that waits for a screen which shows what the position is for. */
+function locateBriefly(): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(finish, POSITION_WAIT_MS);
+    const stopListening = useDeviceLocation.subscribe(finish);
+    function finish(): void {
+      clearTimeout(timer);
+      stopListening();
+      resolve();
+    }
+    void locateDevice('never').then(finish);
+  });
+}
+
+/** Asks for what a launch shows first, so that the replies travel while the screen is drawn. */
+export async function askAhead({ closed }: Account): Promise<void> {
+  // Until the profile is complete, the server would refuse the feed.
+  if (queryClient.getQueryData(meQuery.queryKey)?.profileComplete === false) return;
+
+  void queryClient.prefetchQuery(meQuery);
+  if (!currentArea().query) await locateBriefly();
+
+  const area = currentArea();
+  if (area.query && !closed.aborted) {
+    const { radar } = useView.getState();
+    void queryClient.prefetchInfiniteQuery(feedQuery(area, radar, false));
+    void queryClient.prefetchQuery(hotVenuesQuery(area, radar));
+  }
+  // A request leaves a few promises later, and drawing would otherwise get in before it.
+  await new Promise((resolve) => setTimeout(resolve));
+}
