@@ -1,9 +1,10 @@
 import type { PhotoSize } from '@nightlife/contract/enums';
 import { Image, type ImageProps } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { photoUrl, usePrivatePhotoSource } from '../../services/api/media';
 import { colors } from '../../theme/colors';
+import { placeholderOf } from './photo-placeholder';
 
 interface PhotoProps extends Omit<ImageProps, 'source' | 'placeholder' | 'alt'> {
   photoKey?: string | null;
@@ -29,11 +30,12 @@ export function Photo({
 }: PhotoProps): ReactElement {
   const privateSource = usePrivatePhotoSource(restricted && !uri ? photoKey : null, size);
   const source = uri ?? (restricted ? privateSource : photoKey && photoUrl(photoKey, size));
+  const placeholder = useMemo(() => (blurhash ? placeholderOf(blurhash) : null), [blurhash]);
 
   return (
     <Image
       source={source}
-      placeholder={blurhash ? { blurhash } : null}
+      placeholder={placeholder}
       placeholderContentFit="cover"
       recyclingKey={uri ?? photoKey}
       cachePolicy={restricted ? 'memory' : 'disk'}
