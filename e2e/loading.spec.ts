@@ -1,5 +1,6 @@
+import type { Route } from '@playwright/test';
 import { addVenue, post } from '../backend/test/support/posting';
-import { BERLIN, cardOf } from './support/feed';
+import { BERLIN, cardOf, expectLive } from './support/feed';
 import { expect, test } from './support/test';
 
 test('a photo that leaves the screen stops downloading', async ({ server, openDevice }) => {
@@ -16,6 +17,60 @@ test('a photo that leaves the screen stops downloading', async ({ server, openDe
   await expect(cardOf(page, slow)).toBeVisible();
   await page.getByRole('checkbox', { name: 'My Radar' }).click();
   await expect.poll(() => download.failure()?.errorText).toBe('net::ERR_ABORTED');
+});
+
+for (const [ending, isLost] of [
+  ['has come', false],
+  ['is lost', true],
+] as const) {
+  test(`no other photo is asked for until the first ${ending}`, async ({
+    server,
+    openDevice,
+    watchdog,
+  }) => {
+    const author = await server.signUp();
+    const venue = await addVenue(author, BERLIN);
+    const posts = [];
+    for (let count = 0; count < 4; count++) posts.unshift(await post(author, venue));
+    const { page } = await openDevice({ person: await server.signUp(), at: BERLIN, path: '/me' });
+    await page.setViewportSize({ width: 390, height: 700 });
+    const asked: Route[] = [];
+    await page.route('**/api/media/**', (route) => void asked.push(route));
+    const addresses = () => asked.map((route) => route.request().url().split('/').at(-1));
+
+    await page.getByRole('tab', { name: 'Feed' }).click();
+    await expect(page.getByRole('region').getByText(venue.name)).toBeVisible();
+    await expectLive(page);
+    await expect.poll(addresses).toEqual([`${posts[0]!.photoKey}?size=feed`]);
+
+    if (isLost) watchdog.allowErrors(/ERR_FAILED/);
+    await (isLost ? asked[0]!.abort() : asked[0]!.continue());
+    await expect.poll(addresses).toContain(`${posts[1]!.photoKey}?size=feed`);
+    await expect.poll(addresses).toContain(`${posts[0]!.photoKey}?size=thumb`);
+  });
+}
+
+test('a photo on its way shows a blur that leaves no blob behind', async ({
+  server,
+  openDevice,
+}) => {
+  const author = await server.signUp();
+  const slow = await post(author, await addVenue(author, BERLIN));
+  const { page } = await openDevice({ person: await server.signUp(), at: BERLIN, path: '/me' });
+  await page.route('**/api/media/**', () => undefined);
+  await page.getByRole('tab', { name: 'Feed' }).click();
+
+  const blur = cardOf(page, slow).locator('img[src^="data:"]');
+  await expect(blur).toBeVisible();
+  await expect(blur).toHaveJSProperty('naturalWidth', 16);
+  await expect(page.locator('img[src^="blob:"]')).toHaveCount(0);
+});
+
+test('the first script asks to be compiled while it downloads', async ({ server, request }) => {
+  const page = await (await request.get(server.url)).text();
+  const [script] = /\/_expo\/[^"]*index-[^"]*/.exec(page)!;
+  const source = await (await request.get(server.url + script)).text();
+  expect(source.split('\n', 1)).toEqual(['//# allFunctionsCalledOnLoad']);
 });
 
 test('the small icon font draws every icon on the tabs', async ({ server, openDevice }) => {

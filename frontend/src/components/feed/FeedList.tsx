@@ -2,7 +2,7 @@ import type { Post } from '@nightlife/contract/schemas/post';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { Animated, RefreshControl, StyleSheet, View } from 'react-native';
+import { Animated, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useArea } from '../../queries/area';
 import { reloadFeed, useFeed } from '../../queries/feed';
 import { useQueuedPosts, type QueuedPost } from '../../queries/post-outbox';
@@ -15,12 +15,13 @@ import { QueryState } from '../ui/QueryState';
 import { useBottomClearance } from '../ui/Screen';
 import { useNow } from '../ui/use-now';
 import { EmptyFeed, FeedEnd, FeedSkeleton, RadarElsewhereNote } from './FeedStates';
-import { HotStrip } from './HotStrip';
+import { HotStrip, HotStripPlace } from './HotStrip';
 import { NeedsCity } from './NeedsCity';
 import { NewPostsPill } from './NewPostsPill';
 import { isInFeedWindow } from './post-age';
 import { PostCard } from './PostCard';
 import { QueuedPostCard } from './QueuedPostCard';
+import { useFirstPhoto } from './use-first-photo';
 import { useHeldPosts } from './use-held-posts';
 import { TOP_ZONE, useReadingPosition } from './use-reading-position';
 import { useShowOwnPost } from './use-show-own-post';
@@ -47,6 +48,8 @@ const MOST_POSTS_AT_TOP = 120;
 const SPARE_CARDS = 2;
 /** The next page is asked for this far from the end, about half a page, to outrun a flick. */
 const SCREENS_AHEAD = 8;
+/** Cards are drawn this far beyond the screen, and their photos asked for. */
+const DRAW_DISTANCE = 600;
 
 const keyOf = (row: Row): string => row.id;
 const typeOf = (row: Row): string => row.type;
@@ -78,6 +81,7 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
   const { shown, held } = useHeldPosts(posts, isAtTop);
   const rows = useMemo(() => rowsOf(queued, shown), [queued, shown]);
   const slideIn = useSlideIn(shown[0]);
+  const firstPhoto = useFirstPhoto(isAtTop);
 
   const isMotionReduced = useReducedMotion();
   const scrollToTop = useCallback(
@@ -104,7 +108,7 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
       case 'lead':
         return (
           <View style={styles.lead}>
-            {!needsCity && <HotStrip />}
+            {!needsCity && <HotStrip withPhotos={!firstPhoto.isAwaited || shown.length === 0} />}
             {feed.data?.hasRadarPostsElsewhere && <RadarElsewhereNote />}
           </View>
         );
@@ -119,7 +123,7 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
           <Animated.View
             style={[styles.card, row.post === shown[0] ? slideIn.first : slideIn.others]}
           >
-            <PostCard post={row.post} origin={origin} />
+            <PostCard post={row.post} origin={origin} onPhotoLoadEnd={firstPhoto.onLoadEnd} />
           </Animated.View>
         );
     }
@@ -136,6 +140,8 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
         />
       );
     }
+    // Last night's saved posts have expired, which says nothing about tonight.
+    if (cached?.length && feed.isFetching) return <FeedSkeleton />;
     return (
       <QueryState query={feed} skeleton={<FeedSkeleton />}>
         {() => queued.length === 0 && <EmptyFeed />}
@@ -144,6 +150,24 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
   }
 
   const paddingBottom = useBottomClearance();
+  const refreshControl = (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={onRefresh}
+      tintColor={colors.pink}
+      colors={[colors.pink]}
+      progressBackgroundColor={colors.panel}
+    />
+  );
+  // A list that starts with its rows draws those in view. Given them later, it guesses five.
+  if (!feed.data && queued.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={{ paddingBottom }} refreshControl={refreshControl}>
+        <View style={styles.lead}>{!needsCity && <HotStripPlace />}</View>
+        {renderEnd()}
+      </ScrollView>
+    );
+  }
   return (
     <View style={styles.fill}>
       <FlashList
@@ -155,20 +179,12 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
         renderItem={renderRow}
         ListFooterComponent={renderEnd()}
         contentContainerStyle={{ paddingBottom }}
-        drawDistance={600}
+        drawDistance={firstPhoto.isAwaited ? 0 : DRAW_DISTANCE}
         maxItemsInRecyclePool={SPARE_CARDS}
         onScroll={onScroll}
         onEndReached={loadMore}
         onEndReachedThreshold={SCREENS_AHEAD}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={onRefresh}
-            tintColor={colors.pink}
-            colors={[colors.pink]}
-            progressBackgroundColor={colors.panel}
-          />
-        }
+        refreshControl={refreshControl}
       />
       <NewPostsPill count={held} onPress={scrollToTop} />
     </View>

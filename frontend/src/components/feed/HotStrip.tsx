@@ -1,7 +1,7 @@
 import { LIVE_WINDOW_MS } from '@nightlife/contract/limits';
 import type { HotVenue } from '@nightlife/contract/schemas/venue';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useHotVenues } from '../../queries/hot-venues';
@@ -16,7 +16,8 @@ import { useNow } from '../ui/use-now';
 
 const TILE_HEIGHT = 50;
 
-function HotTile({ venue, occupancy, peopleCount, photoKey }: HotVenue): ReactElement {
+function HotTile({ hot, withPhoto }: { hot: HotVenue; withPhoto: boolean }): ReactElement {
+  const { venue, occupancy, peopleCount, photoKey } = hot;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const word = t(`common.occupancy.${occupancy}`);
@@ -27,7 +28,11 @@ function HotTile({ venue, occupancy, peopleCount, photoKey }: HotVenue): ReactEl
       onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
       style={[styles.tile, { borderColor: alpha(heat[occupancy].rim, 0.4) }]}
     >
-      <Photo photoKey={photoKey} size="thumb" priority="low" style={styles.photo} />
+      {withPhoto ? (
+        <Photo photoKey={photoKey} size="thumb" priority="low" style={styles.photo} />
+      ) : (
+        <View style={styles.photo} />
+      )}
       <View style={styles.lines}>
         <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {venue.name}
@@ -43,15 +48,8 @@ function HotTile({ venue, occupancy, peopleCount, photoKey }: HotVenue): ReactEl
   );
 }
 
-/** The busiest venues of the current view. It is a hint, so it shows nothing rather than an error. */
-export function HotStrip(): ReactElement | null {
+function Strip({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const now = useNow();
-  const { data, isLoading } = useHotVenues();
-  const venues = data?.filter(({ latestAt }) => now - Date.parse(latestAt) < LIVE_WINDOW_MS);
-  // Its place is kept while it loads, or its arrival would move the first post from under a thumb.
-  if (!isLoading && !venues?.length) return null;
-
   return (
     <View role="region" aria-label={t('feed.hot.title')}>
       <View style={styles.title}>
@@ -62,12 +60,37 @@ export function HotStrip(): ReactElement | null {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tiles}
       >
-        {isLoading && <Skeleton width={160} height={TILE_HEIGHT} />}
-        {venues?.map((hot) => (
-          <HotTile key={hot.venue.id} {...hot} />
-        ))}
+        {children}
       </ScrollView>
     </View>
+  );
+}
+
+/** Keeps the strip's place while it loads, or its arrival would move a post from under a thumb. */
+export function HotStripPlace(): ReactElement | null {
+  const { data, isLoading } = useHotVenues();
+  if (!isLoading && !data?.length) return null;
+  return (
+    <Strip>
+      <Skeleton width={160} height={TILE_HEIGHT} />
+    </Strip>
+  );
+}
+
+/** The busiest venues of the current view. It is a hint, so it shows nothing rather than an error. */
+export function HotStrip({ withPhotos }: { withPhotos: boolean }): ReactElement | null {
+  const now = useNow();
+  const { data, isLoading } = useHotVenues();
+  const venues = data?.filter(({ latestAt }) => now - Date.parse(latestAt) < LIVE_WINDOW_MS);
+  if (isLoading) return <HotStripPlace />;
+  if (!venues?.length) return null;
+
+  return (
+    <Strip>
+      {venues.map((hot) => (
+        <HotTile key={hot.venue.id} hot={hot} withPhoto={withPhotos} />
+      ))}
+    </Strip>
   );
 }
 
@@ -86,6 +109,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     backgroundColor: colors.card,
   },
-  photo: { width: 38, height: 38, borderRadius: 10 },
+  photo: { width: 38, height: 38, borderRadius: 10, backgroundColor: colors.panel },
   lines: { flexShrink: 1 },
 });

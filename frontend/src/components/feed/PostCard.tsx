@@ -19,9 +19,14 @@ interface PostCardProps {
   post: Post;
   /** Adds the venue's distance from here. */
   origin?: Point | null;
+  onPhotoLoadEnd?: () => void;
 }
 
-export const PostCard = memo(function PostCard({ post, origin }: PostCardProps): ReactElement {
+export const PostCard = memo(function PostCard({
+  post,
+  origin,
+  onPhotoLoadEnd,
+}: PostCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const strength = readingStrength(post, useNow());
@@ -42,6 +47,7 @@ export const PostCard = memo(function PostCard({ post, origin }: PostCardProps):
               photoKey={post.photoKey}
               blurhash={post.blurhash}
               loading="eager"
+              onLoadEnd={onPhotoLoadEnd}
               style={styles.photo}
             />
           </DoubleTapLike>

@@ -255,6 +255,24 @@ describe('offline', () => {
     expect(screen.queryByText('Last Night')).toBeNull();
   });
 
+  it("does not call the night empty while only last night's posts are at hand", async () => {
+    server.on('GET /feed', listOf([postAt('Last Night', 23 * 60)]));
+    await renderScreen(FeedScreen);
+    await waitFor(async () => expect(await storedText()).toContain('Last Night'));
+    await killApp();
+
+    const tonight = deferred<ReturnType<typeof listOf<any>>>();
+    server.on('GET /feed', tonight.promise);
+    server.clockOffsetMs = DAY_MS / 12;
+    await AsyncStorage.setItem('clock-offset', String(server.clockOffsetMs));
+    await renderScreen(FeedScreen);
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+    expect(screen.queryByText(/No one's posting/)).toBeNull();
+
+    tonight.resolve(listOf([]));
+    await screen.findByText(/No one's posting/);
+  });
+
   it('says what is waiting, then sends it and catches up with removals', async () => {
     const [kept, deleted] = [postAt('Kept'), postAt('Deleted', 1)];
     server.on('GET /feed', listOf([kept, deleted]));
