@@ -91,6 +91,16 @@ describe('a check-in that is sent again', () => {
 
     expect((await office.scan({ qrCode, clientId: randomUUID() })).body.code).toBe('already_used');
   });
+
+  it('admits once although another door has scanned the order in between', async () => {
+    const office = await BoxOffice.open(server);
+    const { qrCode } = await office.buy(await server.signUp(), { quantity: 4 });
+    const unanswered = { qrCode, clientId: randomUUID() };
+    await office.scan(unanswered);
+    await office.scan({ qrCode, clientId: randomUUID() });
+    await office.scan({ qrCode });
+    expect(await office.scan(unanswered)).toMatchObject({ status: 200, body: { admitted: 3 } });
+  });
 });
 
 describe('refunding one order', () => {

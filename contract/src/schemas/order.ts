@@ -67,7 +67,7 @@ export type ReservationPage = z.infer<typeof reservationPage>;
 
 export const checkInInput = z
   .object({
-    /** Sending an order's latest check-in again, as after a lost reply, admits nobody more. */
+    /** Sending a check-in again, as after a lost reply, admits nobody more. */
     clientId: id.optional(),
     qrCode: z.string().max(2000).optional(),
     /** For a guest picked from the list. */

@@ -65,8 +65,8 @@ export const orders = pgTable(
     qrCode: text().unique(),
     admits: integer().notNull(),
     admitted: integer().notNull().default(0),
-    /** The `clientId` of the latest admission, so that a repeat of it lets nobody else in. */
-    lastCheckInId: uuid(),
+    /** The `clientId` of each admission, so that a repeat of one lets nobody else in. */
+    checkInIds: uuid().array().notNull().default([]),
     createdAt: instant().notNull(),
   },
   (table) => [

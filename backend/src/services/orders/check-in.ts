@@ -1,5 +1,5 @@
 import type { CheckInInput, Reservation } from '@nightlife/contract/schemas/order';
-import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, gt, isNotNull, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { orders } from '../../db/schema/orders';
 import { conflict, notFound, type ApiError } from '../../errors';
@@ -28,18 +28,22 @@ export async function checkIn(
     isNotNull(orders.qrCode),
     orderId ? eq(orders.id, orderId) : eq(orders.qrCode, qrCode ?? ''),
   );
+  const isCounted = clientId ? arrayContains(orders.checkInIds, [clientId]) : sql`false`;
 
   return transact(context, async (tx) => {
     // One conditional update, so that two doors cannot both take the last place.
     const [admitted] = await tx.db
       .update(orders)
-      .set({ admitted: sql`${orders.admitted} + ${count}`, lastCheckInId: clientId ?? null })
+      .set({
+        admitted: sql`${orders.admitted} + ${count}`,
+        checkInIds: clientId ? sql`array_append(${orders.checkInIds}, ${clientId})` : undefined,
+      })
       .where(
         and(
           presented,
           eq(orders.status, 'paid'),
           sql`${orders.admits} - ${orders.admitted} >= ${count}`,
-          clientId ? sql`${orders.lastCheckInId} is distinct from ${clientId}` : undefined,
+          not(isCounted),
         ),
       )
       .returning({ id: orders.id });
@@ -47,9 +51,7 @@ export async function checkIn(
     if (!reservation) throw notFound('This is not a ticket for this party.', 'unknown_ticket');
     if (!admitted) {
       const isRepeat =
-        clientId &&
-        reservation.status === 'paid' &&
-        (await tx.db.$count(orders, and(presented, eq(orders.lastCheckInId, clientId))));
+        reservation.status === 'paid' && (await tx.db.$count(orders, and(presented, isCounted)));
       if (isRepeat) return reservation;
       throw refusalOf(reservation);
     }
@@ -73,7 +75,7 @@ export async function undoCheckIn(
   return transact(context, async (tx) => {
     await tx.db
       .update(orders)
-      .set({ admitted: keep, lastCheckInId: null })
+      .set({ admitted: keep, checkInIds: [] })
       .where(and(listed, gt(orders.admitted, keep)));
     const reservation = await requireReservation(tx, listed);
     await tellBuyers(tx, [orderId]);
