@@ -1,5 +1,6 @@
 import type { Point } from '@nightlife/contract/rules/distance';
 import { invalid } from '../errors';
+import { listBusyCities } from '../services/feed/busy-cities';
 import { nearestCity, searchCities } from '../services/geo/cities';
 import { addVenue } from '../services/venues/add-venue';
 import { correctVenue, listAddedVenues, removeVenue } from '../services/venues/moderate-venues';
@@ -14,9 +15,10 @@ function pointOf({ lat, lng }: Partial<Point>): Point | null {
 }
 
 export const venueRoutes = [
-  route('GET /cities', ({ query }) => {
+  route('GET /cities', async ({ context, viewer, query }) => {
     const point = pointOf(query);
-    const items = point && !query.q ? [nearestCity(point)] : searchCities(query.q ?? '');
+    if (query.q) return { items: searchCities(query.q), nextCursor: null };
+    const items = point ? [nearestCity(point)] : await listBusyCities(context, viewer);
     return { items, nextCursor: null };
   }),
   route('GET /venues', ({ context, query }) =>

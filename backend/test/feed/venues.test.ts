@@ -21,8 +21,35 @@ describe('cities', () => {
     ['sao paulo', 'São Paulo'],
     ['lodz', 'Łódź'],
     ['berl', 'Berlin'],
+    ['München', 'Munich'],
+    ['muenchen', 'Munich'],
+    ['münch', 'Munich'],
+    ['Köln', 'Köln'],
+    ['Cologne', 'Köln'],
+    ['Wien', 'Vienna'],
+    ['Roma', 'Rome'],
+    ['Lisboa', 'Lisbon'],
+    ['Praha', 'Prague'],
+    ['Москва', 'Moscow'],
+    ['東京', 'Tokyo'],
+    // Lagos has the airport code LOS, and Toronto was once called York.
+    ['los', 'Los Angeles'],
+    ['York', 'York'],
   ])('%s finds %s first', async (q, name) => {
     expect((await person.call('GET /cities', { query: { q } })).items[0]!.name).toBe(name);
+  });
+
+  test('with nothing typed, those with a hot venue are offered, each once', async () => {
+    for (const lat of [48.13, 48.14]) {
+      await post(person, await addVenue(person, { lat, lng: 11.57 }), { occupancy: 'packed' });
+    }
+    await addVenue(person, { lat: 48.2, lng: 16.37 });
+    expect((await person.call('GET /cities')).items).toMatchObject([{ name: 'Munich' }]);
+  });
+
+  test('namesakes in the United States are told apart by their state', async () => {
+    const { items } = await person.call('GET /cities', { query: { q: 'Portland' } });
+    expect(items.slice(0, 2).map(({ state }) => state)).toEqual(['OR', 'ME']);
   });
 
   test.each([

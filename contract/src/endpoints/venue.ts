@@ -6,7 +6,7 @@ import type { EndpointTable } from './endpoint';
 
 export const venueEndpoints = {
   'GET /cities': {
-    summary: "Search the world's cities, or name the one nearest a point",
+    summary: "Search the world's cities, name the one nearest a point, or list those busy now",
     access: 'member',
     query: searchQuery.extend(pointQuery.shape),
     response: listOf(city),

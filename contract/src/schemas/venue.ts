@@ -5,6 +5,8 @@ import { count, id, latitude, longitude, mediaKey, text, timestamp } from './com
 
 export const city = z.object({
   name: z.string(),
+  /** In the United States, where many cities share a name. */
+  state: z.string().optional(),
   country: z.string(),
   lat: z.number(),
   lng: z.number(),

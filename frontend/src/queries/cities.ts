@@ -1,3 +1,4 @@
+import type { Point } from '@nightlife/contract/rules/distance';
 import type { City } from '@nightlife/contract/schemas/venue';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { request } from '../services/api/request';
@@ -5,13 +6,18 @@ import { useDeviceLocation } from '../store/slices/location';
 import { useView } from '../store/slices/view';
 import { useArea } from './area';
 
+export async function fetchNearestCity(query: Partial<Point>): Promise<City | undefined> {
+  return (await request('GET /cities', { query })).items[0];
+}
+
 export function useCitySearch(search: string): UseQueryResult<City[]> {
   return useQuery({
     queryKey: ['cities', 'search', search],
     queryFn: async () =>
       (await request('GET /cities', { query: { q: search || undefined } })).items,
     placeholderData: keepPreviousData,
-    staleTime: Infinity,
+    // With no search, the answer is the cities that are busy now.
+    staleTime: search ? Infinity : 0,
     meta: { persist: 'never' },
   });
 }
@@ -24,8 +30,7 @@ export function useLocalCityName(): string | undefined {
   const nearest = useQuery({
     queryKey: ['cities', 'nearest', key],
     async queryFn() {
-      const query = useDeviceLocation.getState().point ?? {};
-      return (await request('GET /cities', { query })).items[0]?.name ?? null;
+      return (await fetchNearestCity(useDeviceLocation.getState().point ?? {}))?.name ?? null;
     },
     enabled: centre !== null && !chosen,
     staleTime: Infinity,

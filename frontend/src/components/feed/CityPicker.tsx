@@ -9,6 +9,7 @@ import { Panel } from '../ui/Panel';
 import { QueryState } from '../ui/QueryState';
 import { Row } from '../ui/Row';
 import { SearchField } from '../ui/SearchField';
+import { SectionBreak } from '../ui/SectionBreak';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { useDebounced } from '../ui/use-debounced';
@@ -30,7 +31,7 @@ function CityChoices({ onDone }: { onDone: () => void }): ReactElement {
       key={`${city.name} ${city.lat} ${city.lng}`}
       icon="location-outline"
       title={city.name}
-      subtitle={city.country}
+      subtitle={[city.state, city.country].filter(Boolean).join(', ')}
       trailing={isSameCity(city, chosen) ? <Icon name="checkmark" color={colors.pink} /> : null}
       onPress={() => {
         chooseCity(city);
@@ -60,7 +61,12 @@ function CityChoices({ onDone }: { onDone: () => void }): ReactElement {
       <QueryState query={matches}>
         {(cities) =>
           cities.length > 0 ? (
-            <Panel flush>{cities.map(cityRow)}</Panel>
+            <>
+              {search === '' && !matches.isPlaceholderData && (
+                <SectionBreak label={t('cities.busy')} accent={colors.orange} />
+              )}
+              <Panel flush>{cities.map(cityRow)}</Panel>
+            </>
           ) : (
             <Text center color={colors.textSoft}>
               {search ? t('cities.noMatch', { search }) : t('cities.prompt')}

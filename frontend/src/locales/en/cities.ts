@@ -3,6 +3,7 @@ export const cities = {
   search: 'Search cities',
   useLocation: 'Use my location',
   useLocationHint: 'Used to find what is near, and never stored.',
+  busy: 'Busy right now',
   prompt: 'Type the name of any city in the world.',
   noMatch: 'No city is called “{{search}}”. Try the nearest larger one.',
   locating: 'Finding where you are…',
