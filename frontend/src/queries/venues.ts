@@ -75,11 +75,13 @@ export interface NearbyVenues {
   /** Nearest first when the position is known. */
   venues: KnownVenue[];
   isLoading: boolean;
+  error: Error | null;
+  refetch: () => unknown;
 }
 
 /** The last fetched venues around the device, with those of cached posts when a fetch fails. */
 export function useNearbyVenues(position: Point | null): NearbyVenues {
-  const { data, isError, isFetching } = useQuery(nearbyVenues);
+  const { data, error, isError, isFetching, refetch } = useQuery(nearbyVenues);
   useEffect(
     () =>
       useDeviceLocation.subscribe(({ point }, before) => {
@@ -94,7 +96,7 @@ export function useNearbyVenues(position: Point | null): NearbyVenues {
     const known = [...byId.values()];
     return position ? known.sort((a, b) => distanceM(position, a) - distanceM(position, b)) : known;
   }, [data, isError, position]);
-  return { venues, isLoading: isFetching };
+  return { venues, isLoading: isFetching, error, refetch };
 }
 
 export function useVenueSearch(search: string): UseQueryResult<Venue[]> {

@@ -1,5 +1,5 @@
+import { parseDegrees } from '@nightlife/contract/rules/degrees';
 import Papa from 'papaparse';
-import { parseDegrees } from './degrees';
 import { fieldKey, hasField, readField, readOsmId, toFields } from './fields';
 import { VenueFileError, type RawRecord } from './records';
 

@@ -1,7 +1,7 @@
+import { parseDegrees } from '@nightlife/contract/rules/degrees';
 import { z } from 'zod';
 import type { Point } from '@nightlife/contract/rules/distance';
 import { centreOf } from './centre';
-import { parseDegrees } from './degrees';
 import { readOsmId, toFields } from './fields';
 import { VenueFileError, type RawRecord } from './records';
 

@@ -9,10 +9,10 @@ import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
+import { QueryState } from '../ui/QueryState';
 import { Row } from '../ui/Row';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
-import { SkeletonList } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { useDebounced } from '../ui/use-debounced';
 import { AddVenueSheet } from './AddVenueSheet';
@@ -51,6 +51,9 @@ function OpenVenuePicker({
   );
   const venues = (search && found.data) || known;
   const isLoading = search ? found.isFetching : nearby.isLoading;
+  const { error, refetch } = search ? found : nearby;
+  // A list that did not load is not an empty one, which would invite adding a venue twice.
+  const isUnknown = venues.length === 0 && (isLoading || error !== null);
   const pick = (venue: KnownVenue): void => {
     onPick(venue);
     onClose();
@@ -65,7 +68,12 @@ function OpenVenuePicker({
       onClose={onClose}
       overlay={
         isAdding && (
-          <AddVenueSheet name={typed.trim()} onAdded={pick} onClose={() => setAdding(false)} />
+          <AddVenueSheet
+            name={typed.trim()}
+            isThere={!!position}
+            onAdded={pick}
+            onClose={() => setAdding(false)}
+          />
         )
       }
       footer={
@@ -78,27 +86,30 @@ function OpenVenuePicker({
       }
     >
       <SearchField label={t('venue.picker.search')} value={typed} onChangeText={setTyped} />
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.list}>
-        {venues.map((venue) => (
-          <Row
-            key={venue.id}
-            brief
-            title={venue.name}
-            subtitle={formatAddress(venue)}
-            trailing={from && <Chip label={formatDistance(distanceM(from, venue))} />}
-            onPress={() => pick(venue)}
-          />
-        ))}
-        {venues.length === 0 && isLoading && <SkeletonList />}
-        {(venues.length === 0 || found.isError) && !isLoading && (
-          <Text color={colors.textSoft} center style={styles.note}>
-            {found.isError
-              ? t('venue.picker.offline')
-              : t(search ? 'venue.picker.noMatch' : 'venue.picker.noneNear')}
-          </Text>
+      <QueryState query={{ data: isUnknown ? undefined : venues, error, refetch }}>
+        {() => (
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.list}>
+            {venues.map((venue) => (
+              <Row
+                key={venue.id}
+                brief
+                title={venue.name}
+                subtitle={formatAddress(venue)}
+                trailing={from && <Chip label={formatDistance(distanceM(from, venue))} />}
+                onPress={() => pick(venue)}
+              />
+            ))}
+            {(venues.length === 0 || found.isError) && (
+              <Text color={colors.textSoft} center style={styles.note}>
+                {found.isError
+                  ? t('venue.picker.offline')
+                  : t(search ? 'venue.picker.noMatch' : 'venue.picker.noneNear')}
+              </Text>
+            )}
+            {venues.length > 0 && <OsmCredit />}
+          </ScrollView>
         )}
-        {venues.length > 0 && <OsmCredit />}
-      </ScrollView>
+      </QueryState>
     </Sheet>
   );
 }

@@ -60,7 +60,7 @@ export const camera = {
 
     finding: 'Finding where you are…',
     noneNear: 'None is close by. Search, or add this one.',
-    noPosition: 'Location is off, so search by name.',
+    noPosition: 'Your location is not known, so pick it from the list.',
     unverified: 'Will post as “location unverified”',
   },
   problem: {

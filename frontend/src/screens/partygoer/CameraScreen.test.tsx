@@ -3,12 +3,13 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { useCameraPermissions } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Linking, Modal, Platform } from 'react-native';
-import { device } from '../../../test/fake-device';
+import { device, location } from '../../../test/fake-device';
 import { images } from '../../../test/fake-images';
 import { lostReply, server } from '../../../test/fake-server';
 import { BERLIN, aPost, aVenueRef, deferred, listOf } from '../../../test/fixtures';
 import { currentRoute, goOffline, goOnline, renderScreen, settle } from '../../../test/render';
 import { useOutbox } from '../../store/slices/outbox';
+import { chooseCity } from '../../store/slices/view';
 import { CameraScreen } from './CameraScreen';
 
 jest.mock('expo-image-manipulator', () => require('../../../test/fake-images').manipulator);
@@ -244,6 +245,66 @@ test('adds a venue over the picker with no second modal on iOS, and closes both'
 
   expect(await screen.findByRole('button', { name: /Back Room/ })).toBeOnTheScreen();
   expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]);
+});
+
+describe('a missing venue', () => {
+  async function startAdding() {
+    server.on('POST /venues', venueAt('Back Room', 0));
+    await renderScreen(CameraScreen);
+    act(() => chooseCity({ name: 'Berlin', country: 'Germany', ...BERLIN }));
+    await shoot();
+    await tap('button', /Neon Cellar|Choose a venue/);
+    await tap('button', 'Add a missing venue');
+    fireEvent.changeText(screen.getByLabelText('Venue name'), 'Back Room');
+  }
+  async function addAt(coordinates: string) {
+    fireEvent.changeText(screen.getByLabelText('Coordinates'), coordinates);
+    await tap('button', 'Add venue');
+  }
+
+  test('is placed by its coordinates when location is off, never at the city centre', async () => {
+    device.locationPermission = 'denied';
+    await startAdding();
+    await addAt('');
+    expect(await screen.findByText(/Paste two numbers/)).toBeOnTheScreen();
+    await addAt('52.5111, 13.4430');
+    await screen.findByRole('button', { name: /Back Room/ });
+    expect(server.calls('POST /venues')).toMatchObject([{ body: { lat: 52.5111, lng: 13.443 } }]);
+  });
+
+  test('asks before it is put far from the chosen city', async () => {
+    device.locationPermission = 'denied';
+    server.on('GET /cities', listOf([{ name: 'Qalansiyah', country: 'Yemen', lat: 12, lng: 53 }]));
+    await startAdding();
+    await addAt('13.4430, 52.5111');
+    expect(await screen.findByText('Is it near Qalansiyah, Yemen?')).toBeOnTheScreen();
+    await tap('button', 'Keep editing');
+    expect(server.calls('POST /venues')).toEqual([]);
+  });
+
+  test('asks for location again from someone who says that they are there', async () => {
+    device.locationPermission = 'denied';
+    await startAdding();
+    await tap('radio', 'I am there now');
+    await tap('button', 'Add venue');
+    expect(await screen.findByText(/Location is off, or has no signal/)).toBeOnTheScreen();
+
+    location.requestForegroundPermissionsAsync.mockResolvedValueOnce({
+      status: 'granted',
+      granted: true,
+    });
+    await tap('button', 'Add venue');
+    await screen.findByRole('button', { name: /Back Room/ });
+    expect(server.calls('POST /venues')).toMatchObject([{ body: BERLIN }]);
+  });
+
+  test('is not placed by an approximate location', async () => {
+    device.position = { ...BERLIN, accuracyM: 3000 };
+    await startAdding();
+    await tap('button', 'Add venue');
+    expect(await screen.findByText(/could be 3.0 km out/)).toBeOnTheScreen();
+    expect(server.calls('POST /venues')).toEqual([]);
+  });
 });
 
 test('offline, the post waits with the last known venue', async () => {

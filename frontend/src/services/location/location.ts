@@ -65,9 +65,9 @@ export async function locateDevice(ask: Ask = 'if_never_asked'): Promise<void> {
 }
 
 /** The exact position, for verifying a post. Null when it is denied or cannot be found. */
-export async function readPosition(): Promise<Position | null> {
-  const allowed = await isAllowed('if_never_asked').catch(() => false);
-  const position = allowed ? await freshFix(Location.Accuracy.High) : null;
+export async function readPosition(ask: Ask = 'if_never_asked'): Promise<Position | null> {
+  const allowed = await isAllowed(ask).catch(() => false);
+  const position = allowed ? await freshFix(Location.Accuracy.High, ask === 'again') : null;
   if (position) publish(position);
   return position;
 }

@@ -1,3 +1,5 @@
+import type { Point } from './distance';
+
 const DEGREES = /^'?([-+]?) ?(\d+(?:\.\d*)?(?:E[-+]?\d+)?|\.\d+) ?°? ?([NSEW]?)$/;
 
 /**
@@ -17,4 +19,15 @@ export function parseDegrees(value: unknown, axis: 'lat' | 'lng'): number {
   const [, sign, digits, side = ''] = DEGREES.exec(text) ?? [];
   if (!digits || (sign && side) || !(axis === 'lat' ? 'NS' : 'EW').includes(side)) return NaN;
   return Number(digits) * (sign === '-' || side === 'S' || side === 'W' ? -1 : 1);
+}
+
+/** With fewer than three decimals, a coordinate can be half a kilometre out. */
+const EXACT = String.raw`[-+−–]?\d{1,3}[.,]\d{3,} ?°? ?[NSEW]?`;
+const PAIR = new RegExp(String.raw`^\(?(${EXACT})[\s,;]+(${EXACT})\)?$`, 'i');
+
+/** Reads a position as maps apps copy it: `52.5111, 13.4430` or `40.7223° N, 73.9874° W`. */
+export function parseCoordinates(text: string): Point | null {
+  const [, north, east] = PAIR.exec(text.trim()) ?? [];
+  const [lat, lng] = [parseDegrees(north, 'lat'), parseDegrees(east, 'lng')];
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
 }
