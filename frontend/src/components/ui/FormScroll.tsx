@@ -13,10 +13,11 @@ const MARGIN = space.xxl;
 
 interface FormScrollProps extends Pick<ScrollViewProps, 'children' | 'contentContainerStyle'> {
   ref?: Ref<ScrollView>;
+  onScrolled?: (top: number) => void;
 }
 
 /** Keeps the focused field above the keyboard. iOS does not do that for a field of many lines. */
-export function FormScroll({ ref, ...props }: FormScrollProps): ReactElement {
+export function FormScroll({ ref, onScrolled, ...props }: FormScrollProps): ReactElement {
   const scroll = useRef<ScrollView>(null);
   const viewport = useRef({ top: 0, height: 0 });
   useImperativeHandle(ref, () => scroll.current as ScrollView);
@@ -41,8 +42,11 @@ export function FormScroll({ ref, ...props }: FormScrollProps): ReactElement {
       ref={scroll}
       innerViewRef={content as ScrollViewProps['innerViewRef']}
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={50}
-      onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => {
+        viewport.current.top = nativeEvent.contentOffset.y;
+        onScrolled?.(nativeEvent.contentOffset.y);
+      }}
       onLayout={({ nativeEvent }) => {
         viewport.current.height = nativeEvent.layout.height;
         revealField();

@@ -1,10 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { alpha, colors } from '../../theme/colors';
 import { GUTTER, space } from '../../theme/layout';
-import { BackButton } from './Header';
 import { Photo } from './Photo';
 
 /** Behind the caption's first line, however long the caption: a flyer has lettering of its own. */
@@ -37,29 +35,8 @@ export function Hero({ photoKey, children }: HeroProps): ReactElement {
   );
 }
 
-/** Back and other buttons floating over a hero. Pass it as the screen's header, so that it stays put. */
-export function HeroBar({ actions }: { actions?: ReactNode }): ReactElement {
-  const { top } = useSafeAreaInsets();
-  return (
-    <View style={[styles.bar, { top: top + space.md }]}>
-      <BackButton overPhoto />
-      <View style={styles.actions}>{actions}</View>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   hero: { justifyContent: 'flex-end', paddingTop: 120 },
   fade: { position: 'absolute', top: -FADE_HEIGHT, left: 0, right: 0, height: FADE_HEIGHT },
   caption: { gap: space.sm, paddingHorizontal: GUTTER },
-  bar: {
-    position: 'absolute',
-    zIndex: 1,
-    left: GUTTER,
-    right: GUTTER,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
-  actions: { flexDirection: 'row', gap: space.sm },
 });

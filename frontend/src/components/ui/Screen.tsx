@@ -23,6 +23,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Puts the children in a padded scroll view. Leave it off around a list. */
   scroll?: boolean;
+  onScrolled?: (top: number) => void;
   /** Starts under the status bar, for a photo. */
   edgeToEdge?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
@@ -33,6 +34,7 @@ export function Screen({
   header,
   footer,
   scroll,
+  onScrolled,
   edgeToEdge,
   contentStyle,
   children,
@@ -48,6 +50,7 @@ export function Screen({
       {header}
       {scroll ? (
         <FormScroll
+          onScrolled={onScrolled}
           contentContainerStyle={[
             styles.scrolled,
             !edgeToEdge && styles.padded,

@@ -12,7 +12,7 @@ import { usePartyOptions } from '../../components/party/use-party-options';
 import { VenuePostStrip } from '../../components/party/VenuePostStrip';
 import { ReportSheet } from '../../components/report/ReportSheet';
 import { Header } from '../../components/ui/Header';
-import { HeroBar } from '../../components/ui/Hero';
+import { HeroScreen } from '../../components/ui/HeroScreen';
 import { IconButton } from '../../components/ui/IconButton';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
@@ -55,18 +55,13 @@ export function PartyScreen({ route, navigation }: ScreenProps<'Party'>): ReactE
     />
   );
   return (
-    <Screen
-      scroll
-      edgeToEdge
-      header={<HeroBar actions={more} />}
-      footer={isSelling && <SalesFooter party={party} />}
-    >
+    <HeroScreen actions={more} footer={isSelling && <SalesFooter party={party} />}>
       <PartyHero party={party} />
       <OfflineBanner />
       <View style={styles.sections}>
         <OwnOrders partyId={partyId} />
-        <RsvpPanel party={party} />
         <HostPanel party={party} />
+        <RsvpPanel party={party} />
         {party.description ? (
           <View>
             <SectionBreak label={t('parties.about')} />
@@ -86,7 +81,7 @@ export function PartyScreen({ route, navigation }: ScreenProps<'Party'>): ReactE
           navigation.goBack();
         }}
       />
-    </Screen>
+    </HeroScreen>
   );
 }
 

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
 import { Button } from '../../components/ui/Button';
 import { Footer } from '../../components/ui/Footer';
-import { Hero, HeroBar } from '../../components/ui/Hero';
+import { Hero } from '../../components/ui/Hero';
+import { HeroScreen } from '../../components/ui/HeroScreen';
 import { QueryState } from '../../components/ui/QueryState';
-import { Screen } from '../../components/ui/Screen';
-import { Skeleton } from '../../components/ui/Skeleton';
+import { SkeletonList } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
 import { useNow } from '../../components/ui/use-now';
 import { OccupancyChart } from '../../components/venue/OccupancyChart';
@@ -54,11 +54,11 @@ export function VenueScreen({ route, navigation }: ScreenProps<'Venue'>): ReactE
   );
 
   return (
-    <Screen scroll edgeToEdge header={<HeroBar />} footer={footer}>
-      <QueryState query={query} skeleton={<Skeleton height={380} />}>
+    <HeroScreen footer={footer}>
+      <QueryState query={query} skeleton={<SkeletonList rows={1} height={380} />}>
         {(venue) => <VenueContent venue={venue} />}
       </QueryState>
-    </Screen>
+    </HeroScreen>
   );
 }
 
