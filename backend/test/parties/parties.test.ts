@@ -93,6 +93,31 @@ describe('the listings', () => {
       expect(second.nextCursor).toBeNull();
     }
   });
+
+  it("put a host's next party first, and those that are over last", async () => {
+    const host = await server.signUp();
+    const input = partyInput(server, (await addVenue(host)).id);
+    const ids: string[] = [];
+    for (let day = 0; day < 55; day++) {
+      const { id } = await createParty(server.context, host, {
+        ...input,
+        clientId: randomUUID(),
+        startsAt: later(input.startsAt, day * DAY_MS),
+        endsAt: later(input.endsAt, day * DAY_MS),
+      });
+      ids.push(id);
+    }
+    await server.setClock(later(input.endsAt, 51 * DAY_MS + HOUR_MS));
+
+    const reader = await server.signIn(host.email);
+    const first = await reader.call('GET /me/parties');
+    const second = await reader.call('GET /me/parties', { query: { cursor: first.nextCursor! } });
+    expect(idsOf([...first.items, ...second.items])).toEqual([
+      ...ids.slice(52),
+      ...ids.slice(0, 52).reverse(),
+    ]);
+    expect(second.nextCursor).toBeNull();
+  });
 });
 
 describe('a party', () => {

@@ -3,7 +3,7 @@ import { DAY_MS, MAX_PARTY_DAYS } from '@nightlife/contract/limits';
 import type { List } from '@nightlife/contract/schemas/common';
 import type { PartiesQuery, Party, PartyCard } from '@nightlife/contract/schemas/party';
 import type { Venue } from '@nightlife/contract/schemas/venue';
-import { and, between, eq, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, gt, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
@@ -135,7 +135,30 @@ export async function listVenueParties(
   return pageOfCards(context, viewer.id, where, cursor);
 }
 
-/** Latest start first, so that what is still to come leads the list. */
+/** Marks a cursor into the second half of a host's list. */
+const PAST = 'past.';
+
+/** What is on or still to come, soonest first. Then what is over, latest first. */
+async function comingThenPast(
+  context: Context,
+  viewerId: string,
+  where: SQL,
+  cursor: string | undefined,
+): Promise<List<PartyCard>> {
+  const now = context.clock.now();
+  const inPast = cursor?.startsWith(PAST) ? cursor.slice(PAST.length) : undefined;
+  const coming = inPast
+    ? undefined
+    : await pageOfCards(context, viewerId, and(where, gt(parties.endsAt, now)), cursor);
+  if (coming?.nextCursor) return coming;
+  const isOver = and(where, lte(parties.endsAt, now));
+  const { items, nextCursor } = await pageOfCards(context, viewerId, isOver, inPast, 'desc');
+  return {
+    items: [...(coming?.items ?? []), ...items],
+    nextCursor: nextCursor && PAST + nextCursor,
+  };
+}
+
 export async function listHostedParties(
   context: Context,
   viewer: Actor,
@@ -147,7 +170,7 @@ export async function listHostedParties(
     .where(eq(partyHosts.userId, viewer.id));
   const isInvited = new Map(hosting.map(({ partyId, acceptedAt }) => [partyId, !acceptedAt]));
   const where = inArray(parties.id, [...isInvited.keys()]);
-  const page = await pageOfCards(context, viewer.id, where, cursor, 'desc');
+  const page = await comingThenPast(context, viewer.id, where, cursor);
   const items = page.items.map((card) => ({ ...card, invited: isInvited.get(card.id) ?? false }));
   return { ...page, items };
 }
