@@ -15,7 +15,7 @@ import { createParty } from '../../services/parties/save-party';
 import { finishSession } from '../payments/stand-in-provider';
 import { drawFlyer } from '../pictures/artwork';
 import type { Night } from './night';
-import { CHATTER, HEADLINE, type Billing } from './programme';
+import { CHATTER, HEADLINE, OPENING, type Billing, type Line } from './programme';
 import { inThePast, unlessRefused, withoutAlerts } from './stagecraft';
 import type { Member, Troupe } from './troupe';
 
@@ -29,6 +29,21 @@ export interface Bill {
   host: Member;
   performer: Member;
   guests: Member[];
+}
+
+async function say(
+  context: Context,
+  { conversationId }: Party,
+  lines: Line[],
+  cast: Bill & { leo?: Member },
+): Promise<void> {
+  for (const { minutesAgo, speaker, ...message } of lines) {
+    const sender = typeof speaker === 'number' ? cast.guests[speaker] : cast[speaker];
+    if (!sender) continue;
+    await inThePast(context, minutesAgo, (past) =>
+      unlessRefused(sendMessage(past, sender, conversationId, { clientId: newId(), ...message })),
+    );
+  }
 }
 
 /** Gives nothing when that night's party is listed already. */
@@ -69,6 +84,7 @@ export async function announceParty(
     });
     await unlessRefused(acceptHosting(past, performer, party.id));
     for (const guest of guests) await unlessRefused(setRsvp(past, guest, party.id, 'going'));
+    await say(context, party, OPENING, { host, performer, guests });
     return party;
   });
 }
@@ -89,18 +105,9 @@ export async function throwHeadlineParty(
   });
   if (!party) return;
 
-  await withoutAlerts(context, [maya, leo], party.conversationId, async () => {
-    for (const { minutesAgo, speaker, ...message } of CHATTER) {
-      const sender =
-        typeof speaker === 'number' ? guests[speaker] : { host, performer, leo }[speaker];
-      if (!sender) continue;
-      await inThePast(context, minutesAgo, (past) =>
-        unlessRefused(
-          sendMessage(past, sender, party.conversationId, { clientId: newId(), ...message }),
-        ),
-      );
-    }
-  });
+  await withoutAlerts(context, [maya, leo], party.conversationId, () =>
+    say(context, party, CHATTER, { host, performer, guests, leo }),
+  );
 
   // An operator's own payment module would take real money.
   if (context.config.PAYMENT_MODULE) return;

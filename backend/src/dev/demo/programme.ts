@@ -70,16 +70,23 @@ export const REST_OF_WEEK: Billing[] = [
   },
 ];
 
-type Speaker = 'host' | 'performer' | 'leo' | number;
-
-/** Tonight's party chat. A number is that guest in the list of those going. */
-export const CHATTER: {
+export interface Line {
   minutesAgo: number;
-  speaker: Speaker;
+  /** A number is that guest in the list of those going. */
+  speaker: 'host' | 'performer' | 'leo' | number;
   body: string;
   isAnnouncement?: boolean;
-}[] = [
-  { minutesAgo: 95, speaker: 'host', body: 'Welcome, everyone! Ask me anything about tonight.' },
+}
+
+/** Every party's chat starts with this, so that none greets a newcomer with silence. */
+export const OPENING: Line[] = [
+  { minutesAgo: 150, speaker: 'host', body: 'Welcome, everyone! Ask me anything about the night.' },
+  { minutesAgo: 131, speaker: 3, body: 'Do you take cards at the bar?' },
+  { minutesAgo: 126, speaker: 'host', body: 'Cards and cash. Just bring your ID.' },
+];
+
+/** How the chat of tonight's big party goes on. */
+export const CHATTER: Line[] = [
   { minutesAgo: 81, speaker: 0, body: 'Anyone meeting for a drink first?' },
   {
     minutesAgo: 79,
