@@ -5,15 +5,20 @@ import { BERLIN } from '../support/feed';
 import { axeFaults, controlFaults, endlessAnimations, keyboardFaults } from './access-faults';
 import { layoutFaults } from './layout-faults';
 import { SCREENS, SHEETS, titleOf, VIEWS, type Place } from './places';
-import { control, expect, expectShown, goThrough, press, reloadCramped, test } from './test';
+import {
+  control,
+  expect,
+  expectNo,
+  expectShown,
+  goThrough,
+  press,
+  reloadCramped,
+  test,
+} from './test';
 
 const SOURCE = new URL('../../frontend/src/', import.meta.url);
 const read = (path: string) => readFile(new URL(path, SOURCE), 'utf8');
 const idsOf = (places: Place[]) => new Set(places.map(({ id }) => id));
-
-/** Lists draw their rows over several frames, so a check may take more than one look. */
-const expectNo = (faults: (page: Page) => Promise<string[]>, page: Page) =>
-  expect.poll(() => faults(page), faults.name).toEqual([]);
 
 async function expectAccessible(page: Page, place: Place) {
   await expectShown(page, place);

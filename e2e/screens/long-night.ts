@@ -27,6 +27,10 @@ function longest(kind: keyof typeof TEXT_LIMITS, lead: string) {
   return (lead + filler.repeat(40)).slice(0, TEXT_LIMITS[kind]).trim();
 }
 
+/** Fills in a path such as `/venues/:venue`. */
+export const fillIn = (ids: Record<string, string>) => (path: string) =>
+  path.replace(/:(\w+)/g, (_, name: string) => ids[name]!);
+
 async function castOf(server: AppServer) {
   const signUp = (name: string) =>
     server.signUp({
@@ -160,9 +164,7 @@ export async function longNight(server: AppServer) {
     order: paidOrder.id,
     unpaidOrder: unpaidOrder.id,
   };
-  /** Fills in a path such as `/venues/:venue`. */
-  const urlOf = (path: string) => path.replace(/:(\w+)/g, (_, name: keyof typeof ids) => ids[name]);
-  return { people, urlOf };
+  return { people, urlOf: fillIn(ids) };
 }
 
 export type LongNight = Awaited<ReturnType<typeof longNight>>;

@@ -20,6 +20,8 @@ export interface Place {
   refusal?: RegExp;
 }
 
+export type Way = Omit<Place, 'shows'>;
+
 export interface Screen extends Place {
   path: string;
   /** Where Back leads when a link opened it. A tab has no Back. */
@@ -86,4 +88,43 @@ export const SHEETS: Place[] = [
   { id: 'OverlayHost', variant: 'question', from: '/radar', press: [/^Remove Friendw/], shows: 'Unfriend' },
 ];
 
-export const titleOf = ({ id, variant }: Place) => (variant ? `${id}, ${variant}` : id);
+const NEED_NO_FETCH = ['Camera', 'EditProfile', 'Settings'];
+
+/** What is checked while its data is on the way, refused, or out of reach. */
+// prettier-ignore
+export const FETCHING: Way[] = [
+  ...SCREENS.filter(({ id }) => !NEED_NO_FETCH.includes(id)).map(({ id, path }) => ({ id, from: path, press: [] })),
+  { id: 'Radar', variant: 'search', from: '/radar', type: ['Add friends and venues', 'venue'], press: [] },
+  { id: 'CityPicker', from: '/', press: [/Change city/] },
+  { id: 'VenuePicker', from: '/party-editor', press: [/Choose a venue/] },
+];
+
+/** On a server with one venue and no posts, seen from far away. Left out, `as` is the moderator. */
+// prettier-ignore
+export const EMPTY: Place[] = [
+  { id: 'Feed', from: '/', press: [], shows: /posting nearby yet/ },
+  { id: 'Feed', variant: 'long city', from: '/', press: [], shows: 'Lajes das Flores' },
+  { id: 'Feed', variant: 'radar', from: '/', press: ['Global', 'My Radar'], shows: 'Quiet on your Radar' },
+  { id: 'Parties', from: '/parties', press: ['Local'], shows: 'No parties today' },
+  { id: 'Parties', variant: 'hosting', from: '/parties', press: ['Hosting'], shows: 'You are not hosting anything' },
+  { id: 'Chats', from: '/chats', press: [], shows: 'No chats yet' },
+  { id: 'Me', from: '/me', press: [], shows: 'Photos that you post appear here.' },
+  { id: 'Profile', from: '/people/:friend', press: [], shows: /^Nothing from the last/ },
+  { id: 'Venue', from: '/venues/:venue', press: [], shows: /^Nobody has posted/ },
+  { id: 'Radar', from: '/radar', press: [], shows: 'Nothing on your Radar yet' },
+  { id: 'Radar', variant: 'search', from: '/radar', type: ['Add friends and venues', 'zzz'], press: [], shows: /^No match/ },
+  { id: 'BlockedPeople', from: '/settings/blocked', press: [], shows: 'You have blocked nobody' },
+  { id: 'Checkout', from: '/parties/:party/checkout/table', press: [], shows: 'No tables for this party' },
+  { id: 'Orders', from: '/orders', press: [], shows: 'No orders yet' },
+  { id: 'Moderation', from: '/moderation', press: [], shows: 'No open reports' },
+  { id: 'Moderation', variant: 'hosts', from: '/moderation', press: ['Hosts'], shows: 'No hosts are waiting' },
+  { id: 'Moderation', variant: 'hidden', from: '/moderation', press: ['Hidden'], shows: 'Nothing is hidden' },
+  { id: 'Moderation', variant: 'bans', from: '/moderation', press: ['Bans'], shows: 'Nobody is banned' },
+  { id: 'CityPicker', from: '/', press: [/Change city/], shows: /^Type the name/ },
+  { id: 'VenuePicker', from: '/party-editor', press: [/Choose a venue/], shows: /^No venues here yet/ },
+  { id: 'Chat', as: 'host', from: '/chats/:chat', press: [], shows: 'Nobody has said anything yet' },
+  { id: 'Reservations', as: 'host', from: '/parties/:party/reservations', press: [], shows: 'No reservations yet' },
+  { id: 'Door', as: 'host', from: '/parties/:party/door', press: ['Guest list'], shows: 'No reservations yet' },
+];
+
+export const titleOf = ({ id, variant }: Way) => (variant ? `${id}, ${variant}` : id);

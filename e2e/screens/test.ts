@@ -4,7 +4,7 @@ import type { DeviceOptions } from '../support/device';
 import { BERLIN } from '../support/feed';
 import { test as base, expect } from '../support/test';
 import { longNight, NOW, type LongNight } from './long-night';
-import type { Name, Place } from './places';
+import type { Name, Place, Way } from './places';
 
 interface Fixtures {
   open: (place: Pick<Place, 'as' | 'from' | 'refusal'>, options?: DeviceOptions) => Promise<Page>;
@@ -42,7 +42,7 @@ export const test = base.extend<Fixtures, { night: LongNight & { server: AppServ
 });
 
 export function control(page: Page, name: Name) {
-  const [first, ...others] = (['button', 'link', 'tab', 'radio'] as const).map((role) =>
+  const [first, ...others] = (['button', 'link', 'tab', 'radio', 'checkbox'] as const).map((role) =>
     page.getByRole(role, { name, exact: true }),
   );
   return others.reduce((any, other) => any.or(other), first!).first();
@@ -56,7 +56,7 @@ export async function press(page: Page, names: Name[]) {
   }
 }
 
-export async function goThrough(page: Page, { type, press: names }: Place) {
+export async function goThrough(page: Page, { type, press: names }: Way) {
   if (type) await page.getByRole('textbox', { name: type[0], exact: true }).fill(type[1]);
   await press(page, names);
 }
@@ -66,6 +66,10 @@ export async function expectShown(page: Page, { shows }: Pick<Place, 'shows'>) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await page.evaluate(() => document.fonts.ready);
 }
+
+/** Lists draw their rows over several frames, so a check may take more than one look. */
+export const expectNo = (faults: (page: Page) => Promise<string[]>, page: Page) =>
+  expect.poll(() => faults(page), faults.name).toEqual([]);
 
 /** The narrowest phone, with the browser's text size at 200%. */
 export async function reloadCramped(page: Page) {

@@ -79,7 +79,7 @@ export function FeedHeader({ isRefreshing, onRefresh }: FeedHeaderProps): ReactE
           >
             <Text
               variant="title"
-              numberOfLines={1}
+              center
               maxFontSizeMultiplier={1.15}
               style={[styles.name, place.length > LONG_NAME && styles.longName]}
             >
@@ -119,5 +119,5 @@ const styles = StyleSheet.create({
   title: { maxWidth: '100%', marginTop: -space.xs },
   place: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.md },
   name: { flexShrink: 1, fontWeight: '900', letterSpacing: 1 },
-  longName: { fontSize: 21, letterSpacing: 0 },
+  longName: { fontSize: 21, lineHeight: 24, letterSpacing: 0 },
 });

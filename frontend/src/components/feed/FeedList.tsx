@@ -173,6 +173,8 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
       <FlashList
         ref={list}
         testID="feed"
+        // The skeleton has no control by which a keyboard could scroll it.
+        tabIndex={feed.isLoading ? 0 : undefined}
         data={rows}
         keyExtractor={keyOf}
         getItemType={typeOf}
