@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../theme/colors';
 import { Chip, ChipRow } from '../ui/Chip';
+import { Icon } from '../ui/Icon';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -45,7 +46,13 @@ export function OfferOption({ offer, selected, onSelect }: OfferOptionProps): Re
         role="radio"
         aria-checked={selected}
         title={offer.name}
-        icon={selected ? 'radio-button-on' : 'radio-button-off'}
+        leading={
+          <Icon
+            name={selected ? 'radio-button-on' : 'radio-button-off'}
+            size={20}
+            color={selected ? colors.pink : colors.textSoft}
+          />
+        }
         trailing={null}
         disabled={!offer.canBuy}
         onPress={onSelect}

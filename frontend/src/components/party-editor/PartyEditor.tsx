@@ -58,7 +58,8 @@ export function PartyEditor({ party, venue }: PartyEditorProps): ReactElement {
     async onSubmit(values) {
       const saved = await save(values, status);
       markSaved();
-      showToast({ message: t(`partyEditor.saved.${status}`), tone: 'success' });
+      const outcome = party?.status === 'published' ? 'changed' : status;
+      showToast({ message: t(`partyEditor.saved.${outcome}`), tone: 'success' });
       if (party) navigation.goBack();
       else navigation.replace('Party', { partyId: saved.id });
     },

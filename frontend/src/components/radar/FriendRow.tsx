@@ -67,11 +67,7 @@ export function FriendRow({ friend, now }: { friend: RadarFriend; now: number })
             </Text>
           )}
           {goingTo && (
-            <Text
-              variant="meta"
-              color={outAt ? colors.textMuted : colors.purple}
-              numberOfLines={outAt ? 1 : 2}
-            >
+            <Text variant="meta" color={outAt ? colors.textMuted : colors.purple} numberOfLines={2}>
               {t('radar.goingTo', { title: goingTo.title, venue: goingTo.venueName })}
             </Text>
           )}

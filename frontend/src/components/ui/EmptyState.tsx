@@ -43,7 +43,7 @@ export function EmptyState({
           <Icon name={icon} size={48} color={accent} />
         </View>
       )}
-      <Text role="heading" aria-level={headingLevel} variant="heading" center style={styles.text}>
+      <Text role="heading" aria-level={headingLevel} variant="heading" center style={styles.title}>
         {title}
       </Text>
       {message ? (
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.panel,
   },
+  title: { width: '100%', maxWidth: 280 },
   text: { width: '100%', maxWidth: 320 },
   action: { marginTop: space.lg, paddingHorizontal: space.xxl, maxWidth: '100%' },
 });

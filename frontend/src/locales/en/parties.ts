@@ -29,7 +29,7 @@ export const parties = {
   localTime: '{{city}} time',
   rsvp: {
     ask: 'Are you going?',
-    askHint: 'Going puts you in the chat with the hosts and everyone else who is.',
+    askHint: 'Say so, and you join the chat with the hosts and everyone going.',
     joined: 'You are going',
     joinedHint: 'Say hello to the hosts and everyone going.',
     hosting: 'You are hosting',

@@ -34,5 +34,5 @@ export const partyEditor = {
   publish: 'Publish',
   saveDraft: 'Save draft',
   saveChanges: 'Save changes',
-  saved: { draft: 'Draft saved', published: 'Party saved' },
+  saved: { draft: 'Draft saved', published: 'Party published', changed: 'Changes saved' },
 } as const;
