@@ -41,6 +41,7 @@ export function RsvpPanel({ party: saved }: { party: Party }): ReactElement {
   const isWaiting = useIsOffline() && party.isRsvpUnsent;
   const state = standing(party, useNow());
   const isMember = canOpenChat(party) && canOpenChat(saved);
+  const isOn = state === 'ask' || state === 'joined' || state === 'hosting';
 
   const answer = (status: RsvpStatus): void => {
     haptic('success');
@@ -57,7 +58,7 @@ export function RsvpPanel({ party: saved }: { party: Party }): ReactElement {
           {t(isWaiting ? 'parties.rsvp.waiting' : `parties.rsvp.${state}Hint`)}
         </Text>
       </View>
-      {state !== 'draft' && <Attendees party={party} />}
+      {(isOn || party.goingCount > 0) && <Attendees party={party} />}
       <View style={styles.buttons}>
         {state === 'ask' && (
           <Button

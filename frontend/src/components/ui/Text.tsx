@@ -29,6 +29,8 @@ export function Text({
   const styles = [
     typography[variant],
     { color },
+    // A right-to-left name stays beside its picture. Running text follows its own direction.
+    variant !== 'body' && { textAlign: 'left' as const },
     center && { textAlign: 'center' as const },
     style,
   ];

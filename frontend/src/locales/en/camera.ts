@@ -59,7 +59,7 @@ export const camera = {
     change: 'Venue: {{name}}. Change',
 
     finding: 'Finding where you are…',
-    noneNear: 'None is close by. Search, or add this one.',
+    noneNear: 'No venue is close by. Tap above to find or add yours.',
     noPosition: 'Your location is not known, so pick it from the list.',
     unverified: 'Will post as “location unverified”',
   },
