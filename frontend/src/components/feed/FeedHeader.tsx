@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLocalCityName } from '../../queries/cities';
 import { useRequestCount } from '../../queries/radar-edits';
 import { useConnection } from '../../store/slices/connection';
 import { useDeviceLocation } from '../../store/slices/location';
 import { useView } from '../../store/slices/view';
 import { colors } from '../../theme/colors';
-import { GUTTER, space } from '../../theme/layout';
+import { GUTTER, isTextLarge, space } from '../../theme/layout';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -16,7 +16,9 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { CityPicker } from './CityPicker';
 
-const LONG_NAME = 10;
+/** How many letters fit between the two buttons in the title's full size. */
+const LETTERS = { roomy: 10, cramped: 7 };
+const NARROW_WINDOW = 360;
 
 function usePlaceName(): string {
   const { t } = useTranslation();
@@ -53,6 +55,8 @@ export function FeedHeader({ isRefreshing, onRefresh }: FeedHeaderProps): ReactE
   const place = usePlaceName();
   const requests = useRequestCount();
   const [isPicking, setPicking] = useState(false);
+  const isCramped = useWindowDimensions().width < NARROW_WINDOW || isTextLarge;
+  const isLong = place.length > (isCramped ? LETTERS.cramped : LETTERS.roomy);
 
   return (
     <View style={styles.header}>
@@ -81,7 +85,7 @@ export function FeedHeader({ isRefreshing, onRefresh }: FeedHeaderProps): ReactE
               variant="title"
               center
               maxFontSizeMultiplier={1.15}
-              style={[styles.name, place.length > LONG_NAME && styles.longName]}
+              style={[styles.name, isLong && styles.longName]}
             >
               {place}
             </Text>
