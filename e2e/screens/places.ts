@@ -106,7 +106,7 @@ export const EMPTY: Place[] = [
   { id: 'Feed', variant: 'long city', from: '/', press: [], shows: 'Lajes das Flores' },
   { id: 'Feed', variant: 'radar', from: '/', press: ['Global', 'My Radar'], shows: 'Quiet on your Radar' },
   { id: 'Parties', from: '/parties', press: ['Local'], shows: 'No parties today' },
-  { id: 'Parties', variant: 'hosting', from: '/parties', press: ['Hosting'], shows: 'You are not hosting anything' },
+  { id: 'Parties', variant: 'week', from: '/parties', press: ['Local', 'This Week'], shows: 'No parties this week' },
   { id: 'Chats', from: '/chats', press: [], shows: 'No chats yet' },
   { id: 'Me', from: '/me', press: [], shows: 'Photos that you post appear here.' },
   { id: 'Profile', from: '/people/:friend', press: [], shows: /^Nothing from the last/ },

@@ -162,7 +162,12 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
   // A list that starts with its rows draws those in view. Given them later, it guesses five.
   if (!feed.data && queued.length === 0) {
     return (
-      <ScrollView contentContainerStyle={{ paddingBottom }} refreshControl={refreshControl}>
+      <ScrollView
+        // The skeleton has no control by which a keyboard could scroll it.
+        tabIndex={feed.isLoading ? 0 : undefined}
+        contentContainerStyle={{ paddingBottom }}
+        refreshControl={refreshControl}
+      >
         <View style={styles.lead}>{!needsCity && <HotStripPlace />}</View>
         {renderEnd()}
       </ScrollView>
@@ -173,8 +178,6 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
       <FlashList
         ref={list}
         testID="feed"
-        // The skeleton has no control by which a keyboard could scroll it.
-        tabIndex={feed.isLoading ? 0 : undefined}
         data={rows}
         keyExtractor={keyOf}
         getItemType={typeOf}
