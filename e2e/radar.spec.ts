@@ -65,7 +65,7 @@ test('a request arrives live with a badge, and the new friend shows where they a
   await expect(bens.getByText('Live', { exact: true })).toBeVisible();
 
   await adas.getByLabel('Add friends and venues').fill('ben');
-  await button(adas, 'Add Ben as a friend').click();
+  await button(adas, 'Add friend: Ben').click();
   await expect(button(adas, /^Pending/)).toBeVisible();
   await button(adas, 'Clear search').click();
   await expect(adas.getByRole('heading', { name: 'Requests sent' })).toBeVisible();

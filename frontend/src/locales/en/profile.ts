@@ -18,7 +18,7 @@ export const profile = {
   },
   friendship: {
     add: 'Add friend',
-    addNamed: 'Add {{name}} as a friend',
+    addNamed: 'Add friend: {{name}}',
     accept: 'Accept',
     acceptNamed: 'Accept {{name}}',
     declineNamed: 'Decline {{name}}',
