@@ -113,7 +113,7 @@ test('a venue shows its live reading, and comes back with its alert after a swip
 
   await button(page, 'Remove Dock 9 from My Radar').click();
   await expect(row).toBeHidden();
-  expect((await me.call('GET /radar')).venues).toEqual([]);
+  await expect.poll(async () => (await me.call('GET /radar')).venues).toEqual([]);
 });
 
 test('blocking from a profile hides that person until they are unblocked in Settings', async ({

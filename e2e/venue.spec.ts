@@ -23,6 +23,11 @@ test("a venue's summary follows its posts live, and it can join My Radar", async
   });
   await expect(summary).toContainText(/Packed.*Wild.*40%.*From 3 posts/);
   await expect(page.getByRole('button', { name: /^Packed .*, Wild, by/ })).toBeVisible();
+  // Deleted any sooner, its photo would be refused on the way.
+  await expect(page.locator(`img[src*="${latest.photoKey}"]`).first()).toHaveJSProperty(
+    'complete',
+    true,
+  );
 
   await poster.call('DELETE /posts/:id', { params: { id: latest.id } });
   await expect(summary).toContainText(/Busy.*From 2 posts/);
