@@ -2,42 +2,43 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { device, location, storedText } from '../../test/fake-device';
 import { server } from '../../test/fake-server';
 import { ada, aPost, aVenueRef, deferred, listOf } from '../../test/fixtures';
-import { killApp, launch } from '../../test/render';
+import { killApp, launch, settle } from '../../test/render';
 import { App } from '../App';
 import { useDeviceLocation } from '../store/slices/location';
+import { DataProvider } from './DataProvider';
 
 const postAt = (name: string) => aPost({ venue: aVenueRef({ name }) });
 
-/** Keeps the app from its first screen until the returned function is called. */
-function holdBackMe() {
+/** Leaves the account unanswered until the returned function is called. */
+function holdBackMe({ afterCalls = 0 } = {}) {
   const me = deferred<typeof ada>();
-  server.on('GET /me', () => me.promise);
+  server.on('GET /me', () => (server.calls('GET /me').length > afterCalls ? me.promise : ada));
   return () => me.resolve(ada);
 }
 
-it('asks for the feed and the Hot strip beside the account, and not again for the screen', async () => {
+it('finds the position beside the account, and asks for the feed without a screen', async () => {
   const answerMe = holdBackMe();
-  server.on('GET /feed', listOf([postAt('Back Room')]));
-  server.acceptsSockets = false;
-  await launch(<App />);
-  expect(server.calls('GET /feed').map(({ query }) => query.lat)).toEqual([52.52]);
-  expect(server.calls('GET /feed/hot')).toHaveLength(1);
+  await launch(<DataProvider>{null}</DataProvider>);
+  expect(useDeviceLocation.getState().status).toBe('found');
 
-  // A refused socket is explained by another request, which this leaves unanswered.
-  holdBackMe();
   answerMe();
-  await screen.findByText('Back Room');
-  expect(server.calls('GET /feed')).toHaveLength(1);
+  await settle();
+  expect(server.calls('GET /feed').map(({ query }) => query.lat)).toEqual([52.52]);
   expect(server.calls('GET /feed/hot')).toHaveLength(1);
 });
 
-it('catches up with what happened between that reply and the subscription', async () => {
-  const answerMe = holdBackMe();
+it('asks again only once the socket has subscribed, and so misses nothing', async () => {
   server.on('GET /feed', listOf([postAt('Deleted')]));
+  server.acceptsSockets = false;
+  // A refused socket is explained by another request, and a catch-up would follow its answer.
+  const answerMe = holdBackMe({ afterCalls: 1 });
   await launch(<App />);
+  await screen.findByText('Deleted');
   expect(server.calls('GET /feed')).toHaveLength(1);
+  expect(server.calls('GET /feed/hot')).toHaveLength(1);
 
   server.on('GET /feed', listOf([postAt('Meanwhile')]));
+  server.acceptsSockets = true;
   answerMe();
   await screen.findByText('Meanwhile');
   expect(screen.queryByText('Deleted')).toBeNull();
@@ -73,15 +74,14 @@ it('keeps the venues around a position that came before the first screen', async
   await waitFor(() => expect(server.calls('GET /venues')[0]?.query.lat).toBe(52.52));
 });
 
-it('asks nothing ahead for a profile that is known to be unfinished', async () => {
+it('asks for no feed while the profile is unfinished, and no position once that is known', async () => {
   const unfinished = { ...ada, profileComplete: false };
   await launch(<App />, unfinished);
   await waitFor(async () => expect(await storedText()).toContain('profileComplete'));
   await killApp();
-  const before = server.calls('GET /feed').length;
   location.getCurrentPositionAsync.mockClear();
 
   await launch(<App />, unfinished);
-  expect(server.calls('GET /feed')).toHaveLength(before);
+  expect(server.calls('GET /feed')).toHaveLength(0);
   expect(location.getCurrentPositionAsync).not.toHaveBeenCalled();
 });

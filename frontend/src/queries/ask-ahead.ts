@@ -1,3 +1,4 @@
+import type { Me } from '@nightlife/contract/schemas/account';
 import { locateDevice } from '../services/location/location';
 import type { Account } from '../services/session/account';
 import { useDeviceLocation } from '../store/slices/location';
@@ -25,20 +26,27 @@ function locateBriefly(): Promise<void> {
   });
 }
 
+function askForFeed(): void {
+  const area = currentArea();
+  if (!area.query) return;
+  const { radar } = useView.getState();
+  void queryClient.prefetchInfiniteQuery(feedQuery(area, radar, false));
+  void queryClient.prefetchQuery(hotVenuesQuery(area, radar));
+}
+
+function cachedMe(): Me | undefined {
+  return queryClient.getQueryData(meQuery.queryKey);
+}
+
 /** Asks for what a launch shows first, so that the replies travel while the screen is drawn. */
 export async function askAhead({ closed }: Account): Promise<void> {
-  // Until the profile is complete, the server would refuse the feed.
-  if (queryClient.getQueryData(meQuery.queryKey)?.profileComplete === false) return;
-
-  void queryClient.prefetchQuery(meQuery);
+  if (cachedMe()?.profileComplete === false) return;
+  const fetched = queryClient.prefetchQuery(meQuery);
+  const known = cachedMe() ? Promise.resolve() : fetched;
   if (!currentArea().query) await locateBriefly();
 
-  const area = currentArea();
-  if (area.query && !closed.aborted) {
-    const { radar } = useView.getState();
-    void queryClient.prefetchInfiniteQuery(feedQuery(area, radar, false));
-    void queryClient.prefetchQuery(hotVenuesQuery(area, radar));
-  }
+  // Until the profile is complete, the server would refuse the feed.
+  void known.then(() => cachedMe()?.profileComplete && !closed.aborted && askForFeed());
   // A request leaves a few promises later, and drawing would otherwise get in before it.
   await new Promise((resolve) => setTimeout(resolve));
 }
