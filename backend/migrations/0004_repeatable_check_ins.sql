@@ -1,1 +1,1 @@
-ALTER TABLE "orders" ADD COLUMN "last_check_in_id" uuid;
+ALTER TABLE "orders" ADD COLUMN "check_in_ids" uuid[] DEFAULT '{}' NOT NULL;
