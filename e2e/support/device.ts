@@ -21,6 +21,17 @@ export interface DeviceOptions extends BrowserContextOptions {
   path?: string;
 }
 
+/**
+ * A frame that the app sent in time can come back from the relay after the server has hung up, and
+ * Chromium would log that as an error. The app's own socket is Playwright's, which this leaves alone.
+ */
+function dropLateFrames() {
+  const { send } = WebSocket.prototype;
+  WebSocket.prototype.send = function (frame) {
+    if (this.readyState < this.CLOSING) send.call(this, frame);
+  };
+}
+
 /** One phone: a browser context with its own storage, position and network. */
 export class Device {
   page!: Page;
@@ -51,6 +62,7 @@ export class Device {
     });
     watchdog.watch(context);
     const device = new Device(context, watchdog);
+    await context.addInitScript(dropLateFrames);
     await context.routeWebSocket(/./, (socket) => device.relay(socket));
     await device.relaunch(path);
     return device;
