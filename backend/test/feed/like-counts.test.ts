@@ -133,6 +133,8 @@ test.each(Object.entries(VANISHINGS))('naming a post tells nothing once %s', asy
   const { reader, fan, postId, like, heardBy } = scene;
   const before = await reader.connect();
   await name(before, [postId]);
+  // Naming has a batch of its own, which would repeat the count if the like got ahead of it.
+  expect(await heardBy(before)).toEqual([]);
   await like();
   expect(await heardBy(before)).toEqual([1]);
 
