@@ -19,7 +19,7 @@ type Tags = Omit<PostInput, 'clientId' | 'venueId' | 'photoKey' | 'taggedAt'>;
 
 export interface PostDraft extends Tags {
   venue: Pick<VenueRef, 'id' | 'name'>;
-  /** A JPEG that is already resized. */
+  /** Already resized. */
   photoUri: string;
 }
 

@@ -14,7 +14,7 @@ export function photoUrl(key: string, size: PhotoSize = 'full'): string {
   return apiUrl(`/media/${key}?size=${size}`);
 }
 
-/** Uploads a JPEG that is already resized, and gives its key. */
+/** Uploads a photo that is already resized, and gives its key. */
 export async function uploadPhoto(uri: string, account = currentAccount()): Promise<string> {
   const { key } = await sendAs<Reply<'POST /media'>>(account, {
     method: 'POST',

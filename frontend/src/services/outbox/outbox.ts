@@ -14,7 +14,7 @@ interface NewItem<Payload> {
   id?: string;
   lane: string;
   payload: Payload;
-  /** A JPEG that is already resized. It is copied to durable storage, and uploaded first. */
+  /** Already resized. It is copied to durable storage, and uploaded first. */
   photoUri?: string;
 }
 

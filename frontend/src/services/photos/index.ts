@@ -10,21 +10,21 @@ export type { Photo };
 const LIGHT_BYTES = 150_000;
 
 /** Grain and detail weigh the most and hide compression best. Pure noise fits by the last step. */
-const JPEG_STEPS = [
+const QUALITY_STEPS = [
   { quality: 0.82, maxBytes: LIGHT_BYTES },
   { quality: 0.6, maxBytes: PHOTO_MAX_BYTES },
   { quality: 0.45, maxBytes: PHOTO_MAX_BYTES },
   { quality: 0.25, maxBytes: PHOTO_MAX_BYTES },
 ];
 
-/** Turns any image that the device can read, HEIC included, into an upright JPEG fit to upload. */
+/** Turns any image that the device can read, HEIC included, into an upright one fit to upload. */
 export async function preparePhoto(uri: string): Promise<Photo> {
   const image = await openImage(uri).catch((cause: unknown) => {
     throw new Error(t('camera.photo.unreadable'), { cause });
   });
   try {
-    for (const { quality, maxBytes } of JPEG_STEPS) {
-      const { photo, bytes } = await image.saveJpeg(quality);
+    for (const { quality, maxBytes } of QUALITY_STEPS) {
+      const { photo, bytes } = await image.save(quality);
       if (bytes <= maxBytes) return photo;
     }
     throw new Error(t('camera.photo.tooLarge'));

@@ -18,7 +18,7 @@ export async function openImage(uri: string): Promise<OpenImage> {
   drawing.drawImage(source, 0, 0, size.width, size.height);
 
   return {
-    async saveJpeg(quality) {
+    async save(quality) {
       const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
       return { photo: { uri: URL.createObjectURL(blob), ...size }, bytes: blob.size };
     },

@@ -5,14 +5,14 @@ interface Size {
   height: number;
 }
 
-/** A JPEG within the upload limits. The URI is a cache file on a phone and a blob on the web. */
+/** A photo within the upload limits. The URI is a cache file on a phone and a blob on the web. */
 export interface Photo extends Size {
   uri: string;
 }
 
 /** A decoded image, already upright and within the size limit. */
 export interface OpenImage {
-  saveJpeg(quality: number): Promise<{ photo: Photo; bytes: number }>;
+  save(quality: number): Promise<{ photo: Photo; bytes: number }>;
   release(): void;
 }
 
