@@ -8,6 +8,7 @@ import { colors, glow } from '../../theme/colors';
 import { GUTTER, space } from '../../theme/layout';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { ListCell } from '../ui/ListCell';
 import { Text } from '../ui/Text';
 import { SentMessage, type MessageHandlers } from './SentMessage';
 import { DayDivider, Notice, UnreadMarker } from './TimelineMarks';
@@ -88,6 +89,7 @@ export function Timeline({
         data={rows}
         renderItem={renderItem}
         keyExtractor={(row) => row.key}
+        CellRendererComponent={ListCell}
         getItemType={(row) => row.kind}
         maintainVisibleContentPosition={KEEP_PLACE}
         onStartReached={() => hasOlder && !older.isPending && older.mutate()}

@@ -11,6 +11,7 @@ import { useView } from '../../store/slices/view';
 import { colors } from '../../theme/colors';
 import { GUTTER, space } from '../../theme/layout';
 import { useReducedMotion } from '../../theme/motion';
+import { ListCell } from '../ui/ListCell';
 import { QueryState } from '../ui/QueryState';
 import { useBottomClearance } from '../ui/Screen';
 import { useNow } from '../ui/use-now';
@@ -180,6 +181,7 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
         testID="feed"
         data={rows}
         keyExtractor={keyOf}
+        CellRendererComponent={ListCell}
         getItemType={typeOf}
         renderItem={renderRow}
         ListFooterComponent={renderEnd()}

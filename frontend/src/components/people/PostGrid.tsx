@@ -8,6 +8,7 @@ import { useUserPosts } from '../../queries/posts';
 import type { StackNavigation } from '../../routes';
 import { heat } from '../../theme/colors';
 import { CARD_GAP, GUTTER, radius, space } from '../../theme/layout';
+import { ListCell } from '../ui/ListCell';
 import { Photo } from '../ui/Photo';
 import { QueryState } from '../ui/QueryState';
 import { useBottomClearance } from '../ui/Screen';
@@ -55,6 +56,7 @@ export function PostGrid({ userId, empty, children }: PostGridProps): ReactEleme
       data={posts.data}
       numColumns={3}
       keyExtractor={(post) => post.id}
+      CellRendererComponent={ListCell}
       renderItem={({ item }) => <Tile post={item} />}
       onEndReached={() => posts.hasNextPage && void posts.fetchNextPage({ cancelRefetch: false })}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme/colors';
 import { CARD_GAP, GUTTER } from '../../theme/layout';
 import { RelatedPersonRow } from '../people/RelatedPersonRow';
+import { ListCell } from '../ui/ListCell';
 import { useBottomClearance } from '../ui/Screen';
 import { SectionBreak } from '../ui/SectionBreak';
 import { FriendRow } from './FriendRow';
@@ -47,6 +48,7 @@ export function RadarList({ rows, now, empty, footer }: RadarListProps): ReactEl
     <FlashList
       data={rows}
       keyExtractor={(row) => row.key}
+      CellRendererComponent={ListCell}
       getItemType={(row) => row.type}
       // The key stops a recycled row from showing up half swiped.
       renderItem={({ item }) => (

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { colors } from '../../theme/colors';
 import { CARD_GAP, GUTTER } from '../../theme/layout';
+import { ListCell } from './ListCell';
 import { QueryState } from './QueryState';
 import { useBottomClearance } from './Screen';
 
@@ -36,6 +37,7 @@ export function PagedList<Item>({
         <FlashList
           data={items}
           keyExtractor={keyOf}
+          CellRendererComponent={ListCell}
           // The key stops a recycled row from carrying one item's pending action over to another.
           renderItem={({ item }) => (
             <View key={keyOf(item)} style={styles.item}>
