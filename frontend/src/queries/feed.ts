@@ -104,20 +104,18 @@ export function isInCurrentArea({ venue }: Post): boolean {
 }
 
 /** Puts a new post in the feed on screen if it belongs there. Other views fetch when opened. */
-export function addToFeed(post: Post): void {
+export function addToFeed(post: Post, seemsOnRadar: boolean): void {
   if (!isInCurrentArea(post)) return;
 
   // Only the server knows what is on the Radar. That it sent the post says so, unless it had
-  // another reason to send it.
+  // another reason to send it. Then the device's guess stands until the feed is fetched.
   const mayBeOffRadar =
     post.author.id === useSession.getState().userId ||
     isVenueWatched(post.venue.id) ||
     feedWatchInFlight() !== null;
-  if (useView.getState().radar && mayBeOffRadar) {
-    void refreshQueries({ queryKey: currentFeedKey() });
-  } else {
-    insertPost(currentFeedKey(), post);
-  }
+  const isInDoubt = useView.getState().radar && mayBeOffRadar;
+  if (!isInDoubt || seemsOnRadar) insertPost(currentFeedKey(), post);
+  if (isInDoubt) void refreshQueries({ queryKey: currentFeedKey() });
 }
 
 export function refreshRadarFeeds(): Promise<void> {

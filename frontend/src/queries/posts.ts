@@ -14,6 +14,7 @@ import { refreshHotVenues } from './hot-venues';
 import { itemsOf, useList, type Pages } from './paging';
 import { insertPost, postKeys, removePost } from './post-cache';
 import { queryClient, refreshQueries } from './query-client';
+import { seemsOnRadar } from './radar';
 import { useWatched } from './watched';
 
 function nullIfGone(error: unknown): null {
@@ -67,7 +68,7 @@ export function useDeletePost(): UseMutationResult<unknown, Error, Post> {
 }
 
 export function addPost(post: Post): void {
-  addToFeed(post);
+  addToFeed(post, seemsOnRadar(post));
   insertPost(postKeys.ofVenue(post.venue.id), post);
   insertPost(postKeys.ofUser(post.author.id), post);
 }

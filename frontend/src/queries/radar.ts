@@ -18,12 +18,17 @@ const radarQuery = {
   meta: { persist: 'always' },
 } as const;
 
-function refreshIfOnRadar({ venue, author }: Post): void {
-  const radar = queryClient.getQueryData<Radar>(RADAR_KEY);
-  const isOnRadar =
-    radar?.venues.some((entry) => entry.venue.id === venue.id) ||
-    radar?.friends.some((entry) => entry.person.id === author.id);
-  if (isOnRadar) void refreshRadar();
+/** By the copy on the device, which may be missing or behind. */
+export function seemsOnRadar({ venue, author }: Post): boolean {
+  const { venues = [], friends = [] } = queryClient.getQueryData<Radar>(RADAR_KEY) ?? {};
+  return (
+    venues.some((entry) => entry.venue.id === venue.id) ||
+    friends.some((entry) => entry.person.id === author.id)
+  );
+}
+
+function refreshIfOnRadar(post: Post): void {
+  if (seemsOnRadar(post)) void refreshRadar();
 }
 
 /** The Radar, with its readings kept current while it is on screen. */
