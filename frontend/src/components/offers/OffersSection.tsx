@@ -1,6 +1,6 @@
 import { MAX_OFFERS_PER_KIND } from '@nightlife/contract/limits';
 import { FieldArray, useFormikContext } from 'formik';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServerInfo } from '../../queries/server-info';
@@ -18,12 +18,22 @@ export function OffersSection(): ReactElement {
   const { t } = useTranslation();
   const { values, setFieldValue } = useFormikContext<{ offers: OffersValues }>();
   const { offers } = values;
-  const defaultCurrency = useServerInfo()?.defaultCurrency ?? '';
+  const defaultCurrency = useServerInfo()?.defaultCurrency;
+  const isSelling = hasOffers(offers);
   const hasOrders = [...offers.ticketTypes, ...offers.tablePackages].some(({ taken }) => taken > 0);
+
+  // The server's default can come after the first offer was added.
+  const suggestCurrency = useEffectEvent((currency: string) => {
+    if (!offers.currency) void setFieldValue('offers.currency', currency, false);
+  });
+  useEffect(() => {
+    if (isSelling && defaultCurrency) suggestCurrency(defaultCurrency);
+  }, [isSelling, defaultCurrency]);
+
   return (
     <View style={styles.section}>
       <SectionBreak label={t('orders.editor.title')} accent={colors.gold} />
-      {hasOffers(offers) && (
+      {isSelling && (
         <OffersField
           path="currency"
           label={t('orders.editor.currency')}
@@ -54,11 +64,7 @@ export function OffersSection(): ReactElement {
                 accent={colors.gold}
                 compact
                 disabled={offers[list].length >= MAX_OFFERS_PER_KIND}
-                onPress={() => {
-                  if (!offers.currency)
-                    void setFieldValue('offers.currency', defaultCurrency, false);
-                  push(emptyOffer());
-                }}
+                onPress={() => push(emptyOffer())}
               />
             </>
           )}

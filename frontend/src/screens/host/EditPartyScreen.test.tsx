@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { aParty, PARTY_ID } from '../../../test/chat-fixtures';
 import { lostReply, refusal, server } from '../../../test/fake-server';
-import { ada } from '../../../test/fixtures';
+import { ada, deferred } from '../../../test/fixtures';
 import { currentRoute, renderScreen, settle } from '../../../test/render';
+import { request } from '../../services/api/request';
 import { EditPartyScreen } from './EditPartyScreen';
 
 const own = aParty({ createdBy: ada.id, myRole: 'promoter', hosts: [] });
@@ -79,6 +80,23 @@ it('makes one party, with the later edits, when the first reply is lost', async 
   const [first, second] = server.calls('POST /parties');
   expect(second?.body.clientId).toBe(first?.body.clientId);
   expect(server.calls('PUT /parties/:id')[0]?.body.title).toBe('Better title');
+});
+
+it.each([
+  ['', 'EUR'],
+  ['JPY', 'JPY'],
+])("has '%s' become %s when the server's currency comes late", async (typed, shown) => {
+  const config = await request('GET /config');
+  const answered = deferred();
+  server.on('GET /config', () => answered.promise.then(() => config));
+  await startAtVenue();
+  await press('Add a ticket type');
+  fireEvent.changeText(screen.getByLabelText('Currency'), typed);
+
+  answered.resolve();
+  await settle();
+
+  expect(screen.getByLabelText('Currency')).toHaveDisplayValue(shown);
 });
 
 it('asks before typed text is lost', async () => {
