@@ -1,7 +1,10 @@
 import type { Route } from '@playwright/test';
 import { addVenue, post } from '../backend/test/support/posting';
 import { BERLIN, cardOf, expectLive } from './support/feed';
+import { button } from './support/night-out';
 import { expect, test } from './support/test';
+
+const ICON = '[style*="font-family: ionicons"]';
 
 test('a photo that leaves the screen stops downloading', async ({ server, openDevice }) => {
   const [author, person] = [await server.signUp(), await server.signUp()];
@@ -73,11 +76,30 @@ test('the first script asks to be compiled while it downloads', async ({ server,
   expect(source.split('\n', 1)).toEqual(['//# allFunctionsCalledOnLoad']);
 });
 
+test('an icon font that takes a minute still draws the first icons', async ({
+  server,
+  openDevice,
+}) => {
+  const { page } = await openDevice({ person: await server.signUp(), path: '/api/health' });
+  await page.clock.install();
+  const asked: Route[] = [];
+  await page.route(/ionicons.*\.ttf/i, (route) => void asked.push(route));
+  await page.goto('/', { waitUntil: 'commit' });
+  await expectLive(page);
+  await expect.poll(() => asked.length).toBe(1);
+
+  await page.clock.fastForward('01:00');
+  await asked[0]!.continue();
+
+  await expect(button(page, 'Refresh').locator(ICON)).toBeVisible();
+  await expect.poll(() => page.evaluate(() => document.fonts.check('1px ionicons'))).toBe(true);
+});
+
 test('the small icon font draws every icon on the tabs', async ({ server, openDevice }) => {
   const { page } = await openDevice({ person: await server.signUp(), at: BERLIN });
   // An icon of the font is as wide as it is tall, and the box for a missing one is not.
   const widths = () =>
-    page.locator('[style*="font-family: ionicons"]').evaluateAll((icons) => {
+    page.locator(ICON).evaluateAll((icons) => {
       const canvas = document.createElement('canvas').getContext('2d')!;
       canvas.font = '100px ionicons';
       return [...new Set(icons.map((icon) => canvas.measureText(icon.textContent!).width))];
