@@ -5,6 +5,9 @@ import { server, SIGN_IN_CODE } from '../test/fake-server';
 import { ada, listOf } from '../test/fixtures';
 import { launch, settle } from '../test/render';
 import { App } from './App';
+// A first compile of the lazy screens can outlast a test's time limit, which imports do not have.
+import './navigation/later-screens';
+import './screens/partygoer/SignInScreen';
 import { usePendingLink } from './store/slices/links';
 
 beforeEach(() => server.on('GET /blocks', listOf([])));

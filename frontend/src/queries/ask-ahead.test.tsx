@@ -4,6 +4,8 @@ import { server } from '../../test/fake-server';
 import { ada, aPost, aVenueRef, deferred, listOf } from '../../test/fixtures';
 import { killApp, launch, settle } from '../../test/render';
 import { App } from '../App';
+// A first compile of the lazy screens can outlast a test's time limit, which imports do not have.
+import '../navigation/later-screens';
 import { useDeviceLocation } from '../store/slices/location';
 import { DataProvider } from './DataProvider';
 
