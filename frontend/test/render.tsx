@@ -3,7 +3,7 @@ import type { Me } from '@nightlife/contract/schemas/account';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { notifyManager } from '@tanstack/react-query';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, cleanup, render, waitFor } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 import { OverlayHost } from '../src/components/ui/OverlayHost';
@@ -28,6 +28,19 @@ const Blank = () => null;
 
 // Observers hear of a change within the `act` that made it, not on a later timer.
 notifyManager.setScheduler(queueMicrotask);
+
+// The persister's pause between two saves cannot be called off, and would outlive the last test.
+const queryTimers: ReturnType<typeof setTimeout>[] = [];
+timeoutManager.setTimeoutProvider({
+  setTimeout(callback, delay) {
+    const timer = setTimeout(callback, delay);
+    queryTimers.push(timer);
+    return timer;
+  },
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 /** Lets every promise that is ready run, inside `act`. */
 export function settle() {
@@ -109,6 +122,7 @@ export async function killApp() {
   await closeAccount('expired');
   await AsyncStorage.multiSet(stored as [string, string][]);
   queryClient.clear();
+  queryTimers.splice(0).forEach((timer) => clearTimeout(timer));
   for (const store of [useSession, useDeviceLocation, useOverlays] as any[]) {
     store.setState(store.getInitialState());
   }
