@@ -132,7 +132,9 @@ test('with location denied, Local shows the city that the reader picks', async (
 
   await page.getByRole('button', { name: 'Choose a city' }).click();
   await page.getByRole('textbox', { name: 'Search cities' }).fill('lágos');
-  await page.getByRole('button', { name: /^Lagos.*Nigeria/ }).click();
+  // Lagos is among the busy cities before any search. Only the results have its island too.
+  await expect(page.getByRole('button', { name: 'Lagos Island Nigeria' })).toBeVisible();
+  await page.getByRole('button', { name: 'Lagos Nigeria' }).click();
   await expect(page.getByRole('button', { name: 'Lagos. Change city' })).toBeVisible();
   await expect(cardOf(page, inLagos)).toBeVisible();
 });
