@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { addVenue, north, post, solidImage, wholeFeed } from '../backend/test/support/posting';
 import { expect, test } from './support/test';
+import { expectToast } from './support/toasts';
 
 const HERE = { lat: 52.52, lng: 13.405 };
 const button = (page: Page, name: string | RegExp) =>
@@ -170,7 +171,7 @@ test('an own post is saved, and shared as a card and as a link', async ({ server
   expect(await downloadBy('Save photo')).toMatchObject({ format: 'jpeg', width: 16, height: 20 });
   expect(await downloadBy('Share card')).toMatchObject({ format: 'jpeg', width: 350 });
   await button(page, 'Copy link').click();
-  await expect(page.getByText('Link copied.')).toBeVisible();
+  await expectToast(page, 'Link copied.');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
     `${server.url}/posts/${id}`,
   );

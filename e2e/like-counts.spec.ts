@@ -58,6 +58,7 @@ test('a count is sent only while its card is in sight, and is right whenever it 
   async function missLike(leave: () => Promise<unknown>, comeBack: () => Promise<unknown>) {
     await leave();
     await expect.poll(isNamed).toBe(false);
+    await phone.confirmWatch();
     const before = countsTo(phone);
     await toggleLike();
     expect(countsTo(phone)).toEqual(before);

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { addVenue, befriend, newTown, north, post } from '../backend/test/support/posting';
 import { expect, test } from './support/test';
+import { expectToast } from './support/toasts';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -105,7 +106,7 @@ test('a venue shows its live reading, and comes back with its alert after a swip
 
   await expect(alert).not.toBeChecked();
   await alert.press('Space');
-  await expect(page.getByText(/You will hear when Dock 9 is packed/)).toBeVisible();
+  await expectToast(page, 'You will hear when Dock 9 is packed');
   await swipeLeft(row);
   await expect(page.getByText('Nothing on your Radar yet')).toBeVisible();
   await button(page, 'Undo').click();

@@ -2,11 +2,12 @@ import type { Page } from '@playwright/test';
 import { say } from '../backend/test/support/partying';
 import { bubble, button, fridayNight } from './support/night-out';
 import { expect, test } from './support/test';
+import { expectToast } from './support/toasts';
 
 async function sendReport(page: Page, reason: string) {
   await page.getByRole('radio', { name: reason }).click();
   await button(page, 'Send report').click();
-  await expect(page.getByText('Reported. You will not see it again.')).toBeVisible();
+  await expectToast(page, 'Reported. You will not see it again.');
 }
 
 test('a message, a party and a person are each reported where they are shown', async ({

@@ -1,14 +1,16 @@
 import type { Point } from '@nightlife/contract/rules/distance';
-import type {
-  Browser,
-  BrowserContext,
-  BrowserContextOptions,
-  Page,
-  WebSocketRoute,
+import {
+  expect,
+  type Browser,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+  type WebSocketRoute,
 } from '@playwright/test';
 import type { Person } from '../../backend/test/support/person';
 import type { AppServer } from './app-server';
 import { storageOf } from './signed-in';
+import { recordToasts } from './toasts';
 import type { Watchdog } from './watchdog';
 
 const API = '**/api/**';
@@ -39,6 +41,9 @@ export class Device {
   readonly sent: string[] = [];
   readonly received: string[] = [];
   private socketIsBlocked = false;
+  private toServer?: WebSocketRoute;
+  /** Far above the ids of the app's own acknowledgements. */
+  private acknowledgementId = 1_000_000;
   private readonly sockets = new Set<WebSocketRoute>();
 
   private constructor(
@@ -63,6 +68,7 @@ export class Device {
     watchdog.watch(context);
     const device = new Device(context, watchdog);
     await context.addInitScript(dropLateFrames);
+    await context.addInitScript(recordToasts);
     await context.routeWebSocket(/./, (socket) => device.relay(socket));
     await device.relaunch(path);
     return device;
@@ -71,7 +77,7 @@ export class Device {
   private relay(socket: WebSocketRoute) {
     this.watchdog.noteRequest(socket.url());
     if (this.socketIsBlocked) return void socket.close();
-    const server = socket.connectToServer();
+    const server = (this.toServer = socket.connectToServer());
     socket.onMessage((frame) => {
       this.sent.push(frame.toString());
       server.send(frame);
@@ -81,6 +87,14 @@ export class Device {
       socket.send(frame);
     });
     this.sockets.add(socket);
+  }
+
+  /** Waits until the server has the latest watch. The app asks for no answer, so this repeats it. */
+  async confirmWatch() {
+    const watch = this.sent.findLast((frame) => frame.includes('["screens.watch",'))!;
+    const id = this.acknowledgementId++;
+    this.toServer!.send(`42${id}${watch.slice(watch.indexOf('['))}`);
+    await expect.poll(() => this.received).toContain(`43${id}[{"ok":true}]`);
   }
 
   /** Kills the app and opens it again. Storage stays. */

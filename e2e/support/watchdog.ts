@@ -11,6 +11,11 @@ export class Watchdog {
     this.expectedErrors.push(...patterns);
   }
 
+  /** For a post that is taken down while it shows. Any size of its photo may still be on the way. */
+  allowLostPhoto({ photoKey }: { photoKey: string }) {
+    this.allowErrors(new RegExp(`status of 404.*/media/${photoKey}`));
+  }
+
   /** For a server that the test started. */
   allowOrigin(url: string) {
     this.ownOrigins.add(new URL(url).origin);
