@@ -34,8 +34,11 @@ it('asks again only once the socket has subscribed, and so misses nothing', asyn
   server.acceptsSockets = false;
   // A refused socket is explained by another request, and a catch-up would follow its answer.
   const answerMe = holdBackMe({ afterCalls: 1 });
+  // A reply counts as fresh for 5 s, and a slow machine can take longer to draw the Feed.
+  const frozen = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
   await launch(<App />);
   await screen.findByText('Deleted');
+  frozen.mockRestore();
   expect(server.calls('GET /feed')).toHaveLength(1);
   expect(server.calls('GET /feed/hot')).toHaveLength(1);
 
