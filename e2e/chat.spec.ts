@@ -78,7 +78,10 @@ test('offline, history opens and a message waits; reconnecting sends it and catc
   await expect(bubble(page, 'In the basement')).toContainText('Sending…');
 
   await phone.goOnline();
-  await expect(bubble(page, 'In the basement').getByRole('img', { name: 'Sent' })).toBeVisible();
+  // The app waits up to 20 s between its attempts.
+  await expect(bubble(page, 'In the basement').getByRole('img', { name: 'Sent' })).toBeVisible({
+    timeout: 30_000,
+  });
   await expect(bubble(page, 'One free drink')).toBeVisible();
   await expect(bubble(page, 'Free drinks all night')).toHaveCount(0);
   expect(await textsOf(host, party)).toEqual(['One free drink', 'In the basement']);
