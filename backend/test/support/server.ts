@@ -26,19 +26,20 @@ export class TestServer {
     return this.running.context;
   }
 
-  async start() {
+  async start(clockOffsetMs = 0) {
     this.environment ??= { ...(await freshEnvironment()), ...this.settings };
-    const options = { features: this.features, checkResponses: true };
+    // Set before the tasks are scheduled, or a clock that is ahead would make them all due.
+    const setClock: Feature = { start: ({ clock }) => clock.setOffset(clockOffsetMs) };
+    const options = { features: [setClock, ...this.features], checkResponses: true };
     this.running = await startServer(loadConfig(this.environment), options);
     return this;
   }
 
-  /** Keeps the data and the clock, and gets a new port, which every Person follows. */
+  /** Keeps the data and the running clock, and gets a new port, which every Person follows. */
   async restart() {
-    const now = this.now();
+    const clockOffsetMs = this.now().getTime() - Date.now();
     await this.running.stop();
-    await this.start();
-    this.context.clock.setOffset(now.getTime() - Date.now());
+    await this.start(clockOffsetMs);
   }
 
   async stop() {
