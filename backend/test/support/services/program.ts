@@ -1,9 +1,12 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
+import { randomInt } from 'node:crypto';
+import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 import { delimiter, join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
+import { errorCode } from '../../../src/errors';
 
 const START_TIMEOUT_MS = 90_000;
 
@@ -17,16 +20,32 @@ export function findProgram(name: string, folders: string[] = []) {
   return path;
 }
 
-/** All are held until all are found, so that none comes up twice. */
-export async function freePorts(count: number) {
-  const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(servers.map((server) => once(server, 'listening')));
-  const ports = servers.map((server) => (server.address() as AddressInfo).port);
-  await Promise.all(servers.map((server) => once(server.close(), 'close')));
-  return ports;
+/** Below the range from which the system gives ports to connections and to `listen(0)`. */
+const OWN_PORTS = [20_000, 30_000] as const;
+
+/** Held until this process ends, a UDP socket tells other test processes that its number is taken. */
+async function claim(port: number) {
+  const token = createSocket('udp4').unref();
+  try {
+    await once(token.bind(port, '127.0.0.1'), 'listening');
+    const probe = createServer().listen(port, '127.0.0.1');
+    await once(probe, 'listening');
+    await once(probe.close(), 'close');
+    return true;
+  } catch (error) {
+    token.close();
+    if (errorCode(error) !== 'EADDRINUSE') throw error;
+    return false;
+  }
 }
 
-export const freePort = async () => (await freePorts(1))[0]!;
+/** A port that stays free while its program starts, or is down for a while. */
+export async function freePort() {
+  for (;;) {
+    const port = randomInt(...OWN_PORTS);
+    if (await claim(port)) return port;
+  }
+}
 
 /** A child process that a test can stop and start again. */
 export class Program {

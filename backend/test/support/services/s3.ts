@@ -3,7 +3,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { AwsClient } from 'aws4fetch';
-import { findProgram, freePorts, Program } from './program';
+import { findProgram, freePort, Program } from './program';
 
 const credentials = { accessKeyId: 'test-key', secretAccessKey: 'test-secret' };
 const client = new AwsClient({ ...credentials, service: 's3', region: 'us-east-1', retries: 0 });
@@ -42,7 +42,7 @@ export async function startS3() {
     `${part}.port`,
     `${part}.port.grpc`,
   ]);
-  const ports = await freePorts(listeners.length);
+  const ports = await Promise.all(listeners.map(() => freePort()));
   const url = `http://127.0.0.1:${ports[0]}`;
 
   const program = await new Program(
