@@ -1,10 +1,12 @@
 import { POSTS_PER_HOUR } from '@nightlife/contract/limits';
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { namedPostsOf } from '../../../backend/src/realtime/named-posts';
 import { befriend, postInput, wholeFeed } from '../../../backend/test/support/posting';
 import { useServer as serverForFile } from '../../../backend/test/support/server';
 import { setLiked } from '../../src/queries/likes';
 import { queuePost } from '../../src/queries/post-outbox';
+import { queryClient } from '../../src/queries/query-client';
 import { chooseScope, showRadar } from '../../src/store/slices/view';
 import { eventually } from './app';
 import { anyFault, inflict, runSettings } from './faults';
@@ -135,6 +137,12 @@ it('hears no count of a card that is off screen, and is right once it is back', 
     const countOf = (which: number) => shownPost(night, which)?.likeCount;
     const [fan, otherFan] = night.others;
     night.scrollTo(10);
+    // Until then the count could still come, by the old list or with a fetch.
+    await eventually(() => {
+      const named = namedPostsOf(server.context);
+      expect([away, near].map(({ id }) => named.socketsNaming(id).length)).toEqual([0, 1]);
+      expect(queryClient.isFetching()).toBe(0);
+    });
     await fan.put(`/posts/${near.id}/like`);
     await eventually(() => expect(countOf(10)).toBe(1));
 
@@ -148,4 +156,4 @@ it('hears no count of a card that is off screen, and is right once it is back', 
   } finally {
     await night.app.close();
   }
-});
+}, 120_000);
