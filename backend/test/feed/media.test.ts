@@ -122,6 +122,7 @@ describe('re-encoding', () => {
       [128, 128, 128],
     ],
     ['transparent PNG', () => transparent().png(), [255, 255, 255]],
+    ['transparent WebP', () => transparent().webp(), [255, 255, 255]],
   ])('a small %s image keeps its colours and is not enlarged', async (_name, image, colour) => {
     const key = await upload(owner, await image().toBuffer());
     for (const size of PHOTO_SIZES) {
