@@ -5,17 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { chooseScope, useView } from '../../store/slices/view';
 import { colors, tint } from '../../theme/colors';
-import { GUTTER, PHOTO_ASPECT, radius, space } from '../../theme/layout';
+import { GUTTER, radius, space } from '../../theme/layout';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionBreak } from '../ui/SectionBreak';
 import { Skeleton, SkeletonList } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { usePhotoAspect } from './use-photo-aspect';
 
 export function FeedSkeleton(): ReactElement {
+  const aspectRatio = usePhotoAspect();
   return (
     <SkeletonList>
-      <Skeleton aspectRatio={PHOTO_ASPECT} borderRadius={radius.card} />
+      <Skeleton aspectRatio={aspectRatio} borderRadius={radius.card} />
       <Skeleton width="60%" height={22} />
       <Skeleton width="85%" height={22} />
       <Skeleton width="40%" height={22} />

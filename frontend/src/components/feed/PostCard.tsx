@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PHOTO_ASPECT, space } from '../../theme/layout';
+import { space } from '../../theme/layout';
 import { HeatCard } from '../ui/HeatCard';
 import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
@@ -14,6 +14,7 @@ import { readingStrength } from './post-age';
 import { PostByline } from './PostByline';
 import { PostHeading } from './PostHeading';
 import { PostTags } from './PostTags';
+import { usePhotoAspect } from './use-photo-aspect';
 
 interface PostCardProps {
   post: Post;
@@ -30,6 +31,7 @@ export const PostCard = memo(function PostCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const strength = readingStrength(post, useNow());
+  const aspectRatio = usePhotoAspect();
   const open = {
     label: t('post.open', { venue: post.venue.name, name: post.author.displayName }),
     onPress: () => navigation.navigate('PostDetail', { postId: post.id }),
@@ -48,7 +50,7 @@ export const PostCard = memo(function PostCard({
               blurhash={post.blurhash}
               loading="eager"
               onLoadEnd={onPhotoLoadEnd}
-              style={styles.photo}
+              style={[styles.photo, { aspectRatio }]}
             />
           </DoubleTapLike>
         }
@@ -65,7 +67,7 @@ export const PostCard = memo(function PostCard({
 });
 
 const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: PHOTO_ASPECT },
+  photo: { width: '100%' },
   body: { gap: space.xs, paddingTop: space.md, paddingBottom: space.xs },
   facts: { gap: space.sm },
 });
