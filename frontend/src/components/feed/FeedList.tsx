@@ -24,6 +24,7 @@ import { PostCard } from './PostCard';
 import { QueuedPostCard } from './QueuedPostCard';
 import { useFirstPhoto } from './use-first-photo';
 import { useHeldPosts } from './use-held-posts';
+import { usePhotoAspect } from './use-photo-aspect';
 import { TOP_ZONE, useReadingPosition } from './use-reading-position';
 import { useShowOwnPost } from './use-show-own-post';
 import { useSlideIn } from './use-slide-in';
@@ -83,6 +84,7 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
   const rows = useMemo(() => rowsOf(queued, shown), [queued, shown]);
   const slideIn = useSlideIn(shown[0]);
   const firstPhoto = useFirstPhoto(isAtTop);
+  const photoAspect = usePhotoAspect();
 
   const isMotionReduced = useReducedMotion();
   const scrollToTop = useCallback(
@@ -124,7 +126,12 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
           <Animated.View
             style={[styles.card, row.post === shown[0] ? slideIn.first : slideIn.others]}
           >
-            <PostCard post={row.post} origin={origin} onPhotoLoadEnd={firstPhoto.onLoadEnd} />
+            <PostCard
+              post={row.post}
+              photoAspect={photoAspect}
+              origin={origin}
+              onPhotoLoadEnd={firstPhoto.onLoadEnd}
+            />
           </Animated.View>
         );
     }
@@ -142,9 +149,9 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
       );
     }
     // Last night's saved posts have expired, which says nothing about tonight.
-    if (cached?.length && feed.isFetching) return <FeedSkeleton />;
+    if (cached?.length && feed.isFetching) return <FeedSkeleton photoAspect={photoAspect} />;
     return (
-      <QueryState query={feed} skeleton={<FeedSkeleton />}>
+      <QueryState query={feed} skeleton={<FeedSkeleton photoAspect={photoAspect} />}>
         {() => queued.length === 0 && <EmptyFeed />}
       </QueryState>
     );

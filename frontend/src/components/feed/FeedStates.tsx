@@ -11,13 +11,11 @@ import { EmptyState } from '../ui/EmptyState';
 import { SectionBreak } from '../ui/SectionBreak';
 import { Skeleton, SkeletonList } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
-import { usePhotoAspect } from './use-photo-aspect';
 
-export function FeedSkeleton(): ReactElement {
-  const aspectRatio = usePhotoAspect();
+export function FeedSkeleton({ photoAspect }: { photoAspect: number }): ReactElement {
   return (
     <SkeletonList>
-      <Skeleton aspectRatio={aspectRatio} borderRadius={radius.card} />
+      <Skeleton aspectRatio={photoAspect} borderRadius={radius.card} />
       <Skeleton width="60%" height={22} />
       <Skeleton width="85%" height={22} />
       <Skeleton width="40%" height={22} />

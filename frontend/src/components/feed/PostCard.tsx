@@ -14,10 +14,10 @@ import { readingStrength } from './post-age';
 import { PostByline } from './PostByline';
 import { PostHeading } from './PostHeading';
 import { PostTags } from './PostTags';
-import { usePhotoAspect } from './use-photo-aspect';
 
 interface PostCardProps {
   post: Post;
+  photoAspect: number;
   /** Adds the venue's distance from here. */
   origin?: Point | null;
   onPhotoLoadEnd?: () => void;
@@ -25,13 +25,13 @@ interface PostCardProps {
 
 export const PostCard = memo(function PostCard({
   post,
+  photoAspect,
   origin,
   onPhotoLoadEnd,
 }: PostCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const strength = readingStrength(post, useNow());
-  const aspectRatio = usePhotoAspect();
   const open = {
     label: t('post.open', { venue: post.venue.name, name: post.author.displayName }),
     onPress: () => navigation.navigate('PostDetail', { postId: post.id }),
@@ -50,7 +50,7 @@ export const PostCard = memo(function PostCard({
               blurhash={post.blurhash}
               loading="eager"
               onLoadEnd={onPhotoLoadEnd}
-              style={[styles.photo, { aspectRatio }]}
+              style={[styles.photo, { aspectRatio: photoAspect }]}
             />
           </DoubleTapLike>
         }

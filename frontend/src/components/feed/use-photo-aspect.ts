@@ -12,5 +12,6 @@ export function usePhotoAspect(): number {
   const { top, bottom } = useSafeAreaInsets();
   const width = Math.min(frame.width, COLUMN_WIDTH) - 2 * GUTTER;
   const room = frame.height - top - bottom - TAB_BAR_HEIGHT - AROUND_FIRST_PHOTO;
-  return Math.max(PHOTO_ASPECT, width / Math.max(room, width / WIDEST_ASPECT));
+  const height = Math.max(room, width / WIDEST_ASPECT);
+  return Math.max(PHOTO_ASPECT, width / height);
 }

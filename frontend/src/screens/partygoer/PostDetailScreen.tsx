@@ -81,7 +81,7 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
       }
       footer={query.data && <PostActions post={query.data} onGone={navigation.goBack} />}
     >
-      <QueryState query={query} skeleton={<FeedSkeleton />}>
+      <QueryState query={query} skeleton={<FeedSkeleton photoAspect={PHOTO_ASPECT} />}>
         {(post) =>
           post ? (
             <WholePost post={post} />
