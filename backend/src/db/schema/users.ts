@@ -1,6 +1,15 @@
 import { GENDERS } from '@nightlife/contract/enums';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { boolean, date, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { folded, wordsOf } from './word-search';
 
@@ -21,9 +30,16 @@ export const users = pgTable(
     birthDate: date(),
     gender: text({ enum: GENDERS }),
     avatarKey: text(),
+    searchTerms: text(),
+    /** Rises with each edit of the profile, so that a stale edit can be refused. */
+    version: integer().notNull().default(1),
+    findableByName: boolean().notNull().default(true),
+    listedAsGoing: boolean().notNull().default(true),
+    strangersMayMessage: boolean().notNull().default(true),
     notifyDirectMessages: boolean().notNull().default(true),
     notifyPartyUpdates: boolean().notNull().default(true),
     notifyVenueAlerts: boolean().notNull().default(true),
+    notifyFriends: boolean().notNull().default(true),
     termsAcceptedAt: instant(),
     approvedToSellAt: instant(),
     hiddenAt: instant(),
