@@ -1,6 +1,7 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { isCurrency } from '@nightlife/contract/rules/currencies';
+import { emailAddress } from '@nightlife/contract/schemas/account';
 import { z } from 'zod';
 import { OperatorError } from './errors';
 import { WEB_DIR } from './paths';
@@ -13,6 +14,13 @@ const whole = (min: number, max: number): z.ZodCoercedNumber => {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number({ error }).int(error).min(min, error).max(max, error);
 };
+
+const list = (entry: z.ZodType<string, string>): z.ZodType<string[]> =>
+  z
+    .string()
+    .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(entry))
+    .default([]);
 
 const isProxy = (entry: string): boolean =>
   /^(loopback|linklocal|uniquelocal)$/.test(entry) || isIP(entry.replace(/\/[\d.]+$/, '')) !== 0;
@@ -56,22 +64,13 @@ const settingsSchema = z.object({
   DEV_KEY: z.string().min(16, 'must be at least 16 characters long').optional(),
 
   JWT_SECRET: secret.optional(),
-  MODERATOR_EMAILS: z
-    .string()
-    .transform((list) =>
-      list
-        .toLowerCase()
-        .split(/[\s,]+/)
-        .filter(Boolean),
-    )
-    .pipe(z.array(z.email('must be email addresses separated by commas')))
-    .default([]),
+  MODERATOR_EMAILS: list(emailAddress('must be email addresses separated by commas')),
   OIDC_ISSUERS: issuerList.default([]),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
   MAIL_FROM: z.string().optional(),
   TERMS_URL: webUrl.optional(),
   PRIVACY_URL: webUrl.optional(),
-  CONTACT_EMAIL: z.email('must be an email address').optional(),
+  CONTACT_EMAIL: emailAddress('must be an email address').optional(),
 
   DATABASE_URL: z
     .string()
@@ -90,6 +89,28 @@ const settingsSchema = z.object({
     .default('USD'),
   PAYMENT_MODULE: z.string().optional(),
   PUSH_MODULE: z.string().optional(),
+
+  IOS_APP_IDS: list(
+    z
+      .string()
+      .regex(
+        /^[A-Z\d]{10}(\.[A-Za-z\d-]+)+$/,
+        'must be team and bundle ids such as ABCDE12345.com.example.night, separated by commas',
+      ),
+  ),
+  ANDROID_PACKAGE: z
+    .string()
+    .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'must be a package name such as com.example.night')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: list(
+    z
+      .string()
+      .toUpperCase()
+      .regex(
+        /^[\dA-F]{2}(:[\dA-F]{2}){31}$/,
+        'must be SHA-256 fingerprints such as 14:6D:…:E5, separated by commas',
+      ),
+  ),
 });
 
 type Settings = z.output<typeof settingsSchema>;
@@ -119,6 +140,11 @@ function findUnsafeSettings(settings: Settings): string[] {
     require(['DATABASE_URL', 'JWT_SECRET'], 'with REDIS_URL, since all servers must share it');
   }
   if (settings.S3_URL) require(['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'], 'with S3_URL');
+  if (settings.ANDROID_CERT_FINGERPRINTS.length > 0) {
+    require(['ANDROID_PACKAGE'], 'with ANDROID_CERT_FINGERPRINTS');
+  } else if (settings.ANDROID_PACKAGE) {
+    problems.push('ANDROID_CERT_FINGERPRINTS is required with ANDROID_PACKAGE');
+  }
   return problems;
 }
 

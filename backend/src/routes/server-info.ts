@@ -11,6 +11,7 @@ export const serverInfoRoutes = [
     publicUrl: publicUrl(),
     issuers: issuers.map(({ id, name }) => ({ id, name })),
     paymentsEnabled: config.isDev || config.PAYMENT_MODULE !== undefined,
+    pushEnabled: config.PUSH_MODULE !== undefined,
     defaultCurrency: config.DEFAULT_CURRENCY,
     termsUrl: config.TERMS_URL ?? null,
     privacyUrl: config.PRIVACY_URL ?? null,

@@ -29,11 +29,19 @@ function toMe(context: Context, user: UserRow | undefined): Me {
     avatarKey: user.avatarKey,
     profileComplete,
     isModerator,
+    isHidden: user.hiddenAt !== null,
     notifications: {
       directMessages: user.notifyDirectMessages,
       partyUpdates: user.notifyPartyUpdates,
       venueAlerts: user.notifyVenueAlerts,
+      friends: user.notifyFriends,
     },
+    privacy: {
+      findableByName: user.findableByName,
+      listedAsGoing: user.listedAsGoing,
+      strangersMayMessage: user.strangersMayMessage,
+    },
+    version: user.version,
     termsAcceptedAt: user.termsAcceptedAt?.toISOString() ?? null,
     createdAt: user.createdAt.toISOString(),
   };
@@ -45,13 +53,14 @@ export async function getMe(context: Context, viewer: Actor): Promise<Me> {
 }
 
 async function signUpFields(tx: Context, input: ProfileInput): Promise<Partial<UserRow>> {
-  const { birthDate, gender } = input;
+  const { displayName, birthDate, gender } = input;
+  if (!displayName) throw invalid('Enter a display name.');
   if (!birthDate || birthDate < EARLIEST_BIRTH_DATE) throw invalid('Enter your birth date.');
   if (!isAdult(birthDate, tx.clock.now().toISOString().slice(0, 10))) {
     throw invalid(`You must be ${MIN_AGE_YEARS} or older to join.`, 'under_age');
   }
   if (!gender) throw invalid('Choose a gender, or "prefer not to say".');
-  const username = input.username ?? (await generateUsername(tx, input.displayName));
+  const username = input.username ?? (await generateUsername(tx, displayName));
   return { birthDate, username };
 }
 
@@ -97,6 +106,7 @@ export async function saveNotificationSettings(
       notifyDirectMessages: settings.directMessages ?? users.notifyDirectMessages,
       notifyPartyUpdates: settings.partyUpdates ?? users.notifyPartyUpdates,
       notifyVenueAlerts: settings.venueAlerts ?? users.notifyVenueAlerts,
+      notifyFriends: settings.friends ?? users.notifyFriends,
     })
     .where(eq(users.id, viewer.id))
     .returning();
