@@ -1,4 +1,5 @@
 import { OCCUPANCIES, VIBES } from '@nightlife/contract/enums';
+import { QUEUES } from '@nightlife/contract/rules/queue';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -36,9 +37,14 @@ export const posts = pgTable(
     occupancy: text({ enum: OCCUPANCIES }).notNull(),
     vibe: text({ enum: VIBES }).notNull(),
     music: text(),
+    queue: text({ enum: QUEUES }),
     genderRatioWomenPct: integer(),
     locationVerified: boolean().notNull(),
     fromLibrary: boolean().notNull(),
+    /** Whether everyone sees the author, or friends alone. */
+    named: boolean().notNull().default(true),
+    /** It was published with the name, which strangers may remember. */
+    unnamedLater: boolean().notNull().default(false),
     likeCount: integer().notNull().default(0),
     /** Rises with every change of the count, so that a cache can tell the later of two counts. */
     likeVersion: integer().notNull().default(0),
@@ -51,9 +57,10 @@ export const posts = pgTable(
     // Ascending indexes read backwards match a plain DESC order; Drizzle's DESC ones do not.
     return [
       uniqueIndex('posts_client').on(table.userId, table.clientId),
-      index('posts_newest').on(table.createdAt, table.id).where(published),
-      index('posts_cell').on(table.cell, table.createdAt, table.id).where(published),
-      index('posts_venue').on(table.venueId, table.createdAt, table.id).where(published),
+      index('posts_newest').on(table.taggedAt, table.id).where(published),
+      index('posts_cell').on(table.cell, table.taggedAt, table.id).where(published),
+      index('posts_venue').on(table.venueId, table.taggedAt, table.id).where(published),
+      index('posts_author').on(table.userId, table.taggedAt, table.id).where(published),
       index('posts_user').on(table.userId, table.createdAt, table.id),
     ];
   },
@@ -72,6 +79,20 @@ export const likes = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.postId, table.userId] }),
+    index('likes_newest').on(table.postId, table.createdAt, table.userId),
     index('likes_user').on(table.userId, table.createdAt),
   ],
+);
+
+/** Posts that their author discarded, perhaps before the request to publish them arrived. */
+export const withdrawnPosts = pgTable(
+  'withdrawn_posts',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    clientId: uuid().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.clientId] })],
 );

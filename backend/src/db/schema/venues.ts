@@ -13,6 +13,7 @@ export const venues = pgTable(
     name: text().notNull(),
     /** The name without case or accents. */
     searchName: text().notNull(),
+    searchTerms: text(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     /** The square of the 0.25° grid that holds the venue. */
@@ -20,6 +21,9 @@ export const venues = pgTable(
     address: text(),
     city: text().notNull(),
     category: text(),
+    website: text(),
+    /** In OpenStreetMap's syntax, or free text. */
+    openingHours: text(),
     timeZone: text().notNull(),
     addedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     removedAt: instant(),
