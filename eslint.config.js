@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
@@ -26,6 +27,20 @@ const LAYERS = {
   'contract/src': [['endpoints'], ['schemas'], ['rules']],
 };
 
+/** From top to bottom too. What must call upward does so through `plumbing/hooks.ts`. */
+// prettier-ignore
+const SERVICES = [
+  'backup', 'venue-import', 'links', 'account', 'moderation', 'photo-access', 'profiles',
+  'activity', 'radar', 'places', 'orders', 'parties', 'offers', 'chat', 'listings', 'readings',
+  'feed', 'posts', 'venues', 'people', 'media', 'auth', 'notifications', 'visibility', 'geo',
+  'jobs', 'live', 'plumbing',
+];
+
+const unordered = readdirSync(new URL('backend/src/services', import.meta.url)).filter(
+  (name) => name !== 'wiring.ts' && !SERVICES.includes(name),
+);
+if (unordered.length > 0) throw new Error(`Give these a place in SERVICES: ${unordered}`);
+
 /** What the types allow and Hermes, the phones' JavaScript engine, lacks. */
 const NOT_IN_HERMES = [
   { property: 'toSorted' },
@@ -35,12 +50,13 @@ const NOT_IN_HERMES = [
   ),
 ];
 
-function layerRules(root, rows) {
+/** A folder's rule replaces its parent's, so `above` repeats what the parent may not import. */
+function layerRules(root, rows, above = []) {
   const otherPackages = ['frontend', 'backend'].filter((name) => !root.startsWith(name));
-  return rows.map((row, depth) => {
-    const forbidden = [...rows.slice(0, depth).flat(), ...otherPackages];
+  return rows.flatMap((row, depth) => {
+    const forbidden = [...above, ...rows.slice(0, depth).flat(), ...otherPackages];
     const regex = `^((\\.\\./)+|@nightlife/)(${forbidden.join('|')})(/|$)`;
-    return {
+    const rule = {
       files: row.map((folder) => `${root}/${folder}/**`),
       ignores: tests,
       rules: {
@@ -50,6 +66,9 @@ function layerRules(root, rows) {
         ],
       },
     };
+    if (!root.startsWith('backend') || !row.includes('services')) return rule;
+    const services = SERVICES.map((folder) => [folder]);
+    return [rule, ...layerRules(`${root}/services`, services, [...forbidden, 'wiring'])];
   });
 }
 

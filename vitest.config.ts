@@ -1,7 +1,7 @@
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
 
 const API_TESTS = 'backend/test/**/*.test.ts';
-const CLUSTER_TESTS = 'backend/test/cluster/**';
+const CLUSTER_TESTS = 'backend/test/{cluster,outside}/**';
 
 /** The same API tests run on each set of services. */
 function apiProject(

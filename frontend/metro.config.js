@@ -1,5 +1,3 @@
-const { readdirSync } = require('node:fs');
-const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -7,17 +5,9 @@ const config = getDefaultConfig(__dirname);
 // The door's QR decoder is exported with the web app, so that no CDN is asked for it.
 config.resolver.assetExts.push('wasm');
 
-// A module runs when it is first used, so a launch runs no screen but the one that it shows. The
-// data layer is the exception: its modules register their handlers as they load.
-const dataLayer = ['queries', 'services'].flatMap((layer) => {
-  const folder = join(__dirname, 'src', layer);
-  return readdirSync(folder, { recursive: true }).map((file) => [join(folder, file), true]);
-});
+// A module runs when it is first used, so a launch runs no screen but the one that it shows.
 config.transformer.getTransformOptions = async () => ({
-  transform: {
-    experimentalImportSupport: true,
-    inlineRequires: { blockList: Object.fromEntries(dataLayer) },
-  },
+  transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
 // Optional imports of our dependencies that the app never uses, and that Metro cannot shake off.

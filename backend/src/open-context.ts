@@ -14,10 +14,12 @@ import { createStandInProvider } from './dev/payments/stand-in-provider';
 import { standInIssuer } from './dev/stand-in-issuer';
 import { createLogger } from './logger';
 import { keepViewersFresh } from './services/auth/viewer';
-import { keyedHash } from './services/ids';
-import { clearDeliveredMarkers } from './services/live/delivery-markers';
-import { CACHES_STALE, deliverSignals, EVENTS_LOST } from './services/live/signals';
-import { loadSecret } from './services/secret';
+import { installHooks } from './services/plumbing/hooks';
+import { keyedHash } from './services/plumbing/ids';
+import { clearDeliveredMarkers } from './services/plumbing/delivery-markers';
+import { CACHES_STALE, deliverSignals, EVENTS_LOST } from './services/plumbing/signals';
+import { loadSecret } from './services/plumbing/secret';
+import { hookHandlers } from './services/wiring';
 
 /** Connects to everything that the settings name. The caller must hold the data folder. */
 export async function openContext(config: Config): Promise<Context> {
@@ -53,6 +55,7 @@ export async function openContext(config: Config): Promise<Context> {
     if (config.isDev) context.payments ??= createStandInProvider(context);
     context.bus.events.on('message', (signals) => deliverSignals(context, signals));
     context.bus.events.on('gap', () => deliverSignals(context, [CACHES_STALE, EVENTS_LOST]));
+    installHooks(context, hookHandlers);
     keepViewersFresh(context);
     return context;
   } catch (error) {

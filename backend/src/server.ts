@@ -17,8 +17,8 @@ import { closeContext, openContext } from './open-context';
 import { closeExpiredSockets, createLiveServer } from './realtime/live-server';
 import type { LiveServer } from './realtime/socket';
 import { JobRunner } from './services/jobs/job-runner';
-import { repairLostEvents } from './services/live/delivery-markers';
-import { repeat } from './services/repeat';
+import { repairLostEvents } from './services/plumbing/delivery-markers';
+import { repeat } from './services/plumbing/repeat';
 
 const SHUTDOWN_GRACE_MS = 20_000;
 /** After an outage every client reconnects at once, and Node's default of 511 turns many away. */

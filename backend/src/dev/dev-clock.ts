@@ -2,8 +2,8 @@ import type { Feature } from '../features/feature';
 import { closeExpiredSockets } from '../realtime/live-server';
 import { route } from '../routes/route';
 import type { JobRunner } from '../services/jobs/job-runner';
-import { clearDeliveredMarkers } from '../services/live/delivery-markers';
-import { cachesStale, defineSignal } from '../services/live/signals';
+import { clearDeliveredMarkers } from '../services/plumbing/delivery-markers';
+import { cachesStale, defineSignal } from '../services/plumbing/signals';
 import { invalid } from '../errors';
 
 const clockSet = defineSignal<{ offsetMs: number }>('dev.clock-set');

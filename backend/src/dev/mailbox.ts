@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import { notFound } from '../errors';
 import type { Feature } from '../features/feature';
 import { route } from '../routes/route';
-import { defineSignal } from '../services/live/signals';
+import { defineSignal } from '../services/plumbing/signals';
 
 const codeMailed = defineSignal<{ to: string; code: string }>('dev.code-mailed');
 

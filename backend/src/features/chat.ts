@@ -1,7 +1,6 @@
 import { idParams } from '@nightlife/contract/schemas/common';
 import { onClientEvent } from '../realtime/socket';
 import { chatRoutes } from '../routes/chat';
-import { partyRoutes } from '../routes/parties';
 import { chatRoomsOf } from '../services/chat/chat-events';
 import { pushSendersOf, sendNotifications } from '../services/notifications/delivery';
 import { notifyAboutMessage } from '../services/notifications/message-notifications';
@@ -13,7 +12,7 @@ import {
 import type { Feature } from './feature';
 
 export const chat: Feature = {
-  routes: [...partyRoutes, ...chatRoutes],
+  routes: chatRoutes,
   jobs: [notifyAboutMessage, sendNotifications, removeOldNotifications],
   async start(context) {
     await pushSendersOf(context);

@@ -3,7 +3,7 @@ import { collectDefaultMetrics, Gauge } from 'prom-client';
 import { jobs } from '../db/schema/operations';
 import { unauthorized } from '../errors';
 import { metricsOf } from '../middleware/observe';
-import { isSameSecret } from '../services/ids';
+import { isSameSecret } from '../services/plumbing/ids';
 import type { Feature } from './feature';
 
 /** Prometheus metrics at /api/metrics. Without METRICS_TOKEN there are none. */

@@ -2,7 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import { isLoopback } from '../config';
 import { perServer, type Context } from '../context';
 import { forbidden } from '../errors';
-import { isSameSecret, randomToken } from '../services/ids';
+import { isSameSecret, randomToken } from '../services/plumbing/ids';
 
 /** Dev routes let anyone sign in as anyone, so off loopback they need this key. */
 export const devKeyOf = perServer(({ config }) =>

@@ -1,6 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Context } from '../context';
-import { countedPosts, type CountedPost } from '../services/posts/like-counts';
+import { countedPosts, type CountedPost } from '../services/feed/like-counts';
 import { likeChanged } from '../services/posts/post-signals';
 import { maySee, type Sight } from '../services/visibility/policy';
 import { audienceAmong, loadViewers, toSockets } from './audience';

@@ -13,7 +13,7 @@ import {
   membershipChanged,
   userRoom,
 } from '../services/live/events';
-import { eventsLost } from '../services/live/signals';
+import { eventsLost } from '../services/plumbing/signals';
 import { answerClientEvents } from './client-events';
 import { replaceRooms, socketsIn } from './rooms';
 import type { ClientEventHandler, LiveServer, LiveSocket } from './socket';

@@ -1,7 +1,7 @@
 import type { Context } from '../context';
 import { readChangedPosts, type HeldPost } from '../services/feed/held-posts';
-import { groupBy } from '../services/group-by';
-import { CACHES_STALE, deliverSignals, EVENTS_LOST } from '../services/live/signals';
+import { groupBy } from '../services/plumbing/group-by';
+import { CACHES_STALE, deliverSignals, EVENTS_LOST } from '../services/plumbing/signals';
 import { standingChanged } from '../services/people/person-changes';
 import { likersOf } from '../services/posts/likes';
 import { postsChanged, type PostPlace, type PostsChange } from '../services/posts/post-signals';

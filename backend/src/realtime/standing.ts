@@ -2,7 +2,7 @@ import type { Context } from '../context';
 import type { Claims } from '../services/auth/access-tokens';
 import { accountChanged, loadViewer, sessionEnded, type Viewer } from '../services/auth/viewer';
 import { membershipChanged } from '../services/live/events';
-import { eventsLost } from '../services/live/signals';
+import { eventsLost } from '../services/plumbing/signals';
 
 export type RoomsOf = (context: Context, viewer: Viewer) => Promise<string[]>;
 

@@ -4,7 +4,7 @@ import { feedView } from '@nightlife/contract/schemas/post';
 import { z } from 'zod';
 import { WORLD } from '../services/feed/recent-posts';
 import { toView, type View } from '../services/feed/view';
-import { SCREEN_ROOM_PREFIX, screenRoom } from '../services/feed/watchers';
+import { SCREEN_ROOM_PREFIX, screenRoom } from '../services/live/watchers';
 import { cellOf, cellsWithin } from '../services/geo/grid';
 import { userRoom } from '../services/live/events';
 import type { PostPlace } from '../services/posts/post-signals';

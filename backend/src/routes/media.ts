@@ -1,7 +1,7 @@
 import type { FastifyError, FastifyRequest } from 'fastify';
 import { invalid } from '../errors';
 import { withdrawUpload } from '../services/media/photos';
-import { readPhoto } from '../services/media/read-photo';
+import { readPhoto } from '../services/photo-access/read-photo';
 import { uploadPhoto } from '../services/media/upload-photo';
 import { RawBody, route } from './route';
 

@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { approveHost, listHostsAwaitingApproval } from '../services/offers/host-approvals';
+import { approveHost, listHostsAwaitingApproval } from '../services/moderation/host-approvals';
 import { checkIn, undoCheckIn } from '../services/orders/check-in';
 import { placeOrder } from '../services/orders/place-order';
 import { getOrder, listOrders } from '../services/orders/read-orders';

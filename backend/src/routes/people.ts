@@ -1,7 +1,7 @@
 import { block, listBlocked, unblock } from '../services/people/blocks';
 import { searchPeople } from '../services/people/find-person';
 import { askOrAccept, endFriendship } from '../services/people/friends';
-import { getProfile, listPostsBy } from '../services/people/profiles';
+import { getProfile, listPostsBy } from '../services/profiles/profiles';
 import { getRadar } from '../services/radar/get-radar';
 import { unwatchVenue, watchVenue } from '../services/radar/radar-venues';
 import { route } from './route';

@@ -3,9 +3,9 @@ import { invalid } from '../errors';
 import { listBusyCities } from '../services/feed/busy-cities';
 import { nearestCity, searchCities } from '../services/geo/cities';
 import { addVenue } from '../services/venues/add-venue';
-import { correctVenue, listAddedVenues, removeVenue } from '../services/venues/moderate-venues';
+import { correctVenue, listAddedVenues, removeVenue } from '../services/moderation/moderate-venues';
 import { searchVenues } from '../services/venues/search-venues';
-import { getVenueDetail, listVenuePosts } from '../services/venues/venue-detail';
+import { getVenueDetail, listVenuePosts } from '../services/places/venue-detail';
 import { route } from './route';
 
 function pointOf({ lat, lng }: Partial<Point>): Point | null {

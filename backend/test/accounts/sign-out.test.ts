@@ -5,7 +5,7 @@ import pg from 'pg';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { sessions } from '../../src/db/schema/auth';
 import { devices } from '../../src/db/schema/notifications';
-import { broadcastSignals, CACHES_STALE, EVENTS_LOST } from '../../src/services/live/signals';
+import { broadcastSignals, CACHES_STALE, EVENTS_LOST } from '../../src/services/plumbing/signals';
 import { LiveClient } from '../support/live-client';
 import { addDevice } from '../support/partying';
 import type { Person } from '../support/person';

@@ -5,7 +5,7 @@ import { saveProfile } from '../../src/services/account/me';
 import { createAccount } from '../../src/services/auth/accounts';
 import { addMember, lockPartyChat } from '../../src/services/chat/membership';
 import { sendMessage } from '../../src/services/chat/send-message';
-import { transact } from '../../src/services/transact';
+import { transact } from '../../src/services/plumbing/transact';
 import {
   addDevice,
   block,

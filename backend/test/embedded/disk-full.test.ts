@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { eq } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
 import { rateCounters } from '../../src/db/schema/operations';
-import { keyedHash } from '../../src/services/ids';
+import { keyedHash } from '../../src/services/plumbing/ids';
 import { eventually } from '../support/live-client';
 import { sendFile, solidImage } from '../support/posting';
 import { useServer } from '../support/server';

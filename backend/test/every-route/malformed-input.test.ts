@@ -4,7 +4,7 @@ import type { ClientEvents } from '@nightlife/contract/events';
 import { MINUTE_MS } from '@nightlife/contract/limits';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { encodeCursor } from '../../src/services/cursor';
+import { encodeCursor } from '../../src/services/plumbing/cursor';
 import { useServer } from '../support/server';
 import { samples, sendAs } from './samples';
 import { createScene } from '../support/scene';

@@ -2,7 +2,7 @@ import { DAY_MS } from '@nightlife/contract/limits';
 import { describe, expect, test } from 'vitest';
 import { setLike } from '../../src/services/posts/likes';
 import { hidePost, restorePost } from '../../src/services/posts/post-status';
-import { transact } from '../../src/services/transact';
+import { transact } from '../../src/services/plumbing/transact';
 import { FeedMirror } from '../support/feed-mirror';
 import type { Person } from '../support/person';
 import { addVenue, befriend, idsOf, localView, newTown, north, post } from '../support/posting';

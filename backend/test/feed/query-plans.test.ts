@@ -1,8 +1,8 @@
 import { HOUR_MS } from '@nightlife/contract/limits';
 import pg from 'pg';
 import { beforeAll, expect, test, vi } from 'vitest';
-import { encodeCursor } from '../../src/services/cursor';
-import { transact } from '../../src/services/transact';
+import { encodeCursor } from '../../src/services/plumbing/cursor';
+import { transact } from '../../src/services/plumbing/transact';
 import {
   crowdCities,
   crowdId,

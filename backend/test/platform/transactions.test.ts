@@ -7,8 +7,8 @@ import { toApiError } from '../../src/middleware/error-reply';
 import { accountChanged } from '../../src/services/auth/viewer';
 import { defineJob, defineTask } from '../../src/services/jobs/job';
 import { emitToRoom, emitToUsers, joinRoom, leaveRoom } from '../../src/services/live/events';
-import { eventsLost } from '../../src/services/live/signals';
-import { afterCommit, lockKey, transact } from '../../src/services/transact';
+import { eventsLost } from '../../src/services/plumbing/signals';
+import { afterCommit, lockKey, transact } from '../../src/services/plumbing/transact';
 import { useServer } from '../support/server';
 
 const work = vi.fn<(payload: string) => Promise<void>>(async () => {});

@@ -10,7 +10,7 @@ import { embeddedFolder } from '../../src/db/database';
 import { MIGRATIONS_DIR } from '../../src/paths';
 import { startServer } from '../../src/server';
 import { writeBackup } from '../../src/services/backup/write-backup';
-import { randomToken } from '../../src/services/ids';
+import { randomToken } from '../../src/services/plumbing/ids';
 import { Client } from '../support/client';
 import { Person } from '../support/person';
 import { createScene } from '../support/scene';

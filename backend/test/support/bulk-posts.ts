@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { VenueRef } from '@nightlife/contract/schemas/venue';
 import { posts } from '../../src/db/schema/posts';
 import { cellOf } from '../../src/services/geo/grid';
-import { cachesStale } from '../../src/services/live/signals';
+import { cachesStale } from '../../src/services/plumbing/signals';
 import type { TestServer } from './server';
 
 /** Writes one post for each age, past the hourly limit. Returns their ids, newest first. */

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { users } from '../../src/db/schema/users';
 import { accountChanged } from '../../src/services/auth/viewer';
 import { hideItem } from '../../src/services/moderation/hidden-items';
-import { transact } from '../../src/services/transact';
+import { transact } from '../../src/services/plumbing/transact';
 import { rsvp, say, throwParty } from './partying';
 import { addVenue, post, upload } from './posting';
 import type { TestServer } from './server';

@@ -10,6 +10,7 @@ import { askAhead } from './ask-ahead';
 import { startLiveData } from './live-data';
 import { useMe } from './me';
 import { queryClient } from './query-client';
+import { wireDataLayer } from './wiring';
 
 /** Until the profile is complete, the server would refuse everything that this starts. */
 function LiveData(): null {
@@ -27,6 +28,7 @@ export function DataProvider({ children }: { children: ReactNode }): ReactElemen
   const { status, userId } = useSession();
   useReactQueryDevTools(queryClient);
   useEffect(() => {
+    wireDataLayer();
     if (useSession.getState().status === 'restoring') void restoreSession(askAhead);
     return resumeEndingSessions();
   }, []);

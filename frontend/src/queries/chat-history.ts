@@ -17,9 +17,6 @@ import { queryClient, refreshQueries } from './query-client';
 const HISTORIES = ['chat-history'];
 const historyKey = (conversationId: string): string[] => [...HISTORIES, conversationId];
 
-// The engine keeps unchanged messages as they are. Comparing by index would copy them all.
-queryClient.setQueryDefaults(HISTORIES, { structuralSharing: false });
-
 const engines = new Map<string, ChatEngine>();
 
 function engineOf(id: string): ChatEngine {
@@ -115,16 +112,18 @@ export function dropHistoriesExcept(conversationIds: string[]): void {
   });
 }
 
-onLiveEvent('message.status', (change) => {
-  engineOf(change.conversationId).receiveStatus(change);
-  fillGap(change.conversationId);
-});
-
-onLiveEvent('person.changed', () => {
-  // A stored copy could show a blocked person's messages before its next fetch.
-  dropHistoriesExcept([]);
-  engines.forEach((engine) => engine.distrust());
-  return refreshQueries({ queryKey: HISTORIES });
-});
-
-onAccountClose(() => engines.clear());
+export function wireChatHistory(): void {
+  // The engine keeps unchanged messages as they are. Comparing by index would copy them all.
+  queryClient.setQueryDefaults(HISTORIES, { structuralSharing: false });
+  onLiveEvent('message.status', (change) => {
+    engineOf(change.conversationId).receiveStatus(change);
+    fillGap(change.conversationId);
+  });
+  onLiveEvent('person.changed', () => {
+    // A stored copy could show a blocked person's messages before its next fetch.
+    dropHistoriesExcept([]);
+    engines.forEach((engine) => engine.distrust());
+    return refreshQueries({ queryKey: HISTORIES });
+  });
+  onAccountClose(() => engines.clear());
+}

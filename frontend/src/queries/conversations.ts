@@ -194,13 +194,16 @@ function refreshPartyChat({ partyId }: { partyId: string }): Promise<void> {
   });
 }
 
-onLiveEvent('message.new', addMessage);
-onLiveEvent('announcement', addMessage);
-onLiveEvent('message.status', ({ conversationId }) => refreshConversation(conversationId));
-onLiveEvent('conversation.changed', ({ conversationId }) => joinConversation(conversationId));
-onLiveEvent('conversation.lost', ({ conversationId }) => leaveConversation(conversationId));
-onLiveEvent('party.going', refreshPartyChat);
-onLiveEvent('party.changed', (event) =>
-  Promise.all([refreshPartyChat(event), refreshQueries({ queryKey: LIST })]),
-);
-onLiveEvent('person.changed', () => refreshQueries({ queryKey: ALL }));
+export function wireConversations(): void {
+  muteOutbox.register();
+  onLiveEvent('message.new', addMessage);
+  onLiveEvent('announcement', addMessage);
+  onLiveEvent('message.status', ({ conversationId }) => refreshConversation(conversationId));
+  onLiveEvent('conversation.changed', ({ conversationId }) => joinConversation(conversationId));
+  onLiveEvent('conversation.lost', ({ conversationId }) => leaveConversation(conversationId));
+  onLiveEvent('party.going', refreshPartyChat);
+  onLiveEvent('party.changed', (event) =>
+    Promise.all([refreshPartyChat(event), refreshQueries({ queryKey: LIST })]),
+  );
+  onLiveEvent('person.changed', () => refreshQueries({ queryKey: ALL }));
+}

@@ -123,4 +123,6 @@ export function refreshRadarFeeds(): Promise<void> {
   return refreshQueries({ queryKey: postKeys.feeds, predicate });
 }
 
-onLiveEvent('radar.changed', refreshRadarFeeds);
+export function wireFeed(): void {
+  onLiveEvent('radar.changed', refreshRadarFeeds);
+}

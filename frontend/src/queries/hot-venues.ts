@@ -41,17 +41,19 @@ function stopWaiting(): void {
   timer = undefined;
 }
 
-// A post reaches a whole city at once, so the strips that it changes are fetched a few at a time.
-onLiveEvent('post.new', () => {
-  timer ??= setTimeout(
-    () => {
-      stopWaiting();
-      quietUntil = Date.now() + SHORTEST_GAP_MS;
-      void refreshHotVenues();
-    },
-    Math.max(quietUntil - Date.now(), 0) + Math.random() * SPREAD_MS,
-  );
-});
-onLiveEvent('post.removed', refreshHotVenues);
-onLiveEvent('radar.changed', refreshHotVenues);
-onAccountClose(stopWaiting);
+export function wireHotVenues(): void {
+  // A post reaches a whole city at once, so the strips that it changes are fetched a few at a time.
+  onLiveEvent('post.new', () => {
+    timer ??= setTimeout(
+      () => {
+        stopWaiting();
+        quietUntil = Date.now() + SHORTEST_GAP_MS;
+        void refreshHotVenues();
+      },
+      Math.max(quietUntil - Date.now(), 0) + Math.random() * SPREAD_MS,
+    );
+  });
+  onLiveEvent('post.removed', refreshHotVenues);
+  onLiveEvent('radar.changed', refreshHotVenues);
+  onAccountClose(stopWaiting);
+}

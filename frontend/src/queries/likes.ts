@@ -60,5 +60,8 @@ function hearLikes({ postId, ...likes }: { postId: string } & Partial<LikeState>
   patchPost(postId, likes);
 }
 
-onLiveEvent('like.changed', hearLikes);
-onLiveEvent('like.mine', hearLikes);
+export function wireLikes(): void {
+  likeOutbox.register();
+  onLiveEvent('like.changed', hearLikes);
+  onLiveEvent('like.mine', hearLikes);
+}

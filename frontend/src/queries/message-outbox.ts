@@ -1,5 +1,3 @@
-import '../services/chat/saved-drafts';
-
 import type { Message } from '@nightlife/contract/schemas/chat';
 import { ApiError } from '../services/api/api-error';
 import { request } from '../services/api/request';
@@ -49,5 +47,8 @@ function settleIfOwn({ sender, clientId }: Message): Promise<void> | undefined {
   if (clientId && sender?.id === useSession.getState().userId) return discardItem(clientId);
 }
 
-onLiveEvent('message.new', settleIfOwn);
-onLiveEvent('announcement', settleIfOwn);
+export function wireMessageOutbox(): void {
+  messageOutbox.register();
+  onLiveEvent('message.new', settleIfOwn);
+  onLiveEvent('announcement', settleIfOwn);
+}

@@ -17,8 +17,6 @@ const orderKey = (id: string): string[] => ['orders', 'one', id];
 /** For networks that let no socket through, where no event brings the result. */
 const PENDING_POLL_MS = 5000;
 
-// The list is the wallet: it is kept fresh and saved whether or not a screen shows it.
-queryClient.setQueryDefaults(LIST, { gcTime: Infinity });
 const wallet = infiniteQueryOptions({
   ...byCursor,
   queryKey: LIST,
@@ -79,10 +77,14 @@ export async function placeOrder(body: OrderInput): Promise<Order> {
   return order;
 }
 
-onLiveEvent('order.changed', (order) => {
-  // A new hold is announced before it has a payment page, so that event must replace nothing.
-  if (order.status === 'pending') return queryClient.prefetchInfiniteQuery(wallet);
-  patchQueries<Order>({ queryKey: orderKey(order.id) }, () => order);
-  return keepInWallet(order);
-});
-onCatchUp(() => queryClient.prefetchInfiniteQuery(wallet));
+export function wireOrders(): void {
+  // The list is the wallet: it is kept fresh and saved whether or not a screen shows it.
+  queryClient.setQueryDefaults(LIST, { gcTime: Infinity });
+  onLiveEvent('order.changed', (order) => {
+    // A new hold is announced before it has a payment page, so that event must replace nothing.
+    if (order.status === 'pending') return queryClient.prefetchInfiniteQuery(wallet);
+    patchQueries<Order>({ queryKey: orderKey(order.id) }, () => order);
+    return keepInWallet(order);
+  });
+  onCatchUp(() => queryClient.prefetchInfiniteQuery(wallet));
+}

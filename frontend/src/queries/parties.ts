@@ -124,15 +124,17 @@ function refreshPartyOfChat({ conversationId }: { conversationId: string }): Pro
   });
 }
 
-onLiveEvent('party.going', ({ partyId, goingCount }) => {
-  patchQueries<Party>({ queryKey: partyKey(partyId) }, (party) => ({ ...party, goingCount }));
-  patchCards(partyId, { goingCount });
-  // The event has no faces, and they only change while there is room for more or some leave.
-  const shown = queryClient.getQueryData<Party>(partyKey(partyId))?.attendees.length ?? 0;
-  if (goingCount <= shown + 1) return refreshQueries({ queryKey: partyKey(partyId) });
-});
-onLiveEvent('party.changed', ({ partyId }) => refreshParty(partyId));
-onLiveEvent('conversation.changed', refreshPartyOfChat);
-onLiveEvent('conversation.lost', refreshPartyOfChat);
-onLiveEvent('notification', ({ partyId }) => partyId && refreshParty(partyId));
-onLiveEvent('person.changed', () => refreshQueries({ queryKey: ALL }));
+export function wireParties(): void {
+  onLiveEvent('party.going', ({ partyId, goingCount }) => {
+    patchQueries<Party>({ queryKey: partyKey(partyId) }, (party) => ({ ...party, goingCount }));
+    patchCards(partyId, { goingCount });
+    // The event has no faces, and they only change while there is room for more or some leave.
+    const shown = queryClient.getQueryData<Party>(partyKey(partyId))?.attendees.length ?? 0;
+    if (goingCount <= shown + 1) return refreshQueries({ queryKey: partyKey(partyId) });
+  });
+  onLiveEvent('party.changed', ({ partyId }) => refreshParty(partyId));
+  onLiveEvent('conversation.changed', refreshPartyOfChat);
+  onLiveEvent('conversation.lost', refreshPartyOfChat);
+  onLiveEvent('notification', ({ partyId }) => partyId && refreshParty(partyId));
+  onLiveEvent('person.changed', () => refreshQueries({ queryKey: ALL }));
+}

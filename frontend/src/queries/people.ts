@@ -58,5 +58,7 @@ export function useSetBlocked(userId: string): UseMutationResult<void, Error, bo
   });
 }
 
-onLiveEvent('radar.changed', refreshPeople);
-onLiveEvent('person.changed', refreshPeople);
+export function wirePeople(): void {
+  onLiveEvent('radar.changed', refreshPeople);
+  onLiveEvent('person.changed', refreshPeople);
+}

@@ -67,23 +67,24 @@ function serialize({ buster, timestamp, clientState }: PersistedClient): string 
   return JSON.stringify({ buster, timestamp, clientState: { queries, mutations: [] } });
 }
 
-onAccountOpen(({ storage, closed }) => {
-  const [stopSaving, restored] = persistQueryClient({
-    queryClient,
-    persister: createAsyncStoragePersister({ storage, key: KEY, serialize }),
-    buster: CACHE_VERSION,
-    // A ticket bought weeks ahead must show at a door with no signal. Posts expire on their own.
-    maxAge: Infinity,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ state, meta }) =>
-        state.data !== undefined && meta?.persist !== 'never',
-    },
+export function wirePersistedCache(): void {
+  onAccountOpen(({ storage, closed }) => {
+    const [stopSaving, restored] = persistQueryClient({
+      queryClient,
+      persister: createAsyncStoragePersister({ storage, key: KEY, serialize }),
+      buster: CACHE_VERSION,
+      // A ticket bought weeks ahead must show at a door with no signal. Posts expire on their own.
+      maxAge: Infinity,
+      dehydrateOptions: {
+        shouldDehydrateQuery: ({ state, meta }) =>
+          state.data !== undefined && meta?.persist !== 'never',
+      },
+    });
+    closed.addEventListener('abort', stopSaving);
+    return restored;
   });
-  closed.addEventListener('abort', stopSaving);
-  return restored;
-});
-
-onAccountClose(({ storage }) => {
-  queryClient.clear();
-  return storage.removeItem(KEY);
-});
+  onAccountClose(({ storage }) => {
+    queryClient.clear();
+    return storage.removeItem(KEY);
+  });
+}

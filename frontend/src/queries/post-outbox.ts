@@ -60,11 +60,14 @@ export function useQueuedPosts(): QueuedPost[] {
   return postOutbox.useItems();
 }
 
-onLiveEvent('post.new', ({ author, clientId }) => {
-  const isOwnQueued =
-    author.id === useSession.getState().userId &&
-    postOutbox.items().some(({ id }) => id === clientId);
-  if (!isOwnQueued) return;
-  announced.add(clientId);
-  return discardItem(clientId);
-});
+export function wirePostOutbox(): void {
+  postOutbox.register();
+  onLiveEvent('post.new', ({ author, clientId }) => {
+    const isOwnQueued =
+      author.id === useSession.getState().userId &&
+      postOutbox.items().some(({ id }) => id === clientId);
+    if (!isOwnQueued) return;
+    announced.add(clientId);
+    return discardItem(clientId);
+  });
+}

@@ -80,13 +80,15 @@ export function removePostsBy(userId: string): void {
     .forEach((post) => removePost(post.id));
 }
 
-// A post that arrives with likes was restored, and the event cannot say whether one is the viewer's.
-onLiveEvent('post.new', (post) =>
-  post.likeCount > 0 ? refreshQueries({ queryKey: postKeys.all }) : addPost(post),
-);
-onLiveEvent('post.removed', ({ postId }) => removePost(postId));
-onLiveEvent('person.changed', () => {
-  // A list that is not on screen could show a blocked person's post before its next fetch.
-  queryClient.removeQueries({ queryKey: postKeys.all, type: 'inactive' });
-  return Promise.all([refreshQueries({ queryKey: postKeys.all }), refreshHotVenues()]);
-});
+export function wirePosts(): void {
+  // A post that arrives with likes was restored, and the event cannot say whether one is the viewer's.
+  onLiveEvent('post.new', (post) =>
+    post.likeCount > 0 ? refreshQueries({ queryKey: postKeys.all }) : addPost(post),
+  );
+  onLiveEvent('post.removed', ({ postId }) => removePost(postId));
+  onLiveEvent('person.changed', () => {
+    // A list that is not on screen could show a blocked person's post before its next fetch.
+    queryClient.removeQueries({ queryKey: postKeys.all, type: 'inactive' });
+    return Promise.all([refreshQueries({ queryKey: postKeys.all }), refreshHotVenues()]);
+  });
+}

@@ -86,3 +86,8 @@ export function useRequestCount(): number {
   const edited = useRadarEdits();
   return useRadarFact((radar) => edited(radar).incoming.length) ?? 0;
 }
+
+export function wireRadarEdits(): void {
+  venueOutbox.register();
+  friendshipOutbox.register();
+}

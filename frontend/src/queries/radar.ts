@@ -65,5 +65,7 @@ export async function afterRadarChange(targetId: string): Promise<void> {
   await Promise.all([refreshRadar(), refreshQueriesAbout(targetId)]);
 }
 
-onLiveEvent('radar.changed', refreshRadar);
-onLiveEvent('person.changed', refreshRadar);
+export function wireRadar(): void {
+  onLiveEvent('radar.changed', refreshRadar);
+  onLiveEvent('person.changed', refreshRadar);
+}

@@ -74,4 +74,6 @@ export async function refundOrder(partyId: string, orderId: string): Promise<voi
   void refreshReservations(partyId);
 }
 
-onLiveEvent('reservations.changed', ({ partyId }) => refreshReservations(partyId));
+export function wireReservations(): void {
+  onLiveEvent('reservations.changed', ({ partyId }) => refreshReservations(partyId));
+}

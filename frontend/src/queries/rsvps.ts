@@ -46,3 +46,7 @@ export function setRsvp(party: Party, status: RsvpStatus): Promise<void> {
     payload: { partyId: party.id, title: party.title, status, othersCount },
   });
 }
+
+export function wireRsvps(): void {
+  rsvpOutbox.register();
+}

@@ -118,7 +118,9 @@ export function useAddVenue(): UseMutationResult<Venue, Error, VenueInput> {
 
 const refreshDetails = (): Promise<void> => refreshQueries({ queryKey: venueKeys.details });
 
-onLiveEvent('post.new', ({ venue }) => refreshQueries({ queryKey: venueKeys.one(venue.id) }));
-onLiveEvent('post.removed', refreshDetails);
-onLiveEvent('person.changed', refreshDetails);
-onLiveEvent('radar.changed', refreshDetails);
+export function wireVenues(): void {
+  onLiveEvent('post.new', ({ venue }) => refreshQueries({ queryKey: venueKeys.one(venue.id) }));
+  onLiveEvent('post.removed', refreshDetails);
+  onLiveEvent('person.changed', refreshDetails);
+  onLiveEvent('radar.changed', refreshDetails);
+}

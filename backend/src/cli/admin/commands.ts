@@ -7,7 +7,7 @@ import { createLogger } from '../../logger';
 import type { Totals } from '../../services/backup/archive';
 import { restoreBackup } from '../../services/backup/restore-backup';
 import { writeBackup } from '../../services/backup/write-backup';
-import { loadSecret } from '../../services/secret';
+import { loadSecret } from '../../services/plumbing/secret';
 import { importVenues } from '../../services/venue-import/import-venues';
 import { formatImportReport } from '../../services/venue-import/report';
 

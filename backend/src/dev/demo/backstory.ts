@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
 import { openDirectChat } from '../../services/chat/direct-chats';
 import { sendMessage } from '../../services/chat/send-message';
-import { newId } from '../../services/ids';
+import { newId } from '../../services/plumbing/ids';
 import { fileReport } from '../../services/moderation/file-report';
 import { watchVenue } from '../../services/radar/radar-venues';
 import type { Night } from './night';

@@ -2,7 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import type { Point } from '@nightlife/contract/rules/distance';
 import type { Feature } from '../../features/feature';
 import type { Route } from '../../routes/route';
-import { repeat } from '../../services/repeat';
+import { repeat } from '../../services/plumbing/repeat';
 import { emailOf, LEADS } from './cast';
 import { Director } from './director';
 

@@ -3,7 +3,7 @@ import type { Point } from '@nightlife/contract/rules/distance';
 import type { Post } from '@nightlife/contract/schemas/post';
 import type { Context } from '../../context';
 import { cellOf } from '../../services/geo/grid';
-import { newId } from '../../services/ids';
+import { newId } from '../../services/plumbing/ids';
 import { seededRandom } from '../random';
 import { writeBackstory } from './backstory';
 import { Lane } from './lane';

@@ -5,7 +5,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { parties } from '../../db/schema/parties';
 import { sendMessage } from '../../services/chat/send-message';
-import { newId } from '../../services/ids';
+import { newId } from '../../services/plumbing/ids';
 import { storePhoto } from '../../services/media/photos';
 import { placeOrder } from '../../services/orders/place-order';
 import { receiveWebhook } from '../../services/orders/settle-payment';

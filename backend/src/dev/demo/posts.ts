@@ -3,7 +3,7 @@ import type { Post } from '@nightlife/contract/schemas/post';
 import { desc, inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
-import { newId } from '../../services/ids';
+import { newId } from '../../services/plumbing/ids';
 import { storePhoto } from '../../services/media/photos';
 import { createPost } from '../../services/posts/create-post';
 import { setLike } from '../../services/posts/likes';

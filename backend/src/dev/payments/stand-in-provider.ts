@@ -9,7 +9,7 @@ import {
 import type { Context } from '../../context';
 import { standInPayments as books } from '../../db/schema/orders';
 import { notFound } from '../../errors';
-import { isSameSecret, keyedHash, randomToken } from '../../services/ids';
+import { isSameSecret, keyedHash, randomToken } from '../../services/plumbing/ids';
 
 const SIGNATURE_HEADER = 'x-stand-in-signature';
 

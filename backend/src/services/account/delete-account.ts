@@ -10,10 +10,10 @@ import { eraseFromReports } from '../moderation/file-report';
 import { detachBuyer } from '../orders/close-orders';
 import { giveUpPartiesOf } from '../parties/cancel-party';
 import { withdrawRsvpsOf } from '../parties/rsvp';
-import type { Actor } from '../people/actor';
+import type { Actor } from '../visibility/actor';
 import { announcePerson } from '../people/person-changes';
 import { withdrawAllLikes } from '../posts/likes';
-import { transact } from '../transact';
+import { transact } from '../plumbing/transact';
 import { lockAccount } from './lock-account';
 
 /** One transaction, so an account is never half gone. */

@@ -6,7 +6,7 @@ import { orders } from '../../db/schema/orders';
 import { parties, partyHosts, rsvps } from '../../db/schema/parties';
 import { likes, posts } from '../../db/schema/posts';
 import { users } from '../../db/schema/users';
-import { lockKey } from '../transact';
+import { lockKey } from '../plumbing/transact';
 
 async function lockRows(tx: Context, table: PgTable, ids: SQL): Promise<void> {
   await tx.db.execute(

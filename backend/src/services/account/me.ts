@@ -7,9 +7,9 @@ import { users } from '../../db/schema/users';
 import { conflict, invalid, isUniqueViolation, unauthorized } from '../../errors';
 import { accountChanged, toViewer, type Viewer } from '../auth/viewer';
 import { attachPhoto, releasePhotos } from '../media/photos';
-import type { Actor } from '../people/actor';
+import type { Actor } from '../visibility/actor';
 import { announcePerson } from '../people/person-changes';
-import { transact } from '../transact';
+import { transact } from '../plumbing/transact';
 import { generateUsername } from './usernames';
 
 type UserRow = typeof users.$inferSelect;

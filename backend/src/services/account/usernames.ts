@@ -2,12 +2,7 @@ import { randomInt } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { users } from '../../db/schema/users';
-import { lockKey } from '../transact';
-
-/** Stands until the profile is complete. It gives away nothing of the email address. */
-export function placeholderUsername(userId: string): string {
-  return `guest_${userId.replaceAll('-', '').slice(-20)}`;
-}
+import { lockKey } from '../plumbing/transact';
 
 /** A free username that resembles the display name. It stays free until `tx` ends. */
 export async function generateUsername(tx: Context, displayName: string): Promise<string> {

@@ -1,10 +1,14 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { users } from '../../db/schema/users';
-import { placeholderUsername } from '../account/usernames';
-import { newId } from '../ids';
-import { lockKey, transact } from '../transact';
+import { newId } from '../plumbing/ids';
+import { lockKey, transact } from '../plumbing/transact';
 import { refuseKeptBan } from './kept-bans';
+
+/** Stands until the profile is complete. It gives away nothing of the email address. */
+function placeholderUsername(userId: string): string {
+  return `guest_${userId.replaceAll('-', '').slice(-20)}`;
+}
 
 /** Returns the id of a new account whose profile is still to be filled in. */
 export async function createAccount(context: Context, email: string | null): Promise<string> {

@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { identities } from '../../db/schema/identities';
 import { bannedEmails } from '../../db/schema/moderation';
 import { banned } from '../../errors';
-import { keyedHash } from '../ids';
+import { keyedHash } from '../plumbing/ids';
 
 /** An email address, or who someone is at an issuer, which need not vouch for any address. */
 type SignInName = string | { issuer: string; subject: string };

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@nightlife/contract/limits';
-import type { RateLimit } from '../rate-limit';
+import type { RateLimit } from '../plumbing/rate-limit';
 
 /** Generous, because a whole club shares one network address. Each name has its own count. */
 export function signInsPerNetwork(name: string): RateLimit {

@@ -5,9 +5,9 @@ import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { sessions } from '../../db/schema/auth';
 import { unauthorized } from '../../errors';
-import { isSameSecret, keyedHash, newId } from '../ids';
+import { isSameSecret, keyedHash, newId } from '../plumbing/ids';
 import { forgetDevices, forgetDevicesWithNoSession } from '../notifications/devices';
-import { transact } from '../transact';
+import { transact } from '../plumbing/transact';
 import { signAccessToken } from './access-tokens';
 import { sessionEnded } from './viewer';
 

@@ -3,7 +3,7 @@ import { jwtVerify, SignJWT } from 'jose';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { invalid } from '../../errors';
-import { keyedHash } from '../ids';
+import { keyedHash } from '../plumbing/ids';
 
 const ATTEMPT_MS = 15 * MINUTE_MS;
 

@@ -5,9 +5,9 @@ import type { Handshake, Identity, Issuer } from '../../adapters/identity/issuer
 import type { Context } from '../../context';
 import { identities } from '../../db/schema/identities';
 import { invalid, notFound, unavailable } from '../../errors';
-import { randomToken } from '../ids';
-import { consumeRate } from '../rate-limit';
-import { lockKey, transact } from '../transact';
+import { randomToken } from '../plumbing/ids';
+import { consumeRate } from '../plumbing/rate-limit';
+import { lockKey, transact } from '../plumbing/transact';
 import { createAccount, findOrCreateAccount } from './accounts';
 import { refuseKeptBan } from './kept-bans';
 import { signInsPerNetwork } from './network-limit';

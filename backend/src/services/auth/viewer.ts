@@ -5,7 +5,7 @@ import { perServer, type Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { sessions } from '../../db/schema/auth';
 import { users } from '../../db/schema/users';
-import { cachesStale, defineSignal } from '../live/signals';
+import { cachesStale, defineSignal } from '../plumbing/signals';
 import type { Claims } from './access-tokens';
 
 /** The signed-in person behind a request or a socket. */

@@ -10,8 +10,8 @@ import { listPeers } from '../../db/peers';
 import { installation } from '../../db/schema/operations';
 import { listTables, withoutForeignKeys, writeRows } from '../../db/table-copy';
 import { errorCode, OperatorError } from '../../errors';
-import { keyedHash } from '../ids';
-import { keepSecret } from '../secret';
+import { keyedHash } from '../plumbing/ids';
+import { keepSecret } from '../plumbing/secret';
 import { MANIFEST, manifestSchema, SECRET, TOTALS } from './archive';
 import type { Manifest, Progress, Totals } from './archive';
 

@@ -12,7 +12,7 @@ import { schemaVersionOf } from '../../db/migrate';
 import { media } from '../../db/schema/media';
 import { listTables, readSnapshot, readTable } from '../../db/table-copy';
 import { OperatorError } from '../../errors';
-import { keyedHash } from '../ids';
+import { keyedHash } from '../plumbing/ids';
 import { MANIFEST, SECRET, TOTALS, type Manifest, type Progress, type Totals } from './archive';
 
 type AddEntry = (name: string, content: string | Buffer) => Promise<void>;

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { conversations, messages } from '../../db/schema/chat';
-import { newId, NIL_ID } from '../ids';
+import { newId, NIL_ID } from '../plumbing/ids';
 import { notifyAboutMessage } from '../notifications/message-notifications';
 import { emitToChat } from './chat-events';
 import { lockPartyChat } from './membership';

@@ -7,8 +7,8 @@ import { prepared } from '../../db/prepared';
 import { conversations, memberships } from '../../db/schema/chat';
 import { parties } from '../../db/schema/parties';
 import { emitToRoom, emitToUsers } from '../live/events';
-import type { Actor } from '../people/actor';
-import { defineSharedRead } from '../shared-read';
+import type { Actor } from '../visibility/actor';
+import { defineSharedRead } from '../plumbing/shared-read';
 import type { ConversationRow } from './seat';
 
 /** An older chat is long read-only. Its rare removals reach a device when it next catches up. */

@@ -3,10 +3,10 @@ import { asc, desc, eq, gt, lt, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { messages } from '../../db/schema/chat';
-import { decodeCursor, toPage } from '../cursor';
-import type { Actor } from '../people/actor';
+import { decodeCursor, toPage } from '../plumbing/cursor';
+import type { Actor } from '../visibility/actor';
 import { viewerPlaceholder } from '../visibility/policy';
-import { messageVisibleTo } from './message-visibility';
+import { messageVisibleTo } from '../visibility/message-visibility';
 import { messageQuery } from './read-messages';
 import { requireSeat } from './seat';
 

@@ -7,10 +7,10 @@ import { forbidden, notFound } from '../../errors';
 import { emitToUsers } from '../live/events';
 import { releasePhotos } from '../media/photos';
 import { withdrawNotifications } from '../notifications/message-notifications';
-import type { Actor } from '../people/actor';
-import { transact } from '../transact';
+import type { Actor } from '../visibility/actor';
+import { transact } from '../plumbing/transact';
 import { emitToChat } from './chat-events';
-import { peopleWhoCannotSee } from './message-visibility';
+import { peopleWhoCannotSee } from '../visibility/message-visibility';
 import { lockChatsHolding, refreshMessagesOf, renumberMessages } from './renumber-messages';
 import { findSeatedMessage } from './seat';
 

@@ -10,7 +10,7 @@ import { users } from '../../db/schema/users';
 import { venues } from '../../db/schema/venues';
 import { personColumns } from '../people/person-columns';
 import { contentVisibleTo, viewerPlaceholder } from '../visibility/policy';
-import { messageVisibleTo } from './message-visibility';
+import { messageVisibleTo } from '../visibility/message-visibility';
 
 const original = alias(messages, 'original');
 

@@ -7,7 +7,7 @@ import { conversations, memberships } from '../../db/schema/chat';
 import { parties, partyHosts } from '../../db/schema/parties';
 import { notFound } from '../../errors';
 import { viewerPlaceholder } from '../visibility/policy';
-import { senderVisibleTo } from './message-visibility';
+import { senderVisibleTo } from '../visibility/message-visibility';
 import { readMessage } from './read-messages';
 
 export type ConversationRow = typeof conversations.$inferSelect;

@@ -4,7 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { messages } from '../../db/schema/chat';
 import { conflict, forbidden, type ApiError } from '../../errors';
-import { partyStatusNow } from '../parties/party-status';
+import { partyStatusNow } from '../listings/party-status';
 import { areFriends } from '../people/friends';
 import type { Seat } from './seat';
 

@@ -1,7 +1,7 @@
 import type { City } from '@nightlife/contract/schemas/venue';
 import type { Context } from '../../context';
 import { nearestCity } from '../geo/cities';
-import type { Actor } from '../people/actor';
+import type { Actor } from '../visibility/actor';
 import { listHotVenues } from './hot-venues';
 
 /** The cities of the world's hottest venues, hottest first. */

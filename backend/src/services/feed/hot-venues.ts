@@ -4,7 +4,7 @@ import type { List } from '@nightlife/contract/schemas/common';
 import type { FeedView } from '@nightlife/contract/schemas/post';
 import type { HotVenue } from '@nightlife/contract/schemas/venue';
 import type { Context } from '../../context';
-import type { Actor } from '../people/actor';
+import type { Actor } from '../visibility/actor';
 import { maySee } from '../visibility/policy';
 import { viewerStates, type ViewerState } from '../visibility/viewer-state';
 import { newestFirst, type HeldArea, type HeldVenue } from './held-area';

@@ -4,7 +4,7 @@ import { and, gt, sql } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
-import { defineExactCache, mayUseCaches } from '../exact-cache';
+import { defineExactCache, mayUseCaches } from '../plumbing/exact-cache';
 import { isPublished } from '../posts/post-rows';
 import { postsChanged, type PostPlace } from '../posts/post-signals';
 

@@ -3,7 +3,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import { prepared } from '../../db/prepared';
 import { likes } from '../../db/schema/posts';
-import { defineExactCache } from '../exact-cache';
+import { defineExactCache } from '../plumbing/exact-cache';
 import { likeChanged } from '../posts/post-signals';
 
 const likesSince = prepared((db) =>

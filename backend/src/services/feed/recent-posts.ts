@@ -3,7 +3,7 @@ import { and, gt, sql, type SQL } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
-import { defineExactCache } from '../exact-cache';
+import { defineExactCache } from '../plumbing/exact-cache';
 import { isPublished } from '../posts/post-rows';
 import { likeChanged, postsChanged } from '../posts/post-signals';
 import { HeldArea } from './held-area';

@@ -3,7 +3,7 @@ import { and, eq, inArray, lte, notInArray, sql } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { jobs } from '../../db/schema/operations';
-import { repeat } from '../repeat';
+import { repeat } from '../plumbing/repeat';
 import { jobBell, type Runnable } from './job';
 
 const POLL_MS = 1000;

@@ -1,7 +1,7 @@
 import { perServer, type Context } from '../../context';
 import { jobs } from '../../db/schema/operations';
-import { newId } from '../ids';
-import { afterCommit } from '../transact';
+import { newId } from '../plumbing/ids';
+import { afterCommit } from '../plumbing/transact';
 
 export interface Runnable {
   name: string;

@@ -1,6 +1,6 @@
 import type { LiveEventName, LiveEvents } from '@nightlife/contract/events';
 import type { Context } from '../../context';
-import { defineSignal } from './signals';
+import { defineSignal } from '../plumbing/signals';
 
 export const eventEmitted = defineSignal<{
   rooms: string[];

@@ -7,10 +7,10 @@ import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { media } from '../../db/schema/media';
 import { invalid, unauthorized, unavailable } from '../../errors';
-import { batchesOf } from '../batches';
-import { randomToken } from '../ids';
+import { batchesOf } from '../plumbing/batches';
+import { randomToken } from '../plumbing/ids';
 import { defineJob, defineTask } from '../jobs/job';
-import { transact } from '../transact';
+import { transact } from '../plumbing/transact';
 
 export type PhotoUsage = NonNullable<typeof media.$inferSelect.usage>;
 

@@ -1,8 +1,8 @@
 import { HOUR_MS } from '@nightlife/contract/limits';
 import type { Context } from '../../context';
 import { ApiError } from '../../errors';
-import type { Actor } from '../people/actor';
-import { consumeRate, refundRate, type RateLimit } from '../rate-limit';
+import type { Actor } from '../visibility/actor';
+import { consumeRate, refundRate, type RateLimit } from '../plumbing/rate-limit';
 import { storePhoto } from './photos';
 
 const UPLOADS: RateLimit = {

@@ -7,13 +7,13 @@ import { users } from '../../db/schema/users';
 import { conflict, notFound } from '../../errors';
 import { accountChanged, toViewer } from '../auth/viewer';
 import { refreshMessagesOf } from '../chat/renumber-messages';
-import { pastCursor, toPage } from '../cursor';
-import { lockParties } from '../parties/party-access';
+import { pastCursor, toPage } from '../plumbing/cursor';
+import { lockParties } from '../listings/party-access';
 import { announcePartyChange } from '../parties/party-events';
-import type { Actor } from '../people/actor';
+import type { Actor } from '../visibility/actor';
 import { announcePerson } from '../people/person-changes';
 import { personColumns } from '../people/person-columns';
-import { transact } from '../transact';
+import { transact } from '../plumbing/transact';
 import { recordAction } from './record-action';
 
 const PAGE_SIZE = 50;

@@ -8,9 +8,9 @@ import { hideMessage, hideMessageFrom, restoreMessage } from '../chat/message-st
 import { refreshMessagesBetween, renumberMessages } from '../chat/renumber-messages';
 import { emitToUsers } from '../live/events';
 import { callOff } from '../parties/cancel-party';
-import { lockParties } from '../parties/party-access';
+import { lockParties } from '../listings/party-access';
 import { announcePartyChange } from '../parties/party-events';
-import { partyStatusNow } from '../parties/party-status';
+import { partyStatusNow } from '../listings/party-status';
 import { announcePerson } from '../people/person-changes';
 import { hidePost, restorePost } from '../posts/post-status';
 

@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
 import { moderatorActions } from '../../db/schema/moderation';
-import { newId } from '../ids';
-import type { Actor } from '../people/actor';
+import { newId } from '../plumbing/ids';
+import type { Actor } from '../visibility/actor';
 
 type ActionRow = typeof moderatorActions.$inferSelect;
 

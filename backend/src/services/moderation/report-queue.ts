@@ -5,7 +5,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
 import { reports } from '../../db/schema/reports';
 import { users } from '../../db/schema/users';
-import { pastCursor, toPage } from '../cursor';
+import { pastCursor, toPage } from '../plumbing/cursor';
 import { personColumns } from '../people/person-columns';
 import { contentOf } from './reported-content';
 

@@ -5,7 +5,7 @@ import { createSocketSender } from '../../adapters/push/socket-sender';
 import { perServer, type Context } from '../../context';
 import { devices, notifications } from '../../db/schema/notifications';
 import { users } from '../../db/schema/users';
-import { batchesOf } from '../batches';
+import { batchesOf } from '../plumbing/batches';
 import { defineJob } from '../jobs/job';
 import { emitToUsers } from '../live/events';
 import { forgetDevices } from './devices';

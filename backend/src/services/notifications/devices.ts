@@ -4,7 +4,6 @@ import { and, desc, eq, inArray, isNull, notInArray } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { devices } from '../../db/schema/notifications';
 import { isForeignKeyViolation, unauthorized } from '../../errors';
-import type { Claims } from '../auth/access-tokens';
 
 const DEVICES_PER_USER = 10;
 
@@ -13,7 +12,7 @@ const hashToken = (token: string): string => createHash('sha256').update(token).
 /** A device belongs to whoever registered it last, so a shared phone alerts one account. */
 export async function registerDevice(
   { db, clock }: Context,
-  { userId, sessionId }: Claims,
+  { userId, sessionId }: { userId: string; sessionId: string },
   { token, platform }: { token: string; platform: DevicePlatform },
 ): Promise<void> {
   const registration = { userId, sessionId, platform, registeredAt: clock.now() };

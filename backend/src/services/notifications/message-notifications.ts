@@ -5,7 +5,7 @@ import { notifications } from '../../db/schema/notifications';
 import { parties } from '../../db/schema/parties';
 import { users } from '../../db/schema/users';
 import { defineJob } from '../jobs/job';
-import { transact } from '../transact';
+import { transact } from '../plumbing/transact';
 import { queueNotifications } from './delivery';
 import { memberWantsMessage } from './pending';
 

@@ -6,9 +6,9 @@ import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { memberships, messages } from '../../db/schema/chat';
 import { notifications } from '../../db/schema/notifications';
-import { messageVisibleTo } from '../chat/message-visibility';
+import { messageVisibleTo } from '../visibility/message-visibility';
 import { defineTask } from '../jobs/job';
-import { defineSharedRead } from '../shared-read';
+import { defineSharedRead } from '../plumbing/shared-read';
 
 const KEPT_MS = DAY_MS;
 const SHOWN_ON_CONNECT = 20;

@@ -6,7 +6,7 @@ import type { Context } from '../../context';
 import { offers } from '../../db/schema/orders';
 import { parties } from '../../db/schema/parties';
 import { conflict, invalid } from '../../errors';
-import { newId } from '../ids';
+import { newId } from '../plumbing/ids';
 import { findOffers, type StockedOffer } from './sales';
 
 export type OffersInput = Pick<PartyInput, 'currency' | 'ticketTypes' | 'tablePackages'>;

@@ -3,9 +3,9 @@ import { and, arrayContains, eq, gt, isNotNull, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { orders } from '../../db/schema/orders';
 import { conflict, notFound, type ApiError } from '../../errors';
-import { transact } from '../transact';
+import { transact } from '../plumbing/transact';
 import type { Viewer } from '../auth/viewer';
-import { requireHost } from '../parties/hosts';
+import { requireHost } from '../listings/hosts';
 import { tellBuyers, tellHosts } from './order-events';
 import { findReservations, listedOrder, requireReservation } from './reservations';
 

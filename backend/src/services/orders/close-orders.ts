@@ -9,15 +9,6 @@ import { startRefunds, type RefundReason } from './refunds';
 
 const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
-/** Those who hold a ticket or a table, whether or not they said Going. */
-export async function buyerIdsOf(context: Context, partyId: string): Promise<string[]> {
-  const buyers = await context.db
-    .selectDistinct({ userId: orders.userId })
-    .from(orders)
-    .where(and(eq(orders.partyId, partyId), eq(orders.status, 'paid')));
-  return buyers.flatMap(({ userId }) => userId ?? []);
-}
-
 /** Ends the matching orders and refunds what was paid. The caller holds the lock and frees the stock. */
 export async function voidOrders(
   context: Context,

@@ -4,7 +4,7 @@ import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { orders } from '../../db/schema/orders';
 import { defineJob } from '../jobs/job';
-import { transact } from '../transact';
+import { transact } from '../plumbing/transact';
 import { announceOrders } from './order-events';
 import { dropHolds } from './order-status';
 import type { OrderRow } from './order-view';

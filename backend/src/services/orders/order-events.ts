@@ -2,10 +2,10 @@ import { MAX_TICKETS_PER_ORDER } from '@nightlife/contract/limits';
 import { inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { offers, orders } from '../../db/schema/orders';
-import { emitToPartyWatchers } from '../feed/watchers';
+import { emitToPartyWatchers } from '../live/watchers';
 import { emitToUsers } from '../live/events';
 import { availableOf, findOffers } from '../offers/sales';
-import { hostIdsOf } from '../parties/hosts';
+import { hostIdsOf } from '../listings/hosts';
 import { findOrders, type OrderRow } from './order-view';
 
 /** Above this, one order cannot change what anyone else may buy. */

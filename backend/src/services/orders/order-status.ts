@@ -1,7 +1,7 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { offers, orders } from '../../db/schema/orders';
-import { randomToken } from '../ids';
+import { randomToken } from '../plumbing/ids';
 import { lockSales, type Sales } from '../offers/sales';
 import { tellHosts } from './order-events';
 import type { OrderRow } from './order-view';

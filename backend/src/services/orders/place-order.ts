@@ -5,7 +5,7 @@ import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { offers, orders } from '../../db/schema/orders';
 import { conflict, invalid, notFound, unavailable } from '../../errors';
-import { newId } from '../ids';
+import { newId } from '../plumbing/ids';
 import {
   availableOf,
   awaitsApproval,
@@ -15,7 +15,7 @@ import {
   type Sales,
   type StockedOffer,
 } from '../offers/sales';
-import { transact } from '../transact';
+import { transact } from '../plumbing/transact';
 import type { Viewer } from '../auth/viewer';
 import { watchHold } from './holds';
 import { announceOrders } from './order-events';

@@ -4,7 +4,7 @@ import { and, eq, sum, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { orders } from '../../db/schema/orders';
 import { notFound } from '../../errors';
-import { pastCursor, toPage } from '../cursor';
+import { pastCursor, toPage } from '../plumbing/cursor';
 import type { Viewer } from '../auth/viewer';
 import { findOrders } from './order-view';
 

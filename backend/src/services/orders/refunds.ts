@@ -1,10 +1,10 @@
 import { and, eq, isNull, notExists } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { orders, payments, refunds } from '../../db/schema/orders';
-import { batchesOf } from '../batches';
-import { newId } from '../ids';
+import { batchesOf } from '../plumbing/batches';
+import { newId } from '../plumbing/ids';
 import { defineJob } from '../jobs/job';
-import { transact } from '../transact';
+import { transact } from '../plumbing/transact';
 import { tellBuyers, tellHosts } from './order-events';
 import { lockOrder } from './order-status';
 import { requireProvider } from './provider';

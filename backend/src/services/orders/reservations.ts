@@ -4,10 +4,10 @@ import type { Context } from '../../context';
 import { orders } from '../../db/schema/orders';
 import { users } from '../../db/schema/users';
 import { notFound } from '../../errors';
-import { toPage } from '../cursor';
+import { toPage } from '../plumbing/cursor';
 import { personColumns } from '../people/person-columns';
 import type { Viewer } from '../auth/viewer';
-import { requireHost } from '../parties/hosts';
+import { requireHost } from '../listings/hosts';
 import { toSale } from './order-view';
 import { olderThan, ORDERS_PAGE_SIZE } from './read-orders';
 

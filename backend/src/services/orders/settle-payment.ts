@@ -4,9 +4,9 @@ import type { PaymentOutcome, WebhookRequest } from '../../adapters/payments/pay
 import type { Context } from '../../context';
 import { offers, orders, payments } from '../../db/schema/orders';
 import { forbidden } from '../../errors';
-import { newId } from '../ids';
+import { newId } from '../plumbing/ids';
 import { availableOf, findOffers, isSelling, type Sales } from '../offers/sales';
-import { transact } from '../transact';
+import { transact } from '../plumbing/transact';
 import { announceOrders } from './order-events';
 import { dropHolds, lockOrder, markPaid } from './order-status';
 import type { OrderRow } from './order-view';

@@ -4,14 +4,14 @@ import type { Context } from '../../context';
 import { parties } from '../../db/schema/parties';
 import { conflict, forbidden } from '../../errors';
 import { releasePhotos } from '../media/photos';
-import { refundPartyOrders } from '../orders/close-orders';
-import type { Actor } from '../people/actor';
-import { transact } from '../transact';
+import { runHooks } from '../plumbing/hooks';
+import type { Actor } from '../visibility/actor';
+import { transact } from '../plumbing/transact';
 import { passToCoHost } from './hosting';
-import { lockParties, lockVisibleParty } from './party-access';
+import { lockParties, lockVisibleParty } from '../listings/party-access';
 import { announcePartyChange } from './party-events';
 import { tellGuests } from './party-notices';
-import { partyStatusNow, type PartyRow } from './party-status';
+import { partyStatusNow, type PartyRow } from '../listings/party-status';
 import { getParty } from './read-parties';
 
 /** `party` is locked. */
@@ -24,7 +24,7 @@ export async function callOff(tx: Context, party: PartyRow): Promise<void> {
     .set({ status: 'cancelled', hiddenAt })
     .where(eq(parties.id, party.id));
   await tellGuests(tx, party, 'This party is cancelled. Anything paid for it is refunded.');
-  await refundPartyOrders(tx, party.id);
+  await runHooks(tx, 'party.cancelled', { partyId: party.id });
   announcePartyChange(tx, party.id);
 }
 

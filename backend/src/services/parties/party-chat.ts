@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { rsvps } from '../../db/schema/parties';
 import { addMember, lockPartyChat, removeMember } from '../chat/membership';
-import { isHost } from './hosts';
+import { isHost } from '../listings/hosts';
 
 export async function isGoing(tx: Context, partyId: string, userId: string): Promise<boolean> {
   const going = and(

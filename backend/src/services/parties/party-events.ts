@@ -1,6 +1,6 @@
 import type { Context } from '../../context';
 import { partyChatRoom } from '../chat/chat-events';
-import { emitToPartyWatchers } from '../feed/watchers';
+import { emitToPartyWatchers } from '../live/watchers';
 import { emitToRoom } from '../live/events';
 
 export function announcePartyChange(tx: Context, partyId: string): void {

@@ -4,8 +4,8 @@ import type { Context } from '../../context';
 import { conversations, memberships } from '../../db/schema/chat';
 import { postNotice } from '../chat/append-message';
 import { notify } from '../notifications/notify';
-import { buyerIdsOf } from '../orders/close-orders';
-import type { PartyRow } from './party-status';
+import { buyerIdsOf } from '../offers/buyers';
+import type { PartyRow } from '../listings/party-status';
 
 /** Reaches the chat, and also those who bought a ticket and never said that they are going. */
 export async function tellGuests(tx: Context, party: PartyRow, text: string): Promise<void> {

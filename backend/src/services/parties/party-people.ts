@@ -9,7 +9,7 @@ import { friendships } from '../../db/schema/relationships';
 import { users } from '../../db/schema/users';
 import { friendshipWith, viewerFriendship } from '../people/friendship-column';
 import { personColumns } from '../people/person-columns';
-import { friendIds } from '../radar/radar-members';
+import { friendIds } from '../visibility/radar-members';
 import { personVisibleTo, viewerPlaceholder } from '../visibility/policy';
 
 const ATTENDEES_SHOWN = 12;

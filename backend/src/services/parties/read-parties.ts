@@ -13,16 +13,16 @@ import { conversations } from '../../db/schema/chat';
 import { parties, partyHosts, rsvps } from '../../db/schema/parties';
 import { venues } from '../../db/schema/venues';
 import { notFound } from '../../errors';
-import { pastCursor, toPage } from '../cursor';
+import { pastCursor, toPage } from '../plumbing/cursor';
 import { readOffers, type PartyOffers } from '../offers/read-offers';
-import type { Actor } from '../people/actor';
+import type { Actor } from '../visibility/actor';
 import { requireVenue } from '../venues/find-venue';
 import { withinLocalRadius } from '../venues/local';
 import { venueColumns } from '../venues/venue-columns';
 import { viewerPlaceholder, type UserRef } from '../visibility/policy';
-import { NO_SUCH_PARTY, partyListedFor, partyVisibleTo } from './party-access';
+import { NO_SUCH_PARTY, partyListedFor, partyVisibleTo } from '../listings/party-access';
 import { listAttendees, listHosts } from './party-people';
-import { partyStatusNow, type PartyRow } from './party-status';
+import { partyStatusNow, type PartyRow } from '../listings/party-status';
 
 const PAGE_SIZE = 50;
 

@@ -5,13 +5,13 @@ import type { Context } from '../../context';
 import { parties, rsvps } from '../../db/schema/parties';
 import { friendships } from '../../db/schema/relationships';
 import { conflict } from '../../errors';
-import { emitToPartyWatchers } from '../feed/watchers';
+import { emitToPartyWatchers } from '../live/watchers';
 import { emitToUsers } from '../live/events';
-import type { Actor } from '../people/actor';
-import { transact } from '../transact';
-import { lockVisibleParty } from './party-access';
+import type { Actor } from '../visibility/actor';
+import { transact } from '../plumbing/transact';
+import { lockVisibleParty } from '../listings/party-access';
 import { isGoing, settleChatAccess } from './party-chat';
-import { requireStillOn } from './party-status';
+import { requireStillOn } from '../listings/party-status';
 import { getChangedParty } from './read-parties';
 
 async function addToGoingCount(tx: Context, where: SQL, change: number): Promise<void> {

@@ -5,22 +5,21 @@ import type { Context } from '../../context';
 import { blocks } from '../../db/schema/relationships';
 import { users } from '../../db/schema/users';
 import { invalid } from '../../errors';
-import { endDirectChat } from '../chat/direct-chats';
-import { refreshMessagesBetween } from '../chat/renumber-messages';
-import { pastCursor, toPage } from '../cursor';
+import { runHooks } from '../plumbing/hooks';
+import { pastCursor, toPage } from '../plumbing/cursor';
 import { emitToUsers } from '../live/events';
-import { transact } from '../transact';
+import { transact } from '../plumbing/transact';
 import { viewerChanged } from '../visibility/viewer-state';
-import type { Actor } from './actor';
+import type { Actor } from '../visibility/actor';
 import { lockPair, personGone } from './find-person';
 import { endFriendship } from './friends';
 import { personColumns } from './person-columns';
 
 const PAGE_SIZE = 50;
 
-async function announceBlock(tx: Context, a: string, b: string): Promise<void> {
+async function announceBlock(tx: Context, a: string, b: string, isBlocked: boolean): Promise<void> {
   viewerChanged.send(tx, [a, b]);
-  await refreshMessagesBetween(tx, a, b);
+  await runHooks(tx, 'block.changed', { userId: a, otherId: b, isBlocked });
   emitToUsers(tx, [a], 'person.changed', { userId: b });
   emitToUsers(tx, [b], 'person.changed', { userId: a });
 }
@@ -35,9 +34,8 @@ export function block(context: Context, viewer: Actor, otherId: string): Promise
       .values({ blockerId: viewer.id, blockedId: otherId, createdAt: tx.clock.now() })
       .onConflictDoNothing();
     if (!rowCount) return;
-    await announceBlock(tx, viewer.id, otherId);
+    await announceBlock(tx, viewer.id, otherId, true);
     await endFriendship(tx, viewer, otherId);
-    await endDirectChat(tx, viewer.id, otherId);
   });
 }
 
@@ -46,7 +44,7 @@ export function unblock(context: Context, viewer: Actor, otherId: string): Promi
     const { rowCount } = await tx.db
       .delete(blocks)
       .where(and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, otherId)));
-    if (rowCount) await announceBlock(tx, viewer.id, otherId);
+    if (rowCount) await announceBlock(tx, viewer.id, otherId, false);
   });
 }
 

@@ -7,9 +7,9 @@ import { friendships } from '../../db/schema/relationships';
 import { personWords, users } from '../../db/schema/users';
 import { folded, hasWordsStarting } from '../../db/schema/word-search';
 import { notFound, unauthorized, type ApiError } from '../../errors';
-import { MAX_MATCHES, searchPage } from '../search-page';
+import { MAX_MATCHES, searchPage } from '../plumbing/search-page';
 import { personVisibleTo } from '../visibility/policy';
-import type { Actor } from './actor';
+import type { Actor } from '../visibility/actor';
 import { friendshipWith, viewerFriendship } from './friendship-column';
 import { personColumns } from './person-columns';
 

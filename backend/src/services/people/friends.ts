@@ -3,10 +3,10 @@ import { and, eq, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { friendships } from '../../db/schema/relationships';
 import { conflict, invalid } from '../../errors';
-import { announceRadars } from '../radar/radar-changes';
-import { RADAR_CAPACITY } from '../radar/radar-members';
-import { transact } from '../transact';
-import type { Actor } from './actor';
+import { announceRadars } from './radar-changes';
+import { RADAR_CAPACITY } from '../visibility/radar-members';
+import { transact } from '../plumbing/transact';
+import type { Actor } from '../visibility/actor';
 import { getPerson, lockPair } from './find-person';
 
 interface Friendship {

@@ -1,13 +1,9 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { posts } from '../../db/schema/posts';
 import { friendships } from '../../db/schema/relationships';
-import { refreshQuotesOf } from '../chat/message-status';
-import { defineSignal } from '../live/signals';
-import { announcePosts, recentPlaces } from '../posts/post-signals';
-import { announceRadars } from '../radar/radar-changes';
-
-const POST_CHANGES = { edited: 'edited', hidden: 'removed', restored: 'shown' } as const;
+import { runHooks, type Hooks } from '../plumbing/hooks';
+import { defineSignal } from '../plumbing/signals';
+import { announceRadars } from './radar-changes';
 
 /** All that a person made has appeared or vanished, on whichever screens were showing it. */
 export const standingChanged = defineSignal<{ userId: string }>('standing.changed');
@@ -16,9 +12,9 @@ export const standingChanged = defineSignal<{ userId: string }>('standing.change
 export async function announcePerson(
   tx: Context,
   userId: string,
-  change: keyof typeof POST_CHANGES,
+  change: Hooks['person.changed']['change'],
 ): Promise<void> {
-  announcePosts(tx, POST_CHANGES[change], await recentPlaces(tx, eq(posts.userId, userId)));
+  await runHooks(tx, 'person.changed', { userId, change });
   const links = await tx.db
     .select({ otherId: friendships.otherId })
     .from(friendships)
@@ -28,6 +24,5 @@ export async function announcePerson(
     links.map((link) => link.otherId),
   );
   if (change === 'edited') return;
-  await refreshQuotesOf(tx, eq(posts.userId, userId));
   standingChanged.send(tx, { userId });
 }

@@ -7,14 +7,14 @@ import { prepared } from '../../db/prepared';
 import { posts } from '../../db/schema/posts';
 import { invalid } from '../../errors';
 import { cellOf } from '../geo/grid';
-import { newId } from '../ids';
+import { newId } from '../plumbing/ids';
 import { emitToUsers } from '../live/events';
 import { attachPhoto } from '../media/photos';
-import type { Actor } from '../people/actor';
+import type { Actor } from '../visibility/actor';
 import { lockPerson } from '../people/find-person';
-import { alertIfTurnedPacked } from '../radar/packed-alert';
-import { defineRollingLimit } from '../rolling-limit';
-import { transact } from '../transact';
+import { runHooks } from '../plumbing/hooks';
+import { defineRollingLimit } from '../plumbing/rolling-limit';
+import { transact } from '../plumbing/transact';
 import { holdVenue } from '../venues/find-venue';
 import { postGone, selectPosts } from './find-posts';
 import { toPost } from './post-rows';
@@ -78,7 +78,12 @@ async function publish(tx: Context, viewer: Actor, input: PostInput): Promise<vo
     })
     .returning(postPlaceColumns);
   announcePosts(tx, 'shown', places);
-  if (input.occupancy === 'packed') await alertIfTurnedPacked(tx, venue, places[0]!);
+  await runHooks(tx, 'post.published', {
+    postId: id,
+    authorId: viewer.id,
+    venueId: venue.id,
+    occupancy: input.occupancy,
+  });
 }
 
 export async function createPost(context: Context, viewer: Actor, input: PostInput): Promise<Post> {

@@ -9,8 +9,8 @@ import { posts } from '../../db/schema/posts';
 import { users } from '../../db/schema/users';
 import { venues } from '../../db/schema/venues';
 import { notFound, type ApiError } from '../../errors';
-import { toPage } from '../cursor';
-import type { Actor } from '../people/actor';
+import { toPage } from '../plumbing/cursor';
+import type { Actor } from '../visibility/actor';
 import { viewerPlaceholder, type UserRef } from '../visibility/policy';
 import {
   atVenue,

@@ -4,7 +4,7 @@ import { and, gt, sql, type SQL } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
-import { defineSignal } from '../live/signals';
+import { defineSignal } from '../plumbing/signals';
 import { isPublished } from './post-rows';
 
 /** Enough to tell who can be showing a post, even after its row is gone. */

@@ -1,12 +1,12 @@
-import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { likes, posts } from '../../db/schema/posts';
 import { venues } from '../../db/schema/venues';
 import { forbidden } from '../../errors';
-import { refreshQuotesOf } from '../chat/message-status';
+import { runHooks } from '../plumbing/hooks';
 import { releasePhotos } from '../media/photos';
-import type { Actor } from '../people/actor';
-import { transact } from '../transact';
+import type { Actor } from '../visibility/actor';
+import { transact } from '../plumbing/transact';
 import { isListed } from '../venues/find-venue';
 import { getPost } from './find-posts';
 import { atVenue, isPublished } from './post-rows';
@@ -20,8 +20,7 @@ function hide(context: Context, which: SQL): Promise<void> {
       .where(and(which, isPublished))
       .returning(postPlaceColumns);
     announcePosts(tx, 'removed', places);
-    const ids = places.map((place) => place.id);
-    await refreshQuotesOf(tx, sql`${posts.id} = any(${sql.param(ids)})`);
+    await runHooks(tx, 'posts.changed', { postIds: places.map((place) => place.id) });
   });
 }
 
@@ -43,7 +42,7 @@ export function restorePost(context: Context, id: string): Promise<void> {
       .where(and(eq(posts.id, id), eq(posts.status, 'hidden'), atVenue, isListed))
       .returning(postPlaceColumns);
     announcePosts(tx, 'shown', places);
-    await refreshQuotesOf(tx, eq(posts.id, id));
+    await runHooks(tx, 'posts.changed', { postIds: [id] });
   });
 }
 
@@ -65,6 +64,6 @@ export function deletePost(context: Context, viewer: Actor, id: string): Promise
     await tx.db.delete(likes).where(eq(likes.postId, id));
     await releasePhotos(tx, [photoKey]);
     announcePosts(tx, 'removed', [place]);
-    await refreshQuotesOf(tx, eq(posts.id, id));
+    await runHooks(tx, 'posts.changed', { postIds: [id] });
   });
 }

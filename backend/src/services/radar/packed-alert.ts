@@ -10,7 +10,7 @@ import { radarVenues } from '../../db/schema/relationships';
 import { notify } from '../notifications/notify';
 import { postVisibleTo, taggedAfter } from '../posts/post-rows';
 import type { PostPlace } from '../posts/post-signals';
-import { latestTaggedFirst } from '../venues/readings';
+import { latestTaggedFirst } from '../readings/readings';
 
 const markAlerted = prepared((db) => {
   const [venueId, postId] = [sql.placeholder('venueId'), sql.placeholder('postId')];
@@ -47,7 +47,7 @@ const markAlerted = prepared((db) => {
 export async function alertIfTurnedPacked(
   tx: Context,
   venue: Venue,
-  post: PostPlace,
+  post: Pick<PostPlace, 'id' | 'authorId'>,
 ): Promise<void> {
   const now = tx.clock.now();
   const alerted = await markAlerted(tx.db).execute({

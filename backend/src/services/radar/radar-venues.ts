@@ -2,12 +2,12 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { radarVenues } from '../../db/schema/relationships';
 import { conflict } from '../../errors';
-import type { Actor } from '../people/actor';
+import type { Actor } from '../visibility/actor';
 import { lockPerson } from '../people/find-person';
-import { transact } from '../transact';
+import { transact } from '../plumbing/transact';
 import { holdVenue } from '../venues/find-venue';
-import { announceRadars } from './radar-changes';
-import { RADAR_CAPACITY } from './radar-members';
+import { announceRadars } from '../people/radar-changes';
+import { RADAR_CAPACITY } from '../visibility/radar-members';
 
 /** Leaves the alert switch as it is unless `alertWhenPacked` is given. */
 export function watchVenue(

@@ -1,5 +1,5 @@
 import type { venues } from '../../db/schema/venues';
-import { newId } from '../ids';
+import { newId } from '../plumbing/ids';
 import { isSameVenue, type NamedPoint, type Place } from '../venues/place';
 import type { ImportedVenue, Skip } from './records';
 

@@ -6,7 +6,7 @@ import { prepared } from '../../db/prepared';
 import { venues } from '../../db/schema/venues';
 import { notFound } from '../../errors';
 import { cellsWithin } from '../geo/grid';
-import { lockKey } from '../transact';
+import { lockKey } from '../plumbing/transact';
 import { isSameVenue, type NamedPoint } from './place';
 import { venueColumns } from './venue-columns';
 

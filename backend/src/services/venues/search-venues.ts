@@ -7,7 +7,7 @@ import { venues } from '../../db/schema/venues';
 import { hasWordsStarting, wordsOf } from '../../db/schema/word-search';
 import { foldText } from '../geo/fold-text';
 import { distanceSql } from '../geo/grid';
-import { MAX_MATCHES, searchPage } from '../search-page';
+import { MAX_MATCHES, searchPage } from '../plumbing/search-page';
 import { isListed } from './find-venue';
 import { withinLocalRadius } from './local';
 import { venueColumns } from './venue-columns';

@@ -1,8 +1,8 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { prepared } from '../../db/prepared';
-import { defineExactCache } from '../exact-cache';
-import { defineSignal } from '../live/signals';
-import { friendIds, radarVenueIds } from '../radar/radar-members';
+import { defineExactCache } from '../plumbing/exact-cache';
+import { defineSignal } from '../plumbing/signals';
+import { friendIds, radarVenueIds } from './radar-members';
 import { blockedIds, reportedIds, type Sight } from './policy';
 
 /** All that decides which posts one person is shown. */

@@ -2,5 +2,7 @@ import { useDrafts } from '../../store/slices/chat';
 import { onAccountClose } from '../session/account';
 import { saveWithAccount } from '../session/saved-store';
 
-saveWithAccount(useDrafts, 'drafts');
-onAccountClose(() => useDrafts.setState({}, true));
+export function wireSavedDrafts(): void {
+  saveWithAccount(useDrafts, 'drafts');
+  onAccountClose(() => useDrafts.setState({}, true));
+}

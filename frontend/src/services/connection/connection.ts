@@ -21,9 +21,6 @@ const watches = new Map<WatchName, ClientEvents[WatchName]>([
   ['screens.watch', { venueIds: [], postIds: [], partyIds: [], countedPostIds: [] }],
 ]);
 
-// NetInfo would otherwise poll a third party. Our own server's answers say more anyway.
-NetInfo.configure({ reachabilityShouldRun: () => false });
-
 function status(): ConnectionStatus {
   return useConnection.getState().status;
 }
@@ -199,4 +196,8 @@ export function keepWatchingUnanswered<Name extends WatchName>(
   connection?.emitUnanswered(name, payload);
 }
 
-onLiveEvent('account.closed', ({ reason }) => (reason === 'banned' ? markBanned() : signOut()));
+export function wireConnection(): void {
+  // NetInfo would otherwise poll a third party. Our own server's answers say more anyway.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  onLiveEvent('account.closed', ({ reason }) => (reason === 'banned' ? markBanned() : signOut()));
+}

@@ -23,4 +23,6 @@ export function catchUp(): void {
   catchUps.notify().catch(console.warn);
 }
 
-onLiveEvent('resync', catchUp);
+export function wireLiveEvents(): void {
+  onLiveEvent('resync', catchUp);
+}

@@ -34,13 +34,14 @@ export async function removeItem(account: Account, item: OutboxItem): Promise<vo
   if (item.hasPhoto) await dropQueuedPhoto(item.id);
 }
 
-onAccountOpen(async ({ storage }) => {
-  const stored = await storage.valuesUnder(KEY_PREFIX);
-  show(stored.map((json) => JSON.parse(json)));
-});
-
-onAccountClose(async (account, reason) => {
-  const unsent = outboxItems();
-  show([]);
-  if (reason === 'signed_out') await Promise.all(unsent.map((item) => removeItem(account, item)));
-});
+export function wireOutboxItems(): void {
+  onAccountOpen(async ({ storage }) => {
+    const stored = await storage.valuesUnder(KEY_PREFIX);
+    show(stored.map((json) => JSON.parse(json)));
+  });
+  onAccountClose(async (account, reason) => {
+    const unsent = outboxItems();
+    show([]);
+    if (reason === 'signed_out') await Promise.all(unsent.map((item) => removeItem(account, item)));
+  });
+}

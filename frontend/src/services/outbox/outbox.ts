@@ -19,6 +19,8 @@ interface NewItem<Payload> {
 }
 
 export interface OutboxKind<Payload> {
+  /** Lets the outbox send this kind. `queries/wiring.ts` sees to it at launch. */
+  register: () => void;
   /** Settles once the item is safe on the device, and rejects if it could not be stored. */
   enqueue: (item: NewItem<Payload>) => Promise<void>;
   items: (lane?: string) => OutboxItem<Payload>[];
@@ -34,6 +36,7 @@ async function enqueue(kind: string, newItem: NewItem<unknown>): Promise<void> {
   const { id = randomUUID(), lane, payload, photoUri } = newItem;
   const account = currentAccount();
   if (!account) throw new Error('Nobody is signed in.');
+  if (!handlers.has(kind)) throw new Error(`The outbox kind ${kind} is not wired.`);
   if (photoUri) await keepQueuedPhoto(id, photoUri);
 
   const queuedAt = Math.max(serverNow(), (outboxItems().at(-1)?.queuedAt ?? 0) + 1);
@@ -53,14 +56,11 @@ async function enqueue(kind: string, newItem: NewItem<unknown>): Promise<void> {
   }
 }
 
-/** Declares a kind of write that is stored first and sent second. Call it at module level. */
+/** Declares a kind of write that is stored first and sent second. */
 export function defineOutboxKind<Payload, Reply>(
   kind: string,
   handler: OutboxHandler<Payload, Reply>,
 ): OutboxKind<Payload> {
-  handlers.set(kind, handler);
-  sender?.sendWaiting();
-
   const select = (items: OutboxItem[], lane?: string): OutboxItem<Payload>[] =>
     items.filter(
       (item): item is OutboxItem<Payload> =>
@@ -68,6 +68,7 @@ export function defineOutboxKind<Payload, Reply>(
     );
 
   return {
+    register: () => void handlers.set(kind, handler),
     enqueue: (item) => enqueue(kind, item),
     items: (lane) => select(outboxItems(), lane),
     useItems: (lane) => useOutbox(useShallow(({ items }) => select(items, lane))),

@@ -1,4 +1,6 @@
 import { useView } from '../../store/slices/view';
 import { saveWithAccount } from './saved-store';
 
-saveWithAccount(useView, 'view');
+export function wireSavedView(): void {
+  saveWithAccount(useView, 'view');
+}

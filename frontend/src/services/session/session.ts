@@ -32,4 +32,6 @@ export async function signOut(): Promise<void> {
   ]);
 }
 
-onVaultClearedElsewhere(() => void closeAccount('expired'));
+export function wireSession(): void {
+  onVaultClearedElsewhere(() => void closeAccount('expired'));
+}

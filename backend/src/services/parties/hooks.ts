@@ -1,0 +1,3 @@
+import type { HookHandlers } from '../plumbing/hooks';
+
+export const partyHooks: HookHandlers = {};
