@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { FEED_SCOPES } from '../enums';
 import { TEXT_LIMITS } from '../limits';
+import { plainDigits } from '../rules/digits';
+import { cleanLine, cleanText } from '../rules/text';
 import { fitsLength, textLength } from '../rules/text-length';
 
 /** Lower case, as the database writes it, since ids also name rooms and cache entries. */
@@ -19,18 +21,25 @@ export const count = z.int().nonnegative();
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 
-/** Trimmed text whose length is counted as a reader would count it. */
-export function text(label: string, max: number, min = 0): z.ZodString {
-  const missing = min > 1 ? `${label} needs at least ${min} characters.` : `${label} is required.`;
-  return z
-    .string(missing)
-    .trim()
-    .refine((value) => fitsLength(value, max), {
-      error: `${label} can be at most ${max} characters.`,
-      abort: true,
-    })
-    .refine((value) => min === 0 || textLength(value) >= min, missing);
+function typed(clean: (text: string) => string) {
+  return (label: string, max: number, min = 0): z.ZodString => {
+    const missing =
+      min > 1 ? `${label} needs at least ${min} characters.` : `${label} is required.`;
+    return z
+      .string(missing)
+      .overwrite(clean)
+      .refine((value) => fitsLength(value, max), {
+        error: `${label} can be at most ${max} characters.`,
+        abort: true,
+      })
+      .refine((value) => min === 0 || textLength(value) >= min, missing);
+  };
 }
+
+/** Cleaned text whose length is counted as a reader would count it. */
+export const text = typed(cleanText);
+/** The same on one line, for names and titles. */
+export const line = typed(cleanLine);
 
 export function listOf<Item extends z.ZodType>(
   item: Item,
@@ -44,10 +53,13 @@ export interface List<Item> {
 }
 
 export const pageQuery = z.object({ cursor: z.string().max(300).optional() });
-export const searchQuery = pageQuery.extend({ q: text('Search', TEXT_LIMITS.search).optional() });
+export const searchQuery = pageQuery.extend({ q: line('Search', TEXT_LIMITS.search).optional() });
 
 /** Query strings carry text; sockets and the app's typed client carry numbers and booleans. */
-export const numberInput = z.union([z.number(), z.string().trim().min(1).transform(Number)]);
+export const numberInput = z.union([
+  z.number(),
+  z.string().trim().min(1).overwrite(plainDigits).transform(Number),
+]);
 export const booleanInput = z.union([z.boolean(), z.stringbool()]);
 
 export const pointQuery = z.object({

@@ -1,3 +1,4 @@
+import { isolate } from '@nightlife/contract/rules/text';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './english';
@@ -13,6 +14,6 @@ void i18next.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
-  // React Native never parses text as markup, so escaping would only garble people's words.
-  interpolation: { escapeValue: false },
+  // React Native parses no markup. What a name can do to a sentence is reorder it.
+  interpolation: { escape: (value) => isolate(String(value)) },
 });

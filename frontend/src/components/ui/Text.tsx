@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { hasStackedMarks, isolate, tameText } from '@nightlife/contract/rules/text';
+import type { ReactElement, ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { colors } from '../../theme/colors';
 import { scaleFont } from '../../theme/font-scale';
@@ -18,11 +19,21 @@ const MAX_SCALE: Partial<Record<TextVariant, number>> = {
   heading: 1.5,
 };
 
+const isString = (child: unknown): child is string => typeof child === 'string';
+
+/** Any text may be someone's own. Pieces that share a line each keep their direction. */
+function tamed(children: ReactNode): ReactNode {
+  if (isString(children)) return tameText(children);
+  if (!Array.isArray(children)) return children;
+  return children.map((child: ReactNode) => (isString(child) ? isolate(child) : child));
+}
+
 export function Text({
   variant = 'body',
   color = colors.text,
   center,
   style,
+  children,
   maxFontSizeMultiplier = MAX_SCALE[variant],
   ...props
 }: TextProps): ReactElement {
@@ -32,6 +43,7 @@ export function Text({
     // A right-to-left name stays beside its picture. Running text follows its own direction.
     variant !== 'body' && { textAlign: 'left' as const },
     center && { textAlign: 'center' as const },
+    [children].flat().filter(isString).some(hasStackedMarks) && { overflow: 'hidden' as const },
     style,
   ];
   return (
@@ -40,6 +52,8 @@ export function Text({
       {...props}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[styles, scaleFont(styles, maxFontSizeMultiplier)]}
-    />
+    >
+      {tamed(children)}
+    </NativeText>
   );
 }
