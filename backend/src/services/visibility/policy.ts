@@ -1,5 +1,5 @@
 import { sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { blocks } from '../../db/schema/relationships';
+import { blocks, friendships } from '../../db/schema/relationships';
 import { reports } from '../../db/schema/reports';
 import { users } from '../../db/schema/users';
 
@@ -20,9 +20,13 @@ export function blockedIds(viewerId: UserRef): SQL {
     union all select ${blocks.blockerId} from ${blocks} where ${blocks.blockedId} = ${viewerId})`;
 }
 
-/** Every post, message, party and person that the viewer reported, whatever came of it. */
+/**
+ * Every post, message and party that the viewer reported, whatever came of it. A reported person is
+ * hidden by the block that the report makes, so that unblocking brings them back.
+ */
 export function reportedIds(viewerId: UserRef): SQL {
-  return sql`(select ${reports.targetId} from ${reports} where ${reports.reporterId} = ${viewerId})`;
+  return sql`(select ${reports.targetId} from ${reports}
+    where ${reports.reporterId} = ${viewerId} and ${reports.targetKind} <> 'user')`;
 }
 
 /** Also holds where `personId` is null, as for a deleted user. */
@@ -34,8 +38,14 @@ export function notReported(viewerId: UserRef, itemId: string | SQLWrapper): SQL
   return sql`((${itemId} in ${reportedIds(viewerId)}) is not true)`;
 }
 
+export function isFriendOf(viewerId: UserRef, personId: UserRef): SQL<boolean> {
+  return sql<boolean>`exists (select from ${friendships} as friend
+    where friend.user_id = ${viewerId} and friend.other_id = ${personId}
+      and friend.state = 'friends')`;
+}
+
 /** `users`, or an alias of it. */
-type UserTable = Record<'id' | 'displayName' | 'bannedAt' | 'hiddenAt', Column>;
+export type UserTable = Record<'id' | 'displayName' | 'bannedAt' | 'hiddenAt', Column>;
 
 /** Has a finished profile, and is neither banned nor hidden pending review. */
 export function inGoodStanding(person: UserTable = users): SQL<boolean> {
@@ -45,8 +55,8 @@ export function inGoodStanding(person: UserTable = users): SQL<boolean> {
 
 /** People always see themselves. */
 export function personVisibleTo(viewerId: UserRef, person: UserTable = users): SQL {
-  return sql`(${person.id} = ${viewerId} or (${inGoodStanding(person)}
-    and ${notBlocked(viewerId, person.id)} and ${notReported(viewerId, person.id)}))`;
+  return sql`(${person.id} = ${viewerId}
+    or (${inGoodStanding(person)} and ${notBlocked(viewerId, person.id)}))`;
 }
 
 /** For anything with an author, in a query that joins that author. */
@@ -78,5 +88,5 @@ export function maySee(
 ): boolean {
   if (sight.reported.has(id)) return false;
   if (authorId === sight.userId) return true;
-  return authorInGoodStanding && !sight.blocked.has(authorId) && !sight.reported.has(authorId);
+  return authorInGoodStanding && !sight.blocked.has(authorId);
 }

@@ -10,6 +10,7 @@ export const profile = {
   orders: 'Orders',
   message: 'Message',
   report: 'Report',
+  reportNamed: 'Report {{name}}',
   empty: {
     own: 'Photos that you post appear here.',
     ownAction: 'Post a photo',
@@ -32,6 +33,7 @@ export const profile = {
   },
   block: {
     action: 'Block',
+    named: 'Block {{name}}',
     title: 'Block {{name}}?',
     message:
       'You will not see each other anywhere in the app, and your friendship and chat end. You can unblock in Settings.',
