@@ -2,9 +2,8 @@ import type { AppNotification } from '@nightlife/contract/schemas/notification';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { notificationPath } from '../../services/push/notification-path';
-import { useBanner } from '../../store/slices/banner';
+import { dismissBanners } from '../../store/slices/banner';
 import { openPath } from '../../store/slices/links';
 import { alpha, colors, glow } from '../../theme/colors';
 import { radius, space } from '../../theme/layout';
@@ -15,10 +14,9 @@ import { Touchable } from '../ui/Touchable';
 import { useIsAppInFront } from '../ui/use-is-app-in-front';
 
 const SHOWN_FOR_MS = 8000;
-/** It hangs below the header, which leaves Back and the header's other buttons in reach. */
-const HEADER_HEIGHT = 80;
 
-const dismiss = (): void => useBanner.setState({ notification: null });
+const dismiss = (notification: AppNotification): void =>
+  dismissBanners(({ id }) => id === notification.id);
 
 export function NotificationBanner({
   notification,
@@ -26,22 +24,21 @@ export function NotificationBanner({
   notification: AppNotification;
 }): ReactElement {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
   const isInFront = useIsAppInFront();
 
   useEffect(() => {
     if (!isInFront) return;
-    const timer = setTimeout(dismiss, SHOWN_FOR_MS);
+    const timer = setTimeout(() => dismiss(notification), SHOWN_FOR_MS);
     return () => clearTimeout(timer);
-  }, [isInFront]);
+  }, [isInFront, notification]);
 
   const open = (): void => {
-    dismiss();
+    dismiss(notification);
     openPath(notificationPath(notification));
   };
 
   return (
-    <View role="alert" style={[styles.banner, { top: top + HEADER_HEIGHT }]}>
+    <View role="alert" style={styles.banner}>
       <Touchable onPress={open} style={styles.main}>
         <Icon name="notifications" color={colors.pink} />
         <View style={styles.lines}>
@@ -53,16 +50,18 @@ export function NotificationBanner({
           </Text>
         </View>
       </Touchable>
-      <IconButton kind="plain" icon="close" label={t('notifications.dismiss')} onPress={dismiss} />
+      <IconButton
+        kind="plain"
+        icon="close"
+        label={t('notifications.dismiss')}
+        onPress={() => dismiss(notification)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    position: 'absolute',
-    left: space.sm,
-    right: space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.button,

@@ -8,3 +8,12 @@ export function notificationPath({ conversationId, partyId, venueId }: Target): 
   if (partyId) return `/parties/${partyId}`;
   return venueId ? `/venues/${venueId}` : '/';
 }
+
+export interface AlertSubject {
+  conversationId?: string;
+  messageId?: string;
+}
+
+export function isAbout(alert: Record<string, unknown>, subject: AlertSubject): boolean {
+  return Object.entries(subject).every(([field, id]) => alert[field] === id);
+}

@@ -29,9 +29,13 @@ export function startNotifications(account: Account, gateway: PushGateway): () =
       await showAlert(notification).catch(console.warn);
     }),
     useChatOnScreen.subscribe(({ conversationId }) => {
-      if (conversationId) dismissAlerts(conversationId).catch(console.warn);
+      if (conversationId) dismissAlerts({ conversationId }).catch(console.warn);
     }),
-    onLiveEvent('conversation.lost', ({ conversationId }) => dismissAlerts(conversationId)),
+    onLiveEvent('conversation.lost', ({ conversationId }) => dismissAlerts({ conversationId })),
+    onLiveEvent(
+      'message.status',
+      ({ messageId, status }) => status !== 'sent' && dismissAlerts({ messageId }),
+    ),
   ];
 
   return () => {
