@@ -1,15 +1,18 @@
 import { z } from 'zod';
 import {
+  changesQuery,
   chatMember,
+  chatSettingsInput,
   conversation,
-  conversationDetail,
   membershipInput,
   message,
   messageInput,
   messagePage,
+  messagesQuery,
   openChatInput,
+  reactionInput,
 } from '../schemas/chat';
-import { idParams, listOf, numberInput, pageQuery, userIdParams } from '../schemas/common';
+import { id, idParams, listOf, pageQuery, searchQuery, userIdParams } from '../schemas/common';
 import type { EndpointTable } from './endpoint';
 
 export const chatEndpoints = {
@@ -23,26 +26,26 @@ export const chatEndpoints = {
     summary: "Open a direct chat with a friend or a post's author",
     access: 'member',
     body: openChatInput,
-    response: conversationDetail,
+    response: conversation,
   },
   'GET /conversations/:id': {
     summary: 'Get a chat',
     access: 'member',
     params: idParams,
-    response: conversationDetail,
+    response: conversation,
   },
   'GET /conversations/:id/messages': {
-    summary: 'List messages, newest first',
+    summary: 'List or search messages, newest first',
     access: 'member',
     params: idParams,
-    query: pageQuery.extend({ before: numberInput.pipe(z.int32().nonnegative()).optional() }),
+    query: messagesQuery,
     response: messagePage,
   },
   'GET /conversations/:id/changes': {
     summary: 'List the messages sent or changed after a number, oldest change first',
     access: 'member',
     params: idParams,
-    query: pageQuery.extend({ after: numberInput.pipe(z.int32().nonnegative()) }),
+    query: changesQuery,
     response: messagePage,
   },
   'POST /conversations/:id/messages': {
@@ -57,18 +60,50 @@ export const chatEndpoints = {
     access: 'member',
     params: idParams,
   },
+  'DELETE /messages/by-client-id/:clientId': {
+    summary: 'Withdraw an own message, whether or not it has arrived',
+    access: 'member',
+    params: z.object({ clientId: id }),
+  },
+  'PUT /messages/:id/reaction': {
+    summary: 'React to a message, in place of any earlier reaction',
+    access: 'member',
+    params: idParams,
+    body: reactionInput,
+    response: message,
+  },
+  'DELETE /messages/:id/reaction': {
+    summary: 'Take a reaction back',
+    access: 'member',
+    params: idParams,
+    response: message,
+  },
+  'PUT /conversations/:id/settings': {
+    summary: 'Slow a party chat down or keep it to announcements, as a host',
+    access: 'member',
+    params: idParams,
+    body: chatSettingsInput,
+    response: conversation,
+  },
   'PUT /conversations/:id/membership': {
-    summary: 'Mute a chat or mark it read',
+    summary: 'Mute a chat, mark it read or accept a request',
     access: 'member',
     params: idParams,
     body: membershipInput,
     response: conversation,
   },
   'GET /conversations/:id/members': {
-    summary: 'List members: hosts, friends, then by parties in common',
+    summary: 'List or search members: hosts, friends, then by parties in common',
     access: 'member',
     params: idParams,
-    query: pageQuery,
+    query: searchQuery,
+    response: listOf(chatMember),
+  },
+  'GET /conversations/:id/mentionable': {
+    summary: 'Suggest members to mention, hosts and friends first',
+    access: 'member',
+    params: idParams,
+    query: searchQuery.pick({ q: true }),
     response: listOf(chatMember),
   },
   'PUT /conversations/:id/members/:userId': {

@@ -1,9 +1,11 @@
 import { HOST_ROLES, MESSAGE_STATUSES } from '@nightlife/contract/enums';
+import { CARD_KINDS, REACTIONS, type Reaction } from '@nightlife/contract/rules/chat';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -28,6 +30,8 @@ export const conversations = pgTable(
     /** The number of the latest change. Raising it locks the row, so numbers follow commit order. */
     headSeq: integer().notNull().default(0),
     memberCount: integer().notNull().default(0),
+    slowModeSeconds: integer().notNull().default(0),
+    announcementsOnly: boolean().notNull().default(false),
   },
   (table) => [
     uniqueIndex('conversations_pair').on(table.firstUserId, table.secondUserId),
@@ -48,6 +52,10 @@ export const memberships = pgTable(
     active: boolean().notNull().default(true),
     muted: boolean().notNull().default(false),
     silenced: boolean().notNull().default(false),
+    /** Has written or reacted here, which shows a guest who is otherwise not listed. */
+    hasSpoken: boolean().notNull().default(false),
+    /** Has accepted a stranger's request without replying. */
+    hasAccepted: boolean().notNull().default(false),
     lastReadSeq: integer().notNull().default(0),
     /** Null while a direct chat that the other person opened has nothing to show. */
     joinedAt: instant(),
@@ -76,6 +84,11 @@ export const messages = pgTable(
     photoKey: text(),
     replyToId: uuid(),
     quotedPostId: uuid(),
+    cardKind: text({ enum: CARD_KINDS }),
+    cardId: uuid(),
+    /** Kept beside `reactions`, so that reading a message counts nothing. Null until the first. */
+    reactionCounts: jsonb().$type<Partial<Record<Reaction, number>>>(),
+    searchTerms: text(),
     status: text({ enum: MESSAGE_STATUSES }).notNull(),
     createdAt: instant().notNull(),
   },
@@ -93,5 +106,50 @@ export const messages = pgTable(
     index('messages_announcements')
       .on(table.conversationId, table.seq)
       .where(sql`${table.isAnnouncement}`),
+    index('messages_from_hosts')
+      .on(table.conversationId, table.seq)
+      .where(sql`${table.senderRole} is not null or ${table.isNotice}`),
+    index('messages_by_member').on(table.senderId, table.conversationId, table.seq),
+    index('messages_cards')
+      .on(table.cardId)
+      .where(sql`${table.cardId} is not null`),
+  ],
+);
+
+export const reactions = pgTable(
+  'reactions',
+  {
+    messageId: uuid()
+      .notNull()
+      .references(() => messages.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    emoji: text({ enum: REACTIONS }).notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.messageId, table.userId] }),
+    index('reactions_user').on(table.userId),
+  ],
+);
+
+/** The members whom a message mentions or replies to. */
+export const addressees = pgTable(
+  'addressees',
+  {
+    messageId: uuid()
+      .notNull()
+      .references(() => messages.id, { onDelete: 'cascade' }),
+    conversationId: uuid().notNull(),
+    seq: integer().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    /** False once the sender has alerted as many people as one may. */
+    isAlerted: boolean().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.messageId, table.userId] }),
+    index('addressees_user').on(table.userId, table.conversationId, table.seq),
   ],
 );

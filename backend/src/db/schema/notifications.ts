@@ -1,4 +1,5 @@
 import { DEVICE_PLATFORMS } from '@nightlife/contract/enums';
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { sessions } from './auth';
 import { instant } from './columns';
@@ -30,6 +31,9 @@ export const notifications = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     title: text().notNull(),
     body: text().notNull(),
+    path: text(),
+    /** The person whom it tells of. A block, a ban or their deletion takes it back. */
+    actorId: uuid(),
     messageId: uuid(),
     conversationId: uuid(),
     partyId: uuid(),
@@ -43,6 +47,9 @@ export const notifications = pgTable(
   (table) => [
     index('notifications_user').on(table.userId, table.createdAt),
     uniqueIndex('notifications_message').on(table.messageId, table.userId),
+    index('notifications_actor')
+      .on(table.actorId)
+      .where(sql`${table.actorId} is not null`),
     index('notifications_age').on(table.createdAt),
   ],
 );
