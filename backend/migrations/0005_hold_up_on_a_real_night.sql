@@ -1,3 +1,19 @@
+CREATE TABLE "addressees" (
+	"message_id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"user_id" uuid NOT NULL,
+	"is_alerted" boolean NOT NULL,
+	CONSTRAINT "addressees_message_id_user_id_pk" PRIMARY KEY("message_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reactions" (
+	"message_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"emoji" text NOT NULL,
+	CONSTRAINT "reactions_message_id_user_id_pk" PRIMARY KEY("message_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "withdrawn_posts" (
 	"user_id" uuid NOT NULL,
 	"client_id" uuid NOT NULL,
@@ -8,6 +24,16 @@ CREATE TABLE "withdrawn_posts" (
 DROP INDEX "posts_newest";--> statement-breakpoint
 DROP INDEX "posts_cell";--> statement-breakpoint
 DROP INDEX "posts_venue";--> statement-breakpoint
+ALTER TABLE "conversations" ADD COLUMN "slow_mode_seconds" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "conversations" ADD COLUMN "announcements_only" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "memberships" ADD COLUMN "has_spoken" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "memberships" ADD COLUMN "has_accepted" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "messages" ADD COLUMN "card_kind" text;--> statement-breakpoint
+ALTER TABLE "messages" ADD COLUMN "card_id" uuid;--> statement-breakpoint
+ALTER TABLE "messages" ADD COLUMN "reaction_counts" jsonb;--> statement-breakpoint
+ALTER TABLE "messages" ADD COLUMN "search_terms" text;--> statement-breakpoint
+ALTER TABLE "notifications" ADD COLUMN "path" text;--> statement-breakpoint
+ALTER TABLE "notifications" ADD COLUMN "actor_id" uuid;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "queue" text;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "named" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "unnamed_later" boolean DEFAULT false NOT NULL;--> statement-breakpoint
@@ -20,9 +46,28 @@ ALTER TABLE "users" ADD COLUMN "notify_friends" boolean DEFAULT true NOT NULL;--
 ALTER TABLE "venues" ADD COLUMN "search_terms" text;--> statement-breakpoint
 ALTER TABLE "venues" ADD COLUMN "website" text;--> statement-breakpoint
 ALTER TABLE "venues" ADD COLUMN "opening_hours" text;--> statement-breakpoint
+ALTER TABLE "addressees" ADD CONSTRAINT "addressees_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "addressees" ADD CONSTRAINT "addressees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "withdrawn_posts" ADD CONSTRAINT "withdrawn_posts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "addressees_user" ON "addressees" USING btree ("user_id","conversation_id","seq");--> statement-breakpoint
+CREATE INDEX "reactions_user" ON "reactions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "messages_from_hosts" ON "messages" USING btree ("conversation_id","seq") WHERE "messages"."sender_role" is not null or "messages"."is_notice";--> statement-breakpoint
+CREATE INDEX "messages_by_member" ON "messages" USING btree ("sender_id","conversation_id","seq");--> statement-breakpoint
+CREATE INDEX "messages_cards" ON "messages" USING btree ("card_id") WHERE "messages"."card_id" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_actor" ON "notifications" USING btree ("actor_id") WHERE "notifications"."actor_id" is not null;--> statement-breakpoint
 CREATE INDEX "likes_newest" ON "likes" USING btree ("post_id","created_at","user_id");--> statement-breakpoint
 CREATE INDEX "posts_author" ON "posts" USING btree ("user_id","tagged_at","id") WHERE "posts"."status" = 'published';--> statement-breakpoint
 CREATE INDEX "posts_newest" ON "posts" USING btree ("tagged_at","id") WHERE "posts"."status" = 'published';--> statement-breakpoint
 CREATE INDEX "posts_cell" ON "posts" USING btree ("cell","tagged_at","id") WHERE "posts"."status" = 'published';--> statement-breakpoint
-CREATE INDEX "posts_venue" ON "posts" USING btree ("venue_id","tagged_at","id") WHERE "posts"."status" = 'published';
+CREATE INDEX "posts_venue" ON "posts" USING btree ("venue_id","tagged_at","id") WHERE "posts"."status" = 'published';--> statement-breakpoint
+UPDATE "memberships" SET "has_spoken" = true WHERE EXISTS (
+  SELECT FROM "messages"
+  WHERE "messages"."sender_id" = "memberships"."user_id"
+    AND "messages"."conversation_id" = "memberships"."conversation_id");
+--> statement-breakpoint
+INSERT INTO "addressees" ("message_id", "conversation_id", "seq", "user_id", "is_alerted")
+SELECT "reply"."id", "reply"."conversation_id", "reply"."seq", "original"."sender_id", false
+FROM "messages" AS "reply" JOIN "messages" AS "original" ON "original"."id" = "reply"."reply_to_id"
+WHERE "original"."sender_id" <> "reply"."sender_id";
