@@ -1,6 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Context } from '../../context';
-import { defineSignal } from './signals';
+import { defineSignal } from '../plumbing/signals';
 
 /**
  * Gives a function that collects items for `send`. The first goes out at once. The pause starts
