@@ -1,7 +1,15 @@
 import { idParams, listOf, pageQuery, pointQuery, searchQuery } from '../schemas/common';
 import { partyCard } from '../schemas/party';
 import { post } from '../schemas/post';
-import { city, nearbyVenue, venue, venueDetail, venueInput } from '../schemas/venue';
+import {
+  city,
+  localVenues,
+  localVenuesInput,
+  nearbyVenue,
+  venue,
+  venueDetail,
+  venueInput,
+} from '../schemas/venue';
 import type { EndpointTable } from './endpoint';
 
 export const venueEndpoints = {
@@ -16,6 +24,12 @@ export const venueEndpoints = {
     access: 'member',
     query: searchQuery.extend(pointQuery.shape),
     response: listOf(nearbyVenue),
+  },
+  'POST /venues/local': {
+    summary: 'Download the venues of a Local area in parts, but for those already held',
+    access: 'member',
+    body: localVenuesInput,
+    response: localVenues,
   },
   'POST /venues': {
     summary: 'Add a missing venue',

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { OCCUPANCIES, VIBES } from '../enums';
 import { TEXT_LIMITS } from '../limits';
+import { FILTER_NAMES } from '../rules/filters';
+import { GENRES, genresOf } from '../rules/music';
+import { QUEUES } from '../rules/queue';
 import {
   booleanInput,
   count,
@@ -8,6 +11,7 @@ import {
   latitude,
   longitude,
   mediaKey,
+  numberInput,
   scopeQuery,
   text,
   timeInput,
@@ -22,7 +26,9 @@ export type LikeState = z.infer<typeof likeState>;
 export const post = z.object({
   id,
   clientId: id,
-  author: person,
+  /** Null on an unnamed post, for all but its author and their friends. */
+  author: person.nullable(),
+  named: z.boolean(),
   venue: venueRef,
   photoKey: mediaKey,
   blurhash: z.string(),
@@ -30,11 +36,14 @@ export const post = z.object({
   occupancy: z.enum(OCCUPANCIES),
   vibe: z.enum(VIBES),
   music: z.string().nullable(),
+  queue: z.enum(QUEUES).nullable(),
   genderRatioWomenPct: z.int().nullable(),
   locationVerified: z.boolean(),
   fromLibrary: z.boolean(),
   status: z.literal('published'),
   taggedAt: timestamp,
+  /** The night of `taggedAt` on the venue's clock, as `2027-01-08`. */
+  night: z.iso.date(),
   createdAt: timestamp,
   ...likeState.shape,
 });
@@ -56,6 +65,8 @@ export const postInput = z.object({
     .multipleOf(10, RATIO_MESSAGE)
     .nullish(),
   caption: text('Caption', TEXT_LIMITS.caption).nullish(),
+  queue: z.enum(QUEUES, 'The queue is none, short or long.').nullish(),
+  named: z.boolean().optional(),
   fromLibrary: z.boolean().optional(),
   taggedAt: timeInput.optional(),
   position: z
@@ -64,5 +75,38 @@ export const postInput = z.object({
 });
 export type PostInput = z.infer<typeof postInput>;
 
-export const feedView = scopeQuery.safeExtend({ radar: booleanInput.optional() });
+export const postEdit = z.object({
+  named: z.literal(false, 'A name can be taken off a post, but not put on it.'),
+});
+
+/** A query string parts the choices with commas; a socket can send a list. */
+function choices<const Choice extends string>(
+  label: string,
+  allowed: readonly Choice[],
+  interpret = (word: string): string => word,
+): z.ZodOptional<z.ZodType<Choice[], string | string[]>> {
+  const word = z.string().max(TEXT_LIMITS.caption);
+  return z
+    .union([word, z.array(word).max(allowed.length)])
+    .transform((given) => (typeof given === 'string' ? given.split(',') : given))
+    .transform((words) => words.flatMap((each) => each.trim() || []).map(interpret))
+    .pipe(z.array(z.enum(allowed, `${label} can be ${allowed.join(', ')}.`)))
+    .optional();
+}
+
+export const feedView = scopeQuery
+  .safeExtend({
+    radar: booleanInput.optional(),
+    occupancy: choices('The crowd', OCCUPANCIES),
+    vibe: choices('The vibe', VIBES),
+    music: choices('The music', GENRES, (word) => genresOf(word)[0] ?? word),
+    withinM: numberInput.pipe(z.number().positive('Give the distance in metres.')).optional(),
+  })
+  .refine(
+    ({ withinM, lat, lng }) => withinM === undefined || (lat !== undefined && lng !== undefined),
+    'A distance filter needs lat and lng.',
+  );
 export type FeedView = z.infer<typeof feedView>;
+
+/** On an empty first page: each filter that would give results if it alone were cleared. */
+export const loosen = z.array(z.enum(FILTER_NAMES)).optional();
