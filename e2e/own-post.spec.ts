@@ -16,7 +16,7 @@ test("under the Radar filter, one's own post at a followed venue waits for no fe
   await expect(page.getByText('Quiet on your Radar')).toBeVisible();
   await expectLive(page);
 
-  await page.route('**/api/feed?*', () => {});
+  await page.route('**/api/feed/near?*', () => {});
   await shootAndTag(page, venue.name);
   await page.getByRole('button', { name: 'Post', exact: true }).click();
   await expect(page.getByRole('article')).toContainText('Neon Cellar');

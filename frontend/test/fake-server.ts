@@ -1,5 +1,6 @@
 import type { EndpointKey, Reply } from '@nightlife/contract/endpoints';
 import type { LiveEventName, LiveEvents } from '@nightlife/contract/events';
+import { isNearForm, NEAR_SUFFIX } from '@nightlife/contract/rules/near-form';
 import type { Me } from '@nightlife/contract/schemas/account';
 import { FakeSocket } from './fake-socket';
 import { ada, ben, listOf, tokensOf } from './fixtures';
@@ -163,9 +164,17 @@ class FakeServer {
     const user = this.userOf(token);
     if (token && !user) throw refusal(401, 'Sign in again.');
 
-    const request = `${method.toUpperCase()} ${url}`;
+    if ('lat' in query || 'lng' in query) throw new Error(`A position is in the URL of ${url}.`);
+
     const body = typeof data === 'string' ? JSON.parse(data) : data;
-    const call = { params: {}, query, body, user };
+    const { request, ...parts } = isNearForm(method.toUpperCase(), url)
+      ? {
+          request: `GET ${url.slice(0, -NEAR_SUFFIX.length)}`,
+          query: { ...query, ...body },
+          body: undefined,
+        }
+      : { request: `${method.toUpperCase()} ${url}`, query, body };
+    const call = { params: {}, ...parts, user };
     this.log.push({ request, call });
     for (const [key, handler] of this.handlers) {
       const params = matchRoute(key, request);

@@ -1,6 +1,6 @@
 import { createElement } from 'react';
 import { create } from 'react-test-renderer';
-import { expect, vi } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import type { Person } from '../../../backend/test/support/person';
 import { DataProvider } from '../../src/queries/DataProvider';
 import { signIn, signOut } from '../../src/services/session/session';
@@ -19,7 +19,7 @@ export interface RunningApp<Screens> {
   close: () => Promise<void>;
 }
 
-/** Signs the app in, and keeps `useScreens` mounted as open screens would be. */
+/** Signs the app in, and keeps `useScreens` mounted as open screens would be, until the test ends. */
 export async function openApp<Screens>(
   person: Person,
   useScreens: () => Screens,
@@ -33,15 +33,21 @@ export async function openApp<Screens>(
   network.heal();
   await signIn({ accessToken: person.accessToken!, refreshToken: person.refreshToken });
   const tree = create(createElement(DataProvider, null, createElement(OpenScreens)));
+  let isOpen = true;
+  async function close() {
+    if (!isOpen) return;
+    isOpen = false;
+    tree.unmount();
+    await signOut();
+  }
+  onTestFinished(close);
+
   await comeToRest();
   return {
     get screens() {
       return latest;
     },
-    async close() {
-      tree.unmount();
-      await signOut();
-    },
+    close,
   };
 }
 

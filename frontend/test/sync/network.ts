@@ -1,3 +1,4 @@
+import { isRead } from '@nightlife/contract/rules/near-form';
 import type { Socket } from 'socket.io-client';
 
 /** What stands between the app and the real server, and the ways in which it fails. */
@@ -11,6 +12,12 @@ export const network = {
   /** Replies wait this long, so that live events overtake them. */
   replyDelayMs: 0,
   socket: undefined as Socket | undefined,
+  /** Every request that the app has made, such as `GET /me`. */
+  requests: [] as string[],
+  requestsInFlight: 0,
+  /** The names of the live events that the app has received, and of those that it has sent. */
+  received: [] as string[],
+  sent: [] as string[],
 
   dropSocket() {
     if (this.socket?.connected) this.socket.io.engine.close();
@@ -23,15 +30,18 @@ export const network = {
 
 const failure = () => Object.assign(new Error('Network Error'), { isAxiosError: true });
 
-export function throughNetwork<Config extends { method?: string }, Reply>(
+export function throughNetwork<Config extends { method?: string; url?: string }, Reply>(
   send: (config: Config) => Promise<Reply>,
 ) {
   return async (config: Config) => {
+    const [method, url] = [config.method!.toUpperCase(), config.url!];
+    network.requests.push(`${method} ${url}`);
     if (network.isDown) throw failure();
-    const isLost = network.losesNext === (config.method === 'get' ? 'read' : 'write');
+    const isLost = network.losesNext === (isRead(method, url) ? 'read' : 'write');
     if (isLost) network.losesNext = null;
 
-    const reply = await send(config);
+    network.requestsInFlight++;
+    const reply = await send(config).finally(() => network.requestsInFlight--);
     await new Promise((resolve) => setTimeout(resolve, network.replyDelayMs));
     if (isLost || network.isDown) throw failure();
     return reply;

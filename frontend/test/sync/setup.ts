@@ -25,7 +25,9 @@ vi.mock('../../src/services/connection/open-socket', async (importOriginal) => {
       // With no token the server refuses the handshake, which is how a blocked socket looks too.
       const isBlocked = network.isDown || network.blocksSockets;
       network.socket = real.openSocket(isBlocked ? '' : token);
-      return network.socket;
+      return network.socket
+        .onAny((name) => network.received.push(name))
+        .onAnyOutgoing((name) => network.sent.push(name));
     },
   };
 });

@@ -3,6 +3,12 @@ export const connection = {
   unexpected: 'Something went wrong. Try again.',
   signedOut: 'You are signed out.',
   photoLost: 'The photo is no longer on this device.',
+  storageFull: 'This device has no storage left. Free some space, then try again.',
+  waits: {
+    limit: 'You have reached the limit for now.',
+    server: 'The server cannot take it just now.',
+    network: 'The connection keeps breaking off.',
+  },
   offline: 'Offline',
   showingSaved: 'Showing what was saved',
   waiting: 'Waiting to send: {{items}}',

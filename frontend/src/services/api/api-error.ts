@@ -6,7 +6,8 @@ interface ApiErrorDetails {
   code: string;
   message: string;
   banned?: boolean;
-  retryAfterMs?: number;
+  /** From `Retry-After`, in milliseconds on the server's clock. */
+  retryAt?: number;
 }
 
 /** A request that did not succeed. Its message is fit to show a user. */
@@ -14,15 +15,15 @@ export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
   readonly banned: boolean;
-  readonly retryAfterMs: number | undefined;
+  readonly retryAt: number | undefined;
 
-  constructor({ status, code, message, banned = false, retryAfterMs }: ApiErrorDetails) {
+  constructor({ status, code, message, banned = false, retryAt }: ApiErrorDetails) {
     super(message);
     this.name = 'ApiError';
     this.status = status;
     this.code = code;
     this.banned = banned;
-    this.retryAfterMs = retryAfterMs;
+    this.retryAt = retryAt;
   }
 
   /** True when the same request may well succeed later, unchanged. */

@@ -2,7 +2,7 @@ import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } fro
 import { t } from 'i18next';
 import { createListeners } from '../listeners';
 import { ApiError } from './api-error';
-import { noteServerTime } from './server-clock';
+import { noteServerTime, serverNow } from './server-clock';
 import { serverUrl } from './server-url';
 
 const TIMEOUT_MS = 15_000;
@@ -34,7 +34,7 @@ function refusalOf({ status, data, headers }: AxiosResponse): ApiError {
     code: body.code ?? 'unexpected',
     message: body.message ?? t('connection.unexpected'),
     banned: body.banned,
-    retryAfterMs: retryAfterSeconds > 0 ? retryAfterSeconds * 1000 : undefined,
+    retryAt: retryAfterSeconds > 0 ? serverNow() + retryAfterSeconds * 1000 : undefined,
   });
 }
 

@@ -1,4 +1,6 @@
 import type { EndpointKey, Reply, Sent } from '@nightlife/contract/endpoints';
+import type { Point } from '@nightlife/contract/rules/distance';
+import { NEAR_SUFFIX } from '@nightlife/contract/rules/near-form';
 import type { AxiosRequestConfig } from 'axios';
 import { t } from 'i18next';
 import { currentAccount, markBanned, type Account } from '../session/account';
@@ -22,7 +24,7 @@ type Arguments<Key extends EndpointKey> =
 
 interface AnyInput {
   params?: Record<string, string>;
-  query?: object;
+  query?: Partial<Point>;
   body?: unknown;
 }
 
@@ -59,18 +61,22 @@ export async function sendAs<Result>(
   throw new ApiError({ status: 401, code: 'signed_out', message: t('connection.signedOut') });
 }
 
+function toHttp(key: EndpointKey, { params = {}, query, body }: AnyInput): AxiosRequestConfig {
+  const [method, path = ''] = key.split(' ');
+  const url = path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
+  const { lat, lng, ...rest } = query ?? {};
+  if (lat !== undefined && lng !== undefined) {
+    return { method: 'POST', url: url + NEAR_SUFFIX, params: rest, data: { lat, lng } };
+  }
+  // Without a body, axios would still announce a form, which the server does not accept.
+  const data = body ?? (method === 'POST' || method === 'PUT' ? {} : undefined);
+  return { method, url, params: rest, data };
+}
+
 /** Calls a route of the contract: `request('GET /posts/:id', { params: { id } })`. */
 export function request<Key extends EndpointKey>(
   key: Key,
   ...[input]: Arguments<Key>
 ): Promise<Reply<Key>> {
-  const { params = {}, query, body } = (input ?? {}) as AnyInput;
-  const [method, path = ''] = key.split(' ');
-  return sendAs(currentAccount(), {
-    method,
-    url: path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? '')),
-    params: query,
-    // Without a body, axios would still announce a form, which the server does not accept.
-    data: body ?? (method === 'POST' || method === 'PUT' ? {} : undefined),
-  });
+  return sendAs(currentAccount(), toHttp(key, (input ?? {}) as AnyInput));
 }

@@ -1,16 +1,20 @@
 import { useEffect } from 'react';
+import { ApiError } from '../api/api-error';
 import { uploadPhoto } from '../api/media';
 import { request } from '../api/request';
+import { serverNow } from '../api/server-clock';
 
-/** The photo's key, or undefined if the upload failed and the queue must make its own. */
-type Upload = Promise<string | undefined>;
+/** Resolves to the photo's key. */
+type Upload = Promise<string>;
 
 const byPhotoUri = new Map<string, Upload>();
 const byItemId = new Map<string, Upload>();
 
-async function withdraw(upload: Upload): Promise<void> {
-  const key = await upload;
-  if (key) await request('DELETE /media/:key', { params: { key } });
+const ignore = (): undefined => undefined;
+
+/** Nothing waits for it: the server sweeps what cannot be taken back now. */
+export function takeBackUpload(key: string | undefined): void {
+  if (key) request('DELETE /media/:key', { params: { key } }).catch(ignore);
 }
 
 /**
@@ -20,11 +24,11 @@ async function withdraw(upload: Upload): Promise<void> {
 export function useEarlyUpload(photoUri: string | undefined): void {
   useEffect(() => {
     if (!photoUri) return;
-    const upload = uploadPhoto(photoUri).catch(() => undefined);
+    const upload = uploadPhoto(photoUri);
+    upload.catch(ignore);
     byPhotoUri.set(photoUri, upload);
     return () => {
-      // The server sweeps what cannot be taken back now.
-      if (byPhotoUri.delete(photoUri)) withdraw(upload).catch(() => undefined);
+      if (byPhotoUri.delete(photoUri)) upload.then(takeBackUpload, ignore);
     };
   }, [photoUri]);
 }
@@ -36,9 +40,16 @@ export function handOverUpload(photoUri: string, itemId: string): void {
   if (upload) byItemId.set(itemId, upload);
 }
 
-/** Gives it once, so that an item that is tried again uploads afresh. */
-export function takeEarlyUpload(itemId: string): Upload | undefined {
+/**
+ * Gives the key once, and otherwise undefined: the queue then makes its own upload. It rejects
+ * while the server's request to wait still holds.
+ */
+export async function takeEarlyUpload(itemId: string): Promise<string | undefined> {
   const upload = byItemId.get(itemId);
   byItemId.delete(itemId);
-  return upload;
+  try {
+    return await upload;
+  } catch (error) {
+    if (error instanceof ApiError && (error.retryAt ?? 0) > serverNow()) throw error;
+  }
 }

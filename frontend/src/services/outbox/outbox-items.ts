@@ -1,9 +1,34 @@
 import { useOutbox, type OutboxItem } from '../../store/slices/outbox';
 import { onAccountClose, onAccountOpen, type Account } from '../session/account';
+import { withRoom } from '../storage/make-room';
+import { hasShape, parseStored, type Shape } from '../storage/stored-shape';
 import { dropQueuedPhoto } from './queued-photos';
+import { handlerOf } from './withdrawal';
 
 // One key per item, so that two browser tabs never overwrite each other's queue.
 const KEY_PREFIX = 'outbox:';
+
+const DEPARTED_KEPT = 100;
+let departed: OutboxItem[] = [];
+
+const STORED_ITEM: Shape = {
+  id: 'string',
+  kind: 'string',
+  lane: 'string',
+  queuedAt: 'number',
+  hasPhoto: 'boolean',
+  photoKey: 'string?',
+  state: (state) => state === 'queued' || state === 'failed',
+  reason: 'string?',
+  retryAt: 'number?',
+};
+
+/** One damaged item, or one of a kind that this release cannot send, costs no other. */
+function readItem(json: string): OutboxItem[] {
+  const item = parseStored<OutboxItem>(json, STORED_ITEM);
+  const handler = item && handlerOf(item);
+  return handler && hasShape(item.payload, handler.shape ?? {}) ? [item] : [];
+}
 
 export function outboxItems(): OutboxItem[] {
   return useOutbox.getState().items;
@@ -11,6 +36,11 @@ export function outboxItems(): OutboxItem[] {
 
 export function findItem(id: string): OutboxItem | undefined {
   return outboxItems().find((item) => item.id === id);
+}
+
+/** An item can go out while its owner is being asked whether to discard it. */
+export function findDeparted(id: string): OutboxItem | undefined {
+  return departed.find((item) => item.id === id);
 }
 
 function show(items: OutboxItem[]): void {
@@ -25,11 +55,14 @@ function allBut(id: string): OutboxItem[] {
 export async function putItem(account: Account, item: OutboxItem): Promise<void> {
   if (account.closed.aborted) return;
   show([...allBut(item.id), item]);
-  await account.storage.setItem(KEY_PREFIX + item.id, JSON.stringify(item));
+  await withRoom(() => account.storage.setItem(KEY_PREFIX + item.id, JSON.stringify(item)));
 }
 
 export async function removeItem(account: Account, item: OutboxItem): Promise<void> {
-  if (!account.closed.aborted) show(allBut(item.id));
+  if (!account.closed.aborted) {
+    if (handlerOf(item)?.withdraw) departed = [item, ...departed].slice(0, DEPARTED_KEPT);
+    show(allBut(item.id));
+  }
   await account.storage.removeItem(KEY_PREFIX + item.id);
   if (item.hasPhoto) await dropQueuedPhoto(item.id);
 }
@@ -37,10 +70,11 @@ export async function removeItem(account: Account, item: OutboxItem): Promise<vo
 export function wireOutboxItems(): void {
   onAccountOpen(async ({ storage }) => {
     const stored = await storage.valuesUnder(KEY_PREFIX);
-    show(stored.map((json) => JSON.parse(json)));
+    show(stored.flatMap(readItem));
   });
   onAccountClose(async (account, reason) => {
     const unsent = outboxItems();
+    departed = [];
     show([]);
     if (reason === 'signed_out') await Promise.all(unsent.map((item) => removeItem(account, item)));
   });

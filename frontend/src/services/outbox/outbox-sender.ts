@@ -3,41 +3,44 @@ import { isOffline, useConnection } from '../../store/slices/connection';
 import type { OutboxItem } from '../../store/slices/outbox';
 import { ApiError, errorMessage } from '../api/api-error';
 import { uploadPhoto } from '../api/media';
+import { serverNow } from '../api/server-clock';
 import { backoffDelay } from '../backoff';
 import type { Account } from '../session/account';
-import { takeEarlyUpload } from './early-uploads';
+import { takeBackUpload, takeEarlyUpload } from './early-uploads';
+import type { OutboxHandler } from './outbox-handlers';
 import { findItem, outboxItems, putItem, removeItem } from './outbox-items';
 import { queuedPhotoUri } from './queued-photos';
+import { handlerOf } from './withdrawal';
 
-export interface OutboxHandler<Payload = unknown, Reply = unknown> {
-  /** Makes the request. It must be harmless to repeat, since replies get lost. */
-  send(item: OutboxItem<Payload>): Promise<Reply>;
-  /** Puts the reply in the cache. The item leaves the queue in the same tick. */
-  onSent(reply: Reply, item: OutboxItem<Payload>): void;
-  /** Given for writes that hold nothing worth keeping: a refused item is dropped, not shown. */
-  onRefused?(error: unknown, item: OutboxItem<Payload>): void;
-}
-
-interface Lane {
+/** How the first item of a lane is faring. */
+interface Turn {
+  itemId: string;
   isSending: boolean;
   failures: number;
-  pause?: { timer: ReturnType<typeof setTimeout>; askedByServer: boolean };
+  pause?: ReturnType<typeof setTimeout>;
+}
+
+/** The server's own words tell a person to try again, but here the queue does that by itself. */
+function waitingReason({ status }: ApiError): string {
+  if (status === 429) return t('connection.waits.limit');
+  return t(status >= 500 ? 'connection.waits.server' : 'connection.waits.network');
 }
 
 /** Sends one account's queue, each lane in order, until it is stopped. */
 export class OutboxSender {
-  private readonly lanes = new Map<string, Lane>();
+  private readonly turns = new Map<string, Turn>();
   private readonly stopWatching: () => void;
   private isStopped = false;
 
   constructor(
     private readonly account: Account,
-    private readonly handlers: ReadonlyMap<string, OutboxHandler>,
     /** Ids of items whose write to the device has not finished. */
     private readonly beingStored: ReadonlySet<string>,
+    /** Ids of discarded items, whose late reply must not bring them back. */
+    private readonly withdrawn: ReadonlySet<string>,
   ) {
     this.stopWatching = useConnection.subscribe(({ status }) => {
-      if (status === 'live') this.endBackoffs();
+      if (status === 'live') this.endPauses();
       this.sendWaiting();
     });
   }
@@ -55,42 +58,63 @@ export class OutboxSender {
   stop(): void {
     this.isStopped = true;
     this.stopWatching();
-    for (const lane of this.lanes.values()) clearTimeout(lane.pause?.timer);
+    this.endPauses();
   }
 
-  private endBackoffs(): void {
-    for (const lane of this.lanes.values()) {
-      if (lane.pause?.askedByServer) continue;
-      clearTimeout(lane.pause?.timer);
-      delete lane.pause;
+  private endPauses(): void {
+    for (const turn of this.turns.values()) {
+      clearTimeout(turn.pause);
+      delete turn.pause;
     }
+  }
+
+  private pause(turn: Turn, delayMs: number): void {
+    turn.pause = setTimeout(() => {
+      delete turn.pause;
+      this.sendWaiting();
+    }, delayMs);
+  }
+
+  /** An item that has left its lane holds up nothing there, even with a request still in flight. */
+  private turnIn(lane: string, itemId: string): Turn {
+    const last = this.turns.get(lane);
+    const holder = last && findItem(last.itemId);
+    if (last && holder?.lane === lane && holder.state === 'queued') return last;
+
+    clearTimeout(last?.pause);
+    const turn = { itemId, isSending: false, failures: 0 };
+    this.turns.set(lane, turn);
+    return turn;
   }
 
   private async sendIfFree(item: OutboxItem): Promise<void> {
-    const lane = this.lanes.get(item.lane) ?? { isSending: false, failures: 0 };
-    const handler = this.handlers.get(item.kind);
-    if (!handler || lane.isSending || lane.pause || this.beingStored.has(item.id)) return;
+    const turn = this.turnIn(item.lane, item.id);
+    const handler = handlerOf(item);
+    if (!handler || turn.isSending || turn.pause || this.beingStored.has(item.id)) return;
 
-    this.lanes.set(item.lane, lane);
-    lane.isSending = true;
+    const askedWaitMs = (item.retryAt ?? 0) - serverNow();
+    if (askedWaitMs > 0) return this.pause(turn, askedWaitMs);
+
+    turn.isSending = true;
     try {
       await this.deliver(item, handler);
-      lane.failures = 0;
+      turn.failures = 0;
     } catch (error) {
-      await this.setBack(item, handler, lane, error).catch(console.warn);
+      await this.setBack(item, handler, turn, error).catch(console.warn);
     }
-    lane.isSending = false;
+    turn.isSending = false;
     this.sendWaiting();
   }
 
   private async deliver(item: OutboxItem, handler: OutboxHandler): Promise<void> {
     const photoKey = item.hasPhoto ? (item.photoKey ?? (await this.upload(item))) : undefined;
-    if (!this.isCurrent(item)) return;
+    if (this.account.closed.aborted) return;
+    if (!this.isCurrent(item)) return takeBackUpload(photoKey);
 
     // The key only saves a second upload, so the request does not wait for it to be stored.
     if (photoKey !== item.photoKey) this.amend(item, { photoKey }).catch(console.warn);
     const reply = await handler.send({ ...item, photoKey });
-    if (this.account.closed.aborted) return;
+    if (this.account.closed.aborted || this.withdrawn.has(item.id)) return;
     handler.onSent(reply, item);
     if (this.isCurrent(item)) await removeItem(this.account, item);
   }
@@ -109,21 +133,15 @@ export class OutboxSender {
   private async setBack(
     item: OutboxItem,
     handler: OutboxHandler,
-    lane: Lane,
+    turn: Turn,
     error: unknown,
   ): Promise<void> {
     if (this.isStopped || !this.isCurrent(item)) return;
 
     if (error instanceof ApiError && error.isTemporary) {
-      const timer = setTimeout(
-        () => {
-          delete lane.pause;
-          this.sendWaiting();
-        },
-        error.retryAfterMs ?? backoffDelay(lane.failures++),
-      );
-      lane.pause = { timer, askedByServer: error.status === 429 };
-      await this.amend(item, { reason: error.status === 429 ? error.message : undefined });
+      const { retryAt, status } = error;
+      if (!retryAt) this.pause(turn, backoffDelay(turn.failures++));
+      await this.amend(item, { reason: waitingReason(error), lastStatus: status, retryAt });
     } else if (handler.onRefused) {
       handler.onRefused(error, item);
       await removeItem(this.account, item);

@@ -4,10 +4,13 @@ import { useShallow } from 'zustand/react/shallow';
 import { useOutbox, type OutboxItem } from '../../store/slices/outbox';
 import { serverNow } from '../api/server-clock';
 import { currentAccount, type Account } from '../session/account';
-import { handOverUpload } from './early-uploads';
-import { findItem, outboxItems, putItem, removeItem } from './outbox-items';
-import { OutboxSender, type OutboxHandler } from './outbox-sender';
-import { keepQueuedPhoto, queuedPhotoUri } from './queued-photos';
+import { withRoom } from '../storage/make-room';
+import { handOverUpload, takeBackUpload, takeEarlyUpload } from './early-uploads';
+import { outboxHandlers, type OutboxHandler } from './outbox-handlers';
+import { findDeparted, findItem, outboxItems, putItem, removeItem } from './outbox-items';
+import { OutboxSender } from './outbox-sender';
+import { dropQueuedPhoto, keepQueuedPhoto, queuedPhotoUri } from './queued-photos';
+import { WITHDRAWAL, withdrawalOf } from './withdrawal';
 
 interface NewItem<Payload> {
   /** An item with the same id is replaced, so the newest wish wins. Defaults to a new UUID. */
@@ -28,18 +31,22 @@ export interface OutboxKind<Payload> {
   useItem: (id: string) => OutboxItem<Payload> | undefined;
 }
 
-const handlers = new Map<string, OutboxHandler>();
 const beingStored = new Set<string>();
+const withdrawn = new Set<string>();
 let sender: OutboxSender | null = null;
+
+function nextQueueTime(): number {
+  return Math.max(serverNow(), (outboxItems().at(-1)?.queuedAt ?? 0) + 1);
+}
 
 async function enqueue(kind: string, newItem: NewItem<unknown>): Promise<void> {
   const { id = randomUUID(), lane, payload, photoUri } = newItem;
   const account = currentAccount();
   if (!account) throw new Error('Nobody is signed in.');
-  if (!handlers.has(kind)) throw new Error(`The outbox kind ${kind} is not wired.`);
-  if (photoUri) await keepQueuedPhoto(id, photoUri);
+  if (!outboxHandlers.has(kind)) throw new Error(`The outbox kind ${kind} is not wired.`);
+  if (photoUri) await withRoom(() => keepQueuedPhoto(id, photoUri));
 
-  const queuedAt = Math.max(serverNow(), (outboxItems().at(-1)?.queuedAt ?? 0) + 1);
+  const queuedAt = nextQueueTime();
   const hasPhoto = photoUri !== undefined;
   const item: OutboxItem = { id, kind, lane, payload, queuedAt, hasPhoto, state: 'queued' };
   beingStored.add(id);
@@ -68,7 +75,7 @@ export function defineOutboxKind<Payload, Reply>(
     );
 
   return {
-    register: () => void handlers.set(kind, handler),
+    register: () => void outboxHandlers.set(kind, handler),
     enqueue: (item) => enqueue(kind, item),
     items: (lane) => select(outboxItems(), lane),
     useItems: (lane) => useOutbox(useShallow(({ items }) => select(items, lane))),
@@ -81,15 +88,37 @@ export async function retryItem(id: string): Promise<void> {
   const account = currentAccount();
   const item = findItem(id);
   if (!account || !item) return;
-  await putItem(account, { ...item, state: 'queued', reason: undefined, photoKey: undefined });
+  await putItem(account, {
+    ...item,
+    state: 'queued',
+    reason: undefined,
+    lastStatus: undefined,
+    photoKey: undefined,
+  });
   sender?.sendWaiting();
 }
 
-/** Also the way to settle an item whose live event arrived before its reply. */
-export async function discardItem(id: string): Promise<void> {
+/** For an item whose live event arrived before its reply. */
+export async function settleItem(id: string): Promise<void> {
   const account = currentAccount();
   const item = findItem(id);
-  if (account && item) await removeItem(account, item);
+  if (account && item && item.kind !== WITHDRAWAL) await removeItem(account, item);
+}
+
+/** Nobody can tell whether an earlier try reached the server, so the item is always withdrawn. */
+export async function discardItem(id: string): Promise<void> {
+  const account = currentAccount();
+  const item = findItem(id) ?? findDeparted(id);
+  if (!account || !item || !outboxHandlers.get(item.kind)?.withdraw) return settleItem(id);
+
+  withdrawn.add(id);
+  try {
+    await putItem(account, withdrawalOf(item, nextQueueTime()));
+  } finally {
+    sender?.sendWaiting();
+  }
+  takeEarlyUpload(id).then(takeBackUpload, () => undefined);
+  if (item.hasPhoto) await dropQueuedPhoto(id);
 }
 
 export function useQueuedPhotoUri({ id, hasPhoto }: OutboxItem): string | null {
@@ -102,7 +131,7 @@ export function useQueuedPhotoUri({ id, hasPhoto }: OutboxItem): string | null {
 
 /** Returns the function that stops it. */
 export function startOutbox(account: Account): () => void {
-  const started = new OutboxSender(account, handlers, beingStored);
+  const started = new OutboxSender(account, beingStored, withdrawn);
   sender = started;
   started.sendWaiting();
   return () => started.stop();

@@ -12,6 +12,8 @@ function fileOf(itemId: string): File {
 
 export async function keepQueuedPhoto(itemId: string, uri: string): Promise<void> {
   folder().create({ idempotent: true });
+  // A copy that ran out of room leaves part of a file behind.
+  await dropQueuedPhoto(itemId);
   await new File(uri).copy(fileOf(itemId));
 }
 

@@ -13,8 +13,12 @@ export interface OutboxItem<Payload = unknown> {
   /** Set once the photo is uploaded, so that a retry does not upload it again. */
   photoKey?: string;
   state: 'queued' | 'failed';
-  /** The server's words: why the item failed, or why it has to wait. */
+  /** Why the item failed, or why it has to wait. */
   reason?: string;
+  /** The HTTP status that made it wait, or 0 when no reply came. */
+  lastStatus?: number;
+  /** The server asked not to be tried again before this time, on its clock. */
+  retryAt?: number;
 }
 
 /** The signed-in account's unsent writes, oldest first. */
