@@ -23,11 +23,10 @@ const STORED_ITEM: Shape = {
   retryAt: 'number?',
 };
 
-/** One damaged item, or one of a kind that this release cannot send, costs no other. */
+/** One damaged item costs no other. */
 function readItem(json: string): OutboxItem[] {
   const item = parseStored<OutboxItem>(json, STORED_ITEM);
-  const handler = item && handlerOf(item);
-  return handler && hasShape(item.payload, handler.shape ?? {}) ? [item] : [];
+  return item && hasShape(item.payload, handlerOf(item)?.shape ?? {}) ? [item] : [];
 }
 
 export function outboxItems(): OutboxItem[] {
