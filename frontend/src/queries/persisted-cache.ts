@@ -1,8 +1,15 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
-import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import type { InfiniteData } from '@tanstack/react-query';
+import {
+  persistQueryClient,
+  type PersistedClient,
+  type PersistRetryer,
+} from '@tanstack/react-query-persist-client';
 import { onAccountClose, onAccountOpen } from '../services/session/account';
+import { onStorageFull } from '../services/storage/make-room';
+import { parseStored } from '../services/storage/stored-shape';
 import { queryClient } from './query-client';
+import { readSavedQuery, savedVersionOf, type SavedQuery } from './saved-queries';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -16,14 +23,10 @@ declare module '@tanstack/react-query' {
 }
 
 const KEY = 'cache';
-/** Raise it when the shape of cached data changes. */
-const CACHE_VERSION = '1';
 /** Android cannot read back a value over 2 MB, and the outbox shares its 6 MB in all. */
 const MAX_BYTES = 1_000_000;
 const MAX_RECENT_QUERIES = 40;
 const MAX_PAGES = 2;
-
-type SavedQuery = DehydratedState['queries'][number];
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
@@ -34,6 +37,7 @@ function asSaved(query: SavedQuery): SavedQuery {
   const data = query.meta?.shorten?.(query.state.data) ?? query.state.data;
   return {
     ...query,
+    version: savedVersionOf(query.queryKey),
     state: {
       ...query.state,
       data: isPaged(data)
@@ -49,8 +53,12 @@ function asSaved(query: SavedQuery): SavedQuery {
 
 const isKept = ({ meta }: SavedQuery): boolean => meta?.persist === 'always';
 
+function cacheOf(queries: SavedQuery[]): PersistedClient {
+  return { buster: '', timestamp: Date.now(), clientState: { queries, mutations: [] } };
+}
+
 /** Saves what is always kept, such as tickets, and then the most recent queries that still fit. */
-function serialize({ buster, timestamp, clientState }: PersistedClient): string {
+function serialize({ clientState }: PersistedClient): string {
   const newestFirst = [...clientState.queries].sort(
     (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
   );
@@ -64,15 +72,27 @@ function serialize({ buster, timestamp, clientState }: PersistedClient): string 
     room -= bytes;
     queries.push(query);
   }
-  return JSON.stringify({ buster, timestamp, clientState: { queries, mutations: [] } });
+  return JSON.stringify(cacheOf(queries));
 }
+
+function deserialize(json: string | null): PersistedClient {
+  const stored = parseStored<PersistedClient>(json, { clientState: { queries: Array.isArray } });
+  return cacheOf(stored?.clientState.queries.flatMap((query) => readSavedQuery(query) ?? []) ?? []);
+}
+
+function keptOnly({ clientState }: PersistedClient): PersistedClient {
+  return cacheOf(clientState.queries.filter(isKept));
+}
+
+/** A device that has no room for the whole cache may still have room for a new ticket. */
+const retry: PersistRetryer = ({ persistedClient, errorCount }) =>
+  errorCount === 1 ? keptOnly(persistedClient) : undefined;
 
 export function wirePersistedCache(): void {
   onAccountOpen(({ storage, closed }) => {
     const [stopSaving, restored] = persistQueryClient({
       queryClient,
-      persister: createAsyncStoragePersister({ storage, key: KEY, serialize }),
-      buster: CACHE_VERSION,
+      persister: createAsyncStoragePersister({ storage, key: KEY, serialize, deserialize, retry }),
       // A ticket bought weeks ahead must show at a door with no signal. Posts expire on their own.
       maxAge: Infinity,
       dehydrateOptions: {
@@ -81,6 +101,10 @@ export function wirePersistedCache(): void {
       },
     });
     closed.addEventListener('abort', stopSaving);
+    const stopMakingRoom = onStorageFull(async () =>
+      storage.setItem(KEY, JSON.stringify(keptOnly(deserialize(await storage.getItem(KEY))))),
+    );
+    closed.addEventListener('abort', stopMakingRoom);
     return restored;
   });
   onAccountClose(({ storage }) => {

@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import { request } from '../services/api/request';
 import { serverNow } from '../services/api/server-clock';
 import { onLiveEvent } from '../services/connection/live-events';
-import { defineOutboxKind, discardItem } from '../services/outbox/outbox';
+import { defineOutboxKind, settleItem } from '../services/outbox/outbox';
 import type { OutboxItem } from '../store/slices/outbox';
 import { showToast } from '../store/slices/overlays';
 import { useSession } from '../store/slices/session';
@@ -68,6 +68,6 @@ export function wirePostOutbox(): void {
       postOutbox.items().some(({ id }) => id === clientId);
     if (!isOwnQueued) return;
     announced.add(clientId);
-    return discardItem(clientId);
+    return settleItem(clientId);
   });
 }

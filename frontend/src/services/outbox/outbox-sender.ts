@@ -20,10 +20,13 @@ interface Turn {
   pause?: ReturnType<typeof setTimeout>;
 }
 
-/** The server's own words tell a person to try again, but here the queue does that by itself. */
-function waitingReason({ status }: ApiError): string {
-  if (status === 429) return t('connection.waits.limit');
-  return t(status >= 500 ? 'connection.waits.server' : 'connection.waits.network');
+/** A refusal ends in advice, such as to try again later, which the queue follows by itself. */
+const AFTER_FIRST_SENTENCE = /(?<=[.!?])\s.*/;
+
+function waitingReason({ status, code, message }: ApiError): string {
+  if (status < 429) return t('connection.waits.network');
+  if (code === 'unexpected') return t('connection.waits.server');
+  return message.replace(AFTER_FIRST_SENTENCE, '');
 }
 
 /** Sends one account's queue, each lane in order, until it is stopped. */
@@ -139,9 +142,9 @@ export class OutboxSender {
     if (this.isStopped || !this.isCurrent(item)) return;
 
     if (error instanceof ApiError && error.isTemporary) {
-      const { retryAt, status } = error;
+      const { retryAt } = error;
       if (!retryAt) this.pause(turn, backoffDelay(turn.failures++));
-      await this.amend(item, { reason: waitingReason(error), lastStatus: status, retryAt });
+      await this.amend(item, { reason: waitingReason(error), retryAt });
     } else if (handler.onRefused) {
       handler.onRefused(error, item);
       await removeItem(this.account, item);

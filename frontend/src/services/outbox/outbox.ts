@@ -92,7 +92,7 @@ export async function retryItem(id: string): Promise<void> {
     ...item,
     state: 'queued',
     reason: undefined,
-    lastStatus: undefined,
+
     photoKey: undefined,
   });
   sender?.sendWaiting();

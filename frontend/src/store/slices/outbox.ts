@@ -15,8 +15,6 @@ export interface OutboxItem<Payload = unknown> {
   state: 'queued' | 'failed';
   /** Why the item failed, or why it has to wait. */
   reason?: string;
-  /** The HTTP status that made it wait, or 0 when no reply came. */
-  lastStatus?: number;
   /** The server asked not to be tried again before this time, on its clock. */
   retryAt?: number;
 }
