@@ -32,6 +32,7 @@ ALTER TABLE "messages" ADD COLUMN "card_kind" text;--> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "card_id" uuid;--> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "reaction_counts" jsonb;--> statement-breakpoint
 ALTER TABLE "messages" ADD COLUMN "search_terms" text;--> statement-breakpoint
+ALTER TABLE "banned_emails" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "path" text;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "actor_id" uuid;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "queue" text;--> statement-breakpoint

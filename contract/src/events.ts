@@ -1,7 +1,7 @@
 import type { AccountEvents } from './events/account';
 import type { ChatClientEvents, ChatEvents } from './events/chat';
 import type { FeedClientEvents, FeedEvents } from './events/feed';
-import type { PartyEvents } from './events/party';
+import type { PartyClientEvents, PartyEvents } from './events/party';
 import type { PeopleEvents } from './events/people';
 import type { ApiErrorBody } from './schemas/common';
 
@@ -17,6 +17,6 @@ export interface LiveEvents
 export type LiveEventName = keyof LiveEvents;
 
 /** What the app sends. Each is acknowledged if it asks to be, and a new watch replaces the last of its kind. */
-export interface ClientEvents extends FeedClientEvents, ChatClientEvents {}
+export interface ClientEvents extends FeedClientEvents, ChatClientEvents, PartyClientEvents {}
 
 export type Acknowledgement = { ok: true } | ({ ok: false } & ApiErrorBody);

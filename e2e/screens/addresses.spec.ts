@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { SCREENS } from './places';
-import { expect, expectShown, press, test } from './test';
+import { expect, expectShown, expectTab, press, test } from './test';
 
 const WITH_ID = SCREENS.filter(({ path }) => path.includes(':'));
 const GONE = /^(Not available|This post is gone|You are not in this chat)$/;
@@ -18,7 +18,7 @@ for (const [kind, id] of [
         await page.goto(path.replace(/:\w+/, id));
         await expectShown(page, { shows: GONE });
         await press(page, ['Back']);
-        await expect(page).toHaveURL(tab!);
+        await expectTab(page, tab!);
       });
     }
   });
@@ -27,5 +27,5 @@ for (const [kind, id] of [
 test('an unknown address opens the Feed', async ({ open }) => {
   const page = await open({ from: '/no/such/screen' });
   await expect(page.getByRole('tab', { name: 'Feed', selected: true })).toBeVisible();
-  await expect(page).toHaveURL('/');
+  await expectTab(page, '/');
 });

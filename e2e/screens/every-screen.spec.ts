@@ -1,6 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import type { Page } from '@playwright/test';
+import { PATHS } from '../../frontend/src/navigation/paths';
 import { BERLIN } from '../support/feed';
 import { axeFaults, controlFaults, endlessAnimations, keyboardFaults } from './access-faults';
 import { layoutFaults } from './layout-faults';
@@ -10,6 +11,7 @@ import {
   expect,
   expectNo,
   expectShown,
+  expectTab,
   goThrough,
   press,
   reloadCramped,
@@ -36,10 +38,9 @@ async function expectToFit(page: Page, place: Place) {
 }
 
 test('the table has every route', async () => {
-  const navigators =
-    (await read('navigation/Navigation.tsx')) + (await read('navigation/Tabs.tsx'));
-  const routes = [...navigators.matchAll(/\.Screen\s+name="(\w+)"/g)].map(([, name]) => name);
-  expect(new Set(routes)).toEqual(idsOf(SCREENS).add('Tabs'));
+  const tabs = (await read('navigation/Tabs.tsx')).matchAll(/\.Screen\s+name="(\w+)"/g);
+  const routes = [...Object.keys(PATHS), ...[...tabs].map(([, name]) => name)];
+  expect(new Set(routes)).toEqual(idsOf(SCREENS));
 });
 
 test('the table has every sheet', async () => {
@@ -74,8 +75,7 @@ for (const screen of SCREENS) {
 
     if (!screen.tab) return;
     await press(page, [/^(Back|Close)$/]);
-    await expect(page).toHaveURL(screen.tab);
-    await expect(page.getByRole('tab', { selected: true })).toBeVisible();
+    await expectTab(page, screen.tab);
   });
 }
 

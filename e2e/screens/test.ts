@@ -4,7 +4,7 @@ import type { DeviceOptions } from '../support/device';
 import { BERLIN } from '../support/feed';
 import { test as base, expect } from '../support/test';
 import { longNight, NOW, type LongNight } from './long-night';
-import type { Name, Place, Way } from './places';
+import { SCREENS, type Name, type Place, type Way } from './places';
 
 interface Fixtures {
   open: (place: Pick<Place, 'as' | 'from' | 'refusal'>, options?: DeviceOptions) => Promise<Page>;
@@ -65,6 +65,15 @@ export async function expectShown(page: Page, { shows }: Pick<Place, 'shows'>) {
   await expect(page.getByText(shows, { exact: true }).filter({ visible: true })).not.toHaveCount(0);
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await page.evaluate(() => document.fonts.ready);
+}
+
+export async function expectTab(page: Page, path: string) {
+  await expect(page).toHaveURL(path);
+  await expect(page.getByRole('tab', { selected: true })).toBeVisible();
+  await expectShown(
+    page,
+    SCREENS.find((screen) => screen.path === path)!,
+  );
 }
 
 /** Lists draw their rows over several frames, so a check may take more than one look. */

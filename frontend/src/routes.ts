@@ -18,10 +18,16 @@ export type StackParams = {
   PostDetail: { postId: string };
   Venue: { venueId: string };
   Radar: undefined;
-  Profile: { userId: string };
+  FriendRequests: undefined;
+  Activity: undefined;
+  Invite: { userId: string };
+  Profile: { userId: string; postId?: string };
   EditProfile: undefined;
   Settings: undefined;
   BlockedPeople: undefined;
+  Privacy: undefined;
+  MyLink: undefined;
+  PartiesAttended: undefined;
   Party: { partyId: string };
   Chat: { conversationId: string };
   Members: { conversationId: string };

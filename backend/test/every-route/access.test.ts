@@ -1,4 +1,5 @@
 import type { EndpointKey } from '@nightlife/contract/endpoints';
+import { isNearForm } from '@nightlife/contract/rules/near-form';
 import { beforeAll, expect, it } from 'vitest';
 import type { Client } from '../support/client';
 import { useServer } from '../support/server';
@@ -18,7 +19,8 @@ it('has a stated rule for every route in the OpenAPI document', async () => {
       (method) => `${method.toUpperCase()} ${path.replace(/\{(\w+)\}/g, ':$1')}`,
     ),
   );
-  expect(documented.sort()).toEqual(Object.keys(rules).sort());
+  const routes = documented.filter((key) => !isNearForm(...(key.split(' ') as [string, string])));
+  expect(routes.sort()).toEqual(Object.keys(rules).sort());
 });
 
 function outcomeOf({ status, body }: { status: number; body: any }): Outcome {

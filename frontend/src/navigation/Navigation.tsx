@@ -12,7 +12,7 @@ import { usePendingLink } from '../store/slices/links';
 import { colors } from '../theme/colors';
 import { useReducedMotion } from '../theme/motion';
 import { stackCover, useFocusReturn } from './covered-screens';
-import * as screens from './lazy-screens';
+import { stackScreens } from './lazy-screens';
 import { followPath, linking } from './linking';
 import { screenLayout } from './screen-layout';
 import { Tabs } from './Tabs';
@@ -55,28 +55,17 @@ export function Navigation(): ReactElement {
         })}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen
-          name="Camera"
-          component={screens.Camera}
-          options={{ animation: reduced ? 'fade' : 'slide_from_bottom', gestureEnabled: false }}
-        />
-        <Stack.Screen name="PostDetail" component={screens.PostDetail} />
-        <Stack.Screen name="Venue" component={screens.Venue} />
-        <Stack.Screen name="Radar" component={screens.Radar} />
-        <Stack.Screen name="Profile" component={screens.Profile} />
-        <Stack.Screen name="EditProfile" component={screens.EditProfile} />
-        <Stack.Screen name="Settings" component={screens.Settings} />
-        <Stack.Screen name="BlockedPeople" component={screens.BlockedPeople} />
-        <Stack.Screen name="Party" component={screens.Party} />
-        <Stack.Screen name="Chat" component={screens.Chat} />
-        <Stack.Screen name="Members" component={screens.Members} />
-        <Stack.Screen name="Checkout" component={screens.Checkout} />
-        <Stack.Screen name="Orders" component={screens.Orders} />
-        <Stack.Screen name="Order" component={screens.Order} />
-        <Stack.Screen name="EditParty" component={screens.EditParty} />
-        <Stack.Screen name="Reservations" component={screens.Reservations} />
-        <Stack.Screen name="Door" component={screens.Door} />
-        <Stack.Screen name="Moderation" component={screens.Moderation} />
+        {stackScreens.map((screen) => (
+          <Stack.Screen
+            key={screen.name}
+            {...screen}
+            options={
+              screen.name === 'Camera'
+                ? { animation: reduced ? 'fade' : 'slide_from_bottom', gestureEnabled: false }
+                : undefined
+            }
+          />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

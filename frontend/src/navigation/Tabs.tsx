@@ -14,10 +14,11 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={screenLayout}
-      screenOptions={({ navigation }) => ({
-        headerShown: false,
-        ...tabCover(navigation.isFocused()),
-      })}
+      screenOptions={({ navigation, route }) => {
+        // Not `isFocused()`: that is false under a stacked screen, and is not asked again after Back.
+        const { routes, index } = navigation.getState();
+        return { headerShown: false, ...tabCover(routes[index]?.name === route.name) };
+      }}
     >
       <Tab.Screen name="Feed" component={FeedScreen} />
       <Tab.Screen name="Parties" component={Parties} />

@@ -2,6 +2,7 @@ import { useIsFetching } from '@tanstack/react-query';
 import { lazy, useEffect, type ComponentType } from 'react';
 import { Platform } from 'react-native';
 import type * as laterScreens from './later-screens';
+import { PATHS, type StackName } from './paths';
 
 type Screens = typeof laterScreens;
 
@@ -38,21 +39,8 @@ export const Banned = later('BannedScreen');
 export const Parties = later('PartiesScreen');
 export const Chats = later('ChatsScreen');
 export const Me = later('MeScreen');
-export const Camera = later('CameraScreen');
-export const PostDetail = later('PostDetailScreen');
-export const Venue = later('VenueScreen');
-export const Radar = later('RadarScreen');
-export const Profile = later('ProfileScreen');
-export const EditProfile = later('EditProfileScreen');
-export const Settings = later('SettingsScreen');
-export const BlockedPeople = later('BlockedPeopleScreen');
-export const Party = later('PartyScreen');
-export const Chat = later('ChatScreen');
-export const Members = later('MembersScreen');
-export const Checkout = later('CheckoutScreen');
-export const Orders = later('OrdersScreen');
-export const Order = later('OrderScreen');
-export const EditParty = later('EditPartyScreen');
-export const Reservations = later('ReservationsScreen');
-export const Door = later('DoorScreen');
-export const Moderation = later('ModerationScreen');
+
+export const stackScreens = (Object.keys(PATHS) as StackName[]).map((name) => ({
+  name,
+  component: later(`${name}Screen`) as ComponentType,
+}));

@@ -6,35 +6,12 @@ import {
 } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import type { StackParams, TabParams } from '../routes';
-
-type StackName = Exclude<keyof StackParams, 'Tabs'>;
-
-/** Each screen's path, and the tab that Back leads to when a link opened it. */
-const PLACES: Record<StackName, { path: string; tab: keyof TabParams }> = {
-  Camera: { path: 'camera', tab: 'Feed' },
-  PostDetail: { path: 'posts/:postId', tab: 'Feed' },
-  Venue: { path: 'venues/:venueId', tab: 'Feed' },
-  Radar: { path: 'radar', tab: 'Feed' },
-  Profile: { path: 'people/:userId', tab: 'Feed' },
-  EditProfile: { path: 'me/edit', tab: 'Me' },
-  Settings: { path: 'settings', tab: 'Me' },
-  BlockedPeople: { path: 'settings/blocked', tab: 'Me' },
-  Party: { path: 'parties/:partyId', tab: 'Parties' },
-  Chat: { path: 'chats/:conversationId', tab: 'Chats' },
-  Members: { path: 'chats/:conversationId/members', tab: 'Chats' },
-  Checkout: { path: 'parties/:partyId/checkout/:kind(ticket|table)', tab: 'Parties' },
-  Orders: { path: 'orders', tab: 'Me' },
-  Order: { path: 'orders/:orderId', tab: 'Me' },
-  EditParty: { path: 'party-editor/:partyId?', tab: 'Parties' },
-  Reservations: { path: 'parties/:partyId/reservations', tab: 'Parties' },
-  Door: { path: 'parties/:partyId/door', tab: 'Parties' },
-  Moderation: { path: 'moderation', tab: 'Me' },
-};
+import { PATHS, type StackName } from './paths';
 
 const config = {
   screens: {
     Tabs: { screens: { Feed: '', Parties: 'parties', Chats: 'chats', Me: 'me' } },
-    ...Object.fromEntries(Object.entries(PLACES).map(([name, { path }]) => [name, path])),
+    ...Object.fromEntries(Object.entries(PATHS).map(([name, { path }]) => [name, path])),
   },
 };
 
@@ -48,7 +25,7 @@ function destinationOf(path: string): Destination | undefined {
   if (!route) return undefined;
   if (route.name === 'Tabs') return { tab: route.state?.routes[0]?.name as keyof TabParams };
   return {
-    tab: PLACES[route.name as StackName].tab,
+    tab: PATHS[route.name as StackName].tab,
     screen: { name: route.name, params: route.params },
   };
 }

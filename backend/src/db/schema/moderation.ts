@@ -36,8 +36,9 @@ export const moderatorActions = pgTable(
   ],
 );
 
-/** Keeps the ban of an account that was deleted. */
-export const bannedEmails = pgTable('banned_emails', {
-  emailHash: text().primaryKey(),
+/** Keeps the ban of an account that was deleted. Its rows, one to a way in, share id and date. */
+export const keptBans = pgTable('banned_emails', {
+  mark: text('email_hash').primaryKey(),
+  id: uuid().notNull().defaultRandom(),
   bannedAt: instant().notNull(),
 });

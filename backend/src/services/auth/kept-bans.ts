@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { identities } from '../../db/schema/identities';
-import { bannedEmails } from '../../db/schema/moderation';
+import { keptBans } from '../../db/schema/moderation';
 import { banned } from '../../errors';
 import { keyedHash } from '../plumbing/ids';
 
@@ -24,13 +24,13 @@ export async function keepBan(
   const known = await tx.db.select().from(identities).where(eq(identities.userId, user.id));
   for (const name of user.email ? [user.email, ...known] : known) {
     await tx.db
-      .insert(bannedEmails)
-      .values({ emailHash: banHash(tx, name), bannedAt: tx.clock.now() })
+      .insert(keptBans)
+      .values({ mark: banHash(tx, name), bannedAt: tx.clock.now() })
       .onConflictDoNothing();
   }
 }
 
 export async function refuseKeptBan(context: Context, name: SignInName): Promise<void> {
-  const isKept = eq(bannedEmails.emailHash, banHash(context, name));
-  if (await context.db.$count(bannedEmails, isKept)) throw banned();
+  const isKept = eq(keptBans.mark, banHash(context, name));
+  if (await context.db.$count(keptBans, isKept)) throw banned();
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { photoUrl, usePrivatePhotoSource } from '../../services/api/media';
 import { colors } from '../../theme/colors';
 import { placeholderOf } from './photo-placeholder';
+import { useRetryOnReconnect } from './use-retry-on-reconnect';
 
 interface PhotoProps extends Omit<ImageProps, 'source' | 'placeholder' | 'alt'> {
   photoKey?: string | null;
@@ -26,14 +27,17 @@ export function Photo({
   label = '',
   restricted = false,
   style,
+  onError,
   ...props
 }: PhotoProps): ReactElement {
   const privateSource = usePrivatePhotoSource(restricted && !uri ? photoKey : null, size);
   const source = uri ?? (restricted ? privateSource : photoKey && photoUrl(photoKey, size));
   const placeholder = useMemo(() => (blurhash ? placeholderOf(blurhash) : null), [blurhash]);
+  const { attempt, fail } = useRetryOnReconnect();
 
   return (
     <Image
+      key={attempt}
       source={source}
       placeholder={placeholder}
       placeholderContentFit="cover"
@@ -42,6 +46,10 @@ export function Photo({
       transition={150}
       accessibilityLabel={label}
       {...props}
+      onError={(event) => {
+        fail();
+        onError?.(event);
+      }}
       style={[styles.photo, style]}
     />
   );

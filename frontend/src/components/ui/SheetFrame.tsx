@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme/colors';
 import { COLUMN_WIDTH, isTextLarge, radius, space } from '../../theme/layout';
 import { springs, useReducedMotion } from '../../theme/motion';
+import { countPress, noteTouch } from './double-tap';
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -134,7 +135,13 @@ function OpenSheet({
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
       {/* After the sheet, because a browser focuses whatever comes first. */}
-      <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onTouchStart={noteTouch}
+        onPress={(event) => countPress(event) && onClose()}
+        style={styles.outside}
+      />
     </KeyboardAvoidingView>
   );
 

@@ -20,6 +20,7 @@ export function Stepper({ label, value, max, onChange }: StepperProps): ReactEle
         {label}
       </Text>
       <IconButton
+        repeatable
         icon="remove"
         label={t('common.decrease', { label })}
         disabled={value <= 1}
@@ -29,6 +30,7 @@ export function Stepper({ label, value, max, onChange }: StepperProps): ReactEle
         {value}
       </Text>
       <IconButton
+        repeatable
         icon="add"
         label={t('common.increase', { label })}
         disabled={value >= max}

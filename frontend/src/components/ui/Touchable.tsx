@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
@@ -12,11 +12,14 @@ import {
 import { haptic as playHaptic, type Haptic } from '../../services/haptics';
 import { TOUCH_TARGET } from '../../theme/layout';
 import { useReducedMotion } from '../../theme/motion';
+import { countPress, noteTouch } from './double-tap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** Needed unless the text inside already names the control. */
   label?: string;
   haptic?: Haptic;
+  /** Each of several quick taps counts, as on a stepper. Otherwise a double tap is one press. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -45,6 +48,7 @@ function keyProps(role: Role, onPress: PressableProps['onPress']): object | unde
 export function Touchable({
   label,
   haptic,
+  repeatable,
   role = 'button',
   style,
   disabled,
@@ -52,6 +56,7 @@ export function Touchable({
   ...props
 }: TouchableProps): ReactElement {
   const reduced = useReducedMotion();
+  const id = useId();
   return (
     <Pressable
       role={role}
@@ -59,7 +64,9 @@ export function Touchable({
       {...keyProps(role, disabled ? null : onPress)}
       {...props}
       disabled={disabled}
+      onTouchStart={noteTouch}
       onPress={(event) => {
+        if (!countPress(event, repeatable ? id : undefined)) return;
         if (haptic) playHaptic(haptic);
         onPress?.(event);
       }}
