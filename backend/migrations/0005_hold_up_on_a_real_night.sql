@@ -1,3 +1,10 @@
+CREATE TABLE "party_news" (
+	"party_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "party_news_party_id_kind_pk" PRIMARY KEY("party_id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "addressees" (
 	"message_id" uuid NOT NULL,
 	"conversation_id" uuid NOT NULL,
@@ -21,6 +28,7 @@ CREATE TABLE "withdrawn_posts" (
 	CONSTRAINT "withdrawn_posts_user_id_client_id_pk" PRIMARY KEY("user_id","client_id")
 );
 --> statement-breakpoint
+DROP INDEX "users_words";--> statement-breakpoint
 DROP INDEX "posts_newest";--> statement-breakpoint
 DROP INDEX "posts_cell";--> statement-breakpoint
 DROP INDEX "posts_venue";--> statement-breakpoint
@@ -38,15 +46,23 @@ ALTER TABLE "notifications" ADD COLUMN "actor_id" uuid;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "queue" text;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "named" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "unnamed_later" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "blocks" ADD COLUMN "blocker_username" text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE "blocks" ADD COLUMN "blocker_display_name" text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE "friendships" ADD COLUMN "did_ask" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "friendships" ADD COLUMN "alert_when_out" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "friendships" ADD COLUMN "last_alert_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "friendships" ADD COLUMN "accepted_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "search_terms" text;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "version" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "findable_by_name" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "listed_as_going" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "strangers_may_message" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "notify_friends" boolean DEFAULT true NOT NULL;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "activity_seen_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "venues" ADD COLUMN "search_terms" text;--> statement-breakpoint
 ALTER TABLE "venues" ADD COLUMN "website" text;--> statement-breakpoint
 ALTER TABLE "venues" ADD COLUMN "opening_hours" text;--> statement-breakpoint
+ALTER TABLE "party_news" ADD CONSTRAINT "party_news_party_id_parties_id_fk" FOREIGN KEY ("party_id") REFERENCES "public"."parties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addressees" ADD CONSTRAINT "addressees_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "addressees" ADD CONSTRAINT "addressees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -60,6 +76,9 @@ CREATE INDEX "messages_cards" ON "messages" USING btree ("card_id") WHERE "messa
 CREATE INDEX "notifications_actor" ON "notifications" USING btree ("actor_id") WHERE "notifications"."actor_id" is not null;--> statement-breakpoint
 CREATE INDEX "likes_newest" ON "likes" USING btree ("post_id","created_at","user_id");--> statement-breakpoint
 CREATE INDEX "posts_author" ON "posts" USING btree ("user_id","tagged_at","id") WHERE "posts"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "friendships_state" ON "friendships" USING btree ("user_id","state","created_at","other_id");--> statement-breakpoint
+CREATE INDEX "friendships_bells" ON "friendships" USING btree ("other_id") WHERE "friendships"."alert_when_out";--> statement-breakpoint
+CREATE INDEX "users_terms" ON "users" USING gin (array_to_tsvector(string_to_array("search_terms", ' ')));--> statement-breakpoint
 CREATE INDEX "posts_newest" ON "posts" USING btree ("tagged_at","id") WHERE "posts"."status" = 'published';--> statement-breakpoint
 CREATE INDEX "posts_cell" ON "posts" USING btree ("cell","tagged_at","id") WHERE "posts"."status" = 'published';--> statement-breakpoint
 CREATE INDEX "posts_venue" ON "posts" USING btree ("venue_id","tagged_at","id") WHERE "posts"."status" = 'published';--> statement-breakpoint
@@ -71,4 +90,7 @@ UPDATE "memberships" SET "has_spoken" = true WHERE EXISTS (
 INSERT INTO "addressees" ("message_id", "conversation_id", "seq", "user_id", "is_alerted")
 SELECT "reply"."id", "reply"."conversation_id", "reply"."seq", "original"."sender_id", false
 FROM "messages" AS "reply" JOIN "messages" AS "original" ON "original"."id" = "reply"."reply_to_id"
-WHERE "original"."sender_id" <> "reply"."sender_id";
+WHERE "original"."sender_id" <> "reply"."sender_id";--> statement-breakpoint
+UPDATE "blocks" SET "blocker_username" = "users"."username",
+  "blocker_display_name" = coalesce("users"."display_name", '')
+FROM "users" WHERE "users"."id" = "blocks"."blocker_id";

@@ -1,7 +1,9 @@
+import { me, privacySettings } from '../schemas/account';
+import { activity, activitySeenInput } from '../schemas/activity';
 import { idParams, listOf, pageQuery, searchQuery, userIdParams } from '../schemas/common';
 import { friendship, person, profile, relatedPerson } from '../schemas/person';
 import { post } from '../schemas/post';
-import { radar, radarOptions, radarParams } from '../schemas/radar';
+import { friendBell, friendSuggestion, radar, radarOptions, radarParams } from '../schemas/radar';
 import type { EndpointTable } from './endpoint';
 
 export const peopleEndpoints = {
@@ -18,7 +20,7 @@ export const peopleEndpoints = {
     response: profile,
   },
   'GET /users/:id/posts': {
-    summary: "List a person's posts",
+    summary: "List a person's posts. A stranger gets the named ones that are 6 to 24 hours old",
     access: 'member',
     params: idParams,
     query: pageQuery,
@@ -35,6 +37,39 @@ export const peopleEndpoints = {
     access: 'member',
     params: userIdParams,
     response: friendship,
+  },
+  'PUT /friends/:userId/bell': {
+    summary: 'Choose whether to be alerted when a friend is out',
+    access: 'member',
+    params: userIdParams,
+    body: friendBell,
+  },
+  'GET /friend-requests': {
+    summary: 'List the friend requests that wait for an answer, newest first',
+    access: 'member',
+    query: pageQuery,
+    response: listOf(person),
+  },
+  'GET /friend-suggestions': {
+    summary: 'Suggest people from ended parties at which both were listed',
+    access: 'member',
+    response: listOf(friendSuggestion),
+  },
+  'PUT /me/privacy': {
+    summary: 'Change privacy settings',
+    access: 'member',
+    body: privacySettings.partial(),
+    response: me,
+  },
+  'GET /activity': {
+    summary: 'List the last 30 days of activity, newest first',
+    access: 'member',
+    response: activity,
+  },
+  'PUT /activity/seen': {
+    summary: 'Mark activity up to a time as read',
+    access: 'member',
+    body: activitySeenInput,
   },
   'GET /blocks': {
     summary: 'List blocked people',

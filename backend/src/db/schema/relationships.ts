@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { users } from './users';
@@ -14,11 +15,21 @@ export const friendships = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     state: text({ enum: ['requested', 'incoming', 'friends'] }).notNull(),
+    /** This side sent the request. */
+    didAsk: boolean().notNull().default(false),
+    alertWhenOut: boolean().notNull().default(false),
+    lastAlertAt: instant(),
+    /** Null also for a friendship made before release 1.2.0. */
+    acceptedAt: instant(),
     createdAt: instant().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.otherId] }),
     index('friendships_other').on(table.otherId),
+    index('friendships_state').on(table.userId, table.state, table.createdAt, table.otherId),
+    index('friendships_bells')
+      .on(table.otherId)
+      .where(sql`${table.alertWhenOut}`),
   ],
 );
 
@@ -31,6 +42,9 @@ export const blocks = pgTable(
     blockedId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    /** The blocker's names as the blocked person could last see them. */
+    blockerUsername: text().notNull().default(''),
+    blockerDisplayName: text().notNull().default(''),
     createdAt: instant().notNull(),
   },
   (table) => [

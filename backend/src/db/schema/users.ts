@@ -1,5 +1,5 @@
 import { GENDERS } from '@nightlife/contract/enums';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -11,12 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
-import { folded, wordsOf } from './word-search';
-
-/** The words by which a search finds a person. */
-export function personWords(person: Record<'username' | 'displayName', SQLWrapper>): SQL {
-  return wordsOf(folded(sql`${person.username} || ' ' || ${person.displayName}`));
-}
+import { termsOf } from './word-search';
 
 export const users = pgTable(
   'users',
@@ -40,6 +35,7 @@ export const users = pgTable(
     notifyPartyUpdates: boolean().notNull().default(true),
     notifyVenueAlerts: boolean().notNull().default(true),
     notifyFriends: boolean().notNull().default(true),
+    activitySeenAt: instant(),
     termsAcceptedAt: instant(),
     approvedToSellAt: instant(),
     hiddenAt: instant(),
@@ -47,7 +43,7 @@ export const users = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    index('users_words').using('gin', personWords(table)),
+    index('users_terms').using('gin', termsOf(table.searchTerms)),
     uniqueIndex('users_username').on(sql`lower(${table.username})`),
     index('users_banned')
       .on(table.bannedAt, table.id)

@@ -1,6 +1,7 @@
 import type { List } from '@nightlife/contract/schemas/common';
 import type { Person } from '@nightlife/contract/schemas/person';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
 import { blocks } from '../../db/schema/relationships';
 import { users } from '../../db/schema/users';
@@ -9,11 +10,11 @@ import { runHooks } from '../plumbing/hooks';
 import { pastCursor, toPage } from '../plumbing/cursor';
 import { emitToUsers } from '../live/events';
 import { transact } from '../plumbing/transact';
+import { inGoodStanding } from '../visibility/policy';
 import { viewerChanged } from '../visibility/viewer-state';
 import type { Actor } from '../visibility/actor';
 import { lockPair, personGone } from './find-person';
 import { endFriendship } from './friends';
-import { personColumns } from './person-columns';
 
 const PAGE_SIZE = 50;
 
@@ -29,9 +30,17 @@ export function block(context: Context, viewer: Actor, otherId: string): Promise
   return transact(context, async (tx) => {
     if (otherId === viewer.id) throw invalid('You cannot block yourself.');
     if (!(await lockPair(tx, viewer.id, otherId))) throw personGone();
+    const own = (column: Column): SQL =>
+      sql`(select ${column} from ${users} where ${users.id} = ${viewer.id})`;
     const { rowCount } = await tx.db
       .insert(blocks)
-      .values({ blockerId: viewer.id, blockedId: otherId, createdAt: tx.clock.now() })
+      .values({
+        blockerId: viewer.id,
+        blockedId: otherId,
+        blockerUsername: own(users.username),
+        blockerDisplayName: own(users.displayName),
+        createdAt: tx.clock.now(),
+      })
       .onConflictDoNothing();
     if (!rowCount) return;
     await announceBlock(tx, viewer.id, otherId, true);
@@ -48,15 +57,30 @@ export function unblock(context: Context, viewer: Actor, otherId: string): Promi
   });
 }
 
+const theirBlock = alias(blocks, 'their_block');
+
+/** Someone who has also blocked the viewer stays as the viewer last knew them. */
+const lastKnownColumns = {
+  id: users.id,
+  username: sql<string>`coalesce(${theirBlock.blockerUsername}, ${users.username})`,
+  displayName: sql<string>`coalesce(${theirBlock.blockerDisplayName}, ${users.displayName})`,
+  avatarKey: sql<string | null>`case when ${theirBlock.blockerId} is null and ${inGoodStanding()}
+    then ${users.avatarKey} end`,
+};
+
 export async function listBlocked(
   context: Context,
   viewer: Actor,
   cursor?: string,
 ): Promise<List<Person>> {
   const rows = await context.db
-    .select({ person: personColumns, blockedAt: blocks.createdAt })
+    .select({ person: lastKnownColumns, blockedAt: blocks.createdAt })
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedId))
+    .leftJoin(
+      theirBlock,
+      and(eq(theirBlock.blockerId, users.id), eq(theirBlock.blockedId, viewer.id)),
+    )
     .where(
       and(
         eq(blocks.blockerId, viewer.id),

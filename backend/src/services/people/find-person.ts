@@ -4,11 +4,11 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { friendships } from '../../db/schema/relationships';
-import { personWords, users } from '../../db/schema/users';
-import { folded, hasWordsStarting } from '../../db/schema/word-search';
+import { users } from '../../db/schema/users';
+import { matchesSearch } from '../../db/schema/word-search';
 import { notFound, unauthorized, type ApiError } from '../../errors';
 import { MAX_MATCHES, searchPage } from '../plumbing/search-page';
-import { personVisibleTo } from '../visibility/policy';
+import { isFriendOf, personVisibleTo } from '../visibility/policy';
 import type { Actor } from '../visibility/actor';
 import { friendshipWith, viewerFriendship } from './friendship-column';
 import { personColumns } from './person-columns';
@@ -63,7 +63,10 @@ export async function getPerson(
   return person;
 }
 
-/** By the beginnings of the words of a name or username. Nobody can list everyone. */
+/**
+ * By the beginnings of the words of a name or username. Strangers need the exact username of
+ * someone who is not findable by name. Nobody can list everyone.
+ */
 export async function searchPeople(
   context: Context,
   viewer: Actor,
@@ -71,7 +74,8 @@ export async function searchPeople(
 ): Promise<List<RelatedPerson>> {
   const text = query.q?.replace(/^@(?=.)/, '');
   if (!text) return { items: [], nextCursor: null };
-  const wordsMatch = hasWordsStarting(personWords(users), folded(sql`${text}::text`));
+  const wordsMatch = sql`${matchesSearch(users.searchTerms, text)} and (${users.findableByName}
+    or ${users.id} = ${viewer.id} or ${isFriendOf(viewer.id, users.id)})`;
   const matching = sql`${users.id} = any(array(
     (select id from ${users} where lower(${users.username}) = lower(${text}))
     union (select id from ${users} where ${wordsMatch} limit ${MAX_MATCHES})))`;
