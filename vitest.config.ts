@@ -25,6 +25,7 @@ const EMBEDDED_TESTS = 'backend/test/embedded/**';
 
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     projects: [
       {
         test: {

@@ -52,6 +52,7 @@ ALTER TABLE "friendships" ADD COLUMN "did_ask" boolean DEFAULT false NOT NULL;--
 ALTER TABLE "friendships" ADD COLUMN "alert_when_out" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "friendships" ADD COLUMN "last_alert_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "friendships" ADD COLUMN "accepted_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "reports" ADD COLUMN "author_marks" text[];--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "search_terms" text;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "version" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "findable_by_name" boolean DEFAULT true NOT NULL;--> statement-breakpoint
@@ -78,10 +79,26 @@ CREATE INDEX "likes_newest" ON "likes" USING btree ("post_id","created_at","user
 CREATE INDEX "posts_author" ON "posts" USING btree ("user_id","tagged_at","id") WHERE "posts"."status" = 'published';--> statement-breakpoint
 CREATE INDEX "friendships_state" ON "friendships" USING btree ("user_id","state","created_at","other_id");--> statement-breakpoint
 CREATE INDEX "friendships_bells" ON "friendships" USING btree ("other_id") WHERE "friendships"."alert_when_out";--> statement-breakpoint
+CREATE INDEX "reports_author_marks" ON "reports" USING gin ("author_marks");--> statement-breakpoint
 CREATE INDEX "users_terms" ON "users" USING gin (array_to_tsvector(string_to_array("search_terms", ' ')));--> statement-breakpoint
 CREATE INDEX "posts_newest" ON "posts" USING btree ("tagged_at","id") WHERE "posts"."status" = 'published';--> statement-breakpoint
 CREATE INDEX "posts_cell" ON "posts" USING btree ("cell","tagged_at","id") WHERE "posts"."status" = 'published';--> statement-breakpoint
 CREATE INDEX "posts_venue" ON "posts" USING btree ("venue_id","tagged_at","id") WHERE "posts"."status" = 'published';--> statement-breakpoint
+-- Reporting a person blocks them, which ends their friendship and their direct chat.
+INSERT INTO "blocks" ("blocker_id", "blocked_id", "created_at")
+SELECT "reporter_id", "target_id", "created_at" FROM "reports"
+WHERE "target_kind" = 'user' AND "reporter_id" IS NOT NULL AND "author_id" IS NOT NULL
+ON CONFLICT DO NOTHING;--> statement-breakpoint
+DELETE FROM "friendships" WHERE ("user_id", "other_id") IN (
+	SELECT "blocker_id", "blocked_id" FROM "blocks" UNION SELECT "blocked_id", "blocker_id" FROM "blocks"
+);--> statement-breakpoint
+WITH "ended" AS (
+	UPDATE "conversations" SET "member_count" = 0 FROM "blocks"
+	WHERE "first_user_id" = least("blocker_id", "blocked_id")
+		AND "second_user_id" = greatest("blocker_id", "blocked_id")
+	RETURNING "id"
+)
+UPDATE "memberships" SET "active" = false WHERE "conversation_id" IN (SELECT "id" FROM "ended");--> statement-breakpoint
 UPDATE "memberships" SET "has_spoken" = true WHERE EXISTS (
   SELECT FROM "messages"
   WHERE "messages"."sender_id" = "memberships"."user_id"

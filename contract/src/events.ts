@@ -2,7 +2,7 @@ import type { AccountEvents } from './events/account';
 import type { ChatClientEvents, ChatEvents } from './events/chat';
 import type { FeedClientEvents, FeedEvents } from './events/feed';
 import type { PartyClientEvents, PartyEvents } from './events/party';
-import type { PeopleEvents } from './events/people';
+import type { PeopleClientEvents, PeopleEvents } from './events/people';
 import type { ApiErrorBody } from './schemas/common';
 
 export type { Watched } from './events/feed';
@@ -17,6 +17,7 @@ export interface LiveEvents
 export type LiveEventName = keyof LiveEvents;
 
 /** What the app sends. Each is acknowledged if it asks to be, and a new watch replaces the last of its kind. */
-export interface ClientEvents extends FeedClientEvents, ChatClientEvents, PartyClientEvents {}
+export interface ClientEvents
+  extends FeedClientEvents, ChatClientEvents, PartyClientEvents, PeopleClientEvents {}
 
 export type Acknowledgement = { ok: true } | ({ ok: false } & ApiErrorBody);

@@ -15,6 +15,7 @@ export const moderatorActions = pgTable(
         ...REPORT_ACTIONS,
         'restore',
         'unban',
+        'cancel_party',
         'approve_host',
         'correct_venue',
         'remove_venue',

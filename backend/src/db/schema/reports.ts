@@ -12,6 +12,8 @@ export const reports = pgTable(
     targetKind: text({ enum: REPORT_TARGETS }).notNull(),
     targetId: uuid().notNull(),
     authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** Keyed hashes of a deleted author's ways in, kept while the report is open. */
+    authorMarks: text().array(),
     reason: text().notNull(),
     /** The item's text when it was reported, so that editing it hides nothing. */
     textCopy: text(),
@@ -22,6 +24,7 @@ export const reports = pgTable(
     uniqueIndex('reports_reporter').on(table.reporterId, table.targetKind, table.targetId),
     index('reports_target').on(table.targetId),
     index('reports_author').on(table.authorId),
+    index('reports_author_marks').using('gin', table.authorMarks),
     index('reports_open')
       .on(table.createdAt, table.id)
       .where(sql`${table.status} = 'open'`),

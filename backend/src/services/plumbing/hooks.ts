@@ -18,6 +18,8 @@ export interface Hooks {
   'rsvp.changed': { partyId: string; userId: string; isGoing: boolean };
   /** It was published for the first time. */
   'party.listed': { partyId: string };
+  /** Its standing changed, or anything that a ticket shows of it. */
+  'party.edited': { partyId: string };
   /** Its time or venue changed. */
   'party.moved': { partyId: string };
   'party.cancelled': { partyId: string };

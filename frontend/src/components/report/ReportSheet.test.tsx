@@ -40,3 +40,15 @@ it('keeps the words when the server refuses', async () => {
   expect(screen.getByDisplayValue('Fake flyer')).toBeOnTheScreen();
   expect(onClose).not.toHaveBeenCalled();
 });
+
+it.each([
+  [{ kind: 'post' }, true],
+  [{ kind: 'message', hasPhoto: true }, true],
+  [{ kind: 'message' }, false],
+  [{ kind: 'user' }, false],
+] as const)('offers "I am in this photo" for %j: %s', async (target, isOffered) => {
+  await renderElement(<ReportSheet target={{ ...target, id: 'item' }} onClose={onClose} />);
+
+  expect(screen.queryByText('I am in this photo') !== null).toBe(isOffered);
+  expect(screen.queryByText(/also blocks them/) !== null).toBe(target.kind === 'user');
+});

@@ -20,6 +20,8 @@ const REASONS = ['inPhoto', 'harassment', 'sexual', 'danger', 'underage', 'spam'
 interface Target {
   kind: ReportTarget;
   id: string;
+  /** A post always has one. */
+  hasPhoto?: boolean;
 }
 
 interface ReportSheetProps {
@@ -44,6 +46,8 @@ function ReportForm({
   const [details, setDetails] = useState('');
   const [problem, setProblem] = useState<string>();
   const [refusal, setRefusal] = useState<string>();
+  const isPerson = target.kind === 'user';
+  const { hasPhoto = target.kind === 'post' } = target;
 
   const send = async (): Promise<void> => {
     const heading = choice && choice !== 'other' ? t(`report.reason.${choice}`) : '';
@@ -56,7 +60,7 @@ function ReportForm({
     } catch (error) {
       return setRefusal(errorMessage(error));
     }
-    showToast({ message: t('report.sent'), tone: 'success' });
+    showToast({ message: t(isPerson ? 'report.sentAndBlocked' : 'report.sent'), tone: 'success' });
     onClose();
     onReported?.();
   };
@@ -85,8 +89,9 @@ function ReportForm({
       <Text color={colors.textSoft}>
         {t('report.question')} {t('report.private')}
       </Text>
+      {isPerson && <Text>{t('report.blocks')}</Text>}
       <ChipRow label={t('report.question')}>
-        {REASONS.map((reason) => (
+        {REASONS.filter((reason) => hasPhoto || reason !== 'inPhoto').map((reason) => (
           <FilterChip
             key={reason}
             label={t(`report.reason.${reason}`)}

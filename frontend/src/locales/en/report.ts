@@ -1,3 +1,5 @@
+import { REPORT_REASONS } from '@nightlife/contract/rules/report-reasons';
+
 export const report = {
   title: {
     post: 'Report post',
@@ -7,12 +9,7 @@ export const report = {
   },
   question: 'What is wrong?',
   reason: {
-    inPhoto: 'I am in this photo',
-    harassment: 'Harassment or hate',
-    sexual: 'Nudity or sexual content',
-    danger: 'Violence or danger',
-    underage: 'Someone under 18',
-    spam: 'Spam, scam or fake',
+    ...REPORT_REASONS,
     other: 'Something else',
   },
   details: 'Details (optional)',
@@ -20,6 +17,9 @@ export const report = {
   explain: 'Say what is wrong, so that a moderator can act.',
   tooLong: 'That is too long. Please shorten it.',
   private: 'Nobody is told who reported them.',
+  blocks:
+    'Reporting a person also blocks them. You can undo that in Settings, under Blocked people.',
   send: 'Send report',
   sent: 'Reported. You will not see it again.',
+  sentAndBlocked: 'Reported and blocked.',
 } as const;
