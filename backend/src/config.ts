@@ -32,6 +32,10 @@ const issuerSettings = z.object({
   url: z.url().refine((value) => value.startsWith('https:') || isLoopback(new URL(value).hostname)),
   clientId: z.string().min(1),
   clientSecret: z.string().optional(),
+  /** For an issuer whose client secret is a JWT that the client signs. */
+  clientKey: z.object({ file: z.string(), keyId: z.string(), issuer: z.string() }).optional(),
+  responseMode: z.enum(['query', 'form_post']).optional(),
+  prompt: z.enum(['login', 'select_account']).optional(),
 });
 export type IssuerSettings = z.output<typeof issuerSettings>;
 

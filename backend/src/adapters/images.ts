@@ -1,15 +1,24 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 import type { PhotoSize } from '@nightlife/contract/enums';
 import { PHOTO_MAX_BYTES, PHOTO_MAX_SIDE_PX } from '@nightlife/contract/limits';
 import { encode as encodeBlurhash } from 'blurhash';
-import sharp, { type Sharp } from 'sharp';
-import { invalid, tooLarge } from '../errors';
+import sharp, { type Metadata, type Sharp } from 'sharp';
+import { invalid, tooLarge, type ApiError } from '../errors';
 
 export interface RenderedPhoto {
   renditions: Record<PhotoSize, Buffer>;
   blurhash: string;
 }
 
+/** An image's bytes, or the path of a file that holds them. */
+export type ImageSource = Buffer | string;
+
 const MAX_MEGAPIXELS = 64;
+const MAX_DECODING_BYTES = 195_000_000;
+/** About how many rows libvips holds while it shrinks a PNG. */
+const STRIP_ROWS = 4000;
+const SIGNATURE_BYTES = 1024;
 
 /** The feed's card is 4:5, so pixels outside that crop would be sent and never seen. */
 const CARD = { width: 864, height: 1080 };
@@ -34,17 +43,55 @@ const REFUSED = {
 };
 
 function formatAmong(signatures: Record<string, RegExp>, bytes: Buffer): string | undefined {
-  const start = bytes.toString('latin1', 0, 1024);
+  const start = bytes.toString('latin1', 0, SIGNATURE_BYTES);
   return Object.entries(signatures).find(([, signature]) => signature.test(start))?.[0];
 }
 
 /** Goes by the file's first bytes, so that no other decoder ever sees an upload. */
-function acceptedFormat(bytes: Buffer): string {
+async function acceptedFormat(source: ImageSource): Promise<string> {
+  const bytes =
+    typeof source === 'string'
+      ? await buffer(createReadStream(source, { end: SIGNATURE_BYTES }))
+      : source;
   const format = formatAmong(ACCEPTED, bytes);
   if (format) return format;
   const refused = formatAmong(REFUSED, bytes);
   const cause = refused ? `${refused} files are not supported.` : 'That file is not an image.';
   throw invalid(`${cause} Use a JPEG, PNG or WebP photo.`, 'unsupported_image');
+}
+
+function damaged(format: string): ApiError {
+  return invalid(`That ${format} file is damaged or truncated.`, 'damaged_image');
+}
+
+/** Most images are read a strip at a time. These kinds are held whole before they can be shrunk. */
+function heldBytesPerPixel(header: Metadata): number {
+  const { format, isProgressive, channels, chromaSubsampling, depth, hasAlpha } = header;
+  if (format === 'webp') return hasAlpha ? 6 : 5;
+  // libjpeg keeps two bytes for each sample.
+  if (format === 'jpeg')
+    return isProgressive ? 2 * (chromaSubsampling === '4:2:0' ? 1.5 : channels) : 0;
+  const rowShare = isProgressive ? 1 : Math.min(1, STRIP_ROWS / header.height);
+  return rowShare * channels * (depth === 'ushort' ? 2 : 1);
+}
+
+/** Reads the header alone, and refuses what cannot be used. Gives the memory that decoding needs. */
+export async function weighImage(source: ImageSource): Promise<number> {
+  const format = await acceptedFormat(source);
+  const header = await sharp(source, { failOn: 'error', limitInputPixels: false })
+    .metadata()
+    .catch(() => Promise.reject(damaged(format)));
+  const pixels = header.width * header.height;
+  if (pixels > MAX_MEGAPIXELS * 1e6) {
+    throw tooLarge(`A photo can have at most ${MAX_MEGAPIXELS} megapixels.`, 'too_many_pixels');
+  }
+  const bytesPerPixel = heldBytesPerPixel(header);
+  if (pixels * bytesPerPixel > MAX_DECODING_BYTES) {
+    const kind = `${header.isProgressive ? 'progressive ' : ''}${format}`;
+    const most = Math.floor(MAX_DECODING_BYTES / bytesPerPixel / 1e6);
+    throw tooLarge(`A ${kind} like this can have at most ${most} megapixels.`, 'too_many_pixels');
+  }
+  return pixels * bytesPerPixel;
 }
 
 interface Pixels {
@@ -53,22 +100,16 @@ interface Pixels {
 }
 
 /** Upright, opaque sRGB pixels. A damaged file has a sound header, so only decoding finds it. */
-async function decode(bytes: Buffer): Promise<Pixels> {
-  const format = acceptedFormat(bytes);
-  try {
-    return await sharp(bytes, { failOn: 'error', limitInputPixels: MAX_MEGAPIXELS * 1e6 })
-      .autoOrient()
-      .resize(PHOTO_MAX_SIDE_PX, PHOTO_MAX_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .toColourspace('srgb')
-      .raw()
-      .toBuffer({ resolveWithObject: true });
-  } catch (error) {
-    if (String(error).includes('pixel limit')) {
-      throw tooLarge(`A photo can have at most ${MAX_MEGAPIXELS} megapixels.`, 'too_many_pixels');
-    }
-    throw invalid(`That ${format} file is damaged or truncated.`, 'damaged_image');
-  }
+async function decode(source: ImageSource): Promise<Pixels> {
+  const format = await acceptedFormat(source);
+  return sharp(source, { failOn: 'error', limitInputPixels: MAX_MEGAPIXELS * 1e6 })
+    .resize(PHOTO_MAX_SIDE_PX, PHOTO_MAX_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
+    .autoOrient()
+    .flatten({ background: 'white' })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(() => Promise.reject(damaged(format)));
 }
 
 function open({ data, info: { width, height, channels } }: Pixels): Sharp {
@@ -107,14 +148,16 @@ async function blurhashOf(pixels: Pixels): Promise<string> {
   return encodeBlurhash(new Uint8ClampedArray(data), info.width, info.height, 3, 4);
 }
 
-/** Every rendition is encoded from bare pixels, so none can carry the upload's metadata. */
-export async function renderPhoto(bytes: Buffer): Promise<RenderedPhoto> {
-  const pixels = await decode(bytes);
-  const [full, feed, thumb, blurhash] = await Promise.all([
-    fullSize(pixels),
-    toJpegWithin(crop(pixels, CARD.width, CARD.height), CARD_QUALITIES, CARD_BYTES),
-    toJpeg(crop(pixels, THUMB.side, THUMB.side), THUMB.quality),
-    blurhashOf(pixels),
-  ]);
-  return { renditions: { full, feed, thumb }, blurhash };
+/**
+ * Every rendition is encoded from bare pixels, so none can carry the upload's metadata. They are
+ * made one after another, so that a photo occupies one of Node's threads.
+ */
+export async function renderPhoto(source: ImageSource): Promise<RenderedPhoto> {
+  const pixels = await decode(source);
+  const renditions = {
+    full: await fullSize(pixels),
+    feed: await toJpegWithin(crop(pixels, CARD.width, CARD.height), CARD_QUALITIES, CARD_BYTES),
+    thumb: await toJpeg(crop(pixels, THUMB.side, THUMB.side), THUMB.quality),
+  };
+  return { renditions, blurhash: await blurhashOf(pixels) };
 }

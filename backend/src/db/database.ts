@@ -71,6 +71,16 @@ async function requireFitness(pool: pg.Pool): Promise<void> {
   if (!mayCreate) throw new Error('its user may not create tables. Make them the owner');
 }
 
+const UNKNOWN_AUTHORITY = /SELF_SIGNED_CERT|UNABLE_TO_(VERIFY_LEAF|GET_ISSUER)/;
+
+/** Unlike psql, `pg` verifies the certificate with `sslmode=require` too, which surprises people. */
+function describeRefusal(error: Error): string {
+  const code = errorCode(error) ?? '';
+  return UNKNOWN_AUTHORITY.test(code)
+    ? `its certificate is from an unknown authority (${code}). Add sslrootcert=/path/to/ca.pem to the URL.`
+    : error.message || code;
+}
+
 export async function openDatabase(config: Config, log: Logger): Promise<Database> {
   const { pool, close } = config.DATABASE_URL
     ? openServerPool({ connectionString: config.DATABASE_URL, max: config.DATABASE_POOL_SIZE })
@@ -81,9 +91,7 @@ export async function openDatabase(config: Config, log: Logger): Promise<Databas
 
   await requireFitness(pool).catch(async (error: unknown) => {
     await close();
-    throw new OperatorError(
-      `Cannot use DATABASE_URL: ${(error as Error).message || errorCode(error)}`,
-    );
+    throw new OperatorError(`Cannot use DATABASE_URL: ${describeRefusal(error as Error)}`);
   });
 
   const loan = new AsyncLocalStorage<{ isOpen: boolean }>();

@@ -12,9 +12,11 @@ const codeMailed = defineSignal<{ to: string; code: string }>('dev.code-mailed')
 export function withDevMailbox(contextOf: () => Context, smtp: Mailer | null): Mailer {
   return {
     async send(mail) {
-      await smtp?.send(mail);
+      const outcome = await smtp?.send(mail);
       codeMailed.send(contextOf(), { to: mail.to, code: /\d{6}/.exec(mail.text)?.[0] ?? '' });
+      return outcome ?? 'accepted';
     },
+    close: () => smtp?.close(),
   };
 }
 

@@ -9,14 +9,14 @@ import { Detour, type Notice } from './detour';
 import { connectPostgresLink } from './postgres-link';
 import { connectRedisLink, type RedisLink } from './redis-link';
 
-interface Relayed {
+interface Carried {
   message: unknown;
   /** Redis took it too. */
   isCopy: boolean;
   /** It was copied only because some server asked. */
   isDetoured?: boolean;
-  notice?: Notice;
 }
+type Relayed = Carried | { notice: Notice };
 
 /** Redis carries what it can. PostgreSQL carries the rest, and a copy of whatever is vital. */
 function combine(postgres: Bus<Relayed>, redis: RedisLink | undefined): Bus {
@@ -25,17 +25,17 @@ function combine(postgres: Bus<Relayed>, redis: RedisLink | undefined): Bus {
   const isCutOff = (): boolean => !isClosed && redis?.isConnected() === false;
   const detour = new Detour({
     isCutOff,
-    // A server of an earlier release takes it for an empty list of signals.
-    tell: (notice) => postgres.publish({ message: [], isCopy: false, notice }),
+    tell: (notice) => postgres.publish({ notice }),
     onGap: () => events.emit('gap'),
   });
 
   for (const link of [postgres, redis]) link?.events.on('gap', () => events.emit('gap'));
   redis?.events.on('lost', () => void detour.noteLoss());
   redis?.events.on('message', (message) => events.emit('message', message));
-  postgres.events.on('message', async ({ message, isCopy, isDetoured, notice }: Relayed) => {
-    if (notice) detour.hear(notice);
-    else if (!isCopy || !redis?.isConnected()) events.emit('message', message);
+  postgres.events.on('message', async (relayed: Relayed) => {
+    if ('notice' in relayed) return detour.hear(relayed.notice);
+    const { message, isCopy, isDetoured } = relayed;
+    if (!isCopy || !redis?.isConnected()) events.emit('message', message);
     // The link may have died without a word. Once that is known, the copy could be out of date.
     else if (!isDetoured && !(await redis.isUpToDate())) events.emit('gap');
   });

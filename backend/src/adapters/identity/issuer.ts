@@ -11,6 +11,13 @@ export interface Identity {
   verifiedEmail: string | null;
 }
 
+/** The issuer said no. `code` is its OAuth error code, such as `invalid_client`. */
+export class IssuerRefusal extends Error {
+  constructor(readonly code: string) {
+    super(`The issuer answered ${code}.`);
+  }
+}
+
 export interface Issuer {
   id: string;
   name: string;

@@ -1,8 +1,23 @@
 import { AwsClient } from 'aws4fetch';
+import { XMLParser } from 'fast-xml-parser';
+import pRetry from 'p-retry';
+import { z } from 'zod';
 import type { Config } from '../../config';
-import { checkedName, type Storage } from './storage';
+import { checkedName, isValidName, type Storage } from './storage';
 
 const TIMEOUT_MS = 15_000;
+const RETRIES = 2;
+
+const xml = new XMLParser({ parseTagValue: false, isArray: (tag) => tag === 'Contents' });
+const listingPage = z.object({
+  ListBucketResult: z
+    .object({
+      Contents: z.array(z.object({ Key: z.string() })).default([]),
+      IsTruncated: z.stringbool(),
+      NextContinuationToken: z.string().optional(),
+    })
+    .refine((page) => !page.IsTruncated || page.NextContinuationToken, 'The listing broke off.'),
+});
 
 export function createS3Storage(bucketUrl: string, config: Config): Storage {
   const bucket = bucketUrl.replace(/\/+$/, '');
@@ -11,8 +26,20 @@ export function createS3Storage(bucketUrl: string, config: Config): Storage {
     secretAccessKey: config.S3_SECRET_ACCESS_KEY ?? '',
     region: config.S3_REGION,
     service: 's3',
-    retries: 2,
+    retries: RETRIES,
   });
+
+  /** The client retries a 5xx by itself, but not a connection that breaks. */
+  function exchange(path: string, request: RequestInit): Promise<[Response, Buffer]> {
+    const signal = AbortSignal.timeout(TIMEOUT_MS);
+    return pRetry(
+      async () => {
+        const response = await client.fetch(`${bucket}/${path}`, { ...request, signal });
+        return [response, Buffer.from(await response.arrayBuffer())];
+      },
+      { retries: RETRIES, minTimeout: 100, signal },
+    );
+  }
 
   /** Null stands for a missing object. A missing bucket is an error like any other. */
   async function call(
@@ -20,9 +47,7 @@ export function createS3Storage(bucketUrl: string, config: Config): Storage {
     path: string,
     body?: Uint8Array<ArrayBuffer>,
   ): Promise<Buffer | null> {
-    const signal = AbortSignal.timeout(TIMEOUT_MS);
-    const response = await client.fetch(`${bucket}/${path}`, { method, body, signal });
-    const reply = Buffer.from(await response.arrayBuffer());
+    const [response, reply] = await exchange(path, { method, body });
     if (response.ok) return reply;
     const code = /<Code>(\w+)<\/Code>/.exec(reply.toString())?.[1];
     if (code === 'NoSuchKey') return null;
@@ -38,11 +63,12 @@ export function createS3Storage(bucketUrl: string, config: Config): Storage {
       await call('DELETE', checkedName(name));
     },
     async *list() {
-      for (let last: string | undefined = ''; last !== undefined;) {
-        const page: string = String(await call('GET', `?list-type=2&start-after=${last}`));
-        const names = Array.from(page.matchAll(/(?<=<Key>)[\w.-]+(?=<\/Key>)/g), ([name]) => name);
-        yield* names;
-        last = page.includes('<IsTruncated>true') ? names.at(-1) : undefined;
+      for (let from = ''; ;) {
+        const reply = String(await call('GET', `?list-type=2${from}`));
+        const page = listingPage.parse(xml.parse(reply)).ListBucketResult;
+        yield* page.Contents.map(({ Key }) => Key).filter(isValidName);
+        if (!page.IsTruncated) return;
+        from = `&continuation-token=${encodeURIComponent(page.NextContinuationToken!)}`;
       }
     },
   };

@@ -8,7 +8,11 @@ export interface Storage {
   list(): AsyncIterable<string>;
 }
 
+export function isValidName(name: string): boolean {
+  return /^[\w-]{2}[\w.-]*$/.test(name);
+}
+
 export function checkedName(name: string): string {
-  if (!/^[\w-]{2}[\w.-]*$/.test(name)) throw new Error('Not a valid storage name.');
+  if (!isValidName(name)) throw new Error('Not a valid storage name.');
   return name;
 }
