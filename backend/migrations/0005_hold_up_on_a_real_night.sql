@@ -32,6 +32,7 @@ DROP INDEX "users_words";--> statement-breakpoint
 DROP INDEX "posts_newest";--> statement-breakpoint
 DROP INDEX "posts_cell";--> statement-breakpoint
 DROP INDEX "posts_venue";--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD COLUMN "earlier" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "conversations" ADD COLUMN "slow_mode_seconds" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "conversations" ADD COLUMN "announcements_only" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "memberships" ADD COLUMN "has_spoken" boolean DEFAULT false NOT NULL;--> statement-breakpoint
@@ -43,6 +44,7 @@ ALTER TABLE "messages" ADD COLUMN "search_terms" text;--> statement-breakpoint
 ALTER TABLE "banned_emails" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "path" text;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "actor_id" uuid;--> statement-breakpoint
+ALTER TABLE "installation" ADD COLUMN "mark_keys" text[];--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "queue" text;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "named" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "unnamed_later" boolean DEFAULT false NOT NULL;--> statement-breakpoint

@@ -15,7 +15,7 @@ export interface RenderedPhoto {
 export type ImageSource = Buffer | string;
 
 const MAX_MEGAPIXELS = 64;
-const MAX_DECODING_BYTES = 195_000_000;
+const MAX_DECODING_BYTES = 190_000_000;
 /** About how many rows libvips holds while it shrinks a PNG. */
 const STRIP_ROWS = 4000;
 const SIGNATURE_BYTES = 1024;
@@ -67,7 +67,7 @@ function damaged(format: string): ApiError {
 /** Most images are read a strip at a time. These kinds are held whole before they can be shrunk. */
 function heldBytesPerPixel(header: Metadata): number {
   const { format, isProgressive, channels, chromaSubsampling, depth, hasAlpha } = header;
-  if (format === 'webp') return hasAlpha ? 6 : 5;
+  if (format === 'webp') return hasAlpha ? 5 : 4;
   // libjpeg keeps two bytes for each sample.
   if (format === 'jpeg')
     return isProgressive ? 2 * (chromaSubsampling === '4:2:0' ? 1.5 : channels) : 0;

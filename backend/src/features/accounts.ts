@@ -1,10 +1,18 @@
+import { HOUR_MS } from '@nightlife/contract/limits';
 import { accountRoutes } from '../routes/account';
 import { serverInfoRoutes } from '../routes/server-info';
 import { socialSignInRoutes } from '../routes/social-sign-in';
-import { maintainDatabase, removeExpiredRows } from '../services/jobs/housekeeping';
+import { removeExpiredRows } from '../services/jobs/housekeeping';
+import { freezeDatabase, vacuumDatabase } from '../services/jobs/vacuum';
+import { clearIncomingFiles } from '../services/media/incoming-files';
+import { repeat } from '../services/plumbing/repeat';
 import type { Feature } from './feature';
 
 export const accounts: Feature = {
   routes: [...serverInfoRoutes, ...accountRoutes, ...socialSignInRoutes],
-  jobs: [removeExpiredRows, maintainDatabase],
+  jobs: [removeExpiredRows, vacuumDatabase, freezeDatabase],
+  async start(context) {
+    await clearIncomingFiles(context);
+    return repeat(context, HOUR_MS, () => clearIncomingFiles(context));
+  },
 };

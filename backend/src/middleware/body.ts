@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { invalid } from '../errors';
 
 export const MAX_BODY_BYTES = 256 * 1024;
-const MAX_UPLOAD_BYTES = 20_000_000;
+export const MAX_UPLOAD_BYTES = 20_000_000;
 
 const utf8 = new TextDecoder('utf-8', { fatal: true });
 

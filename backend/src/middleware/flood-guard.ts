@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@nightlife/contract/limits';
+import { isRead } from '@nightlife/contract/rules/near-form';
 import type { FastifyRequest } from 'fastify';
 import { perServer, type Context } from '../context';
 import { tooOften } from '../errors';
@@ -13,8 +14,6 @@ export const ACTIONS_PER_MINUTE = 3000;
 const READS_PER_MINUTE = 12_000;
 /** A whole club shares one network address, and photos are fetched with no token. */
 export const ACCOUNTS_PER_ADDRESS = 25;
-
-const READING = new Set(['GET', 'HEAD']);
 
 type Guard = (context: Context, caller: string, limit: number) => void;
 
@@ -48,7 +47,8 @@ export function limitRequest(
 ): void {
   const { config } = context;
   const { viewer } = request;
-  if (viewer && !READING.has(request.method)) return guardAgainstFlood(context, viewer.id);
+  if (viewer && !isRead(request.method, request.routeOptions.url ?? ''))
+    return guardAgainstFlood(context, viewer.id);
   const limit = config.READS_PER_MINUTE ?? (config.isDev ? 0 : READS_PER_MINUTE);
   if (limit === 0) return;
   if (viewer) countRead(context, viewer.id, limit);

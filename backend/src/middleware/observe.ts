@@ -1,10 +1,11 @@
+import { isRead } from '@nightlife/contract/rules/near-form';
 import type { FastifyInstance } from 'fastify';
 import { perServer, type Context } from '../context';
 import { Histogram, Registry } from 'prom-client';
 
 export const metricsOf = perServer(() => new Registry());
 
-/** Names requests by their route's pattern, because real addresses hold coordinates and emails. */
+/** Names requests by their route's pattern, because real addresses hold what people searched for. */
 export function observeRequests(api: FastifyInstance, context: Context): void {
   const durations =
     context.config.METRICS_TOKEN &&
@@ -21,7 +22,7 @@ export function observeRequests(api: FastifyInstance, context: Context): void {
     ({ method, routeOptions }, { statusCode: status, elapsedTime }, done) => {
       const labels = { method, route: routeOptions.url ?? 'unknown', status };
       if (durations) durations.observe(labels, elapsedTime / 1000);
-      const level = method === 'GET' && status < 400 ? 'debug' : 'info';
+      const level = isRead(method, labels.route) && status < 400 ? 'debug' : 'info';
       context.log[level]({ ...labels, ms: Math.round(elapsedTime) }, 'request');
       done();
     },

@@ -1,6 +1,7 @@
 import { deleteAccount } from '../services/account/delete-account';
-import { getMe, saveNotificationSettings, saveProfile } from '../services/account/me';
+import { saveNotificationSettings, saveProfile } from '../services/account/me';
 import { sendSignInCode, signInWithCode } from '../services/auth/email-sign-in';
+import { getMe } from '../services/auth/me';
 import { endSession, refreshSession, signOut } from '../services/auth/sessions';
 import { route } from './route';
 
@@ -10,12 +11,14 @@ export const accountRoutes = [
     await sendSignInCode(context, email, request.ip);
     return {};
   }),
-  route('POST /auth/refresh', ({ context, body }) => refreshSession(context, body.refreshToken)),
+  route('POST /auth/refresh', ({ context, body }) =>
+    refreshSession(context, body.refreshToken, body.accessToken),
+  ),
   route('POST /auth/sign-out', ({ context, body }) =>
     signOut(context, body.refreshToken, body.deviceToken),
   ),
   route('DELETE /auth/sessions/:id', ({ context, params }) => endSession(context, params.id)),
-  route('GET /me', ({ context, viewer }) => getMe(context, viewer)),
+  route('GET /me', ({ context, viewer }) => getMe(context, viewer.id)),
   route('PUT /me', ({ context, viewer, body }) => saveProfile(context, viewer, body)),
   route('DELETE /me', ({ context, viewer }) => deleteAccount(context, viewer)),
   route('PUT /me/notifications', ({ context, viewer, body }) =>

@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
+import { requireRoomOnDisk } from '../services/media/disk-check';
 import { route } from './route';
 
 export const serverInfoRoutes = [
   route('GET /health', async ({ context }) => {
-    await context.db.execute(sql`select 1`);
+    await Promise.all([context.db.execute(sql`select 1`), requireRoomOnDisk(context)]);
     return { status: 'ok' as const };
   }),
   route('GET /config', ({ context: { config, issuers, publicUrl } }) => ({

@@ -1,9 +1,7 @@
+import { MAX_ANSWER_LENGTH } from '@nightlife/contract/rules/social-sign-in';
 import { requireDevKey } from '../middleware/dev-key';
-import {
-  finishSocialSignIn,
-  returnAddress,
-  startSocialSignIn,
-} from '../services/auth/social-sign-in';
+import { returnAddress } from '../services/auth/social-attempt';
+import { finishSocialSignIn, startSocialSignIn } from '../services/auth/social-sign-in';
 import { route } from './route';
 
 export const socialSignInRoutes = [
@@ -16,6 +14,14 @@ export const socialSignInRoutes = [
     const { searchParams } = new URL(request.url, context.publicUrl());
     reply.code(303).header('location', await returnAddress(context, searchParams));
   }),
+  route(
+    'POST /auth/social/callback',
+    async ({ context, request, reply }) => {
+      const form = new URLSearchParams(String(request.body ?? '').slice(0, MAX_ANSWER_LENGTH));
+      reply.code(303).header('location', await returnAddress(context, form));
+    },
+    { rawRequest: true },
+  ),
   route('POST /auth/social', ({ context, body, request }) =>
     finishSocialSignIn(context, body, request.ip),
   ),

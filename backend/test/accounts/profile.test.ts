@@ -104,6 +104,7 @@ describe('editing a profile', () => {
       directMessages: true,
       partyUpdates: false,
       venueAlerts: false,
+      friends: true,
     });
   });
 });

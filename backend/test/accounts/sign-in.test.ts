@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@nightlife/contract/limits';
 import { SignJWT } from 'jose';
 import { describe, expect, it } from 'vitest';
 import { signInCodes } from '../../src/db/schema/auth';
-import { keepBan } from '../../src/services/auth/kept-bans';
+import { keepBan, marksOf } from '../../src/services/auth/kept-bans';
 import { newEmail } from '../support/person';
 import { useServer } from '../support/server';
 
@@ -73,7 +73,10 @@ describe('a sign-in code', () => {
 
   it('is refused to the address of a banned, deleted account', async () => {
     const email = newEmail();
-    await keepBan(server.context, { id: crypto.randomUUID(), email });
+    await keepBan(
+      server.context,
+      await marksOf(server.context, { id: crypto.randomUUID(), email }),
+    );
     const reply = await submit(email, await requestCode(email));
     expect(reply).toMatchObject({ status: 403, body: { banned: true } });
   });

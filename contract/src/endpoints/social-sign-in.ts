@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_ANSWER_LENGTH } from '../rules/social-sign-in';
 import { tokens } from '../schemas/account';
 import type { EndpointTable } from './endpoint';
 
@@ -19,12 +20,16 @@ export const socialSignInEndpoints = {
   'GET /auth/social/callback': {
     summary: "Pass the issuer's answer on to the app, in the fragment of its return address",
     access: 'public',
-    query: z.looseObject({ state: z.string().max(2000) }),
+    query: z.looseObject({ state: z.string().max(2000).optional() }),
+  },
+  'POST /auth/social/callback': {
+    summary: 'The same, for an issuer that posts its answer as a form',
+    access: 'public',
   },
   'POST /auth/social': {
     summary: "Trade the issuer's answer for tokens",
     access: 'public',
-    body: z.object({ answer: z.string().max(8000), codeVerifier: pkceValue }),
+    body: z.object({ answer: z.string().max(MAX_ANSWER_LENGTH), codeVerifier: pkceValue }),
     response: tokens,
   },
 } as const satisfies EndpointTable;

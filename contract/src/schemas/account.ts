@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { GENDERS } from '../enums';
 import { MIN_DISPLAY_NAME, TEXT_LIMITS } from '../limits';
-import { id, mediaKey, text, timestamp } from './common';
+import { plainDigits } from '../rules/digits';
+import { searchWords } from '../rules/search';
+import { cleanText } from '../rules/text';
+import { id, line, mediaKey, timestamp } from './common';
 
 /** As zod's own pattern, but an international top-level domain such as `xn--p1ai` passes too. */
 const EMAIL = /^([\w'+-]+\.)*[\w'+-]*[\w+-]@([a-z\d][a-z\d-]*\.)+([a-z]{2,}|xn--[a-z\d-]+)$/;
@@ -34,12 +37,33 @@ export const email = emailAddress('Enter a valid email address.');
 const signInCode = z
   .string('Enter the six-digit code.')
   .trim()
+  .overwrite(plainDigits)
   .regex(/^\d{6}$/, 'Enter the six-digit code.');
 
 export const username = z
   .string('Enter a username.')
   .trim()
+  .overwrite(plainDigits)
   .regex(/^[\w.]{3,30}$/, 'A username is 3 to 30 letters, digits, dots or underscores.');
+
+const displayName = z
+  .string('Enter a display name.')
+  .refine(
+    (name) => !name.trim() || cleanText(name),
+    'Display name needs characters that can be seen.',
+  )
+  .refine((name) => !cleanText(name).includes('\n'), 'Display name cannot have a line break.')
+  .pipe(line('Display name', TEXT_LIMITS.displayName, MIN_DISPLAY_NAME))
+  .refine(
+    (name) => searchWords(name).join('') !== 'deleteduser',
+    'That display name is reserved for deleted accounts. Choose another.',
+  );
+
+const BIRTH_DATE_MESSAGE = 'Enter your birth date.';
+const birthDate = z
+  .string(BIRTH_DATE_MESSAGE)
+  .overwrite(plainDigits)
+  .pipe(z.iso.date(BIRTH_DATE_MESSAGE));
 
 export const emailSignInInput = z.object({ email, code: signInCode.optional() });
 const refreshToken = z.string().min(1).max(500);
@@ -59,9 +83,9 @@ export type Tokens = z.infer<typeof tokens>;
 /** What is left out stays as it is, so edits of different fields from two devices are both kept. */
 export const profileInput = z.object({
   /** Required to finish sign-up. */
-  displayName: text('Display name', TEXT_LIMITS.displayName, MIN_DISPLAY_NAME).optional(),
+  displayName: displayName.optional(),
   /** Required to finish sign-up, and fixed from then on. */
-  birthDate: z.iso.date('Enter your birth date.').optional(),
+  birthDate: birthDate.optional(),
   gender: z.enum(GENDERS, 'Choose one of the options.').optional(),
   username: username.optional(),
   /** Left out, the avatar stays; null removes it. */

@@ -1,7 +1,14 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { users } from './users';
 
+export interface StoredCode {
+  codeHash: string;
+  tries: number;
+  expiresAtMs: number;
+}
+
+/** One row to an address, whose columns hold its newest code. */
 export const signInCodes = pgTable(
   'sign_in_codes',
   {
@@ -9,6 +16,8 @@ export const signInCodes = pgTable(
     codeHash: text().notNull(),
     tries: integer().notNull(),
     expiresAt: instant().notNull(),
+    /** These work until the mail server has accepted a newer one. Newest first. */
+    earlier: jsonb().$type<StoredCode[]>().notNull().default([]),
   },
   (table) => [index('sign_in_codes_expiry').on(table.expiresAt)],
 );

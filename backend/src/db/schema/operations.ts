@@ -6,6 +6,8 @@ export const installation = pgTable('installation', {
   id: integer().primaryKey(),
   /** Once dev, always dev: dev mode lets anyone sign in as anyone. */
   mode: text({ enum: ['production', 'dev'] }).notNull(),
+  /** Keys the marks of deleted accounts. The first makes new marks; the others read earlier ones. */
+  markKeys: text().array(),
 });
 
 export const jobs = pgTable(

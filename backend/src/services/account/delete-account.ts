@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { users } from '../../db/schema/users';
-import { keepBan } from '../auth/kept-bans';
+import { keepBan, marksOf } from '../auth/kept-bans';
 import { accountChanged } from '../auth/viewer';
 import { leaveEveryChat } from '../chat/membership';
 import { eraseMessagesOf } from '../chat/message-status';
@@ -22,7 +22,7 @@ export function deleteAccount(context: Context, { id }: Actor): Promise<void> {
     const user = await lockAccount(tx, id);
     if (!user) return;
     accountChanged.send(tx, { userId: id });
-    if (user.bannedAt) await keepBan(tx, user);
+    if (user.bannedAt) await keepBan(tx, await marksOf(tx, user));
 
     await giveUpPartiesOf(tx, id);
     await detachBuyer(tx, id);

@@ -1,11 +1,13 @@
 import { MIN_AGE_YEARS } from '@nightlife/contract/limits';
 import { isAdult } from '@nightlife/contract/rules/age';
+import { searchTerms } from '@nightlife/contract/rules/search';
 import type { Me, NotificationSettings, ProfileInput } from '@nightlife/contract/schemas/account';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { users } from '../../db/schema/users';
 import { conflict, invalid, isUniqueViolation, unauthorized } from '../../errors';
-import { accountChanged, toViewer, type Viewer } from '../auth/viewer';
+import { announceMe } from '../auth/me';
+import { accountChanged } from '../auth/viewer';
 import { attachPhoto, releasePhotos } from '../media/photos';
 import type { Actor } from '../visibility/actor';
 import { announcePerson } from '../people/person-changes';
@@ -15,42 +17,7 @@ import { generateUsername } from './usernames';
 type UserRow = typeof users.$inferSelect;
 
 const EARLIEST_BIRTH_DATE = '1900-01-01';
-
-function toMe(context: Context, user: UserRow | undefined): Me {
-  if (!user) throw unauthorized();
-  const { profileComplete, isModerator } = toViewer(context, user);
-  return {
-    id: user.id,
-    username: user.username,
-    email: user.email,
-    displayName: user.displayName,
-    birthDate: user.birthDate,
-    gender: user.gender,
-    avatarKey: user.avatarKey,
-    profileComplete,
-    isModerator,
-    isHidden: user.hiddenAt !== null,
-    notifications: {
-      directMessages: user.notifyDirectMessages,
-      partyUpdates: user.notifyPartyUpdates,
-      venueAlerts: user.notifyVenueAlerts,
-      friends: user.notifyFriends,
-    },
-    privacy: {
-      findableByName: user.findableByName,
-      listedAsGoing: user.listedAsGoing,
-      strangersMayMessage: user.strangersMayMessage,
-    },
-    version: user.version,
-    termsAcceptedAt: user.termsAcceptedAt?.toISOString() ?? null,
-    createdAt: user.createdAt.toISOString(),
-  };
-}
-
-export async function getMe(context: Context, viewer: Actor): Promise<Me> {
-  const [user] = await context.db.select().from(users).where(eq(users.id, viewer.id));
-  return toMe(context, user);
-}
+const PUBLIC_FIELDS = ['displayName', 'username', 'avatarKey'] as const;
 
 async function signUpFields(tx: Context, input: ProfileInput): Promise<Partial<UserRow>> {
   const { displayName, birthDate, gender } = input;
@@ -69,16 +36,29 @@ export function saveProfile(context: Context, viewer: Actor, input: ProfileInput
   return transact(context, async (tx) => {
     const [user] = await tx.db.select().from(users).where(isViewer).for('no key update');
     if (!user) throw unauthorized();
+    if (input.version !== undefined && input.version !== user.version) {
+      throw conflict('Your profile was changed on another device. Open it again.', 'stale_version');
+    }
     if (user.birthDate && input.birthDate && input.birthDate !== user.birthDate) {
       throw invalid('Your birth date cannot be changed.', 'birth_date_fixed');
     }
-    const { displayName, gender, username, avatarKey } = input;
+    const { displayName = user.displayName, gender, avatarKey } = input;
     const signUp = user.birthDate ? {} : await signUpFields(tx, input);
+    const username = signUp.username ?? input.username ?? user.username;
     const termsAcceptedAt = user.termsAcceptedAt ?? (input.acceptsTerms && tx.clock.now());
 
     const [saved] = await tx.db
       .update(users)
-      .set({ displayName, gender, username, avatarKey, termsAcceptedAt, ...signUp })
+      .set({
+        displayName,
+        gender,
+        username,
+        avatarKey,
+        termsAcceptedAt,
+        birthDate: signUp.birthDate,
+        searchTerms: searchTerms(displayName, username),
+        version: user.version + 1,
+      })
       .where(isViewer)
       .returning()
       .catch((error: unknown) => {
@@ -89,26 +69,28 @@ export function saveProfile(context: Context, viewer: Actor, input: ProfileInput
       if (avatarKey) await attachPhoto(tx, user.id, avatarKey, 'avatar', user.id);
       await releasePhotos(tx, [user.avatarKey]);
     }
-    if (user.displayName !== null) await announcePerson(tx, user.id, 'edited');
+    const looksDifferent = PUBLIC_FIELDS.some((field) => saved?.[field] !== user[field]);
+    if (user.displayName !== null && looksDifferent) await announcePerson(tx, user.id, 'edited');
     accountChanged.send(tx, { userId: user.id });
-    return toMe(tx, saved);
+    return announceMe(tx, user.id);
   });
 }
 
-export async function saveNotificationSettings(
+export function saveNotificationSettings(
   context: Context,
-  viewer: Viewer,
+  viewer: Actor,
   settings: Partial<NotificationSettings>,
 ): Promise<Me> {
-  const [saved] = await context.db
-    .update(users)
-    .set({
-      notifyDirectMessages: settings.directMessages ?? users.notifyDirectMessages,
-      notifyPartyUpdates: settings.partyUpdates ?? users.notifyPartyUpdates,
-      notifyVenueAlerts: settings.venueAlerts ?? users.notifyVenueAlerts,
-      notifyFriends: settings.friends ?? users.notifyFriends,
-    })
-    .where(eq(users.id, viewer.id))
-    .returning();
-  return toMe(context, saved);
+  return transact(context, async (tx) => {
+    await tx.db
+      .update(users)
+      .set({
+        notifyDirectMessages: settings.directMessages ?? users.notifyDirectMessages,
+        notifyPartyUpdates: settings.partyUpdates ?? users.notifyPartyUpdates,
+        notifyVenueAlerts: settings.venueAlerts ?? users.notifyVenueAlerts,
+        notifyFriends: settings.friends ?? users.notifyFriends,
+      })
+      .where(eq(users.id, viewer.id));
+    return announceMe(tx, viewer.id);
+  });
 }

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@nightlife/contract/limits';
-import { jwtVerify, SignJWT } from 'jose';
+import { compactVerify, decodeJwt, jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import { fromNow } from '../../clock';
 import { perServer, type Context } from '../../context';
@@ -50,4 +50,12 @@ export async function readAccessToken(context: Context, token: string): Promise<
   const claims = verifiedOf(context).get(token) ?? (await verify(context, token));
   if (claims.expiresAtMs <= context.clock.now().getTime()) throw unauthorized();
   return claims;
+}
+
+/** Whom this server gave the token to, however long ago. It proves no right to anything. */
+export function holderOf(context: Context, token: string): Promise<string | undefined> {
+  return compactVerify(token, context.secret, { algorithms: ['HS256'] }).then(
+    () => decodeJwt(token).sub,
+    () => undefined,
+  );
 }

@@ -1,10 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@nightlife/contract/limits';
 import type { Tokens } from '@nightlife/contract/schemas/account';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { fromNow } from '../../clock';
 import type { Context } from '../../context';
-import { signInCodes } from '../../db/schema/auth';
 import { invalid, unavailable } from '../../errors';
 import { isSameSecret, keyedHash } from '../plumbing/ids';
 import { consumeRate, refundRate, type RateLimit } from '../plumbing/rate-limit';
@@ -12,9 +9,9 @@ import { transact } from '../plumbing/transact';
 import { findOrCreateAccount } from './accounts';
 import { signInsPerNetwork } from './network-limit';
 import { startSession } from './sessions';
+import { lockCodes, saveCodes } from './stored-codes';
 
 const CODE_MINUTES = 10;
-const MAX_TRIES = 5;
 
 const UNUSED_CODES_PER_EMAIL: RateLimit = {
   name: 'codes-per-email',
@@ -25,9 +22,26 @@ const UNUSED_CODES_PER_EMAIL: RateLimit = {
 
 const CODES_PER_NETWORK = signInsPerNetwork('codes-per-network');
 
-const hashEmail = (context: Context, email: string): string => keyedHash(context, 'email', email);
 const hashCode = (context: Context, email: string, code: string): string =>
   keyedHash(context, 'code', `${email} ${code}`);
+
+async function withdrawCode(tx: Context, email: string, codeHash: string): Promise<void> {
+  const codes = await lockCodes(tx, email);
+  const unsent = codes.find((code) => code.codeHash === codeHash);
+  await saveCodes(
+    tx,
+    email,
+    codes.filter((code) => code !== unsent),
+  );
+  // A code that was guessed at still counts, or an outage would hand out unlimited guesses.
+  if (unsent?.tries === 0) await refundRate(tx, UNUSED_CODES_PER_EMAIL, email);
+}
+
+async function voidCodesBefore(tx: Context, email: string, codeHash: string): Promise<void> {
+  const codes = await lockCodes(tx, email);
+  const kept = codes.findIndex((code) => code.codeHash === codeHash) + 1;
+  if (kept > 0) await saveCodes(tx, email, codes.slice(0, kept));
+}
 
 export async function sendSignInCode(
   context: Context,
@@ -35,33 +49,31 @@ export async function sendSignInCode(
   networkAddress: string,
 ): Promise<void> {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const fresh = {
-    codeHash: hashCode(context, email, code),
-    tries: 0,
-    expiresAt: fromNow(context.clock, CODE_MINUTES * MINUTE_MS),
-  };
-  await transact(context, async (tx) => {
+  const codeHash = hashCode(context, email, code);
+  const expiresAtMs = context.clock.now().getTime() + CODE_MINUTES * MINUTE_MS;
+  const isResend = await transact(context, async (tx) => {
+    const earlier = await lockCodes(tx, email);
     await consumeRate(tx, UNUSED_CODES_PER_EMAIL, email);
-    await tx.db
-      .insert(signInCodes)
-      .values({ emailHash: hashEmail(tx, email), ...fresh })
-      .onConflictDoUpdate({ target: signInCodes.emailHash, set: fresh });
+    await saveCodes(tx, email, [{ codeHash, tries: 0, expiresAtMs }, ...earlier]);
     await consumeRate(tx, CODES_PER_NETWORK, networkAddress);
+    return earlier.length > 0;
   });
 
-  try {
-    await context.mailer.send({
+  const outcome = await context.mailer
+    .send({
       to: email,
       subject: `${code} is your Nightlife Live code`,
       text: `Your sign-in code is ${code}.\n\nIt works once, for ten minutes. If you did not ask for it, ignore this email.\n`,
+    })
+    .catch(async (err: unknown) => {
+      context.log.error({ err }, 'could not send a sign-in code');
+      await transact(context, (tx) => withdrawCode(tx, email, codeHash));
+      throw unavailable(
+        'We could not send the email. Check the address, or try again in a moment.',
+      );
     });
-  } catch (err) {
-    context.log.error({ err }, 'could not send a sign-in code');
-    // The code goes with the refund, or an outage would hand out unlimited guesses.
-    await context.db.delete(signInCodes).where(eq(signInCodes.codeHash, fresh.codeHash));
-    await refundRate(context, UNUSED_CODES_PER_EMAIL, email);
-    throw unavailable('We could not send the email. Check the address, or try again in a moment.');
-  }
+  if (outcome === 'unconfirmed') context.log.warn('the mail server did not confirm a sign-in code');
+  else if (isResend) await transact(context, (tx) => voidCodesBefore(tx, email, codeHash));
 }
 
 export async function signInWithCode(
@@ -69,20 +81,21 @@ export async function signInWithCode(
   email: string,
   code: string,
 ): Promise<Tokens> {
-  const ofEmail = eq(signInCodes.emailHash, hashEmail(context, email));
+  const given = hashCode(context, email, code);
   const tokens = await transact(context, async (tx) => {
-    const [stored] = await tx.db
-      .update(signInCodes)
-      .set({ tries: sql`${signInCodes.tries} + 1` })
-      .where(
-        and(ofEmail, lt(signInCodes.tries, MAX_TRIES), gt(signInCodes.expiresAt, tx.clock.now())),
-      )
-      .returning();
-    if (!stored) throw invalid('That code no longer works. Ask for a new one.', 'code_expired');
-    // Not thrown, because the spent try must be committed.
-    if (!isSameSecret(hashCode(tx, email, code), stored.codeHash)) return null;
-
-    await tx.db.delete(signInCodes).where(ofEmail);
+    const codes = await lockCodes(tx, email);
+    if (codes.length === 0)
+      throw invalid('That code no longer works. Ask for a new one.', 'code_expired');
+    if (!codes.some(({ codeHash }) => isSameSecret(given, codeHash))) {
+      await saveCodes(
+        tx,
+        email,
+        codes.map((each) => ({ ...each, tries: each.tries + 1 })),
+      );
+      // Not thrown, because the spent try must be committed.
+      return null;
+    }
+    await saveCodes(tx, email, []);
     await refundRate(tx, UNUSED_CODES_PER_EMAIL, email);
     return startSession(tx, await findOrCreateAccount(tx, email));
   });

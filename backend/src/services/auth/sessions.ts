@@ -4,11 +4,12 @@ import { and, eq, gt, lte } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { sessions } from '../../db/schema/auth';
-import { unauthorized } from '../../errors';
+import { unauthorized, type ApiError } from '../../errors';
 import { isSameSecret, keyedHash, newId } from '../plumbing/ids';
 import { forgetDevices, forgetDevicesWithNoSession } from '../notifications/devices';
 import { transact } from '../plumbing/transact';
-import { signAccessToken } from './access-tokens';
+import { holderOf, signAccessToken } from './access-tokens';
+import { accountExists } from './accounts';
 import { sessionEnded } from './viewer';
 
 const IDLE_SESSION_MS = 180 * DAY_MS;
@@ -44,8 +45,20 @@ export async function startSession(context: Context, userId: string): Promise<To
   return issueTokens(context, userId, token);
 }
 
+/** A device keeps its drafts through a forced sign-in, unless it hears that the account is gone. */
+async function explainEnd(context: Context, spentToken: string): Promise<ApiError> {
+  const userId = await holderOf(context, spentToken);
+  return userId && !(await accountExists(context, userId))
+    ? unauthorized('This account was deleted.', 'account_deleted')
+    : unauthorized();
+}
+
 /** A refresh token works until its successor is used, since replies get lost. */
-export async function refreshSession(context: Context, refreshToken: string): Promise<Tokens> {
+export async function refreshSession(
+  context: Context,
+  refreshToken: string,
+  spentToken = '',
+): Promise<Tokens> {
   const token = readRefreshToken(context, refreshToken);
   if (!token) throw unauthorized();
   const [session] = await context.db
@@ -59,7 +72,7 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
       ),
     )
     .returning();
-  if (!session) throw unauthorized();
+  if (!session) throw await explainEnd(context, spentToken);
   return issueTokens(context, session.userId, { ...token, generation: token.generation + 1 });
 }
 

@@ -1,7 +1,12 @@
 import { createHash } from 'node:crypto';
 import { email, type Tokens } from '@nightlife/contract/schemas/account';
 import { and, eq } from 'drizzle-orm';
-import type { Handshake, Identity, Issuer } from '../../adapters/identity/issuer';
+import {
+  IssuerRefusal,
+  type Handshake,
+  type Identity,
+  type Issuer,
+} from '../../adapters/identity/issuer';
 import type { Context } from '../../context';
 import { identities } from '../../db/schema/identities';
 import { invalid, notFound, unavailable } from '../../errors';
@@ -50,12 +55,6 @@ export async function startSocialSignIn(
   }
 }
 
-/** The answer rides in the fragment, which no server or proxy gets to log. */
-export async function returnAddress(context: Context, answer: URLSearchParams): Promise<string> {
-  const { returnTo } = await openAttempt(context, answer.get('state') ?? '');
-  return `${returnTo}#${answer}`;
-}
-
 async function accountOf(tx: Context, issuer: string, identity: Identity): Promise<string> {
   const { subject, verifiedEmail } = identity;
   await lockKey(tx, `identity:${issuer} ${subject}`);
@@ -95,7 +94,11 @@ export async function finishSocialSignIn(
     .identify(handshakeOf(context, state, attempt.nonce), answer, codeVerifier)
     .catch((error: unknown) => {
       // The error's cause holds the tokens, so only its message is logged.
-      context.log.warn({ issuer: issuer.id, reason: String(error) }, 'refused a social sign-in');
+      const code = error instanceof IssuerRefusal ? error.code : undefined;
+      context.log.warn(
+        { issuer: issuer.id, code, reason: String(error) },
+        'refused a social sign-in',
+      );
       throw refusal;
     });
   return transact(context, async (tx) =>

@@ -1,11 +1,10 @@
-import { MINUTE_MS } from '@nightlife/contract/limits';
-import { and, eq, sql } from 'drizzle-orm';
-import { LRUCache } from 'lru-cache';
-import { perServer, type Context } from '../../context';
+import { eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { sessions } from '../../db/schema/auth';
 import { users } from '../../db/schema/users';
-import { cachesStale, defineSignal } from '../plumbing/signals';
+import { defineExactCache } from '../plumbing/exact-cache';
+import { defineSignal } from '../plumbing/signals';
 import type { Claims } from './access-tokens';
 
 /** The signed-in person behind a request or a socket. */
@@ -40,42 +39,57 @@ export function toViewer(
 }
 
 const { id, email, displayName, bannedAt } = users;
-const selectAccount = prepared((db) =>
+const selectAccounts = prepared((db) =>
   db
-    .select({ id, email, displayName, bannedAt })
-    .from(sessions)
-    .innerJoin(users, eq(id, sessions.userId))
-    .where(and(eq(sessions.id, sql.placeholder('sessionId')), eq(id, sql.placeholder('userId')))),
+    .select({ id, email, displayName, bannedAt, sessionId: sessions.id })
+    .from(users)
+    .leftJoin(sessions, eq(sessions.userId, id))
+    .where(sql`${id} = any(${sql.placeholder('userIds')})`),
 );
 
-// Holding the promise means that a change also drops a read that is still on its way.
-type ViewerBySession = Map<string, Promise<Viewer | null>>;
-
-const cacheOf = perServer(
-  () => new LRUCache<string, ViewerBySession>({ max: 100_000, ttl: 10 * MINUTE_MS }),
-);
-
-export function keepViewersFresh(context: Context): void {
-  const forget = ({ userId }: { userId: string }): void => void cacheOf(context).delete(userId);
-  accountChanged.listen(context, forget);
-  sessionEnded.listen(context, forget);
-  cachesStale.listen(context, () => cacheOf(context).clear());
+interface Account {
+  viewer: Viewer;
+  sessionIds: Set<string | null>;
 }
 
-/** Null once the session has ended or the account is deleted. Not for use inside a transaction. */
-export function loadViewer(
+async function readAccounts(
+  context: Context,
+  userIds: readonly string[],
+): Promise<(Account | null)[]> {
+  const found = new Map<string, Account>();
+  for (const row of await selectAccounts(context.db).execute({ userIds })) {
+    const account = found.get(row.id) ?? { viewer: toViewer(context, row), sessionIds: new Set() };
+    found.set(row.id, account);
+    account.sessionIds.add(row.sessionId);
+  }
+  return userIds.map((userId) => found.get(userId) ?? null);
+}
+
+const accounts = defineExactCache<string, Account | null>({
+  maxEntries: 100_000,
+  load: readAccounts,
+  keepExact(context, { drop }) {
+    accountChanged.listen(context, ({ userId }) => drop(userId));
+    sessionEnded.listen(context, ({ userId }) => drop(userId));
+  },
+});
+
+/** Opens the cache ahead of the other listeners to its signals, which read from it. */
+export async function keepViewersFresh(context: Context): Promise<void> {
+  await accounts.getMany(context, []);
+}
+
+/** Null once the session has ended or the account is deleted. */
+export async function loadViewer(
   context: Context,
   { userId, sessionId }: Claims,
 ): Promise<Viewer | null> {
-  const cache = cacheOf(context);
-  const known = context.bus.isConnected() ? cache.get(userId) : undefined;
-  const cached = known?.get(sessionId);
-  if (cached) return cached;
-  const loading = selectAccount(context.database.db)
-    .execute({ userId, sessionId })
-    .then(([user]) => (user ? toViewer(context, user) : null));
-  if (known) known.set(sessionId, loading);
-  else cache.set(userId, new Map([[sessionId, loading]]));
-  loading.catch(() => cache.delete(userId));
-  return loading;
+  const account = await accounts.get(context, userId);
+  if (!account || account.sessionIds.has(sessionId)) return account?.viewer ?? null;
+
+  // A new session is not announced, since its first request could overtake the signal.
+  const [fresh] = await readAccounts(context, [userId]);
+  if (!fresh?.sessionIds.has(sessionId)) return null;
+  account.sessionIds.add(sessionId);
+  return fresh.viewer;
 }

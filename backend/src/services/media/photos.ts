@@ -1,16 +1,17 @@
 import { PHOTO_SIZES, type PhotoSize } from '@nightlife/contract/enums';
 import { DAY_MS, HOUR_MS } from '@nightlife/contract/limits';
 import { and, eq, inArray, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
-import { renderPhoto } from '../../adapters/images';
+import type { ImageSource, RenderedPhoto } from '../../adapters/images';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { media } from '../../db/schema/media';
-import { invalid, unauthorized, unavailable } from '../../errors';
+import { invalid, notFound, unauthorized, unavailable } from '../../errors';
 import { batchesOf } from '../plumbing/batches';
 import { randomToken } from '../plumbing/ids';
 import { defineJob, defineTask } from '../jobs/job';
 import { transact } from '../plumbing/transact';
+import { renderInTurn } from './render-queue';
 
 export type PhotoUsage = NonNullable<typeof media.$inferSelect.usage>;
 
@@ -21,13 +22,11 @@ export function photoFileName(key: string, size: PhotoSize): string {
   return `${key}.${size}.jpg`;
 }
 
-/** Returns the new photo's key. */
-export async function storePhoto(
+async function keepPhoto(
   context: Context,
   ownerId: string,
-  bytes: Buffer,
+  { renditions, blurhash }: RenderedPhoto,
 ): Promise<string> {
-  const { renditions, blurhash } = await renderPhoto(bytes);
   const key = randomToken();
   // The row comes first, so that the sweep finds whatever a failed write leaves behind.
   await context.db.insert(media).values({ key, ownerId, blurhash, createdAt: context.clock.now() });
@@ -45,6 +44,28 @@ export async function storePhoto(
     throw unauthorized();
   }
   return key;
+}
+
+/** Returns the new photo's key. */
+export async function storePhoto(
+  context: Context,
+  ownerId: string,
+  image: ImageSource,
+): Promise<string> {
+  return keepPhoto(context, ownerId, await renderInTurn(image));
+}
+
+/** Returns the key of an unattached copy. Not for use inside a transaction. */
+export async function copyPhoto(context: Context, ownerId: string, key: string): Promise<string> {
+  const [original] = await context.db.select().from(media).where(eq(media.key, key));
+  const read = (size: PhotoSize): Promise<Buffer | null> =>
+    context.storage.get(photoFileName(key, size));
+  const [full, feed, thumb] = await Promise.all([read('full'), read('feed'), read('thumb')]);
+  if (!original || !full || !feed || !thumb) throw notFound('This photo is not available.');
+  return keepPhoto(context, ownerId, {
+    renditions: { full, feed, thumb },
+    blurhash: original.blurhash,
+  });
 }
 
 const attach = prepared((db) => {

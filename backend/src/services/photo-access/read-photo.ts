@@ -28,8 +28,9 @@ const photoByKey = prepared((db) =>
       attachedTo: media.attachedTo,
       isPublic: sql<boolean>`coalesce(case ${media.usage}
         when 'avatar' then ${inGoodStanding()}
-        when 'post' then ${inGoodStanding()}
-          and (select ${isPublished} from ${posts} where ${posts.id} = ${media.attachedTo})
+        when 'post' then (select ${isPublished} and
+          (${inGoodStanding()} or (not ${posts.named} and ${users.bannedAt} is null))
+          from ${posts} where ${posts.id} = ${media.attachedTo})
         when 'flyer' then (select ${partyInGoodStanding} from ${parties}
           where ${parties.id} = ${media.attachedTo})
         end, false)`,
@@ -47,6 +48,8 @@ async function maySeePrivately(
   photo: PhotoRow,
 ): Promise<boolean> {
   if (photo.usage === null) return photo.ownerId === viewer.id;
+  // Someone who is hidden pending review still sees their own face in the app.
+  if (photo.usage === 'avatar' && photo.ownerId === viewer.id) return true;
   if (photo.usage !== 'message') return viewer.isModerator;
   return photo.attachedTo !== null && maySeeChatPhoto(context, viewer, photo.attachedTo);
 }

@@ -10,7 +10,9 @@ export const samples = {
   'GET /health': bare,
   'GET /config': bare,
   'POST /auth/email': () => ({ body: { email: newEmail(), code: undefined } }),
-  'POST /auth/refresh': async (scene) => ({ body: await session(scene) }),
+  'POST /auth/refresh': async (scene) => ({
+    body: { ...(await session(scene)), accessToken: 'spent' },
+  }),
   'POST /auth/sign-out': async (scene) => ({
     body: { ...(await session(scene)), deviceToken: 'device' },
   }),
@@ -21,6 +23,7 @@ export const samples = {
     body: { issuerId: 'unknown', codeChallenge: pkce, returnTo: '/' },
   }),
   'GET /auth/social/callback': () => ({ query: { state: 'unknown' } }),
+  'POST /auth/social/callback': bare,
   'POST /auth/social': () => ({ body: { answer: 'state=unknown', codeVerifier: pkce } }),
   'GET /me': bare,
   'PUT /me': () => ({
@@ -31,11 +34,12 @@ export const samples = {
       username: undefined,
       avatarKey: null,
       acceptsTerms: true,
+      version: undefined,
     },
   }),
   'DELETE /me': bare,
   'PUT /me/notifications': () => ({
-    body: { directMessages: true, partyUpdates: true, venueAlerts: false },
+    body: { directMessages: true, partyUpdates: true, venueAlerts: false, friends: true },
   }),
   'POST /media': async () => {
     const form = new FormData();
@@ -60,7 +64,8 @@ export const rules = {
   'POST /auth/sign-out': anyone(),
   'DELETE /auth/sessions/:id': anyone(),
   'POST /auth/social/start': anyone(404),
-  'GET /auth/social/callback': anyone(422),
+  'GET /auth/social/callback': anyone(303),
+  'POST /auth/social/callback': anyone(303),
   'POST /auth/social': anyone(422),
   'GET /me': accounts,
   'PUT /me': accounts,
