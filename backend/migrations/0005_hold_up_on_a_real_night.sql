@@ -45,6 +45,7 @@ ALTER TABLE "banned_emails" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT N
 ALTER TABLE "notifications" ADD COLUMN "path" text;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "actor_id" uuid;--> statement-breakpoint
 ALTER TABLE "installation" ADD COLUMN "mark_keys" text[];--> statement-breakpoint
+ALTER TABLE "installation" ADD COLUMN "has_search_terms" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "queue" text;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "named" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "unnamed_later" boolean DEFAULT false NOT NULL;--> statement-breakpoint

@@ -1,4 +1,4 @@
-import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
 /** One row, written by the first server that opens the database. */
@@ -8,6 +8,8 @@ export const installation = pgTable('installation', {
   mode: text({ enum: ['production', 'dev'] }).notNull(),
   /** Keys the marks of deleted accounts. The first makes new marks; the others read earlier ones. */
   markKeys: text().array(),
+  /** False until the rows that an older release stored have their search terms. */
+  hasSearchTerms: boolean().notNull().default(false),
 });
 
 export const jobs = pgTable(
