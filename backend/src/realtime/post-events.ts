@@ -1,99 +1,117 @@
+import type { Post } from '@nightlife/contract/schemas/post';
 import type { Context } from '../context';
-import { readChangedPosts, type HeldPost } from '../services/feed/held-posts';
+import { heldPosts, isInFeeds, type HeldPost } from '../services/feed/held-posts';
+import { hasWantedTags, tagBits } from '../services/feed/tag-bits';
+import { isOnRadar } from '../services/feed/view';
+import { userRoom } from '../services/live/events';
+import { screenRoom } from '../services/live/watchers';
 import { groupBy } from '../services/plumbing/group-by';
-import { CACHES_STALE, deliverSignals, EVENTS_LOST } from '../services/plumbing/signals';
-import { standingChanged } from '../services/people/person-changes';
-import { likersOf } from '../services/posts/likes';
+import { likerIds } from '../services/posts/likers';
+import { withoutAuthor } from '../services/posts/post-rows';
 import { postsChanged, type PostPlace, type PostsChange } from '../services/posts/post-signals';
-import { maySee } from '../services/visibility/policy';
+import { maySeeAuthor, maySeePost } from '../services/visibility/posts';
 import type { ViewerState } from '../services/visibility/viewer-state';
-import { audienceAmong, isInFeeds, loadViewers, toSockets } from './audience';
-import { LikeEvents } from './like-events';
-import type { LiveServer, LiveSocket } from './socket';
-import { watchersNear } from './watching';
+import { loadViewers, toWatchers } from './watcher-groups';
+import { countedPostsOf } from './counted-posts';
+import type { LiveServer } from './socket';
+import type { InTurn } from './turns';
+import type { VenueChange } from './venue-events';
+import { feedsReaching, openRadars, watchersIn, type Watcher } from './watching';
 
-function mayHaveSeen(viewer: ViewerState, place: PostPlace): boolean {
-  return maySee(viewer, { id: place.id, authorId: place.authorId, authorInGoodStanding: true });
+/**
+ * Who may learn that anything happened to a post. When its author changed, any event about an
+ * unnamed post would tie the two together, so strangers hear of it only if it is gone.
+ */
+function whoMayHear(
+  { change, isAboutAuthor }: PostsChange,
+  place: PostPlace,
+  current: HeldPost | undefined,
+): (viewer: ViewerState) => boolean {
+  const { id, authorId, named } = place;
+  const asItWas = { id, authorId, named, authorInGoodStanding: true, authorIsBanned: false };
+  const isGone = change === 'removed' && (!current || current.facts.authorIsBanned);
+  const rule = isAboutAuthor && !isGone ? maySeeAuthor : maySeePost;
+  return (viewer) => rule(viewer, asItWas);
 }
 
-/** Turns signals into events for this server's sockets, one at a time and in order. */
-export class PostEvents {
-  private queue: Promise<void> = Promise.resolve();
-  private isStopped = false;
+/** This server's sockets that may be showing a post, before the viewer's own rules are applied. */
+function watchersOf(context: Context, io: LiveServer, place: PostPlace): Watcher[] {
+  const counting = countedPostsOf(context).socketsNaming(place.id);
+  const watchers = watchersIn(io, userRoom(place.authorId)).concat(
+    watchersIn(io, screenRoom('post', place.id)),
+    counting.map((socket) => ({ socket })),
+  );
+  if (!isInFeeds(context, place)) return watchers;
+  const atVenue = watchersIn(io, screenRoom('venue', place.venueId));
+  return watchers.concat(atVenue, feedsReaching(io, place), openRadars(io));
+}
 
-  constructor(
-    private readonly context: Context,
-    private readonly io: LiveServer,
-  ) {
-    postsChanged.listen(context, (signal) => this.inTurn(() => this.sendChange(signal)));
-    standingChanged.listen(context, (payload) =>
-      this.inTurn(async () => void io.emit('person.changed', payload)),
-    );
-    new LikeEvents(context, io, (send) => this.inTurn(send)).start();
+interface PostChange {
+  change: PostsChange['change'];
+  place: PostPlace;
+  /** The post as it is now, if it is published. */
+  current: HeldPost | undefined;
+  mayHear(viewer: ViewerState): boolean;
+}
+
+async function sendPostChange(
+  context: Context,
+  io: LiveServer,
+  { change, place, current, mayHear }: PostChange,
+): Promise<void> {
+  const isNew = change === 'shown' && isInFeeds(context, place);
+  // A post that comes back after a review brings its likes with it.
+  const likers = isNew && current?.post.likeCount ? await likerIds(context, place.id) : undefined;
+  const watchers = watchersOf(context, io, place);
+  const viewerOf = await loadViewers(context, watchers);
+  const tags = current && tagBits(current.facts);
+
+  const withName: Watcher[] = [];
+  const withoutName: Watcher[] = [];
+  const shutOut: Watcher[] = [];
+  for (const watcher of watchers) {
+    const { view } = watcher;
+    const viewer = viewerOf(watcher);
+    if (!mayHear(viewer) || (view?.radar && !isOnRadar(viewer, place))) continue;
+    if (view && tags && !hasWantedTags(tags, view.tags)) continue;
+    if (!current || !maySeePost(viewer, current.facts)) shutOut.push(watcher);
+    else (maySeeAuthor(viewer, current.facts) ? withName : withoutName).push(watcher);
   }
 
-  async stop(): Promise<void> {
-    this.isStopped = true;
-    await this.queue;
-  }
-
-  private inTurn(send: () => Promise<void>): Promise<void> {
-    if (this.isStopped || this.io.sockets.sockets.size === 0) return this.queue;
-    this.queue = this.queue.then(send).catch((err) => {
-      this.context.log.warn({ err }, 'could not send an event; telling clients to catch up');
-      deliverSignals(this.context, [CACHES_STALE, EVENTS_LOST]);
-    });
-    return this.queue;
-  }
-
-  private async audience(
-    post: PostPlace,
-    isTold: (viewer: ViewerState) => boolean,
-  ): Promise<LiveSocket[]> {
-    const watchers = watchersNear(this.io, post);
-    const viewers = await loadViewers(this.context, watchers);
-    return audienceAmong(this.context, watchers, viewers, post, isTold);
-  }
-
-  private async sendChange(signal: PostsChange): Promise<void> {
-    const current = await readChangedPosts(this.context, signal);
-    if (signal.change === 'shown') {
-      for (const post of current) if (isInFeeds(this.context, post)) await this.sendPost(post);
-    } else if (signal.change === 'removed') {
-      const byId = new Map(current.map((post) => [post.id, post]));
-      for (const place of signal.places) await this.sendRemoval(place, byId.get(place.id));
-    } else {
-      await this.sendEdit(signal.places);
+  if (change === 'removed') toWatchers(io, shutOut)?.emit('post.removed', { postId: place.id });
+  if (!current) return;
+  const send = (told: Watcher[], post: Post): void => {
+    if (!isNew) {
+      const { likeCount: _count, likedByMe: _liked, ...content } = post;
+      toWatchers(io, told)?.emit('post.changed', content);
+      return;
     }
-  }
-
-  private async sendPost(held: HeldPost): Promise<void> {
-    // A post that comes back after a review brings its likes with it.
-    const likers = held.post.likeCount > 0 ? await likersOf(this.context, held.id) : undefined;
-    const sockets = await this.audience(held, (viewer) => maySee(viewer, held));
-    for (const likedByMe of [false, true]) {
-      const group = sockets.filter(
-        ({ data }) => Boolean(likers?.has(data.viewer.id)) === likedByMe,
-      );
-      toSockets(this.io, group)?.emit('post.new', { ...held.post, likedByMe });
+    const byLike = groupBy(told, ({ socket }) => likers?.has(socket.data.viewer.id) ?? false);
+    for (const [likedByMe, alike] of byLike) {
+      toWatchers(io, alike)?.emit('post.new', { ...post, likedByMe });
     }
-  }
+  };
+  send(withName, current.post);
+  send(withoutName, withoutAuthor(current.post));
+}
 
-  private async sendRemoval(place: PostPlace, remaining: HeldPost | undefined): Promise<void> {
-    const sockets = await this.audience(
-      place,
-      (viewer) => mayHaveSeen(viewer, place) && !(remaining && maySee(viewer, remaining)),
-    );
-    toSockets(this.io, sockets)?.emit('post.removed', { postId: place.id });
-  }
-
-  /** Edits are rare, so devices fetch the author's posts again. */
-  private async sendEdit(edited: PostPlace[]): Promise<void> {
-    for (const [userId, places] of groupBy(edited, (place) => place.authorId)) {
-      const audiences = await Promise.all(
-        places.map((place) => this.audience(place, (viewer) => mayHaveSeen(viewer, place))),
-      );
-      toSockets(this.io, audiences.flat())?.emit('person.changed', { userId });
-    }
-  }
+/** Turns signals about posts into events for this server's sockets. */
+export function startPostEvents(
+  context: Context,
+  io: LiveServer,
+  inTurn: InTurn,
+  noteVenueChange: (change: VenueChange) => void,
+): void {
+  postsChanged.listen(context, (signal) =>
+    inTurn(async () => {
+      const held = await heldPosts(context, [...new Set(signal.places.map(({ id }) => id))]);
+      const byId = new Map(held.map((each) => [each.post.id, each]));
+      for (const place of signal.places) {
+        const current = byId.get(place.id);
+        const mayHear = whoMayHear(signal, place, current);
+        await sendPostChange(context, io, { change: signal.change, place, current, mayHear });
+        if (isInFeeds(context, place)) noteVenueChange({ venueId: place.venueId, place, mayHear });
+      }
+    }),
+  );
 }

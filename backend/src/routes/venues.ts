@@ -1,12 +1,18 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import type { Point } from '@nightlife/contract/rules/distance';
 import { invalid } from '../errors';
-import { listBusyCities } from '../services/feed/busy-cities';
-import { nearestCity, searchCities } from '../services/geo/cities';
+import { nearestCity } from '../services/geo/nearest-city';
+import { searchCities } from '../services/geo/cities';
+import { listBusyCities, listPlaces } from '../services/places/list-places';
+import { listNearbyPlaces } from '../services/places/nearby-places';
+import { listVenuePosts } from '../services/posts/venue-posts';
 import { addVenue } from '../services/venues/add-venue';
+import { getLocalVenues } from '../services/venues/cell-venues';
 import { correctVenue, listAddedVenues, removeVenue } from '../services/moderation/moderate-venues';
 import { searchVenues } from '../services/venues/search-venues';
-import { getVenueDetail, listVenuePosts } from '../services/places/venue-detail';
-import { route } from './route';
+import { getVenueDetail } from '../services/places/venue-detail';
+import { RawBody, route } from './route';
 
 function pointOf({ lat, lng }: Partial<Point>): Point | null {
   if (lat !== undefined && lng !== undefined) return { lat, lng };
@@ -24,6 +30,17 @@ export const venueRoutes = [
   route('GET /venues', ({ context, query }) =>
     searchVenues(context, { text: query.q, centre: pointOf(query), cursor: query.cursor }),
   ),
+  route('POST /venues/local', async ({ context, body, request, reply }) => {
+    const download = await getLocalVenues(context, body);
+    if (!request.headers['accept-encoding']?.includes('gzip')) return download;
+    reply.header('content-encoding', 'gzip');
+    return new RawBody(await promisify(gzip)(JSON.stringify(download)));
+  }),
+  route('GET /places', ({ context, viewer, query }) => listPlaces(context, viewer, query)),
+  route('GET /places/nearby', async ({ context, viewer, query }) => ({
+    items: await listNearbyPlaces(context, viewer, query),
+    nextCursor: null,
+  })),
   route('POST /venues', ({ context, viewer, body }) => addVenue(context, viewer, body)),
   route('GET /venues/:id', ({ context, viewer, params }) =>
     getVenueDetail(context, viewer, params.id),

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { users } from './users';
-import { wordsOf } from './word-search';
+import { termsOf } from './word-search';
 
 export const venues = pgTable(
   'venues',
@@ -32,7 +32,7 @@ export const venues = pgTable(
   (table) => [
     index('venues_cell').on(table.cell),
     index('venues_name').on(table.searchName, table.id),
-    index('venues_words').using('gin', wordsOf(table.searchName)),
+    index('venues_terms').using('gin', termsOf(table.searchTerms)),
     index('venues_added')
       .on(table.createdAt, table.id)
       .where(sql`${table.source} = 'user'`),

@@ -1,6 +1,7 @@
 import type { Context } from '../../context';
-import { getMe, saveProfile } from '../../services/account/me';
+import { saveProfile } from '../../services/account/me';
 import { findOrCreateAccount } from '../../services/auth/accounts';
+import { getMe } from '../../services/auth/me';
 import type { Viewer } from '../../services/auth/viewer';
 import { storePhoto } from '../../services/media/photos';
 import { askOrAccept } from '../../services/people/friends';
@@ -21,7 +22,7 @@ export interface Troupe extends Record<Lead, Member> {
 
 async function join(context: Context, character: Character): Promise<Member> {
   const id = await findOrCreateAccount(context, emailOf(character));
-  let me = await getMe(context, { id });
+  let me = await getMe(context, id);
   const isNew = !me.profileComplete;
   if (isNew) {
     const { username, displayName, gender } = character;

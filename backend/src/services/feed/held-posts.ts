@@ -1,66 +1,79 @@
+import { FEED_WINDOW_MS } from '@nightlife/contract/limits';
+import type { Place } from '@nightlife/contract/schemas/place';
 import type { Post } from '@nightlife/contract/schemas/post';
 import { and, sql } from 'drizzle-orm';
-import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { posts } from '../../db/schema/posts';
 import { users } from '../../db/schema/users';
 import { venues } from '../../db/schema/venues';
+import { defineExactCache } from '../plumbing/exact-cache';
 import { atVenue, byAuthor, isPublished, postColumns, toPost } from '../posts/post-rows';
-import type { PostPlace, PostsChange } from '../posts/post-signals';
-import { inGoodStanding, type AuthoredItem } from '../visibility/policy';
+import { likeChanged, postsChanged, type PostPlace } from '../posts/post-signals';
+import { factColumns, toFacts, type PostFacts } from './post-facts';
 
-/** A published post as the server holds it for all viewers at once. */
-export interface HeldPost extends PostPlace, AuthoredItem {
+/** A whole published post, as the server holds it for all viewers at once. */
+export interface HeldPost {
+  facts: PostFacts;
+  /** With its author, named or not. */
   post: Post;
-  createdAtMs: number;
+  venue: Place['venue'];
   likeVersion: number;
-}
-
-const heldColumns = {
-  ...postColumns,
-  cell: posts.cell,
-  likeVersion: posts.likeVersion,
-  authorInGoodStanding: inGoodStanding(),
-};
-
-function toHeldPost(row: SelectResultFields<typeof heldColumns>): HeldPost {
-  const { cell, likeVersion, authorInGoodStanding, ...shown } = row;
-  return {
-    id: row.id,
-    authorId: row.author.id,
-    authorInGoodStanding,
-    venueId: row.venue.id,
-    lat: row.venue.lat,
-    lng: row.venue.lng,
-    cell,
-    taggedAtMs: row.taggedAt.getTime(),
-    createdAtMs: row.createdAt.getTime(),
-    likeVersion,
-    post: toPost({ ...shown, likedByMe: false }),
-  };
 }
 
 const rowsById = prepared((db) =>
   db
-    .select(heldColumns)
+    .select({
+      ...postColumns,
+      facts: factColumns,
+      category: venues.category,
+      likeVersion: posts.likeVersion,
+    })
     .from(posts)
     .innerJoin(users, byAuthor)
     .innerJoin(venues, atVenue)
     .where(and(sql`${posts.id} = any(${sql.placeholder('ids')}::uuid[])`, isPublished)),
 );
 
-/** Those of the posts that are published. */
-export async function readHeldPosts(context: Context, ids: string[]): Promise<HeldPost[]> {
-  return ids.length > 0 ? (await rowsById(context.db).execute({ ids })).map(toHeldPost) : [];
+async function readPosts(context: Context, ids: readonly string[]): Promise<HeldPost[]> {
+  const rows = ids.length > 0 ? await rowsById(context.db).execute({ ids }) : [];
+  return rows.map(({ facts, category, likeVersion, ...row }) => ({
+    facts: toFacts(facts),
+    post: toPost({ ...row, likedByMe: false, showsAuthor: true }),
+    venue: { ...row.venue, category, timeZone: row.timeZone },
+    likeVersion,
+  }));
 }
 
-const readings = new WeakMap<PostsChange, Promise<HeldPost[]>>();
+const postsById = defineExactCache<string, HeldPost | null>({
+  maxEntries: 30_000,
+  async load(context, ids) {
+    const found = new Map((await readPosts(context, ids)).map((held) => [held.post.id, held]));
+    return ids.map((id) => found.get(id) ?? null);
+  },
+  keepExact(context, cache) {
+    postsChanged.listen(context, ({ places }) => places.forEach(({ id }) => cache.drop(id)));
+    likeChanged.listen(context, ({ postId, likeCount, likeVersion }) =>
+      cache.update(postId, (held) => {
+        if (!held || held.likeVersion >= likeVersion) return;
+        held.likeVersion = likeVersion;
+        held.post = { ...held.post, likeCount };
+      }),
+    );
+  },
+});
 
-/** One query serves all the listeners of a signal. */
-export function readChangedPosts(context: Context, signal: PostsChange): Promise<HeldPost[]> {
-  const ids = signal.places.map((place) => place.id);
-  const reading = readings.get(signal) ?? readHeldPosts(context, ids);
-  readings.set(signal, reading);
-  return reading;
+export function isInFeeds(context: Context, post: PostPlace): boolean {
+  return post.taggedAtMs > context.clock.now().getTime() - FEED_WINDOW_MS;
+}
+
+/** Those of the posts that are published. The last day's come first, in the order asked for. */
+export async function heldPosts(context: Context, ids: readonly string[]): Promise<HeldPost[]> {
+  const held = (await postsById.getMany(context, ids)).filter((post) => post !== null);
+  const sinceMs = context.clock.now().getTime() - FEED_WINDOW_MS;
+  const recent = held.filter(({ facts }) => facts.taggedAtMs > sinceMs);
+  if (recent.length === held.length) return held;
+  // A change to an author or a venue is not signalled for every older post, so those are read again.
+  const older = held.filter(({ facts }) => facts.taggedAtMs <= sinceMs).map(({ post }) => post.id);
+  return [...recent, ...(await readPosts(context, older))];
 }

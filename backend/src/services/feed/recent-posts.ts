@@ -1,73 +1,108 @@
-import { FEED_WINDOW_MS, LIVE_WINDOW_MS } from '@nightlife/contract/limits';
-import { and, gt, sql, type SQL } from 'drizzle-orm';
-import { fromNow } from '../../clock';
+import { FEED_WINDOW_MS, LIVE_WINDOW_MS, MINUTE_MS } from '@nightlife/contract/limits';
+import { and, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
-import { defineExactCache } from '../plumbing/exact-cache';
-import { isPublished } from '../posts/post-rows';
-import { likeChanged, postsChanged } from '../posts/post-signals';
-import { HeldArea } from './held-area';
-import { readChangedPosts, readHeldPosts } from './held-posts';
+import { users } from '../../db/schema/users';
+import { defineExactCache, type ExactCache } from '../plumbing/exact-cache';
+import { byAuthor, isPublished, latestTaggedFirst, taggedAfter } from '../posts/post-rows';
+import { postsChanged, type PostPlace } from '../posts/post-signals';
+import { heldPosts } from './held-posts';
+import { LiveArea } from './live-area';
+import { factColumns, toFacts, type FactRow } from './post-facts';
+import { Timeline } from './timeline';
+import { WORLD } from './view';
 
-/** An area is a cell of the grid, or the whole world. */
-export const WORLD = -1;
+/** Bounds a server's memory. Filters and Places go by an area's newest posts up to this number. */
+const MAX_HELD = 200_000;
 
-/** An area holds its last three hours for the strip, and at least a few pages for the feed. */
-export const MIN_HELD = 100;
-const MAX_HELD = 20_000;
+const factList = sql.join(
+  Object.entries(factColumns).map(([name, column]) => sql`${column} as ${sql.identifier(name)}`),
+  sql`, `,
+);
 
-function idsToHold(context: Context, area: SQL | undefined): SQL {
-  const newest = (windowMs: number, limit: number): SQL =>
-    sql`(select ${posts.id} from ${posts}
-      where ${and(area, isPublished, gt(posts.createdAt, fromNow(context.clock, -windowMs)))}
-      order by ${posts.createdAt} desc, ${posts.id} desc limit ${limit})`;
-  return sql`array(${newest(LIVE_WINDOW_MS, MAX_HELD)} union ${newest(FEED_WINDOW_MS, MIN_HELD)})`;
+/** Each row tells the place of its key among `keys`, counting from 1. Newest first for each key. */
+async function readFacts(
+  context: Context,
+  column: Column,
+  keys: readonly (string | number)[],
+  sinceMs: number,
+): Promise<(FactRow & { place: number })[]> {
+  const newest = (where: SQL): SQL =>
+    sql`(select ${factList} from ${posts} join ${users} on ${byAuthor}
+      where ${and(where, isPublished, taggedAfter(new Date(sinceMs)))}
+      order by ${latestTaggedFirst} limit ${MAX_HELD + 1})`;
+  const lists = [newest(sql`${column} = source.key`)];
+  if (keys.includes(WORLD)) lists.push(newest(sql`source.key = ${WORLD}`));
+  const keyList = sql`${sql.param(keys)}::${sql.raw(column.getSQLType())}[]`;
+  const { rows } = await context.db.execute<FactRow & { place: number }>(sql`
+    select source.place::int, newest.*
+    from unnest(${keyList}) with ordinality as source(key, place)
+    cross join lateral (${sql.join(lists, sql` union all `)}) as newest`);
+  return rows;
 }
 
-async function loadAreas(context: Context, areas: readonly number[]): Promise<HeldArea[]> {
-  const { rows: lists } = await context.db.execute<{ ids: string[] }>(sql`
-    select case when area.key = ${WORLD} then ${idsToHold(context, undefined)}
-      else ${idsToHold(context, sql`${posts.cell} = area.key`)} end as ids
-    from unnest(${sql.param(areas)}::int[]) with ordinality as area(key, place)
-    order by area.place`);
-  const wanted = lists.flatMap((list) => list.ids);
-  const found = new Map((await readHeldPosts(context, wanted)).map((post) => [post.id, post]));
-  return lists.map(
-    ({ ids }) =>
-      new HeldArea(
-        ids.flatMap((id) => found.get(id) ?? []),
-        ids.length < MIN_HELD,
-      ),
-  );
+interface Definition<Key, Held> {
+  column: Column;
+  keysOf(post: PostPlace): Key[];
+  windowMs: number;
+  Holder: new (startMs: number) => Held;
 }
 
-export const recentPosts = defineExactCache<number, HeldArea>({
-  maxEntries: 20_000,
-  load: loadAreas,
-  keepExact(context, cache) {
-    postsChanged.listen(context, (signal) => {
-      for (const key of new Set([WORLD, ...signal.places.map((place) => place.cell)])) {
-        cache.update(key, async (area) => {
-          const current = await readChangedPosts(context, signal);
-          for (const { id } of signal.places) area.remove(id);
-          for (const post of current) if (key === WORLD || key === post.cell) area.add(post);
-          const liveSince = context.clock.now().getTime() - LIVE_WINDOW_MS;
-          area.trim(
-            (oldest, count) => count > (oldest.createdAtMs > liveSince ? MAX_HELD : MIN_HELD),
-          );
-        });
-      }
-    });
+function defineTimelines<Key extends string | number, Held extends Timeline>({
+  column,
+  keysOf,
+  windowMs,
+  Holder,
+}: Definition<Key, Held>): ExactCache<Key, Held> {
+  const startOf = (context: Context): number => context.clock.now().getTime() - windowMs;
+  return defineExactCache<Key, Held>({
+    maxEntries: 20_000,
+    async load(context, keys) {
+      const startMs = startOf(context);
+      const timelines = keys.map(() => new Holder(startMs));
+      const rows = keys.length > 0 ? await readFacts(context, column, keys, startMs) : [];
+      for (const row of rows.reverse()) timelines[row.place - 1]!.add(toFacts(row));
+      for (const timeline of timelines) timeline.trim(startMs, MAX_HELD);
+      return timelines;
+    },
+    keepExact(context, cache) {
+      postsChanged.listen(context, ({ places }) => {
+        const ids = [...new Set(places.map(({ id }) => id))];
+        for (const key of new Set(places.flatMap(keysOf))) {
+          cache.update(key, async (timeline) => {
+            const current = await heldPosts(context, ids);
+            for (const place of places) timeline.remove(place);
+            for (const { facts } of current) if (keysOf(facts).includes(key)) timeline.add(facts);
+            const startMs = startOf(context);
+            // Trimming moves every post that stays, so it waits until a minute's are due.
+            if (startMs > timeline.startMs + MINUTE_MS || timeline.size > MAX_HELD * 1.01) {
+              timeline.trim(startMs, MAX_HELD);
+            }
+          });
+        }
+      });
+    },
+  });
+}
 
-    likeChanged.listen(context, ({ postId, cell, likeCount, likeVersion }) => {
-      for (const key of [WORLD, cell]) {
-        cache.update(key, (area) => {
-          const held = area.byId.get(postId);
-          if (!held || held.likeVersion >= likeVersion) return;
-          held.likeVersion = likeVersion;
-          held.post = { ...held.post, likeCount };
-        });
-      }
-    });
-  },
+const byArea = { column: posts.cell, keysOf: ({ cell }: PostPlace): number[] => [WORLD, cell] };
+
+/** The last three hours, which hold every reading, and the first pages of a busy feed. */
+export const liveAreas = defineTimelines({ ...byArea, windowMs: LIVE_WINDOW_MS, Holder: LiveArea });
+
+/** The whole day, loaded once a page reaches further back than `liveAreas`. */
+export const dayAreas = defineTimelines({ ...byArea, windowMs: FEED_WINDOW_MS, Holder: Timeline });
+
+export const venueTimelines = defineTimelines({
+  column: posts.venueId,
+  keysOf: ({ venueId }) => [venueId],
+  windowMs: FEED_WINDOW_MS,
+  Holder: Timeline,
+});
+
+export const authorTimelines = defineTimelines({
+  column: posts.userId,
+  keysOf: ({ authorId }) => [authorId],
+  windowMs: LIVE_WINDOW_MS,
+  Holder: Timeline,
 });

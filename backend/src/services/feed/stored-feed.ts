@@ -1,22 +1,17 @@
+import { FEED_WINDOW_MS } from '@nightlife/contract/limits';
 import type { List } from '@nightlife/contract/schemas/common';
 import type { Post } from '@nightlife/contract/schemas/post';
 import { not, sql } from 'drizzle-orm';
+import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { posts } from '../../db/schema/posts';
-import type { Actor } from '../visibility/actor';
 import { definePostList, newestIn, type PostSource } from '../posts/post-lists';
 import { friendIds, radarVenueIds } from '../visibility/radar-members';
 import { isLocalSql } from '../venues/local';
 import { viewerPlaceholder } from '../visibility/policy';
-import { localSources } from './local-sources';
+import type { ViewerState } from '../visibility/viewer-state';
 import { areasOf, type View } from './view';
-
-export interface PageRequest {
-  view: View;
-  since: Date;
-  cursor: string | undefined;
-}
 
 const ON_RADAR: PostSource[] = [
   { column: posts.userId, keys: friendIds(viewerPlaceholder) },
@@ -24,7 +19,6 @@ const ON_RADAR: PostSource[] = [
 ];
 const AROUND: PostSource[] = [
   { column: posts.cell, keys: sql`unnest(${sql.placeholder('cells')}::int[])` },
-  { column: posts.venueId, keys: sql`unnest(${sql.placeholder('venueIds')}::uuid[])` },
 ];
 const isNearby = isLocalSql({ lat: sql.placeholder('lat'), lng: sql.placeholder('lng') }, posts);
 
@@ -33,15 +27,16 @@ const LISTS = {
   local: { all: definePostList(AROUND, isNearby), radar: definePostList(ON_RADAR, isNearby) },
 };
 
-export async function pageFromDatabase(
+/** For a view with no filters. */
+export function pageFromDatabase(
   context: Context,
-  viewer: Actor,
-  { view, since, cursor }: PageRequest,
+  { userId: viewerId }: ViewerState,
+  view: View,
+  cursor: string | undefined,
 ): Promise<List<Post>> {
-  const list = LISTS[view.centre ? 'local' : 'global'][view.radar ? 'radar' : 'all'];
-  const sources =
-    view.centre && !view.radar ? await localSources(context, view.centre, areasOf(view)) : null;
-  return list(context, { viewerId: viewer.id, since, cursor, ...view.centre, ...sources });
+  const list = LISTS[view.reach ? 'local' : 'global'][view.radar ? 'radar' : 'all'];
+  const since = fromNow(context.clock, -FEED_WINDOW_MS);
+  return list(context, { viewerId, since, cursor, cells: areasOf(view), ...view.origin });
 }
 
 const firstBeyond = prepared((db) => {
@@ -54,9 +49,10 @@ const firstBeyond = prepared((db) => {
 /** Whether the viewer's Radar has posts outside a Local view. */
 export async function hasRadarPostsBeyond(
   context: Context,
-  viewer: Actor,
-  { view, since }: PageRequest,
+  viewer: ViewerState,
+  view: View,
 ): Promise<boolean> {
-  const values = { viewerId: viewer.id, since, ...view.centre };
+  const since = fromNow(context.clock, -FEED_WINDOW_MS);
+  const values = { viewerId: viewer.userId, since, ...view.origin };
   return (await firstBeyond(context.db).execute(values)).length > 0;
 }

@@ -1,4 +1,9 @@
-import { EARTH_RADIUS_M, toRadians, type Point } from '@nightlife/contract/rules/distance';
+import {
+  distanceM,
+  EARTH_RADIUS_M,
+  toRadians,
+  type Point,
+} from '@nightlife/contract/rules/distance';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 const CELL_DEGREES = 0.25;
@@ -29,15 +34,40 @@ export function cellOf({ lat, lng }: Point): number {
   return cellAt(rowOf(lat), columnOf(lng));
 }
 
-/** Every cell that a circle touches, across the 180th meridian and around the poles too. */
-export function cellsWithin(centre: Point, radiusM: number): number[] {
+/** How many degrees a circle reaches from its centre. */
+function reachOf(centre: Point, radiusM: number): [latReach: number, lngReach: number] {
   const arc = (radiusM + MARGIN_M) / EARTH_RADIUS_M;
   const latReach = toDegrees(arc);
   const holdsPole = Math.abs(centre.lat) + latReach >= 90;
   const lngReach = holdsPole
     ? 180
     : toDegrees(Math.asin(Math.min(1, Math.sin(arc) / Math.cos(toRadians(centre.lat)))));
+  return [latReach, lngReach];
+}
 
+export class Circle {
+  private readonly latReach: number;
+  private readonly lngReach: number;
+
+  constructor(
+    readonly centre: Point,
+    readonly radiusM: number,
+  ) {
+    [this.latReach, this.lngReach] = reachOf(centre, radiusM);
+  }
+
+  /** Exact, but most points outside are turned away without trigonometry. */
+  holds(lat: number, lng: number): boolean {
+    if (Math.abs(lat - this.centre.lat) > this.latReach) return false;
+    const lngGap = Math.abs(lng - this.centre.lng);
+    if (lngGap > this.lngReach && 360 - lngGap > this.lngReach) return false;
+    return distanceM(this.centre, { lat, lng }) <= this.radiusM;
+  }
+}
+
+/** Every cell that a circle touches, across the 180th meridian and around the poles too. */
+export function cellsWithin(centre: Point, radiusM: number): number[] {
+  const [latReach, lngReach] = reachOf(centre, radiusM);
   const first = columnOf(centre.lng - lngReach);
   const last = Math.min(columnOf(centre.lng + lngReach), first + COLUMNS - 1);
   const cells: number[] = [];

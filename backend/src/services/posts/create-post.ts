@@ -4,8 +4,9 @@ import type { Post, PostInput } from '@nightlife/contract/schemas/post';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { posts } from '../../db/schema/posts';
-import { invalid } from '../../errors';
+import { posts, withdrawnPosts } from '../../db/schema/posts';
+import { users } from '../../db/schema/users';
+import { conflict, forbidden, invalid } from '../../errors';
 import { cellOf } from '../geo/grid';
 import { newId } from '../plumbing/ids';
 import { emitToUsers } from '../live/events';
@@ -25,21 +26,45 @@ const enforceHourlyLimit = defineRollingLimit({
   time: posts.createdAt,
   limit: POSTS_PER_HOUR,
   windowMs: HOUR_MS,
-  message: `You can post ${POSTS_PER_HOUR} times an hour. Try again later.`,
+  message: `You can post ${POSTS_PER_HOUR} times an hour.`,
 });
 
 const userId = sql.placeholder('userId');
-const isThisPost = and(eq(posts.userId, userId), eq(posts.clientId, sql.placeholder('clientId')));
+const clientId = sql.placeholder('clientId');
+const isThisPost = and(eq(posts.userId, userId), eq(posts.clientId, clientId));
 const earlierAttempt = prepared((db) =>
   db.select({ postId: posts.id, status: posts.status }).from(posts).where(isThisPost),
 );
 const result = prepared((db) => selectPosts(db, userId, isThisPost));
+
+const obstacles = prepared((db) =>
+  db
+    .select({ hiddenAt: users.hiddenAt, withdrawnAt: withdrawnPosts.createdAt })
+    .from(users)
+    .leftJoin(
+      withdrawnPosts,
+      and(eq(withdrawnPosts.userId, userId), eq(withdrawnPosts.clientId, clientId)),
+    )
+    .where(eq(users.id, userId)),
+);
+
+async function requireMayPublish(tx: Context, viewer: Actor, input: PostInput): Promise<void> {
+  const [found] = await obstacles(tx.db).execute({ userId: viewer.id, clientId: input.clientId });
+  if (found?.withdrawnAt) throw conflict('You discarded this post.', 'withdrawn');
+  if (found?.hiddenAt) {
+    throw forbidden(
+      'Your profile is hidden until a moderator has looked at reports about it, so you cannot post for now.',
+      'under_review',
+    );
+  }
+}
 
 function clampToNow(taggedAt: string | undefined, now: Date): Date {
   return taggedAt ? new Date(Math.max(0, Math.min(Date.parse(taggedAt), now.getTime()))) : now;
 }
 
 async function publish(tx: Context, viewer: Actor, input: PostInput): Promise<void> {
+  await requireMayPublish(tx, viewer, input);
   const venue = await holdVenue(tx, input.venueId);
   const presence = presenceAt(venue, input.position);
   if (presence === 'too_far') {
@@ -69,6 +94,8 @@ async function publish(tx: Context, viewer: Actor, input: PostInput): Promise<vo
       occupancy: input.occupancy,
       vibe: input.vibe,
       music: input.music || null,
+      queue: input.queue,
+      named: input.named,
       genderRatioWomenPct: input.genderRatioWomenPct,
       locationVerified: presence === 'verified',
       fromLibrary: input.fromLibrary ?? false,

@@ -1,7 +1,7 @@
 import { POSTS_PAGE_SIZE } from '@nightlife/contract/limits';
 import type { List } from '@nightlife/contract/schemas/common';
 import type { Post } from '@nightlife/contract/schemas/post';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
@@ -12,9 +12,11 @@ import { notFound, type ApiError } from '../../errors';
 import { toPage } from '../plumbing/cursor';
 import type { Actor } from '../visibility/actor';
 import { viewerPlaceholder, type UserRef } from '../visibility/policy';
+import { authorShownTo } from '../visibility/posts';
 import {
   atVenue,
   byAuthor,
+  latestTaggedFirst,
   likedBy,
   postColumns,
   postVisibleTo,
@@ -37,12 +39,12 @@ export function selectPosts(
   where?: SQL,
 ): Statement & Promise<PostRow[]> {
   return db
-    .select({ ...postColumns, likedByMe: likedBy(viewerId) })
+    .select({ ...postColumns, likedByMe: likedBy(viewerId), showsAuthor: authorShownTo(viewerId) })
     .from(posts)
     .innerJoin(users, byAuthor)
     .innerJoin(venues, atVenue)
     .where(where)
-    .orderBy(desc(posts.createdAt), desc(posts.id));
+    .orderBy(latestTaggedFirst);
 }
 
 const visiblePost = prepared((db) =>
@@ -60,5 +62,5 @@ export async function getPost(context: Context, viewer: Actor, id: string): Prom
 }
 
 export function toPostPage(found: Post[]): List<Post> {
-  return toPage(found, POSTS_PAGE_SIZE, (post) => [post.createdAt, post.id]);
+  return toPage(found, POSTS_PAGE_SIZE, (post) => [post.taggedAt, post.id]);
 }

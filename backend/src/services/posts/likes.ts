@@ -5,6 +5,7 @@ import { prepared } from '../../db/prepared';
 import { likes, posts } from '../../db/schema/posts';
 import { emitToUsers } from '../live/events';
 import type { Actor } from '../visibility/actor';
+import { runHooks } from '../plumbing/hooks';
 import { transact } from '../plumbing/transact';
 import { postGone } from './find-posts';
 import { postVisibleTo } from './post-rows';
@@ -15,7 +16,7 @@ const userId = sql.placeholder('userId');
 
 const lockPost = prepared((db) =>
   db
-    .select({ id: posts.id, likeCount: posts.likeCount })
+    .select({ id: posts.id, authorId: posts.userId, likeCount: posts.likeCount })
     .from(posts)
     .where(and(eq(posts.id, postId), postVisibleTo(userId)))
     .for('no key update'),
@@ -77,6 +78,12 @@ export function setLike(
     const state = { likeCount: post.likeCount + step, likedByMe };
     await countLikes(tx, viewer, [post.id], step);
     emitToUsers(tx, [viewer.id], 'like.mine', { postId: post.id, ...state });
+    await runHooks(tx, 'post.liked', {
+      postId: id,
+      authorId: post.authorId,
+      userId: viewer.id,
+      isLiked: likedByMe,
+    });
     return state;
   });
 }
@@ -92,12 +99,4 @@ export async function withdrawAllLikes(tx: Context, liker: Actor): Promise<void>
     withdrawn.map((like) => like.postId),
     -1,
   );
-}
-
-export async function likersOf(context: Context, id: string): Promise<Set<string>> {
-  const rows = await context.db
-    .select({ userId: likes.userId })
-    .from(likes)
-    .where(eq(likes.postId, id));
-  return new Set(rows.map((row) => row.userId));
 }

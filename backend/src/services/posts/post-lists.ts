@@ -9,7 +9,7 @@ import { decodeCursor, timeAndIdCursor } from '../plumbing/cursor';
 import { NIL_ID } from '../plumbing/ids';
 import { viewerPlaceholder } from '../visibility/policy';
 import { selectPosts, toPostPage } from './find-posts';
-import { isShownSince, toPost } from './post-rows';
+import { isShownSince, latestTaggedFirst, toPost } from './post-rows';
 
 /** One index range that holds posts newest first, or one such range for each of `keys`. */
 export type PostSource = { where?: SQL } | { column: PostKeyColumn; keys: SQL };
@@ -30,14 +30,14 @@ const limitTo = (count: number): SQL => sql.raw(`limit ${count}`);
 /** Reads no range further than `count` posts that meet `where` and that the viewer may see. */
 export function newestIn(source: PostSource, where: SQL | undefined, count: number): SQL {
   const newestOf = (range: SQL | undefined): SQL =>
-    sql`(select ${posts.id}, ${posts.createdAt} from ${posts} where ${and(range, where, isShownSince)}
-      order by ${posts.createdAt} desc, ${posts.id} desc ${limitTo(count)})`;
+    sql`(select ${posts.id}, ${posts.taggedAt} from ${posts} where ${and(range, where, isShownSince)}
+      order by ${latestTaggedFirst} ${limitTo(count)})`;
   if (!('keys' in source)) return newestOf(source.where);
   return sql`(select newest.* from ${source.keys} as source(key)
     cross join lateral ${newestOf(sql`${source.column} = source.key`)} as newest)`;
 }
 
-const isPastCursor = sql`(${posts.createdAt}, ${posts.id})
+const isPastCursor = sql`(${posts.taggedAt}, ${posts.id})
   < (${sql.placeholder('lastTime')}, ${sql.placeholder('lastId')})`;
 const BEFORE_FIRST = ['infinity', NIL_ID];
 
@@ -46,7 +46,7 @@ export function definePostList(sources: PostSource[], where?: SQL): PostList {
   const wanted = POSTS_PAGE_SIZE + 1;
   const lists = sources.map((source) => newestIn(source, and(where, isPastCursor), wanted));
   const ids = sql`array(select id from (${sql.join(lists, sql` union `)}) as merged
-    order by created_at desc, id desc ${limitTo(wanted)})`;
+    order by tagged_at desc, id desc ${limitTo(wanted)})`;
   const page = prepared((db) => selectPosts(db, viewerPlaceholder, sql`${posts.id} = any(${ids})`));
 
   return async (context, values) => {

@@ -1,16 +1,17 @@
 import { FEED_WINDOW_MS } from '@nightlife/contract/limits';
 import type { Point } from '@nightlife/contract/rules/distance';
-import { and, gt, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
 import { defineSignal } from '../plumbing/signals';
-import { isPublished } from './post-rows';
+import { isPublished, taggedAfter } from './post-rows';
 
 /** Enough to tell who can be showing a post, even after its row is gone. */
 export interface PostPlace extends Point {
   id: string;
   authorId: string;
+  named: boolean;
   venueId: string;
   cell: number;
   taggedAtMs: number;
@@ -19,16 +20,19 @@ export interface PostPlace extends Point {
 export const postPlaceColumns = {
   id: posts.id,
   authorId: posts.userId,
+  named: posts.named,
   venueId: posts.venueId,
   lat: posts.lat,
   lng: posts.lng,
   cell: posts.cell,
-  taggedAtMs: sql`${posts.taggedAt}`.mapWith((time: string) => new Date(time).getTime()),
+  taggedAtMs: sql<number>`round(date_part('epoch', ${posts.taggedAt}) * 1000)`,
 };
 
 export interface PostsChange {
   change: 'shown' | 'removed' | 'edited';
   places: PostPlace[];
+  /** The posts are as they were, but their author's name or standing has changed. */
+  isAboutAuthor?: true;
 }
 
 /**
@@ -37,7 +41,7 @@ export interface PostsChange {
  */
 export const postsChanged = defineSignal<PostsChange>(
   'posts.changed',
-  ({ change }) => change === 'removed',
+  ({ change }) => change !== 'shown',
 );
 
 export function announcePosts(
@@ -60,7 +64,7 @@ export const likeChanged = defineSignal<LikeChange>('like.changed');
 
 /** Those of the posts that a feed or a cache can still hold. */
 export function recentPlaces(context: Context, where: SQL): Promise<PostPlace[]> {
-  const isRecent = gt(posts.createdAt, fromNow(context.clock, -FEED_WINDOW_MS));
+  const isRecent = taggedAfter(fromNow(context.clock, -FEED_WINDOW_MS));
   return context.db
     .select(postPlaceColumns)
     .from(posts)

@@ -1,3 +1,4 @@
+import type { Post } from '@nightlife/contract/schemas/post';
 import { and, eq, ne, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { likes, posts } from '../../db/schema/posts';
@@ -65,5 +66,22 @@ export function deletePost(context: Context, viewer: Actor, id: string): Promise
     await releasePhotos(tx, [photoKey]);
     announcePosts(tx, 'removed', [place]);
     await runHooks(tx, 'posts.changed', { postIds: [id] });
+  });
+}
+
+export function unnamePost(context: Context, viewer: Actor, id: string): Promise<Post> {
+  return transact(context, async (tx) => {
+    const places = await tx.db
+      .update(posts)
+      .set({ named: false, unnamedLater: true })
+      .where(and(eq(posts.id, id), eq(posts.userId, viewer.id), posts.named, isPublished))
+      .returning(postPlaceColumns);
+    const post = await getPost(tx, viewer, id);
+    if (post.author?.id !== viewer.id) throw forbidden('You can only change your own posts.');
+    if (places.length > 0) {
+      announcePosts(tx, 'edited', places);
+      await runHooks(tx, 'posts.changed', { postIds: [id] });
+    }
+    return post;
   });
 }

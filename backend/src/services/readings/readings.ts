@@ -1,60 +1,60 @@
 import { OCCUPANCIES } from '@nightlife/contract/enums';
 import { MIN_POSTS_FOR_RATIO, OCCUPANCY_SLOT_MS } from '@nightlife/contract/limits';
-import type { VenueDetail, VenueSummary } from '@nightlife/contract/schemas/venue';
-import { and, desc, sql, type SQL } from 'drizzle-orm';
-import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
-import { posts } from '../../db/schema/posts';
+import { readingOf, type Reading } from '@nightlife/contract/rules/reading';
+import type { VenueNow, VenueSummary } from '@nightlife/contract/schemas/venue';
+import type { PostFacts } from '../feed/post-facts';
 import { groupBy } from '../plumbing/group-by';
-import { isShownSince } from '../posts/post-rows';
+import { NIL_ID } from '../plumbing/ids';
+import { maySeeAuthor, maySeePost } from '../visibility/posts';
+import type { ViewerState } from '../visibility/viewer-state';
 
-const { venueId, occupancy, vibe, genderRatioWomenPct, photoKey, taggedAt } = posts;
-export const readingColumns = { venueId, occupancy, vibe, genderRatioWomenPct, photoKey, taggedAt };
+/* Each of these takes one venue's posts, newest first. */
 
-/** What one post says about its venue. */
-export type Reading = Pick<typeof posts.$inferSelect, keyof typeof readingColumns>;
+/** Has no tie to anyone, and so sees a venue as most viewers do. */
+export const STRANGER: ViewerState = {
+  userId: NIL_ID,
+  blocked: new Set(),
+  reported: new Set(),
+  friends: new Set(),
+  radarVenues: new Set(),
+};
 
-export const latestTaggedFirst = sql`${desc(posts.taggedAt)}, ${desc(posts.createdAt)}, ${desc(posts.id)}`;
+export function shownSince(
+  viewer: ViewerState,
+  posts: readonly PostFacts[],
+  sinceMs: number,
+): PostFacts[] {
+  return posts.filter((post) => post.taggedAtMs > sinceMs && maySeePost(viewer, post));
+}
 
-type ReadingsQuery = (
-  context: Context,
-  values: { viewerId: string; since: Date } & Record<string, unknown>,
-) => Promise<Reading[]>;
-
-/** Latest first, and only from posts that the viewer may see. */
-export function defineReadings(where: SQL): ReadingsQuery {
-  const statement = prepared((db) =>
-    db
-      .select(readingColumns)
-      .from(posts)
-      .where(and(where, isShownSince))
-      .orderBy(latestTaggedFirst),
+/** Of posts that the viewer may see. Whoever knows an unnamed post's author counts them once. */
+export function readingFor(viewer: ViewerState, shown: PostFacts[], nowMs: number): Reading {
+  const statements = shown.map((post) =>
+    !post.named && maySeeAuthor(viewer, post) ? { ...post, voice: post.authorId } : post,
   );
-  return (context, values) => statement(context.db).execute(values);
+  return readingOf(statements, nowMs);
 }
 
 function mean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-export function summarise(readings: Reading[]): VenueSummary {
-  const [latest] = readings;
-  const ratios = readings.flatMap((reading) => reading.genderRatioWomenPct ?? []);
+export function summarise(posts: PostFacts[]): VenueSummary {
+  const [latest] = posts;
+  const ratios = posts.flatMap((post) => post.genderRatioWomenPct ?? []);
   return {
     occupancy: latest?.occupancy ?? null,
     vibe: latest?.vibe ?? null,
     genderRatioWomenPct: ratios.length >= MIN_POSTS_FOR_RATIO ? Math.round(mean(ratios)) : null,
-    postCount: readings.length,
-    latestAt: latest?.taggedAt.toISOString() ?? null,
+    postCount: posts.length,
+    latestAt: latest ? new Date(latest.taggedAtMs).toISOString() : null,
   };
 }
 
-export function occupancyHistory(readings: Reading[]): VenueDetail['occupancyHistory'] {
-  const slots = groupBy(readings, (reading) =>
-    Math.floor(reading.taggedAt.getTime() / OCCUPANCY_SLOT_MS),
-  );
+export function occupancyHistory(posts: PostFacts[]): VenueNow['occupancyHistory'] {
+  const slots = groupBy(posts, (post) => Math.floor(post.taggedAtMs / OCCUPANCY_SLOT_MS));
   return Array.from(slots, ([slot, inSlot]) => ({
     at: new Date(slot * OCCUPANCY_SLOT_MS).toISOString(),
-    level: mean(inSlot.map((reading) => OCCUPANCIES.indexOf(reading.occupancy))),
+    level: mean(inSlot.map((post) => OCCUPANCIES.indexOf(post.occupancy))),
   })).reverse();
 }

@@ -8,22 +8,22 @@ import { notFound } from '../../errors';
 import { cellsWithin } from '../geo/grid';
 import { lockKey } from '../plumbing/transact';
 import { isSameVenue, type NamedPoint } from './place';
-import { venueColumns } from './venue-columns';
+import { listedVenueColumns, venueColumns, type ListedVenue } from './venue-columns';
 
 export const isListed = isNull(venues.removedAt);
 
 const isWanted = and(eq(venues.id, sql.placeholder('id')), isListed);
-const venueById = prepared((db) => db.select(venueColumns).from(venues).where(isWanted));
+const venueById = prepared((db) => db.select(listedVenueColumns).from(venues).where(isWanted));
 const heldVenueById = prepared((db) =>
   db.select(venueColumns).from(venues).where(isWanted).for('share'),
 );
 
-export function foundVenue([venue]: Venue[]): Venue {
+export function foundVenue<Found extends Venue>([venue]: Found[]): Found {
   if (!venue) throw notFound('This venue is not listed.');
   return venue;
 }
 
-export async function requireVenue(context: Context, id: string): Promise<Venue> {
+export async function requireVenue(context: Context, id: string): Promise<ListedVenue> {
   return foundVenue(await venueById(context.db).execute({ id }));
 }
 

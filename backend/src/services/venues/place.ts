@@ -1,8 +1,8 @@
 import { SAME_VENUE_RADIUS_M } from '@nightlife/contract/limits';
 import { distanceM, type Point } from '@nightlife/contract/rules/distance';
+import { foldText, searchTerms } from '@nightlife/contract/rules/search';
 import timeZoneAt from '@photostructure/tz-lookup';
-import { nearestCity } from '../geo/cities';
-import { foldText } from '../geo/fold-text';
+import { nearestCity } from '../geo/nearest-city';
 import { cellOf } from '../geo/grid';
 
 export interface NamedPoint extends Point {
@@ -11,6 +11,7 @@ export interface NamedPoint extends Point {
 
 export interface Place extends NamedPoint {
   name: string;
+  searchTerms: string;
   cell: number;
   city: string;
   timeZone: string;
@@ -22,6 +23,7 @@ export function describePlace(given: Point & { name: string; city?: string | nul
   return {
     name,
     searchName: foldText(name),
+    searchTerms: searchTerms(name),
     lat,
     lng,
     cell: cellOf(given),

@@ -4,8 +4,7 @@ import type { NearbyVenue } from '@nightlife/contract/schemas/venue';
 import { and, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { venues } from '../../db/schema/venues';
-import { hasWordsStarting, wordsOf } from '../../db/schema/word-search';
-import { foldText } from '../geo/fold-text';
+import { matchesSearch } from '../../db/schema/word-search';
 import { distanceSql } from '../geo/grid';
 import { MAX_MATCHES, searchPage } from '../plumbing/search-page';
 import { isListed } from './find-venue';
@@ -13,15 +12,15 @@ import { withinLocalRadius } from './local';
 import { venueColumns } from './venue-columns';
 
 export function nameContains(text: string): SQL {
-  return sql`strpos(${venues.searchName}, ${foldText(text)}) > 0`;
+  return matchesSearch(venues.searchTerms, text);
 }
 
-/** Nearby, any part of a name matches. Worldwide, the beginnings of its words do. */
+/** The world's matches are cut short, so those nearby are looked for by themselves too. */
 function matching(text: string, centre: Point | null): SQL {
-  const wordsMatch = hasWordsStarting(wordsOf(venues.searchName), sql.param(foldText(text)));
+  const wordsMatch = matchesSearch(venues.searchTerms, text);
   const lists = [sql`(select id from ${venues} where ${wordsMatch} limit ${MAX_MATCHES})`];
   if (centre) {
-    const isNearbyMatch = and(withinLocalRadius(centre, venues), nameContains(text));
+    const isNearbyMatch = and(withinLocalRadius(centre, venues), wordsMatch);
     lists.push(sql`(select id from ${venues} where ${isNearbyMatch})`);
   }
   return sql`${venues.id} = any(array(${sql.join(lists, sql` union `)}))`;

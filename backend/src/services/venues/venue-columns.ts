@@ -1,3 +1,4 @@
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { venues } from '../../db/schema/venues';
 
 /** Selects a `VenueRef`. */
@@ -17,3 +18,10 @@ export const venueColumns = {
   timeZone: venues.timeZone,
   source: venues.source,
 };
+
+export const listedVenueColumns = {
+  ...venueColumns,
+  website: venues.website,
+  openingHours: venues.openingHours,
+};
+export type ListedVenue = SelectResultFields<typeof listedVenueColumns>;

@@ -7,7 +7,7 @@ type NamingListener = (socket: LiveSocket, postId: string) => void;
  * Whose like counts each socket has asked for. The lists change as people scroll, and Socket.IO's
  * rooms cost several times as much to keep.
  */
-class NamedPosts {
+class CountedPosts {
   private readonly listOf = new Map<LiveSocket, string[]>();
   private readonly socketsOf = new Map<string, Set<LiveSocket>>();
   private readonly listeners: NamingListener[] = [];
@@ -50,4 +50,4 @@ class NamedPosts {
   }
 }
 
-export const namedPostsOf = perServer(() => new NamedPosts());
+export const countedPostsOf = perServer(() => new CountedPosts());

@@ -1,0 +1,31 @@
+import { OCCUPANCIES, VIBES } from '@nightlife/contract/enums';
+import type { Filters, Tags } from '@nightlife/contract/rules/filters';
+import { GENRES } from '@nightlife/contract/rules/music';
+
+/* `matchesTags` on one bit for each tag, which tests a day's posts in a fraction of a millisecond. */
+
+/** Every post has this one, so that a view with no music filter holds those that name no genre. */
+const ANY_MUSIC = 'any music';
+const TAGS: readonly (string | null)[] = [...OCCUPANCIES, ...VIBES, ...GENRES, ANY_MUSIC];
+
+function bitsOf(tags: readonly (string | null)[]): number {
+  return tags.reduce((bits, tag) => (tag ? bits | (1 << TAGS.indexOf(tag)) : bits), 0);
+}
+
+export function tagBits({ occupancy, vibe, genres }: Tags): number {
+  return bitsOf([occupancy, vibe, ...genres, ANY_MUSIC]);
+}
+
+export type WantedTags = Record<'occupancy' | 'vibe' | 'music', number>;
+
+export function wantedTags({ occupancy, vibe, music }: Filters): WantedTags {
+  return {
+    occupancy: bitsOf(occupancy?.length ? occupancy : OCCUPANCIES),
+    vibe: bitsOf(vibe?.length ? vibe : VIBES),
+    music: bitsOf(music?.length ? music : [ANY_MUSIC]),
+  };
+}
+
+export function hasWantedTags(bits: number, { occupancy, vibe, music }: WantedTags): boolean {
+  return (bits & music) !== 0 && (bits & occupancy) !== 0 && (bits & vibe) !== 0;
+}

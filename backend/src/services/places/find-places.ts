@@ -1,0 +1,103 @@
+import { distanceM } from '@nightlife/contract/rules/distance';
+import type { PlaceSort } from '@nightlife/contract/rules/filters';
+import type { Context } from '../../context';
+import type { LiveArea } from '../feed/live-area';
+import { liveAreas } from '../feed/recent-posts';
+import { hasWantedTags } from '../feed/tag-bits';
+import { areasOf, isInReach, isOnRadar, type View } from '../feed/view';
+import { Circle } from '../geo/grid';
+import { liveVenue, rankingOf, type LiveVenue, type Ranking } from '../readings/ranking';
+import type { ViewerState } from '../visibility/viewer-state';
+
+/** The best `count` of the venues that it is offered. The lower a rank, the better. */
+class Shortlist {
+  private readonly entries: { venue: LiveVenue; rank: number }[] = [];
+  private rankToBeat = Infinity;
+  /** Where a venue must lie. Sorted by distance, it shrinks as nearer ones are found. */
+  private reach: Circle | null;
+
+  constructor(
+    private readonly view: View,
+    private readonly sort: PlaceSort,
+    private readonly count: number,
+  ) {
+    this.reach = view.reach;
+  }
+
+  /** Tells whether the venue stands a chance. */
+  offer(venue: LiveVenue): boolean {
+    const rank = this.sort === 'hot' ? -venue.heat : distanceM(this.view.origin!, venue);
+    if (rank > this.rankToBeat) return false;
+    if (this.entries.push({ venue, rank }) % this.count === 0) this.narrow();
+    return true;
+  }
+
+  offerAll({ venues, tags, lats, lngs }: Ranking, exceptIds: Set<string>): void {
+    const wanted = this.view.tags;
+    for (let index = 0; index < tags.length; index++) {
+      if (!hasWantedTags(tags[index]!, wanted)) continue;
+      if (this.reach && !this.reach.holds(lats[index]!, lngs[index]!)) continue;
+      const venue = venues[index]!;
+      if (!exceptIds.has(venue.id) && !this.offer(venue) && this.sort === 'hot') return;
+    }
+  }
+
+  best(): LiveVenue[] {
+    this.narrow();
+    return this.entries.map(({ venue }) => venue);
+  }
+
+  private narrow(): void {
+    const { entries, count } = this;
+    entries.sort((a, b) => a.rank - b.rank || (a.venue.id < b.venue.id ? -1 : 1)).splice(count);
+    if (entries.length < count) return;
+    this.rankToBeat = entries.at(-1)!.rank;
+    if (this.sort === 'near') this.reach = new Circle(this.view.origin!, this.rankToBeat);
+  }
+}
+
+/** The venues that this viewer may see otherwise than a stranger does. */
+function personalVenueIds(area: LiveArea, viewer: ViewerState): Set<string> {
+  const ids = new Set<string>();
+  for (const people of [[viewer.userId], viewer.friends, viewer.blocked]) {
+    for (const id of people) area.byAuthor.get(id)?.forEach(({ venueId }) => ids.add(venueId));
+  }
+  for (const id of viewer.reported) {
+    const post = area.byId.get(id);
+    if (post) ids.add(post.venueId);
+  }
+  return ids;
+}
+
+/** Whether a view holds the venue, whatever its tags. */
+export function viewHoldsVenue(view: View, viewer: ViewerState, venue: LiveVenue): boolean {
+  return (
+    isInReach(view, venue) && (!view.radar || venue.posts.some((post) => isOnRadar(viewer, post)))
+  );
+}
+
+/** The first `count` venues of a view that have a reading. */
+export async function findPlaces(
+  context: Context,
+  viewer: ViewerState,
+  view: View,
+  sort: PlaceSort,
+  count: number,
+): Promise<LiveVenue[]> {
+  const areas = await liveAreas.getMany(context, areasOf(view));
+  const nowMs = context.clock.now().getTime();
+  const shortlist = new Shortlist(view, sort, count);
+  for (const area of areas.filter(({ size }) => size > 0)) {
+    const personalIds = personalVenueIds(area, viewer);
+    if (view.radar) viewer.radarVenues.forEach((id) => personalIds.add(id));
+    else shortlist.offerAll(rankingOf(area, nowMs), personalIds);
+
+    for (const id of personalIds) {
+      const venue = liveVenue(viewer, area.byVenue.get(id), nowMs);
+      if (venue && hasWantedTags(venue.tags, view.tags) && viewHoldsVenue(view, viewer, venue)) {
+        shortlist.offer(venue);
+      }
+    }
+  }
+  return shortlist.best();
+}
