@@ -29,6 +29,7 @@ CREATE TABLE "withdrawn_posts" (
 );
 --> statement-breakpoint
 DROP INDEX "users_words";--> statement-breakpoint
+DROP INDEX "venues_words";--> statement-breakpoint
 DROP INDEX "posts_newest";--> statement-breakpoint
 DROP INDEX "posts_cell";--> statement-breakpoint
 DROP INDEX "posts_venue";--> statement-breakpoint
@@ -84,6 +85,7 @@ CREATE INDEX "friendships_state" ON "friendships" USING btree ("user_id","state"
 CREATE INDEX "friendships_bells" ON "friendships" USING btree ("other_id") WHERE "friendships"."alert_when_out";--> statement-breakpoint
 CREATE INDEX "reports_author_marks" ON "reports" USING gin ("author_marks");--> statement-breakpoint
 CREATE INDEX "users_terms" ON "users" USING gin (array_to_tsvector(string_to_array("search_terms", ' ')));--> statement-breakpoint
+CREATE INDEX "venues_terms" ON "venues" USING gin (array_to_tsvector(string_to_array("search_terms", ' ')));--> statement-breakpoint
 CREATE INDEX "posts_newest" ON "posts" USING btree ("tagged_at","id") WHERE "posts"."status" = 'published';--> statement-breakpoint
 CREATE INDEX "posts_cell" ON "posts" USING btree ("cell","tagged_at","id") WHERE "posts"."status" = 'published';--> statement-breakpoint
 CREATE INDEX "posts_venue" ON "posts" USING btree ("venue_id","tagged_at","id") WHERE "posts"."status" = 'published';--> statement-breakpoint
