@@ -12,5 +12,10 @@ export function isNearForm(method: string, path: string): boolean {
 
 /** Whether the request changes nothing. `path` has no query. */
 export function isRead(method: string, path: string): boolean {
-  return method === 'GET' || method === 'HEAD' || isNearForm(method, path);
+  return (
+    method === 'GET' ||
+    method === 'HEAD' ||
+    isNearForm(method, path) ||
+    path.endsWith('/venues/local')
+  );
 }

@@ -3,14 +3,14 @@ import { startOutbox } from '../services/outbox/outbox';
 import type { Account } from '../services/session/account';
 import { followCountedPosts } from './counted-posts';
 import { followFeedView } from './feed-view';
-import { keepNearbyVenues } from './venues';
+import { keepLocalVenues } from './local-venues-store';
 
 /** Keeps the cache and the server in step for a member. Returns the function that stops it. */
 export function startLiveData(account: Account): () => void {
   const stops = [
     followFeedView(),
     followCountedPosts(),
-    keepNearbyVenues(),
+    keepLocalVenues(account),
     startConnection(account),
     startOutbox(account),
   ];

@@ -9,7 +9,12 @@ import { onAccountClose, onAccountOpen } from '../services/session/account';
 import { onStorageFull } from '../services/storage/make-room';
 import { parseStored } from '../services/storage/stored-shape';
 import { queryClient } from './query-client';
-import { readSavedQuery, savedVersionOf, type SavedQuery } from './saved-queries';
+import {
+  describeSavedQuery,
+  readSavedQuery,
+  savedVersionOf,
+  type SavedQuery,
+} from './saved-queries';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -89,6 +94,8 @@ const retry: PersistRetryer = ({ persistedClient, errorCount }) =>
   errorCount === 1 ? keptOnly(persistedClient) : undefined;
 
 export function wirePersistedCache(): void {
+  // Earlier releases marked this one to be kept for good, and nothing reads it any more.
+  describeSavedQuery(['venues', 'nearby'], { version: 2 });
   onAccountOpen(({ storage, closed }) => {
     const [stopSaving, restored] = persistQueryClient({
       queryClient,

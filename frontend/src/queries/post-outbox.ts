@@ -1,10 +1,13 @@
+import { OCCUPANCIES, VIBES } from '@nightlife/contract/enums';
+import { MINUTE_MS } from '@nightlife/contract/limits';
 import type { Post, PostInput } from '@nightlife/contract/schemas/post';
-import type { VenueRef } from '@nightlife/contract/schemas/venue';
 import { t } from 'i18next';
+import { ApiError, hasStatus } from '../services/api/api-error';
 import { request } from '../services/api/request';
 import { serverNow } from '../services/api/server-clock';
 import { onLiveEvent } from '../services/connection/live-events';
 import { defineOutboxKind, settleItem } from '../services/outbox/outbox';
+import { isOneOf } from '../services/storage/stored-shape';
 import type { OutboxItem } from '../store/slices/outbox';
 import { showToast } from '../store/slices/overlays';
 import { useSession } from '../store/slices/session';
@@ -12,13 +15,22 @@ import { useView } from '../store/slices/view';
 import { isInCurrentArea } from './feed';
 import { refreshHotVenues } from './hot-venues';
 import { postKeys } from './post-cache';
-import { addPost } from './posts';
+import { noteVenue, type KnownVenue } from './local-venues-store';
+import {
+  isFromTonight,
+  rememberOwnPost,
+  usePosting,
+  wirePosting,
+  type EarlierPost,
+} from './posting';
+import { addPost, listedPosts } from './posts';
 import { refreshQueries } from './query-client';
 
 type Tags = Omit<PostInput, 'clientId' | 'venueId' | 'photoKey' | 'taggedAt'>;
 
 export interface PostDraft extends Tags {
-  venue: Pick<VenueRef, 'id' | 'name'>;
+  /** A post that an earlier release queued has only the id and the name. */
+  venue: Pick<KnownVenue, 'id' | 'name'> & Partial<KnownVenue>;
   /** Already resized. */
   photoUri: string;
 }
@@ -26,14 +38,37 @@ export interface PostDraft extends Tags {
 type Payload = Omit<PostDraft, 'photoUri'> & { taggedAt: string };
 export type QueuedPost = OutboxItem<Payload>;
 
+/** Adding the same venue again gives the first one, so this is harmless to repeat. */
+async function listedIdOf({ id, unlisted }: Payload['venue']): Promise<string> {
+  try {
+    return unlisted ? (await request('POST /venues', { body: unlisted })).id : id;
+  } catch (error) {
+    if (!hasStatus(error, 429) || (error.retryAt ?? 0) < serverNow() + MINUTE_MS) throw error;
+    // Waiting out the daily limit of venues would hold up every post behind this one.
+    throw new ApiError({ status: 409, code: error.code, message: error.message });
+  }
+}
+
 /** Client ids of posts whose live event overtook their reply. */
 const announced = new Set<string>();
 
 const postOutbox = defineOutboxKind<Payload, Post>('post', {
-  send({ id, photoKey = '', payload: { venue, ...tags } }) {
-    return request('POST /posts', { body: { ...tags, clientId: id, venueId: venue.id, photoKey } });
+  shape: {
+    venue: { id: 'string', name: 'string' },
+    occupancy: isOneOf(OCCUPANCIES),
+    vibe: isOneOf(VIBES),
+    taggedAt: 'string',
+    music: 'string?',
+    caption: 'string?',
   },
+  async send({ id, photoKey = '', payload: { venue, ...tags } }) {
+    const venueId = await listedIdOf(venue);
+    return request('POST /posts', { body: { ...tags, clientId: id, venueId, photoKey } });
+  },
+  withdraw: ({ id }) => request('DELETE /sent-posts/:id', { params: { id } }),
   onSent(post) {
+    rememberOwnPost(post);
+    noteVenue(post.venue);
     if (!announced.delete(post.clientId)) {
       addPost(post);
       // The reply to a repeated request is the first one again, even if the post is gone by now.
@@ -51,7 +86,8 @@ const postOutbox = defineOutboxKind<Payload, Post>('post', {
 /** Settles once the post is safe on the device. It is tagged now, however late it is sent. */
 export function queuePost({ photoUri, venue, ...tags }: PostDraft): Promise<void> {
   const taggedAt = new Date(serverNow()).toISOString();
-  const payload = { ...tags, venue: { id: venue.id, name: venue.name }, taggedAt };
+  const { id, name, city, lat, lng, unlisted } = venue;
+  const payload = { ...tags, venue: { id, name, city, lat, lng, unlisted }, taggedAt };
   return postOutbox.enqueue({ lane: 'posts', payload, photoUri });
 }
 
@@ -60,14 +96,27 @@ export function useQueuedPosts(): QueuedPost[] {
   return postOutbox.useItems();
 }
 
+const isOwn = ({ author }: Post): boolean => author?.id === useSession.getState().userId;
+
+/** The user's posts of tonight, sent or not, latest first. */
+export function ownPostsTonight(): EarlierPost[] {
+  const queued = postOutbox
+    .items()
+    .filter(({ state, payload }) => state === 'queued' && payload.venue.lat !== undefined)
+    .map(({ id, payload }) => ({ ...payload, id, venue: payload.venue as KnownVenue }));
+  return [...queued, ...usePosting.getState().sent, ...listedPosts().filter(isOwn)]
+    .filter(isFromTonight)
+    .sort((a, b) => Date.parse(b.taggedAt) - Date.parse(a.taggedAt));
+}
+
 export function wirePostOutbox(): void {
   postOutbox.register();
-  onLiveEvent('post.new', ({ author, clientId }) => {
-    const isOwnQueued =
-      author.id === useSession.getState().userId &&
-      postOutbox.items().some(({ id }) => id === clientId);
-    if (!isOwnQueued) return;
-    announced.add(clientId);
-    return settleItem(clientId);
+  wirePosting();
+  onLiveEvent('post.new', (post) => {
+    if (!isOwn(post)) return;
+    rememberOwnPost(post);
+    if (!postOutbox.items().some(({ id }) => id === post.clientId)) return;
+    announced.add(post.clientId);
+    return settleItem(post.clientId);
   });
 }

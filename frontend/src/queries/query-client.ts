@@ -11,8 +11,7 @@ const JUST_FETCHED_MS = 5000;
 
 /** Offline, nothing is tried again until the connection is back and catches up. */
 function mayPassSoon(error: Error | null): boolean {
-  const isPassing = error instanceof ApiError && (error.status === 0 || error.status >= 500);
-  return isPassing && !isOffline();
+  return error instanceof ApiError && error.isOutage && !isOffline();
 }
 
 // The connection decides when to catch up, so React Query's own guesses are off. Offline, a
@@ -87,6 +86,13 @@ export async function refreshQueries(filters: QueryFilters = {}): Promise<void> 
       await queryClient.invalidateQueries({ queryKey, exact: true });
     }),
   ]);
+}
+
+/** Settles once the fetches that are in flight have, for work that must not slow a screen down. */
+export function afterFetching(): Promise<unknown> {
+  return Promise.allSettled(
+    cache.findAll({ fetchStatus: 'fetching' }).map(({ promise }) => promise),
+  );
 }
 
 /** Fetches again every query that has this id in its key. */

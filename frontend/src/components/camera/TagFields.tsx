@@ -1,5 +1,6 @@
 import { OCCUPANCIES, VIBES, type Occupancy, type Vibe } from '@nightlife/contract/enums';
 import { TEXT_LIMITS } from '@nightlife/contract/limits';
+import { QUEUES } from '@nightlife/contract/rules/queue';
 import { textLength } from '@nightlife/contract/rules/text-length';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +10,11 @@ import { space } from '../../theme/layout';
 import { ChipRow, FilterChip } from '../ui/Chip';
 import { ChoiceTile } from '../ui/ChoiceTile';
 import { Field } from '../ui/Field';
-import { ErrorText } from '../ui/FieldFrame';
+import { ErrorText, FieldFrame } from '../ui/FieldFrame';
 import { SectionBreak } from '../ui/SectionBreak';
+import { Text } from '../ui/Text';
 import { RatioSlider } from './RatioSlider';
-import { isTooLong, type Tags } from './tags';
+import { isTooLong, textOf, type Tags } from './tags';
 
 const OCCUPANCY_EMOJI: Record<Occupancy, string> = {
   empty: '🌵',
@@ -29,13 +31,23 @@ interface TagFieldsProps {
   tags: Tags;
   /** Set once Post has been pressed, so that unanswered questions say so. */
   showMissing: boolean;
+  /** From the user's last post at this venue tonight, or empty. */
+  earlierMusic: string;
   onChange: (changes: Partial<Tags>) => void;
 }
 
-export function TagFields({ tags, showMissing, onChange }: TagFieldsProps): ReactElement {
+export function TagFields({
+  tags,
+  showMissing,
+  earlierMusic,
+  onChange,
+}: TagFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const names = GENRES.map((genre): string => t(`camera.genres.${genre}`));
+  const genres = earlierMusic && !names.includes(earlierMusic) ? [earlierMusic, ...names] : names;
+  const isMusicAsBefore = earlierMusic !== '' && tags.music === earlierMusic;
   const textField = (field: 'music' | 'caption'): ComponentProps<typeof Field> => {
-    const size = { length: textLength(tags[field]), max: TEXT_LIMITS[field] };
+    const size = { length: textLength(textOf(tags, field)), max: TEXT_LIMITS[field] };
     return {
       label: t(`camera.tag.${field}`),
       placeholder: t(`camera.tag.${field}Placeholder`),
@@ -81,28 +93,46 @@ export function TagFields({ tags, showMissing, onChange }: TagFieldsProps): Reac
         ))}
       </Question>
 
-      <SectionBreak kind="rule" label={t('camera.tag.optional')} accent={colors.textMuted} />
-      <RatioSlider
-        value={tags.genderRatioWomenPct}
-        onChange={(genderRatioWomenPct) => onChange({ genderRatioWomenPct })}
-      />
-      <Field {...textField('music')} enterKeyHint="done" />
-      <ChipRow label={t('camera.tag.genre')} style={styles.genres}>
-        {GENRES.map((genre) => {
-          const name = t(`camera.genres.${genre}`);
-          const selected = tags.music === name;
-          return (
-            <FilterChip
-              key={genre}
-              label={name}
-              accent={colors.purple}
-              selected={selected}
-              onPress={() => onChange({ music: selected ? '' : name })}
-            />
-          );
-        })}
-      </ChipRow>
-      <Field {...textField('caption')} multiline />
+      <View style={styles.optional}>
+        <View>
+          <View style={styles.heading}>
+            <SectionBreak label={t('camera.tag.playing')} accent={colors.cyan} />
+            <Text variant="meta" color={colors.textMuted}>
+              {t(isMusicAsBefore ? 'camera.tag.asBefore' : 'camera.tag.optional')}
+            </Text>
+          </View>
+          <ChipRow label={t('camera.tag.genre')}>
+            {genres.map((name) => (
+              <FilterChip
+                key={name}
+                label={name}
+                accent={colors.cyan}
+                selected={tags.music === name}
+                onPress={() => onChange({ music: tags.music === name ? '' : name })}
+              />
+            ))}
+          </ChipRow>
+        </View>
+        <Field {...textField('music')} enterKeyHint="done" />
+        <FieldFrame label={t('camera.queue.label')}>
+          <ChipRow label={t('camera.queue.label')}>
+            {QUEUES.map((queue) => (
+              <FilterChip
+                key={queue}
+                label={t(`camera.queue.${queue}`)}
+                accent={colors.orange}
+                selected={tags.queue === queue}
+                onPress={() => onChange({ queue: tags.queue === queue ? null : queue })}
+              />
+            ))}
+          </ChipRow>
+        </FieldFrame>
+        <RatioSlider
+          value={tags.genderRatioWomenPct}
+          onChange={(genderRatioWomenPct) => onChange({ genderRatioWomenPct })}
+        />
+        <Field {...textField('caption')} multiline />
+      </View>
     </>
   );
 }
@@ -136,5 +166,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   tiles: { flexDirection: 'row', gap: space.sm },
-  genres: { rowGap: 2, marginBottom: space.sm },
+  optional: { gap: space.md },
 });

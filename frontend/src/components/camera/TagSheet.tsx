@@ -11,15 +11,16 @@ import { IconButton } from '../ui/IconButton';
 import { Photo } from '../ui/Photo';
 import { Screen } from '../ui/Screen';
 
-/** The venue, both questions and Post. The photo gets what is left, so that they need no scroll. */
-const ESSENTIALS_HEIGHT = 470;
-const PHOTO_HEIGHT = { min: 96, max: 380 };
+/** The footer never scrolls, so its text grows only this much with the system's setting. */
+export const FOOTER_TEXT_SCALE = 1.3;
+/** Both questions, the music chips and the footer. The photo gets what is left. */
+const ESSENTIALS_HEIGHT = 545;
+const PHOTO_HEIGHT = { min: 68, max: 380 };
 
 interface TagSheetProps {
   scrollRef: Ref<ScrollView>;
   photoUri: string;
-  isPosting: boolean;
-  onPost: () => void;
+  footer: ReactNode;
   onRetake: () => void;
   onClose: () => void;
   children: ReactNode;
@@ -29,8 +30,7 @@ interface TagSheetProps {
 export function TagSheet({
   scrollRef,
   photoUri,
-  isPosting,
-  onPost,
+  footer,
   onRetake,
   onClose,
   children,
@@ -38,7 +38,7 @@ export function TagSheet({
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const spare = useWindowDimensions().height - ESSENTIALS_HEIGHT - top - bottom;
-  const photoHeight = Math.min(PHOTO_HEIGHT.max, Math.max(PHOTO_HEIGHT.min, spare - 40));
+  const photoHeight = Math.min(PHOTO_HEIGHT.max, Math.max(PHOTO_HEIGHT.min, spare));
 
   return (
     <Screen
@@ -46,12 +46,7 @@ export function TagSheet({
       contentStyle={{ paddingTop: top }}
       footer={
         <Footer>
-          <Button
-            title={t('camera.tag.post')}
-            icon="paper-plane"
-            loading={isPosting}
-            onPress={onPost}
-          />
+          <View style={styles.footer}>{footer}</View>
         </Footer>
       }
     >
@@ -81,6 +76,8 @@ export function TagSheet({
 
 const styles = StyleSheet.create({
   photo: { position: 'absolute', top: 0, left: 0, right: 0 },
+  // Its rows are touch targets, which bring their own room.
+  footer: { marginTop: -space.sm },
   content: { flexGrow: 1 },
   bar: {
     flexDirection: 'row',
@@ -92,9 +89,9 @@ const styles = StyleSheet.create({
   retake: { borderRadius: radius.round, backgroundColor: colors.scrim },
   sheet: {
     flexGrow: 1,
-    gap: space.sm,
+    gap: space.xs,
     paddingHorizontal: GUTTER,
-    paddingTop: space.md,
+    paddingTop: space.sm,
     paddingBottom: space.xl,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -1,22 +1,22 @@
 import { VERIFIED_RADIUS_M } from '@nightlife/contract/limits';
 import { distanceM, presenceAt, type Position } from '@nightlife/contract/rules/distance';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { KnownVenue } from '../../queries/venues';
+import type { KnownVenue } from '../../queries/local-venues';
 import { formatDistance } from '../../services/format';
 import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
-import { Chip } from '../ui/Chip';
 import { ErrorText } from '../ui/FieldFrame';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { FOOTER_TEXT_SCALE } from './TagSheet';
 
 const PRESENCE = {
-  verified: { accent: colors.green, icon: 'checkmark-circle' },
-  unverified: { accent: colors.orange, icon: 'help-circle' },
-  too_far: { accent: colors.error, icon: 'close-circle' },
+  verified: { color: colors.green, name: 'checkmark-circle' },
+  unverified: { color: colors.orange, name: 'help-circle' },
+  too_far: { color: colors.error, name: 'close-circle' },
 } as const;
 
 interface VenueChoiceProps {
@@ -24,72 +24,82 @@ interface VenueChoiceProps {
   position: Position | null;
   isFinding: boolean;
   onPress: () => void;
+  /** The Post button. */
+  children: ReactNode;
 }
 
-/** The venue that a post will go to, and whether the device's position backs it up. */
+/** The venue that a post will go to, beside Post, and whether the position backs it up. */
 export function VenueChoice({
   venue,
   position,
   isFinding,
   onPress,
+  children,
 }: VenueChoiceProps): ReactElement {
   const { t } = useTranslation();
-  const presence = venue && presenceAt(venue, position);
   const distance = venue && position && formatDistance(distanceM(venue, position));
+  const presence = venue && (position || !isFinding) ? presenceAt(venue, position) : undefined;
+  const mark = presence && PRESENCE[presence];
 
-  const note = (): string | undefined => {
-    if (isFinding && (!venue || !position)) return t('camera.venue.finding');
-    if (!venue) return t(position ? 'camera.venue.noneNear' : 'camera.venue.noPosition');
-    return presence === 'unverified' ? t('camera.venue.unverified') : undefined;
+  const note = (): string => {
+    if (presence === 'unverified') return t('camera.venue.unverified');
+    if (distance) return distance;
+    if (isFinding) return t('camera.venue.finding');
+    return t(position ? 'camera.venue.noneNear' : 'camera.venue.noPosition');
   };
 
   return (
-    <View>
-      <View style={styles.row}>
-        <Touchable
-          label={venue ? t('camera.venue.change', { name: venue.name }) : t('camera.venue.choose')}
-          haptic="light"
-          onPress={onPress}
-          style={styles.name}
-        >
-          <Text
-            variant="heading"
-            color={venue ? colors.text : colors.pink}
-            numberOfLines={2}
-            style={styles.shrink}
-          >
-            {venue?.name ?? t('camera.venue.choose')}
-          </Text>
-          <Icon name="chevron-down" size={18} color={colors.textSoft} />
-        </Touchable>
-        {presence && distance ? <Chip label={distance} {...PRESENCE[presence]} /> : null}
-      </View>
-      {presence === 'too_far' && distance && (
+    <View style={styles.lines}>
+      {presence === 'too_far' && (
         <ErrorText
           message={t('camera.problem.tooFar', {
-            distance,
+            distance: note(),
             limit: formatDistance(VERIFIED_RADIUS_M),
           })}
         />
       )}
-      {note() ? (
-        <Text variant="meta" color={colors.textMuted}>
-          {note()}
-        </Text>
-      ) : null}
+      <View style={styles.row}>
+        <Touchable
+          label={venue ? t('camera.venue.change', { name: venue.name }) : t('camera.venue.choose')}
+          accessibilityHint={note()}
+          haptic="light"
+          onPress={onPress}
+          style={styles.venue}
+        >
+          <View style={styles.line}>
+            <Text
+              variant="cardTitle"
+              color={venue ? colors.text : colors.pink}
+              numberOfLines={2}
+              maxFontSizeMultiplier={FOOTER_TEXT_SCALE}
+              style={styles.shrink}
+            >
+              {venue?.name ?? t('camera.venue.choose')}
+            </Text>
+            <Icon name="chevron-down" size={16} color={colors.textSoft} />
+          </View>
+          <View style={styles.line}>
+            {mark && <Icon {...mark} size={14} />}
+            <Text
+              variant="meta"
+              color={mark?.color ?? colors.textMuted}
+              maxFontSizeMultiplier={FOOTER_TEXT_SCALE}
+              style={styles.shrink}
+            >
+              {note()}
+            </Text>
+          </View>
+        </Touchable>
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  name: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 190,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-  },
+  lines: { gap: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  venue: { flex: 1, justifyContent: 'center', gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   shrink: { flexShrink: 1, minWidth: 0 },
 });

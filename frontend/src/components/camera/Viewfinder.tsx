@@ -58,10 +58,9 @@ export function Viewfinder({ venueName, onShot, onClose }: ViewfinderProps): Rea
   const pick = (): void => {
     pickPhoto().then((photo) => photo && onShot({ photo, fromLibrary: true }), showError);
   };
-  const flip = (): void => {
-    setLensState('starting');
-    setFacing(facing === 'back' ? 'front' : 'back');
-  };
+  // The lens stays mounted: on Android, one that closes unbinds every camera, its successor's too.
+  // It also stays ready, since iOS reports that only once.
+  const flip = (): void => setFacing(facing === 'back' ? 'front' : 'back');
   const library = (
     <Button kind="secondary" icon="images-outline" title={t('camera.library')} onPress={pick} />
   );
@@ -113,7 +112,6 @@ export function Viewfinder({ venueName, onShot, onClose }: ViewfinderProps): Rea
       <View style={styles.frame}>
         {hasLens && isFocused && (
           <Lens
-            key={facing}
             ref={lens}
             facing={facing}
             flash={flash}

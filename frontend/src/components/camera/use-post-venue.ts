@@ -1,21 +1,72 @@
-import { presenceAt, type Position } from '@nightlife/contract/rules/distance';
-import { useState } from 'react';
-import { useNearbyVenues, useVenue, type KnownVenue } from '../../queries/venues';
+import { distanceM, type Position } from '@nightlife/contract/rules/distance';
+import {
+  alternativeVenues,
+  errorOf,
+  suggestVenue,
+  withoutRepeats,
+} from '@nightlife/contract/rules/suggest-venue';
+import { useEffect, useState } from 'react';
+import { useNearbyVenues, type KnownVenue } from '../../queries/local-venues';
+import { useVenuesOfMyPartiesNow } from '../../queries/parties';
+import type { EarlierPost } from '../../queries/posting';
+import { useVenue } from '../../queries/venues';
+
+/** A suggestion stays, so it waits this long for a close fix and for the list to be refreshed. */
+const PATIENCE_MS = 1000;
+const CLOSE_FIX_M = 50;
+const CHOICES_WITHOUT_FIX = 2;
 
 interface PostVenue {
   venue: KnownVenue | undefined;
+  /** Other venues that the user may be at. */
+  alternatives: KnownVenue[];
   isLoading: boolean;
   choose: (venue: KnownVenue) => void;
 }
 
-/** The venue that the user chose, or the one they came from, or the nearest that they can be at. */
-export function usePostVenue(cameFromId: string | undefined, position: Position | null): PostVenue {
-  const [chosen, choose] = useState<KnownVenue>();
+/** Ignores a fix's drift, so that the choices do not change places under a finger. */
+function useSteadyPosition(position: Position | null, isHeld: boolean): Position | null {
+  const [steady, setSteady] = useState(position);
+  const isDrift = isHeld && steady && position && distanceM(steady, position) <= errorOf(position);
+  if (isDrift) return steady;
+  if (steady !== position) setSteady(position);
+  return position;
+}
+
+function useHasWaited(hasBegun: boolean): boolean {
+  const [hasWaited, setWaited] = useState(false);
+  useEffect(() => {
+    if (!hasBegun) return;
+    const timer = setTimeout(setWaited, PATIENCE_MS, true);
+    return () => clearTimeout(timer);
+  }, [hasBegun]);
+  return hasWaited;
+}
+
+/** The venue that the user came from, or else the likeliest. Once shown, only they change it. */
+export function usePostVenue(
+  cameFromId: string | undefined,
+  fix: Position | null,
+  tonight: EarlierPost[],
+): PostVenue {
+  const [venue, choose] = useState<KnownVenue>();
+  const position = useSteadyPosition(fix, venue !== undefined);
   const cameFrom = useVenue(cameFromId);
   const nearby = useNearbyVenues(position);
+  const partyVenues = useVenuesOfMyPartiesNow();
+  const hasWaited = useHasWaited(position !== null && !venue);
 
-  const [nearest] = nearby.venues;
-  const isAtNearest = nearest && position && presenceAt(nearest, position) !== 'too_far';
-  const suggested = cameFrom.data ?? (isAtNearest && !cameFrom.isLoading ? nearest : undefined);
-  return { venue: chosen ?? suggested, isLoading: cameFrom.isLoading || nearby.isLoading, choose };
+  const familiar = withoutRepeats([...tonight.map((post) => post.venue), ...partyVenues]);
+  const around = position && { position, familiar, nearest: nearby.venues };
+  const isInformed = !nearby.isLoading && (position?.accuracyM ?? 0) <= CLOSE_FIX_M;
+  const isReady = !cameFrom.isLoading && (isInformed || hasWaited);
+  if (!venue) {
+    const suggested = cameFrom.data ?? (around && isReady ? suggestVenue(around) : undefined);
+    if (suggested) choose(suggested);
+  }
+
+  const alternatives = around
+    ? alternativeVenues(around, venue)
+    : familiar.filter(({ id }) => id !== venue?.id).slice(0, CHOICES_WITHOUT_FIX);
+  return { venue, alternatives, isLoading: !isReady || nearby.isLoading, choose };
 }

@@ -1,4 +1,4 @@
-import { isLocal, type Point } from '@nightlife/contract/rules/distance';
+import { isLocal, type Point, type Position } from '@nightlife/contract/rules/distance';
 import { t } from 'i18next';
 import { fetchNearestCity } from '../../queries/cities';
 import { formatDistance } from '../../services/format';
@@ -11,12 +11,12 @@ import { useView } from '../../store/slices/view';
 const WORST_ACCURACY_M = 200;
 
 /** The device's position, if it is good enough to place a venue for everyone. Throws why not. */
-export async function positionHere(): Promise<Point> {
-  const position = await readPosition('again');
-  if (!position) throw new Error(t('venue.add.noPosition'));
+export async function positionHere(inHand?: Position | null): Promise<Point> {
+  const position = inHand ?? (await readPosition());
+  if (!position) throw new Error(t('camera.add.noPosition'));
   const { lat, lng, accuracyM } = position;
   if (accuracyM && accuracyM > WORST_ACCURACY_M) {
-    throw new Error(t('venue.add.roughPosition', { distance: formatDistance(accuracyM) }));
+    throw new Error(t('camera.add.roughPosition', { distance: formatDistance(accuracyM) }));
   }
   return { lat, lng };
 }
@@ -25,11 +25,12 @@ export async function positionHere(): Promise<Point> {
 export async function isMeant(point: Point): Promise<boolean> {
   const centres = [useDeviceLocation.getState().point, useView.getState().city];
   if (centres.some((centre) => centre && isLocal(centre, point))) return true;
-  const city = await fetchNearestCity(point);
+  const city = await fetchNearestCity(point).catch(() => undefined);
+  const place = city ? [city.name, city.country] : [point.lat, point.lng];
   return confirm({
-    title: t('venue.add.elsewhere.title', { place: [city?.name, city?.country].join(', ') }),
-    message: t('venue.add.elsewhere.message'),
-    confirmLabel: t('venue.add.elsewhere.confirm'),
+    title: t('camera.add.elsewhere.title', { place: place.join(', ') }),
+    message: t('camera.add.elsewhere.message'),
+    confirmLabel: t('camera.add.elsewhere.confirm'),
     cancelLabel: t('common.discard.cancel'),
   });
 }

@@ -1,36 +1,50 @@
 import { presenceAt } from '@nightlife/contract/rules/distance';
 import { useRef, useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type ScrollView } from 'react-native';
+import { NameAudience } from '../../components/camera/NameAudience';
+import { OtherVenues } from '../../components/camera/OtherVenues';
 import { TagFields } from '../../components/camera/TagFields';
 import { TagSheet } from '../../components/camera/TagSheet';
 import { VenueChoice } from '../../components/camera/VenueChoice';
 import { Viewfinder, type Shot } from '../../components/camera/Viewfinder';
-import { NO_TAGS, isTooLong } from '../../components/camera/tags';
+import { NO_TAGS, isTooLong, textOf, type Tags } from '../../components/camera/tags';
 import { useExactPosition } from '../../components/camera/use-exact-position';
 import { usePostVenue } from '../../components/camera/use-post-venue';
+import { Button } from '../../components/ui/Button';
 import { useDiscardGuard } from '../../components/ui/use-discard-guard';
 import { VenuePicker } from '../../components/venue/VenuePicker';
-import { queuePost } from '../../queries/post-outbox';
+import { ownPostsTonight, queuePost } from '../../queries/post-outbox';
+import { usePosting } from '../../queries/posting';
 import type { ScreenProps } from '../../routes';
 import { haptic } from '../../services/haptics';
 import { useEarlyUpload } from '../../services/outbox/early-uploads';
 import { showError } from '../../store/slices/overlays';
 
 export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): ReactElement {
+  const { t } = useTranslation();
+  const [tonight] = useState(ownPostsTonight);
   const device = useExactPosition();
-  const { venue, isLoading, choose } = usePostVenue(route.params?.venueId, device.position);
+  const { venue, alternatives, isLoading, choose } = usePostVenue(
+    route.params?.venueId,
+    device.position,
+    tonight,
+  );
   const [shot, setShot] = useState<Shot | null>(null);
-  const [tags, setTags] = useState(NO_TAGS);
+  const [answers, setAnswers] = useState<Partial<Tags>>();
   const [isPickingVenue, setPickingVenue] = useState(false);
   const [hasTriedToPost, setTriedToPost] = useState(false);
   const [isPosting, setPosting] = useState(false);
   const sheet = useRef<ScrollView>(null);
-  const markSaved = useDiscardGuard(shot !== null || tags !== NO_TAGS);
+  const markSaved = useDiscardGuard(shot !== null || answers !== undefined);
   // A photo that is only looked at never leaves the phone.
-  useEarlyUpload(tags === NO_TAGS ? undefined : shot?.photo.uri);
+  useEarlyUpload(answers && shot?.photo.uri);
 
   const close = (): void => navigation.goBack();
   if (!shot) return <Viewfinder venueName={venue?.name} onShot={setShot} onClose={close} />;
+
+  const earlierMusic = tonight.find((post) => post.venue.id === venue?.id)?.music ?? '';
+  const tags = { ...NO_TAGS, music: earlierMusic, ...answers };
 
   const showProblem = (where: 'top' | 'end'): void => {
     haptic('error');
@@ -46,13 +60,14 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
     if (!venue) return setPickingVenue(true);
 
     const position = await device.now();
-    if (presenceAt(venue, position) === 'too_far') return showProblem('top');
+    if (presenceAt(venue, position) === 'too_far') return haptic('error');
     await queuePost({
       ...tags,
       occupancy,
       vibe,
-      music: tags.music.trim() || null,
-      caption: tags.caption.trim() || null,
+      music: textOf(tags, 'music') || null,
+      caption: textOf(tags, 'caption') || null,
+      named: usePosting.getState().named,
       venue,
       position,
       photoUri: shot.photo.uri,
@@ -65,37 +80,54 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
     navigation.popTo('Tabs', { screen: 'Feed' });
   };
 
+  const footer = (
+    <>
+      <NameAudience />
+      <OtherVenues venues={alternatives} onChoose={choose} />
+      <VenueChoice
+        venue={venue}
+        position={device.position}
+        isFinding={device.isLocating || (isLoading && !venue)}
+        onPress={() => setPickingVenue(true)}
+      >
+        <Button
+          title={t('camera.tag.post')}
+          icon="paper-plane"
+          loading={isPosting}
+          onPress={() => {
+            setPosting(true);
+            post()
+              .catch(showError)
+              .finally(() => setPosting(false));
+          }}
+          style={styles.post}
+        />
+      </VenueChoice>
+    </>
+  );
+
   return (
     <TagSheet
       scrollRef={sheet}
       photoUri={shot.photo.uri}
-      isPosting={isPosting}
-      onPost={() => {
-        setPosting(true);
-        post()
-          .catch(showError)
-          .finally(() => setPosting(false));
-      }}
+      footer={footer}
       onRetake={() => setShot(null)}
       onClose={close}
     >
-      <VenueChoice
-        venue={venue}
-        position={device.position}
-        isFinding={device.isLocating || isLoading}
-        onPress={() => setPickingVenue(true)}
-      />
       <TagFields
         tags={tags}
+        earlierMusic={earlierMusic}
         showMissing={hasTriedToPost}
-        onChange={(changes) => setTags((before) => ({ ...before, ...changes }))}
+        onChange={(changes) => setAnswers((before) => ({ ...before, ...changes }))}
       />
       <VenuePicker
         visible={isPickingVenue}
-        position={device.position}
+        forPost={device}
         onPick={choose}
         onClose={() => setPickingVenue(false)}
       />
     </TagSheet>
   );
 }
+
+const styles = StyleSheet.create({ post: { minWidth: '40%' } });

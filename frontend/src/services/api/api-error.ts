@@ -26,9 +26,14 @@ export class ApiError extends Error {
     this.retryAt = retryAt;
   }
 
+  /** The server was out of reach, or failed. */
+  get isOutage(): boolean {
+    return this.status === 0 || this.status >= 500;
+  }
+
   /** True when the same request may well succeed later, unchanged. */
   get isTemporary(): boolean {
-    return [0, 401, 408, 429].includes(this.status) || this.status >= 500;
+    return this.isOutage || [401, 408, 429].includes(this.status);
   }
 }
 

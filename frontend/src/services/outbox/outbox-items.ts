@@ -1,7 +1,7 @@
 import { useOutbox, type OutboxItem } from '../../store/slices/outbox';
 import { onAccountClose, onAccountOpen, type Account } from '../session/account';
 import { withRoom } from '../storage/make-room';
-import { hasShape, parseStored, type Shape } from '../storage/stored-shape';
+import { hasShape, isOneOf, parseStored, type Shape } from '../storage/stored-shape';
 import { dropQueuedPhoto } from './queued-photos';
 import { handlerOf } from './withdrawal';
 
@@ -18,7 +18,7 @@ const STORED_ITEM: Shape = {
   queuedAt: 'number',
   hasPhoto: 'boolean',
   photoKey: 'string?',
-  state: (state) => state === 'queued' || state === 'failed',
+  state: isOneOf(['queued', 'failed']),
   reason: 'string?',
   retryAt: 'number?',
 };

@@ -20,6 +20,10 @@ export function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
+export function isOneOf(values: readonly unknown[]): Shape {
+  return (value) => values.includes(value);
+}
+
 export function hasShape<Value>(value: unknown, shape: Shape): value is Value {
   if (typeof shape === 'function') return shape(value);
   if (typeof shape === 'string') {

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePosting } from '../../queries/posting';
+import { colors, tint } from '../../theme/colors';
+import { radius, space } from '../../theme/layout';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { FOOTER_TEXT_SCALE } from './TagSheet';
+
+const AUDIENCES = ['everyone', 'friends'] as const;
+
+/** Says who will see the author's name, and switches it for this post and the next. */
+export function NameAudience(): ReactElement {
+  const { t } = useTranslation();
+  const chosen = usePosting(({ named }) => (named ? 'everyone' : 'friends'));
+  return (
+    <View role="radiogroup" aria-label={t('camera.name.label')} style={styles.row}>
+      <Text
+        variant="meta"
+        color={colors.textMuted}
+        maxFontSizeMultiplier={FOOTER_TEXT_SCALE}
+        style={styles.label}
+      >
+        {t('camera.name.label')}
+      </Text>
+      {AUDIENCES.map((audience) => (
+        <Touchable
+          key={audience}
+          role="radio"
+          aria-checked={audience === chosen}
+          haptic="light"
+          onPress={() => usePosting.setState({ named: audience === 'everyone' })}
+          style={styles.target}
+        >
+          <View style={[styles.pill, audience === chosen && tint(colors.cyan)]}>
+            <Text
+              variant="meta"
+              color={audience === chosen ? colors.cyan : colors.textSoft}
+              maxFontSizeMultiplier={FOOTER_TEXT_SCALE}
+            >
+              {t(`camera.name.${audience}`)}
+            </Text>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  label: { flex: 1 },
+  target: { justifyContent: 'center', borderRadius: radius.sheet },
+  pill: {
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+  },
+});
