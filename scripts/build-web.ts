@@ -4,6 +4,9 @@ import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import sharp from 'sharp';
+import appConfig from '../frontend/app.json';
+import { buildWorker } from './build-worker';
 import { filesAt } from './files';
 import { writeIconFont } from './icon-font';
 import { run } from './run';
@@ -21,7 +24,9 @@ function sourceFingerprint(): string {
     .filter((name) => !NOT_SOURCE.test(name))
     .map((name) => join('frontend', name));
   const hash = createHash('sha256');
-  for (const file of ['package-lock.json', 'contract/src', ...frontend].flatMap(filesAt)) {
+  for (const file of ['package-lock.json', 'scripts', 'contract/src', ...frontend].flatMap(
+    filesAt,
+  )) {
     if (!file.includes('.test.')) hash.update(file).update(readFileSync(file));
   }
   return hash.digest('hex');
@@ -32,6 +37,20 @@ async function hintFirstScripts(): Promise<void> {
   for (const [address] of page.matchAll(FIRST_SCRIPTS)) {
     const file = join(OUTPUT, address);
     await writeFile(file, COMPILE_HINT + (await readFile(file, 'utf8')));
+  }
+}
+
+/** The icons that `manifest.webmanifest` names. */
+async function writeAppIcons(): Promise<void> {
+  for (const [name, source, size] of [
+    ['icon-192', 'icon', 192],
+    ['icon-512', 'icon', 512],
+    ['icon-maskable', 'adaptive-icon', 512],
+  ] as const) {
+    await sharp(`frontend/assets/${source}.png`)
+      .resize(size)
+      .flatten({ background: appConfig.expo.backgroundColor })
+      .toFile(join(OUTPUT, `${name}.png`));
   }
 }
 
@@ -51,6 +70,8 @@ export async function buildWebApp(): Promise<void> {
   await writeIconFont();
   run('npm run build --silent --workspace frontend');
   await hintFirstScripts();
+  await writeAppIcons();
+  await buildWorker(OUTPUT);
   const texts = filesAt(OUTPUT).filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(texts.map(compress));
   await mkdir(dirname(BUILT_FROM), { recursive: true });

@@ -9,6 +9,8 @@
     <meta name="color-scheme" content="dark" />
     <meta name="theme-color" content="#0A0A0F" />
     <meta name="description" content="See where the night is happening." />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

@@ -9,6 +9,11 @@ function freshDevice() {
     files: new Map<string, string>(),
     documents: 'file:///documents',
     locationPermission: 'granted' as 'granted' | 'denied' | 'undetermined',
+    /** False after a refusal that only Settings can undo. */
+    mayAskAfterDenial: false,
+    /** The last fix that the system holds, and how old it is. */
+    lastFix: null as (Position & { ageMs: number }) | null,
+    positionWatchers: new Set<(fix: object) => void>(),
     /** Null where there is no fix. */
     position: { ...BERLIN, accuracyM: 20 } as Position | null,
   };
@@ -19,6 +24,7 @@ export const device = freshDevice();
 
 export function resetDevice() {
   Object.assign(device, freshDevice());
+  location.getCurrentPositionAsync.mockImplementation(currentFix);
 }
 
 /** iOS gives the app's folders a new address at each update. */
@@ -42,18 +48,34 @@ export const secureStore = {
 const permission = async () => ({
   status: device.locationPermission,
   granted: device.locationPermission === 'granted',
+  canAskAgain: device.locationPermission !== 'denied' || device.mayAskAfterDenial,
 });
+
+const fixAt = ({ lat, lng, accuracyM }: Position) => ({
+  coords: { latitude: lat, longitude: lng, accuracy: accuracyM },
+});
+
+async function currentFix() {
+  if (!device.position) throw new Error('Current location is unavailable.');
+  return fixAt(device.position);
+}
+
+export function moveDevice(to: Position) {
+  device.position = { accuracyM: 20, ...to };
+  device.positionWatchers.forEach((watcher) => watcher(fixAt(device.position!)));
+}
 
 export const location = {
   Accuracy: { Balanced: 3, High: 4 },
   getForegroundPermissionsAsync: permission,
   requestForegroundPermissionsAsync: jest.fn(permission),
-  getLastKnownPositionAsync: async () => null,
-  getCurrentPositionAsync: jest.fn(async () => {
-    if (!device.position) throw new Error('Current location is unavailable.');
-    const { lat, lng, accuracyM } = device.position;
-    return { coords: { latitude: lat, longitude: lng, accuracy: accuracyM } };
-  }),
+  getLastKnownPositionAsync: async ({ maxAge }: { maxAge: number }) =>
+    device.lastFix && device.lastFix.ageMs <= maxAge ? fixAt(device.lastFix) : null,
+  getCurrentPositionAsync: jest.fn(currentFix),
+  async watchPositionAsync(_: object, watcher: (fix: object) => void) {
+    device.positionWatchers.add(watcher);
+    return { remove: () => device.positionWatchers.delete(watcher) };
+  },
 };
 
 class Entry {

@@ -2,6 +2,7 @@ import type { EndpointKey, Reply } from '@nightlife/contract/endpoints';
 import type { LiveEventName, LiveEvents } from '@nightlife/contract/events';
 import { isNearForm, NEAR_SUFFIX } from '@nightlife/contract/rules/near-form';
 import type { Me } from '@nightlife/contract/schemas/account';
+import type { VenueRef, VenueRow } from '@nightlife/contract/schemas/venue';
 import { FakeSocket } from './fake-socket';
 import { ada, ben, listOf, tokensOf } from './fixtures';
 
@@ -58,6 +59,25 @@ class FakeServer {
   /** Scripts a route with a reply, or a function that gives one. The latest script wins. */
   on<Key extends EndpointKey>(key: Key, reply: Answer<Key> | ((call: Call) => Answer<Key>)) {
     this.handlers.unshift([key, typeof reply === 'function' ? (reply as Handler) : () => reply]);
+  }
+
+  /** Scripts the venues that the phone downloads for its Local area. */
+  listVenues(venues: VenueRef[]) {
+    const rows = venues.map(({ id, name, lat, lng, city }): VenueRow => [
+      id,
+      name,
+      lat,
+      lng,
+      city,
+      null,
+      null,
+    ]);
+    const part = { version: `part-${this.handlers.length}`, hasOsm: true, venues: rows };
+    this.on('POST /venues/local', ({ body }) =>
+      body.held.includes(part.version)
+        ? { kept: [part.version], parts: [] }
+        : { kept: [], parts: [part] },
+    );
   }
 
   /** The calls to a route that got past sign-in, oldest first. */
@@ -141,6 +161,7 @@ class FakeServer {
     this.on('POST /media', () => ({ key: `upload-${this.calls('POST /media').length}` }));
     this.on('DELETE /media/:key', undefined);
     this.on('GET /radar', { friends: [], venues: [], incoming: [], requested: [] });
+    this.listVenues([]);
     this.on('GET /cities', listOf([]));
     this.on('GET /feed', listOf([]));
     this.on('GET /feed/hot', listOf([]));

@@ -2,6 +2,7 @@ import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } fro
 import { t } from 'i18next';
 import { createListeners } from '../listeners';
 import { ApiError } from './api-error';
+import { needsDevKey, readDevKey } from './dev-key';
 import { noteServerTime, serverNow } from './server-clock';
 import { serverUrl } from './server-url';
 
@@ -14,8 +15,6 @@ const client = create({
   validateStatus: null,
   // The API has no cookies, and looking for one would hold each request until the page is idle.
   withXSRFToken: false,
-  // Set by `npm run phone`, whose server is open to the local network. A release drops it.
-  headers: __DEV__ ? { 'x-dev-key': process.env.EXPO_PUBLIC_DEV_KEY } : {},
 });
 const contacts = createListeners<[reached: boolean]>();
 
@@ -39,8 +38,10 @@ function refusalOf({ status, data, headers }: AxiosResponse): ApiError {
 }
 
 async function exchange(config: AxiosRequestConfig): Promise<AxiosResponse> {
+  const devKey = needsDevKey(config.url) && (await readDevKey());
+  const headers = devKey ? { ...config.headers, 'x-dev-key': devKey } : config.headers;
   try {
-    return await client.request({ ...config, baseURL: apiUrl('') });
+    return await client.request({ ...config, headers, baseURL: apiUrl('') });
   } catch (error) {
     if (!isAxiosError(error)) throw error;
     if (!config.signal?.aborted) void contacts.notify(false);

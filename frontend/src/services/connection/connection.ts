@@ -4,17 +4,19 @@ import type { Socket } from 'socket.io-client';
 import { useConnection, type ConnectionStatus } from '../../store/slices/connection';
 import { onServerContact } from '../api/http';
 import { request } from '../api/request';
-import { onAppActive } from '../app-state';
+import { isAppInFront, onAppActive } from '../app-state';
 import { backoffDelay } from '../backoff';
 import { markBanned, type Account } from '../session/account';
 import { signOut } from '../session/session';
-import { accessTokenOf } from '../session/tokens';
+import { accessTokenOf, replaceAccessToken } from '../session/tokens';
 import { catchUp, deliverLiveEvent, onLiveEvent } from './live-events';
 import { openSocket } from './open-socket';
 
 const ACKNOWLEDGE_TIMEOUT_MS = 5000;
+/** Keeps a server that drops each socket at once from being asked in a tight loop. */
+const UNTIMED_RETRY_GAP_MS = 10_000;
 
-type WatchName = 'feed.watch' | 'screens.watch';
+type WatchName = Extract<keyof ClientEvents, `${string}.watch`>;
 
 /** What every socket subscribes to before it counts as live. */
 const watches = new Map<WatchName, ClientEvents[WatchName]>([
@@ -32,7 +34,10 @@ function setStatus(next: ConnectionStatus): void {
 /** The one owner of the socket, and the one judge of whether the server is within reach. */
 class Connection {
   private socket: Socket | null = null;
+  /** The access token that the server holds for the socket. */
+  private token = '';
   private failures = 0;
+  private lastUntimedRetryAt = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   /** Identifies the attempt under way, so that an abandoned one can tell. */
   private attempt: object | null = null;
@@ -44,6 +49,7 @@ class Connection {
     void this.connect();
     this.stopListening = [
       onAppActive(() => this.check()),
+      onLiveEvent('token.expiring', () => this.renewToken()),
       onServerContact((reached) => this.noteContact(reached)),
       NetInfo.addEventListener(({ isConnected }) => {
         if (isConnected === false) this.goOffline();
@@ -91,7 +97,9 @@ class Connection {
     try {
       if (status() === 'offline') await request('GET /health');
       const token = await accessTokenOf(this.account);
-      if (attempt === this.attempt) this.listenTo(openSocket(token), attempt);
+      if (attempt !== this.attempt) return;
+      this.token = token;
+      this.listenTo(openSocket(token), attempt);
     } catch {
       await this.explainFailure(attempt);
     }
@@ -102,7 +110,21 @@ class Connection {
     socket.onAny(deliverLiveEvent);
     socket.on('connect', () => void this.subscribe(attempt));
     socket.on('connect_error', () => void this.explainFailure(attempt));
-    socket.on('disconnect', () => this.retryLater());
+    socket.on('disconnect', () => this.replaceSocket());
+  }
+
+  /** Android stops timers in the background, so the server says when, and no timer has to. */
+  private async renewToken(): Promise<void> {
+    const token = await replaceAccessToken(this.account, this.token);
+    if (await this.emit('token.renew', { token })) this.token = token;
+  }
+
+  /** For the same reason, the first try in the background does not wait. */
+  private replaceSocket(): void {
+    this.retryLater();
+    if (isAppInFront() || Date.now() - this.lastUntimedRetryAt < UNTIMED_RETRY_GAP_MS) return;
+    this.lastUntimedRetryAt = Date.now();
+    void this.connect();
   }
 
   private async subscribe(attempt: object): Promise<void> {

@@ -6,6 +6,7 @@ import { emitLive } from '../connection/connection';
 import { onLiveEvent } from '../connection/live-events';
 import { createListeners } from '../listeners';
 import type { Account } from '../session/account';
+import { onSystemPushToken, systemPushToken } from './device-token';
 
 /** How notifications reach this device. It pairs with the server's push sender. */
 export interface PushGateway {
@@ -21,11 +22,30 @@ export interface PushGateway {
 const TOKEN_KEY = 'device-token';
 const tests = createListeners<[AppNotification]>();
 
-/** Needs no vendor: notifications come over the app's own socket, so only while the app runs. */
+const followed = new WeakSet<Account>();
+
+async function madeUpToken({ storage }: Account): Promise<string> {
+  const token = (await storage.getItem(TOKEN_KEY)) ?? `local:${randomUUID()}`;
+  await storage.setItem(TOKEN_KEY, token);
+  return token;
+}
+
+function registerLaterTokens(account: Account): void {
+  if (followed.has(account) || account.closed.aborted) return;
+  followed.add(account);
+  const stop = onSystemPushToken((token) => pushGateway.registerDevice(token).catch(console.warn));
+  account.closed.addEventListener('abort', stop);
+}
+
+/**
+ * With the operator's push module, the phone's system delivers notifications. Without one they come
+ * over the app's own socket, so only while the app runs.
+ */
 export const pushGateway: PushGateway = {
-  async getToken({ storage }) {
-    const token = (await storage.getItem(TOKEN_KEY)) ?? `local:${randomUUID()}`;
-    await storage.setItem(TOKEN_KEY, token);
+  async getToken(account) {
+    const token = await systemPushToken();
+    if (!token) return madeUpToken(account);
+    registerLaterTokens(account);
     return token;
   },
 
@@ -56,7 +76,9 @@ export const pushGateway: PushGateway = {
     tests.notify({
       ...content,
       id: randomUUID(),
+      path: null,
       conversationId: null,
+      messageId: null,
       partyId: null,
       venueId: null,
     }),
