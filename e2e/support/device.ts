@@ -63,6 +63,8 @@ export class Device {
       storageState: person && (await storageOf(server, person.email)),
       geolocation: at && { latitude: at.lat, longitude: at.lng, accuracy: at.accuracy ?? 20 },
       permissions: at ? ['camera', 'geolocation'] : ['camera'],
+      // A worker would answer for the app's files, out of reach of a test's routes.
+      serviceWorkers: 'block',
       ...contextOptions,
     });
     watchdog.watch(context);

@@ -1,6 +1,6 @@
 import type { BrowserContext } from '@playwright/test';
 
-/** Collects console errors and requests to strangers, which fail a test that did not declare them. */
+/** Fails a test on a console error or a request to a stranger that it did not declare, and on a position in a URL. */
 export class Watchdog {
   private readonly errors: string[] = [];
   private readonly requestedOrigins = new Set<string>();
@@ -31,6 +31,7 @@ export class Watchdog {
   }
 
   noteRequest(url: string) {
+    if (/[?&](lat|lng)=/.test(url)) this.errors.push(`A position is in ${url}`);
     const address = url.replace(/^ws/, 'http');
     if (address.startsWith('http')) this.requestedOrigins.add(new URL(address).origin);
   }

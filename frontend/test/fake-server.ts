@@ -141,6 +141,7 @@ class FakeServer {
       publicUrl: 'https://nightlife.test',
       issuers: [],
       paymentsEnabled: true,
+      pushEnabled: false,
       defaultCurrency: 'EUR',
       termsUrl: null,
       privacyUrl: null,

@@ -5,7 +5,8 @@ import { onAppActive } from './app-state';
 const WORKER_DELAY_MS = 3000;
 
 async function installWorker(): Promise<void> {
-  const registration = await navigator.serviceWorker.register('/service-worker.js');
+  await navigator.serviceWorker.register('/service-worker.js');
+  const registration = await navigator.serviceWorker.ready;
   // An installed app can stay open for days, and browsers look for a release only as a page loads.
   onAppActive(() => registration.update().catch(() => undefined));
 }
