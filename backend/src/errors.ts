@@ -18,6 +18,15 @@ export class ApiError extends Error {
 /** A problem that the operator can fix. Commands print its message with no stack trace. */
 export class OperatorError extends Error {}
 
+const EXAMPLES_TO_SHOW = 5;
+
+/** For a message to the operator about what may be thousands of things. */
+export function listSome(names: string[]): string {
+  return (
+    names.slice(0, EXAMPLES_TO_SHOW).join(', ') + (names.length > EXAMPLES_TO_SHOW ? ', …' : '')
+  );
+}
+
 export function unauthorized(message = 'Please sign in again.', code = 'unauthorized'): ApiError {
   return new ApiError(401, code, message);
 }

@@ -6,7 +6,7 @@ import { folderSocketPath, type FolderLock } from '../../db/folder-lock';
 import { OperatorError } from '../../errors';
 import { explainFailure } from '../explain-failure';
 import { isOnlineCommand, onlineCommands } from './commands';
-import type { OnlineCommand, ShowProgress } from './commands';
+import type { Arguments, OnlineCommand, ShowProgress } from './commands';
 
 /** The reply is one of these per line. */
 type Line = { progress: string } | { result: string } | { failure: string };
@@ -23,7 +23,10 @@ export function acceptAdminCommands(context: Context, lock: FolderLock): void {
     try {
       if (!isOnlineCommand(name))
         throw new OperatorError('The running server has no such command.');
-      send({ result: await onlineCommands[name](context, file, (progress) => send({ progress })) });
+      const given = { file, columns: query.getAll('column') };
+      send({
+        result: await onlineCommands[name](context, given, (progress) => send({ progress })),
+      });
     } catch (error) {
       const failure = explainFailure(error, file);
       if (failure instanceof OperatorError) send({ failure: failure.message });
@@ -43,13 +46,15 @@ export function acceptAdminCommands(context: Context, lock: FolderLock): void {
 export async function runThroughServer(
   folder: string,
   command: OnlineCommand,
-  file: string,
+  { file, columns }: Arguments,
   show: ShowProgress,
 ): Promise<string> {
+  const query = new URLSearchParams({ command, file });
+  for (const column of columns) query.append('column', column);
   const outgoing = request({
     socketPath: await folderSocketPath(folder),
     method: 'POST',
-    path: `/?${new URLSearchParams({ command, file })}`,
+    path: `/?${query}`,
     agent: false,
   }).end();
   const [response] = (await once(outgoing, 'response')) as [IncomingMessage];

@@ -1,50 +1,38 @@
-import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
-import { gunzipSync } from 'node:zlib';
 import pg from 'pg';
-import { extract } from 'tar-stream';
 import type { Context } from '../../context';
 import { latestSchemaVersion, migrateDatabase, schemaVersionOf } from '../../db/migrate';
 import { listPeers } from '../../db/peers';
 import { installation } from '../../db/schema/operations';
 import { listTables, withoutForeignKeys, writeRows } from '../../db/table-copy';
-import { errorCode, OperatorError } from '../../errors';
+import { listSome, OperatorError } from '../../errors';
+import { createMarkKeys } from '../auth/kept-bans';
 import { keyedHash } from '../plumbing/ids';
 import { keepSecret } from '../plumbing/secret';
-import { MANIFEST, manifestSchema, SECRET, TOTALS } from './archive';
+import { SECRET, TOTALS } from './archive';
 import type { Manifest, Progress, Totals } from './archive';
+import { expectedPhotoFiles } from './expected-photos';
+import { notComplete, parseManifest, readEntries, type Entries } from './read-archive';
 
 type Target = Pick<Context, 'config' | 'database' | 'storage'>;
-type Entries = AsyncGenerator<{ name: string; content: Buffer }, undefined>;
+
+interface RestoreOptions {
+  report: Progress;
+  skipsDamagedPhotos: boolean;
+}
+
+interface Restored extends Totals {
+  /** Photo files that the restored rows refer to, and that the backup could not supply. */
+  missing: string[];
+  isMadeUnder(secret: Buffer): boolean;
+}
 
 /** A server fills these merely by running, so they do not count as data. */
 const BOOKKEEPING = ['installation', 'jobs', 'rate_counters', 'sign_in_codes', 'delivery_markers'];
 
-function damaged(): OperatorError {
-  return new OperatorError('The file is not a complete backup. Nothing was restored.');
-}
-
-async function* readEntries(file: string): Entries {
-  const archive = extract();
-  // A failure on either side surfaces in the loop below.
-  pipeline(createReadStream(file), archive, () => {});
-  try {
-    for await (const entry of archive) {
-      const { name } = entry.header;
-      const content = await buffer(entry);
-      yield { name, content: name.startsWith('tables/') ? gunzipSync(content) : content };
-    }
-  } catch (error) {
-    throw errorCode(error)?.startsWith('E') ? error : damaged();
-  }
-}
-
 async function readManifest({ config }: Target, entries: Entries): Promise<Manifest> {
   const first = (await entries.next()).value;
-  const manifest =
-    first?.name === MANIFEST && manifestSchema.safeParse(JSON.parse(String(first.content))).data;
-  if (!manifest) throw damaged();
+  if (!first) throw notComplete();
+  const manifest = parseManifest(first.content);
   if (manifest.schemaVersion > latestSchemaVersion()) {
     throw new OperatorError('A newer release made this backup. Upgrade the server to restore it.');
   }
@@ -72,33 +60,43 @@ async function loadEntries(
   { config, storage }: Target,
   client: pg.ClientBase,
   entries: Entries,
-  report: Progress,
-): Promise<Totals> {
+  { report, skipsDamagedPhotos }: RestoreOptions,
+): Promise<{ rows: number; photoNames: Set<string>; secret: Buffer | null }> {
   const totals = { rows: 0, photos: 0 };
-  let secret: Buffer | undefined;
-  for await (const { name, content } of entries) {
+  const photoNames = new Set<string>();
+  const damaged: string[] = [];
+  let secret: Buffer | null = null;
+  for await (const { name, content, isDamaged } of entries) {
     const [kind, item = ''] = name.split('/');
     if (kind === SECRET) secret = content;
     if (kind === 'tables') totals.rows += await writeRows(client, item, String(content));
     if (kind === 'photos') {
-      await storage.put(item, content);
       totals.photos++;
+      if (isDamaged) damaged.push(item);
+      else await storage.put(item, content).then(() => photoNames.add(item));
     }
     if (kind === TOTALS && String(content) === JSON.stringify(totals)) {
+      if (damaged.length > 0 && !skipsDamagedPhotos) {
+        throw new OperatorError(
+          `${damaged.length} of ${totals.photos} photo files in the backup are damaged ` +
+            `(${listSome(damaged)}). Nothing was restored. ` +
+            'Use another backup, or add --skip-damaged-photos.',
+        );
+      }
       if (secret && !config.JWT_SECRET) await keepSecret(config, secret);
-      return totals;
+      return { rows: totals.rows, photoNames, secret };
     }
     report(totals);
   }
-  throw damaged();
+  throw notComplete();
 }
 
 /** Restores all of the database or none of it. */
 export async function restoreBackup(
   target: Target,
   file: string,
-  report: Progress,
-): Promise<Totals & { isMadeUnder(secret: Buffer): boolean }> {
+  options: RestoreOptions,
+): Promise<Restored> {
   if ((await listPeers(target.database.db)).length > 0) {
     throw new OperatorError('A server is running on this database. Stop it before a restore.');
   }
@@ -107,7 +105,7 @@ export async function restoreBackup(
   // The rows go into the schema that they came from, and later migrations then carry them forward.
   await migrateDatabase(target.database, manifest.schemaVersion);
 
-  const totals = await target.database.withConnection(async (db, client) => {
+  const { rows, photoNames, secret } = await target.database.withConnection(async (db, client) => {
     await client.query('begin');
     try {
       await claimEmptyTables(client);
@@ -117,7 +115,7 @@ export async function restoreBackup(
         );
       }
       const loaded = await withoutForeignKeys(client, () =>
-        loadEntries(target, client, entries, report),
+        loadEntries(target, client, entries, options),
       );
       await db.update(installation).set({ mode: target.config.APP_MODE });
       await client.query('commit');
@@ -129,8 +127,16 @@ export async function restoreBackup(
     }
   });
   await migrateDatabase(target.database);
+  if (secret) await createMarkKeys(target.database.db, [secret]);
+
+  const missing: string[] = [];
+  for await (const [name, isInUse] of expectedPhotoFiles(target.database.db)) {
+    if (isInUse && !photoNames.has(name)) missing.push(name);
+  }
   return {
-    ...totals,
-    isMadeUnder: (secret) => keyedHash({ secret }, 'backup', '') === manifest.secretCheck,
+    rows,
+    photos: photoNames.size,
+    missing,
+    isMadeUnder: (given) => keyedHash({ secret: given }, 'backup', '') === manifest.secretCheck,
   };
 }

@@ -4,21 +4,26 @@ import { once } from 'node:events';
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
-import { isNotNull } from 'drizzle-orm';
 import { pack } from 'tar-stream';
 import { syncToDisk } from '../../adapters/storage/file-storage';
 import type { Context } from '../../context';
 import { schemaVersionOf } from '../../db/migrate';
-import { media } from '../../db/schema/media';
 import { listTables, readSnapshot, readTable } from '../../db/table-copy';
-import { OperatorError } from '../../errors';
+import { listSome, OperatorError } from '../../errors';
 import { keyedHash } from '../plumbing/ids';
-import { MANIFEST, SECRET, TOTALS, type Manifest, type Progress, type Totals } from './archive';
+import { checksumOf, MANIFEST, SECRET, TOTALS } from './archive';
+import type { Manifest, Progress, Totals } from './archive';
+import { expectedPhotoFiles, stillExpected } from './expected-photos';
 
 type AddEntry = (name: string, content: string | Buffer) => Promise<void>;
 
-async function addEverything(context: Context, add: AddEntry, report: Progress): Promise<Totals> {
+async function addEverything(
+  context: Context,
+  add: AddEntry,
+  report: Progress,
+): Promise<Totals & { missing: string[] }> {
   const totals = { rows: 0, photos: 0 };
+  const unseen = new Map<string, boolean>();
   await readSnapshot(context, async (db, client) => {
     const manifest: Manifest = {
       format: 'nightlife-backup-1',
@@ -26,6 +31,7 @@ async function addEverything(context: Context, add: AddEntry, report: Progress):
       schemaVersion: await schemaVersionOf(db),
       secretCheck: keyedHash(context, 'backup', ''),
       createdAt: context.clock.now().toISOString(),
+      hasChecksums: true,
     };
     await add(MANIFEST, JSON.stringify(manifest));
     if (!context.config.JWT_SECRET) await add(SECRET, context.secret);
@@ -36,23 +42,29 @@ async function addEverything(context: Context, add: AddEntry, report: Progress):
         report(totals);
       }
     }
+    for await (const [name, isInUse] of expectedPhotoFiles(db)) unseen.set(name, isInUse);
   });
 
   // A photo is stored before any row names it, so listing them second misses none.
   for await (const name of context.storage.list()) {
-    const photo = await context.storage.get(name);
-    if (!photo) continue;
+    const photo = unseen.has(name) && (await context.storage.get(name));
+    if (!photo || photo.length === 0) continue;
+    unseen.delete(name);
     await add(`photos/${name}`, photo);
     totals.photos++;
     report(totals);
   }
-  if (totals.photos === 0 && (await context.db.$count(media, isNotNull(media.usage))) > 0) {
+  const missing = await stillExpected(
+    context.db,
+    [...unseen.keys()].filter((name) => unseen.get(name)),
+  );
+  if (totals.photos === 0 && missing.length > 0) {
     throw new OperatorError(
       "None of the database's photos was found. Give the server's DATA_DIR or S3_URL.",
     );
   }
   await add(TOTALS, JSON.stringify(totals));
-  return totals;
+  return { ...totals, missing };
 }
 
 /** The file appears only once it is complete. */
@@ -68,18 +80,24 @@ export async function writeBackup(
   const archive = pack();
   const add: AddEntry = (name, content) =>
     new Promise((resolve, reject) => {
+      const header = { name, mode: 0o600, pax: { comment: checksumOf(name, content) } };
       archive
-        .entry({ name, mode: 0o600 }, content, (error) => (error ? reject(error) : resolve()))
+        .entry(header, content, (error) => (error ? reject(error) : resolve()))
         .on('error', reject);
     });
 
   const written = pipeline(archive, output);
   const filled = addEverything(context, add, report).finally(() => archive.finalize());
   try {
-    const [totals] = await Promise.all([filled, written]);
+    const [{ missing, ...totals }] = await Promise.all([filled, written]);
     await syncToDisk(draft);
-    await rename(draft, file);
-    return totals;
+    if (missing.length === 0) return await rename(draft, file).then(() => totals);
+    // A photo that is lost for good must not rule out every later backup.
+    await rename(draft, `${file}.incomplete`);
+    throw new OperatorError(
+      `${missing.length} of ${missing.length + totals.photos} photo files are missing from the ` +
+        `photo store (${listSome(missing)}). All the rest is in ${file}.incomplete`,
+    );
   } catch (error) {
     await Promise.allSettled([filled, written]);
     await rm(draft, { force: true });

@@ -1,10 +1,17 @@
 import { parseDegrees } from '@nightlife/contract/rules/degrees';
 import Papa from 'papaparse';
-import { fieldKey, hasField, readField, readOsmId, toFields } from './fields';
-import { VenueFileError, type RawRecord } from './records';
+import { chooseColumns, requireColumns, type Picks } from './columns';
+import { Fields, readOsmId } from './fields';
+import {
+  VenueFileError,
+  type Columns,
+  type FieldName,
+  type RawRecord,
+  type Reading,
+} from './records';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const REQUIRED_COLUMNS = { name: 'name', lat: 'latitude', lng: 'longitude' } as const;
+const REQUIRED: FieldName[] = ['name', 'latitude', 'longitude'];
 const HEADER_SEARCH_LINES = 50;
 const TOTALS_ROUNDING = 0.01;
 
@@ -12,18 +19,21 @@ interface Header {
   delimiter: string;
   lineIndex: number;
   labels: string[];
-  missing: string[];
+  /** How many of the required fields it has a column for. */
+  fit: number;
 }
 
-export function readCsv(text: string): RawRecord[] {
+export function readCsv(text: string, picks: Picks): Reading & { records: RawRecord[] } {
   const lines = text.split(/\r\n?|\n/);
-  const { delimiter, lineIndex, labels } = findHeader(lines);
+  const { delimiter, lineIndex, labels } = findHeader(lines, picks);
+  const reading = requireColumns(labels, picks, REQUIRED);
   const { data, errors } = Papa.parse<string[]>(lines.slice(lineIndex + 1).join('\n'), {
     delimiter,
     newline: '\n',
   });
   const brokenRow = errors[0]?.row;
-  const headerKey = labels.map(fieldKey).join();
+  const isHeader = (cells: string[]): boolean =>
+    labels.every((label, column) => label.toLowerCase() === cells[column]?.trim().toLowerCase());
 
   const records: RawRecord[] = [];
   let line = lineIndex + 2;
@@ -34,12 +44,12 @@ export function readCsv(text: string): RawRecord[] {
       );
     }
     const isBlank = cells.every((cell) => !cell.trim());
-    if (!isBlank && cells.map(fieldKey).join() !== headerKey) {
-      records.push(toRecord(labels, cells, line));
+    if (!isBlank && !isHeader(cells)) {
+      records.push(toRecord(labels, reading.columns, cells, line));
     }
     line += cells.join().split('\n').length;
   }
-  return endsInTotals(records) ? records.slice(0, -1) : records;
+  return { ...reading, records: endsInTotals(records) ? records.slice(0, -1) : records };
 }
 
 /** A spreadsheet's row of totals sums the coordinates too, and in a short list they look real. */
@@ -54,32 +64,29 @@ function endsInTotals(records: RawRecord[]): boolean {
 }
 
 /** Titles and notes may stand above the header, so it is known by its columns and not its place. */
-function findHeader(lines: string[]): Header {
-  const best = lines
+function findHeader(lines: string[], picks: Picks): Header {
+  return lines
     .slice(0, HEADER_SEARCH_LINES)
-    .flatMap((line, lineIndex) => DELIMITERS.map((each) => asHeader(line, lineIndex, each)))
-    .reduce((a, b) => (b.missing.length < a.missing.length ? b : a));
-  if (best.missing.length > 0) {
-    throw new VenueFileError(
-      `No column was found for: ${best.missing.join(', ')}. A CSV file needs a header row with name, lat and lng.`,
-    );
-  }
-  return best;
+    .flatMap((line, lineIndex) => DELIMITERS.map((each) => asHeader(line, lineIndex, each, picks)))
+    .reduce((a, b) => (b.fit > a.fit ? b : a));
 }
 
-function asHeader(line: string, lineIndex: number, delimiter: string): Header {
-  const labels = Papa.parse<string[]>(line, { delimiter }).data[0] ?? [];
-  const keys = labels.map(fieldKey);
-  const missing = (['name', 'lat', 'lng'] as const)
-    .filter((field) => !hasField(keys, field))
-    .map((field) => REQUIRED_COLUMNS[field]);
-  return { delimiter, lineIndex, labels, missing };
+function asHeader(line: string, lineIndex: number, delimiter: string, picks: Picks): Header {
+  const labels = (Papa.parse<string[]>(line, { delimiter }).data[0] ?? []).map((cell) =>
+    cell.trim(),
+  );
+  const { columns, undecided } = chooseColumns(labels, picks);
+  // A set, because split at the wrong separator a header is one label that has every field's word.
+  const found = new Set(
+    REQUIRED.flatMap((field) => (columns[field] ?? undecided[field])?.[0] ?? []),
+  );
+  return { delimiter, lineIndex, labels, fit: found.size };
 }
 
-function toRecord(labels: string[], cells: string[], line: number): RawRecord {
-  const fields = toFields(labels.map((label, column) => [label, cells[column]]));
-  const lat = readField(fields, 'lat');
-  const lng = readField(fields, 'lng');
+function toRecord(labels: string[], columns: Columns, cells: string[], line: number): RawRecord {
+  const fields = new Fields(labels.map((label, column) => [label, cells[column]]));
+  const lat = fields.firstOf(columns.latitude);
+  const lng = fields.firstOf(columns.longitude);
   return {
     location: `line ${line}`,
     fields,

@@ -2,7 +2,7 @@ import { parseDegrees } from '@nightlife/contract/rules/degrees';
 import { z } from 'zod';
 import type { Point } from '@nightlife/contract/rules/distance';
 import { centreOf } from './centre';
-import { readOsmId, toFields } from './fields';
+import { Fields, readOsmId } from './fields';
 import { VenueFileError, type RawRecord } from './records';
 
 const simpleGeometry = z.object({ coordinates: z.array(z.unknown()).optional() });
@@ -30,7 +30,7 @@ export function readGeoJson(json: unknown): RawRecord[] {
     const entries = Object.entries(properties ?? {});
     // osmtogeojson can nest the tags, and then its own `type` is the kind of element.
     const tags = properties?.tags;
-    const fields = toFields([
+    const fields = new Fields([
       ...(tags && typeof tags === 'object' ? Object.entries(tags) : entries),
       ['id', id],
     ]);

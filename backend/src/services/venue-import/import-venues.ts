@@ -12,24 +12,30 @@ import { followVenueChange } from '../moderation/moderate-venues';
 import { describePlace } from '../venues/place';
 import { planImport, type Entry, type VenueRow } from './plan';
 import { readVenueFile } from './read-venue-file';
-
 import type { ImportReport } from './report';
 
 const BATCH_SIZE = 1000;
 
-type OnProgress = (done: number, total: number, step: 'Checking' | 'Saving') => void;
+interface ImportOptions {
+  /** Each as FIELD=HEADER. */
+  columns?: string[];
+  onProgress?(done: number, total: number, step: 'Checking' | 'Saving'): void;
+}
 
 const takeNewValues = {
   externalPlaceId: sql`excluded.external_place_id`,
   source: sql`excluded.source`,
   name: sql`excluded.name`,
   searchName: sql`excluded.search_name`,
+  searchTerms: sql`excluded.search_terms`,
   lat: sql`excluded.lat`,
   lng: sql`excluded.lng`,
   cell: sql`excluded.cell`,
   address: sql`excluded.address`,
   city: sql`excluded.city`,
   category: sql`excluded.category`,
+  website: sql`excluded.website`,
+  openingHours: sql`excluded.opening_hours`,
   timeZone: sql`excluded.time_zone`,
 };
 
@@ -37,13 +43,13 @@ const takeNewValues = {
 export async function importVenues(
   context: Context,
   bytes: Uint8Array,
-  onProgress?: OnProgress,
+  { columns, onProgress }: ImportOptions = {},
 ): Promise<ImportReport> {
-  const file = readVenueFile(bytes);
+  const { venues: listed, ...file } = readVenueFile(bytes, columns);
   const entries: Entry[] = [];
-  for (const batch of batchesOf(file.venues, BATCH_SIZE)) {
+  for (const batch of batchesOf(listed, BATCH_SIZE)) {
     entries.push(...batch.map((entry) => ({ ...entry, place: describePlace(entry.venue) })));
-    onProgress?.(entries.length, file.venues.length, 'Checking');
+    onProgress?.(entries.length, listed.length, 'Checking');
     await yieldToServer();
   }
 
@@ -66,7 +72,12 @@ export async function importVenues(
     for (const venue of updated) {
       if (venue.timeZone !== zoneBefore.get(venue.id)) await relistPartiesAt(tx, venue);
     }
-    return { added: added.length, updated: updated.length, skips: [...file.skips, ...skips] };
+    return {
+      ...file,
+      added: added.length,
+      updated: updated.length,
+      skips: [...file.skips, ...skips],
+    };
   });
 }
 

@@ -2,7 +2,7 @@ import { parseDegrees } from '@nightlife/contract/rules/degrees';
 import { z } from 'zod';
 import type { Point } from '@nightlife/contract/rules/distance';
 import { centreOf } from './centre';
-import { toFields } from './fields';
+import { Fields } from './fields';
 import { VenueFileError, type RawRecord } from './records';
 
 const degrees = (axis: 'lat' | 'lng'): z.ZodType<number> =>
@@ -47,7 +47,7 @@ export function readOverpass(json: unknown): RawRecord[] {
       return {
         location: osmId,
         osmId,
-        fields: toFields(Object.entries(each.tags ?? {})),
+        fields: new Fields(Object.entries(each.tags ?? {})),
         position: centreOf(pointsOf(each, shapes)),
       };
     });

@@ -92,7 +92,10 @@ export function planImport(entries: Entry[], stored: VenueRow[], now: Date): Pla
   return plan;
 }
 
-type Details = Pick<VenueRow, 'externalPlaceId' | 'source' | 'address' | 'city' | 'category'>;
+type Details = Pick<
+  VenueRow,
+  'externalPlaceId' | 'source' | 'address' | 'city' | 'category' | 'website' | 'openingHours'
+>;
 
 /** What the file leaves out stays as it is. */
 function details({ venue, place }: Entry, row?: VenueRow): Details {
@@ -105,5 +108,7 @@ function details({ venue, place }: Entry, row?: VenueRow): Details {
     address: venue.address ?? row?.address ?? null,
     city: venue.city ?? (row && !hasMovedAway ? row.city : place.city),
     category: venue.category ?? row?.category ?? null,
+    website: venue.website ?? row?.website ?? null,
+    openingHours: venue.openingHours ?? row?.openingHours ?? null,
   };
 }

@@ -1,12 +1,35 @@
 import type { Point } from '@nightlife/contract/rules/distance';
 import { OperatorError } from '../../errors';
+import type { Fields } from './fields';
+
+export type FieldName =
+  | 'name'
+  | 'latitude'
+  | 'longitude'
+  | 'address'
+  | 'street'
+  | 'house number'
+  | 'city'
+  | 'category'
+  | 'website'
+  | 'opening hours';
+
+/** Headers by field. */
+export type Columns = Partial<Record<FieldName, string[]>>;
+
+/** How a file's headers were understood. */
+export interface Reading {
+  /** A record's value is that of the first of them which it fills. */
+  columns: Columns;
+  /** Fields that were left out, because several columns could be meant. */
+  undecided: Columns;
+}
 
 /** One entry of a file as its reader found it, before any rule is applied. */
 export interface RawRecord {
   /** Where an operator finds the entry: "line 12", "node/42". */
   location: string;
-  /** Keys in lower case: OpenStreetMap tags, or the file's own field names. */
-  fields: Map<string, string>;
+  fields: Fields;
   position: Point | undefined;
   /** As in `node/42`. */
   osmId?: string;
@@ -20,6 +43,8 @@ export interface ImportedVenue extends Point {
   address?: string;
   city?: string;
   category?: string;
+  website?: string;
+  openingHours?: string;
 }
 
 export const SKIP_REASONS = {
@@ -41,9 +66,11 @@ export interface Skip {
   reason: SkipReason;
 }
 
-export interface VenueFile {
+export interface VenueFile extends Reading {
   venues: { location: string; venue: ImportedVenue }[];
   skips: Skip[];
+  /** Where a venue is taken without its website or hours, which cannot be used. */
+  trimmed: string[];
 }
 
 /** The file as a whole cannot be used. The message names the cause and the fix. */

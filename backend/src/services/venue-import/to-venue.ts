@@ -1,8 +1,8 @@
 import { TEXT_LIMITS } from '@nightlife/contract/limits';
 import type { Point } from '@nightlife/contract/rules/distance';
 import { fitsLength } from '@nightlife/contract/rules/text-length';
-import { readField } from './fields';
-import type { ImportedVenue, RawRecord, SkipReason } from './records';
+import type { Fields } from './fields';
+import type { Columns, ImportedVenue, RawRecord, SkipReason } from './records';
 
 const NIGHTLIFE_AMENITIES = new Set([
   'arts_centre',
@@ -25,23 +25,27 @@ const NIGHTLIFE_AMENITIES = new Set([
 const OSM_KEYS = ['amenity', 'disusedamenity', 'highway', 'leisure', 'shop', 'tourism'];
 
 /** Applies the rules that are the same for every format. */
-export function toVenue(record: RawRecord, isOsmTagged: boolean): ImportedVenue | SkipReason {
+export function toVenue(
+  record: RawRecord,
+  columns: Columns,
+  isOsmTagged: boolean,
+): ImportedVenue | SkipReason {
   const { fields, position, osmId } = record;
   if (record.misaligned) return 'misaligned';
 
   const taggedCategory = nightlifeCategory(fields);
-  const saysWhatItIs = isOsmTagged || OSM_KEYS.some((key) => fields.has(key));
+  const saysWhatItIs = isOsmTagged || OSM_KEYS.some((key) => fields.tag(key));
   if (saysWhatItIs && !taggedCategory) return 'not_nightlife';
 
-  const name = readField(fields, 'name');
+  const name = fields.firstOf(columns.name);
   if (!name) return 'no_name';
   // Geocoders and spreadsheets write 0, 0 for "unknown".
   if (!position || (position.lat === 0 && position.lng === 0)) return 'no_position';
   if (!isOnEarth(position)) return 'bad_position';
 
-  const address = readAddress(fields);
-  const city = readField(fields, 'city');
-  const category = taggedCategory ?? readField(fields, 'category');
+  const address = readAddress(fields, columns);
+  const city = fields.firstOf(columns.city);
+  const category = taggedCategory ?? fields.firstOf(columns.category);
   const fits =
     fitsLength(name, TEXT_LIMITS.venueName) &&
     fitsLength(address ?? '', TEXT_LIMITS.address) &&
@@ -52,8 +56,8 @@ export function toVenue(record: RawRecord, isOsmTagged: boolean): ImportedVenue 
   return { externalPlaceId: osmId && `osm:${osmId}`, name, ...position, address, city, category };
 }
 
-function nightlifeCategory(fields: Map<string, string>): string | undefined {
-  const tag = (key: string): string | undefined => fields.get(key)?.toLowerCase();
+function nightlifeCategory(fields: Fields): string | undefined {
+  const tag = (key: string): string | undefined => fields.tag(key)?.toLowerCase();
   const amenities = tag('amenity')?.split(/ ?; ?/) ?? [];
   const amenity = amenities.find((each) => NIGHTLIFE_AMENITIES.has(each));
   if (amenity) return amenity;
@@ -66,8 +70,9 @@ function isOnEarth({ lat, lng }: Point): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
 }
 
-function readAddress(fields: Map<string, string>): string | undefined {
-  const street = readField(fields, 'street');
-  const streetAddress = street && `${street} ${readField(fields, 'houseNumber') ?? ''}`.trim();
-  return readField(fields, 'address') ?? streetAddress;
+function readAddress(fields: Fields, columns: Columns): string | undefined {
+  const street = fields.firstOf(columns.street);
+  const streetAddress =
+    street && `${street} ${fields.firstOf(columns['house number']) ?? ''}`.trim();
+  return fields.firstOf(columns.address) ?? streetAddress;
 }
