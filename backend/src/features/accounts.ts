@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@nightlife/contract/limits';
 import { accountRoutes } from '../routes/account';
+import { serveLegalPages } from '../routes/legal-pages';
 import { serverInfoRoutes } from '../routes/server-info';
 import { socialSignInRoutes } from '../routes/social-sign-in';
 import { removeExpiredRows } from '../services/jobs/housekeeping';
@@ -11,6 +12,7 @@ import type { Feature } from './feature';
 export const accounts: Feature = {
   routes: [...serverInfoRoutes, ...accountRoutes, ...socialSignInRoutes],
   jobs: [removeExpiredRows, vacuumDatabase, freezeDatabase],
+  extendApi: serveLegalPages,
   async start(context) {
     await clearIncomingFiles(context);
     return repeat(context, HOUR_MS, () => clearIncomingFiles(context));

@@ -6,6 +6,10 @@ const STYLE = `
   main, form { display: grid; gap: 12px; max-width: 360px; margin: auto; width: 100% }
   h1, p { margin: 0 }
   p { color: #b0b0b0 }
+  article { display: grid; gap: 12px; text-align: start }
+  h2 { margin: 12px 0 0; font-size: 18px }
+  ul { display: grid; gap: 8px; margin: 0; padding-inline-start: 20px; color: #b0b0b0 }
+  a { color: #fff }
   form { margin-top: 12px }
   button { min-height: 52px; border: 1px solid #3a3f4e; border-radius: 16px; background: none;
     color: inherit; font: inherit; font-weight: 800; cursor: pointer }

@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { request } from '../services/api/request';
 import { serverNow } from '../services/api/server-clock';
 import { onLiveEvent } from '../services/connection/live-events';
+import { markBanLifted } from '../services/session/account';
 import { signIn, signOut } from '../services/session/session';
 import { showError } from '../store/slices/overlays';
 import { cacheMe } from './me';
@@ -29,6 +30,14 @@ export function useSaveNotifications(): UseMutationResult<
     onSuccess: cacheMe,
     onError: (error) => showError(error),
   });
+}
+
+/** Lets a banned account back in if the server does. */
+export async function checkBan(): Promise<void> {
+  const me = await request('GET /me').catch(() => null);
+  if (!me) return;
+  cacheMe(me);
+  markBanLifted();
 }
 
 export async function deleteAccount(): Promise<void> {

@@ -7,8 +7,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { request } from '../services/api/request';
+import { onLiveEvent } from '../services/connection/live-events';
 import { useSession } from '../store/slices/session';
 import { queryClient, refreshQueries } from './query-client';
+import { describeSavedQuery } from './saved-queries';
 
 export const meQuery = queryOptions({
   queryKey: ['me'],
@@ -23,8 +25,11 @@ export function useMe(): UseQueryResult<Me> {
   return useQuery({ ...meQuery, enabled: isSignedIn });
 }
 
+/** A reply can come after the event of a later edit on another device. */
 export function cacheMe(me: Me): void {
-  queryClient.setQueryData(meQuery.queryKey, me);
+  queryClient.setQueryData(meQuery.queryKey, (held) =>
+    held && held.version > me.version ? held : me,
+  );
 }
 
 export function useSaveProfile(): UseMutationResult<Me, Error, ProfileInput> {
@@ -35,5 +40,20 @@ export function useSaveProfile(): UseMutationResult<Me, Error, ProfileInput> {
       // The name and avatar are part of posts, messages and member lists.
       void refreshQueries();
     },
+  });
+}
+
+export function wireMe(): void {
+  onLiveEvent('me.changed', cacheMe);
+  describeSavedQuery(meQuery.queryKey, {
+    version: 2,
+    upgrade: (old: Omit<Me, 'isHidden' | 'privacy' | 'version'>): Me => ({
+      ...old,
+      isHidden: false,
+      notifications: { ...old.notifications, friends: true },
+      privacy: { findableByName: true, listedAsGoing: true, strangersMayMessage: true },
+      version: 1,
+    }),
+    shape: { id: 'string', username: 'string', notifications: {}, privacy: {} },
   });
 }

@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { gunzipSync } from 'node:zlib';
-import { extract, type Headers } from 'tar-stream';
+import { extract } from 'tar-stream';
 import { errorCode, OperatorError } from '../../errors';
 import { checksumOf, MANIFEST, manifestSchema, type Manifest } from './archive';
 
@@ -39,7 +39,7 @@ export async function* readEntries(file: string): Entries {
   let last: string | undefined;
   try {
     for await (const entry of archive) {
-      const { name, pax } = entry.header as Headers & { pax?: { comment?: string } };
+      const { name, pax } = entry.header as { name: string; pax?: { comment?: string } };
       const content = await buffer(entry);
       if (!manifest && name !== MANIFEST) throw notComplete();
       manifest ??= parseManifest(content);

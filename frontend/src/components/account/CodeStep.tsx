@@ -1,3 +1,4 @@
+import { plainDigits } from '@nightlife/contract/rules/digits';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +28,10 @@ export function CodeStep({ email, onChangeEmail, children }: CodeStepProps): Rea
   const signIn = useMutation({ mutationFn: (entered: string) => signInWithCode(email, entered) });
   const resend = useMutation({
     mutationFn: () => sendSignInCode(email),
+    onMutate() {
+      setCode('');
+      signIn.reset();
+    },
     onSuccess: () => showToast({ message: t('account.signIn.resent'), tone: 'success' }),
     onError: showError,
   });
@@ -34,7 +39,7 @@ export function CodeStep({ email, onChangeEmail, children }: CodeStepProps): Rea
   const enter = (text: string): void => {
     if (signIn.isPending) return;
     // A code pasted from an email often comes with spaces.
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = plainDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH);
     setCode(digits);
     if (digits === code) return;
     if (isComplete(digits)) signIn.mutate(digits);

@@ -11,7 +11,7 @@ const avatarUri = z.string().nullish();
 export type AvatarChoice = z.infer<typeof avatarUri>;
 
 const { displayName, birthDate, gender, username, acceptsTerms } = profileInput.shape;
-const shared = { displayName, gender: gender.unwrap(), avatarUri };
+const shared = { displayName: displayName.unwrap(), gender: gender.unwrap(), avatarUri };
 
 // The age is checked here first, so that nothing of a minor's profile ever leaves the device.
 export const signUpForm = z.object({
@@ -28,4 +28,15 @@ export const editProfileForm = z.object({ ...shared, username: username.unwrap()
 
 export async function avatarKeyFor(choice: AvatarChoice): Promise<string | null | undefined> {
   return choice ? uploadPhoto(choice) : choice;
+}
+
+/** Only these are sent, so that what another device has changed meanwhile stays. */
+export function changesFrom<Values extends object>(
+  opened: Record<keyof Values, unknown>,
+  values: Values,
+): Partial<Values> {
+  const changed = Object.entries(values).filter(
+    ([field, value]) => opened[field as keyof Values] !== value,
+  );
+  return Object.fromEntries(changed) as Partial<Values>;
 }

@@ -12,6 +12,7 @@ export const account = {
     submit: 'Sign in',
     resend: 'Send a new code',
     resent: 'A new code is on its way.',
+    tookTooLong: 'That sign-in took too long and has run out. Try again.',
     changeEmail: 'Use another email',
   },
   legal: {

@@ -1,10 +1,10 @@
 import type { Me } from '@nightlife/contract/schemas/account';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AvatarField } from '../../components/account/AvatarField';
 import { GenderField } from '../../components/account/GenderField';
-import { avatarKeyFor, editProfileForm } from '../../components/account/profile-form';
+import { avatarKeyFor, changesFrom, editProfileForm } from '../../components/account/profile-form';
 import { Button } from '../../components/ui/Button';
 import { Field } from '../../components/ui/Field';
 import { ErrorText, FieldFrame } from '../../components/ui/FieldFrame';
@@ -31,16 +31,19 @@ function ProfileEditor({ me }: { me: Me }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const save = useSaveProfile();
+  const [opened] = useState({
+    displayName: me.displayName ?? '',
+    username: me.username,
+    gender: me.gender,
+  });
   const form = useForm({
-    initialValues: {
-      displayName: me.displayName ?? '',
-      username: me.username,
-      gender: me.gender,
-      avatarUri: undefined,
-    },
+    initialValues: { ...opened, avatarUri: undefined },
     schema: editProfileForm,
     async onSubmit({ avatarUri, ...profile }) {
-      await save.mutateAsync({ ...profile, avatarKey: await avatarKeyFor(avatarUri) });
+      await save.mutateAsync({
+        ...changesFrom(opened, profile),
+        avatarKey: await avatarKeyFor(avatarUri),
+      });
       showToast({ message: t('account.form.saved'), tone: 'success' });
       markSaved();
       navigation.goBack();

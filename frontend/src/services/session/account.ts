@@ -64,3 +64,7 @@ export async function closeAccount(reason: CloseReason): Promise<void> {
 export function markBanned(): void {
   useSession.setState({ status: 'banned' });
 }
+
+export function markBanLifted(): void {
+  if (useSession.getState().status === 'banned') useSession.setState({ status: 'signed_in' });
+}

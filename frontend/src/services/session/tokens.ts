@@ -1,8 +1,8 @@
 import type { Tokens } from '@nightlife/contract/schemas/account';
-import { hasStatus } from '../api/api-error';
+import { ApiError } from '../api/api-error';
 import { sendHttp } from '../api/http';
 import { serverNow } from '../api/server-clock';
-import { claimsOf, closeAccount, currentAccount, type Account } from './account';
+import { claimsOf, closeAccount, currentAccount, type Account, type CloseReason } from './account';
 import { clearVault, readVault, writeVault } from './token-vault';
 
 const EXPIRY_MARGIN_MS = 10_000;
@@ -17,8 +17,11 @@ export function storeTokens({ accessToken, refreshToken }: Tokens): Promise<void
 }
 
 /** Returns to Sign-in. Only the server's refusal leads here, never a failing network. */
-export async function expireAccount(account: Account): Promise<void> {
-  if (!account.closed.aborted) await Promise.all([closeAccount('expired'), clearVault()]);
+export async function expireAccount(
+  account: Account,
+  reason: CloseReason = 'expired',
+): Promise<void> {
+  if (!account.closed.aborted) await Promise.all([closeAccount(reason), clearVault()]);
 }
 
 async function rotateTokens(account: Account): Promise<void> {
@@ -31,11 +34,13 @@ async function rotateTokens(account: Account): Promise<void> {
     account.tokens = await sendHttp<Tokens>({
       method: 'POST',
       url: '/auth/refresh',
-      data: { refreshToken: stored.refreshToken },
+      data: stored,
       signal: account.closed,
     });
   } catch (error) {
-    if (hasStatus(error, 401)) await expireAccount(account);
+    if (error instanceof ApiError && error.status === 401) {
+      await expireAccount(account, error.code === 'account_deleted' ? 'signed_out' : 'expired');
+    }
     throw error;
   }
   if (!account.closed.aborted) await storeTokens(account.tokens);

@@ -1,3 +1,4 @@
+import { ATTEMPT_EXPIRED } from '@nightlife/contract/rules/social-sign-in';
 import type { IssuerAnswer } from './issuer-answer';
 
 const VERIFIER_KEY = 'social-sign-in-verifier';
@@ -15,9 +16,10 @@ export async function visitIssuer(url: string, codeVerifier: string): Promise<Is
 }
 
 export function takeWaitingAnswer(): IssuerAnswer | null {
-  const codeVerifier = sessionStorage.getItem(VERIFIER_KEY);
+  const codeVerifier = sessionStorage.getItem(VERIFIER_KEY) ?? '';
   const answer = location.hash.slice(1);
-  if (!codeVerifier || !answer) return null;
+  // A page that was left open for long may come back in a tab that never asked.
+  if (!answer || (!codeVerifier && answer !== `error=${ATTEMPT_EXPIRED}`)) return null;
   sessionStorage.removeItem(VERIFIER_KEY);
   history.replaceState(null, '', returnAddress());
   return { answer, codeVerifier };
