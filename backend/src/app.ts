@@ -74,6 +74,6 @@ export function createApp(
     sendError(reply, toApiError(context, await explainFailure(context, viewer, error))),
   );
   void app.register((api) => serveApi(api, context, features, checkResponses), { prefix: '/api' });
-  void app.register((web) => serveWebApp(web, context.config));
+  void app.register((web) => serveWebApp(web, context));
   return app;
 }

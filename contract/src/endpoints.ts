@@ -3,6 +3,7 @@ import { accountEndpoints } from './endpoints/account';
 import { chatEndpoints } from './endpoints/chat';
 import { devEndpoints } from './endpoints/dev';
 import { feedEndpoints } from './endpoints/feed';
+import { linkEndpoints } from './endpoints/links';
 import { moderationEndpoints } from './endpoints/moderation';
 import { orderEndpoints } from './endpoints/order';
 import { partyEndpoints } from './endpoints/party';
@@ -20,6 +21,7 @@ export const endpoints = {
   ...partyEndpoints,
   ...chatEndpoints,
   ...orderEndpoints,
+  ...linkEndpoints,
   ...moderationEndpoints,
   ...devEndpoints,
 };

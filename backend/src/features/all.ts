@@ -2,6 +2,7 @@ import { accounts } from './accounts';
 import { chat } from './chat';
 import type { Feature } from './feature';
 import { feed } from './feed';
+import { links } from './links';
 import { media } from './media';
 import { metrics } from './metrics';
 import { moderation } from './moderation';
@@ -16,6 +17,7 @@ export const features: Feature[] = [
   people,
   parties,
   chat,
+  links,
   moderation,
   orders,
   metrics,

@@ -3,11 +3,12 @@ import type { Rules, Samples } from './kit';
 import * as account from './routes/account';
 import * as chat from './routes/chat';
 import * as feed from './routes/feed';
+import * as links from './routes/links';
 import * as moderation from './routes/moderation';
 import * as parties from './routes/parties';
 import * as people from './routes/people';
 
-const areas = [account, feed, people, parties, chat, moderation];
+const areas = [account, feed, people, parties, chat, links, moderation];
 
 export const samples: Samples = Object.assign({}, ...areas.map((area) => area.samples));
 export const rules: Rules = Object.assign({}, ...areas.map((area) => area.rules));

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Notifications } from '../components/notifications/Notifications';
 import { QueryState } from '../components/ui/QueryState';
 import { useMe } from '../queries/me';
+import { removeLinkPage } from '../services/link-page';
 import { useSession } from '../store/slices/session';
 import { Banned, SignIn, SignUp } from './lazy-screens';
 import { Navigation } from './Navigation';
@@ -9,6 +10,9 @@ import { Navigation } from './Navigation';
 /** Nothing of the app exists until someone is signed in with a finished profile. */
 export function Gate(): ReactElement | null {
   const { status, userId } = useSession();
+  useEffect(() => {
+    if (userId) removeLinkPage();
+  }, [userId]);
   switch (status) {
     case 'restoring':
       return null;

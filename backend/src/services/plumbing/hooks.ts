@@ -5,14 +5,14 @@ import { perServer, type Context } from '../../context';
 export interface Hooks {
   /** A name, photo or standing changed. Deleting an account starts with `hidden`. */
   'person.changed': { userId: string; change: 'edited' | 'hidden' | 'restored' };
-  'privacy.changed': { userId: string };
+  'privacy.changed': { userId: string; wasListedAsGoing: boolean };
   /** `userId` acted, and `state` is now their side of it. */
   'friendship.changed': { userId: string; otherId: string; state: FriendshipState };
   'block.changed': { userId: string; otherId: string; isBlocked: boolean };
 
   'post.published': { postId: string; authorId: string; venueId: string; occupancy: Occupancy };
   /** They were deleted, hidden or restored, or lost their author's name. */
-  'posts.changed': { postIds: string[] };
+  'posts.changed': { postIds: string[]; lostName?: true };
   'post.liked': { postId: string; authorId: string; userId: string; isLiked: boolean };
 
   'rsvp.changed': { partyId: string; userId: string; isGoing: boolean };

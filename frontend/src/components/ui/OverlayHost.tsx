@@ -46,6 +46,7 @@ export function OverlayHost(): ReactElement | null {
         </SheetFrame>
       ) : menu ? (
         <SheetFrame visible inPlace title={menu.title ?? t('common.more')} onClose={closeMenu}>
+          {menu.header?.(closeMenu)}
           {menu.actions.map(({ label, icon, destructive, onPress }) => (
             <Row
               key={label}

@@ -12,6 +12,7 @@ import { Input } from './Input';
 interface SearchFieldProps {
   label: string;
   value: string;
+  autoFocus?: boolean;
   onChangeText: (text: string) => void;
 }
 

@@ -1,4 +1,5 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
 import { create } from 'zustand';
 
 export interface Toast {
@@ -24,6 +25,8 @@ export interface MenuAction {
 
 interface Menu {
   title?: string;
+  /** Drawn above the actions. */
+  header?: (close: () => void) => ReactNode;
   actions: MenuAction[];
 }
 
