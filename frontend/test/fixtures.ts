@@ -1,8 +1,11 @@
+import type { Point } from '@nightlife/contract/rules/distance';
+import { NO_READING, type Reading } from '@nightlife/contract/rules/reading';
 import type { Me, Tokens } from '@nightlife/contract/schemas/account';
 import type { List } from '@nightlife/contract/schemas/common';
 import type { Person } from '@nightlife/contract/schemas/person';
+import type { Place } from '@nightlife/contract/schemas/place';
 import type { Post } from '@nightlife/contract/schemas/post';
-import type { VenueRef } from '@nightlife/contract/schemas/venue';
+import type { VenueDetail, VenueRef } from '@nightlife/contract/schemas/venue';
 import { randomUUID } from 'node:crypto';
 
 export const BERLIN = { lat: 52.52, lng: 13.405 };
@@ -19,7 +22,10 @@ function user(number: number, displayName: string): Me & Person {
     avatarKey: null,
     profileComplete: true,
     isModerator: false,
-    notifications: { directMessages: true, partyUpdates: true, venueAlerts: true },
+    notifications: { directMessages: true, partyUpdates: true, venueAlerts: true, friends: true },
+    privacy: { findableByName: true, listedAsGoing: true, strangersMayMessage: true },
+    isHidden: false,
+    version: 1,
     termsAcceptedAt: '2024-01-01T00:00:00.000Z',
     createdAt: '2024-01-01T00:00:00.000Z',
   };
@@ -55,6 +61,9 @@ export function aPost(changes: Partial<Post> = {}): Post {
     id: randomUUID(),
     clientId: randomUUID(),
     author: personOf(ben),
+    named: true,
+    queue: null,
+    night: taggedAt.slice(0, 10),
     venue: aVenueRef(),
     photoKey: 'photo',
     blurhash: 'L00000fQfQfQfQfQfQfQfQfQfQfQ',
@@ -70,6 +79,60 @@ export function aPost(changes: Partial<Post> = {}): Post {
     createdAt: taggedAt,
     likeCount: 0,
     likedByMe: false,
+    ...changes,
+  };
+}
+
+/** A crowd of three that says "busy", just now. */
+export function aReading(changes: Partial<Reading> = {}): Reading {
+  const crowd = { peopleCount: 3, agreeCount: 3, peopleByAge: [3], level: 2, weight: 3 };
+  return {
+    ...NO_READING,
+    ...crowd,
+    occupancy: 'busy',
+    vibe: 'lively',
+    latestAt: minutesAgo(0),
+    ...changes,
+  };
+}
+
+export function aPlace(name: string, changes: Partial<Place> = {}, at: Point = BERLIN): Place {
+  return {
+    ...aReading(),
+    venue: { ...aVenueRef({ name, ...at }), category: 'bar', timeZone: 'Europe/Berlin' },
+    distanceM: null,
+    photoKey: 'photo',
+    blurhash: null,
+    friends: [],
+    party: null,
+    ...changes,
+  };
+}
+
+/** A venue that nobody has posted from. */
+export function aVenueDetail(changes: Partial<VenueDetail> = {}): VenueDetail {
+  return {
+    ...aVenueRef(),
+    address: null,
+    category: null,
+    timeZone: 'Europe/Berlin',
+    source: 'user',
+    summary: {
+      occupancy: null,
+      vibe: null,
+      genderRatioWomenPct: null,
+      postCount: 0,
+      latestAt: null,
+    },
+    reading: NO_READING,
+    friends: [],
+    occupancyHistory: [],
+    coverPhotoKey: null,
+    onRadar: false,
+    website: null,
+    openingHours: null,
+    opening: null,
+    usual: [],
     ...changes,
   };
 }

@@ -1,8 +1,7 @@
 import type { FeedScope } from '@nightlife/contract/enums';
-import { roundForReads, type Point } from '@nightlife/contract/rules/distance';
+import { isLocal, roundForReads, type Point } from '@nightlife/contract/rules/distance';
 import { useEffect, useMemo } from 'react';
-import { onAppActive } from '../services/app-state';
-import { locateDevice } from '../services/location/location';
+import { followDevice, locateDevice } from '../services/location/location';
 import { useDeviceLocation } from '../store/slices/location';
 import { useView, type ViewState } from '../store/slices/view';
 import { refreshQueriesAbout } from './query-client';
@@ -11,7 +10,7 @@ import { refreshQueriesAbout } from './query-client';
  * Stands in a query key for the device's coordinates. They are never written to disk this way,
  * and a launch without a fix still finds what the last one cached.
  */
-const AROUND_DEVICE = 'around-device';
+export const AROUND_DEVICE = 'around-device';
 
 /** Where the Local/Global toggle points. */
 export interface Area {
@@ -21,15 +20,28 @@ export interface Area {
   query: ({ scope: FeedScope } & Partial<Point>) | null;
   /** The middle of Local. */
   centre: Point | null;
+  /** What "near" means: the device, unless it is unknown or outside the picked city. */
+  origin: { point: Point; cityName: string | null } | null;
+}
+
+function originOf(
+  { scope, city }: Pick<ViewState, 'scope' | 'city'>,
+  device: Point | null,
+): Area['origin'] {
+  const isHere = device && (!city || scope === 'global' || isLocal(city, device));
+  if (isHere) return { point: device, cityName: null };
+  return city && { point: roundForReads(city), cityName: city.name };
 }
 
 function areaOf({ scope, city }: Pick<ViewState, 'scope' | 'city'>, device: Point | null): Area {
-  if (scope === 'global') return { key: scope, query: { scope }, centre: null };
+  const origin = originOf({ scope, city }, device);
+  if (scope === 'global') return { key: scope, query: { scope }, centre: null, origin };
   const centre = city ? roundForReads(city) : device;
   return {
     key: city ? `${city.name} ${city.lat} ${city.lng}` : AROUND_DEVICE,
     query: centre && { scope, ...centre },
     centre,
+    origin,
   };
 }
 
@@ -48,14 +60,18 @@ export function relocateIfFollowing(): void {
   if (currentArea().key === AROUND_DEVICE) void locateDevice();
 }
 
-/** Follows the device while Local depends on it, so nobody is asked for a position unused. */
+/** Where the distances on cards are measured from: the device, in a picked city too. */
+export function useDistanceOrigin(): Point | null {
+  return useDeviceLocation((location) => location.point);
+}
+
+/** Follows the device. Only a Local view that depends on it may ask for the permission. */
 export function useFollowDevice(isSignedIn: boolean): void {
-  const isNeeded = useView(({ scope, city }) => scope === 'local' && !city) && isSignedIn;
-  useEffect(() => {
-    if (!isNeeded) return;
-    void locateDevice();
-    return onAppActive(locateDevice);
-  }, [isNeeded]);
+  const mayAsk = useView(({ scope, city }) => scope === 'local' && !city);
+  useEffect(
+    () => (isSignedIn ? followDevice(mayAsk ? undefined : 'never') : undefined),
+    [isSignedIn, mayAsk],
+  );
 }
 
 /** The key stays the same when the device moves, so its queries are told to fetch again. */

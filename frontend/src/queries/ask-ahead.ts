@@ -5,8 +5,9 @@ import { useDeviceLocation } from '../store/slices/location';
 import { useView } from '../store/slices/view';
 import { currentArea } from './area';
 import { feedQuery } from './feed';
-import { hotVenuesQuery } from './hot-venues';
+import { currentOutlook } from './feed-view';
 import { meQuery } from './me';
+import { placesQuery } from './places';
 import { queryClient } from './query-client';
 
 /** Enough for a position that the device has at hand. The first screen waits for no other. */
@@ -27,11 +28,10 @@ function locateBriefly(): Promise<void> {
 }
 
 function askForFeed(): void {
-  const area = currentArea();
-  if (!area.query) return;
-  const { radar } = useView.getState();
-  void queryClient.prefetchInfiniteQuery(feedQuery(area, radar, false));
-  void queryClient.prefetchQuery(hotVenuesQuery(area, radar));
+  const outlook = currentOutlook();
+  if (!outlook.area.query) return;
+  void queryClient.prefetchInfiniteQuery(feedQuery(outlook, false));
+  void queryClient.prefetchInfiniteQuery(placesQuery(outlook, 'hot'));
 }
 
 function cachedMe(): Me | undefined {

@@ -1,25 +1,100 @@
-import type { FeedView } from '@nightlife/contract/schemas/post';
+import { distanceM, isLocal, type Point } from '@nightlife/contract/rules/distance';
+import {
+  filterQuery,
+  matchesTags,
+  type Filters,
+  type Tags,
+} from '@nightlife/contract/rules/filters';
+import type { QueryKey } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { keepWatching } from '../services/connection/connection';
+import { hasFilters, useFinder } from '../store/slices/finder';
 import { useDeviceLocation } from '../store/slices/location';
 import { useView } from '../store/slices/view';
-import { currentArea, refreshAroundDevice } from './area';
+import { AROUND_DEVICE, currentArea, refreshAroundDevice, useArea, type Area } from './area';
+
+/** Everything that chooses what Posts and Places list. */
+export interface Outlook {
+  area: Area;
+  radar: boolean;
+  filters: Filters;
+}
+
+export type ViewQuery = NonNullable<Area['query']> &
+  ReturnType<typeof filterQuery> & { radar: boolean };
+
+/** With nowhere to measure from, the distance filter is left out. */
+function outlookOf(area: Area, radar: boolean, filters: Filters): Outlook {
+  const { withinM, ...tagFilters } = filters;
+  return { area, radar, filters: area.origin ? filters : tagFilters };
+}
+
+export function currentOutlook(): Outlook {
+  return outlookOf(currentArea(), useView.getState().radar, useFinder.getState().filters);
+}
+
+export function useOutlook(): Outlook {
+  const area = useArea();
+  const radar = useView((view) => view.radar);
+  const filters = useFinder((finder) => finder.filters);
+  return useMemo(() => outlookOf(area, radar, filters), [area, radar, filters]);
+}
+
+export function unfiltered(outlook: Outlook): Outlook {
+  return { ...outlook, filters: {} };
+}
+
+/** The start of the key of every list that the watched view's events keep current. */
+export function keyOfArea({ area, radar }: Outlook): QueryKey {
+  return [area.key, radar];
+}
+
+/** A narrowed list's key ends in its filters, and names what it measures distance from. */
+export function keyOf(outlook: Outlook, isByDistance = false): QueryKey {
+  const { area, filters } = outlook;
+  if (!isByDistance && !hasFilters(filters)) return keyOfArea(outlook);
+  const from = isByDistance || filters.withinM ? (area.origin?.cityName ?? AROUND_DEVICE) : null;
+  return [...keyOfArea(outlook), from, isByDistance, filters];
+}
+
+export function filtersIn(queryKey: QueryKey): Filters {
+  const last = queryKey.at(-1);
+  return typeof last === 'object' && last !== null ? last : {};
+}
+
+export function isInArea({ query, centre }: Area, venue: Point): boolean {
+  return query !== null && (centre === null || isLocal(centre, venue));
+}
+
+export function passesFilters({ area, filters }: Outlook, tags: Tags, venue: Point): boolean {
+  const { withinM } = filters;
+  const isNear = !withinM || (area.origin && distanceM(area.origin.point, venue) <= withinM);
+  return !!isNear && matchesTags(tags, filters);
+}
 
 let pendingWatch: Promise<unknown> | null = null;
 
-export function currentFeedView(): FeedView | null {
-  const { query } = currentArea();
-  return query && { ...query, radar: useView.getState().radar };
+/** True from a change of view until the server confirms it. */
+export function isFeedWatchPending(): boolean {
+  return pendingWatch !== null;
 }
 
-/** Set from a change of view until the server confirms it. The feed is fetched after that. */
-export function feedWatchInFlight(): Promise<unknown> | null {
-  return pendingWatch;
+/** Waits until the server watches the view, so that no change falls between the two. */
+export async function queryOf(outlook: Outlook, isByDistance = false): Promise<ViewQuery> {
+  await pendingWatch;
+  const { radar, filters } = outlook;
+  // The device can move under an unchanged key.
+  const latest = currentArea();
+  const area = latest.key === outlook.area.key && latest.query ? latest : outlook.area;
+  const from = isByDistance || filters.withinM ? area.origin?.point : null;
+  return { scope: 'local', ...area.query, ...from, radar, ...filterQuery(filters) };
 }
 
+/** The watch has no filters: the phone applies them, so changing one needs no new watch. */
 function watchCurrentView(): void {
-  const view = currentFeedView();
-  if (!view) return;
-  const watch = keepWatching('feed.watch', view).finally(() => {
+  const { area, radar } = currentOutlook();
+  if (!area.query) return;
+  const watch = keepWatching('feed.watch', { ...area.query, radar, places: true }).finally(() => {
     if (pendingWatch === watch) pendingWatch = null;
   });
   pendingWatch = watch;
@@ -31,7 +106,7 @@ export function followFeedView(): () => void {
   const stopFollowingView = useView.subscribe(watchCurrentView);
   const stopFollowingDevice = useDeviceLocation.subscribe(({ point }, before) => {
     if (!point || point === before.point) return;
-    watchCurrentView();
+    if (currentArea().key === AROUND_DEVICE) watchCurrentView();
     if (before.point) void refreshAroundDevice();
   });
   return () => {

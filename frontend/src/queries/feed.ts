@@ -1,21 +1,34 @@
 import type { Reply } from '@nightlife/contract/endpoints';
-import { isLocal } from '@nightlife/contract/rules/distance';
-import type { FeedView, Post } from '@nightlife/contract/schemas/post';
+import { genresOf } from '@nightlife/contract/rules/music';
+import type { Post } from '@nightlife/contract/schemas/post';
 import {
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryOptions,
-  type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { request } from '../services/api/request';
 import { reconnectNow } from '../services/connection/connection';
 import { onLiveEvent } from '../services/connection/live-events';
 import { isOffline } from '../store/slices/connection';
+import { hasFilters } from '../store/slices/finder';
 import { useSession } from '../store/slices/session';
-import { useView } from '../store/slices/view';
-import { currentArea, useArea, type Area } from './area';
-import { feedWatchInFlight } from './feed-view';
+import {
+  currentOutlook,
+  filtersIn,
+  isFeedWatchPending,
+  isInArea,
+  keyOf,
+  keyOfArea,
+  passesFilters,
+  queryOf,
+  unfiltered,
+  useOutlook,
+  type Outlook,
+  type ViewQuery,
+} from './feed-view';
+import { useNarrowedList, type Listed, type NarrowedList } from './narrowed-list';
 import { byCursor, itemsOf, type Pages } from './paging';
 import { insertPost, isNewer, postKeys } from './post-cache';
 import { freshUntilCatchUp, patchQueries, queryClient, refreshQueries } from './query-client';
@@ -25,21 +38,18 @@ const MAX_PAGES_TO_BRIDGE = 5;
 
 type FeedPage = Reply<'GET /feed'>;
 
-export interface Feed {
-  posts: Post[];
+export interface Feed extends Listed<Post> {
   /** True when the Radar has posts that Local leaves out. */
   hasRadarPostsElsewhere: boolean;
 }
 
 function toFeed(data: InfiniteData<FeedPage>): Feed {
-  return {
-    posts: itemsOf(data),
-    hasRadarPostsElsewhere: data.pages[0]?.radarPostsElsewhere ?? false,
-  };
+  const { loosen, radarPostsElsewhere = false } = data.pages[0] ?? {};
+  return { items: itemsOf(data), loosen, hasRadarPostsElsewhere: radarPostsElsewhere };
 }
 
 /** New posts push old ones off the first page. Reading on down to `last` keeps them all listed. */
-async function fetchDownTo(view: FeedView, last: Post | undefined): Promise<FeedPage> {
+async function fetchDownTo(view: ViewQuery, last: Post | undefined): Promise<FeedPage> {
   let page = await request('GET /feed', { query: view });
   for (let extra = 0; last && page.nextCursor && extra < MAX_PAGES_TO_BRIDGE; extra++) {
     if (page.items.some((post) => !isNewer(post, last))) break;
@@ -49,45 +59,45 @@ async function fetchDownTo(view: FeedView, last: Post | undefined): Promise<Feed
   return page;
 }
 
-/** Read when the request leaves, since the device can move under an unchanged key. */
-export async function viewToFetch(area: Area, radar: boolean): Promise<FeedView> {
-  await feedWatchInFlight();
-  const latest = currentArea();
-  return { scope: 'local', ...area.query, ...(latest.key === area.key && latest.query), radar };
-}
-
 type FeedQuery = UseInfiniteQueryOptions<FeedPage, Error, Feed, QueryKey, string | undefined>;
 
+const feedKey = (outlook: Outlook): QueryKey => [...postKeys.feeds, ...keyOf(outlook)];
+
 /** `keepsPlace` is for a reader who has scrolled: a refresh then drops none of their posts. */
-export function feedQuery(area: Area, radar: boolean, keepsPlace: boolean): FeedQuery {
-  const queryKey = postKeys.feed(area.key, radar);
+export function feedQuery(outlook: Outlook, keepsPlace: boolean): FeedQuery {
+  const queryKey = feedKey(outlook);
   return {
     ...byCursor,
     queryKey,
     async queryFn({ pageParam: cursor }) {
-      const view = await viewToFetch(area, radar);
+      const view = await queryOf(outlook);
       if (cursor) return request('GET /feed', { query: { ...view, cursor } });
       const held = keepsPlace ? queryClient.getQueryData<Pages<Post>>(queryKey) : undefined;
       return fetchDownTo(view, held?.pages[0]?.items.at(-1));
     },
-    enabled: area.query !== null,
+    enabled: outlook.area.query !== null,
     staleTime: freshUntilCatchUp,
     select: toFeed,
+    meta: hasFilters(outlook.filters) ? { persist: 'never' } : undefined,
   };
 }
 
-export function useFeed(keepsPlace: boolean): UseInfiniteQueryResult<Feed> {
-  const radar = useView((view) => view.radar);
-  return useInfiniteQuery(feedQuery(useArea(), radar, keepsPlace));
+export function postPasses(outlook: Outlook, post: Post): boolean {
+  return passesFilters(outlook, { ...post, genres: genresOf(post.music) }, post.venue);
 }
 
-function currentFeedKey(): ReturnType<typeof postKeys.feed> {
-  return postKeys.feed(currentArea().key, useView.getState().radar);
+export function useFeed(keepsPlace: boolean): NarrowedList<Feed> {
+  const outlook = useOutlook();
+  return useNarrowedList(
+    useInfiniteQuery(feedQuery(outlook, keepsPlace)),
+    useInfiniteQuery(feedQuery(unfiltered(outlook), keepsPlace)).data,
+    useCallback((posts: Post[]) => posts.filter((post) => postPasses(outlook, post)), [outlook]),
+  );
 }
 
 /** Starts again from the top, however many pages were loaded. */
 export function reloadFeed(): Promise<void> {
-  const filters = { queryKey: currentFeedKey() };
+  const filters = { queryKey: feedKey(currentOutlook()), exact: true };
   const firstPageOnly = ({ pages, pageParams }: Pages<Post>): Pages<Post> => ({
     pages: pages.slice(0, 1),
     pageParams: pageParams.slice(0, 1),
@@ -98,31 +108,35 @@ export function reloadFeed(): Promise<void> {
   return refreshQueries(filters);
 }
 
-export function isInCurrentArea({ venue }: Post): boolean {
-  const { query, centre } = currentArea();
-  return query !== null && (centre === null || isLocal(centre, venue));
-}
+/**
+ * Puts a new post in the watched view's feed, under every set of filters that it passes. Other
+ * views fetch when they are opened.
+ */
+export function addToFeed(post: Post, isOnSavedRadar: boolean): void {
+  const outlook = currentOutlook();
+  if (!isInArea(outlook.area, post.venue)) return;
 
-/** Puts a new post in the feed on screen if it belongs there. Other views fetch when opened. */
-export function addToFeed(post: Post, seemsOnRadar: boolean): void {
-  if (!isInCurrentArea(post)) return;
-
-  // Only the server knows what is on the Radar. That it sent the post says so, unless it had
-  // another reason to send it. Then the device's guess stands until the feed is fetched.
-  const mayBeOffRadar =
-    post.author.id === useSession.getState().userId ||
+  // With My Radar on, the server sends the feed only what is on the Radar. It also sends my own
+  // posts, those of an open venue and those of the view just left: the saved Radar decides on them.
+  const isSentAnyway =
+    post.author?.id === useSession.getState().userId ||
     isVenueWatched(post.venue.id) ||
-    feedWatchInFlight() !== null;
-  const isInDoubt = useView.getState().radar && mayBeOffRadar;
-  if (!isInDoubt || seemsOnRadar) insertPost(currentFeedKey(), post);
-  if (isInDoubt) void refreshQueries({ queryKey: currentFeedKey() });
+    isFeedWatchPending();
+  if (outlook.radar && isSentAnyway && !isOnSavedRadar) return;
+
+  const feeds = { queryKey: [...postKeys.feeds, ...keyOfArea(outlook)] };
+  for (const { queryKey } of queryClient.getQueryCache().findAll(feeds)) {
+    if (postPasses({ ...outlook, filters: filtersIn(queryKey) }, post)) insertPost(queryKey, post);
+  }
 }
 
 export function refreshRadarFeeds(): Promise<void> {
-  const predicate = ({ queryKey }: { queryKey: QueryKey }): boolean => queryKey.at(-1) === true;
+  const predicate = ({ queryKey }: { queryKey: QueryKey }): boolean => queryKey.includes(true);
   return refreshQueries({ queryKey: postKeys.feeds, predicate });
 }
 
 export function wireFeed(): void {
   onLiveEvent('radar.changed', refreshRadarFeeds);
 }
+
+export const isInCurrentArea = ({ venue }: Post): boolean => isInArea(currentOutlook().area, venue);

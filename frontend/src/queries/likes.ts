@@ -1,8 +1,11 @@
+import type { Person } from '@nightlife/contract/schemas/person';
 import type { LikeState, Post } from '@nightlife/contract/schemas/post';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { hasStatus } from '../services/api/api-error';
 import { request } from '../services/api/request';
 import { onLiveEvent } from '../services/connection/live-events';
 import { defineOutboxKind } from '../services/outbox/outbox';
+import { useList } from './paging';
 import { patchPost, removePost } from './post-cache';
 
 interface WantedLike {
@@ -19,6 +22,7 @@ interface WantedLike {
 let awaitingCountOf: string | null = null;
 
 const likeOutbox = defineOutboxKind<WantedLike, LikeState>('like', {
+  shape: { postId: 'string', liked: 'boolean', othersCount: 'number' },
   send({ payload: { postId, liked } }) {
     awaitingCountOf = postId;
     const params = { id: postId };
@@ -53,6 +57,15 @@ export function setLiked(post: Post, liked: boolean): Promise<void> {
     lane: 'likes',
     payload: { postId: post.id, liked, othersCount },
   });
+}
+
+/** Who liked an own post, latest first. */
+export function useLikers(postId: string): UseInfiniteQueryResult<Person[]> {
+  return useList(
+    ['likers', postId],
+    (cursor) => request('GET /posts/:id/likes', { params: { id: postId }, query: { cursor } }),
+    { meta: { persist: 'never' } },
+  );
 }
 
 function hearLikes({ postId, ...likes }: { postId: string } & Partial<LikeState>): void {

@@ -1,3 +1,4 @@
+import { FEED_WINDOW_MS } from '@nightlife/contract/limits';
 import type { Post } from '@nightlife/contract/schemas/post';
 import type { QueryKey } from '@tanstack/react-query';
 import { changeItems, type Pages } from './paging';
@@ -8,16 +9,21 @@ export const postKeys = {
   all: ['posts'],
   lists: ['posts', 'list'],
   feeds: ['posts', 'list', 'feed'],
-  feed: (areaKey: string, radar: boolean) => ['posts', 'list', 'feed', areaKey, radar],
   ofVenue: (venueId: string) => ['posts', 'list', 'venue', venueId],
+  grids: ['posts', 'list', 'user'],
   ofUser: (userId: string) => ['posts', 'list', 'user', userId],
   /** Holds null once the post is gone. */
   one: (postId: string) => ['posts', 'one', postId],
 };
 
-/** The server's order for every list of posts. */
-export function isNewer(post: Post, than: Pick<Post, 'id' | 'createdAt'>): boolean {
-  return post.createdAt === than.createdAt ? post.id > than.id : post.createdAt > than.createdAt;
+/** The server's order for every list of posts: by the age shown. */
+export function isNewer(post: Post, than: Pick<Post, 'id' | 'taggedAt'>): boolean {
+  return post.taggedAt === than.taggedAt ? post.id > than.id : post.taggedAt > than.taggedAt;
+}
+
+/** The server applies the same window, but a cached post has to leave on time without it. */
+export function isInFeedWindow({ taggedAt }: Post, now: number): boolean {
+  return now - Date.parse(taggedAt) < FEED_WINDOW_MS;
 }
 
 /** Untouched posts keep their identity, so only the changed card renders again. */

@@ -1,5 +1,6 @@
 import type { Post } from '@nightlife/contract/schemas/post';
 import {
+  partialMatchKey,
   useMutation,
   useQuery,
   type UseInfiniteQueryResult,
@@ -8,13 +9,16 @@ import {
 } from '@tanstack/react-query';
 import { hasStatus } from '../services/api/api-error';
 import { request } from '../services/api/request';
-import { onLiveEvent } from '../services/connection/live-events';
+import { onCatchUp, onLiveEvent } from '../services/connection/live-events';
+import { useSession } from '../store/slices/session';
 import { addToFeed } from './feed';
-import { refreshHotVenues } from './hot-venues';
-import { itemsOf, useList, type Pages } from './paging';
-import { insertPost, postKeys, removePost } from './post-cache';
-import { queryClient, refreshQueries } from './query-client';
+import { currentOutlook, keyOfArea } from './feed-view';
+import { changeItems, itemsOf, useList, type Pages } from './paging';
+import { insertPost, patchPost, postKeys, removePost } from './post-cache';
+import { tellWhereaboutsOf } from './post-whereabouts';
+import { patchQueries, queryClient, refreshQueries } from './query-client';
 import { seemsOnRadar } from './radar';
+import { describeSavedQuery, pagesShape } from './saved-queries';
 import { useWatched } from './watched';
 
 function nullIfGone(error: unknown): null {
@@ -59,36 +63,93 @@ export function useDeletePost(): UseMutationResult<unknown, Error, Post> {
       request('DELETE /posts/:id', { params: { id } }).catch(nullIfGone),
     onSuccess(_, { id, venue, author }) {
       removePost(id);
-      void refreshHotVenues();
       void refreshQueries({
-        predicate: ({ queryKey }) => queryKey.includes(venue.id) || queryKey.includes(author.id),
+        predicate: ({ queryKey }) => queryKey.includes(venue.id) || queryKey.includes(author?.id),
       });
     },
+  });
+}
+
+/** Takes the name off an own post, for all but friends. */
+export function useUnnamePost(): UseMutationResult<Post, Error, Post> {
+  return useMutation({
+    mutationFn: ({ id }: Post) =>
+      request('PUT /posts/:id', { params: { id }, body: { named: false } }),
+    onSuccess: ({ id, named }) => patchPost(id, { named }),
   });
 }
 
 export function addPost(post: Post): void {
   addToFeed(post, seemsOnRadar(post));
   insertPost(postKeys.ofVenue(post.venue.id), post);
-  insertPost(postKeys.ofUser(post.author.id), post);
+  // Another person's grid must not gain tonight's posts: that would tell a stranger where they are.
+  const { userId } = useSession.getState();
+  if (userId && post.author?.id === userId) insertPost(postKeys.ofUser(userId), post);
+}
+
+/** Takes in the reply to a sent post, and tells its author if it is not at the top of the feed. */
+export function acceptOwnPost(post: Post): void {
+  if (!listedPosts().some(({ id }) => id === post.id)) {
+    addPost(post);
+    // The reply to a repeated request is the first one again, even if the post is gone by now.
+    void refreshQueries({ queryKey: postKeys.lists });
+  }
+  tellWhereaboutsOf(post, seemsOnRadar(post));
 }
 
 /** Call after a block, so that the person's posts leave every list without waiting for a fetch. */
 export function removePostsBy(userId: string): void {
-  listedPosts()
-    .filter((post) => post.author.id === userId)
-    .forEach((post) => removePost(post.id));
+  for (const { id, author, named } of listedPosts()) {
+    if (author?.id !== userId) continue;
+    if (named) removePost(id);
+    else applyPostChange({ id, author: null });
+  }
+}
+
+function applyPostChange(change: Pick<Post, 'id' | 'author'>): void {
+  patchPost(change.id, change);
+  if (change.author) return;
+  // Its place in someone's grid would name its author.
+  patchQueries<Pages<Post>>({ queryKey: postKeys.grids }, (grid) =>
+    changeItems(grid, (posts) => posts.filter(({ id }) => id !== change.id)),
+  );
+}
+
+/**
+ * Lists that no screen shows are not fetched on catching up, so they could keep a name that its
+ * owner has taken off since. The Feed's own list and the viewer's grid stay, for reading offline.
+ */
+function forgetUnshownPosts(): void {
+  const kept = [
+    [...postKeys.feeds, ...keyOfArea(currentOutlook())],
+    postKeys.ofUser(useSession.getState().userId ?? ''),
+  ];
+  queryClient.removeQueries({
+    queryKey: postKeys.all,
+    predicate: (query) =>
+      query.getObserversCount() === 0 && !kept.some((key) => partialMatchKey(query.queryKey, key)),
+  });
+}
+
+/** Before version 2, every post had its author's name and no queue tag. */
+function upgradeFeed(feed: Pages<Post>): Pages<Post> {
+  return changeItems(feed, (posts) =>
+    posts.map((post) => ({ ...post, named: true, queue: null, night: post.taggedAt.slice(0, 10) })),
+  );
 }
 
 export function wirePosts(): void {
-  // A post that arrives with likes was restored, and the event cannot say whether one is the viewer's.
-  onLiveEvent('post.new', (post) =>
-    post.likeCount > 0 ? refreshQueries({ queryKey: postKeys.all }) : addPost(post),
-  );
+  const shape = pagesShape({ id: 'string', taggedAt: 'string', venue: { name: 'string' } });
+  describeSavedQuery(postKeys.all, { version: 2 });
+  describeSavedQuery(postKeys.feeds, { version: 2, upgrade: upgradeFeed, shape });
+
+  onLiveEvent('post.new', addPost);
+  onLiveEvent('post.changed', applyPostChange);
   onLiveEvent('post.removed', ({ postId }) => removePost(postId));
   onLiveEvent('person.changed', () => {
     // A list that is not on screen could show a blocked person's post before its next fetch.
     queryClient.removeQueries({ queryKey: postKeys.all, type: 'inactive' });
-    return Promise.all([refreshQueries({ queryKey: postKeys.all }), refreshHotVenues()]);
+    return refreshQueries({ queryKey: postKeys.all });
   });
+  onCatchUp(forgetUnshownPosts);
 }

@@ -1,4 +1,5 @@
 import { distanceM, type Point } from '@nightlife/contract/rules/distance';
+import type { Reading } from '@nightlife/contract/rules/reading';
 import type {
   NearbyVenue,
   Venue,
@@ -15,13 +16,16 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useEffect, useMemo } from 'react';
+import { ApiError } from '../services/api/api-error';
 import { request } from '../services/api/request';
 import { onLiveEvent } from '../services/connection/live-events';
 import { useDeviceLocation } from '../store/slices/location';
 import { useView } from '../store/slices/view';
 import { listedPosts } from './posts';
-import { queryClient, refreshQueries } from './query-client';
+import { patchQueries, queryClient, refreshQueries } from './query-client';
+import { describeSavedQuery } from './saved-queries';
 import { useWatched } from './watched';
 
 /** Enough to post at. Venues known only from a cached post have no address. */
@@ -44,6 +48,11 @@ export function useVenue(venueId: string | undefined): UseQueryResult<VenueDetai
     // Posts also leave the summary by growing old, which no event announces.
     refetchInterval: 5 * MINUTE_MS,
   });
+}
+
+/** What the venue's crowd says, live. `ReadingLine` shows it, and ages it. */
+export function useVenueReading(venueId: string | undefined): Reading | undefined {
+  return useVenue(venueId).data?.reading;
 }
 
 function searchCentre(): Partial<Point> {
@@ -118,9 +127,29 @@ export function useAddVenue(): UseMutationResult<Venue, Error, VenueInput> {
 
 const refreshDetails = (): Promise<void> => refreshQueries({ queryKey: venueKeys.details });
 
+function patchVenue(venueId: string, changes: Partial<VenueDetail>): void {
+  patchQueries<VenueDetail>({ queryKey: venueKeys.one(venueId) }, (venue) => ({
+    ...venue,
+    ...changes,
+  }));
+}
+
+/** Leaves the query as a fetch would: its page then says that the venue is gone. */
+function markVenueGone(venueId: string): void {
+  const error = new ApiError({ status: 404, code: 'not_found', message: t('venue.gone') });
+  const query = queryClient.getQueryCache().find({ queryKey: venueKeys.one(venueId) });
+  query?.setState({ data: undefined, error, status: 'error' });
+}
+
 export function wireVenues(): void {
-  onLiveEvent('post.new', ({ venue }) => refreshQueries({ queryKey: venueKeys.one(venue.id) }));
-  onLiveEvent('post.removed', refreshDetails);
+  describeSavedQuery(venueKeys.details, {
+    version: 2,
+    shape: { name: 'string', summary: {}, reading: {}, friends: [{}], usual: [{}] },
+  });
+  onLiveEvent('venue.now', ({ venueId, ...now }) => patchVenue(venueId, now));
+  onLiveEvent('venue.changed', ({ venueId, venue }) =>
+    venue ? patchVenue(venueId, venue) : markVenueGone(venueId),
+  );
   onLiveEvent('person.changed', refreshDetails);
   onLiveEvent('radar.changed', refreshDetails);
 }

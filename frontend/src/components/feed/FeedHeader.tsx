@@ -8,15 +8,16 @@ import { useConnection } from '../../store/slices/connection';
 import { useDeviceLocation } from '../../store/slices/location';
 import { useView } from '../../store/slices/view';
 import { colors } from '../../theme/colors';
-import { GUTTER, isTextLarge, space } from '../../theme/layout';
+import { isTextLarge, space } from '../../theme/layout';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { VenueSearch } from '../venue/VenueSearch';
 import { CityPicker } from './CityPicker';
 
-/** How many letters fit between the two buttons in the title's full size. */
+/** How many letters fit between the buttons in the title's full size. */
 const LETTERS = { roomy: 10, cramped: 7 };
 const NARROW_WINDOW = 360;
 
@@ -55,12 +56,20 @@ export function FeedHeader({ isRefreshing, onRefresh }: FeedHeaderProps): ReactE
   const place = usePlaceName();
   const requests = useRequestCount();
   const [isPicking, setPicking] = useState(false);
+  const [isSearching, setSearching] = useState(false);
   const isCramped = useWindowDimensions().width < NARROW_WINDOW || isTextLarge;
   const isLong = place.length > (isCramped ? LETTERS.cramped : LETTERS.roomy);
 
   return (
     <View style={styles.header}>
       <IconButton
+        kind="plain"
+        icon="search"
+        label={t('feed.search.title')}
+        onPress={() => setSearching(true)}
+      />
+      <IconButton
+        kind="plain"
         icon="refresh"
         label={t('feed.refresh')}
         color={colors.textSoft}
@@ -69,9 +78,16 @@ export function FeedHeader({ isRefreshing, onRefresh }: FeedHeaderProps): ReactE
       />
       <View style={styles.middle}>
         <View style={styles.eyebrow}>
-          <Text variant="label" color={colors.pink} maxFontSizeMultiplier={1} style={styles.spaced}>
-            {t('feed.eyebrow')}
-          </Text>
+          {!isCramped && (
+            <Text
+              variant="label"
+              color={colors.pink}
+              maxFontSizeMultiplier={1}
+              style={styles.spaced}
+            >
+              {t('feed.eyebrow')}
+            </Text>
+          )}
           <LiveBadge />
         </View>
         <View role="heading" aria-level={1} style={styles.title}>
@@ -94,6 +110,7 @@ export function FeedHeader({ isRefreshing, onRefresh }: FeedHeaderProps): ReactE
         </View>
       </View>
       <IconButton
+        kind="plain"
         icon="radio-outline"
         color={colors.pink}
         count={requests}
@@ -102,6 +119,7 @@ export function FeedHeader({ isRefreshing, onRefresh }: FeedHeaderProps): ReactE
         }
         onPress={() => navigation.navigate('Radar')}
       />
+      {isSearching && <VenueSearch onClose={() => setSearching(false)} />}
       <CityPicker visible={isPicking} onClose={() => setPicking(false)} />
     </View>
   );
@@ -111,17 +129,16 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: GUTTER,
-    paddingTop: space.sm,
+    paddingHorizontal: space.xs,
+    paddingTop: space.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
   middle: { flex: 1, alignItems: 'center' },
   eyebrow: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 21 },
   spaced: { letterSpacing: 3 },
-  title: { maxWidth: '100%', marginTop: -space.xs },
+  title: { maxWidth: '100%', marginTop: -space.sm, marginBottom: -space.xs },
   place: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.md },
-  name: { flexShrink: 1, fontWeight: '900', letterSpacing: 1 },
-  longName: { fontSize: 21, lineHeight: 24, letterSpacing: 0 },
+  name: { flexShrink: 1, fontSize: 24, lineHeight: 28, fontWeight: '900', letterSpacing: 1 },
+  longName: { fontSize: 16, lineHeight: 19, letterSpacing: 0, paddingVertical: space.sm },
 });

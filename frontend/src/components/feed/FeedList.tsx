@@ -1,30 +1,36 @@
 import type { Post } from '@nightlife/contract/schemas/post';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { Animated, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import { useArea } from '../../queries/area';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { useArea, useDistanceOrigin } from '../../queries/area';
 import { reloadFeed, useFeed } from '../../queries/feed';
+import { isInFeedWindow } from '../../queries/post-cache';
 import { useQueuedPosts, type QueuedPost } from '../../queries/post-outbox';
-import { useDeviceLocation } from '../../store/slices/location';
-import { useView } from '../../store/slices/view';
-import { colors } from '../../theme/colors';
-import { GUTTER, space } from '../../theme/layout';
-import { useReducedMotion } from '../../theme/motion';
+import { CARD_GAP, GUTTER, space } from '../../theme/layout';
 import { ListCell } from '../ui/ListCell';
-import { QueryState } from '../ui/QueryState';
 import { useBottomClearance } from '../ui/Screen';
+import { SkeletonList } from '../ui/Skeleton';
 import { useNow } from '../ui/use-now';
-import { EmptyFeed, FeedEnd, FeedSkeleton, RadarElsewhereNote } from './FeedStates';
-import { HotStrip, HotStripPlace } from './HotStrip';
-import { NeedsCity } from './NeedsCity';
+import { pullToRefresh, RadarElsewhereNote, type Refreshing } from './FeedStates';
+import { HotStrip } from './HotStrip';
+import { ListEnd } from './ListEnd';
+import { useNeedsCity } from './NeedsCity';
 import { NewPostsPill } from './NewPostsPill';
-import { isInFeedWindow } from './post-age';
 import { PostCard } from './PostCard';
 import { QueuedPostCard } from './QueuedPostCard';
+import { useCardHeight } from './use-card-height';
 import { useFirstPhoto } from './use-first-photo';
+import { useHeight } from './use-height';
 import { useHeldPosts } from './use-held-posts';
-import { usePhotoAspect } from './use-photo-aspect';
 import { TOP_ZONE, useReadingPosition } from './use-reading-position';
 import { useShowOwnPost } from './use-show-own-post';
 import { useSlideIn } from './use-slide-in';
@@ -56,46 +62,59 @@ const DRAW_DISTANCE = 600;
 const keyOf = (row: Row): string => row.id;
 const typeOf = (row: Row): string => row.type;
 
-interface FeedListProps {
-  isRefreshing: boolean;
-  onRefresh: () => void;
+interface LeadProps {
+  onHeight: (height: number) => void;
+  children: ReactNode;
+}
+
+/** What stands above the first card. */
+function Lead({ onHeight, children }: LeadProps): ReactElement {
+  return (
+    <View {...useHeight(onHeight)} style={styles.lead}>
+      {children}
+    </View>
+  );
+}
+
+interface FeedListProps extends Refreshing {
+  /** The height that it has above the tab bar. */
+  room: number;
 }
 
 /** One view of the feed. Give it a new key when the view changes, so that it starts at the top. */
-export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactElement {
+export function FeedList({ room, ...refreshing }: FeedListProps): ReactElement {
   const list = useRef<FlashListRef<Row>>(null);
   const area = useArea();
-  const hasCity = useView((view) => view.city !== null);
-  const locationStatus = useDeviceLocation((location) => location.status);
-  const origin = hasCity ? null : area.centre;
+  const device = useDistanceOrigin();
+  const origin = area.centre && device;
   const { isAtTop, onScroll } = useReadingPosition();
   const feed = useFeed(!isAtTop);
   const queued = useQueuedPosts();
   const now = useNow();
 
-  // A device that merely has no fix keeps its last feed. One that may not be located does not.
-  const needsCity = !area.query && (locationStatus === 'denied' || !feed.data);
-  const cached = needsCity ? undefined : feed.data?.posts;
+  const needsCity = useNeedsCity(feed);
+  const cached = needsCity ? undefined : feed.data?.items;
   const posts = useMemo(
     () => cached?.filter((post) => isInFeedWindow(post, now)) ?? [],
     [cached, now],
   );
   const { shown, held } = useHeldPosts(posts, isAtTop);
   const rows = useMemo(() => rowsOf(queued, shown), [queued, shown]);
-  const slideIn = useSlideIn(shown[0]);
+  const [leadHeight, setLeadHeight] = useState(0);
+  const minHeight = useCardHeight(room - leadHeight, isAtTop);
+  const slideIn = useSlideIn(shown[0], minHeight);
   const firstPhoto = useFirstPhoto(isAtTop);
-  const photoAspect = usePhotoAspect();
 
-  const isMotionReduced = useReducedMotion();
+  // A jump, because a glide is cut short whenever the list corrects a row's height on the way.
   const scrollToTop = useCallback(
-    () => list.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced }),
-    [isMotionReduced],
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [],
   );
   useScrollToTop(useRef({ scrollToTop }));
   useEffect(() => {
-    if (isRefreshing) scrollToTop();
-  }, [isRefreshing, scrollToTop]);
-  useShowOwnPost(queued.at(-1)?.queuedAt ?? 0, scrollToTop);
+    if (refreshing.isRefreshing) scrollToTop();
+  }, [refreshing.isRefreshing, scrollToTop]);
+  useShowOwnPost(scrollToTop);
 
   const isOvergrown = isAtTop && posts.length > MOST_POSTS_AT_TOP;
   useEffect(() => {
@@ -106,15 +125,17 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
     if (feed.hasNextPage && area.query) void feed.fetchNextPage({ cancelRefetch: false });
   }
 
+  const lead = (
+    <Lead onHeight={setLeadHeight}>
+      {!needsCity && <HotStrip isWaiting={firstPhoto.isAwaited && cached?.length !== 0} />}
+      {feed.data?.hasRadarPostsElsewhere && <RadarElsewhereNote />}
+    </Lead>
+  );
+
   function renderRow({ item: row }: { item: Row }): ReactElement {
     switch (row.type) {
       case 'lead':
-        return (
-          <View style={styles.lead}>
-            {!needsCity && <HotStrip withPhotos={!firstPhoto.isAwaited || shown.length === 0} />}
-            {feed.data?.hasRadarPostsElsewhere && <RadarElsewhereNote />}
-          </View>
-        );
+        return lead;
       case 'queued':
         return (
           <View style={styles.card}>
@@ -124,11 +145,15 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
       case 'post':
         return (
           <Animated.View
-            style={[styles.card, row.post === shown[0] ? slideIn.first : slideIn.others]}
+            style={[
+              styles.card,
+              { minHeight },
+              row.post === shown[0] ? slideIn.first : slideIn.others,
+            ]}
           >
             <PostCard
               post={row.post}
-              photoAspect={photoAspect}
+              now={now}
               origin={origin}
               onPhotoLoadEnd={firstPhoto.onLoadEnd}
             />
@@ -137,36 +162,17 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
     }
   }
 
-  function renderEnd(): ReactElement | null {
-    if (needsCity) return <NeedsCity />;
-    if (posts.length > 0) {
-      return (
-        <FeedEnd
-          hasNextPage={feed.hasNextPage}
-          isFetching={feed.isFetching}
-          onLoadMore={loadMore}
-        />
-      );
-    }
-    // Last night's saved posts have expired, which says nothing about tonight.
-    if (cached?.length && feed.isFetching) return <FeedSkeleton photoAspect={photoAspect} />;
-    return (
-      <QueryState query={feed} skeleton={<FeedSkeleton photoAspect={photoAspect} />}>
-        {() => queued.length === 0 && <EmptyFeed />}
-      </QueryState>
-    );
-  }
-
-  const paddingBottom = useBottomClearance();
-  const refreshControl = (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={onRefresh}
-      tintColor={colors.pink}
-      colors={[colors.pink]}
-      progressBackgroundColor={colors.panel}
+  const end = (
+    <ListEnd
+      of="posts"
+      list={feed}
+      isEmpty={posts.length + queued.length === 0}
+      skeleton={<SkeletonList rows={1} height={minHeight - 2 * GUTTER} />}
+      onLoadMore={loadMore}
     />
   );
+  const paddingBottom = useBottomClearance();
+  const refreshControl = pullToRefresh(refreshing);
   // A list that starts with its rows draws those in view. Given them later, it guesses five.
   if (!feed.data && queued.length === 0) {
     return (
@@ -176,13 +182,13 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
         contentContainerStyle={{ paddingBottom }}
         refreshControl={refreshControl}
       >
-        <View style={styles.lead}>{!needsCity && <HotStripPlace />}</View>
-        {renderEnd()}
+        {lead}
+        {end}
       </ScrollView>
     );
   }
   return (
-    <View style={styles.fill}>
+    <>
       <FlashList
         ref={list}
         testID="feed"
@@ -191,7 +197,7 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
         CellRendererComponent={ListCell}
         getItemType={typeOf}
         renderItem={renderRow}
-        ListFooterComponent={renderEnd()}
+        ListFooterComponent={end}
         contentContainerStyle={{ paddingBottom }}
         drawDistance={firstPhoto.isAwaited ? 0 : DRAW_DISTANCE}
         maxItemsInRecyclePool={SPARE_CARDS}
@@ -201,12 +207,11 @@ export function FeedList({ isRefreshing, onRefresh }: FeedListProps): ReactEleme
         refreshControl={refreshControl}
       />
       <NewPostsPill count={held} onPress={scrollToTop} />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  lead: { gap: space.sm, paddingBottom: TOP_ZONE + space.xs },
-  card: { paddingHorizontal: GUTTER, paddingBottom: space.lg },
+  lead: { gap: space.sm, paddingBottom: TOP_ZONE + 2 },
+  card: { paddingHorizontal: GUTTER, paddingBottom: CARD_GAP },
 });

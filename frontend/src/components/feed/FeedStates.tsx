@@ -1,62 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { chooseScope, useView } from '../../store/slices/view';
+import {
+  ActivityIndicator,
+  RefreshControl,
+  StyleSheet,
+  View,
+  type RefreshControlProps,
+} from 'react-native';
+import { chooseScope } from '../../store/slices/view';
 import { colors, tint } from '../../theme/colors';
 import { GUTTER, radius, space } from '../../theme/layout';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
-import { SectionBreak } from '../ui/SectionBreak';
-import { Skeleton, SkeletonList } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
-
-export function FeedSkeleton({ photoAspect }: { photoAspect: number }): ReactElement {
-  return (
-    <SkeletonList>
-      <Skeleton aspectRatio={photoAspect} borderRadius={radius.card} />
-      <Skeleton width="60%" height={22} />
-      <Skeleton width="85%" height={22} />
-      <Skeleton width="40%" height={22} />
-    </SkeletonList>
-  );
-}
-
-export function EmptyFeed(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { scope, radar } = useView();
-  return radar ? (
-    <EmptyState
-      icon="radio-outline"
-      accent={colors.green}
-      title={t('feed.empty.radar')}
-      message={t('feed.empty.radarMessage')}
-      action={{ title: t('feed.empty.radarAction'), onPress: () => navigation.navigate('Radar') }}
-    />
-  ) : (
-    <EmptyState
-      icon="moon-outline"
-      accent={colors.pink}
-      title={t(`feed.empty.${scope}`)}
-      message={t('feed.empty.message')}
-      action={{
-        icon: 'camera',
-        title: t('feed.empty.camera'),
-        onPress: () => navigation.navigate('Camera'),
-      }}
-    >
-      {scope === 'local' && (
-        <Button
-          kind="plain"
-          title={t('feed.empty.elsewhere')}
-          onPress={() => chooseScope('global')}
-        />
-      )}
-    </EmptyState>
-  );
-}
 
 export function RadarElsewhereNote(): ReactElement {
   const { t } = useTranslation();
@@ -76,23 +31,44 @@ export function RadarElsewhereNote(): ReactElement {
   );
 }
 
-type FeedEndProps = Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetching'> & {
-  onLoadMore: () => void;
-};
+interface NextPageProps {
+  title: string;
+  isFetching: boolean;
+  onLoad: () => void;
+}
 
-/** Below the last post: more on its way, more that did not come, or the end of the night. */
-export function FeedEnd({ hasNextPage, isFetching, onLoadMore }: FeedEndProps): ReactElement {
+/** Below the last row: more on its way, or a button for more that did not come. */
+export function NextPage({ title, isFetching, onLoad }: NextPageProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.end}>
-      {!hasNextPage ? (
-        <SectionBreak kind="rule" label={t('feed.end')} accent={colors.textMuted} />
-      ) : isFetching ? (
+      {isFetching ? (
         <ActivityIndicator aria-label={t('common.loading')} color={colors.pink} />
       ) : (
-        <Button compact kind="secondary" title={t('feed.loadOlder')} onPress={onLoadMore} />
+        <Button compact kind="secondary" title={title} onPress={onLoad} />
       )}
     </View>
+  );
+}
+
+export interface Refreshing {
+  isRefreshing: boolean;
+  onRefresh: () => void;
+}
+
+/** Not a component: Android clones this element, and puts the list inside it. */
+export function pullToRefresh({
+  isRefreshing,
+  onRefresh,
+}: Refreshing): ReactElement<RefreshControlProps> {
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={onRefresh}
+      tintColor={colors.pink}
+      colors={[colors.pink]}
+      progressBackgroundColor={colors.panel}
+    />
   );
 }
 

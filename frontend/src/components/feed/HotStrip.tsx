@@ -1,26 +1,42 @@
-import { LIVE_WINDOW_MS } from '@nightlife/contract/limits';
-import type { HotVenue } from '@nightlife/contract/schemas/venue';
+import { distanceM, isLocal, type Point } from '@nightlife/contract/rules/distance';
+import { isHot } from '@nightlife/contract/rules/reading';
+import type { Place } from '@nightlife/contract/schemas/place';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useHotVenues } from '../../queries/hot-venues';
+import { useDistanceOrigin } from '../../queries/area';
+import { usePlaces } from '../../queries/places';
+import { formatDistance, joinFacts } from '../../services/format';
 import { alpha, colors, heat } from '../../theme/colors';
 import { GUTTER, radius, space } from '../../theme/layout';
+import { useRankedPlaces } from '../places/use-ranked-places';
+import { Icon } from '../ui/Icon';
 import { Photo } from '../ui/Photo';
-import { SectionBreak } from '../ui/SectionBreak';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { useNow } from '../ui/use-now';
+import { musicOf } from '../venue/reading-text';
 
-const TILE_HEIGHT = 50;
+const TILE_HEIGHT = 48;
+const MOST_TILES = 8;
+/** As many as the widest column shows without scrolling. */
+const FIRST_TILES = 3;
 
-function HotTile({ hot, withPhoto }: { hot: HotVenue; withPhoto: boolean }): ReactElement {
-  const { venue, occupancy, peopleCount, photoKey } = hot;
+interface HotTileProps {
+  place: Place;
+  origin: Point | null;
+  withPhoto: boolean;
+}
+
+const HotTile = memo(function HotTile({ place, origin, withPhoto }: HotTileProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const word = t(`common.occupancy.${occupancy}`);
+  const { venue, photoKey } = place;
+  const occupancy = place.occupancy ?? 'empty';
+  const where =
+    origin && isLocal(origin, venue) ? formatDistance(distanceM(origin, venue)) : venue.city;
   return (
     <Touchable
       role="link"
@@ -39,71 +55,64 @@ function HotTile({ hot, withPhoto }: { hot: HotVenue; withPhoto: boolean }): Rea
         </Text>
         <Text variant="meta" color={colors.textMuted} numberOfLines={1} maxFontSizeMultiplier={1.3}>
           <Text variant="meta" color={heat[occupancy].text} maxFontSizeMultiplier={1.3}>
-            {word}
+            {t(`common.occupancy.${occupancy}`)}
           </Text>
-          {` · ${t('feed.hot.people', { count: peopleCount })}`}
+          {` · ${joinFacts(where, musicOf(place))}`}
         </Text>
       </View>
     </Touchable>
   );
-}
+});
 
-function Strip({ children }: { children: ReactNode }): ReactElement {
+/**
+ * The busiest venues of the view. It is a hint, so it shows nothing rather than an error. While
+ * `isWaiting` for the first post's photo, it draws as little as it can.
+ */
+export const HotStrip = memo(function HotStrip({
+  isWaiting,
+}: {
+  isWaiting: boolean;
+}): ReactElement | null {
   const { t } = useTranslation();
+  const origin = useDistanceOrigin();
+  const { data, isLoading } = usePlaces('hot');
+  const hot = useRankedPlaces(data?.items, 'hot', useNow()).filter(isHot);
+  // It keeps its place while it loads, or its arrival would move a post from under a thumb.
+  if (hot.length === 0 && !isLoading) return null;
+
   return (
-    <View role="region" aria-label={t('feed.hot.title')}>
-      <View style={styles.title}>
-        <SectionBreak label={t('feed.hot.title')} accent={colors.orange} />
+    <ScrollView
+      role="region"
+      aria-label={t('feed.hot')}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.tiles}
+    >
+      <View style={styles.mark}>
+        <Icon name="flame" size={18} color={colors.orange} />
+        <Text variant="label" color={colors.orange} maxFontSizeMultiplier={1} style={styles.word}>
+          {t('feed.places.sort.hot')}
+        </Text>
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tiles}
-      >
-        {children}
-      </ScrollView>
-    </View>
-  );
-}
-
-/** Keeps the strip's place while it loads, or its arrival would move a post from under a thumb. */
-export function HotStripPlace(): ReactElement | null {
-  const { data, isLoading } = useHotVenues();
-  if (!isLoading && !data?.length) return null;
-  return (
-    <Strip>
-      <Skeleton width={160} height={TILE_HEIGHT} />
-    </Strip>
-  );
-}
-
-/** The busiest venues of the current view. It is a hint, so it shows nothing rather than an error. */
-export function HotStrip({ withPhotos }: { withPhotos: boolean }): ReactElement | null {
-  const now = useNow();
-  const { data, isLoading } = useHotVenues();
-  const venues = data?.filter(({ latestAt }) => now - Date.parse(latestAt) < LIVE_WINDOW_MS);
-  if (isLoading) return <HotStripPlace />;
-  if (!venues?.length) return null;
-
-  return (
-    <Strip>
-      {venues.map((hot) => (
-        <HotTile key={hot.venue.id} hot={hot} withPhoto={withPhotos} />
+      {hot.length === 0 && <Skeleton width={180} height={TILE_HEIGHT} />}
+      {hot.slice(0, isWaiting ? FIRST_TILES : MOST_TILES).map((place) => (
+        <HotTile key={place.venue.id} place={place} origin={origin} withPhoto={!isWaiting} />
       ))}
-    </Strip>
+    </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  title: { paddingHorizontal: GUTTER, marginTop: -space.xs },
-  tiles: { gap: space.sm, paddingHorizontal: GUTTER },
+  tiles: { gap: space.sm, paddingLeft: space.md, paddingRight: GUTTER, paddingTop: 2 },
+  mark: { width: 28, alignItems: 'center', justifyContent: 'center' },
+  word: { letterSpacing: 0.5 },
   tile: {
-    maxWidth: 230,
+    maxWidth: 280,
     minHeight: TILE_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    padding: 5,
+    padding: space.xs,
     paddingRight: space.md,
     borderRadius: radius.field,
     borderWidth: 1,

@@ -1,11 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useArea } from '../../queries/area';
 import { useDeviceLocation } from '../../store/slices/location';
 import { colors } from '../../theme/colors';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { CityPicker } from './CityPicker';
 import { followMyLocation } from './follow-my-location';
+
+/** A device that merely has no fix keeps its last list. One that may not be located does not. */
+export function useNeedsCity(list: { data: unknown }): boolean {
+  const isDenied = useDeviceLocation((location) => location.status === 'denied');
+  return !useArea().query && (isDenied || !list.data);
+}
 
 /** Stands in for a Local list that has neither a position nor a city yet. */
 export function NeedsCity(): ReactElement {

@@ -1,26 +1,27 @@
 import type { Post } from '@nightlife/contract/schemas/post';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useDeletePost } from '../../queries/posts';
-import { confirm, showError, showToast } from '../../store/slices/overlays';
-import { useSession } from '../../store/slices/session';
+import { StyleSheet, View } from 'react-native';
+import { useDeletePost, useUnnamePost } from '../../queries/posts';
+import { confirm, showError, showMenu, showToast } from '../../store/slices/overlays';
+import { colors } from '../../theme/colors';
+import { space } from '../../theme/layout';
 import { useDirectChat } from '../chat/use-direct-chat';
+import { useBlockAndReport } from '../people/use-block-and-report';
 import { ReportSheet } from '../report/ReportSheet';
-import { ShareSheet } from '../share/ShareSheet';
+import { PictureSheet } from '../share/PictureSheet';
 import { Button } from '../ui/Button';
-import { Footer } from '../ui/Footer';
+import { IconButton } from '../ui/IconButton';
+import { LikersSheet } from './LikersSheet';
 
-interface PostActionsProps {
-  post: Post;
-  /** Called once the viewer has deleted or reported the post. */
+interface LeavingProps {
+  /** Called once the viewer has deleted or reported the post, or blocked its author. */
   onGone: () => void;
 }
 
-function OwnPostActions({ post, onGone }: PostActionsProps): ReactElement {
+export function DeletePostButton({ post, onGone }: LeavingProps & { post: Post }): ReactElement {
   const { t } = useTranslation();
   const deletion = useDeletePost();
-  const [isSharing, setSharing] = useState(false);
 
   async function deletePost(): Promise<void> {
     const isSure = await confirm({
@@ -36,59 +37,126 @@ function OwnPostActions({ post, onGone }: PostActionsProps): ReactElement {
   }
 
   return (
-    <Footer row>
-      <Button
-        icon="share-outline"
-        title={t('post.share')}
-        onPress={() => setSharing(true)}
-        style={styles.main}
-      />
-      <Button
-        kind="danger"
-        icon="trash-outline"
-        title={t('post.delete')}
-        loading={deletion.isPending}
-        onPress={() => deletePost().catch(showError)}
-        style={styles.other}
-      />
-      <ShareSheet post={post} visible={isSharing} onClose={() => setSharing(false)} />
-    </Footer>
+    <IconButton
+      icon="trash-outline"
+      color={colors.error}
+      label={t('post.delete')}
+      disabled={deletion.isPending}
+      onPress={() => deletePost().catch(showError)}
+    />
   );
 }
 
-function OthersPostActions({ post, onGone }: PostActionsProps): ReactElement {
+/** Report and Block. It stays mounted without a post, since either of them takes the post away. */
+export function PostSafetyMenu({
+  post,
+  onGone,
+}: LeavingProps & { post?: Post | null }): ReactElement {
   const { t } = useTranslation();
-  const [isReporting, setReporting] = useState(false);
-  const chat = useDirectChat();
-
+  const [reportedId, setReportedId] = useState<string>();
+  const safety = useBlockAndReport(onGone);
+  const openMenu = ({ id, author }: Post): void =>
+    showMenu({
+      actions: [
+        { label: t('post.report'), icon: 'flag-outline', onPress: () => setReportedId(id) },
+        ...(author ? safety.menuActions(author) : []),
+      ],
+    });
   return (
-    <Footer row>
-      <Button
-        icon="chatbubble-outline"
-        title={t('post.message')}
-        loading={chat.isPending}
-        onPress={() => chat.mutate({ post })}
-        style={styles.main}
-      />
-      <Button
-        kind="secondary"
-        icon="flag-outline"
-        title={t('post.report')}
-        onPress={() => setReporting(true)}
-        style={styles.other}
-      />
+    <>
+      {post && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('common.more')}
+          onPress={() => openMenu(post)}
+        />
+      )}
       <ReportSheet
-        target={isReporting ? { kind: 'post', id: post.id } : null}
-        onClose={() => setReporting(false)}
+        target={reportedId ? { kind: 'post', id: reportedId } : null}
+        onClose={() => setReportedId(undefined)}
         onReported={onGone}
       />
-    </Footer>
+      {safety.sheet}
+    </>
   );
 }
 
-export function PostActions(props: PostActionsProps): ReactElement {
-  const isOwn = useSession((session) => session.userId === props.post.author.id);
-  return isOwn ? <OwnPostActions {...props} /> : <OthersPostActions {...props} />;
+export function MessageButton({ post }: { post: Post }): ReactElement {
+  const { t } = useTranslation();
+  const chat = useDirectChat();
+  return (
+    <Button
+      compact
+      icon="chatbubble-outline"
+      title={t('post.message')}
+      loading={chat.isPending}
+      onPress={() => chat.mutate({ post })}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ main: { flexGrow: 3 }, other: { flexGrow: 1 } });
+export function SavePictureButton({ post }: { post: Post }): ReactElement {
+  const { t } = useTranslation();
+  const [isSharing, setSharing] = useState(false);
+  return (
+    <>
+      <Button
+        compact
+        icon="image-outline"
+        title={t('post.share')}
+        onPress={() => setSharing(true)}
+      />
+      <PictureSheet post={post} visible={isSharing} onClose={() => setSharing(false)} />
+    </>
+  );
+}
+
+/** What only the author can do with a post: see who liked it, and take their name off it. */
+export function AuthorOptions({ post }: { post: Post }): ReactElement {
+  const { t } = useTranslation();
+  const unnaming = useUnnamePost();
+  const [isListingLikers, setListingLikers] = useState(false);
+
+  async function unname(): Promise<void> {
+    const isSure = await confirm({
+      title: t('post.unname.title'),
+      message: t('post.unname.message'),
+      confirmLabel: t('post.unname.confirm'),
+    });
+    if (!isSure) return;
+    await unnaming.mutateAsync(post);
+    showToast({ message: t('post.unname.done'), tone: 'success' });
+  }
+
+  return (
+    <View style={styles.options}>
+      {post.likeCount > 0 && (
+        <Button
+          compact
+          kind="secondary"
+          icon="heart-outline"
+          title={t('post.likers.open')}
+          onPress={() => setListingLikers(true)}
+          style={styles.option}
+        />
+      )}
+      {post.named && (
+        <Button
+          compact
+          kind="secondary"
+          icon="eye-off-outline"
+          title={t('post.unname.action')}
+          loading={unnaming.isPending}
+          onPress={() => unname().catch(showError)}
+          style={styles.option}
+        />
+      )}
+      {isListingLikers && <LikersSheet postId={post.id} onClose={() => setListingLikers(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  option: { flexGrow: 1 },
+});

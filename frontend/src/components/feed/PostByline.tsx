@@ -23,6 +23,7 @@ function LikeButton({ post }: { post: Post }): ReactElement {
     <Touchable
       label={t(likedByMe ? 'post.unlike' : 'post.like', { count: likeCount })}
       haptic="light"
+      repeatable
       onPress={() => setLiked(post, !likedByMe).catch(showError)}
       style={styles.like}
     >
@@ -34,31 +35,53 @@ function LikeButton({ post }: { post: Post }): ReactElement {
   );
 }
 
-/** Who posted, and the like button. */
-export function PostByline({ post }: { post: Post }): ReactElement {
+function Author({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { author } = post;
+  const face = (
+    <>
+      <Avatar user={author} size={28} />
+      <Text
+        variant="strong"
+        color={colors.textSoft}
+        numberOfLines={author ? 1 : undefined}
+        style={styles.name}
+      >
+        {author?.displayName ?? t('post.noAuthor')}
+      </Text>
+    </>
+  );
+  if (!author) return <View style={styles.author}>{face}</View>;
+  return (
+    <Touchable
+      role="link"
+      label={t('post.openProfile', { name: author.displayName })}
+      onPress={() => navigation.navigate('Profile', { userId: author.id, postId: post.id })}
+      style={styles.author}
+    >
+      {face}
+    </Touchable>
+  );
+}
+
+/** Who posted, and the like button. */
+export function PostByline({ post }: { post: Post }): ReactElement {
   return (
     <View style={styles.byline}>
-      <Touchable
-        role="link"
-        label={t('post.openProfile', { name: author.displayName })}
-        onPress={() => navigation.navigate('Profile', { userId: author.id })}
-        style={styles.author}
-      >
-        <Avatar user={author} size={28} />
-        <Text variant="strong" color={colors.textSoft} numberOfLines={1} style={styles.name}>
-          {author.displayName}
-        </Text>
-      </Touchable>
+      <Author post={post} />
       <LikeButton post={post} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  byline: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
+  byline: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: space.md,
+    marginTop: -space.xs,
+  },
   author: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { flexShrink: 1 },
   like: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: space.md },

@@ -2,72 +2,87 @@ import type { Point } from '@nightlife/contract/rules/distance';
 import type { Post } from '@nightlife/contract/schemas/post';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme/layout';
-import { HeatCard } from '../ui/HeatCard';
+import { alpha, colors, heat } from '../../theme/colors';
+import { gradient } from '../../theme/gradient';
+import { radius, space } from '../../theme/layout';
 import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
-import { useNow } from '../ui/use-now';
 import { DoubleTapLike } from './DoubleTapLike';
 import { readingStrength } from './post-age';
+import { describePost } from './post-text';
 import { PostByline } from './PostByline';
 import { PostHeading } from './PostHeading';
 import { PostTags } from './PostTags';
 
+/** The photo runs on under the heading, and fades out over this height. */
+const FADE = 84;
+/** The top of the fade is too clear to carry text. */
+const CLEAR_FADE = 40;
+const SMALLEST_PHOTO = 130;
+
 interface PostCardProps {
   post: Post;
-  photoAspect: number;
+  now: number;
   /** Adds the venue's distance from here. */
-  origin?: Point | null;
+  origin: Point | null;
   onPhotoLoadEnd?: () => void;
 }
 
+/** Fills the height that its row gives it. */
 export const PostCard = memo(function PostCard({
   post,
-  photoAspect,
+  now,
   origin,
   onPhotoLoadEnd,
 }: PostCardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const strength = readingStrength(post, useNow());
+  const borderColor = alpha(heat[post.occupancy].rim, 0.6 * readingStrength(post.taggedAt, now));
   const open = {
-    label: t('post.open', { venue: post.venue.name, name: post.author.displayName }),
+    label: describePost('open', post),
     onPress: () => navigation.navigate('PostDetail', { postId: post.id }),
   };
 
   return (
-    <View role="article" testID={`post-${post.id}`}>
-      <HeatCard
-        occupancy={post.occupancy}
-        strength={strength}
-        contentStyle={styles.body}
-        media={
-          <DoubleTapLike post={post} tap={open}>
-            <Photo
-              photoKey={post.photoKey}
-              blurhash={post.blurhash}
-              loading="eager"
-              onLoadEnd={onPhotoLoadEnd}
-              style={[styles.photo, { aspectRatio: photoAspect }]}
-            />
-          </DoubleTapLike>
-        }
-      >
-        <View style={styles.facts}>
-          <PostHeading post={post} origin={origin} />
-          <PostTags post={post} />
-          {post.caption ? <Text numberOfLines={3}>{post.caption}</Text> : null}
-        </View>
+    <View role="article" testID={`post-${post.id}`} style={[styles.card, { borderColor }]}>
+      <DoubleTapLike post={post} tap={open} style={styles.photo}>
+        <Photo
+          photoKey={post.photoKey}
+          blurhash={post.blurhash}
+          loading="eager"
+          onLoadEnd={onPhotoLoadEnd}
+          style={StyleSheet.absoluteFill}
+        />
+      </DoubleTapLike>
+      <View style={styles.facts}>
+        <PostHeading post={post} now={now} origin={origin} />
+        <PostTags post={post} />
+        {post.caption ? <Text numberOfLines={2}>{post.caption}</Text> : null}
         <PostByline post={post} />
-      </HeatCard>
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  photo: { width: '100%' },
-  body: { gap: space.xs, paddingTop: space.md, paddingBottom: space.xs },
-  facts: { gap: space.sm },
+  card: {
+    flexGrow: 1,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+  },
+  photo: { flexGrow: 1, minHeight: SMALLEST_PHOTO },
+  facts: {
+    ...gradient(
+      alpha(colors.card, 0),
+      `${alpha(colors.card, 0.88)} ${CLEAR_FADE + space.xs}px`,
+      `${colors.card} ${FADE - space.lg}px`,
+    ),
+    gap: 6,
+    marginTop: -FADE,
+    paddingTop: CLEAR_FADE,
+    paddingHorizontal: 14,
+    pointerEvents: 'box-none',
+  },
 });

@@ -4,32 +4,29 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatAge, formatDistance } from '../../services/format';
+import { formatAge, formatDistance, joinFacts } from '../../services/format';
 import { colors, heat } from '../../theme/colors';
 import { fontScale } from '../../theme/font-scale';
 import { space } from '../../theme/layout';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { useNow } from '../ui/use-now';
 import { readingStrength } from './post-age';
 
 interface PostHeadingProps {
   post: Post;
+  now: number;
   /** Adds the venue's distance from here. */
-  origin?: Point | null;
+  origin: Point | null;
 }
 
 /** Where the post is from, how full it was, and how long ago. */
-export function PostHeading({ post, origin }: PostHeadingProps): ReactElement {
+export function PostHeading({ post, now, origin }: PostHeadingProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const now = useNow();
-  const isFresh = readingStrength(post, now) === 1;
+  const isFresh = readingStrength(post.taggedAt, now) === 1;
   const { venue, occupancy } = post;
-  const place = origin
-    ? t('post.place', { city: venue.city, distance: formatDistance(distanceM(origin, venue)) })
-    : venue.city;
+  const place = joinFacts(venue.city, origin && formatDistance(distanceM(origin, venue)));
 
   return (
     <View style={styles.heading}>
@@ -38,7 +35,7 @@ export function PostHeading({ post, origin }: PostHeadingProps): ReactElement {
         onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
         style={styles.venue}
       >
-        <Text variant="cardTitle" numberOfLines={3} style={styles.name}>
+        <Text variant="cardTitle" numberOfLines={2} style={styles.name}>
           {venue.name}
         </Text>
         <View style={styles.place}>
@@ -47,13 +44,13 @@ export function PostHeading({ post, origin }: PostHeadingProps): ReactElement {
               <Icon name="checkmark-circle" size={13} color={colors.green} />
             </View>
           )}
-          <Text variant="meta" color={colors.textMuted} style={styles.shrinks}>
+          <Text variant="meta" color={colors.textSoft} style={styles.shrinks}>
             {place}
           </Text>
         </View>
       </Touchable>
       <View style={styles.reading}>
-        <Text variant="label" color={isFresh ? heat[occupancy].text : colors.textMuted}>
+        <Text variant="label" color={isFresh ? colors.text : colors.textSoft}>
           {formatAge(post.taggedAt, now)}
         </Text>
         <Text variant="figure" color={heat[occupancy].text}>

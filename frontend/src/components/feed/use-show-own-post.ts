@@ -1,9 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { useQueuedPosts } from '../../queries/post-outbox';
 
-/** Whoever comes back from the camera wants to see their post, wherever they had scrolled to. */
-export function useShowOwnPost(lastQueuedAt: number, scrollToTop: () => void): void {
+/** Calls `show` for whoever comes back from the camera: they want to see their post. */
+export function useShowOwnPost(show: () => void): void {
   const isFocused = useIsFocused();
+  const lastQueuedAt = useQueuedPosts().at(-1)?.queuedAt ?? 0;
   const latest = useRef({ queuedAt: lastQueuedAt, isShown: true });
   useEffect(() => {
     if (lastQueuedAt > latest.current.queuedAt) {
@@ -11,6 +13,6 @@ export function useShowOwnPost(lastQueuedAt: number, scrollToTop: () => void): v
     }
     if (!isFocused || latest.current.isShown) return;
     latest.current.isShown = true;
-    scrollToTop();
-  }, [lastQueuedAt, isFocused, scrollToTop]);
+    show();
+  }, [lastQueuedAt, isFocused, show]);
 }

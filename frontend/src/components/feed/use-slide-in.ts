@@ -6,13 +6,14 @@ import { driver, useReducedMotion } from '../../theme/motion';
 import { useAnimatedValue } from '../ui/use-animation';
 
 const DURATION_MS = 450;
-/** About the height of a card. */
-const DISTANCE = 560;
 
 type RowStyle = Animated.WithAnimatedValue<ViewStyle>;
 
 /** When a newer post tops the list, it fades in while the others slide down to make room. */
-export function useSlideIn(newest: Post | undefined): { first: RowStyle; others: RowStyle } {
+export function useSlideIn(
+  newest: Post | undefined,
+  cardHeight: number,
+): { first: RowStyle; others: RowStyle } {
   const progress = useAnimatedValue(1);
   const isMotionReduced = useReducedMotion();
   const previous = useRef(newest);
@@ -31,7 +32,7 @@ export function useSlideIn(newest: Post | undefined): { first: RowStyle; others:
       progress.interpolate({ inputRange: [0, 1], outputRange: [start, end] });
     return {
       first: { opacity: from(0, 1), transform: [{ translateY: from(-28, 0) }] },
-      others: { opacity: from(1, 1), transform: [{ translateY: from(-DISTANCE, 0) }] },
+      others: { opacity: from(1, 1), transform: [{ translateY: from(-cardHeight, 0) }] },
     };
-  }, [progress]);
+  }, [progress, cardHeight]);
 }

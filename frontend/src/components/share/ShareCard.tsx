@@ -85,9 +85,11 @@ export function ShareCard({ ref, post, link, onLoad, onError }: ShareCardProps):
             <FixedText variant="cardTitle" color={colors.pink} style={styles.wordmark}>
               {t('common.appName')}
             </FixedText>
-            <FixedText variant="meta" numberOfLines={1}>
-              {t('share.card.by', { name: post.author.displayName })}
-            </FixedText>
+            {post.named && post.author && (
+              <FixedText variant="meta" numberOfLines={1}>
+                {t('share.card.by', { name: post.author.displayName })}
+              </FixedText>
+            )}
             <FixedText variant="meta" color={colors.textMuted}>
               {t('share.card.scan')}
             </FixedText>

@@ -1,90 +1,97 @@
-import type { Post } from '@nightlife/contract/schemas/post';
+import type { Person } from '@nightlife/contract/schemas/person';
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { photoUrl } from '../../services/api/media';
-import { openSettingsAction } from '../../services/open-settings';
-import { savePhoto, shareView } from '../../services/sharing';
-import { showToast } from '../../store/slices/overlays';
+import { sendCardToFriend } from '../../queries/message-outbox';
+import { isOffline } from '../../store/slices/connection';
+import { showError, showToast } from '../../store/slices/overlays';
+import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
 import { Button } from '../ui/Button';
-import { ErrorText } from '../ui/FieldFrame';
 import { Sheet } from '../ui/Sheet';
-import { copyLink, usePublicLink } from './links';
-import { ShareCard } from './ShareCard';
+import { Text } from '../ui/Text';
+import { FriendChoices } from './FriendChoices';
+import { copyLink, shareLink, usePublicLink } from './links';
+
+const PATHS = { post: '/posts/', venue: '/venues/', party: '/parties/' } as const;
+
+export interface Subject {
+  kind: keyof typeof PATHS;
+  id: string;
+  title: string;
+}
 
 interface ShareSheetProps {
-  post: Post;
-  visible: boolean;
+  subject: Subject;
   onClose: () => void;
 }
 
-export function ShareSheet({ post, visible, onClose }: ShareSheetProps): ReactElement {
+/** Sends a post, venue or party to friends as a card, or hands its link to another app. */
+export function ShareSheet({ subject, onClose }: ShareSheetProps): ReactElement {
   const { t } = useTranslation();
-  const card = useRef<View>(null);
-  const [photo, setPhoto] = useState<'loading' | 'loaded' | 'failed'>('loading');
-  const link = usePublicLink(`/posts/${post.id}`);
-  const onError = (): void => showToast({ message: t('share.failed'), tone: 'error' });
+  const { kind, id, title } = subject;
+  const link = usePublicLink(PATHS[kind] + id);
+  const [ticked, setTicked] = useState<Person[]>([]);
+  const count = ticked.length;
 
-  const share = useMutation({
-    mutationFn: (view: View) => shareView(view, post.venue.name),
-    onError,
-  });
-  const save = useMutation({
-    mutationFn: () => savePhoto(photoUrl(post.photoKey), `nightlife-${post.id}.jpg`),
-    onSuccess(result) {
-      const action = openSettingsAction();
-      if (result === 'denied') showToast({ message: t('share.denied'), tone: 'error', action });
-      else showToast({ message: t('share.saved'), tone: 'success' });
-    },
-    onError,
-  });
+  const tick = (friend: Person, isTicked: boolean): void =>
+    setTicked((friends) => [
+      ...friends.filter((other) => other.id !== friend.id),
+      ...(isTicked ? [friend] : []),
+    ]);
 
-  return (
-    <Sheet
-      visible={visible}
-      title={t('share.title')}
-      onClose={onClose}
-      footer={
-        <>
-          <Button
-            title={t('share.share')}
-            icon="share-outline"
-            disabled={photo !== 'loaded'}
-            loading={share.isPending}
-            onPress={() => card.current && share.mutate(card.current)}
-          />
-          <View style={styles.others}>
-            <Button
-              compact
-              kind="secondary"
-              icon="download-outline"
-              title={t('share.save')}
-              loading={save.isPending}
-              onPress={() => save.mutate()}
-              style={styles.other}
-            />
-            <Button
-              compact
-              kind="secondary"
-              icon="link-outline"
-              title={t('share.copyLink')}
-              onPress={() => copyLink(link)}
-              style={styles.other}
-            />
-          </View>
-        </>
+  const sending = useMutation({
+    async mutationFn(friends: Person[]) {
+      for (const friend of friends) {
+        await sendCardToFriend(friend, subject);
+        // If a later card cannot be stored, sending again must not repeat this one.
+        tick(friend, false);
       }
-    >
-      <ShareCard
-        ref={card}
-        post={post}
-        link={link}
-        onLoad={() => setPhoto('loaded')}
-        onError={() => setPhoto('failed')}
+    },
+    onSuccess(_, { length }) {
+      onClose();
+      const message = isOffline() ? t('share.queued') : t('share.sent', { count: length });
+      showToast({ message, tone: 'success' });
+    },
+    onError: showError,
+  });
+
+  const footer = (
+    <>
+      <Button
+        icon="paper-plane"
+        title={count > 0 ? t('share.send', { count }) : t('share.chooseFriends')}
+        disabled={count === 0}
+        loading={sending.isPending}
+        onPress={() => sending.mutate(tickedIds)}
       />
-      {photo === 'failed' && <ErrorText message={t('share.photoFailed')} />}
+      <View style={styles.others}>
+        <Button
+          compact
+          kind="secondary"
+          icon="share-outline"
+          title={t('share.elsewhere')}
+          onPress={() => shareLink(link, title)}
+          style={styles.other}
+        />
+        <Button
+          compact
+          kind="secondary"
+          icon="link-outline"
+          title={t('share.copyLink')}
+          onPress={() => copyLink(link)}
+          style={styles.other}
+        />
+      </View>
+    </>
+  );
+  return (
+    <Sheet visible title={t('share.title')} onClose={onClose} footer={footer}>
+      <Text variant="strong" color={colors.textSoft} numberOfLines={1}>
+        {title}
+      </Text>
+      <FriendChoices tickedIds={ticked.map((friend) => friend.id)} onTick={tick} />
     </Sheet>
   );
 }

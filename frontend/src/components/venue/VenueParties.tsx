@@ -10,7 +10,6 @@ import { Button } from '../ui/Button';
 import { QueryState } from '../ui/QueryState';
 import { SectionBreak } from '../ui/SectionBreak';
 import { Skeleton } from '../ui/Skeleton';
-import { Text } from '../ui/Text';
 
 export function VenueParties({ venueId }: { venueId: string }): ReactElement {
   const { t } = useTranslation();
@@ -18,15 +17,11 @@ export function VenueParties({ venueId }: { venueId: string }): ReactElement {
   const query = useVenueParties(venueId);
   return (
     <View style={styles.section}>
-      <SectionBreak label={t('venue.parties.title')} accent={colors.gold} />
+      {query.data?.length !== 0 && (
+        <SectionBreak label={t('venue.parties.title')} accent={colors.gold} />
+      )}
       <QueryState query={query} skeleton={<Skeleton height={110} />}>
-        {(parties) =>
-          parties.length === 0 ? (
-            <Text color={colors.textSoft}>{t('venue.parties.none')}</Text>
-          ) : (
-            parties.map((party) => <PartyCard key={party.id} party={party} />)
-          )
-        }
+        {(parties) => parties.map((party) => <PartyCard key={party.id} party={party} />)}
       </QueryState>
       {query.hasNextPage && (
         <Button

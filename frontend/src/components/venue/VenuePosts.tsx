@@ -1,12 +1,12 @@
 import type { Post } from '@nightlife/contract/schemas/post';
 import { useNavigation } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useVenuePosts } from '../../queries/posts';
 import { formatAge } from '../../services/format';
 import { alpha, colors, heat } from '../../theme/colors';
+import { gradient } from '../../theme/gradient';
 import { PHOTO_ASPECT, radius, space } from '../../theme/layout';
 import { QueuedPosts } from '../feed/QueuedPosts';
 import { Button } from '../ui/Button';
@@ -30,6 +30,7 @@ export function VenuePosts({ venueId, now }: { venueId: string; now: number }): 
     if (query.hasNextPage && loaded < shown + SHOWN_PER_TAP) void query.fetchNextPage();
   };
 
+  if (query.data?.length === 0) return <QueuedPosts venueId={venueId} />;
   return (
     <View style={styles.section}>
       <SectionBreak label={t('venue.posts.title')} />
@@ -37,7 +38,6 @@ export function VenuePosts({ venueId, now }: { venueId: string; now: number }): 
       <QueryState query={query} skeleton={<Skeleton height={140} />}>
         {(posts) => (
           <>
-            {posts.length === 0 && <Text color={colors.textSoft}>{t('venue.posts.none')}</Text>}
             <View style={styles.grid}>
               {posts.slice(0, shown).map((post) => (
                 <PostTile key={post.id} post={post} now={now} />
@@ -71,7 +71,7 @@ function PostTile({ post, now }: { post: Post; now: number }): ReactElement {
           occupancy,
           age,
           vibe: t(`common.vibe.${post.vibe}`),
-          name: post.author.displayName,
+          name: post.author?.displayName ?? t('post.noAuthor'),
         })}
         onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
         style={styles.tile}
@@ -82,17 +82,14 @@ function PostTile({ post, now }: { post: Post; now: number }): ReactElement {
           size="thumb"
           style={StyleSheet.absoluteFill}
         />
-        <LinearGradient
-          colors={[alpha(colors.page, 0), alpha(colors.page, 0.85), colors.page]}
-          style={styles.caption}
-        >
+        <View style={styles.caption}>
           <Text variant="label" color={heat[post.occupancy].text} maxFontSizeMultiplier={1.2}>
             {occupancy}
           </Text>
           <Text variant="meta" maxFontSizeMultiplier={1.2}>
             {age}
           </Text>
-        </LinearGradient>
+        </View>
       </Touchable>
     </View>
   );
@@ -110,5 +107,9 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     overflow: 'hidden',
   },
-  caption: { padding: space.sm, paddingTop: space.xl },
+  caption: {
+    ...gradient(alpha(colors.page, 0), alpha(colors.page, 0.85), colors.page),
+    padding: space.sm,
+    paddingTop: space.xl,
+  },
 });

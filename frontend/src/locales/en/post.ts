@@ -1,9 +1,12 @@
 export const post = {
   title: 'Post',
+  at: 'Post at {{venue}}',
   photo: 'Photo at {{venue}} by {{name}}',
   open: 'Open post at {{venue}} by {{name}}',
   openProfile: "Open {{name}}'s profile",
-  place: '{{city}} · {{distance}}',
+  noAuthor: 'Someone there',
+  nameForFriends: 'Name for friends only',
+  queue: { none: 'No queue', short: 'Short queue', long: 'Long queue' },
   ratio: '{{value}}% women',
   verified: 'Posted from the venue',
   unverified: 'Location unverified',
@@ -13,7 +16,29 @@ export const post = {
   unlike_one: 'Unlike, {{count}} like',
   unlike_other: 'Unlike, {{count}} likes',
   message: 'Message',
-  report: 'Report',
+  report: 'Report post',
+  likers: {
+    title: 'Liked by',
+    open: 'Who liked it',
+    none: 'Nobody has liked it yet.',
+    more: 'Show more',
+  },
+  unname: {
+    action: 'Hide my name',
+    title: 'Hide your name on this post?',
+    message:
+      'Only your friends will see that it is yours. The photo and tags stay. The name cannot be put back.',
+    confirm: 'Hide it',
+    done: 'Only friends see your name on it now.',
+  },
+  sent: {
+    expired: 'Posted at {{venue}}. It is over 24 hours old, so it is on your profile only.',
+    outsideArea: 'Posted at {{venue}}, outside Local. It shows in Global.',
+    offRadar: 'Posted at {{venue}}. It shows with My Radar off.',
+    filtered: 'Posted at {{venue}}. Your filters hide it here.',
+    late: 'Posted at {{venue}}. It stands in the feed where it was tagged, {{age}}.',
+    view: 'View',
+  },
   share: 'Save or share',
   delete: 'Delete',
   deleted: 'Post deleted',
@@ -28,6 +53,7 @@ export const post = {
     action: 'Back to the feed',
   },
   queued: {
+    sentElsewhere: 'Posted at {{venue}}',
     label: 'Unsent post at {{venue}}',
     sending: 'Sending…',
     whenOnline: 'Goes out as soon as you are back online.',
@@ -38,7 +64,6 @@ export const post = {
       title: 'Discard this post?',
       message: 'Its photo and tags will be lost.',
     },
-    sentElsewhere: 'Posted at {{venue}}',
   },
   age: {
     now: 'Just now',
@@ -47,5 +72,9 @@ export const post = {
     days_one: '{{count}} day ago',
     days_other: '{{count}} days ago',
   },
-  distance: { metres: '{{value}} m', kilometres: '{{value}} km' },
+  distance: {
+    metres: '{{value}} m',
+    kilometres: '{{value}} km',
+    walk: '{{distance}} · {{minutes}} min walk',
+  },
 } as const;

@@ -1,34 +1,59 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { FeedHeader } from '../../components/feed/FeedHeader';
 import { FeedList } from '../../components/feed/FeedList';
+import type { Refreshing } from '../../components/feed/FeedStates';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
-import { ScopePills } from '../../components/feed/ScopePills';
-import { ChipStrip } from '../../components/ui/Chip';
-import { Screen } from '../../components/ui/Screen';
-import { relocateIfFollowing, useArea } from '../../queries/area';
+import { useHeight } from '../../components/feed/use-height';
+import { ViewBar } from '../../components/feed/ViewBar';
+import { FilterBar } from '../../components/places/FilterBar';
+import { PlacesList } from '../../components/places/PlacesList';
+import { Screen, useBottomClearance } from '../../components/ui/Screen';
+import { relocateIfFollowing } from '../../queries/area';
 import { reloadFeed } from '../../queries/feed';
-import { refreshHotVenues } from '../../queries/hot-venues';
-import { useView } from '../../store/slices/view';
+import { keyOf, useOutlook } from '../../queries/feed-view';
+import { refreshPlaces } from '../../queries/places';
+import { useFinder } from '../../store/slices/finder';
+import { space } from '../../theme/layout';
+
+/** Posts or Places, told how much of the screen is left for it. */
+function ChosenList(refreshing: Refreshing): ReactElement {
+  const outlook = useOutlook();
+  const list = useFinder((finder) => finder.list);
+  const sort = useFinder((finder) => (outlook.area.origin ? finder.sort : 'hot'));
+  const [height, setHeight] = useState(0);
+  // The clearance includes a margin, which a row's own gap makes needless here.
+  const room = height - useBottomClearance() + space.lg;
+  const key = JSON.stringify(keyOf(outlook));
+  return (
+    <View {...useHeight(setHeight)} style={styles.fill}>
+      {list === 'posts' ? (
+        <FeedList key={key} room={room} {...refreshing} />
+      ) : (
+        <PlacesList key={key} sort={sort} room={room} {...refreshing} />
+      )}
+    </View>
+  );
+}
 
 export function FeedScreen(): ReactElement {
-  const area = useArea();
-  const radar = useView((view) => view.radar);
   const [isRefreshing, setRefreshing] = useState(false);
 
   async function refresh(): Promise<void> {
     setRefreshing(true);
     relocateIfFollowing();
-    await Promise.all([reloadFeed(), refreshHotVenues()]);
+    await Promise.all([reloadFeed(), refreshPlaces()]);
     setRefreshing(false);
   }
 
   return (
     <Screen header={<FeedHeader isRefreshing={isRefreshing} onRefresh={refresh} />}>
       <OfflineBanner />
-      <ChipStrip>
-        <ScopePills withRadar />
-      </ChipStrip>
-      <FeedList key={`${area.key} ${radar}`} isRefreshing={isRefreshing} onRefresh={refresh} />
+      <ViewBar />
+      <FilterBar />
+      <ChosenList isRefreshing={isRefreshing} onRefresh={refresh} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

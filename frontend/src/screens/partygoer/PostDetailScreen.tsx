@@ -3,62 +3,75 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DoubleTapLike } from '../../components/feed/DoubleTapLike';
-import { FeedSkeleton } from '../../components/feed/FeedStates';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
-import { PostActions } from '../../components/feed/PostActions';
+import { describePost } from '../../components/feed/post-text';
+import {
+  AuthorOptions,
+  DeletePostButton,
+  MessageButton,
+  PostSafetyMenu,
+  SavePictureButton,
+} from '../../components/feed/PostActions';
 import { PostByline } from '../../components/feed/PostByline';
 import { PostHeading } from '../../components/feed/PostHeading';
 import { PostTags } from '../../components/feed/PostTags';
+import { ShareButton } from '../../components/share/ShareButton';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { Footer } from '../../components/ui/Footer';
 import { Header } from '../../components/ui/Header';
 import { Photo } from '../../components/ui/Photo';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
+import { SkeletonList } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
+import { useNow } from '../../components/ui/use-now';
+import { useDistanceOrigin } from '../../queries/area';
 import { usePost } from '../../queries/posts';
 import type { ScreenProps } from '../../routes';
+import { useSession } from '../../store/slices/session';
 import { colors } from '../../theme/colors';
-import { GUTTER, PHOTO_ASPECT, space } from '../../theme/layout';
+import { GUTTER, space } from '../../theme/layout';
 
-/** A photo taller than this is fitted, so that its tags stay within a short scroll. */
-const TALLEST_ASPECT = 3 / 4;
+const SMALLEST_PHOTO = 260;
 
 /** The feed's cropped copy is on the device already, so it shows until the whole photo has come. */
 function WholePhoto({ post }: { post: Post }): ReactElement {
-  const { t } = useTranslation();
-  const [aspect, setAspect] = useState<number>();
+  const [hasLoaded, setLoaded] = useState(false);
   return (
-    <View style={{ aspectRatio: Math.max(aspect ?? PHOTO_ASPECT, TALLEST_ASPECT) }}>
-      {!aspect && (
-        <Photo photoKey={post.photoKey} blurhash={post.blurhash} style={StyleSheet.absoluteFill} />
+    <>
+      {!hasLoaded && (
+        <Photo
+          photoKey={post.photoKey}
+          blurhash={post.blurhash}
+          contentFit="contain"
+          style={styles.layer}
+        />
       )}
       <Photo
         photoKey={post.photoKey}
         size="full"
         contentFit="contain"
         transition={0}
-        label={t('post.photo', { venue: post.venue.name, name: post.author.displayName })}
-        onLoad={({ source }) => setAspect(source.width / source.height)}
-        style={[
-          StyleSheet.absoluteFill,
-          { backgroundColor: aspect ? colors.black : 'transparent' },
-        ]}
+        label={describePost('photo', post)}
+        onLoad={() => setLoaded(true)}
+        style={styles.layer}
       />
-    </View>
+    </>
   );
 }
 
-function WholePost({ post }: { post: Post }): ReactElement {
+/** The photo takes the height that the facts leave, so that nothing needs a scroll. */
+function WholePost({ post, isOwn }: { post: Post; isOwn: boolean }): ReactElement {
   return (
-    <View>
-      <DoubleTapLike post={post}>
+    <View style={styles.post}>
+      <DoubleTapLike post={post} style={styles.photo}>
         <WholePhoto key={post.photoKey} post={post} />
       </DoubleTapLike>
       <View style={styles.facts}>
-        <PostHeading post={post} />
+        <PostHeading post={post} now={useNow()} origin={useDistanceOrigin()} />
         <PostTags post={post} />
         {post.caption ? <Text selectable>{post.caption}</Text> : null}
-        <PostByline post={post} />
+        {isOwn && <AuthorOptions post={post} />}
       </View>
     </View>
   );
@@ -67,7 +80,30 @@ function WholePost({ post }: { post: Post }): ReactElement {
 export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'>): ReactElement {
   const { t } = useTranslation();
   const query = usePost(route.params.postId);
+  const post = query.data;
+  const isOwn = useSession((session) => session.userId === post?.author?.id);
   const toFeed = (): void => navigation.popTo('Tabs', { screen: 'Feed' });
+
+  const actions = (
+    <>
+      {post && (
+        <ShareButton
+          subject={{ kind: 'post', id: post.id, title: t('post.at', { venue: post.venue.name }) }}
+        />
+      )}
+      {post && isOwn ? (
+        <DeletePostButton post={post} onGone={navigation.goBack} />
+      ) : (
+        <PostSafetyMenu post={post} onGone={navigation.goBack} />
+      )}
+    </>
+  );
+  const footer = post && (
+    <Footer>
+      <PostByline post={post} />
+      {isOwn ? <SavePictureButton post={post} /> : post.author && <MessageButton post={post} />}
+    </Footer>
+  );
 
   return (
     <Screen
@@ -75,16 +111,16 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
       contentStyle={styles.content}
       header={
         <>
-          <Header title={t('post.title')} />
+          <Header title={t('post.title')} actions={actions} />
           <OfflineBanner />
         </>
       }
-      footer={query.data && <PostActions post={query.data} onGone={navigation.goBack} />}
+      footer={footer}
     >
-      <QueryState query={query} skeleton={<FeedSkeleton photoAspect={PHOTO_ASPECT} />}>
-        {(post) =>
+      <QueryState query={query} skeleton={<SkeletonList rows={1} height={420} />}>
+        {() =>
           post ? (
-            <WholePost post={post} />
+            <WholePost post={post} isOwn={isOwn} />
           ) : (
             <EmptyState
               icon="eye-off-outline"
@@ -101,5 +137,8 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: 0, paddingTop: 0 },
+  post: { flexGrow: 1 },
+  photo: { flexGrow: 1, minHeight: SMALLEST_PHOTO, backgroundColor: colors.black },
+  layer: { ...StyleSheet.absoluteFill, backgroundColor: 'transparent' },
   facts: { gap: space.sm, paddingHorizontal: GUTTER, paddingTop: space.md },
 });

@@ -1,9 +1,12 @@
+import { distanceM } from '@nightlife/contract/rules/distance';
 import type { VenueDetail } from '@nightlife/contract/schemas/venue';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
+import { ShareButton } from '../../components/share/ShareButton';
 import { Button } from '../../components/ui/Button';
+import { Chip, ChipRow } from '../../components/ui/Chip';
 import { Footer } from '../../components/ui/Footer';
 import { Hero } from '../../components/ui/Hero';
 import { HeroScreen } from '../../components/ui/HeroScreen';
@@ -13,14 +16,17 @@ import { Text } from '../../components/ui/Text';
 import { useNow } from '../../components/ui/use-now';
 import { OccupancyChart } from '../../components/venue/OccupancyChart';
 import { OsmCredit } from '../../components/venue/OsmCredit';
+import { categoryOf, openingOf } from '../../components/venue/reading-text';
+import { UsualNights, VenueFacts } from '../../components/venue/VenueFacts';
 import { VenueParties } from '../../components/venue/VenueParties';
 import { VenuePosts } from '../../components/venue/VenuePosts';
 import { VenueSummaryPanel } from '../../components/venue/VenueSummaryPanel';
+import { useDistanceOrigin } from '../../queries/area';
 import { editVenue, useIsOnRadar } from '../../queries/radar-edits';
 import { useVenue } from '../../queries/venues';
 import type { ScreenProps } from '../../routes';
 import { openDirections } from '../../services/directions';
-import { formatAddress } from '../../services/format';
+import { formatAddress, formatWay } from '../../services/format';
 import { showError } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 import { GUTTER, space } from '../../theme/layout';
@@ -53,8 +59,12 @@ export function VenueScreen({ route, navigation }: ScreenProps<'Venue'>): ReactE
     </Footer>
   );
 
+  const share = query.data && (
+    <ShareButton overPhoto subject={{ kind: 'venue', id: venueId, title: query.data.name }} />
+  );
+
   return (
-    <HeroScreen footer={footer}>
+    <HeroScreen actions={share} footer={footer}>
       <QueryState query={query} skeleton={<SkeletonList rows={1} height={380} />}>
         {(venue) => <VenueContent venue={venue} />}
       </QueryState>
@@ -65,12 +75,26 @@ export function VenueScreen({ route, navigation }: ScreenProps<'Venue'>): ReactE
 function VenueContent({ venue }: { venue: VenueDetail }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
+  const origin = useDistanceOrigin();
+  const category = categoryOf(venue);
+  const opening = openingOf(venue.opening, venue.timeZone, now);
   return (
     <>
       <Hero photoKey={venue.coverPhotoKey}>
         <Text role="heading" variant={venue.name.length > LONG_NAME ? 'heading' : 'hero'}>
           {venue.name}
         </Text>
+        <ChipRow>
+          {category && <Chip label={category} />}
+          {opening && (
+            <Chip
+              icon="time-outline"
+              label={opening}
+              accent={venue.opening?.isOpen ? colors.green : undefined}
+            />
+          )}
+          {origin && <Chip icon="location" label={formatWay(distanceM(origin, venue))} />}
+        </ChipRow>
         <View style={styles.where}>
           <Text color={colors.textSoft} style={styles.address}>
             {formatAddress(venue)}
@@ -86,9 +110,11 @@ function VenueContent({ venue }: { venue: VenueDetail }): ReactElement {
       </Hero>
       <OfflineBanner />
       <View style={styles.sections}>
-        <VenueSummaryPanel summary={venue.summary} now={now} />
+        <VenueSummaryPanel venue={venue} now={now} />
         <OccupancyChart venue={venue} now={now} />
         <VenuePosts venueId={venue.id} now={now} />
+        <UsualNights nights={venue.usual} />
+        <VenueFacts venue={venue} />
         <VenueParties venueId={venue.id} />
         {venue.source !== 'user' && <OsmCredit />}
       </View>

@@ -8,6 +8,10 @@ function download(file: File): void {
   link.click();
 }
 
+function wasClosed(error: unknown): boolean {
+  return error instanceof DOMException && error.name === 'AbortError';
+}
+
 async function fetchJpeg(url: string, fileName: string): Promise<File> {
   const response = await fetch(url);
   if (!response.ok) throw new Error(`The photo could not be fetched (${response.status}).`);
@@ -26,7 +30,11 @@ export async function shareView(view: View, title: string): Promise<void> {
   const file = new File([bytes], 'nightlife.jpg', { type: 'image/jpeg' });
   if (!navigator.canShare?.({ files: [file] })) return download(file);
   await navigator.share({ files: [file], title }).catch((error: unknown) => {
-    const wasClosed = error instanceof DOMException && error.name === 'AbortError';
-    if (!wasClosed) download(file);
+    if (!wasClosed(error)) download(file);
   });
+}
+
+export async function offerLink(url: string, title: string): Promise<boolean> {
+  if (!navigator.canShare?.({ url })) return false;
+  return navigator.share({ url, title }).then(() => true, wasClosed);
 }

@@ -8,7 +8,7 @@ import QRCode from 'react-native-qrcode-svg';
 import { captureRef } from 'react-native-view-shot';
 import { aPost } from '../../../test/fixtures';
 import { renderElement } from '../../../test/render';
-import { ShareSheet } from './ShareSheet';
+import { PictureSheet } from './PictureSheet';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -25,7 +25,7 @@ const allowSaving = (granted: boolean) =>
 
 beforeEach(async () => {
   File.downloadFileAsync = jest.fn(async (_url, file) => file as File);
-  await renderElement(<ShareSheet post={post} visible onClose={jest.fn()} />);
+  await renderElement(<PictureSheet post={post} visible onClose={jest.fn()} />);
 });
 
 test('shares the card as a file once its photo has loaded', async () => {
