@@ -64,7 +64,7 @@ export function ShareSheet({ subject, onClose }: ShareSheetProps): ReactElement 
         title={count > 0 ? t('share.send', { count }) : t('share.chooseFriends')}
         disabled={count === 0}
         loading={sending.isPending}
-        onPress={() => sending.mutate(tickedIds)}
+        onPress={() => sending.mutate(ticked)}
       />
       <View style={styles.others}>
         <Button
