@@ -4,6 +4,7 @@ import { PgDialect, type PgSession } from 'drizzle-orm/pg-core';
 import { OperatorError } from '../errors';
 import { MIGRATIONS_DIR } from '../paths';
 import type { Database, Db } from './database';
+import { fillSearchTerms } from './fill-search-terms';
 
 const source = { migrationsFolder: MIGRATIONS_DIR };
 
@@ -27,6 +28,7 @@ export function migrateDatabase(database: Database, toVersion?: number): Promise
     try {
       const migrations = readMigrationFiles(source).slice(0, toVersion);
       await new PgDialect().migrate(migrations, db._.session as PgSession, source);
+      if (toVersion === undefined) await fillSearchTerms(db);
     } finally {
       await client.query("select pg_advisory_unlock(hashtext('migrations'))");
     }

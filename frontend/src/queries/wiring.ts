@@ -7,13 +7,14 @@ import { wireSession } from '../services/session/session';
 import { wireChatHistory } from './chat-history';
 import { wireConversations } from './conversations';
 import { wireFeed } from './feed';
-import { wireHotVenues } from './hot-venues';
 import { wireLikes } from './likes';
+import { wireMe } from './me';
 import { wireMessageOutbox } from './message-outbox';
 import { wireOrders } from './orders';
 import { wireParties } from './parties';
 import { wirePeople } from './people';
 import { wirePersistedCache } from './persisted-cache';
+import { wirePlaces } from './places';
 import { wirePostOutbox } from './post-outbox';
 import { wirePosts } from './posts';
 import { wireRadar } from './radar';
@@ -36,6 +37,7 @@ export function wireDataLayer(): void {
   wireSavedView();
   wireOutboxItems();
   wirePersistedCache();
+  wireMe();
 
   wireSavedDrafts();
   wireConversations();
@@ -44,7 +46,7 @@ export function wireDataLayer(): void {
 
   wirePosts();
   wireFeed();
-  wireHotVenues();
+  wirePlaces();
   wireLikes();
   wirePostOutbox();
   wireVenues();

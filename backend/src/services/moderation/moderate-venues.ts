@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
 import { radarVenues } from '../../db/schema/relationships';
 import { venues } from '../../db/schema/venues';
+import { matchesSearch } from '../../db/schema/word-search';
 import { conflict } from '../../errors';
 import type { Viewer } from '../auth/viewer';
 import { pastCursor, toPage } from '../plumbing/cursor';
@@ -19,8 +20,8 @@ import { announceRadars } from '../people/radar-changes';
 import { transact } from '../plumbing/transact';
 import { venueFields } from '../venues/add-venue';
 import { findSameVenues, foundVenue, isListed, lockVenueList } from '../venues/find-venue';
-import { nameContains } from '../venues/search-venues';
 import { venueColumns } from '../venues/venue-columns';
+import { announceVenue } from '../venues/venue-signals';
 
 const PAGE_SIZE = 30;
 
@@ -37,7 +38,7 @@ export async function listAddedVenues(
     .where(
       and(
         isAddedByUser,
-        query.q ? nameContains(query.q) : undefined,
+        query.q ? matchesSearch(venues.searchTerms, query.q) : undefined,
         pastCursor(query.cursor, [venues.createdAt, venues.id]),
       ),
     )
@@ -86,6 +87,7 @@ export function correctVenue(
     }
     await followVenueChange(tx, venue);
     await relistPartiesAt(tx, venue);
+    announceVenue(tx, id, venue);
     await recordAction(tx, moderator, 'correct_venue', 'venue', id);
     return venue;
   });
@@ -97,6 +99,7 @@ export function removeVenue(context: Context, moderator: Viewer, id: string): Pr
     await updateAdded(tx, id, { removedAt: tx.clock.now() });
     await hidePostsAt(tx, id);
     await cancelPartiesAt(tx, id);
+    announceVenue(tx, id, null);
     await recordAction(tx, moderator, 'remove_venue', 'venue', id);
     const watchers = await tx.db.delete(radarVenues).where(eq(radarVenues.venueId, id)).returning();
     announceRadars(

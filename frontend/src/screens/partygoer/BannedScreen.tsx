@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askToDeleteAccount } from '../../components/account/leaving';
 import { LegalLinks } from '../../components/account/LegalLinks';
+import { useBanWatch } from '../../components/account/use-ban-watch';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
@@ -10,6 +11,7 @@ import { colors } from '../../theme/colors';
 
 export function BannedScreen(): ReactElement {
   const { t } = useTranslation();
+  useBanWatch();
   return (
     <Screen scroll>
       <EmptyState
