@@ -1,6 +1,14 @@
 import { z } from 'zod';
-import { id, idParams, listOf, numberInput, pageQuery, searchQuery } from '../schemas/common';
-import { checkInInput, order, orderInput, reservation, reservationPage } from '../schemas/order';
+import { id, idParams, listOf, pageQuery } from '../schemas/common';
+import {
+  checkInInput,
+  order,
+  orderInput,
+  reservation,
+  reservationPage,
+  reservationsQuery,
+  undoCheckInQuery,
+} from '../schemas/order';
 import type { EndpointTable } from './endpoint';
 
 export const orderEndpoints = {
@@ -26,7 +34,7 @@ export const orderEndpoints = {
     summary: 'List who bought what, as a host',
     access: 'member',
     params: idParams,
-    query: searchQuery,
+    query: reservationsQuery,
     response: reservationPage,
   },
   'POST /parties/:id/check-ins': {
@@ -37,10 +45,10 @@ export const orderEndpoints = {
     response: reservation,
   },
   'DELETE /parties/:id/check-ins/:orderId': {
-    summary: "Undo an order's admissions, all but `keep` of them, as a host",
+    summary: "Take back some of an order's admissions, as a host",
     access: 'member',
     params: idParams.extend({ orderId: id }),
-    query: z.object({ keep: numberInput.pipe(z.int32().nonnegative()).default(0) }),
+    query: undoCheckInQuery,
     response: reservation,
   },
   'POST /parties/:id/refunds': {

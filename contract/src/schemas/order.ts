@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { ORDER_KINDS, ORDER_STATUSES } from '../enums';
 import { MAX_TICKETS_PER_ORDER } from '../limits';
-import { count, id, listOf, mediaKey, timestamp } from './common';
+import { MAX_GUESTS_PER_PAGE, ORDER_ENDINGS } from '../rules/order';
+import { count, id, listOf, mediaKey, numberInput, searchQuery, timestamp } from './common';
 import { person } from './person';
 
 const QUANTITY_MESSAGE = `Choose 1 to ${MAX_TICKETS_PER_ORDER}.`;
@@ -44,7 +45,10 @@ export const order = sale.extend({
     timeZone: z.string(),
     startsAt: timestamp,
     endsAt: timestamp,
+    isCancelled: z.boolean(),
   }),
+  /** Why a cancelled or refunded order is so. Null where its buyer gave up paying. */
+  ending: z.enum(ORDER_ENDINGS).nullable(),
   qrCode: z.string().nullable(),
   paymentUrl: z.string().nullable(),
   holdExpiresAt: timestamp.nullable(),
@@ -65,6 +69,11 @@ export const reservationPage = listOf(reservation).extend({
 });
 export type ReservationPage = z.infer<typeof reservationPage>;
 
+export const reservationsQuery = searchQuery.extend({
+  limit: numberInput.pipe(z.int().min(1).max(MAX_GUESTS_PER_PAGE)).optional(),
+});
+export type ReservationsQuery = z.infer<typeof reservationsQuery>;
+
 export const checkInInput = z
   .object({
     /** Sending a check-in again, as after a lost reply, admits nobody more. */
@@ -76,3 +85,13 @@ export const checkInInput = z
   })
   .refine(({ qrCode, orderId }) => !qrCode !== !orderId, 'Give either a code or an order.');
 export type CheckInInput = z.infer<typeof checkInInput>;
+
+export const undoCheckInQuery = z.object({
+  /** How many admissions to take back. Those made at other doors meanwhile stay. */
+  count: numberInput.pipe(z.int32().min(1)).optional(),
+  /** Sending a `count` again, as after a lost reply, takes nobody more back. */
+  clientId: id.optional(),
+  /** With no `count`, all are taken back but this many. */
+  keep: numberInput.pipe(z.int32().nonnegative()).default(0),
+});
+export type UndoCheckInQuery = z.infer<typeof undoCheckInQuery>;

@@ -23,7 +23,11 @@ export const partyCard = z.object({
   endsAt: timestamp,
   status: z.enum(PARTY_STATUSES),
   goingCount: count,
+  /** Rises with each change of `goingCount`, so that a late reply cannot undo a newer event. */
+  goingVersion: count,
   myRsvp: z.enum(RSVP_STATUSES).nullable(),
+  /** All of the viewer's friends who are going, in the order in which they said so. */
+  friendsGoing: z.array(person),
   currency: z.string().nullable(),
   priceFromMinor: count.nullable(),
   soldOut: z.boolean(),
@@ -31,19 +35,35 @@ export const partyCard = z.object({
 export type PartyCard = z.infer<typeof partyCard>;
 
 export const party = partyCard.extend({
+  /** Rises with each edit. */
+  version: count,
   description: z.string(),
   createdBy: id.nullable(),
   conversationId: id,
   /** Invitations not yet accepted are shown to hosts and the invited person alone. */
   hosts: z.array(partyHost),
   myRole: hostRole.nullable(),
-  /** The first few people going, friends first. */
+  /** Friends, then the first few who said Going. Past the day's bound on guest lists, no strangers. */
   attendees: z.array(relatedPerson),
   ticketTypes: z.array(ticketType),
   tablePackages: z.array(tablePackage),
   awaitingHostApproval: z.boolean(),
+  /** Its creator is banned. It is off sale until that is lifted, or a co-host takes over. */
+  isOnHold: z.boolean(),
 });
 export type Party = z.infer<typeof party>;
+
+/** What an order can change about a party. */
+export type PartyStock = Pick<
+  Party,
+  'ticketTypes' | 'tablePackages' | 'priceFromMinor' | 'soldOut'
+>;
+
+/** What cancelling would pay back, in each currency. */
+export const refundsDue = z.object({
+  amounts: z.array(z.object({ currency: z.string(), totalMinor: count, orderCount: count })),
+});
+export type RefundsDue = z.infer<typeof refundsDue>;
 
 export const coHostInput = z.object({ username, role: hostRole });
 
@@ -65,7 +85,10 @@ export const partyInput = z.object({
 });
 export type PartyInput = z.infer<typeof partyInput>;
 
-export const partyEdit = partyInput.partial({ clientId: true });
+export const partyEdit = partyInput.partial({ clientId: true }).extend({
+  /** The version that the edit started from. If the party has changed since, the edit gets 409. */
+  version: z.int32().nonnegative().optional(),
+});
 export type PartyEdit = z.infer<typeof partyEdit>;
 
 export const partiesQuery = scopeQuery.safeExtend({
@@ -73,5 +96,10 @@ export const partiesQuery = scopeQuery.safeExtend({
   ...pageQuery.shape,
 });
 export type PartiesQuery = z.infer<typeof partiesQuery>;
+
+export const ownPartiesQuery = pageQuery.extend({
+  when: z.enum(['coming', 'past']).default('coming'),
+});
+export type OwnPartiesQuery = z.infer<typeof ownPartiesQuery>;
 
 export const rsvpInput = z.object({ status: z.enum(RSVP_STATUSES) });

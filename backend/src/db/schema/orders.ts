@@ -1,4 +1,5 @@
 import { ORDER_KINDS, ORDER_STATUSES, PAYMENT_RESULTS } from '@nightlife/contract/enums';
+import { ORDER_ENDINGS } from '@nightlife/contract/rules/order';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -59,13 +60,14 @@ export const orders = pgTable(
     minSpendMinor: bigint({ mode: 'number' }),
     currency: text().notNull(),
     status: text({ enum: ORDER_STATUSES }).notNull(),
+    ending: text({ enum: ORDER_ENDINGS }),
     providerOrderId: text(),
     paymentUrl: text(),
     holdExpiresAt: instant().notNull(),
     qrCode: text().unique(),
     admits: integer().notNull(),
     admitted: integer().notNull().default(0),
-    /** The `clientId` of each admission, so that a repeat of one lets nobody else in. */
+    /** The `clientId` of each admission and each undo, so that a repeat of one changes nothing. */
     checkInIds: uuid().array().notNull().default([]),
     createdAt: instant().notNull(),
   },

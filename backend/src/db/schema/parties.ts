@@ -26,6 +26,8 @@ export const parties = pgTable(
     status: text({ enum: ['draft', 'published', 'cancelled'] }).notNull(),
     currency: text(),
     goingCount: integer().notNull().default(0),
+    goingVersion: integer().notNull().default(0),
+    version: integer().notNull().default(1),
     hiddenAt: instant(),
     createdAt: instant().notNull(),
   },
@@ -75,3 +77,15 @@ export const rsvps = pgTable(
       .where(sql`${table.status} = 'going'`),
   ],
 );
+
+/** The parties whose guests an account has been shown in its current day. */
+export const guestListViews = pgTable('guest_list_views', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  /** The few faces on the party's page. */
+  faces: uuid().array().notNull().default([]),
+  /** The whole list, in the party's chat. */
+  members: uuid().array().notNull().default([]),
+  resetsAt: instant().notNull(),
+});
