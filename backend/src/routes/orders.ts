@@ -4,6 +4,7 @@ import { checkIn, undoCheckIn } from '../services/orders/check-in';
 import { placeOrder } from '../services/orders/place-order';
 import { getOrder, listOrders } from '../services/orders/read-orders';
 import { refundOrder } from '../services/orders/refund-order';
+import { refundsDueOnCancel, refundsDueOnDeletion } from '../services/orders/refunds-due';
 import { listReservations } from '../services/orders/reservations';
 import { receiveWebhook } from '../services/orders/settle-payment';
 import { sendPage } from './html-page';
@@ -20,11 +21,15 @@ export const orderRoutes = [
     checkIn(context, viewer, params.id, body),
   ),
   route('DELETE /parties/:id/check-ins/:orderId', ({ context, viewer, params, query }) =>
-    undoCheckIn(context, viewer, params, query.keep),
+    undoCheckIn(context, viewer, params, query),
   ),
   route('POST /parties/:id/refunds', ({ context, viewer, params, body }) =>
     refundOrder(context, viewer, params.id, body.orderId),
   ),
+  route('GET /parties/:id/refunds-due', ({ context, viewer, params }) =>
+    refundsDueOnCancel(context, viewer, params.id),
+  ),
+  route('GET /me/refunds-due', ({ context, viewer }) => refundsDueOnDeletion(context, viewer)),
   route(
     'POST /payments/webhook',
     ({ context, request: { headers, body } }) =>

@@ -1,11 +1,14 @@
-import { cancelParty } from '../services/parties/cancel-party';
+import { cancelParty, deleteDraft } from '../services/parties/cancel-party';
+import { duplicateParty } from '../services/parties/duplicate-party';
 import { acceptHosting, leaveHosting } from '../services/parties/hosting';
 import {
-  getParty,
   listHostedParties,
+  listOwnParties,
   listParties,
   listVenueParties,
-} from '../services/parties/read-parties';
+} from '../services/parties/party-lists';
+import { listPartyPosts } from '../services/parties/party-posts';
+import { getParty } from '../services/parties/party-view';
 import { setRsvp } from '../services/parties/rsvp';
 import { createParty, editParty } from '../services/parties/save-party';
 import { route } from './route';
@@ -15,6 +18,7 @@ export const partyRoutes = [
   route('GET /me/parties', ({ context, viewer, query }) =>
     listHostedParties(context, viewer, query.cursor),
   ),
+  route('GET /me/rsvps', ({ context, viewer, query }) => listOwnParties(context, viewer, query)),
   route('GET /venues/:id/parties', ({ context, viewer, params, query }) =>
     listVenueParties(context, viewer, params.id, query.cursor),
   ),
@@ -22,6 +26,15 @@ export const partyRoutes = [
   route('GET /parties/:id', ({ context, viewer, params }) => getParty(context, viewer, params.id)),
   route('PUT /parties/:id', ({ context, viewer, params, body }) =>
     editParty(context, viewer, params.id, body),
+  ),
+  route('DELETE /parties/:id', ({ context, viewer, params }) =>
+    deleteDraft(context, viewer, params.id),
+  ),
+  route('POST /parties/:id/duplicate', ({ context, viewer, params, body }) =>
+    duplicateParty(context, viewer, params.id, body.clientId),
+  ),
+  route('GET /parties/:id/posts', ({ context, viewer, params, query }) =>
+    listPartyPosts(context, viewer, params.id, query.cursor),
   ),
   route('POST /parties/:id/cancel', ({ context, viewer, params }) =>
     cancelParty(context, viewer, params.id),

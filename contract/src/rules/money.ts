@@ -1,4 +1,5 @@
 import { currencyDecimals } from './currencies';
+import { plainDigits } from './digits';
 
 export const MAX_AMOUNT_MINOR = 2_000_000_000;
 
@@ -13,6 +14,15 @@ const GROUPED = /^([1-9]\d{0,2}([.,'’\s])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))
 /** A thousand to one reader and one to another, such as "1,000". */
 const ONE_MARK_THREE_DIGITS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
+/** Digits and marks as any keyboard types them. */
+function plainAmount(typed: string): string {
+  return plainDigits(typed)
+    .replace(/[\u066c\p{Cf}]/gu, '')
+    .replace(/[\u066b\uff0e\u3002]/g, '.')
+    .replace(/[\u060c\uff0c]/g, ',')
+    .trim();
+}
+
 function toMinor(whole: string, fraction: string, decimals: number): ParsedAmount {
   if (/[1-9]/.test(fraction.slice(decimals))) return { problem: 'too_many_decimals' };
   const minor = Number(whole + fraction.slice(0, decimals).padEnd(decimals, '0'));
@@ -21,7 +31,7 @@ function toMinor(whole: string, fraction: string, decimals: number): ParsedAmoun
 
 /** Reads a typed price, with a point or a comma, into minor units. It never rounds or guesses. */
 export function parseMoney(typed: string, currency: string): ParsedAmount {
-  const text = typed.trim();
+  const text = plainAmount(typed);
   const decimals = currencyDecimals(currency);
   if (text === '') return { problem: 'empty' };
   if (/^[-−]/.test(text)) return { problem: 'negative' };

@@ -1,3 +1,5 @@
+import { plainDigits } from './digits';
+
 export const ORDER_ENDINGS = [
   'expired',
   'replaced',
@@ -19,6 +21,8 @@ export function referenceOf(orderId: string): string {
 
 /** The start of an id, without its dashes, if that is what a search can be. */
 export function referenceIn(search: string): string | null {
-  const typed = search.toLowerCase().replace(/^\s*order\s|[\s#-]/g, '');
+  const typed = plainDigits(search)
+    .toLowerCase()
+    .replace(/^\s*order\s|[\s#-]/g, '');
   return typed.length >= MIN_REFERENCE_LENGTH && /^[\da-f]+$/.test(typed) ? typed : null;
 }

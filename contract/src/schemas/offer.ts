@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { TEXT_LIMITS } from '../limits';
 import { isCurrency } from '../rules/currencies';
 import { MAX_AMOUNT_MINOR } from '../rules/money';
-import { count, id, text } from './common';
+import { count, id, line } from './common';
 
 const MAX_QUANTITY = 100_000;
 const MAX_GUESTS_PER_TABLE = 50;
@@ -20,7 +20,7 @@ export const currency = z
 
 export const ticketTypeInput = z.object({
   id: id.optional(),
-  name: text('Name', TEXT_LIMITS.offerName, 1),
+  name: line('Name', TEXT_LIMITS.offerName, 1),
   priceMinor: amountMinor,
   quantity: z
     .int('Enter a quantity.')

@@ -2,7 +2,17 @@ import { z } from 'zod';
 import { HOST_ROLES, PARTY_RANGES, PARTY_STATUSES, RSVP_STATUSES } from '../enums';
 import { MAX_OFFERS_PER_KIND, TEXT_LIMITS } from '../limits';
 import { username } from './account';
-import { count, id, mediaKey, pageQuery, scopeQuery, text, timeInput, timestamp } from './common';
+import {
+  count,
+  id,
+  line,
+  mediaKey,
+  pageQuery,
+  scopeQuery,
+  text,
+  timeInput,
+  timestamp,
+} from './common';
 import { currency, tablePackage, tablePackageInput, ticketType, ticketTypeInput } from './offer';
 import { person, relatedPerson } from './person';
 import { venue } from './venue';
@@ -71,7 +81,7 @@ export const coHostInput = z.object({ username, role: hostRole });
 export const partyInput = z.object({
   clientId: id,
   venueId: z.uuid('Choose a venue.'),
-  title: text('Title', TEXT_LIMITS.partyTitle, 1),
+  title: line('Title', TEXT_LIMITS.partyTitle, 1),
   description: text('Description', TEXT_LIMITS.partyDescription).default(''),
   startsAt: timeInput,
   endsAt: timeInput,
@@ -96,6 +106,10 @@ export const partiesQuery = scopeQuery.safeExtend({
   ...pageQuery.shape,
 });
 export type PartiesQuery = z.infer<typeof partiesQuery>;
+
+/** The lists on screen: the parties of an area, and those that the viewer hosts or is going to. */
+export const partyListsWatch = z.object({ area: scopeQuery.nullable(), mine: z.boolean() });
+export type PartyListsWatch = z.infer<typeof partyListsWatch>;
 
 export const ownPartiesQuery = pageQuery.extend({
   when: z.enum(['coming', 'past']).default('coming'),

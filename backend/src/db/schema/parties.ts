@@ -28,6 +28,8 @@ export const parties = pgTable(
     goingCount: integer().notNull().default(0),
     goingVersion: integer().notNull().default(0),
     version: integer().notNull().default(1),
+    /** When it was first published. */
+    listedAt: instant(),
     hiddenAt: instant(),
     createdAt: instant().notNull(),
   },

@@ -1,10 +1,10 @@
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { parties, partyHosts } from '../../db/schema/parties';
-import { forbidden, notFound } from '../../errors';
+import { partyHosts } from '../../db/schema/parties';
+import { forbidden } from '../../errors';
 import type { Actor } from '../visibility/actor';
-import { NO_SUCH_PARTY, partyVisibleTo } from './party-access';
+import { requireVisibleParty } from './party-access';
 
 const selectHostIds = prepared((db) =>
   db
@@ -30,7 +30,6 @@ export async function isHost(tx: Context, partyId: string, userId: string): Prom
 
 export async function requireHost(context: Context, viewer: Actor, partyId: string): Promise<void> {
   if (await isHost(context, partyId, viewer.id)) return;
-  const isVisible = and(eq(parties.id, partyId), partyVisibleTo(viewer.id));
-  if (!(await context.db.$count(parties, isVisible))) throw notFound(NO_SUCH_PARTY);
+  await requireVisibleParty(context, viewer.id, partyId);
   throw forbidden('Only the hosts of this party can do that.');
 }

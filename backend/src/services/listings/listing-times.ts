@@ -2,6 +2,7 @@ import { listedFrom } from '@nightlife/contract/rules/nights';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { parties } from '../../db/schema/parties';
+import { runHooks } from '../plumbing/hooks';
 
 export function listingTimes(
   startsAt: Date,
@@ -13,7 +14,7 @@ export function listingTimes(
   };
 }
 
-/** For when a correction has moved a venue, perhaps into another time zone. */
+/** For when a correction has renamed or moved a venue, perhaps into another time zone. */
 export async function relistPartiesAt(
   tx: Context,
   venue: { id: string; timeZone: string },
@@ -27,5 +28,6 @@ export async function relistPartiesAt(
       .update(parties)
       .set(listingTimes(startsAt, venue.timeZone))
       .where(eq(parties.id, id));
+    await runHooks(tx, 'party.edited', { partyId: id });
   }
 }

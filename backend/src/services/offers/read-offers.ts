@@ -1,5 +1,5 @@
-import type { TicketType } from '@nightlife/contract/schemas/offer';
-import type { Party } from '@nightlife/contract/schemas/party';
+import type { TablePackage, TicketType } from '@nightlife/contract/schemas/offer';
+import type { Party, PartyStock } from '@nightlife/contract/schemas/party';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
@@ -17,10 +17,7 @@ import {
   type StockedOffer,
 } from './sales';
 
-export type PartyOffers = Pick<
-  Party,
-  'ticketTypes' | 'tablePackages' | 'priceFromMinor' | 'soldOut' | 'awaitingHostApproval'
->;
+export type PartyOffers = PartyStock & Pick<Party, 'awaitingHostApproval'>;
 
 interface OfferRow {
   offer: StockedOffer;
@@ -41,6 +38,14 @@ function toTicketType(context: Context, { offer, sales }: OfferRow): TicketType 
   };
 }
 
+/** A table that costs nothing now is not free if it has a minimum spend. */
+function lowestPrice(choices: (TicketType & Partial<TablePackage>)[]): number | null {
+  const prices = choices
+    .filter(({ available, onSale }) => available > 0 && onSale)
+    .map(({ priceMinor, minSpendMinor = 0 }) => priceMinor || minSpendMinor);
+  return prices.length > 0 ? Math.min(...prices) : null;
+}
+
 function summarize(context: Context, rows: OfferRow[]): PartyOffers {
   const ticketTypes = rows
     .filter(({ offer }) => offer.kind === 'ticket')
@@ -53,11 +58,11 @@ function summarize(context: Context, rows: OfferRow[]): PartyOffers {
       capacity: row.offer.capacity ?? 1,
     }));
   const inStock = [...ticketTypes, ...tablePackages].filter(({ available }) => available > 0);
-  const prices = inStock.filter(({ onSale }) => onSale).map(({ priceMinor }) => priceMinor);
   return {
     ticketTypes,
     tablePackages,
-    priceFromMinor: prices.length > 0 ? Math.min(...prices) : null,
+    // A table's price may be only a deposit, so it counts when there is no other way in.
+    priceFromMinor: lowestPrice(ticketTypes) ?? lowestPrice(tablePackages),
     soldOut: rows.length > 0 && inStock.length === 0,
     awaitingHostApproval: rows.some(({ offer, sales }) => awaitsApproval(context, sales, offer)),
   };

@@ -2,18 +2,16 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { offers, orders, payments } from '../../db/schema/orders';
 import { lockSales } from '../offers/sales';
-import { announceOrders, tellBuyers, tellHosts } from './order-events';
+import { announceOrders, tellHosts } from './order-events';
 import { dropHolds } from './order-status';
 import type { OrderRow } from './order-view';
-import { startRefunds, type RefundReason } from './refunds';
-
-const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
+import { startRefunds } from './refunds';
 
 /** Ends the matching orders and refunds what was paid. The caller holds the lock and frees the stock. */
 export async function voidOrders(
   context: Context,
   which: SQL,
-  reason: RefundReason,
+  reason: 'party_cancelled' | 'by_host',
 ): Promise<OrderRow[]> {
   const taken = await context.db
     .select({ id: payments.id })
@@ -25,20 +23,24 @@ export async function voidOrders(
     .set({
       status: sql`case when ${orders.status} = 'paid' and ${orders.totalMinor} > 0
         then 'refund_pending' else 'cancelled' end`,
+      ending: reason,
     })
     .where(and(which, inArray(orders.status, ['pending', 'paid'])))
     .returning();
-  await startRefunds(context, idsOf(taken), reason);
+  await startRefunds(
+    context,
+    taken.map(({ id }) => id),
+    reason,
+  );
+  tellHosts(context, voided);
   return voided;
 }
 
 /** Voids every order of a cancelled party and refunds what was paid, in the caller's transaction. */
 export async function refundPartyOrders(context: Context, partyId: string): Promise<void> {
   await lockSales(context, partyId);
-  const voided = await voidOrders(context, eq(orders.partyId, partyId), 'party_cancelled');
+  await voidOrders(context, eq(orders.partyId, partyId), 'party_cancelled');
   await context.db.update(offers).set({ sold: 0 }).where(eq(offers.partyId, partyId));
-  await tellBuyers(context, idsOf(voided));
-  await tellHosts(context, partyId);
 }
 
 /** Keeps a deleted account's orders as records that name nobody. A late payment is refunded. */

@@ -44,7 +44,7 @@ export const expireHoldJob = defineJob<{ orderId: string }>(
       return true;
     });
     await transact(context, async (tx) => {
-      await announceOrders(tx, await dropHolds(tx, eq(orders.id, orderId), 'cancelled'));
+      await announceOrders(tx, await dropHolds(tx, eq(orders.id, orderId), 'cancelled', 'expired'));
       if (!isUnpaid) return;
       await lookUpPaymentJob.enqueue(tx, { orderId }, fromNow(tx.clock, LAST_LOOK_UP_MS));
     });

@@ -1,39 +1,52 @@
-import { MAX_TICKETS_PER_ORDER } from '@nightlife/contract/limits';
-import { inArray, sql } from 'drizzle-orm';
+import { and, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { offers, orders } from '../../db/schema/orders';
-import { emitToPartyWatchers } from '../live/watchers';
-import { emitToUsers } from '../live/events';
-import { availableOf, findOffers } from '../offers/sales';
+import { orders } from '../../db/schema/orders';
 import { hostIdsOf } from '../listings/hosts';
+import { defineBatch } from '../live/batch';
+import { emitToUsers } from '../live/events';
+import { partyNews } from '../parties/party-events';
+import { groupBy } from '../plumbing/group-by';
 import { findOrders, type OrderRow } from './order-view';
+import { findReservations, totalsOf } from './reservations';
 
-/** Above this, one order cannot change what anyone else may buy. */
-const LOW_STOCK = 2 * MAX_TICKETS_PER_ORDER;
+const GUEST_LIST_INTERVAL_MS = 500;
 
-export async function tellBuyers(context: Context, orderIds: string[]): Promise<void> {
-  if (orderIds.length === 0) return;
-  const changed = sql`${orders.id} = any(${sql.param(orderIds)}::uuid[])`;
-  for (const { buyerId, order } of await findOrders(context, changed, orderIds.length)) {
+type OrderRef = Pick<OrderRow, 'id' | 'partyId'>;
+
+function isAmong(changed: { id: string }[]): SQL {
+  return sql`${orders.id} = any(${sql.param(changed.map(({ id }) => id))}::uuid[])`;
+}
+
+export async function tellBuyers(context: Context, changed: { id: string }[]): Promise<void> {
+  if (changed.length === 0) return;
+  for (const { buyerId, order } of await findOrders(context, isAmong(changed), changed.length)) {
     if (buyerId) emitToUsers(context, [buyerId], 'order.changed', order);
   }
 }
 
-export async function tellHosts(context: Context, partyId: string): Promise<void> {
-  emitToUsers(context, await hostIdsOf(context, partyId), 'reservations.changed', { partyId });
+export const guestListChanges = defineBatch<OrderRef[]>(
+  'guest-list',
+  GUEST_LIST_INTERVAL_MS,
+  async (context, batch) => {
+    for (const [partyId, changed] of groupBy(batch.flat(), (order) => order.partyId)) {
+      const listed = and(isAmong(changed), isNotNull(orders.qrCode));
+      const reservations = await findReservations(context, listed, changed.length);
+      if (reservations.length === 0) continue;
+      const change = { partyId, reservations, totals: await totalsOf(context, partyId) };
+      emitToUsers(context, await hostIdsOf(context, partyId), 'reservations.changed', change);
+    }
+  },
+);
+
+export function tellHosts(context: Context, changed: OrderRef[]): void {
+  const refs = changed.map(({ id, partyId }) => ({ id, partyId }));
+  if (refs.length > 0) guestListChanges.add(context, refs);
 }
 
-/** For orders that took or gave back stock. Onlookers hear only of scarce offers. */
-export async function announceOrders(context: Context, changed: OrderRow[]): Promise<void> {
-  if (changed.length === 0) return;
-  await tellBuyers(
-    context,
-    changed.map(({ id }) => id),
-  );
-  const itemIds = changed.map(({ itemId }) => itemId);
-  const stock = await findOffers(context, inArray(offers.id, itemIds));
-  const scarce = stock.filter((offer) => availableOf(offer) < LOW_STOCK);
-  for (const partyId of new Set(scarce.map((offer) => offer.partyId))) {
-    emitToPartyWatchers(context, partyId, 'party.changed', { partyId });
+/** For orders that took or gave back stock. */
+export async function announceOrders(context: Context, changed: OrderRef[]): Promise<void> {
+  await tellBuyers(context, changed);
+  for (const partyId of new Set(changed.map((order) => order.partyId))) {
+    partyNews.send(context, { partyId, hasNewStock: true });
   }
 }

@@ -1,3 +1,4 @@
+import type { OrderEnding } from '@nightlife/contract/rules/order';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { offers, orders } from '../../db/schema/orders';
@@ -26,10 +27,11 @@ export function dropHolds(
   context: Context,
   where: SQL | undefined,
   status: 'failed' | 'cancelled',
+  ending: OrderEnding | null = null,
 ): Promise<OrderRow[]> {
   return context.db
     .update(orders)
-    .set({ status })
+    .set({ status, ending })
     .where(and(eq(orders.status, 'pending'), where))
     .returning();
 }
@@ -42,7 +44,7 @@ export async function markPaid(context: Context, order: OrderRow): Promise<void>
     .where(eq(offers.id, order.itemId));
   await context.db
     .update(orders)
-    .set({ status: 'paid', qrCode: randomToken(QR_CODE_BYTES) })
+    .set({ status: 'paid', ending: null, qrCode: randomToken(QR_CODE_BYTES) })
     .where(eq(orders.id, order.id));
-  await tellHosts(context, order.partyId);
+  tellHosts(context, [order]);
 }

@@ -1,5 +1,5 @@
 import type { Order, Reservation } from '@nightlife/contract/schemas/order';
-import { desc, eq, type SQL } from 'drizzle-orm';
+import { desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { orders } from '../../db/schema/orders';
 import { parties } from '../../db/schema/parties';
@@ -40,6 +40,7 @@ export async function findOrders(
         flyerKey: parties.flyerKey,
         startsAt: parties.startsAt,
         endsAt: parties.endsAt,
+        isCancelled: sql<boolean>`${parties.status} = 'cancelled'`,
       },
       venue: { venueName: venues.name, timeZone: venues.timeZone },
     })
@@ -61,6 +62,7 @@ export async function findOrders(
         startsAt: party.startsAt.toISOString(),
         endsAt: party.endsAt.toISOString(),
       },
+      ending: row.ending,
       qrCode: row.status === 'paid' ? row.qrCode : null,
       paymentUrl: row.status === 'pending' ? row.paymentUrl : null,
       holdExpiresAt: row.status === 'pending' ? row.holdExpiresAt.toISOString() : null,

@@ -18,7 +18,7 @@ import {
 import { transact } from '../plumbing/transact';
 import type { Viewer } from '../auth/viewer';
 import { watchHold } from './holds';
-import { announceOrders } from './order-events';
+import { announceOrders, tellBuyers } from './order-events';
 import { dropHolds, markPaid } from './order-status';
 import type { OrderRow } from './order-view';
 import { requireProvider } from './provider';
@@ -75,7 +75,12 @@ async function holdStock(
   if (earlier) return { order: earlier, sales };
 
   // A refusal below rolls this back, so the buyer keeps the hold they had.
-  const replaced = await dropHolds(context, and(own, eq(orders.partyId, partyId)), 'cancelled');
+  const replaced = await dropHolds(
+    context,
+    and(own, eq(orders.partyId, partyId)),
+    'cancelled',
+    'replaced',
+  );
   const [offer] = await findOffers(
     context,
     and(eq(offers.id, itemId), eq(offers.partyId, partyId), eq(offers.kind, kind)),
@@ -101,7 +106,8 @@ async function holdStock(
       itemName: offer.name,
       quantity,
       partySize,
-      admits: partySize ?? quantity,
+      // The party size is the buyer's estimate. A table is paid for with all its seats.
+      admits: quantity * (offer.capacity ?? 1),
       totalMinor,
       minSpendMinor: offer.minSpendMinor === null ? null : offer.minSpendMinor * quantity,
       currency: sales.currency ?? context.config.DEFAULT_CURRENCY,
@@ -131,10 +137,13 @@ async function openSession(context: Context, order: OrderRow, partyTitle: string
       returnUrl: `${context.publicUrl()}/api/payments/return`,
       webhookUrl: `${context.publicUrl()}/api/payments/webhook`,
     });
-    await context.db
-      .update(orders)
-      .set({ providerOrderId: session.sessionId, paymentUrl: session.url })
-      .where(withoutSession);
+    await transact(context, async (tx) => {
+      const opened = { providerOrderId: session.sessionId, paymentUrl: session.url };
+      await tellBuyers(
+        tx,
+        await tx.db.update(orders).set(opened).where(withoutSession).returning(),
+      );
+    });
   } catch (err) {
     context.log.error({ err, orderId: order.id }, 'could not open a payment session');
     await transact(context, async (tx) =>

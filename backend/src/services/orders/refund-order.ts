@@ -1,3 +1,4 @@
+import { isolate } from '@nightlife/contract/rules/text';
 import type { Reservation } from '@nightlife/contract/schemas/order';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -9,7 +10,7 @@ import { lockSales } from '../offers/sales';
 import { requireStillOn } from '../listings/party-status';
 import { transact } from '../plumbing/transact';
 import { voidOrders } from './close-orders';
-import { announceOrders, tellHosts } from './order-events';
+import { announceOrders } from './order-events';
 import { listedOrder, requireReservation } from './reservations';
 
 /** Cancels one order, refunds it and puts its stock back on sale. A repeat changes nothing. */
@@ -35,9 +36,8 @@ export async function refundOrder(
       .set({ sold: sql`${offers.sold} - ${order.quantity}` })
       .where(eq(offers.id, order.itemId));
     await announceOrders(tx, voided);
-    await tellHosts(tx, partyId);
     const outcome = order.totalMinor > 0 ? 'refunded' : 'cancelled';
-    const body = `The host ${outcome} your order of ${order.quantity} × ${order.itemName}.`;
+    const body = `The host ${outcome} your order of ${order.quantity} × ${isolate(order.itemName)}.`;
     await notify(tx, order.buyer ? [order.buyer.id] : [], { title: sales.title, body, partyId });
     return requireReservation(tx, listed);
   });

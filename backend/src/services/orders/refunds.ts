@@ -9,7 +9,7 @@ import { tellBuyers, tellHosts } from './order-events';
 import { lockOrder } from './order-status';
 import { requireProvider } from './provider';
 
-export type RefundReason = (typeof refunds.$inferSelect)['reason'];
+type RefundReason = (typeof refunds.$inferSelect)['reason'];
 
 async function confirmRefund(context: Context, refundId: string, orderId: string): Promise<void> {
   await lockOrder(context, orderId);
@@ -27,10 +27,10 @@ async function confirmRefund(context: Context, refundId: string, orderId: string
     .update(orders)
     .set({ status: 'refunded' })
     .where(and(eq(orders.id, orderId), eq(orders.status, 'refund_pending'), notExists(stillOwed)))
-    .returning({ partyId: orders.partyId });
+    .returning({ id: orders.id, partyId: orders.partyId });
   if (!refunded) return;
-  await tellBuyers(context, [orderId]);
-  await tellHosts(context, refunded.partyId);
+  await tellBuyers(context, [refunded]);
+  tellHosts(context, [refunded]);
 }
 
 export const refundJob = defineJob<{ refundId: string }>(

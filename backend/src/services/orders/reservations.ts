@@ -1,8 +1,15 @@
-import type { Reservation, ReservationPage } from '@nightlife/contract/schemas/order';
+import { referenceIn } from '@nightlife/contract/rules/order';
+import { searchTerms } from '@nightlife/contract/rules/search';
+import type {
+  Reservation,
+  ReservationPage,
+  ReservationsQuery,
+} from '@nightlife/contract/schemas/order';
 import { and, desc, eq, isNotNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { orders } from '../../db/schema/orders';
 import { users } from '../../db/schema/users';
+import { matchesSearch } from '../../db/schema/word-search';
 import { notFound } from '../../errors';
 import { toPage } from '../plumbing/cursor';
 import { personColumns } from '../people/person-columns';
@@ -41,17 +48,30 @@ export async function requireReservation(
   return reservation;
 }
 
-function matching(search: string | undefined): SQL | undefined {
-  if (!search) return undefined;
-  const contains = (column: SQLWrapper): SQL => sql`strpos(lower(${column}), lower(${search})) > 0`;
+/** As the door searches the list that it holds: by name, username, offer or reference. */
+async function matching(
+  context: Context,
+  partyId: string,
+  search: string,
+): Promise<SQL | undefined> {
+  const sold = await context.db
+    .selectDistinct({ name: orders.itemName })
+    .from(orders)
+    .where(eq(orders.partyId, partyId));
+  const itemTerms = Object.fromEntries(sold.map(({ name }) => [name, searchTerms(name) || null]));
+  const terms = sql`concat_ws(' ', nullif(${users.searchTerms}, ''),
+    ${JSON.stringify(itemTerms)}::jsonb ->> ${orders.itemName})`;
+  const reference = referenceIn(search);
   return or(
-    contains(users.displayName),
-    contains(sql`'@' || ${users.username}`),
-    contains(orders.itemName),
+    matchesSearch(terms, search),
+    reference ? sql`starts_with(replace(${orders.id}::text, '-', ''), ${reference})` : undefined,
   );
 }
 
-async function totalsOf(context: Context, partyId: string): Promise<ReservationPage['totals']> {
+export async function totalsOf(
+  context: Context,
+  partyId: string,
+): Promise<ReservationPage['totals']> {
   const total = (value: SQLWrapper, only: SQL = sql`true`): SQL<number> =>
     sql`coalesce(sum(${value}) filter (where ${only}), 0)`.mapWith(Number);
   const [totals] = await context.db
@@ -72,18 +92,18 @@ export async function listReservations(
   context: Context,
   viewer: Viewer,
   partyId: string,
-  { q, cursor }: { q?: string; cursor?: string },
+  { q, cursor, limit = ORDERS_PAGE_SIZE }: ReservationsQuery,
 ): Promise<ReservationPage> {
   await requireHost(context, viewer, partyId);
   const listed = and(
     eq(orders.partyId, partyId),
     isNotNull(orders.qrCode),
-    matching(q),
+    q ? await matching(context, partyId, q) : undefined,
     olderThan(cursor),
   );
-  const found = await findReservations(context, listed, ORDERS_PAGE_SIZE + 1);
+  const found = await findReservations(context, listed, limit + 1);
   return {
-    ...toPage(found, ORDERS_PAGE_SIZE, ({ createdAt, id }) => [createdAt, id]),
+    ...toPage(found, limit, ({ createdAt, id }) => [createdAt, id]),
     totals: await totalsOf(context, partyId),
   };
 }

@@ -62,7 +62,10 @@ async function applyCapture(
   if (await canHonour(context, order, sales)) {
     await markPaid(context, order);
   } else {
-    await context.db.update(orders).set({ status: 'refund_pending' }).where(thisOrder);
+    await context.db
+      .update(orders)
+      .set({ status: 'refund_pending', ending: 'not_available' })
+      .where(thisOrder);
     await startRefunds(context, [payment.id], 'not_available');
   }
   await announceOrders(context, [order]);
@@ -79,7 +82,10 @@ export async function applyOutcome(context: Context, outcome: PaymentOutcome): P
     } else if (outcome.result === 'paid') {
       await applyCapture(tx, locked.order, locked.sales, outcome);
     } else {
-      await announceOrders(tx, await dropHolds(tx, eq(orders.id, locked.order.id), outcome.result));
+      const { id, holdExpiresAt } = locked.order;
+      // A provider reports a session that ran out as cancelled or failed.
+      const ending = holdExpiresAt <= tx.clock.now() ? 'expired' : null;
+      await announceOrders(tx, await dropHolds(tx, eq(orders.id, id), outcome.result, ending));
     }
   });
 }

@@ -1,11 +1,10 @@
 import type { HostRole } from '@nightlife/contract/enums';
 import type { Party, PartyEdit } from '@nightlife/contract/schemas/party';
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { parties, partyHosts } from '../../db/schema/parties';
 import { users } from '../../db/schema/users';
 import { conflict, forbidden, invalid, notFound } from '../../errors';
-import { emitToUsers } from '../live/events';
 import { notify } from '../notifications/notify';
 import type { Actor } from '../visibility/actor';
 import { transact } from '../plumbing/transact';
@@ -15,7 +14,7 @@ import { lockVisibleParty } from '../listings/party-access';
 import { settleChatAccess } from './party-chat';
 import { announcePartyChange } from './party-events';
 import { requireStillOn, type PartyRow } from '../listings/party-status';
-import { getParty } from './read-parties';
+import { getParty } from './party-view';
 
 type Roles = Map<string, HostRole>;
 
@@ -37,10 +36,10 @@ async function findCoHosts(
   });
 }
 
-async function removeHost(tx: Context, partyId: string, userId: string): Promise<void> {
+export async function removeHost(tx: Context, partyId: string, userId: string): Promise<void> {
   await tx.db.delete(partyHosts).where(hostingOf(partyId, userId));
   await settleChatAccess(tx, partyId, userId);
-  emitToUsers(tx, [userId], 'party.changed', { partyId });
+  announcePartyChange(tx, partyId, { userIds: [userId] });
 }
 
 async function inviteHost(
@@ -51,7 +50,6 @@ async function inviteHost(
 ): Promise<void> {
   const partyId = party.id;
   await tx.db.insert(partyHosts).values({ partyId, userId, role });
-  emitToUsers(tx, [userId], 'party.changed', { partyId });
   const body = `You are invited to co-host as ${role}.`;
   await notify(tx, [userId], { title: party.title, body, partyId });
 }
@@ -122,25 +120,26 @@ export function leaveHosting(context: Context, viewer: Actor, partyId: string): 
     }
     if (!(await tx.db.$count(partyHosts, hostingOf(party.id, viewer.id)))) return;
     await removeHost(tx, party.id, viewer.id);
-    announcePartyChange(tx, party.id);
+    // An editor that is open still lists them, and saving it would invite them again.
+    const version = party.version + 1;
+    await tx.db.update(parties).set({ version }).where(eq(parties.id, party.id));
   });
 }
 
-/** Hands a party to its longest-serving co-host, and tells whether there was one. */
-export async function passToCoHost(tx: Context, party: PartyRow): Promise<boolean> {
-  const [heir] = await tx.db
-    .select({ id: users.id })
-    .from(partyHosts)
-    .innerJoin(users, and(eq(users.id, partyHosts.userId), isNull(users.bannedAt)))
-    .where(
-      sql`${partyHosts.partyId} = ${party.id} and ${partyHosts.acceptedAt} is not null
-        and ${partyHosts.userId} <> ${party.createdBy}`,
-    )
-    .orderBy(partyHosts.acceptedAt)
-    .limit(1);
-  if (!heir) return false;
-  // A client id is unique only among one creator's parties.
-  const owner = { createdBy: heir.id, clientId: party.id };
-  await tx.db.update(parties).set(owner).where(eq(parties.id, party.id));
-  return true;
+/** For a query over `parties`: the longest-serving co-host who is not banned, or null. */
+export const heirId = sql`(select ${partyHosts.userId} from ${partyHosts}
+  join ${users} on ${users.id} = ${partyHosts.userId} and ${users.bannedAt} is null
+  where ${partyHosts.partyId} = ${parties.id} and ${partyHosts.acceptedAt} is not null
+    and ${partyHosts.userId} <> ${parties.createdBy}
+  order by ${partyHosts.acceptedAt} limit 1)`;
+
+/** Hands a party to a co-host, if it has one, and returns their id. */
+export async function passToCoHost(tx: Context, party: PartyRow): Promise<string | null> {
+  const [passed] = await tx.db
+    .update(parties)
+    // A client id is unique only among one creator's parties.
+    .set({ createdBy: heirId, clientId: party.id, version: party.version + 1 })
+    .where(and(eq(parties.id, party.id), sql`${heirId} is not null`))
+    .returning({ to: parties.createdBy });
+  return passed?.to ?? null;
 }

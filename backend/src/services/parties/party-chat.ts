@@ -1,25 +1,46 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { rsvps } from '../../db/schema/parties';
 import { addMember, lockPartyChat, removeMember } from '../chat/membership';
 import { isHost } from '../listings/hosts';
 
-export async function isGoing(tx: Context, partyId: string, userId: string): Promise<boolean> {
-  const going = and(
-    eq(rsvps.partyId, partyId),
-    eq(rsvps.userId, userId),
-    eq(rsvps.status, 'going'),
-  );
-  return (await tx.db.$count(rsvps, going)) > 0;
+const selectRsvp = prepared((db) =>
+  db
+    .select()
+    .from(rsvps)
+    .where(
+      and(
+        eq(rsvps.partyId, sql.placeholder('partyId')),
+        eq(rsvps.userId, sql.placeholder('userId')),
+      ),
+    ),
+);
+
+export async function findRsvp(
+  tx: Context,
+  partyId: string,
+  userId: string,
+): Promise<typeof rsvps.$inferSelect | undefined> {
+  return (await selectRsvp(tx.db).execute({ partyId, userId }))[0];
 }
 
-/** The chat holds exactly the hosts and those going. Call it after changing either for a person. */
+export async function setChatAccess(
+  tx: Context,
+  partyId: string,
+  userId: string,
+  belongs: boolean,
+): Promise<void> {
+  const conversation = await lockPartyChat(tx, partyId);
+  await (belongs ? addMember : removeMember)(tx, conversation, userId);
+}
+
+/** The chat holds exactly the hosts and those going. Call it after a person's hosting changed. */
 export async function settleChatAccess(
   tx: Context,
   partyId: string,
   userId: string,
 ): Promise<void> {
-  const belongs = (await isGoing(tx, partyId, userId)) || (await isHost(tx, partyId, userId));
-  const conversation = await lockPartyChat(tx, partyId);
-  await (belongs ? addMember : removeMember)(tx, conversation, userId);
+  const isGoing = (await findRsvp(tx, partyId, userId))?.status === 'going';
+  await setChatAccess(tx, partyId, userId, isGoing || (await isHost(tx, partyId, userId)));
 }

@@ -1,3 +1,4 @@
+import { isolate } from '@nightlife/contract/rules/text';
 import type { Venue } from '@nightlife/contract/schemas/venue';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -31,7 +32,7 @@ export async function tellGuests(tx: Context, party: PartyRow, text: string): Pr
 /** What guests must hear about an edit, or nothing. */
 export function describeMove(before: PartyRow, after: PartyRow, venue: Venue): string {
   const sentences: string[] = [];
-  if (before.venueId !== after.venueId) sentences.push(`New venue: ${venue.name}.`);
+  if (before.venueId !== after.venueId) sentences.push(`New venue: ${isolate(venue.name)}.`);
   if (+before.startsAt !== +after.startsAt || +before.endsAt !== +after.endsAt) {
     const onVenueClock = new Intl.DateTimeFormat('en-GB', {
       timeZone: venue.timeZone,

@@ -1,72 +1,71 @@
+import type { RsvpStatus } from '@nightlife/contract/enums';
 import type { PartyHost } from '@nightlife/contract/schemas/party';
-import type { RelatedPerson } from '@nightlife/contract/schemas/person';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
-import type { Context } from '../../context';
+import type { Person, RelatedPerson } from '@nightlife/contract/schemas/person';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { firstRows } from '../../db/first-rows';
-import { prepared } from '../../db/prepared';
-import { partyHosts, rsvps } from '../../db/schema/parties';
+import { parties, partyHosts, rsvps } from '../../db/schema/parties';
 import { friendships } from '../../db/schema/relationships';
 import { users } from '../../db/schema/users';
 import { friendshipWith, viewerFriendship } from '../people/friendship-column';
 import { personColumns } from '../people/person-columns';
+import { guestVisibleTo } from '../visibility/guests';
+import { personVisibleTo, type UserRef } from '../visibility/policy';
 import { friendIds } from '../visibility/radar-members';
-import { personVisibleTo, viewerPlaceholder } from '../visibility/policy';
 
-const ATTENDEES_SHOWN = 12;
-/** Leaves room for those whom the viewer cannot see. */
-const ATTENDEES_READ = 3 * ATTENDEES_SHOWN;
+/* Columns for a query over `parties`: its people, as one viewer may know them. */
 
-const party = sql.placeholder('partyId');
+/**
+ * The faces are the first to say Going. The latest would change with every RSVP, and so pass the
+ * whole guest list before anyone who kept the page open.
+ */
+export const FACES = 12;
 
-const selectHosts = prepared((db) =>
-  db
-    .select({
-      person: personColumns,
-      role: partyHosts.role,
-      accepted: sql<boolean>`${partyHosts.acceptedAt} is not null`,
-    })
-    .from(partyHosts)
-    .innerJoin(users, eq(users.id, partyHosts.userId))
-    .where(and(eq(partyHosts.partyId, party), personVisibleTo(viewerPlaceholder)))
-    .orderBy(partyHosts.acceptedAt, users.username),
-);
-
-/** Invitations are left out, except for a host and for the person invited. */
-export async function listHosts(
-  context: Context,
-  viewerId: string,
-  partyId: string,
-): Promise<PartyHost[]> {
-  const hosts = await selectHosts(context.db).execute({ viewerId, partyId });
-  const viewerIsHost = hosts.some(({ person, accepted }) => accepted && person.id === viewerId);
-  return hosts.filter(({ person, accepted }) => accepted || viewerIsHost || person.id === viewerId);
+function personList<Item>(more: Record<string, SQLWrapper>, from: SQL, order: SQL): SQL<Item[]> {
+  const fields = Object.entries({ ...personColumns, ...more }).map(
+    ([name, value]) => sql`${sql.raw(`'${name}'`)}, ${value}`,
+  );
+  return sql`(select coalesce(
+    json_agg(json_build_object(${sql.join(fields, sql`, `)}) order by ${order}), '[]') from ${from})`;
 }
 
-const latestGoing = (where: SQL): SQL => sql`(
-  select ${rsvps.userId}, ${rsvps.updatedAt} from ${rsvps}
-  where ${rsvps.partyId} = ${party} and ${rsvps.status} = 'going' and ${where}
-  order by ${rsvps.updatedAt} desc limit ${firstRows(ATTENDEES_READ)})`;
+const isGoing = sql`${rsvps.partyId} = ${parties.id} and ${rsvps.status} = 'going'`;
+const inTurn = sql`${rsvps.updatedAt}, ${rsvps.userId}`;
 
-// Friends and others are picked apart, so that the whole guest list is never sorted.
-const selectAttendees = prepared((db) =>
-  db
-    .select({ ...personColumns, friendship: friendshipWith(viewerPlaceholder) })
-    .from(users)
-    .innerJoin(
-      sql`(${latestGoing(sql`${rsvps.userId} = any(array${friendIds(viewerPlaceholder)})`)}
-        union ${latestGoing(sql`true`)}) as picked`,
-      sql`picked.user_id = ${users.id}`,
-    )
-    .leftJoin(friendships, viewerFriendship(viewerPlaceholder))
-    .where(personVisibleTo(viewerPlaceholder))
-    .orderBy(desc(sql`${friendships.state} = 'friends' is true`), sql`picked.updated_at desc`)
-    .limit(ATTENDEES_SHOWN),
-);
-
-export function listAttendees(
-  context: Context,
-  viewerId: string,
-  partyId: string,
-): Promise<RelatedPerson[]> {
-  return selectAttendees(context.db).execute({ viewerId, partyId });
+export function rsvpOf(viewerId: UserRef): SQL<RsvpStatus | null> {
+  return sql`(select ${rsvps.status} from ${rsvps}
+    where ${rsvps.partyId} = ${parties.id} and ${rsvps.userId} = ${viewerId})`;
 }
+
+export function friendsGoing(viewerId: UserRef): SQL<Person[]> {
+  const friends = sql`${rsvps} join ${users} on ${users.id} = ${rsvps.userId}
+    where ${isGoing} and ${rsvps.userId} = any(array${friendIds(viewerId)})
+      and ${guestVisibleTo(viewerId, parties.id)}`;
+  return personList({}, friends, inTurn);
+}
+
+export function facesFor(viewerId: UserRef): SQL<RelatedPerson[]> {
+  const first = sql`(select * from ${rsvps} where ${isGoing}
+      order by ${inTurn} limit ${firstRows(FACES)}) as ${rsvps}
+    join ${users} on ${users.id} = ${rsvps.userId}
+    left join ${friendships} on ${viewerFriendship(viewerId)}
+    where ${guestVisibleTo(viewerId, parties.id)}`;
+  return personList({ friendship: friendshipWith(viewerId) }, first, inTurn);
+}
+
+/** When the last of the faces said Going. Null while there is room for more. */
+export const lastFaceSince: SQL<Date | null> = sql`(select ${rsvps.updatedAt} from ${rsvps}
+  where ${isGoing} order by ${rsvps.updatedAt}
+  offset ${sql.raw(String(FACES - 1))} limit ${firstRows(1)})`.mapWith(rsvps.updatedAt);
+
+export type HostRow = Person & Omit<PartyHost, 'person'>;
+
+export function hostsFor(viewerId: UserRef): SQL<HostRow[]> {
+  const hosts = sql`${partyHosts} join ${users} on ${users.id} = ${partyHosts.userId}
+    where ${partyHosts.partyId} = ${parties.id} and ${personVisibleTo(viewerId)}`;
+  const hosting = { role: partyHosts.role, accepted: sql`${partyHosts.acceptedAt} is not null` };
+  return personList(hosting, hosts, sql`${partyHosts.acceptedAt}, ${users.username}`);
+}
+
+/** Invited hosts too. */
+export const allHostIds = sql<string[]>`array(select ${partyHosts.userId} from ${partyHosts}
+  where ${partyHosts.partyId} = ${parties.id})`;

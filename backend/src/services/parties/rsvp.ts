@@ -1,36 +1,51 @@
 import type { RsvpStatus } from '@nightlife/contract/enums';
 import type { Party } from '@nightlife/contract/schemas/party';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { parties, rsvps } from '../../db/schema/parties';
-import { friendships } from '../../db/schema/relationships';
 import { conflict } from '../../errors';
-import { emitToPartyWatchers } from '../live/watchers';
-import { emitToUsers } from '../live/events';
-import type { Actor } from '../visibility/actor';
-import { transact } from '../plumbing/transact';
+import { isHost } from '../listings/hosts';
 import { lockVisibleParty } from '../listings/party-access';
-import { isGoing, settleChatAccess } from './party-chat';
 import { requireStillOn } from '../listings/party-status';
-import { getChangedParty } from './read-parties';
+import { runHooks } from '../plumbing/hooks';
+import { transact } from '../plumbing/transact';
+import type { Actor } from '../visibility/actor';
+import { viewerStates } from '../visibility/viewer-state';
+import { findRsvp, setChatAccess } from './party-chat';
+import { goingCountChanged, partyNews } from './party-events';
+import { getChangedParty } from './party-view';
 
-async function addToGoingCount(tx: Context, where: SQL, change: number): Promise<void> {
-  const counts = await tx.db
+const { placeholder } = sql;
+
+const saveAnswer = prepared((db) =>
+  db
+    .insert(rsvps)
+    .values({
+      partyId: placeholder('partyId'),
+      userId: placeholder('userId'),
+      status: placeholder('status'),
+      updatedAt: placeholder('now'),
+    })
+    .onConflictDoUpdate({
+      target: [rsvps.partyId, rsvps.userId],
+      set: { status: sql`excluded.status`, updatedAt: sql`excluded.updated_at` },
+    }),
+);
+
+const updateGoingCount = prepared((db) =>
+  db
     .update(parties)
-    .set({ goingCount: sql`${parties.goingCount} + ${change}` })
-    .where(where)
-    .returning({ partyId: parties.id, goingCount: parties.goingCount });
-  for (const count of counts) emitToPartyWatchers(tx, count.partyId, 'party.going', count);
-}
+    .set({
+      goingCount: sql`${parties.goingCount} + ${placeholder('change')}`,
+      goingVersion: sql`${parties.goingVersion} + 1`,
+    })
+    .where(eq(parties.id, placeholder('partyId'))),
+);
 
-/** Their Radar shows where this person is going. */
-async function tellFriends(tx: Context, userId: string): Promise<void> {
-  const friends = await tx.db
-    .select({ id: friendships.otherId })
-    .from(friendships)
-    .where(and(eq(friendships.userId, userId), eq(friendships.state, 'friends')));
-  const friendIds = friends.map(({ id }) => id);
-  emitToUsers(tx, friendIds, 'radar.changed', {});
+async function addToGoingCount(tx: Context, partyId: string, change: number): Promise<void> {
+  await updateGoingCount(tx.db).execute({ partyId, change });
+  goingCountChanged.send(tx, partyId);
 }
 
 export async function setRsvp(
@@ -39,36 +54,37 @@ export async function setRsvp(
   partyId: string,
   status: RsvpStatus,
 ): Promise<Party> {
+  const isGoing = status === 'going';
+  const { friends } = await viewerStates.get(context, userId);
   await transact(context, async (tx) => {
     const party = await lockVisibleParty(tx, userId, partyId);
-    const change = Number(status === 'going') - Number(await isGoing(tx, party.id, userId));
-    if (change > 0) {
+    const before = await findRsvp(tx, partyId, userId);
+    if (before?.status === status) return;
+    if (isGoing) {
       requireStillOn(tx, party);
       if (party.status === 'draft') throw conflict('This party is not published yet.', 'draft');
     }
-    const answer = { status, updatedAt: tx.clock.now() };
-    await tx.db
-      .insert(rsvps)
-      .values({ partyId, userId, ...answer })
-      .onConflictDoUpdate({
-        target: [rsvps.partyId, rsvps.userId],
-        set: answer,
-        setWhere: sql`${rsvps.status} <> ${status}`,
-      });
-    if (change === 0) return;
-    await addToGoingCount(tx, eq(parties.id, party.id), change);
-    await settleChatAccess(tx, party.id, userId);
-    emitToUsers(tx, [userId], 'party.changed', { partyId: party.id });
-    await tellFriends(tx, userId);
+    const now = tx.clock.now();
+    await saveAnswer(tx.db).execute({ partyId, userId, status, now });
+    const news = { partyId, userIds: [userId] };
+    const since = isGoing ? now : before?.updatedAt;
+    // A first answer of Not going changes nothing for anyone else.
+    if (!since) return partyNews.send(tx, news);
+
+    await addToGoingCount(tx, partyId, isGoing ? 1 : -1);
+    await setChatAccess(tx, partyId, userId, isGoing || (await isHost(tx, partyId, userId)));
+    partyNews.send(tx, { ...news, onlookerIds: [...friends], guestSinceMs: +since });
+    await runHooks(tx, 'rsvp.changed', { partyId, userId, isGoing });
   });
   return getChangedParty(context, userId, partyId);
 }
 
 /** For an account that is about to be deleted, whose RSVP rows go with it. */
 export async function withdrawRsvpsOf(tx: Context, userId: string): Promise<void> {
-  const going = tx.db
-    .select({ id: rsvps.partyId })
+  const going = await tx.db
+    .select({ partyId: rsvps.partyId })
     .from(rsvps)
-    .where(and(eq(rsvps.userId, userId), eq(rsvps.status, 'going')));
-  await addToGoingCount(tx, inArray(parties.id, going), -1);
+    .where(and(eq(rsvps.userId, userId), eq(rsvps.status, 'going')))
+    .orderBy(rsvps.partyId);
+  for (const { partyId } of going) await addToGoingCount(tx, partyId, -1);
 }

@@ -8,6 +8,7 @@ import { conversations } from '../../db/schema/chat';
 import { parties, partyHosts } from '../../db/schema/parties';
 import { conflict, forbidden, invalid } from '../../errors';
 import { addMember } from '../chat/membership';
+import { runHooks } from '../plumbing/hooks';
 import { newId } from '../plumbing/ids';
 import { attachPhoto, releasePhotos } from '../media/photos';
 import { hasSales } from '../offers/read-offers';
@@ -23,7 +24,7 @@ import { lockVisibleParty } from '../listings/party-access';
 import { announcePartyChange } from './party-events';
 import { describeMove, tellGuests } from './party-notices';
 import { requireStillOn, type PartyRow } from '../listings/party-status';
-import { getParty } from './read-parties';
+import { getParty, readFacts } from './party-view';
 
 const MAX_YEARS_AHEAD = 10;
 
@@ -106,6 +107,9 @@ export function createParty(context: Context, viewer: Actor, input: PartyInput):
       flyerKey: null,
       currency: null,
       goingCount: 0,
+      goingVersion: 0,
+      version: 1,
+      listedAt: input.status === 'published' ? now : null,
       hiddenAt: null,
       createdAt: now,
     };
@@ -119,8 +123,27 @@ export function createParty(context: Context, viewer: Actor, input: PartyInput):
       .values({ partyId: party.id, userId: viewer.id, role: myRole, acceptedAt: now });
     await addMember(tx, chat!, viewer.id);
     await saveParts(tx, viewer.id, party, input);
+    announcePartyChange(tx, party.id);
+    if (party.listedAt) await runHooks(tx, 'party.listed', { partyId: party.id });
     return getParty(tx, viewer, party.id);
   });
+}
+
+async function announceEdit(
+  tx: Context,
+  before: PartyRow,
+  after: PartyRow,
+  venue: Venue,
+): Promise<void> {
+  const party = { partyId: after.id };
+  const move = describeMove(before, after, venue);
+  if (move && before.status === 'published') {
+    await tellGuests(tx, after, move);
+    await runHooks(tx, 'party.moved', party);
+  }
+  await runHooks(tx, 'party.edited', party);
+  const isFirstListing = before.status === 'draft' && !before.listedAt && after.listedAt;
+  if (isFirstListing) await runHooks(tx, 'party.listed', party);
 }
 
 export function editParty(
@@ -134,19 +157,28 @@ export function editParty(
     if (!(await isHost(tx, before.id, viewer.id)))
       throw forbidden('Only a host can edit this party.');
     requireStillOn(tx, before);
+    if (input.version !== undefined && input.version !== before.version) {
+      throw conflict('This party has changed since you opened it.', 'stale_version');
+    }
     await consumeRate(tx, EDITS, viewer.id);
     if (input.status === 'draft' && (before.goingCount > 0 || (await hasSales(tx, before.id)))) {
       throw conflict('People are coming, so this party cannot go back to a draft.');
     }
 
     const venue = await holdVenue(tx, input.venueId);
-    const details = checkedDetails(tx, input, venue, before);
-    await tx.db.update(parties).set(details).where(eq(parties.id, before.id));
-    const after = { ...before, ...details };
+    if (venue.id !== before.venueId) {
+      const { id, lat, lng } = (await readFacts(tx, before.id))!.venue;
+      announcePartyChange(tx, before.id, { formerVenue: { id, lat, lng } });
+    }
+    const changes = {
+      ...checkedDetails(tx, input, venue, before),
+      version: before.version + 1,
+      listedAt: before.listedAt ?? (input.status === 'published' ? tx.clock.now() : null),
+    };
+    await tx.db.update(parties).set(changes).where(eq(parties.id, before.id));
+    const after = { ...before, ...changes };
     await saveParts(tx, viewer.id, after, input);
-    const move = describeMove(before, after, venue);
-    if (move && before.status === 'published') await tellGuests(tx, after, move);
-    announcePartyChange(tx, before.id);
+    await announceEdit(tx, before, after, venue);
     return getParty(tx, viewer, before.id);
   });
 }

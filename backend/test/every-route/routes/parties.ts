@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { partyInput } from '../../support/partying';
+import { partyInput, throwParty } from '../../support/partying';
 import { OFFERS, type Scene } from '../../support/scene';
 import {
   about,
@@ -29,12 +29,23 @@ export const samples = {
   'GET /venues/:id/parties': pagedAbout('venue'),
   'GET /parties': () => ({ query: { scope: 'local', ...point, range: 'week', ...page } }),
   'GET /me/parties': paged,
+  'GET /me/rsvps': () => ({ query: { when: 'past', ...page } }),
+  'GET /me/refunds-due': () => ({}),
   'POST /parties': async (scene) => ({ body: await partyBody(scene) }),
   'GET /parties/:id': about('party'),
   'PUT /parties/:id': async (scene) => ({
     params: await idOf(scene, 'party'),
     body: await partyBody(scene),
   }),
+  'DELETE /parties/:id': async (scene) => ({
+    params: { id: (await throwParty(scene.server, await scene.owner(), { status: 'draft' })).id },
+  }),
+  'POST /parties/:id/duplicate': async (scene) => ({
+    params: await idOf(scene, 'party'),
+    body: { clientId: randomUUID() },
+  }),
+  'GET /parties/:id/posts': pagedAbout('party'),
+  'GET /parties/:id/refunds-due': about('party'),
   'POST /parties/:id/cancel': about('party'),
   'PUT /parties/:id/rsvp': async (scene) => ({
     params: await idOf(scene, 'party'),
@@ -57,7 +68,7 @@ export const samples = {
   }),
   'DELETE /parties/:id/check-ins/:orderId': async (scene) => ({
     params: { ...(await idOf(scene, 'party')), orderId: await paidOrderId(scene) },
-    query: { keep: 0 },
+    query: { count: 1, clientId: randomUUID(), keep: 0 },
   }),
   'POST /parties/:id/refunds': async (scene) => ({
     params: await idOf(scene, 'party'),
@@ -74,9 +85,15 @@ export const rules = {
   'GET /venues/:id/parties': members,
   'GET /parties': members,
   'GET /me/parties': members,
+  'GET /me/rsvps': members,
+  'GET /me/refunds-due': members,
   'POST /parties': members,
   'GET /parties/:id': members,
   'PUT /parties/:id': ownerOnly(403),
+  'DELETE /parties/:id': ownerOnly(404),
+  'POST /parties/:id/duplicate': ownerOnly(403),
+  'GET /parties/:id/posts': members,
+  'GET /parties/:id/refunds-due': ownerOnly(403),
   'POST /parties/:id/cancel': ownerOnly(403),
   'PUT /parties/:id/rsvp': members,
   'PUT /parties/:id/hosting': ownerOnly(404),

@@ -1,86 +1,30 @@
-import type { PartyRange, RsvpStatus } from '@nightlife/contract/enums';
+import type { PartyRange } from '@nightlife/contract/enums';
 import { DAY_MS, MAX_PARTY_DAYS } from '@nightlife/contract/limits';
 import type { List } from '@nightlife/contract/schemas/common';
-import type { PartiesQuery, Party, PartyCard } from '@nightlife/contract/schemas/party';
-import type { Venue } from '@nightlife/contract/schemas/venue';
+import type { OwnPartiesQuery, PartiesQuery, PartyCard } from '@nightlife/contract/schemas/party';
 import { and, between, eq, gt, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
-import type { Db } from '../../db/database';
 import { firstRows } from '../../db/first-rows';
-import { prepared } from '../../db/prepared';
-import { conversations } from '../../db/schema/chat';
 import { parties, partyHosts, rsvps } from '../../db/schema/parties';
 import { venues } from '../../db/schema/venues';
-import { notFound } from '../../errors';
+import { isCreatorBanned, partyListedFor } from '../listings/party-access';
+import { readOffers } from '../offers/read-offers';
 import { pastCursor, toPage } from '../plumbing/cursor';
-import { readOffers, type PartyOffers } from '../offers/read-offers';
-import type { Actor } from '../visibility/actor';
 import { requireVenue } from '../venues/find-venue';
 import { withinLocalRadius } from '../venues/local';
 import { venueColumns } from '../venues/venue-columns';
-import { viewerPlaceholder, type UserRef } from '../visibility/policy';
-import { NO_SUCH_PARTY, partyListedFor, partyVisibleTo } from '../listings/party-access';
-import { listAttendees, listHosts } from './party-people';
-import { partyStatusNow, type PartyRow } from '../listings/party-status';
+import type { Actor } from '../visibility/actor';
+import { friendsGoing, rsvpOf } from './party-people';
+import { toCard } from './party-view';
 
 const PAGE_SIZE = 50;
 
 /** Past the last start that each range can hold in any time zone. It bounds the index scan. */
 const REACH_DAYS: Record<PartyRange, number> = { today: 2, week: 8 };
 
-interface FoundParty {
-  party: PartyRow;
-  venue: Venue;
-  conversationId: string;
-  myRsvp: RsvpStatus | null;
-}
-
-interface Statement {
-  execute(values: { viewerId: string; partyId: string }): Promise<FoundParty[]>;
-}
-
 function byStart(order: 'asc' | 'desc'): SQL {
   return sql`${parties.startsAt} ${sql.raw(order)}, ${parties.id} ${sql.raw(order)}`;
-}
-
-function findParties(
-  db: Db,
-  viewerId: UserRef,
-  where: SQL | undefined,
-  order: 'asc' | 'desc' = 'asc',
-): Promise<FoundParty[]> & { prepare(name: string): Statement } {
-  return db
-    .select({
-      party: parties,
-      venue: venueColumns,
-      conversationId: conversations.id,
-      myRsvp: rsvps.status,
-    })
-    .from(parties)
-    .innerJoin(venues, eq(venues.id, parties.venueId))
-    .innerJoin(conversations, eq(conversations.partyId, parties.id))
-    .leftJoin(rsvps, and(eq(rsvps.partyId, parties.id), eq(rsvps.userId, viewerId)))
-    .where(where)
-    .orderBy(byStart(order));
-}
-
-function toCard(context: Context, found: FoundParty, offers: PartyOffers): PartyCard {
-  const { party, venue, myRsvp } = found;
-  return {
-    id: party.id,
-    title: party.title,
-    venue,
-    flyerKey: party.hiddenAt ? null : party.flyerKey,
-    startsAt: party.startsAt.toISOString(),
-    endsAt: party.endsAt.toISOString(),
-    status: partyStatusNow(context, party),
-    goingCount: party.goingCount,
-    myRsvp,
-    currency: party.currency,
-    priceFromMinor: offers.priceFromMinor,
-    soldOut: offers.soldOut,
-  };
 }
 
 async function pageOfCards(
@@ -95,13 +39,27 @@ async function pageOfCards(
     select ${parties.id} from ${parties} join ${venues} on ${venues.id} = ${parties.venueId}
     where ${and(where, pastCursor(cursor, [parties.startsAt, parties.id], order))}
     order by ${byStart(order)} limit ${firstRows(PAGE_SIZE + 1)}))`;
-  const found = await findParties(context.db, viewerId, isOnPage, order);
+  const found = await context.db
+    .select({
+      party: parties,
+      venue: venueColumns,
+      myRsvp: rsvpOf(viewerId),
+      friendsGoing: friendsGoing(viewerId),
+      isCreatorBanned,
+    })
+    .from(parties)
+    .innerJoin(venues, eq(venues.id, parties.venueId))
+    .where(isOnPage)
+    .orderBy(byStart(order));
   const page = toPage(found, PAGE_SIZE, ({ party }) => [party.startsAt, party.id]);
   const offersOf = await readOffers(
     context,
     page.items.map(({ party }) => party.id),
   );
-  return { ...page, items: page.items.map((row) => toCard(context, row, offersOf(row.party.id))) };
+  return {
+    ...page,
+    items: page.items.map((row) => toCard(context, row, offersOf(row.party.id), row)),
+  };
 }
 
 export function listParties(
@@ -175,40 +133,17 @@ export async function listHostedParties(
   return { ...page, items };
 }
 
-const isParty = eq(parties.id, sql.placeholder('partyId'));
-const selectParty = prepared((db) => findParties(db, viewerPlaceholder, isParty));
-const selectVisibleParty = prepared((db) =>
-  findParties(db, viewerPlaceholder, and(isParty, partyVisibleTo(viewerPlaceholder))),
-);
-
-async function describeParty(
+export function listOwnParties(
   context: Context,
-  statement: Statement,
-  viewerId: string,
-  partyId: string,
-): Promise<Party> {
-  const [found] = await statement.execute({ viewerId, partyId });
-  if (!found) throw notFound(NO_SUCH_PARTY);
-  const { id, description, createdBy } = found.party;
-  const offers = (await readOffers(context, [id]))(id);
-  const hosts = await listHosts(context, viewerId, id);
-  return {
-    ...toCard(context, found, offers),
-    ...offers,
-    description,
-    createdBy: hosts.some(({ person }) => person.id === createdBy) ? createdBy : null,
-    conversationId: found.conversationId,
-    hosts,
-    myRole: hosts.find(({ person, accepted }) => accepted && person.id === viewerId)?.role ?? null,
-    attendees: await listAttendees(context, viewerId, id),
-  };
-}
-
-export function getParty(context: Context, viewer: Actor, id: string): Promise<Party> {
-  return describeParty(context, selectVisibleParty(context.db), viewer.id, id);
-}
-
-/** For the reply to a change that was allowed, even if the change took the party out of sight. */
-export function getChangedParty(context: Context, viewerId: string, id: string): Promise<Party> {
-  return describeParty(context, selectParty(context.db), viewerId, id);
+  viewer: Actor,
+  { when, cursor }: OwnPartiesQuery,
+): Promise<List<PartyCard>> {
+  const isComing = when === 'coming';
+  const where = and(
+    sql`${parties.id} = any(array(select ${rsvps.partyId} from ${rsvps}
+      where ${rsvps.userId} = ${viewer.id} and ${rsvps.status} = 'going'))`,
+    eq(parties.status, 'published'),
+    (isComing ? gt : lte)(parties.endsAt, context.clock.now()),
+  );
+  return pageOfCards(context, viewer.id, where, cursor, isComing ? 'asc' : 'desc');
 }

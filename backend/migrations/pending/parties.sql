@@ -1,0 +1,1 @@
+UPDATE "parties" SET "listed_at" = "created_at" WHERE "status" = 'published';
