@@ -3,7 +3,12 @@ import { createBatcher } from '../services/live/batch';
 import { userRoom } from '../services/live/events';
 import { screenRoom } from '../services/live/watchers';
 import { readOffers, type PartyOffers } from '../services/offers/read-offers';
-import { goingCountChanged, partyNews, type PartyNews } from '../services/parties/party-events';
+import {
+  goingCountChanged,
+  partyNews,
+  stockChanged,
+  type PartyNews,
+} from '../services/parties/party-events';
 import { readAngles, readFacts, toParty, type PartyFacts } from '../services/parties/party-view';
 import { batchesOf } from '../services/plumbing/batches';
 import { groupBy } from '../services/plumbing/group-by';
@@ -13,7 +18,8 @@ import { socketsIn } from './rooms';
 import type { LiveServer, LiveSocket } from './socket';
 
 const NEWS_INTERVAL_MS = 500;
-const COUNT_INTERVAL_MS = 1000;
+/** Counts and stock go to a whole crowd, where each event costs as much as a chat message. */
+const COUNT_INTERVAL_MS = 2000;
 /** Other requests get the database between one lot of viewers and the next. */
 const VIEWERS_PER_QUERY = 100;
 
@@ -35,6 +41,11 @@ export class PartyEvents {
     const addCount = createBatcher<string>(context, COUNT_INTERVAL_MS, async (partyIds) => {
       for (const partyId of partyIds) await this.sendCount(partyId);
     });
+    // Stock joins the news, so that it cannot overtake an edit of the same offers.
+    const addStock = createBatcher<string>(context, COUNT_INTERVAL_MS, (partyIds) =>
+      partyIds.forEach((partyId) => addNews({ partyId, hasNewStock: true })),
+    );
+    stockChanged.listen(context, addStock);
     partyNews.listen(context, addNews);
     goingCountChanged.listen(context, addCount);
   }

@@ -3,7 +3,7 @@ import type { Party, PartyListsWatch, PartyStock } from '../schemas/party';
 
 /**
  * A party is on screen for those who watch it or its venue in `screens.watch`, or a list that holds
- * it in `parties.watch`. A burst of changes arrives as its result, within a second.
+ * it in `parties.watch`. A burst of changes arrives as its result, within a few seconds.
  */
 export interface PartyEvents {
   /**

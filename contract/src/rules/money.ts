@@ -54,12 +54,19 @@ export function moneyToText(minor: number, currency: string): string {
   return (minor / 10 ** decimals).toFixed(decimals);
 }
 
+/** Making a formatter costs far more than using it, and a list shows a price on every card. */
+const formats = new Map<string, Intl.NumberFormat>();
+
 export function formatMoney(minor: number, currency: string, locale = 'en'): string {
   const decimals = currencyDecimals(currency);
-  return new Intl.NumberFormat(locale, {
-    style: 'currency',
-    currency,
-    minimumFractionDigits: decimals,
-    maximumFractionDigits: decimals,
-  }).format(minor / 10 ** decimals);
+  const format =
+    formats.get(locale + currency) ??
+    new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: decimals,
+      maximumFractionDigits: decimals,
+    });
+  formats.set(locale + currency, format);
+  return format.format(minor / 10 ** decimals);
 }

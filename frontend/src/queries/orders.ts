@@ -8,8 +8,10 @@ import {
 } from '@tanstack/react-query';
 import { request } from '../services/api/request';
 import { onCatchUp, onLiveEvent } from '../services/connection/live-events';
-import { byCursor, itemsOf, type Pages } from './paging';
+import { placeInPages } from '../services/party/place-in-pages';
+import { byCursor, changeItems, itemsOf, type Pages } from './paging';
 import { patchQueries, queryClient } from './query-client';
+import { describeSavedQuery, pagesShape } from './saved-queries';
 
 const LIST = ['orders', 'list'];
 const orderKey = (id: string): string[] => ['orders', 'one', id];
@@ -24,20 +26,24 @@ const wallet = infiniteQueryOptions({
   meta: { persist: 'always' },
 });
 
-function withOrder(list: Pages<Order>, order: Order): Pages<Order> {
-  const known = itemsOf(list);
-  // An order that is older than all of these belongs to a page that is not loaded.
-  const isNew =
-    known.every(({ id }) => id !== order.id) && (known.at(-1)?.createdAt ?? '') <= order.createdAt;
-  const pages = list.pages.map((page, index) => {
-    const items = page.items.map((listed) => (listed.id === order.id ? order : listed));
-    return { ...page, items: isNew && index === 0 ? [order, ...items] : items };
-  });
-  return { ...list, pages };
+type Placed = Pick<Order, 'id' | 'createdAt'>;
+
+/** The server's order for the wallet and for a guest list. */
+export function isNewerOrder(order: Placed, than: Placed): boolean {
+  return order.createdAt + order.id > than.createdAt + than.id;
+}
+
+/** A hold is announced before it has a payment page, and a settled order is never pending again. */
+function laterOf(known: Order | undefined, order: Order): Order {
+  if (!known || order.status !== 'pending') return order;
+  return known.status === 'pending' && order.paymentUrl ? order : known;
 }
 
 function keepInWallet(order: Order): void {
-  patchQueries<Pages<Order>>({ queryKey: LIST }, (list) => withOrder(list, order));
+  patchQueries<Pages<Order>>({ queryKey: LIST }, (list) => {
+    const known = itemsOf(list).find(({ id }) => id === order.id);
+    return placeInPages(list, laterOf(known, order), isNewerOrder);
+  });
   if (!queryClient.getQueryData(LIST)) void queryClient.prefetchInfiniteQuery(wallet);
 }
 
@@ -80,11 +86,21 @@ export async function placeOrder(body: OrderInput): Promise<Order> {
 export function wireOrders(): void {
   // The list is the wallet: it is kept fresh and saved whether or not a screen shows it.
   queryClient.setQueryDefaults(LIST, { gcTime: Infinity });
+  describeSavedQuery(LIST, {
+    version: 2,
+    shape: pagesShape({ id: 'string', status: 'string', party: { timeZone: 'string' } }),
+    upgrade: (list: Pages<Order>) =>
+      changeItems(list, (orders) =>
+        orders.map((old) => ({
+          ...old,
+          ending: null,
+          party: { ...old.party, isCancelled: false },
+        })),
+      ),
+  });
   onLiveEvent('order.changed', (order) => {
-    // A new hold is announced before it has a payment page, so that event must replace nothing.
-    if (order.status === 'pending') return queryClient.prefetchInfiniteQuery(wallet);
-    patchQueries<Order>({ queryKey: orderKey(order.id) }, () => order);
-    return keepInWallet(order);
+    patchQueries<Order>({ queryKey: orderKey(order.id) }, (known) => laterOf(known, order));
+    keepInWallet(order);
   });
   onCatchUp(() => queryClient.prefetchInfiniteQuery(wallet));
 }

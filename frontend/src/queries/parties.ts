@@ -1,8 +1,6 @@
-import type { Reply } from '@nightlife/contract/endpoints';
-import type { PartyRange } from '@nightlife/contract/enums';
-import type { Party, PartyCard, PartyInput } from '@nightlife/contract/schemas/party';
+import type { Party, PartyCard, PartyEdit, PartyInput } from '@nightlife/contract/schemas/party';
+import type { Post } from '@nightlife/contract/schemas/post';
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
   type UseInfiniteQueryResult,
@@ -10,131 +8,125 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { request } from '../services/api/request';
-import { onLiveEvent } from '../services/connection/live-events';
-import { byNight, type NightEntry } from '../services/party/by-night';
-import { useArea } from './area';
+import { onCatchUp, onLiveEvent } from '../services/connection/live-events';
 import { joinConversation, leaveConversation } from './conversations';
-import { byCursor, changeItems, itemsOf, useList, type Pages } from './paging';
+import { changeItems, useList, type Pages } from './paging';
+import { partyKeys, patchCards, removeParty, storeParty, withLaterCount } from './party-cache';
+import { goingList, refreshPartyLists } from './party-lists';
+import { postKeys } from './post-cache';
 import { patchQueries, queryClient, refreshQueries } from './query-client';
+import { describeSavedQuery, pagesShape } from './saved-queries';
 import { useWatched } from './watched';
 
-export type HostedParty = Reply<'GET /me/parties'>['items'][number];
+export { useTonightsParties, useVenueParties, useVenuesOfMyPartiesNow } from './party-lists';
 
-const ALL = ['parties'];
-const LISTS = [...ALL, 'list'];
-const DETAILS = [...ALL, 'one'];
-const partyKey = (id: string): string[] => [...DETAILS, id];
-
-/** The parties of the Local/Global view, night by night. */
-export function useParties(range: PartyRange, now: number): UseInfiniteQueryResult<NightEntry[]> {
-  const area = useArea();
-  return useInfiniteQuery({
-    ...byCursor,
-    queryKey: [...LISTS, range, area.key],
-    queryFn: ({ pageParam: cursor }) =>
-      request('GET /parties', { query: { ...area.query, range, cursor } }),
-    enabled: area.query !== null,
-    select: (list) => byNight(itemsOf(list), now),
-  });
+export function fetchParty(id: string): Promise<Party> {
+  return request('GET /parties/:id', { params: { id } });
 }
 
-/** The parties that the viewer hosts or is invited to host, drafts included. */
-export function useHostedParties(): UseInfiniteQueryResult<HostedParty[]> {
-  return useList([...LISTS, 'hosted'], (cursor) =>
-    request('GET /me/parties', { query: { cursor } }),
+/** One party, live. A screen that another covers passes false, and catches up on its return. */
+export function useParty(id: string, isShown = true): UseQueryResult<Party> {
+  useWatched('party', isShown ? id : undefined);
+  return useQuery({ queryKey: partyKeys.one(id), queryFn: () => fetchParty(id) });
+}
+
+/** What was posted from the venue during a party that has ended. */
+export function usePartyPosts(id: string): UseInfiniteQueryResult<Post[]> {
+  return useList([...postKeys.lists, 'party', id], (cursor) =>
+    request('GET /parties/:id/posts', { params: { id }, query: { cursor } }),
   );
 }
 
-export function useVenueParties(venueId: string): UseInfiniteQueryResult<PartyCard[]> {
-  return useList([...LISTS, 'venue', venueId], (cursor) =>
-    request('GET /venues/:id/parties', { params: { id: venueId }, query: { cursor } }),
-  );
-}
-
-/** One party, live. */
-export function useParty(id: string): UseQueryResult<Party> {
-  useWatched('party', id);
-  return useQuery({
-    queryKey: partyKey(id),
-    queryFn: () => request('GET /parties/:id', { params: { id } }),
-  });
-}
-
-export function refreshPartyLists(): Promise<void> {
-  return refreshQueries({ queryKey: LISTS });
-}
-
-export async function refreshParty(id: string): Promise<void> {
-  await Promise.all([refreshQueries({ queryKey: partyKey(id) }), refreshPartyLists()]);
-}
-
-function patchCards(partyId: string, changes: Partial<PartyCard>): void {
-  patchQueries<Pages<PartyCard>>({ queryKey: LISTS }, (list) =>
-    changeItems(list, (cards) =>
-      cards.map((card) => (card.id === partyId ? { ...card, ...changes } : card)),
-    ),
-  );
+export function refreshParty(id: string): Promise<void> {
+  return refreshQueries({ queryKey: partyKeys.one(id) });
 }
 
 /** Takes in the party that a write answered with, and the chat access that follows from it. */
-export function acceptParty(party: Party): void {
-  queryClient.setQueryData(partyKey(party.id), party);
-  patchCards(party.id, { myRsvp: party.myRsvp, goingCount: party.goingCount });
-  void refreshParty(party.id);
+export function acceptParty(party: Party): Party {
+  queryClient.setQueryData<Party>(partyKeys.one(party.id), (known) => known ?? party);
+  storeParty(party);
   if (canOpenChat(party)) void joinConversation(party.conversationId);
   else leaveConversation(party.conversationId);
+  return party;
 }
 
 export function canOpenChat({ myRsvp, myRole }: Party): boolean {
   return myRsvp === 'going' || myRole !== null;
 }
 
-export async function saveParty(body: PartyInput, id?: string): Promise<Party> {
-  const party = await (id
-    ? request('PUT /parties/:id', { params: { id }, body })
-    : request('POST /parties', { body }));
-  acceptParty(party);
-  return party;
+export async function saveParty(body: PartyInput & PartyEdit, id?: string): Promise<Party> {
+  return acceptParty(
+    await (id
+      ? request('PUT /parties/:id', { params: { id }, body })
+      : request('POST /parties', { body })),
+  );
 }
 
-export function useCancelParty(id: string): UseMutationResult<Party, Error, void> {
-  return useMutation({
-    mutationFn: () => request('POST /parties/:id/cancel', { params: { id } }),
-    onSuccess: acceptParty,
-  });
+export async function cancelParty(id: string): Promise<void> {
+  acceptParty(await request('POST /parties/:id/cancel', { params: { id } }));
+}
+
+export async function deleteDraft({ id, conversationId }: Party): Promise<void> {
+  await request('DELETE /parties/:id', { params: { id } });
+  removeParty(id);
+  leaveConversation(conversationId);
+}
+
+export async function duplicateParty(id: string, clientId: string): Promise<Party> {
+  const sent = { params: { id }, body: { clientId } };
+  return acceptParty(await request('POST /parties/:id/duplicate', sent));
 }
 
 /** Accepts an invitation to host, or with `false` declines it or steps down. */
 export function useHosting(id: string): UseMutationResult<void, Error, boolean> {
   return useMutation({
     async mutationFn(hosting: boolean) {
-      if (hosting)
-        return acceptParty(await request('PUT /parties/:id/hosting', { params: { id } }));
-      await request('DELETE /parties/:id/hosting', { params: { id } });
-      await refreshParty(id);
+      const params = { id };
+      if (hosting) return void acceptParty(await request('PUT /parties/:id/hosting', { params }));
+      await request('DELETE /parties/:id/hosting', { params });
+      await Promise.all([refreshParty(id), refreshPartyLists()]);
     },
   });
 }
 
-/** An RSVP made on another device shows here as a change of chat access. */
-function refreshPartyOfChat({ conversationId }: { conversationId: string }): Promise<void> {
-  return refreshQueries({
-    queryKey: DETAILS,
-    predicate: ({ state }) => (state.data as Party | undefined)?.conversationId === conversationId,
+function describeSavedParties(): void {
+  const card = {
+    id: 'string',
+    startsAt: 'string',
+    endsAt: 'string',
+    venue: { timeZone: 'string' },
+  } as const;
+  const added = { goingVersion: 0, friendsGoing: [] };
+  describeSavedQuery(partyKeys.lists, {
+    version: 2,
+    shape: pagesShape({ ...card, friendsGoing: Array.isArray }),
+    upgrade: (list: Pages<PartyCard>) =>
+      changeItems(list, (cards) => cards.map((old) => ({ ...old, ...added }))),
+  });
+  describeSavedQuery(partyKeys.details, {
+    version: 2,
+    shape: { ...card, hosts: Array.isArray, ticketTypes: Array.isArray },
+    upgrade: (old: Party) => ({ ...old, ...added, version: 0, isOnHold: false }),
   });
 }
 
 export function wireParties(): void {
-  onLiveEvent('party.going', ({ partyId, goingCount }) => {
-    patchQueries<Party>({ queryKey: partyKey(partyId) }, (party) => ({ ...party, goingCount }));
-    patchCards(partyId, { goingCount });
-    // The event has no faces, and they only change while there is room for more or some leave.
-    const shown = queryClient.getQueryData<Party>(partyKey(partyId))?.attendees.length ?? 0;
-    if (goingCount <= shown + 1) return refreshQueries({ queryKey: partyKey(partyId) });
+  describeSavedParties();
+  queryClient.setQueryDefaults(goingList.queryKey, { gcTime: Infinity });
+  onCatchUp(() => queryClient.prefetchInfiniteQuery({ ...goingList, staleTime: 0 }));
+
+  onLiveEvent('party.changed', ({ party, isListed }) => storeParty(party, isListed));
+  onLiveEvent('party.removed', ({ partyId }) => removeParty(partyId));
+  onLiveEvent('party.going', ({ partyId, ...count }) => {
+    patchQueries<Party>({ queryKey: partyKeys.one(partyId) }, (old) => withLaterCount(old, count));
+    patchCards(partyId, (card) => withLaterCount(card, count));
   });
-  onLiveEvent('party.changed', ({ partyId }) => refreshParty(partyId));
-  onLiveEvent('conversation.changed', refreshPartyOfChat);
-  onLiveEvent('conversation.lost', refreshPartyOfChat);
-  onLiveEvent('notification', ({ partyId }) => partyId && refreshParty(partyId));
-  onLiveEvent('person.changed', () => refreshQueries({ queryKey: ALL }));
+  onLiveEvent('party.stock', ({ partyId, ...stock }) => {
+    const { priceFromMinor, soldOut } = stock;
+    patchQueries<Party>({ queryKey: partyKeys.one(partyId) }, (old) => ({ ...old, ...stock }));
+    patchCards(partyId, (card) => ({ ...card, priceFromMinor, soldOut }));
+  });
+  // Both come only when the viewer's own blocks or friendships changed.
+  onLiveEvent('person.changed', () => refreshQueries({ queryKey: partyKeys.all }));
+  onLiveEvent('radar.changed', () => refreshQueries({ queryKey: partyKeys.all }));
 }

@@ -18,7 +18,8 @@ interface WantedRsvp {
 const rsvpOutbox = defineOutboxKind<WantedRsvp, Party>('rsvp', {
   send: ({ payload: { partyId, status } }) =>
     request('PUT /parties/:id/rsvp', { params: { id: partyId }, body: { status } }),
-  onSent: acceptParty,
+  shape: { partyId: 'string', title: 'string', status: 'string', othersCount: 'number' },
+  onSent: (party) => void acceptParty(party),
   onRefused(error, { payload: { partyId, title } }) {
     showRefusal(title, error);
     void refreshParty(partyId);
@@ -33,6 +34,11 @@ export function useWithRsvp<Card extends PartyCard>(party: Card): Card & { isRsv
   if (!wanted) return { ...party, isRsvpUnsent: false };
   const goingCount = wanted.othersCount + Number(wanted.status === 'going');
   return { ...party, myRsvp: wanted.status, goingCount, isRsvpUnsent: true };
+}
+
+/** Whether a Not going waits to be sent, after which the party's chat takes no more messages. */
+export function useIsLeaving(partyId: string | null): boolean {
+  return rsvpOutbox.useItem(itemId(partyId ?? ''))?.payload.status === 'not_going';
 }
 
 /** `party` is as shown. The answer waits in the chat's lane, so that a goodbye is sent before it. */

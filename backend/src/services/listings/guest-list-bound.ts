@@ -17,12 +17,8 @@ export const GUEST_LISTS_PER_DAY = 30;
 type Views = typeof views.$inferSelect;
 type Part = 'faces' | 'members';
 
-const [userId, partyId, now] = ['userId', 'partyId', 'now'].map(sql.placeholder) as [
-  SQLWrapper,
-  SQLWrapper,
-  SQLWrapper,
-];
-const isNewDay = sql`${views.resetsAt} <= ${now}`;
+const [userId, partyId] = [sql.placeholder('userId'), sql.placeholder('partyId')];
+const isNewDay = sql`${views.resetsAt} <= ${sql.placeholder('now')}`;
 
 /** One statement, so that requests made side by side cannot pass the bound together. */
 const countView = prepared((db) => {

@@ -4,7 +4,7 @@ import { orders } from '../../db/schema/orders';
 import { hostIdsOf } from '../listings/hosts';
 import { defineBatch } from '../live/batch';
 import { emitToUsers } from '../live/events';
-import { partyNews } from '../parties/party-events';
+import { stockChanged } from '../parties/party-events';
 import { groupBy } from '../plumbing/group-by';
 import { findOrders, type OrderRow } from './order-view';
 import { findReservations, totalsOf } from './reservations';
@@ -47,6 +47,6 @@ export function tellHosts(context: Context, changed: OrderRef[]): void {
 export async function announceOrders(context: Context, changed: OrderRef[]): Promise<void> {
   await tellBuyers(context, changed);
   for (const partyId of new Set(changed.map((order) => order.partyId))) {
-    partyNews.send(context, { partyId, hasNewStock: true });
+    stockChanged.send(context, partyId);
   }
 }

@@ -19,6 +19,7 @@ export interface PartyNews {
 }
 
 export const partyNews = defineSignal<PartyNews>('party.news', ({ isForAll }) => !!isForAll);
+export const stockChanged = defineSignal<string>('party.stock');
 export const goingCountChanged = defineSignal<string>('party.going-count');
 
 export function announcePartyChange(

@@ -3,7 +3,7 @@ import type { List } from '@nightlife/contract/schemas/common';
 import type { Post } from '@nightlife/contract/schemas/post';
 import type { Context } from '../../context';
 import { requireVisibleParty } from '../listings/party-access';
-import { listPostsDuring } from '../posts/post-lists';
+import { listPostsAt } from '../posts/venue-posts';
 import type { Actor } from '../visibility/actor';
 
 /** The queue outside belongs to the night too. */
@@ -16,6 +16,6 @@ export async function listPartyPosts(
   cursor: string | undefined,
 ): Promise<List<Post>> {
   const { venueId, startsAt, endsAt } = await requireVisibleParty(context, viewer.id, partyId);
-  const night = { venueId, from: new Date(+startsAt - BEFORE_START_MS), until: endsAt };
-  return listPostsDuring(context, viewer, night, cursor);
+  const night = { from: new Date(+startsAt - BEFORE_START_MS), to: endsAt };
+  return listPostsAt(context, viewer, venueId, night, cursor);
 }

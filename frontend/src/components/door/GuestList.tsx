@@ -1,5 +1,5 @@
 import type { Reservation } from '@nightlife/contract/schemas/order';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReservations } from '../../queries/reservations';
@@ -8,7 +8,6 @@ import { GUTTER, space } from '../../theme/layout';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
 import { SearchField } from '../ui/SearchField';
-import { useDebounced } from '../ui/use-debounced';
 import { GuestRow } from './GuestRow';
 
 interface GuestListProps {
@@ -27,7 +26,7 @@ export function GuestList({
 }: GuestListProps): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const search = useDebounced(typed.trim());
+  const search = useDeferredValue(typed.trim());
   const query = useReservations(partyId, search);
   const nobody = search ? 'noMatch' : 'empty';
   return (

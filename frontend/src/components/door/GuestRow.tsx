@@ -1,3 +1,5 @@
+import { formatMoney } from '@nightlife/contract/rules/money';
+import { referenceOf } from '@nightlife/contract/rules/order';
 import type { Reservation } from '@nightlife/contract/schemas/order';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +32,7 @@ export function GuestRow({
   onAdmit,
 }: GuestRowProps): ReactElement {
   const { t } = useTranslation();
-  const { buyer, status, admits, admitted, totalMinor, currency } = reservation;
+  const { buyer, status, admits, admitted, totalMinor, minSpendMinor, currency } = reservation;
   const name = nameOf(buyer);
   const isValid = status === 'paid';
   const actions = isValid ? corrections(partyId, reservation, canRefund) : [];
@@ -49,7 +51,9 @@ export function GuestRow({
     <Panel flush>
       <Row
         title={name}
-        subtitle={buyer ? handleOf(buyer) : undefined}
+        subtitle={[buyer && handleOf(buyer), referenceOf(reservation.id)]
+          .filter(Boolean)
+          .join(' · ')}
         leading={<Avatar user={buyer} size={40} />}
         actions={
           actions.length > 0 && (
@@ -65,6 +69,13 @@ export function GuestRow({
         <ChipRow style={styles.facts}>
           <Chip label={itemLabel(reservation)} />
           {!onAdmit && <Chip label={priceLabel(totalMinor, currency)} accent={colors.gold} />}
+          {isValid && !!minSpendMinor && (
+            <Chip
+              label={t('orders.checkout.minSpend', {
+                amount: formatMoney(minSpendMinor, currency),
+              })}
+            />
+          )}
           {!isValid && <Chip {...statusBadge(reservation)} />}
           {isValid && admitted > 0 && (
             <Chip label={t('door.inside', { admitted, guests: admits })} accent={colors.green} />

@@ -9,6 +9,7 @@ import { useCameraAccess } from '../camera/use-camera-access';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
+import { Unmirrored } from './Unmirrored';
 import { useQrDecoder } from './use-qr-decoder';
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
@@ -51,13 +52,15 @@ export function Scanner({ onCode, onUseList }: ScannerProps): ReactElement {
   return (
     <View style={styles.window}>
       {access.status === 'granted' && decoder === 'ready' && (
-        <CameraView
-          facing="back"
-          barcodeScannerSettings={QR_ONLY}
-          onBarcodeScanned={report}
-          onMountError={() => setHasFailed(true)}
-          style={StyleSheet.absoluteFill}
-        />
+        <Unmirrored>
+          <CameraView
+            facing="back"
+            barcodeScannerSettings={QR_ONLY}
+            onBarcodeScanned={report}
+            onMountError={() => setHasFailed(true)}
+            style={StyleSheet.absoluteFill}
+          />
+        </Unmirrored>
       )}
       <View style={styles.frame} />
       <Text variant="meta" center style={styles.hint}>

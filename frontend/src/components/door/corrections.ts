@@ -1,14 +1,18 @@
 import type { Reservation } from '@nightlife/contract/schemas/order';
+import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { refundOrder, undoCheckIn } from '../../queries/reservations';
 import { nameOf } from '../../services/format';
 import { confirm, showError, showToast, type MenuAction } from '../../store/slices/overlays';
 import { itemLabel, priceLabel } from '../orders/order-labels';
 
-/** Takes back the last `count` admissions of an order. */
-export async function takeBack(partyId: string, order: Reservation, count: number): Promise<void> {
-  const admitted = order.admitted - count;
-  await undoCheckIn(partyId, order.id, admitted);
+export async function takeBack(
+  partyId: string,
+  order: Reservation,
+  count: number,
+  clientId = randomUUID(),
+): Promise<void> {
+  const { admitted } = await undoCheckIn(partyId, order.id, { count, clientId });
   showToast({
     message: t('door.undone', { name: nameOf(order.buyer), admitted, admits: order.admits }),
   });

@@ -1,7 +1,7 @@
 import type { Reservation } from '@nightlife/contract/schemas/order';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
-import { useCheckIn, type CheckIn } from '../../queries/reservations';
+import { checkIn as sendCheckIn, type CheckIn } from '../../queries/reservations';
 import { ApiError, errorMessage } from '../../services/api/api-error';
 import { haptic } from '../../services/haptics';
 import { showError } from '../../store/slices/overlays';
@@ -13,7 +13,7 @@ const OUT_OF_VIEW_MS = 2000;
 const MAX_CODE_LENGTH = 200;
 
 export type Verdict =
-  | { kind: 'admitted'; reservation: Reservation; count: number }
+  | { kind: 'admitted'; reservation: Reservation; count: number; undoId: string }
   | { kind: 'used' | 'invalid'; message: string }
   | { kind: 'unchecked'; message: string; checkIn: CheckIn };
 
@@ -39,20 +39,21 @@ function refusalOf(error: unknown, checkIn: CheckIn): Verdict {
 
 /** Every check-in lets someone in, so a code that stays in view must count once. */
 export function useDoor(partyId: string): Door {
-  const { mutateAsync, isPending } = useCheckIn(partyId);
+  const [isChecking, setChecking] = useState(false);
   const [verdict, setVerdict] = useState<Verdict>();
   const isBusy = useRef(false);
-  const codeOnScreen = useRef<string>(undefined);
   const lastSeenAt = useRef(new Map<string, number>());
 
   async function check(checkIn: CheckIn): Promise<void> {
     if (isBusy.current) return;
     isBusy.current = true;
+    setChecking(true);
     try {
       setVerdict({
         kind: 'admitted',
-        reservation: await mutateAsync(checkIn),
+        reservation: await sendCheckIn(partyId, checkIn),
         count: checkIn.count ?? 1,
+        undoId: randomUUID(),
       });
       haptic('success');
     } catch (error) {
@@ -60,37 +61,39 @@ export function useDoor(partyId: string): Door {
       haptic('error');
     } finally {
       isBusy.current = false;
+      setChecking(false);
     }
   }
 
   function scan(code: string): void {
     const now = Date.now();
-    const isLingering =
-      code === codeOnScreen.current || now - (lastSeenAt.current.get(code) ?? 0) < OUT_OF_VIEW_MS;
+    const isLingering = now - (lastSeenAt.current.get(code) ?? 0) < OUT_OF_VIEW_MS;
     if (code === '' || (isBusy.current && !isLingering)) return;
     lastSeenAt.current.set(code, now);
     if (isLingering) return;
-    codeOnScreen.current = code;
+    const qrCode = code.slice(0, MAX_CODE_LENGTH);
+    // The unanswered scan of this code may have arrived, and must not count a second time.
+    const unanswered = verdict?.kind === 'unchecked' && verdict.checkIn.qrCode === qrCode;
     // The last guest's "Admitted" must not stand for this one while the server answers.
     setVerdict(undefined);
-    void check({ clientId: randomUUID(), qrCode: code.slice(0, MAX_CODE_LENGTH) });
+    void check(unanswered ? verdict.checkIn : { clientId: randomUUID(), qrCode });
   }
 
-  function next(): void {
-    codeOnScreen.current = undefined;
-    setVerdict(undefined);
-  }
+  const next = (): void => setVerdict(undefined);
 
   async function undo(): Promise<void> {
     if (verdict?.kind !== 'admitted' || isBusy.current) return;
     isBusy.current = true;
-    await takeBack(partyId, verdict.reservation, verdict.count).then(next, showError);
+    await takeBack(partyId, verdict.reservation, verdict.count, verdict.undoId).then(
+      next,
+      showError,
+    );
     isBusy.current = false;
   }
 
   return {
     verdict,
-    isChecking: isPending,
+    isChecking,
     scan,
     admit: (orderId, count) => void check({ clientId: randomUUID(), orderId, count }),
     retry: () => void (verdict?.kind === 'unchecked' && check(verdict.checkIn)),

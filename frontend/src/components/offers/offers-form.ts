@@ -1,5 +1,6 @@
 import { MAX_TICKETS_PER_ORDER } from '@nightlife/contract/limits';
 import { currencyDecimals } from '@nightlife/contract/rules/currencies';
+import { plainDigits } from '@nightlife/contract/rules/digits';
 import { moneyToText, parseMoney } from '@nightlife/contract/rules/money';
 import {
   currency as currencyCode,
@@ -76,7 +77,8 @@ function minorOf(typed: string, currency: string): number {
 }
 
 function wholeOf(typed: string): number {
-  return /^\d+$/.test(typed.trim()) ? Number(typed) : NaN;
+  const digits = plainDigits(typed).trim();
+  return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
 
 function limitOf(typed: string): number | null {

@@ -1,19 +1,23 @@
 import type { Party } from '@nightlife/contract/schemas/party';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canOpenChat, useParty } from '../../queries/parties';
 import { setRsvp, useWithRsvp } from '../../queries/rsvps';
+import { statusAt } from '../../services/party/party-times';
 import { useIsOffline } from '../../store/slices/connection';
 import { showError } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
+import { WhoSeesGoing } from '../party/WhoSeesGoing';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
+import { useNow } from '../ui/use-now';
 
 /** Buying does not RSVP, so a ticket offers it, and then the chat that it opens. */
 export function GoingAction({ partyId }: { partyId: string }): ReactElement | null {
-  const { data: party } = useParty(partyId);
-  return party?.status === 'published' ? (
+  const { data: party } = useParty(partyId, useIsFocused());
+  const now = useNow();
+  return party && (canOpenChat(party) ? party.status : statusAt(party, now)) === 'published' ? (
     <Footer>
       <NextStep saved={party} />
     </Footer>
@@ -27,10 +31,13 @@ function NextStep({ saved }: { saved: Party }): ReactElement {
   const party = useWithRsvp(saved);
   if (!canOpenChat(party)) {
     return (
-      <Button
-        title={t('orders.order.going')}
-        onPress={() => setRsvp(party, 'going').catch(showError)}
-      />
+      <>
+        <WhoSeesGoing />
+        <Button
+          title={t('orders.order.going')}
+          onPress={() => setRsvp(party, 'going').catch(showError)}
+        />
+      </>
     );
   }
   const isJoining = !canOpenChat(saved);

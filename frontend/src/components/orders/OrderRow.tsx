@@ -10,7 +10,7 @@ import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { itemLabel, priceLabel, statusBadge, timesLabel } from './order-labels';
+import { itemLabel, priceLabel, statusBadge, whereAndWhen } from './order-labels';
 
 export function OrderRow({ order }: { order: Order }): ReactElement {
   const navigation = useNavigation();
@@ -18,7 +18,7 @@ export function OrderRow({ order }: { order: Order }): ReactElement {
     <Panel flush>
       <Row
         title={order.party.title}
-        subtitle={`${order.party.venueName} · ${timesLabel(order)}`}
+        subtitle={whereAndWhen(order)}
         trailing={order.qrCode ? <Icon name="qr-code" size={28} color={colors.text} /> : undefined}
         onPress={() => navigation.navigate('Order', { orderId: order.id })}
       >

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { readAppLink } from '../../services/party/app-link';
 import { showToast } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 import { EmptyState } from '../ui/EmptyState';
@@ -15,21 +16,35 @@ export function PaymentPage({ url }: { url: string }): ReactElement {
   const { t } = useTranslation();
   const [attempt, setAttempt] = useState(0);
   const loadAgain = (): void => setAttempt((count) => count + 1);
+  const [fallback, setFallback] = useState<string>();
+
+  async function openApp(link: string): Promise<void> {
+    const { url: appUrl, fallbackUrl } = readAppLink(link);
+    const isOpened =
+      appUrl !== null &&
+      (await Linking.openURL(appUrl).then(
+        () => true,
+        () => false,
+      ));
+    if (isOpened) return;
+    if (fallbackUrl) setFallback(fallbackUrl);
+    else showToast({ message: t('orders.payment.noApp'), tone: 'error' });
+  }
   // The web view's own hand-over opens only the apps that the build names, which is no bank's.
   const staysInPage = ({ url: target }: { url: string }): boolean => {
     if (PAGE_SCHEMES.test(target)) return true;
-    Linking.openURL(target).catch(() =>
-      showToast({ message: t('orders.payment.noApp'), tone: 'error' }),
-    );
+    void openApp(target);
     return false;
   };
   return (
     <WebView
       key={attempt}
       aria-label={t('orders.payment.page')}
-      source={{ uri: url }}
+      source={{ uri: fallback ?? url }}
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={staysInPage}
+      // A link that asks for a new window never reaches the handler above.
+      onOpenWindow={({ nativeEvent }) => void openApp(nativeEvent.targetUrl)}
       startInLoadingState
       renderLoading={() => (
         <View style={styles.cover}>

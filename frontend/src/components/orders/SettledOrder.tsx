@@ -4,45 +4,19 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import type { StackNavigation } from '../../routes';
 import { colors } from '../../theme/colors';
 import { GUTTER, space } from '../../theme/layout';
 import { Badge } from '../ui/Badge';
 import { ChipRow } from '../ui/Chip';
-import { EmptyState } from '../ui/EmptyState';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
 import { useBottomClearance } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { AmountLine } from './AmountLine';
 import { GoingAction } from './GoingAction';
-import { itemLabel, priceLabel, statusBadge, timesLabel } from './order-labels';
+import { itemLabel, priceLabel, statusBadge, whereAndWhen } from './order-labels';
+import { OrderOutcome } from './OrderOutcome';
 import { Ticket } from './Ticket';
-
-function Outcome({ order }: { order: Order }): ReactElement | null {
-  const { t } = useTranslation();
-  const navigation = useNavigation<StackNavigation>();
-  const { status, partyId, kind } = order;
-  if (status === 'paid' || status === 'pending') return null;
-
-  const { label, accent } = statusBadge(order);
-  const isUnpaid = status === 'failed' || status === 'cancelled';
-  const orderAgain = {
-    title: t('orders.order.orderAgain'),
-    onPress: () => navigation.replace('Checkout', { partyId, kind }),
-  };
-  return (
-    <EmptyState
-      icon={isUnpaid ? 'close-circle-outline' : 'arrow-undo-outline'}
-      accent={accent}
-      title={label}
-      message={t(`orders.order.explanation.${status}`, {
-        total: formatMoney(order.totalMinor, order.currency),
-      })}
-      action={isUnpaid ? orderAgain : undefined}
-    />
-  );
-}
 
 export function SettledOrder({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
@@ -52,9 +26,9 @@ export function SettledOrder({ order }: { order: Order }): ReactElement {
   return (
     <>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
-        {qrCode ? <Ticket order={order} qrCode={qrCode} /> : <Outcome order={order} />}
+        {qrCode ? <Ticket order={order} qrCode={qrCode} /> : <OrderOutcome order={order} />}
         <Panel>
-          {qrCode && (
+          {(qrCode || order.ending || party.isCancelled) && (
             <ChipRow>
               <Badge {...statusBadge(order)} />
             </ChipRow>
@@ -78,7 +52,7 @@ export function SettledOrder({ order }: { order: Order }): ReactElement {
           <Row
             icon="calendar-outline"
             title={party.title}
-            subtitle={`${party.venueName} · ${timesLabel(order)}`}
+            subtitle={whereAndWhen(order)}
             onPress={() => navigation.navigate('Party', { partyId })}
           />
         </Panel>

@@ -1,3 +1,4 @@
+import { referenceOf } from '@nightlife/contract/rules/order';
 import type { Order } from '@nightlife/contract/schemas/order';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,10 +24,13 @@ export function Ticket({ order, qrCode }: { order: Order; qrCode: string }): Rea
       <Text variant="cardTitle" color={colors.green} center aria-live="polite">
         {admitted > 0
           ? t('orders.order.admitted', { admitted, admits })
-          : t('orders.order.admits', { count: admits })}
+          : t(`orders.order.admits.${order.kind}`, { count: admits })}
       </Text>
       <Text variant="meta" color={colors.textMuted} center>
         {t('orders.order.showAtDoor')}
+      </Text>
+      <Text selectable variant="meta" color={colors.textSoft} center>
+        {t('orders.order.shortReference', { reference: referenceOf(order.id) })}
       </Text>
     </View>
   );

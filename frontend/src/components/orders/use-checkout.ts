@@ -72,8 +72,8 @@ export function useCheckout(
     },
     onError(error, choice) {
       if (!mayHaveBeenPlaced(error)) clientIds.current.delete(JSON.stringify(choice));
+      void refreshParty(party.id);
     },
-    onSettled: () => void refreshParty(party.id),
   });
 
   function place(): void {
@@ -94,6 +94,11 @@ export function useCheckout(
     );
   }
 
+  /** A refusal was about the choice before. */
+  function forgetRefusal(): void {
+    if (placing.isError) placing.reset();
+  }
+
   return {
     offers,
     chosen,
@@ -104,8 +109,14 @@ export function useCheckout(
     canTakePayments,
     isPlacing: placing.isPending,
     error: placing.error,
-    choose: setChosenId,
-    setPeople,
+    choose(offerId) {
+      setChosenId(offerId);
+      forgetRefusal();
+    },
+    setPeople(count) {
+      setPeople(count);
+      forgetRefusal();
+    },
     place,
   };
 }

@@ -55,8 +55,8 @@ export function PartyEditor({ party, venue }: PartyEditorProps): ReactElement {
   const form: Form<PartyValues> = useForm({
     initialValues,
     schema: partySchema,
-    async onSubmit(values) {
-      const saved = await save(values, status);
+    async onSubmit() {
+      const saved = await save(form.values, status, form.setValues);
       markSaved();
       const outcome = party?.status === 'published' ? 'changed' : status;
       showToast({ message: t(`partyEditor.saved.${outcome}`), tone: 'success' });

@@ -8,7 +8,8 @@ import { DateField } from '../ui/DateField';
 import { SectionBreak } from '../ui/SectionBreak';
 import { Text } from '../ui/Text';
 import type { Form } from '../ui/use-form';
-import { endDateAfterMove, type PartyValues } from './party-form';
+import { moveStart } from './move-start';
+import type { PartyValues } from './party-form';
 
 const FIELDS = [
   ['startDate', 'date'],
@@ -22,8 +23,11 @@ export function TimesSection({ form }: { form: Form<PartyValues> }): ReactElemen
   const { values } = form;
 
   function change(name: (typeof FIELDS)[number][0], value: string): void {
-    const endDate = name === 'startDate' ? endDateAfterMove(values, value) : values.endDate;
-    void form.setValues({ ...values, endDate, [name]: value });
+    const typed = { [name]: value };
+    void form.setValues({
+      ...values,
+      ...(name.startsWith('start') ? moveStart(values, typed) : typed),
+    });
   }
 
   return (

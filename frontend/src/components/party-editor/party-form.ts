@@ -1,5 +1,4 @@
 import { HOST_ROLES, type HostRole } from '@nightlife/contract/enums';
-import { DAY_MS } from '@nightlife/contract/limits';
 import {
   addDays,
   fromWallClock,
@@ -76,16 +75,6 @@ export function partyValuesOf(party: Party): PartyValues {
       .map(({ person, role }) => ({ username: person.username, role })),
     offers: offersValuesOf(party),
   };
-}
-
-/** Moving the start to another day takes the end along. */
-export function endDateAfterMove(
-  { startDate, endDate }: PartyValues,
-  to: CalendarDate,
-): CalendarDate {
-  const nights = (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
-  if (!z.iso.date().safeParse(to).success) return endDate;
-  return addDays(to, nights >= 0 ? nights : 1);
 }
 
 const startOf = (values: PartyValues): WallClock => `${values.startDate}T${values.startTime}`;

@@ -6,6 +6,7 @@ import { colors } from '../../theme/colors';
 import { radius, space } from '../../theme/layout';
 import { Avatar } from '../ui/Avatar';
 import { Text } from '../ui/Text';
+import { FriendsGoing } from './FriendsGoing';
 
 const FACES = 5;
 const OVERLAP = 10;
@@ -13,7 +14,6 @@ const OVERLAP = 10;
 /** The first few faces, friends first and ringed in green, with the count. */
 export function Attendees({ party }: { party: Party }): ReactElement {
   const { t } = useTranslation();
-  const friends = party.attendees.filter(({ friendship }) => friendship === 'friends');
   return (
     <View style={styles.row}>
       {party.attendees.length > 0 && (
@@ -23,7 +23,7 @@ export function Attendees({ party }: { party: Party }): ReactElement {
               <Avatar
                 user={person}
                 size={34}
-                ring={friends.includes(person) ? colors.green : undefined}
+                ring={person.friendship === 'friends' ? colors.green : undefined}
               />
             </View>
           ))}
@@ -31,14 +31,7 @@ export function Attendees({ party }: { party: Party }): ReactElement {
       )}
       <View style={styles.lines}>
         <Text variant="strong">{t('parties.going', { count: party.goingCount })}</Text>
-        {friends[0] && (
-          <Text variant="meta" color={colors.green}>
-            {t('parties.rsvp.friendsGoing', {
-              name: friends[0].displayName,
-              count: friends.length,
-            })}
-          </Text>
-        )}
+        <FriendsGoing friends={party.friendsGoing} />
       </View>
     </View>
   );

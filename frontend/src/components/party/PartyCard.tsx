@@ -1,12 +1,15 @@
+import { distanceM } from '@nightlife/contract/rules/distance';
 import { formatMoney } from '@nightlife/contract/rules/money';
-import { calendarDateAt } from '@nightlife/contract/rules/nights';
+import { calendarDateAt, toWallClock } from '@nightlife/contract/rules/nights';
 import type { PartyCard as Card } from '@nightlife/contract/schemas/party';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDistanceOrigin } from '../../queries/area';
 import { useWithRsvp } from '../../queries/rsvps';
-import { clockAt, formatDate } from '../../services/party/party-times';
+import { formatDistance } from '../../services/format';
+import { formatDateFrom } from '../../services/party/party-times';
 import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
 import { Badge } from '../ui/Badge';
@@ -14,8 +17,13 @@ import { Chip, ChipRow } from '../ui/Chip';
 import { HeatCard } from '../ui/HeatCard';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useNow } from '../ui/use-now';
 import { Flyer } from './Flyer';
+import { FriendsGoing } from './FriendsGoing';
 import { PartyStatusBadge } from './PartyStatusBadge';
+
+/** Further away, the city's name says more than the distance. */
+const NEARBY_M = 100_000;
 
 function PriceChip({ party }: { party: Card }): ReactElement | null {
   const { t } = useTranslation();
@@ -29,11 +37,19 @@ function PriceChip({ party }: { party: Card }): ReactElement | null {
   return <Chip icon="ticket" label={label} accent={colors.gold} />;
 }
 
-export function PartyCard({ party: saved }: { party: Card & { invited?: boolean } }): ReactElement {
+interface PartyCardProps {
+  party: Card & { invited?: boolean };
+}
+
+export const PartyCard = memo(function PartyCard({ party: saved }: PartyCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const party = useWithRsvp(saved);
   const { venue, startsAt } = party;
+  const origin = useDistanceOrigin();
+  const today = calendarDateAt(useNow(), venue.timeZone);
+  const [date = '', time] = toWallClock(startsAt, venue.timeZone).split('T');
+  const metres = origin ? distanceM(origin, venue) : Infinity;
   const isGoing = party.myRsvp === 'going';
   const accent = isGoing ? colors.green : colors.pink;
 
@@ -51,16 +67,17 @@ export function PartyCard({ party: saved }: { party: Card & { invited?: boolean 
                 {party.title}
               </Text>
               <Text variant="meta" color={colors.textMuted} numberOfLines={2}>
-                {venue.name} · {venue.city}
+                {venue.name} · {metres <= NEARBY_M ? formatDistance(metres) : venue.city}
               </Text>
             </View>
             <View style={styles.start}>
               <Text variant="label" color={accent} maxFontSizeMultiplier={1.3}>
-                {formatDate(calendarDateAt(startsAt, venue.timeZone), 'EEE d')}
+                {formatDateFrom(today, date)}
               </Text>
-              <Text variant="figure">{clockAt(startsAt, venue.timeZone)}</Text>
+              <Text variant="figure">{time}</Text>
             </View>
           </View>
+          <FriendsGoing friends={party.friendsGoing} />
           <ChipRow>
             {party.invited && <Badge label={t('parties.invited')} accent={colors.gold} />}
             <PartyStatusBadge party={party} />
@@ -77,7 +94,7 @@ export function PartyCard({ party: saved }: { party: Card & { invited?: boolean 
       </HeatCard>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: space.md },

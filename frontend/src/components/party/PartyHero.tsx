@@ -1,27 +1,28 @@
 import type { Party } from '@nightlife/contract/schemas/party';
 import { useNavigation } from '@react-navigation/native';
+import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { clockAt, formatPartyTimes } from '../../services/party/party-times';
 import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
-import { formatClock } from '../chat/chat-text';
 import { ChipRow } from '../ui/Chip';
 import { Hero } from '../ui/Hero';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { FlyerHero } from './FlyerHero';
 import { PartyStatusBadge } from './PartyStatusBadge';
 
 export function PartyHero({ party }: { party: Party }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { venue, startsAt } = party;
-  const isOtherZone = clockAt(startsAt, venue.timeZone) !== formatClock(startsAt);
+  const isOtherZone = clockAt(startsAt, venue.timeZone) !== format(startsAt, 'HH:mm');
 
-  return (
-    <Hero photoKey={party.flyerKey}>
+  const caption = (
+    <>
       <ChipRow>
         <PartyStatusBadge party={party} />
       </ChipRow>
@@ -49,7 +50,14 @@ export function PartyHero({ party }: { party: Party }): ReactElement {
           <Icon name="chevron-forward" size={14} color={colors.textMuted} />
         </Touchable>
       </View>
-    </Hero>
+    </>
+  );
+  return party.flyerKey ? (
+    <FlyerHero flyerKey={party.flyerKey} title={party.title}>
+      {caption}
+    </FlyerHero>
+  ) : (
+    <Hero>{caption}</Hero>
   );
 }
 

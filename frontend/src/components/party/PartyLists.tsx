@@ -1,7 +1,9 @@
 import type { PartyRange } from '@nightlife/contract/enums';
+import type { PartyCard as Card } from '@nightlife/contract/schemas/party';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHostedParties, useParties } from '../../queries/parties';
+import { useAttendedParties, useHostedParties, useParties } from '../../queries/party-lists';
 import { formatDate } from '../../services/party/party-times';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
@@ -9,12 +11,20 @@ import { SectionBreak } from '../ui/SectionBreak';
 import { useNow } from '../ui/use-now';
 import { PartyCard } from './PartyCard';
 
-/** `onAction` is what the empty list offers: the week from Today, a new party from the others. */
+const EMPTY_ACTIONS = {
+  today: 'seeWeek',
+  week: 'create',
+  hosted: 'create',
+  attended: 'find',
+} as const;
+type ListName = keyof typeof EMPTY_ACTIONS;
+
 interface ListProps {
+  /** What the empty list offers. */
   onAction: () => void;
 }
 
-function NoParties({ list, onAction }: ListProps & { list: PartyRange | 'hosted' }): ReactElement {
+function NoParties({ list, onAction }: ListProps & { list: ListName }): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -22,7 +32,7 @@ function NoParties({ list, onAction }: ListProps & { list: PartyRange | 'hosted'
       title={t(`parties.empty.${list}.title`)}
       message={t(`parties.empty.${list}.message`)}
       action={{
-        title: t(list === 'today' ? 'parties.empty.seeWeek' : 'parties.empty.create'),
+        title: t(`parties.empty.${EMPTY_ACTIONS[list]}`),
         onPress: onAction,
       }}
     />
@@ -44,7 +54,7 @@ export function UpcomingParties({
       {({ party, night, startsNight }) => (
         <>
           {startsNight && (
-            <SectionBreak label={night ? formatDate(night, 'EEEE d MMMM') : t('parties.tonight')} />
+            <SectionBreak label={night ? formatDate(night, 'long') : t('parties.tonight')} />
           )}
           <PartyCard party={party} />
         </>
@@ -53,15 +63,21 @@ export function UpcomingParties({
   );
 }
 
-export function HostedParties({ onAction }: ListProps): ReactElement {
-  const query = useHostedParties();
+function OwnParties({
+  query,
+  ...empty
+}: ListProps & { list: ListName; query: UseInfiniteQueryResult<Card[]> }): ReactElement {
   return (
-    <PagedList
-      query={query}
-      keyOf={({ id }) => id}
-      empty={<NoParties list="hosted" onAction={onAction} />}
-    >
+    <PagedList query={query} keyOf={({ id }) => id} empty={<NoParties {...empty} />}>
       {(party) => <PartyCard party={party} />}
     </PagedList>
   );
+}
+
+export function HostedParties({ onAction }: ListProps): ReactElement {
+  return <OwnParties list="hosted" query={useHostedParties()} onAction={onAction} />;
+}
+
+export function AttendedParties({ onAction }: ListProps): ReactElement {
+  return <OwnParties list="attended" query={useAttendedParties()} onAction={onAction} />;
 }

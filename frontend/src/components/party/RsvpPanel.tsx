@@ -9,7 +9,7 @@ import { setRsvp, useWithRsvp } from '../../queries/rsvps';
 import { haptic } from '../../services/haptics';
 import { statusAt } from '../../services/party/party-times';
 import { useIsOffline } from '../../store/slices/connection';
-import { showError } from '../../store/slices/overlays';
+import { confirm, showError } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 import { CARD_GAP } from '../../theme/layout';
 import { Button } from '../ui/Button';
@@ -17,12 +17,14 @@ import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
 import { useNow } from '../ui/use-now';
 import { Attendees } from './Attendees';
+import { WhoSeesGoing } from './WhoSeesGoing';
 
 const ACCENTS = {
   ask: colors.pink,
   joined: colors.green,
   hosting: colors.gold,
   draft: colors.gold,
+  onHold: colors.orange,
   cancelled: colors.error,
   ended: colors.textMuted,
 };
@@ -30,6 +32,7 @@ const ACCENTS = {
 function standing(party: Party, now: number): keyof typeof ACCENTS {
   const status = statusAt(party, now);
   if (status !== 'published') return status;
+  if (party.isOnHold) return 'onHold';
   if (party.myRole) return 'hosting';
   return party.myRsvp === 'going' ? 'joined' : 'ask';
 }
@@ -42,10 +45,29 @@ export function RsvpPanel({ party: saved }: { party: Party }): ReactElement {
   const state = standing(party, useNow());
   const isMember = canOpenChat(party) && canOpenChat(saved);
   const isOn = state === 'ask' || state === 'joined' || state === 'hosting';
+  // The chat outlasts the party, and so does the way back for someone who left it.
+  const canRejoin =
+    state === 'ended' &&
+    party.status === 'published' &&
+    party.myRsvp === 'not_going' &&
+    !party.myRole;
 
   const answer = (status: RsvpStatus): void => {
     haptic('success');
     setRsvp(party, status).catch(showError);
+  };
+
+  const leave = async (): Promise<void> => {
+    const isSure =
+      isOn ||
+      (await confirm({
+        title: t('parties.rsvp.leaveTitle'),
+        message: t('parties.rsvp.leaveMessage'),
+        confirmLabel: t('parties.rsvp.leave'),
+        cancelLabel: t('parties.rsvp.stay'),
+        destructive: true,
+      }));
+    if (isSure) answer('not_going');
   };
 
   return (
@@ -60,10 +82,10 @@ export function RsvpPanel({ party: saved }: { party: Party }): ReactElement {
       </View>
       {(isOn || party.goingCount > 0) && <Attendees party={party} />}
       <View style={styles.buttons}>
-        {state === 'ask' && (
+        {(state === 'ask' || canRejoin) && (
           <Button
-            icon="checkmark"
-            title={t('parties.rsvp.going')}
+            icon="add"
+            title={t(canRejoin ? 'parties.rsvp.rejoin' : 'parties.rsvp.going')}
             onPress={() => answer('going')}
             style={styles.button}
           />
@@ -82,11 +104,12 @@ export function RsvpPanel({ party: saved }: { party: Party }): ReactElement {
           <Button
             kind="secondary"
             title={t('parties.rsvp.notGoing')}
-            onPress={() => answer('not_going')}
+            onPress={leave}
             style={styles.button}
           />
         )}
       </View>
+      {(state === 'ask' || state === 'joined') && <WhoSeesGoing />}
     </Panel>
   );
 }

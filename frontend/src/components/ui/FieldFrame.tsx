@@ -1,8 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type HostInstance, type StyleProp, type ViewStyle } from 'react-native';
+import { createListeners } from '../../services/listeners';
 import { colors } from '../../theme/colors';
 import { CONTROL_HEIGHT, radius } from '../../theme/layout';
 import { Text } from './Text';
+
+/** The fields that show an error, inside the nearest `FormScroll`. */
+export const FieldsInError = createContext<Set<HostInstance> | null>(null);
+
+/** A form was submitted with errors. It stands above its `FormScroll`, so no context links them. */
+export const refusedSubmits = createListeners();
 
 export interface FieldFrameProps {
   label: string;
@@ -19,8 +26,17 @@ export function FieldFrame({
   style,
   children,
 }: FieldFrameProps & { children: ReactNode }): ReactElement {
+  const frame = useRef<View>(null);
+  const fieldsInError = use(FieldsInError);
+  useEffect(() => {
+    const field = frame.current;
+    if (!error || !field) return;
+    fieldsInError?.add(field);
+    return () => void fieldsInError?.delete(field);
+  }, [error, fieldsInError]);
+
   return (
-    <View style={[styles.frame, style]}>
+    <View ref={frame} style={[styles.frame, style]}>
       <Text variant="label" color={colors.textMuted}>
         {label}
       </Text>

@@ -1,4 +1,11 @@
-import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import {
   Keyboard,
   ScrollView,
@@ -7,6 +14,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { space } from '../../theme/layout';
+import { FieldsInError, refusedSubmits } from './FieldFrame';
 
 /** Room for the hint or error beneath a field. */
 const MARGIN = space.xxl;
@@ -16,7 +24,14 @@ interface FormScrollProps extends Pick<ScrollViewProps, 'children' | 'contentCon
   onScrolled?: (top: number) => void;
 }
 
-/** Keeps the focused field above the keyboard. iOS does not do that for a field of many lines. */
+function topWithin(content: HostInstance, field: HostInstance): Promise<number> {
+  return new Promise((resolve) => field.measureLayout(content, (_x, y) => resolve(y)));
+}
+
+/**
+ * Keeps the focused field above the keyboard, which iOS does not do for a field of many lines, and
+ * scrolls to the first error when a submit is refused.
+ */
 export function FormScroll({ ref, onScrolled, ...props }: FormScrollProps): ReactElement {
   const scroll = useRef<ScrollView>(null);
   const viewport = useRef({ top: 0, height: 0 });
@@ -36,21 +51,35 @@ export function FormScroll({ ref, onScrolled, ...props }: FormScrollProps): Reac
     return () => shown.remove();
   }, []);
 
+  const [fieldsInError] = useState(() => new Set<HostInstance>());
+  useEffect(
+    () =>
+      refusedSubmits.add(async () => {
+        const within = content.current;
+        if (!within || fieldsInError.size === 0) return;
+        const tops = await Promise.all([...fieldsInError].map((field) => topWithin(within, field)));
+        scroll.current?.scrollTo({ y: Math.max(Math.min(...tops) - MARGIN, 0) });
+      }),
+    [fieldsInError],
+  );
+
   return (
-    <ScrollView
-      {...props}
-      ref={scroll}
-      innerViewRef={content as ScrollViewProps['innerViewRef']}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => {
-        viewport.current.top = nativeEvent.contentOffset.y;
-        onScrolled?.(nativeEvent.contentOffset.y);
-      }}
-      onLayout={({ nativeEvent }) => {
-        viewport.current.height = nativeEvent.layout.height;
-        revealField();
-      }}
-    />
+    <FieldsInError value={fieldsInError}>
+      <ScrollView
+        {...props}
+        ref={scroll}
+        innerViewRef={content as ScrollViewProps['innerViewRef']}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => {
+          viewport.current.top = nativeEvent.contentOffset.y;
+          onScrolled?.(nativeEvent.contentOffset.y);
+        }}
+        onLayout={({ nativeEvent }) => {
+          viewport.current.height = nativeEvent.layout.height;
+          revealField();
+        }}
+      />
+    </FieldsInError>
   );
 }

@@ -1,5 +1,7 @@
 import { getIn, setIn, useFormik, type FormikErrors, type FormikValues } from 'formik';
+import { useEffect, useEffectEvent } from 'react';
 import type { ZodType } from 'zod';
+import { refusedSubmits } from './FieldFrame';
 
 interface FormOptions<Values, Parsed> {
   initialValues: Values;
@@ -41,6 +43,11 @@ export function useForm<Values extends FormikValues, Parsed>({
       }
     },
   });
+
+  const revealErrors = useEffectEvent(() => !formik.isValid && refusedSubmits.notify());
+  useEffect(() => {
+    if (formik.submitCount > 0 && !formik.isSubmitting) void revealErrors();
+  }, [formik.submitCount, formik.isSubmitting]);
 
   const errorOf = (name: string): string | undefined => {
     const error: unknown = getIn(formik.errors, name);

@@ -42,6 +42,6 @@ export const door = {
     emptyTitle: 'No reservations yet',
     emptyMessage: 'Guests appear here as soon as they book a ticket or a table.',
     noMatchTitle: 'Nobody by that name',
-    noMatchMessage: 'Try their username, or the name of the ticket.',
+    noMatchMessage: 'Try their username, the ticket’s name, or the reference under their QR code.',
   },
 } as const;

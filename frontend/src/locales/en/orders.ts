@@ -12,7 +12,9 @@ export const orders = {
     refunded: 'Refunded',
     confirmed: 'Confirmed',
     used: 'Used',
+    expired: 'Expired',
   },
+  partyCancelled: 'Party cancelled',
 
   checkout: {
     title: { ticket: 'Buy tickets', table: 'Reserve a table' },
@@ -57,17 +59,24 @@ export const orders = {
     paid: { ticket: 'You’re on the list', table: 'Your table is reserved' },
     qrCode: 'QR code for the door',
     showAtDoor: 'Show this at the door. It works offline.',
-    admits: 'Admits {{count}}',
+    admits: { ticket: 'Admits {{count}}', table: 'Admits up to {{count}}' },
     admitted: '{{admitted}} of {{admits}} admitted',
     going: 'I’m going',
     openChat: 'Open chat',
     orderAgain: 'Order again',
     reference: 'Order {{id}}',
+    shortReference: 'Reference {{reference}}',
+    ending: {
+      expired: 'Time ran out',
+      replaced: 'Replaced by your newer order',
+      party_cancelled: 'The party was cancelled',
+      by_host: 'The host cancelled this order',
+      not_available: 'It was no longer on sale when you paid',
+    },
     explanation: {
       failed: 'You were not charged, and nothing is held for you.',
       cancelled: 'This order is no longer valid, and you were not charged for it.',
-      refund_pending:
-        'The party or this order was cancelled, or your payment came too late. Your {{total}} is on its way back.',
+      refund_pending: 'Your {{total}} is on its way back.',
       refunded: '{{total}} was sent back to you. Your bank may take a few days to show it.',
     },
   },

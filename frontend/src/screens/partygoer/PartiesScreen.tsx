@@ -1,5 +1,5 @@
 import { PARTY_RANGES, type PartyRange } from '@nightlife/contract/enums';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,9 +11,8 @@ import { ChipRow, FilterChip } from '../../components/ui/Chip';
 import { Header } from '../../components/ui/Header';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
-import { useOnReturn } from '../../components/ui/use-on-return';
 import { useArea } from '../../queries/area';
-import { refreshPartyLists, useHostedParties } from '../../queries/parties';
+import { useHostedParties, useLivePartyLists } from '../../queries/party-lists';
 import { useView } from '../../store/slices/view';
 import { colors } from '../../theme/colors';
 import { GUTTER, space } from '../../theme/layout';
@@ -26,8 +25,7 @@ export function PartiesScreen(): ReactElement {
   const city = useView((view) => view.scope === 'local' && view.city?.name);
   const hosted = useHostedParties().data ?? [];
   const create = (): void => navigation.navigate('EditParty');
-  // No event tells of a stranger's new party.
-  useOnReturn(refreshPartyLists);
+  useLivePartyLists(useIsFocused());
 
   return (
     <Screen

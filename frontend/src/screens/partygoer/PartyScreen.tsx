@@ -1,3 +1,5 @@
+import type { Party } from '@nightlife/contract/schemas/party';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,11 +8,12 @@ import { HostPanel } from '../../components/party/HostPanel';
 import { HostList } from '../../components/party/HostList';
 import { OwnOrders } from '../../components/party/OwnOrders';
 import { PartyHero } from '../../components/party/PartyHero';
+import { LivePosts, PostsOfTheNight } from '../../components/party/PartyPosts';
 import { RsvpPanel } from '../../components/party/RsvpPanel';
 import { SalesFooter } from '../../components/party/SalesFooter';
 import { usePartyOptions } from '../../components/party/use-party-options';
-import { VenuePostStrip } from '../../components/party/VenuePostStrip';
 import { ReportSheet } from '../../components/report/ReportSheet';
+import { ShareButton } from '../../components/share/ShareButton';
 import { Header } from '../../components/ui/Header';
 import { HeroScreen } from '../../components/ui/HeroScreen';
 import { IconButton } from '../../components/ui/IconButton';
@@ -19,7 +22,8 @@ import { Screen } from '../../components/ui/Screen';
 import { SectionBreak } from '../../components/ui/SectionBreak';
 import { Text } from '../../components/ui/Text';
 import { useNow } from '../../components/ui/use-now';
-import { refreshPartyLists, useParty } from '../../queries/parties';
+import { useParty } from '../../queries/parties';
+import { refreshPartyLists } from '../../queries/party-lists';
 import type { ScreenProps } from '../../routes';
 import { hasStatus } from '../../services/api/api-error';
 import { hasOffers } from '../../services/party/has-offers';
@@ -28,34 +32,42 @@ import { showMenu } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 import { GUTTER, space } from '../../theme/layout';
 
-export function PartyScreen({ route, navigation }: ScreenProps<'Party'>): ReactElement {
+export function PartyScreen({ route }: ScreenProps<'Party'>): ReactElement {
   const { t } = useTranslation();
-  const { partyId } = route.params;
-  const query = useParty(partyId);
-  const party = query.data;
-  const [isReporting, setReporting] = useState(false);
-  const now = useNow();
-  const options = usePartyOptions(partyId, party, () => setReporting(true));
-
-  if (!party || hasStatus(query.error, 404)) {
-    return (
-      <Screen header={<Header title={t('parties.one')} />}>
-        <QueryState query={query}>{() => null}</QueryState>
-      </Screen>
-    );
+  const query = useParty(route.params.partyId, useIsFocused());
+  if (query.data && !hasStatus(query.error, 404)) {
+    return <PartyPage key={query.data.id} party={query.data} />;
   }
+  return (
+    <Screen header={<Header title={t('parties.one')} />}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}
 
-  const isSelling = hasOffers(party) && statusAt(party, now) === 'published';
-  const more = options.length > 0 && (
-    <IconButton
-      kind="overPhoto"
-      icon="ellipsis-horizontal"
-      label={t('common.more')}
-      onPress={() => showMenu({ actions: options })}
-    />
+function PartyPage({ party }: { party: Party }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: partyId, title, flyerKey } = party;
+  const [isReporting, setReporting] = useState(false);
+  const status = statusAt(party, useNow());
+  const options = usePartyOptions(party, () => setReporting(true));
+  const isPublic = (status === 'published' || status === 'ended') && !party.isOnHold;
+  const isSelling = isPublic && status === 'published' && hasOffers(party);
+
+  const actions = (
+    <>
+      {isPublic && <ShareButton overPhoto subject={{ kind: 'party', id: partyId, title }} />}
+      <IconButton
+        kind="overPhoto"
+        icon="ellipsis-horizontal"
+        label={t('common.more')}
+        onPress={() => showMenu({ actions: options })}
+      />
+    </>
   );
   return (
-    <HeroScreen actions={more} footer={isSelling && <SalesFooter party={party} />}>
+    <HeroScreen actions={actions} footer={isSelling && <SalesFooter party={party} />}>
       <PartyHero party={party} />
       <OfflineBanner />
       <View style={styles.sections}>
@@ -71,10 +83,14 @@ export function PartyScreen({ route, navigation }: ScreenProps<'Party'>): ReactE
           </View>
         ) : null}
         <HostList hosts={party.hosts} />
-        <VenuePostStrip venue={party.venue} />
+        {status === 'ended' ? (
+          <PostsOfTheNight partyId={partyId} />
+        ) : (
+          <LivePosts venue={party.venue} />
+        )}
       </View>
       <ReportSheet
-        target={isReporting ? { kind: 'party', id: partyId } : null}
+        target={isReporting ? { kind: 'party', id: partyId, hasPhoto: flyerKey !== null } : null}
         onClose={() => setReporting(false)}
         onReported={() => {
           void refreshPartyLists();

@@ -13,11 +13,13 @@ export interface NightEntry {
  * one that has ended since the list was stored is left out.
  */
 export function byNight(parties: PartyCard[], now: number): NightEntry[] {
+  const zones = new Set(parties.map(({ venue }) => venue.timeZone));
+  const tonightIn = new Map([...zones].map((zone) => [zone, nightOf(now, zone)]));
   return parties
     .filter(({ endsAt }) => Date.parse(endsAt) > now)
     .map((party) => {
       const night = nightOf(party.startsAt, party.venue.timeZone);
-      return { party, night: night > nightOf(now, party.venue.timeZone) ? night : null };
+      return { party, night: night > tonightIn.get(party.venue.timeZone)! ? night : null };
     })
     .sort((a, b) => (a.night ?? '').localeCompare(b.night ?? ''))
     .map((entry, index, all) => ({ ...entry, startsNight: entry.night !== all[index - 1]?.night }));

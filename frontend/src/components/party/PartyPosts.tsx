@@ -1,12 +1,15 @@
+import type { Post } from '@nightlife/contract/schemas/post';
 import type { VenueRef } from '@nightlife/contract/schemas/venue';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { usePartyPosts } from '../../queries/parties';
 import { useVenuePosts } from '../../queries/posts';
 import { formatAge } from '../../services/format';
 import { colors, heat } from '../../theme/colors';
 import { CARD_GAP, PHOTO_ASPECT, radius, space } from '../../theme/layout';
+import { Button } from '../ui/Button';
 import { Photo } from '../ui/Photo';
 import { SectionBreak } from '../ui/SectionBreak';
 import { Text } from '../ui/Text';
@@ -15,26 +18,33 @@ import { useNow } from '../ui/use-now';
 
 const LATEST = 8;
 
-/** The latest posts from a party's venue, live. */
-export function VenuePostStrip({ venue }: { venue: VenueRef }): ReactElement | null {
+interface StripProps {
+  label: string;
+  accent?: string;
+  posts: Post[] | undefined;
+  whenEmpty: string;
+  /** After the last post. */
+  children?: ReactNode;
+}
+
+function Strip({ label, accent, posts, whenEmpty, children }: StripProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const posts = useVenuePosts(venue.id).data;
   if (!posts) return null;
 
   return (
     <View>
-      <SectionBreak label={t('parties.venuePosts', { venue: venue.name })} accent={colors.green} />
+      <SectionBreak label={label} accent={accent} />
       {posts.length === 0 ? (
-        <Text color={colors.textMuted}>{t('parties.noVenuePosts')}</Text>
+        <Text color={colors.textMuted}>{whenEmpty}</Text>
       ) : (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.strip}
         >
-          {posts.slice(0, LATEST).map(({ id, photoKey, blurhash, occupancy, taggedAt }) => (
+          {posts.map(({ id, photoKey, blurhash, occupancy, taggedAt }) => (
             <Touchable
               key={id}
               onPress={() => navigation.navigate('PostDetail', { postId: id })}
@@ -54,15 +64,49 @@ export function VenuePostStrip({ venue }: { venue: VenueRef }): ReactElement | n
               </Text>
             </Touchable>
           ))}
+          {children}
         </ScrollView>
       )}
     </View>
   );
 }
 
+/** The latest posts from a party's venue, live. */
+export function LivePosts({ venue }: { venue: VenueRef }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Strip
+      label={t('parties.venuePosts', { venue: venue.name })}
+      accent={colors.green}
+      posts={useVenuePosts(venue.id).data?.slice(0, LATEST)}
+      whenEmpty={t('parties.noVenuePosts')}
+    />
+  );
+}
+
+export function PostsOfTheNight({ partyId }: { partyId: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = usePartyPosts(partyId);
+  return (
+    <Strip label={t('parties.night.title')} posts={query.data} whenEmpty={t('parties.night.empty')}>
+      {query.hasNextPage && (
+        <Button
+          compact
+          kind="secondary"
+          title={t('parties.night.more')}
+          loading={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+          style={styles.more}
+        />
+      )}
+    </Strip>
+  );
+}
+
 const styles = StyleSheet.create({
   strip: { gap: CARD_GAP },
   post: { width: 112 },
+  more: { alignSelf: 'center' },
   photo: {
     aspectRatio: PHOTO_ASPECT,
     marginBottom: space.xs,

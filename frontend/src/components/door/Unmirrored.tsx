@@ -1,0 +1,2 @@
+// A phone never mirrors its back camera.
+export { Fragment as Unmirrored } from 'react';
