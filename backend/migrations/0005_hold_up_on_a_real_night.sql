@@ -21,6 +21,13 @@ CREATE TABLE "reactions" (
 	CONSTRAINT "reactions_message_id_user_id_pk" PRIMARY KEY("message_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "guest_list_views" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"faces" uuid[] DEFAULT '{}' NOT NULL,
+	"members" uuid[] DEFAULT '{}' NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "withdrawn_posts" (
 	"user_id" uuid NOT NULL,
 	"client_id" uuid NOT NULL,
@@ -47,6 +54,10 @@ ALTER TABLE "notifications" ADD COLUMN "path" text;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "actor_id" uuid;--> statement-breakpoint
 ALTER TABLE "installation" ADD COLUMN "mark_keys" text[];--> statement-breakpoint
 ALTER TABLE "installation" ADD COLUMN "has_search_terms" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "ending" text;--> statement-breakpoint
+ALTER TABLE "parties" ADD COLUMN "going_version" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "parties" ADD COLUMN "version" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
+ALTER TABLE "parties" ADD COLUMN "listed_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "queue" text;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "named" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "posts" ADD COLUMN "unnamed_later" boolean DEFAULT false NOT NULL;--> statement-breakpoint
@@ -72,6 +83,7 @@ ALTER TABLE "addressees" ADD CONSTRAINT "addressees_message_id_messages_id_fk" F
 ALTER TABLE "addressees" ADD CONSTRAINT "addressees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "guest_list_views" ADD CONSTRAINT "guest_list_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "withdrawn_posts" ADD CONSTRAINT "withdrawn_posts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "addressees_user" ON "addressees" USING btree ("user_id","conversation_id","seq");--> statement-breakpoint
 CREATE INDEX "reactions_user" ON "reactions" USING btree ("user_id");--> statement-breakpoint
@@ -113,6 +125,12 @@ INSERT INTO "addressees" ("message_id", "conversation_id", "seq", "user_id", "is
 SELECT "reply"."id", "reply"."conversation_id", "reply"."seq", "original"."sender_id", false
 FROM "messages" AS "reply" JOIN "messages" AS "original" ON "original"."id" = "reply"."reply_to_id"
 WHERE "original"."sender_id" <> "reply"."sender_id";--> statement-breakpoint
+UPDATE "orders" SET "admits" = greatest("orders"."admits", "offers"."capacity" * "orders"."quantity")
+FROM "offers" WHERE "offers"."id" = "orders"."item_id" AND "offers"."capacity" IS NOT NULL;--> statement-breakpoint
+UPDATE "orders" SET "ending" = "refunds"."reason"
+FROM "payments" JOIN "refunds" ON "refunds"."payment_id" = "payments"."id"
+WHERE "payments"."order_id" = "orders"."id" AND "refunds"."reason" IN ('party_cancelled', 'by_host', 'not_available');--> statement-breakpoint
+UPDATE "parties" SET "listed_at" = "created_at" WHERE "status" = 'published';--> statement-breakpoint
 UPDATE "blocks" SET "blocker_username" = "users"."username",
   "blocker_display_name" = coalesce("users"."display_name", '')
 FROM "users" WHERE "users"."id" = "blocks"."blocker_id";

@@ -12,7 +12,6 @@ import {
 import { readAngles, readFacts, toParty, type PartyFacts } from '../services/parties/party-view';
 import { batchesOf } from '../services/plumbing/batches';
 import { groupBy } from '../services/plumbing/group-by';
-import { toSockets } from './audience';
 import { membersRoom, onlookersOf } from './party-watchers';
 import { socketsIn } from './rooms';
 import type { LiveServer, LiveSocket } from './socket';
@@ -50,6 +49,11 @@ export class PartyEvents {
     goingCountChanged.listen(context, addCount);
   }
 
+  /** To Socket.IO, an empty list would mean everyone. */
+  private to(sockets: LiveSocket[]): ReturnType<LiveServer['to']> | undefined {
+    return sockets.length > 0 ? this.io.to(sockets.map(({ id }) => id)) : undefined;
+  }
+
   private async factsOf(partyId: string): Promise<PartyFacts | undefined> {
     return this.io.sockets.sockets.size > 0 ? readFacts(this.context, partyId) : undefined;
   }
@@ -63,7 +67,7 @@ export class PartyEvents {
     if (!facts) return;
     const { goingCount, goingVersion } = facts.party;
     const onlookers = onlookersOf(this.io, facts, { inAreaLists: this.isThisWeek(facts) });
-    toSockets(this.io, onlookers)?.emit('party.going', { partyId, goingCount, goingVersion });
+    this.to(onlookers)?.emit('party.going', { partyId, goingCount, goingVersion });
   }
 
   private async sendNews(partyId: string, news: PartyNews[]): Promise<void> {
@@ -89,7 +93,7 @@ export class PartyEvents {
 
     const offers = (await readOffers(this.context, [partyId]))(partyId);
     const { awaitingHostApproval, ...stock } = offers;
-    toSockets(this.io, shoppers)?.emit('party.stock', { partyId, ...stock });
+    this.to(shoppers)?.emit('party.stock', { partyId, ...stock });
     await this.sendParty(facts, offers, [...readers]);
   }
 
@@ -109,12 +113,12 @@ export class PartyEvents {
   }
 
   private async sendParty(facts: PartyFacts, offers: PartyOffers, to: LiveSocket[]): Promise<void> {
-    const { context, io } = this;
+    const { context } = this;
     const partyId = facts.party.id;
     const socketsOf = groupBy(to, viewerOf);
     for (const viewerIds of batchesOf([...socketsOf.keys()], VIEWERS_PER_QUERY)) {
       for (const angle of await readAngles(context, partyId, viewerIds)) {
-        const sockets = toSockets(io, socketsOf.get(angle.viewerId)!);
+        const sockets = this.to(socketsOf.get(angle.viewerId)!);
         if (angle.isVisible) {
           const party = toParty(context, facts, offers, angle);
           sockets?.emit('party.changed', { partyId, party, isListed: angle.isListed });
