@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { count, id, timestamp } from './common';
 import { person } from './person';
+import { reading } from './reading';
 import { venueRef, venueSummary } from './venue';
 
 const radarFriend = z.object({
@@ -27,12 +28,15 @@ export type RadarFriend = z.infer<typeof radarFriend>;
 const radarVenue = z.object({
   venue: venueRef,
   summary: venueSummary,
+  reading,
   alertWhenPacked: z.boolean(),
 });
 export type RadarVenue = z.infer<typeof radarVenue>;
 
 export const radar = z.object({
   friends: z.array(radarFriend),
+  /** By id, for the venues that friends are at. */
+  readings: z.record(z.string(), reading),
   venues: z.array(radarVenue),
   /** The newest 500 of `incomingCount`. `GET /friend-requests` pages through them all. */
   incoming: z.array(person),

@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { friendships } from '../../db/schema/relationships';
 import { runHooks, type Hooks } from '../plumbing/hooks';
 import { defineSignal } from '../plumbing/signals';
-import { announceRadars } from './radar-changes';
+import { news, type News } from './news';
 
 /** All that a person made has appeared or vanished, on whichever screens were showing it. */
 export const standingChanged = defineSignal<{ userId: string }>('standing.changed');
@@ -16,13 +16,14 @@ export async function announcePerson(
 ): Promise<void> {
   await runHooks(tx, 'person.changed', { userId, change });
   const links = await tx.db
-    .select({ otherId: friendships.otherId })
+    .select({ otherId: friendships.otherId, state: friendships.state })
     .from(friendships)
     .where(eq(friendships.userId, userId));
-  announceRadars(
-    tx,
-    links.map((link) => link.otherId),
-  );
-  if (change === 'edited') return;
-  standingChanged.send(tx, { userId });
+  // Their friends' profiles count them.
+  const counting = links.filter(({ state }) => change !== 'edited' && state === 'friends');
+  const profileIds = [userId, ...counting.map((link) => link.otherId)];
+  news.send(tx, [
+    { about: 'person', userId, toIds: links.map((link) => link.otherId) },
+    ...profileIds.map((id): News => ({ about: 'profile', userId: id, isPublic: true })),
+  ]);
 }

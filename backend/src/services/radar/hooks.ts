@@ -1,10 +1,19 @@
+import { news } from '../people/news';
 import type { HookHandlers } from '../plumbing/hooks';
-import { holdVenue } from '../venues/find-venue';
-import { alertIfTurnedPacked } from './packed-alert';
+import { alertFriendsOfPost } from './friend-bells';
+import { alertIfTurnedPacked, ringForNewParty } from './venue-bells';
 
 export const radarHooks: HookHandlers = {
-  async 'post.published'(tx, { postId, authorId, venueId, occupancy }) {
-    if (occupancy !== 'packed') return;
-    await alertIfTurnedPacked(tx, await holdVenue(tx, venueId), { id: postId, authorId });
+  async 'post.published'(tx, post) {
+    news.send(tx, [{ about: 'post', postId: post.postId }]);
+    await alertFriendsOfPost(tx, post.postId, post.authorId);
+    if (post.occupancy === 'packed') await alertIfTurnedPacked(tx, post);
   },
+  'posts.changed': async (tx, { postIds }) =>
+    news.send(
+      tx,
+      postIds.map((postId) => ({ about: 'post', postId })),
+    ),
+  'rsvp.changed': async (tx, { userId }) => news.send(tx, [{ about: 'person', userId }]),
+  'party.listed': (tx, { partyId }) => ringForNewParty.enqueue(tx, partyId, tx.clock.now()),
 };

@@ -5,6 +5,7 @@ import {
   bare,
   idOf,
   members,
+  ownerOnly,
   paged,
   pagedAbout,
   search,
@@ -22,6 +23,19 @@ export const samples = {
   'GET /users/:id/posts': pagedAbout('owner'),
   'PUT /friends/:userId': aboutUser('other'),
   'DELETE /friends/:userId': aboutUser('other'),
+  'PUT /friends/:userId/bell': async (scene) => {
+    const [owner, other] = [await scene.owner(), await scene.other()];
+    await owner.put(`/friends/${other.id}`);
+    await other.put(`/friends/${owner.id}`);
+    return { params: { userId: other.id }, body: { alertWhenOut: true } };
+  },
+  'GET /friend-requests': paged,
+  'GET /friend-suggestions': bare,
+  'PUT /me/privacy': () => ({
+    body: { findableByName: true, listedAsGoing: true, strangersMayMessage: true },
+  }),
+  'GET /activity': bare,
+  'PUT /activity/seen': (scene) => ({ body: { seenAt: scene.server.now().toISOString() } }),
   'GET /blocks': paged,
   'PUT /blocks/:userId': aboutUser('other'),
   'DELETE /blocks/:userId': aboutUser('other'),
@@ -39,6 +53,12 @@ export const rules = {
   'GET /users/:id/posts': members,
   'PUT /friends/:userId': members,
   'DELETE /friends/:userId': members,
+  'PUT /friends/:userId/bell': ownerOnly(409),
+  'GET /friend-requests': members,
+  'GET /friend-suggestions': members,
+  'PUT /me/privacy': members,
+  'GET /activity': members,
+  'PUT /activity/seen': members,
   'GET /blocks': members,
   'PUT /blocks/:userId': members,
   'DELETE /blocks/:userId': members,

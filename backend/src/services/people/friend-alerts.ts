@@ -1,0 +1,50 @@
+import { DAY_MS } from '@nightlife/contract/limits';
+import { and, eq, or, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context';
+import { notifications } from '../../db/schema/notifications';
+import { ApiError } from '../../errors';
+import { notify } from '../notifications/notify';
+import { withdrawNotifications } from '../notifications/withdraw';
+import { consumeRate, type RateLimit } from '../plumbing/rate-limit';
+import type { Actor } from '../visibility/actor';
+import { getPerson } from './find-person';
+
+const ALERTS = {
+  requested: { body: 'Wants to be friends.', path: '/radar/requests' },
+  friends: { body: 'Accepted your friend request.', path: '/radar' },
+};
+
+/** Withdrawing a request and sending it again must not be a way to pester someone. */
+async function isFirstToday(tx: Context, subject: string): Promise<boolean> {
+  const once: RateLimit = { name: 'friend-alert', limit: 1, windowMs: DAY_MS, message: '' };
+  try {
+    await consumeRate(tx, once, subject);
+    return true;
+  } catch (error) {
+    if (error instanceof ApiError) return false;
+    throw error;
+  }
+}
+
+export async function alertOfFriendship(
+  tx: Context,
+  actor: Actor,
+  otherId: string,
+  state: keyof typeof ALERTS,
+): Promise<void> {
+  if (!(await isFirstToday(tx, `${state}:${actor.id}:${otherId}`))) return;
+  const { displayName: title } = await getPerson(tx, actor, actor.id);
+  await notify(tx, [otherId], {
+    ...ALERTS[state],
+    title,
+    setting: 'friends',
+    aboutUserId: actor.id,
+  });
+}
+
+/** One of them may say where the other is. */
+export async function withdrawAlertsBetween(tx: Context, a: string, b: string): Promise<void> {
+  const about = (userId: string, aboutUserId: string): SQL | undefined =>
+    and(eq(notifications.userId, userId), eq(notifications.aboutUserId, aboutUserId));
+  await withdrawNotifications(tx, or(about(a, b), about(b, a))!);
+}
