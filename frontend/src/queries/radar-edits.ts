@@ -4,8 +4,10 @@ import { useCallback } from 'react';
 import { request } from '../services/api/request';
 import { defineOutboxKind } from '../services/outbox/outbox';
 import {
+  withBellEdit,
   withFriendshipEdit,
   withVenueEdit,
+  type BellEdit,
   type FriendshipEdit,
   type VenueEdit,
 } from '../services/radar/edited-radar';
@@ -15,6 +17,7 @@ import { afterRadarChange, patchRadar, useRadarFact } from './radar';
 import { showRefusal } from './refusals';
 
 const venueOutbox = defineOutboxKind<VenueEdit, unknown>('radar-venue', {
+  shape: { venue: { id: 'string', name: 'string' }, onRadar: 'boolean' },
   send({ payload: { venue, onRadar, alertWhenPacked } }) {
     const params = { kind: 'venue', id: venue.id } as const;
     return onRadar
@@ -28,7 +31,10 @@ const venueOutbox = defineOutboxKind<VenueEdit, unknown>('radar-venue', {
   onRefused: (error, { payload }) => showRefusal(payload.venue.name, error),
 });
 
+const PERSON = { id: 'string', displayName: 'string' } as const;
+
 const friendshipOutbox = defineOutboxKind<FriendshipEdit, void>('friendship', {
+  shape: { person: PERSON, state: 'string' },
   async send({ payload: { person, state } }) {
     const params = { userId: person.id };
     await request(state === 'none' ? 'DELETE /friends/:userId' : 'PUT /friends/:userId', {
@@ -38,6 +44,14 @@ const friendshipOutbox = defineOutboxKind<FriendshipEdit, void>('friendship', {
     await Promise.all([afterRadarChange(person.id), refreshPeople()]);
   },
   onSent: () => undefined,
+  onRefused: (error, { payload }) => showRefusal(payload.person.displayName, error),
+});
+
+const bellOutbox = defineOutboxKind<BellEdit, unknown>('friend-bell', {
+  shape: { person: PERSON, alertWhenOut: 'boolean' },
+  send: ({ payload: { person, alertWhenOut } }) =>
+    request('PUT /friends/:userId/bell', { params: { userId: person.id }, body: { alertWhenOut } }),
+  onSent: (_, { payload }) => patchRadar((radar) => withBellEdit(radar, payload)),
   onRefused: (error, { payload }) => showRefusal(payload.person.displayName, error),
 });
 
@@ -55,6 +69,12 @@ export function editFriendship(payload: FriendshipEdit): Promise<void> {
   return friendshipOutbox.enqueue({ id, lane: 'friendships', payload }).catch(showError);
 }
 
+/** It shares the friendships' lane, so that it follows an Accept that is still waiting. */
+export function editFriendBell(payload: BellEdit): Promise<void> {
+  const id = `friend-bell:${payload.person.id}`;
+  return bellOutbox.enqueue({ id, lane: 'friendships', payload }).catch(showError);
+}
+
 export function useFriendship(userId: string, saved: FriendshipState): FriendshipState {
   return friendshipOutbox.useItem(friendshipId(userId))?.payload.state ?? saved;
 }
@@ -63,14 +83,16 @@ export function useFriendship(userId: string, saved: FriendshipState): Friendshi
 export function useRadarEdits(): (radar: Radar) => Radar {
   const venues = venueOutbox.useItems();
   const friendships = friendshipOutbox.useItems();
+  const bells = bellOutbox.useItems();
   return useCallback(
     (saved) => {
       let radar = saved;
       for (const { payload } of venues) radar = withVenueEdit(radar, payload);
       for (const { payload } of friendships) radar = withFriendshipEdit(radar, payload);
+      for (const { payload } of bells) radar = withBellEdit(radar, payload);
       return radar;
     },
-    [venues, friendships],
+    [venues, friendships, bells],
   );
 }
 
@@ -84,10 +106,11 @@ export function useIsOnRadar(venueId: string): boolean {
 /** How many friend requests wait for an answer. */
 export function useRequestCount(): number {
   const edited = useRadarEdits();
-  return useRadarFact((radar) => edited(radar).incoming.length) ?? 0;
+  return useRadarFact((radar) => edited(radar).incomingCount) ?? 0;
 }
 
 export function wireRadarEdits(): void {
   venueOutbox.register();
   friendshipOutbox.register();
+  bellOutbox.register();
 }

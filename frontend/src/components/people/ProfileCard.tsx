@@ -4,60 +4,42 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { handleOf } from '../../services/format';
 import { colors } from '../../theme/colors';
-import { space } from '../../theme/layout';
+import { isTextLarge, space } from '../../theme/layout';
 import { Avatar } from '../ui/Avatar';
-import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
 
-function Figure({ count, caption }: { count: number; caption: string }): ReactElement {
-  return (
-    <View accessible style={styles.figure}>
-      <Text variant="title">{count}</Text>
-      <Text variant="meta" color={colors.textMuted}>
-        {caption}
-      </Text>
-    </View>
-  );
-}
+export const PROFILE_CARD_HEIGHT = 68;
 
+/** Who this is, in one strip, so that the photos start high on the screen. */
 export function ProfileCard({
   profile,
   actions,
 }: {
   profile: Profile;
-  actions: ReactNode;
+  actions?: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
-  const { postCount, friendCount } = profile;
+  const posts = t('profile.posts', { count: profile.postCount });
+  const friends = t('profile.friends', { count: profile.friendCount });
   return (
-    <Panel style={styles.card}>
-      <Avatar user={profile} size={88} />
+    <View style={styles.card}>
+      <Avatar user={profile} size={PROFILE_CARD_HEIGHT} />
       <View style={styles.names}>
-        <Text role="heading" aria-level={2} variant="heading" center>
+        <Text role="heading" aria-level={2} variant="heading">
           {profile.displayName}
         </Text>
-        <Text color={colors.textMuted} center>
+        <Text variant="meta" color={colors.textMuted}>
           {handleOf(profile)}
         </Text>
+        <Text variant="meta" color={colors.textSoft}>{`${posts} · ${friends}`}</Text>
       </View>
-      <View style={styles.row}>
-        <Figure count={postCount} caption={t('profile.posts', { count: postCount })} />
-        <Figure count={friendCount} caption={t('profile.friends', { count: friendCount })} />
-      </View>
-      <View style={styles.row}>{actions}</View>
-    </Panel>
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingVertical: space.xl },
-  names: { alignSelf: 'stretch' },
-  row: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: space.sm,
-  },
-  figure: { minWidth: 96, alignItems: 'center' },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: isTextLarge ? 200 : 120, gap: 2 },
+  actions: { flexDirection: 'row', gap: space.sm },
 });

@@ -5,7 +5,7 @@ import { setBlocked } from '../../queries/blocks';
 import { confirm, showError, showToast, type MenuAction } from '../../store/slices/overlays';
 import { ReportSheet } from '../report/ReportSheet';
 
-type Subject = Pick<Person, 'id' | 'displayName'>;
+export type Subject = Pick<Person, 'id' | 'displayName'> & Partial<Pick<Person, 'avatarKey'>>;
 
 interface BlockAndReport {
   /** Asks first, and shows its own failure. */
@@ -20,8 +20,7 @@ interface BlockAndReport {
 /** `onBlocked` follows a report too, since reporting a person blocks them. */
 export function useBlockAndReport(onBlocked?: () => void): BlockAndReport {
   const { t } = useTranslation();
-  const [reportedId, setReportedId] = useState<string>();
-  const report = (person: Subject): void => setReportedId(person.id);
+  const [reported, report] = useState<Subject>();
 
   const block = async ({ id, displayName: name }: Subject): Promise<void> => {
     const agreed = await confirm({
@@ -58,8 +57,8 @@ export function useBlockAndReport(onBlocked?: () => void): BlockAndReport {
     ],
     sheet: (
       <ReportSheet
-        target={reportedId ? { kind: 'user', id: reportedId } : null}
-        onClose={() => setReportedId(undefined)}
+        target={reported ? { kind: 'user', id: reported.id, hasPhoto: !!reported.avatarKey } : null}
+        onClose={() => report(undefined)}
         onReported={onBlocked}
       />
     ),

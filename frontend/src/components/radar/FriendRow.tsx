@@ -2,76 +2,52 @@ import type { RadarFriend } from '@nightlife/contract/schemas/radar';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { editFriendship } from '../../queries/radar-edits';
-import { formatAge } from '../../services/format';
+import { editFriendBell, editFriendship } from '../../queries/radar-edits';
 import { colors } from '../../theme/colors';
 import { confirmUnfriend } from '../people/FriendshipButtons';
-import { PersonRow } from '../people/PersonRow';
-import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
+import { Avatar } from '../ui/Avatar';
+import { Row } from '../ui/Row';
+import { RowControl } from './RowControl';
 import { SwipeToRemove } from './SwipeToRemove';
 
-export function FriendRow({ friend, now }: { friend: RadarFriend; now: number }): ReactElement {
+interface FriendRowProps {
+  friend: RadarFriend;
+  subtitle?: string;
+  /** Rings the picture in green. */
+  isPresent?: boolean;
+  /** The colour of what the row lies on. */
+  surface: string;
+}
+
+export function FriendRow({ friend, subtitle, isPresent, surface }: FriendRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { person, outAt, goingTo } = friend;
+  const { person } = friend;
+  const name = person.displayName;
 
   const remove = async (): Promise<void> => {
     if (await confirmUnfriend(person)) await editFriendship({ person, state: 'none' });
   };
+  const bell = {
+    isOn: friend.alertWhenOut,
+    label: t('radar.friendAlert', { name }),
+    promise: t('radar.friendAlertOn', { name }),
+    set: (alertWhenOut: boolean) => editFriendBell({ person, alertWhenOut }),
+  };
 
   return (
-    <SwipeToRemove onRemove={remove}>
+    <SwipeToRemove onRemove={remove} surface={surface}>
       {(unlessSwiping) => (
-        <PersonRow
-          person={person}
-          accent={outAt ? colors.green : undefined}
-          subtitle={outAt || goingTo ? '' : undefined}
+        <Row
+          brief
+          title={name}
+          subtitle={subtitle}
+          leading={<Avatar user={person} size={36} ring={isPresent ? colors.green : undefined} />}
           onPress={unlessSwiping(() => navigation.navigate('Profile', { userId: person.id }))}
           actions={
-            <>
-              {outAt ? (
-                <IconButton
-                  icon="location"
-                  color={colors.green}
-                  label={t('radar.open', { name: outAt.venue.name })}
-                  onPress={unlessSwiping(() =>
-                    navigation.navigate('Venue', { venueId: outAt.venue.id }),
-                  )}
-                />
-              ) : (
-                goingTo && (
-                  <IconButton
-                    icon="calendar"
-                    color={colors.purple}
-                    label={t('radar.open', { name: goingTo.title })}
-                    onPress={unlessSwiping(() =>
-                      navigation.navigate('Party', { partyId: goingTo.partyId }),
-                    )}
-                  />
-                )
-              )}
-              <IconButton
-                kind="plain"
-                icon="close"
-                color={colors.textMuted}
-                label={t('radar.removeNamed', { name: person.displayName })}
-                onPress={unlessSwiping(remove)}
-              />
-            </>
+            <RowControl name={name} bell={bell} onRemove={remove} unlessSwiping={unlessSwiping} />
           }
-        >
-          {outAt && (
-            <Text variant="meta" color={colors.green} numberOfLines={2}>
-              {t('radar.outAt', { venue: outAt.venue.name, age: formatAge(outAt.taggedAt, now) })}
-            </Text>
-          )}
-          {goingTo && (
-            <Text variant="meta" color={outAt ? colors.textMuted : colors.purple} numberOfLines={2}>
-              {t('radar.goingTo', { title: goingTo.title, venue: goingTo.venueName })}
-            </Text>
-          )}
-        </PersonRow>
+        />
       )}
     </SwipeToRemove>
   );

@@ -3,12 +3,10 @@ import { distanceM } from '@nightlife/contract/rules/distance';
 import type { RadarVenue } from '@nightlife/contract/schemas/radar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useNearbyVenues } from '../../queries/venues';
+import { useNearbyVenues } from '../../queries/local-venues';
 import { useDeviceLocation } from '../../store/slices/location';
 import { useView } from '../../store/slices/view';
 import { colors } from '../../theme/colors';
-import { CARD_GAP } from '../../theme/layout';
 import { SectionBreak } from '../ui/SectionBreak';
 import { FoundVenueRow } from './FoundVenueRow';
 
@@ -26,13 +24,11 @@ export function SuggestedVenues({ followed }: { followed: RadarVenue[] }): React
 
   if (suggestions.length === 0) return null;
   return (
-    <View style={styles.list}>
+    <>
       <SectionBreak kind="rule" label={t('radar.sections.nearby')} accent={colors.cyan} />
       {suggestions.map((venue) => (
         <FoundVenueRow key={venue.id} venue={venue} />
       ))}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ list: { gap: CARD_GAP } });

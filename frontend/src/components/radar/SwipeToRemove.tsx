@@ -11,23 +11,27 @@ import { Text } from '../ui/Text';
 
 const ACTION_WIDTH = 104;
 
+export type UnlessSwiping = (press: () => unknown) => () => void;
+
 interface SwipeToRemoveProps {
+  /** The colour of the card that holds the row. Without it, the row is a card of its own. */
+  surface?: string;
   /** The row slides back once this settles, if it is still there. */
   onRemove: () => Promise<unknown>;
   /** Wrap the row's own presses in `unlessSwiping`: a mouse ends every drag with a click. */
-  children: (unlessSwiping: (press: () => unknown) => () => void) => ReactNode;
+  children: (unlessSwiping: UnlessSwiping) => ReactNode;
 }
 
-/** A shortcut only. Each row has a visible button that does the same. */
-export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): ReactElement {
+/** A shortcut only. Edit gives each row a button that does the same. */
+export function SwipeToRemove({ surface, onRemove, children }: SwipeToRemoveProps): ReactElement {
   const { t } = useTranslation();
   const [swiping, setSwiping] = useState(false);
   return (
     <Swipeable
       useNativeAnimations={driver.useNativeDriver}
       overshootRight={false}
-      containerStyle={styles.row}
-      childrenContainerStyle={styles.cover}
+      containerStyle={surface ? undefined : styles.row}
+      childrenContainerStyle={surface ? { backgroundColor: surface } : styles.cover}
       onSwipeableOpenStartDrag={() => setSwiping(true)}
       onSwipeableClose={() => setSwiping(false)}
       onSwipeableOpen={(_side, row) => {

@@ -1,74 +1,108 @@
-import { OCCUPANCIES } from '@nightlife/contract/enums';
 import { LIVE_WINDOW_MS } from '@nightlife/contract/limits';
+import { ageReading, heatOf, NO_READING, type Reading } from '@nightlife/contract/rules/reading';
 import type { RelatedPerson } from '@nightlife/contract/schemas/person';
 import type { Radar, RadarFriend, RadarVenue } from '@nightlife/contract/schemas/radar';
-import { NO_READING } from '../../services/radar/edited-radar';
+import type { VenueRef } from '@nightlife/contract/schemas/venue';
+
+const REQUESTS_SHOWN = 3;
+
+type Section = 'out' | 'going' | 'incoming' | 'venues' | 'friends' | 'requested';
 
 export type RadarRow = { key: string } & (
-  | { type: 'heading'; section: 'incoming' | 'out' | 'venues' | 'friends' | 'requested' }
+  | { type: 'heading'; section: Section }
+  | { type: 'atVenue'; venue: VenueRef; reading: Reading; friends: RadarFriend[] }
+  | { type: 'atParty'; party: NonNullable<RadarFriend['goingTo']>; friends: RadarFriend[] }
   | { type: 'request'; person: RelatedPerson }
+  | { type: 'allRequests'; count: number }
   | { type: 'friend'; friend: RadarFriend }
   | { type: 'venue'; entry: RadarVenue }
 );
 
 /** A saved Radar can be hours old, and must not say that someone is out who has long gone home. */
-export function withoutStaleReadings(radar: Radar, now: number): Radar {
-  const isLive = (at: string | null | undefined): boolean =>
-    !!at && now - Date.parse(at) < LIVE_WINDOW_MS;
+export function agedRadar(radar: Radar, now: number): Radar {
   return {
     ...radar,
-    friends: radar.friends.map((friend) =>
-      isLive(friend.outAt?.taggedAt) ? friend : { ...friend, outAt: null },
-    ),
-    venues: radar.venues.map((entry) =>
-      isLive(entry.summary.latestAt) ? entry : { ...entry, summary: NO_READING },
-    ),
+    friends: radar.friends.map(({ outAt, goingTo, ...friend }) => ({
+      ...friend,
+      outAt: outAt && now - Date.parse(outAt.taggedAt) < LIVE_WINDOW_MS ? outAt : null,
+      goingTo: goingTo && now < Date.parse(goingTo.endsAt) ? goingTo : null,
+    })),
+    venues: radar.venues.map((entry) => ({ ...entry, reading: ageReading(entry.reading, now) })),
   };
 }
 
-const heatOf = ({ summary }: RadarVenue): number =>
-  summary.occupancy ? OCCUPANCIES.indexOf(summary.occupancy) : -1;
+/** The largest group comes first. Friends for whom `placeOf` gives nothing are left out. */
+function gather(
+  friends: RadarFriend[],
+  placeOf: (friend: RadarFriend) => string | undefined,
+): RadarFriend[][] {
+  const groups = new Map<string, RadarFriend[]>();
+  for (const friend of friends) {
+    const id = placeOf(friend);
+    if (id) groups.set(id, [...(groups.get(id) ?? []), friend]);
+  }
+  return [...groups.values()].sort((a, b) => b.length - a.length);
+}
 
-const hottestFirst = (a: RadarVenue, b: RadarVenue): number =>
-  heatOf(b) - heatOf(a) || a.venue.name.localeCompare(b.venue.name);
+function venueGroups(friends: RadarFriend[], readings: Radar['readings'], now: number): RadarRow[] {
+  return gather(friends, ({ outAt }) => outAt?.venue.id).map((group) => {
+    const { venue } = group[0]!.outAt!;
+    const reading = ageReading(readings[venue.id] ?? NO_READING, now);
+    return { type: 'atVenue', key: `at:${venue.id}`, venue, reading, friends: group };
+  });
+}
 
-const liveliestFirst = (a: RadarFriend, b: RadarFriend): number =>
-  (b.outAt?.taggedAt ?? '').localeCompare(a.outAt?.taggedAt ?? '') ||
-  Number(!!b.goingTo) - Number(!!a.goingTo) ||
-  a.person.displayName.localeCompare(b.person.displayName);
+/** A friend who has arrived at their party's venue is shown there alone. */
+function partyGroups(friends: RadarFriend[]): RadarRow[] {
+  const onTheirWay = friends.filter(
+    ({ outAt, goingTo }) => outAt?.venue.name !== goingTo?.venueName,
+  );
+  return gather(onTheirWay, ({ goingTo }) => goingTo?.partyId).map((group) => {
+    const party = group[0]!.goingTo!;
+    return { type: 'atParty', key: party.partyId, party, friends: group };
+  });
+}
 
-function section(
-  name: Extract<RadarRow, { type: 'heading' }>['section'],
-  rows: RadarRow[],
-): RadarRow[] {
+function requestRows(radar: Radar, friendship: 'incoming' | 'requested'): RadarRow[] {
+  return radar[friendship].map((person) => ({
+    type: 'request',
+    key: person.id,
+    person: { ...person, friendship },
+  }));
+}
+
+function incomingRows(radar: Radar): RadarRow[] {
+  const rows = requestRows(radar, 'incoming').slice(0, REQUESTS_SHOWN);
+  const count = radar.incomingCount;
+  return count > rows.length ? [...rows, { type: 'allRequests', key: 'allRequests', count }] : rows;
+}
+
+function section(name: Section, rows: RadarRow[]): RadarRow[] {
   return rows.length > 0 ? [{ type: 'heading', key: name, section: name }, ...rows] : [];
 }
 
-/** What needs an answer, then what is happening now, then the rest. */
-export function radarRows(radar: Radar): RadarRow[] {
-  const friends = [...radar.friends].sort(liveliestFirst);
-  const friendRow = (friend: RadarFriend): RadarRow => ({
-    type: 'friend',
-    key: friend.person.id,
-    friend,
-  });
-  const requestRows = (friendship: 'incoming' | 'requested'): RadarRow[] =>
-    radar[friendship].map((person) => ({
-      type: 'request',
-      key: person.id,
-      person: { ...person, friendship },
-    }));
-
+/** Tonight, then what needs an answer, then the rest. */
+export function radarRows(radar: Radar, now: number): RadarRow[] {
+  const friends = [...radar.friends].sort((a, b) =>
+    a.person.displayName.localeCompare(b.person.displayName),
+  );
+  const venues = [...radar.venues].sort(
+    (a, b) =>
+      heatOf(b.reading, now) - heatOf(a.reading, now) || a.venue.name.localeCompare(b.venue.name),
+  );
+  const withoutPlans = friends.filter(({ outAt, goingTo }) => !outAt && !goingTo);
   return [
-    ...section('incoming', requestRows('incoming')),
-    ...section('out', friends.filter((friend) => friend.outAt).map(friendRow)),
+    ...section('out', venueGroups(friends, radar.readings, now)),
+    ...section('going', partyGroups(friends)),
+    ...section('incoming', incomingRows(radar)),
     ...section(
       'venues',
-      [...radar.venues]
-        .sort(hottestFirst)
-        .map((entry) => ({ type: 'venue', key: entry.venue.id, entry })),
+      venues.map((entry) => ({ type: 'venue', key: entry.venue.id, entry })),
     ),
-    ...section('friends', friends.filter((friend) => !friend.outAt).map(friendRow)),
-    ...section('requested', requestRows('requested')),
+    ...section(
+      'friends',
+      withoutPlans.map((friend) => ({ type: 'friend', key: friend.person.id, friend })),
+    ),
+    ...section('requested', requestRows(radar, 'requested')),
   ];
 }

@@ -7,11 +7,12 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Header } from '../../components/ui/Header';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
-import { useBlockedPeople, useSetBlocked } from '../../queries/people';
+import { useUnblock } from '../../queries/blocks';
+import { useBlockedPeople } from '../../queries/people';
 
 function BlockedRow({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation();
-  const setBlocked = useSetBlocked(person.id);
+  const unblock = useUnblock();
   return (
     <PersonRow
       person={person}
@@ -21,8 +22,8 @@ function BlockedRow({ person }: { person: Person }): ReactElement {
           kind="secondary"
           title={t('settings.blocked.unblock')}
           label={t('settings.blocked.unblockNamed', { name: person.displayName })}
-          loading={setBlocked.isPending}
-          onPress={() => setBlocked.mutate(false)}
+          loading={unblock.isPending}
+          onPress={() => unblock.mutate(person.id)}
         />
       }
     />

@@ -1,25 +1,24 @@
+import type { Me } from '@nightlife/contract/schemas/account';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityButton } from '../../components/activity/ActivityButton';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
 import { QueuedPosts } from '../../components/feed/QueuedPosts';
 import { ModerationRow } from '../../components/moderation/ModerationRow';
-import { EditProfileButton } from '../../components/people/EditProfileButton';
+import { OwnProfileButtons } from '../../components/people/OwnProfileButtons';
 import { PostGrid } from '../../components/people/PostGrid';
 import { ProfileCard } from '../../components/people/ProfileCard';
-import { CountBadge } from '../../components/ui/Badge';
+import { ProfileState } from '../../components/people/ProfileState';
+import { Shortcuts } from '../../components/people/Shortcuts';
 import { Button } from '../../components/ui/Button';
 import { Header } from '../../components/ui/Header';
 import { IconButton } from '../../components/ui/IconButton';
 import { Panel } from '../../components/ui/Panel';
-import { QueryState } from '../../components/ui/QueryState';
-import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
-import { SkeletonList } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
 import { useMe } from '../../queries/me';
-import { useProfile } from '../../queries/people';
-import { useRequestCount } from '../../queries/radar-edits';
+import { useProfile } from '../../queries/profiles';
 import { colors } from '../../theme/colors';
 
 export function MeScreen(): ReactElement {
@@ -33,35 +32,31 @@ export function MeScreen(): ReactElement {
           large
           title={t('profile.title')}
           actions={
-            <IconButton
-              icon="settings-outline"
-              label={t('settings.title')}
-              onPress={() => navigation.navigate('Settings')}
-            />
+            <>
+              <ActivityButton kind="quiet" />
+              <IconButton
+                icon="settings-outline"
+                label={t('settings.title')}
+                onPress={() => navigation.navigate('Settings')}
+              />
+            </>
           }
         />
       }
     >
       <OfflineBanner />
-      {me && <OwnProfile userId={me.id} isModerator={me.isModerator} />}
+      {me && <OwnProfile me={me} />}
     </Screen>
   );
 }
 
-function OwnProfile({
-  userId,
-  isModerator,
-}: {
-  userId: string;
-  isModerator: boolean;
-}): ReactElement {
+function OwnProfile({ me }: { me: Me }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const profile = useProfile(userId, useIsFocused());
-  const requests = useRequestCount();
+  const profile = useProfile(me.id, useIsFocused());
   return (
     <PostGrid
-      userId={userId}
+      person={{ id: me.id, friendship: 'self' }}
       empty={
         <>
           <Text color={colors.textSoft} center>
@@ -77,23 +72,20 @@ function OwnProfile({
         </>
       }
     >
-      <QueryState query={profile} skeleton={<SkeletonList rows={1} height={270} />}>
-        {(data) => <ProfileCard profile={data} actions={<EditProfileButton />} />}
-      </QueryState>
-      <Panel flush>
-        <Row
-          icon="radio-outline"
-          title={t('radar.title')}
-          trailing={requests > 0 ? <CountBadge count={requests} /> : undefined}
-          onPress={() => navigation.navigate('Radar')}
-        />
-        <Row
-          icon="ticket-outline"
-          title={t('profile.orders')}
-          onPress={() => navigation.navigate('Orders')}
-        />
-        {isModerator && <ModerationRow />}
-      </Panel>
+      <ProfileState query={profile}>
+        {(data) => <ProfileCard profile={data} actions={<OwnProfileButtons />} />}
+      </ProfileState>
+      {me.isHidden && (
+        <Panel accent={colors.orange}>
+          <Text color={colors.orange}>{t('profile.underReview')}</Text>
+        </Panel>
+      )}
+      <Shortcuts />
+      {me.isModerator && (
+        <Panel flush>
+          <ModerationRow />
+        </Panel>
+      )}
       <QueuedPosts />
     </PostGrid>
   );

@@ -1,81 +1,90 @@
+import { seesWholeProfile } from '@nightlife/contract/rules/people';
 import type { Profile } from '@nightlife/contract/schemas/person';
+import type { Post } from '@nightlife/contract/schemas/post';
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDirectChat } from '../../components/chat/use-direct-chat';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
-import { EditProfileButton } from '../../components/people/EditProfileButton';
 import { FriendshipButtons } from '../../components/people/FriendshipButtons';
+import { OwnProfileButtons } from '../../components/people/OwnProfileButtons';
+import { PersonMenuButton } from '../../components/people/PersonMenuButton';
 import { PostGrid } from '../../components/people/PostGrid';
 import { ProfileCard } from '../../components/people/ProfileCard';
-import { ReportSheet } from '../../components/report/ReportSheet';
+import { ProfileState } from '../../components/people/ProfileState';
 import { Button } from '../../components/ui/Button';
 import { Header } from '../../components/ui/Header';
-import { IconButton } from '../../components/ui/IconButton';
-import { QueryState } from '../../components/ui/QueryState';
+import { Icon } from '../../components/ui/Icon';
 import { Screen } from '../../components/ui/Screen';
-import { SkeletonList } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
-import { useProfile, useSetBlocked } from '../../queries/people';
+import { usePost } from '../../queries/posts';
+import { useProfile } from '../../queries/profiles';
 import type { ScreenProps } from '../../routes';
-import { confirm, showMenu, showToast } from '../../store/slices/overlays';
+import { hasStatus } from '../../services/api/api-error';
 import { colors } from '../../theme/colors';
+import { space } from '../../theme/layout';
+
+function ProfileGrid({
+  profile,
+  origin,
+}: {
+  profile: Profile;
+  origin?: Post | null;
+}): ReactElement {
+  const { t } = useTranslation();
+  const openChat = useDirectChat();
+  const isOwn = profile.friendship === 'self';
+  const seesAll = seesWholeProfile(profile);
+  return (
+    <PostGrid
+      person={profile}
+      origin={origin}
+      empty={
+        <Text color={colors.textSoft} center>
+          {t(seesAll ? 'profile.empty.friend' : 'profile.empty.stranger')}
+        </Text>
+      }
+    >
+      <ProfileCard profile={profile} actions={isOwn && <OwnProfileButtons />} />
+      {!isOwn && (
+        <View style={styles.row}>
+          <FriendshipButtons person={profile} state={profile.friendship} />
+          {profile.friendship === 'friends' && (
+            <Button
+              compact
+              kind="secondary"
+              icon="chatbubble-outline"
+              title={t('profile.message')}
+              loading={openChat.isPending}
+              onPress={() => openChat.mutate({ userId: profile.id })}
+            />
+          )}
+        </View>
+      )}
+      {!seesAll && (
+        <View style={styles.row}>
+          <Icon name="lock-closed-outline" size={16} color={colors.textMuted} />
+          <Text variant="meta" color={colors.textMuted} style={styles.note}>
+            {t('profile.forFriends')}
+          </Text>
+        </View>
+      )}
+    </PostGrid>
+  );
+}
+
+function GridFromPost({ profile, postId }: { profile: Profile; postId: string }): ReactElement {
+  return <ProfileGrid profile={profile} origin={usePost(postId).data} />;
+}
 
 export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation();
-  const { userId } = route.params;
-  const profile = useProfile(userId, useIsFocused());
-  const setBlocked = useSetBlocked(userId);
-  const openChat = useDirectChat();
-  const [reporting, setReporting] = useState(false);
-  const other = !profile.isError && profile.data?.friendship !== 'self' ? profile.data : undefined;
-
-  const block = async ({ displayName: name }: Profile): Promise<void> => {
-    const agreed = await confirm({
-      title: t('profile.block.title', { name }),
-      message: t('profile.block.message'),
-      confirmLabel: t('profile.block.action'),
-      destructive: true,
-    });
-    if (!agreed) return;
-    setBlocked.mutate(true, {
-      onSuccess() {
-        showToast({ message: t('profile.block.done', { name }) });
-        navigation.goBack();
-      },
-    });
-  };
-
-  const openMenu = (person: Profile): void =>
-    showMenu({
-      title: person.displayName,
-      actions: [
-        { label: t('profile.report'), icon: 'flag-outline', onPress: () => setReporting(true) },
-        {
-          label: t('profile.block.action'),
-          icon: 'ban-outline',
-          destructive: true,
-          onPress: () => block(person),
-        },
-      ],
-    });
-
-  const actionsFor = (person: Profile): ReactElement => (
-    <>
-      <FriendshipButtons person={person} state={person.friendship} />
-      {person.friendship === 'friends' && (
-        <Button
-          compact
-          kind="secondary"
-          icon="chatbubble-outline"
-          title={t('profile.message')}
-          loading={openChat.isPending}
-          onPress={() => openChat.mutate({ userId })}
-        />
-      )}
-      {person.friendship === 'self' && <EditProfileButton />}
-    </>
-  );
+  const { userId, postId } = route.params;
+  const query = useProfile(userId, useIsFocused());
+  // Someone who is hidden has no profile to show, and can still be blocked and reported.
+  const isGone = query.data === null || hasStatus(query.error, 404);
+  const person = isGone ? { id: userId, displayName: t('profile.thisPerson') } : query.data;
 
   return (
     <Screen
@@ -83,41 +92,35 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
         <Header
           title={t('profile.title')}
           actions={
-            other && (
-              <IconButton
-                icon="ellipsis-horizontal"
-                label={t('common.more')}
-                onPress={() => openMenu(other)}
-              />
+            person &&
+            query.data?.friendship !== 'self' && (
+              <PersonMenuButton person={person} onBlocked={navigation.goBack} />
             )
           }
         />
       }
     >
       <OfflineBanner />
-      <QueryState query={profile} skeleton={<SkeletonList rows={2} height={270} />}>
-        {(person) => (
-          <PostGrid
-            userId={userId}
-            empty={
-              <Text color={colors.textSoft} center>
-                {t(
-                  ['friends', 'self'].includes(person.friendship)
-                    ? 'profile.empty.friend'
-                    : 'profile.empty.stranger',
-                )}
-              </Text>
-            }
-          >
-            <ProfileCard profile={person} actions={actionsFor(person)} />
-          </PostGrid>
-        )}
-      </QueryState>
-      <ReportSheet
-        target={reporting ? { kind: 'user', id: userId } : null}
-        onClose={() => setReporting(false)}
-        onReported={navigation.goBack}
-      />
+      <ProfileState query={query}>
+        {(profile) =>
+          postId ? (
+            <GridFromPost profile={profile} postId={postId} />
+          ) : (
+            <ProfileGrid profile={profile} />
+          )
+        }
+      </ProfileState>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    marginTop: space.xs,
+  },
+  note: { flex: 1 },
+});

@@ -19,7 +19,7 @@ import { askToNotify } from '../../services/push/alerts';
 import { showError } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 
-const SWITCHES = ['directMessages', 'partyUpdates', 'venueAlerts'] as const;
+const SWITCHES = ['directMessages', 'friends', 'partyUpdates', 'venueAlerts'] as const;
 
 function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
@@ -73,7 +73,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           onPress={() => tryNotification().catch(showError)}
         />
       </Group>
-      <Group title={t('settings.privacy')}>
+      <Group title={t('settings.privacyAndHelp')}>
+        <Row
+          icon="lock-closed-outline"
+          title={t('settings.privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
         <Row
           icon="ban-outline"
           title={t('settings.blocked.title')}
