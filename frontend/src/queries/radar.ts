@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@nightlife/contract/limits';
 import { NO_READING } from '@nightlife/contract/rules/reading';
+import type { Person } from '@nightlife/contract/schemas/person';
 import type { Post } from '@nightlife/contract/schemas/post';
 import type { Radar } from '@nightlife/contract/schemas/radar';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
@@ -29,6 +30,11 @@ export function seemsOnRadar({ venue, author }: Pick<Post, 'venue' | 'author'>):
     venues.some((entry) => entry.venue.id === venue.id) ||
     friends.some((entry) => entry.person.id === author?.id)
   );
+}
+
+export function savedFriend(userId: string): Person | undefined {
+  const { friends = [] } = queryClient.getQueryData<Radar>(RADAR_KEY) ?? {};
+  return friends.find(({ person }) => person.id === userId)?.person;
 }
 
 /** The Radar, with its readings kept current while it is on screen. */

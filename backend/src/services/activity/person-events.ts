@@ -4,6 +4,7 @@ import { countRequests, linksBetween, type Pair } from '../people/links';
 import type { Listeners, NewsAbout } from '../people/news';
 import { loadWhereabouts } from '../radar/whereabouts';
 import { viewerStates } from '../visibility/viewer-state';
+import { loadPersonRows } from './person-rows';
 
 async function connectedPairs(
   context: Context,

@@ -5,7 +5,7 @@ import { defineSignal } from '../plumbing/signals';
 export type News =
   /** Without `toIds` it is for their friends alone. */
   | { about: 'person'; userId: string; toIds?: string[] }
-  | { about: 'post'; postId: string }
+  | { about: 'post'; postId: string; lostName?: boolean }
   | { about: 'likes'; postId: string; authorId: string }
   | { about: 'party'; partyId: string }
   | { about: 'profile'; userId: string; isPublic: boolean; removedPostId?: string };

@@ -2,11 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { friendships } from '../../db/schema/relationships';
 import { runHooks, type Hooks } from '../plumbing/hooks';
-import { defineSignal } from '../plumbing/signals';
 import { news, type News } from './news';
-
-/** All that a person made has appeared or vanished, on whichever screens were showing it. */
-export const standingChanged = defineSignal<{ userId: string }>('standing.changed');
 
 /** Call it in the transaction that changes a person's name, photo or standing. */
 export async function announcePerson(

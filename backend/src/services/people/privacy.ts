@@ -24,7 +24,10 @@ export function savePrivacy(
       .set({ ...settings, listedAsGoing })
       .where(isViewer);
     if (listedAsGoing !== before.listedAsGoing) {
-      await runHooks(tx, 'privacy.changed', { userId: viewer.id });
+      await runHooks(tx, 'privacy.changed', {
+        userId: viewer.id,
+        wasListedAsGoing: before.listedAsGoing,
+      });
     }
     return announceMe(tx, viewer.id);
   });

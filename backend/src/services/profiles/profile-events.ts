@@ -1,5 +1,5 @@
 import type { LiveEvents } from '@nightlife/contract/events';
-import { inArray, sql } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
 import { ApiError } from '../../errors';
@@ -18,8 +18,7 @@ export async function newsOfPosts(context: Context, changes: NewsAbout<'post'>[]
       userId: posts.userId,
       status: posts.status,
       taggedAt: posts.taggedAt,
-      // Strangers must not learn even the moment at which an unnamed post came or went.
-      wasNamed: sql<boolean>`${posts.named} or (${posts.unnamedLater} and ${posts.status} = 'published')`,
+      named: posts.named,
     })
     .from(posts)
     .where(
@@ -28,13 +27,15 @@ export async function newsOfPosts(context: Context, changes: NewsAbout<'post'>[]
         changes.map((change) => change.postId),
       ),
     );
-  return rows.flatMap(({ postId, userId, status, taggedAt, wasNamed }): News[] => [
+  const lostName = new Set(changes.filter((change) => change.lostName).map(({ postId }) => postId));
+  return rows.flatMap(({ postId, userId, status, taggedAt, named }): News[] => [
     { about: 'person', userId },
     { about: 'likes', postId, authorId: userId },
     {
       about: 'profile',
       userId,
-      isPublic: wasNamed && taggedAt > since && taggedAt <= until,
+      // Strangers must not learn even the moment at which an unnamed post came or went.
+      isPublic: (named || lostName.has(postId)) && taggedAt > since && taggedAt <= until,
       removedPostId: status === 'published' ? undefined : postId,
     },
   ]);

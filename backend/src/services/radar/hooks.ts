@@ -9,10 +9,10 @@ export const radarHooks: HookHandlers = {
     await alertFriendsOfPost(tx, post.postId, post.authorId);
     if (post.occupancy === 'packed') await alertIfTurnedPacked(tx, post);
   },
-  'posts.changed': async (tx, { postIds }) =>
+  'posts.changed': async (tx, { postIds, lostName }) =>
     news.send(
       tx,
-      postIds.map((postId) => ({ about: 'post', postId })),
+      postIds.map((postId) => ({ about: 'post', postId, lostName })),
     ),
   'rsvp.changed': async (tx, { userId }) => news.send(tx, [{ about: 'person', userId }]),
   'party.listed': (tx, { partyId }) => ringForNewParty.enqueue(tx, partyId, tx.clock.now()),
