@@ -148,10 +148,18 @@ describe('reports', () => {
     ];
     for (const reporter of reporters) await report(reporter, 'user', host);
     expect(await seen()).toEqual([404, 404]);
-    await say(host, party, 'Still hosting');
-    expect(await textsOf(guest, party)).toEqual(['Still hosting']);
+    expect((await trySay(host, party, 'Still here')).body.message).toMatch(/review|hidden/);
+    expect(await queuedReportOn(moderator, host)).toMatchObject({ posts: [{ id: shown.id }] });
+    expect(await statusFor(moderator, `/media/${shown.photoKey}`)).toBe(200);
+    await server.finishJobs();
+    expect(await (await host.connect()).next('notification')).toMatchObject({
+      title: 'Your profile is hidden',
+    });
+
     await resolve(moderator, host, 'dismiss');
     expect(await seen()).toEqual([200, 200]);
+    await say(host, party, 'Back');
+    expect(await textsOf(guest, party)).toEqual(['Back']);
   });
 
   it('take a party off the listings, and only a moderator cancels it, with refunds', async () => {
@@ -179,6 +187,18 @@ describe('reports', () => {
     expect(await states()).toEqual(['cancelled', 'refunded']);
     expect(await statusFor(await server.signUp(), `/parties/${party.id}`)).toBe(404);
     expect(await actionsOn(party)).toEqual(['hide']);
+  });
+
+  it('say when the author deleted the item', async () => {
+    const author = await server.signUp();
+    const shown = await post(author, await addVenue(author));
+    await report(reporters[0], 'post', shown);
+    await author.delete(`/posts/${shown.id}`);
+    expect(await queuedReportOn(moderator, shown)).toMatchObject({
+      deleted: true,
+      hidden: false,
+      mayBan: true,
+    });
   });
 
   it('do not bring back, when dismissed, what a moderator hid before', async () => {
@@ -238,6 +258,38 @@ describe('a ban', () => {
     });
     expect((await trySay(host, party, 'Back')).status).toBe(200);
     expect(await actionsOn(host)).toEqual(['ban', 'unban']);
+  });
+
+  it("from a party's report holds the party, until it is lifted or a moderator cancels", async () => {
+    const {
+      party,
+      host,
+      guests: [buyer],
+    } = await partyWithGuests(server, PAID_ENTRY);
+    const order = await buyTicket(buyer, party);
+    const cancel = async () => (await moderator.post(`/held-parties/${party.id}/cancel`)).status;
+    const states = async () => {
+      await server.finishJobs();
+      const { status, ticketTypes } = await buyer.call('GET /parties/:id', { params: party });
+      return [status, ticketTypes[0]?.onSale, (await buyer.get(`/orders/${order.id}`)).body.status];
+    };
+
+    await report(reporters[0], 'party', party);
+    await resolve(moderator, party, 'ban');
+    expect(await states()).toEqual(['published', false, 'paid']);
+    expect((await moderator.call('GET /bans')).items).toMatchObject([
+      { heldParties: [{ id: party.id }] },
+    ]);
+    await moderator.delete(`/bans/${host.id}`);
+    expect(await cancel()).toBe(409);
+    expect(await states()).toEqual(['published', true, 'paid']);
+    expect(await partiesAt(buyer, party.venue)).toEqual([party.id]);
+
+    await ban(moderator, host);
+    expect(await cancel()).toBe(204);
+    await moderator.delete(`/bans/${host.id}`);
+    expect(await states()).toEqual(['cancelled', false, 'refunded']);
+    expect(await actionsOn(party)).toEqual(['cancel_party']);
   });
 
   it("costs a co-host nothing for good, though the creator's form cannot show them", async () => {

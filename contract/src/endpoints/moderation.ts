@@ -12,7 +12,7 @@ import type { EndpointTable } from './endpoint';
 
 export const moderationEndpoints = {
   'POST /reports': {
-    summary: 'Report a post, message, person or party',
+    summary: 'Report a post, message, person or party. Reporting a person also blocks them',
     access: 'member',
     body: reportInput,
   },
@@ -49,6 +49,11 @@ export const moderationEndpoints = {
     summary: 'Lift a ban',
     access: 'moderator',
     params: userIdParams,
+  },
+  'POST /held-parties/:id/cancel': {
+    summary: 'Cancel and refund a party that waits on its creator’s ban',
+    access: 'moderator',
+    params: idParams,
   },
   'GET /host-approvals': {
     summary: 'List hosts whose paid offers wait for approval',

@@ -26,7 +26,15 @@ export const reportedItem = z.object({
   time: timestamp.nullable(),
   /** That of a party's venue. */
   timeZone: z.string().nullable(),
+  /** A reported person's latest, hidden and unnamed ones too. */
+  posts: z.array(z.object({ id, photoKey: mediaKey, caption: z.string().nullable() })),
   hidden: z.boolean(),
+  /** Its author deleted it, or their account. */
+  deleted: z.boolean(),
+  /** False for a report on the viewer, while there is another moderator. */
+  mayDecide: z.boolean(),
+  /** A deleted account can be banned too, so that it cannot sign up again. */
+  mayBan: z.boolean(),
   reportCount: count,
   reports: z.array(z.object({ id, reason: z.string(), createdAt: timestamp })),
   createdAt: timestamp,
@@ -41,7 +49,13 @@ export type HiddenItem = z.infer<typeof hiddenItem>;
 
 export const resolutionInput = z.object({ action: z.enum(REPORT_ACTIONS) });
 
-export const bannedPerson = person.extend({ bannedAt: timestamp });
+/** A deleted account is listed with no name, under the id of its ban. */
+export const bannedPerson = person.extend({
+  bannedAt: timestamp,
+  isDeleted: z.boolean(),
+  /** Their parties that wait, off sale, for the ban to be lifted. */
+  heldParties: z.array(z.object({ id, title: z.string() })),
+});
 export type BannedPerson = z.infer<typeof bannedPerson>;
 
 export const hostAwaitingApproval = z.object({

@@ -22,3 +22,4 @@ export { EditPartyScreen } from '../screens/host/EditPartyScreen';
 export { ReservationsScreen } from '../screens/host/ReservationsScreen';
 export { DoorScreen } from '../screens/host/DoorScreen';
 export { ModerationScreen } from '../screens/moderator/ModerationScreen';
+export { PartiesAttendedScreen } from '../screens/partygoer/PartiesAttendedScreen';

@@ -70,6 +70,10 @@ export function liftBan(userId: string): Promise<void> {
   return thenRefresh(request('DELETE /bans/:userId', { params: { userId } }));
 }
 
+export function cancelHeldParty(id: string): Promise<void> {
+  return thenRefresh(request('POST /held-parties/:id/cancel', { params: { id } }));
+}
+
 export function approveHost(userId: string): Promise<void> {
   return thenRefresh(request('PUT /host-approvals/:userId', { params: { userId } }));
 }

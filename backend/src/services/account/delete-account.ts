@@ -6,7 +6,7 @@ import { accountChanged } from '../auth/viewer';
 import { leaveEveryChat } from '../chat/membership';
 import { eraseMessagesOf } from '../chat/message-status';
 import { releasePhotosOf } from '../media/photos';
-import { eraseFromReports } from '../moderation/file-report';
+import { keepOpenReportsOn } from '../moderation/departed-authors';
 import { detachBuyer } from '../orders/close-orders';
 import { giveUpPartiesOf } from '../parties/cancel-party';
 import { withdrawRsvpsOf } from '../parties/rsvp';
@@ -29,7 +29,7 @@ export function deleteAccount(context: Context, { id }: Actor): Promise<void> {
     await withdrawRsvpsOf(tx, id);
     await eraseMessagesOf(tx, id);
     await leaveEveryChat(tx, id);
-    await eraseFromReports(tx, id);
+    await keepOpenReportsOn(tx, user);
     await announcePerson(tx, id, 'hidden');
     await withdrawAllLikes(tx, { id });
     await releasePhotosOf(tx, id);

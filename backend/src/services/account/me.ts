@@ -9,6 +9,7 @@ import { conflict, invalid, isUniqueViolation, unauthorized } from '../../errors
 import { announceMe } from '../auth/me';
 import { accountChanged } from '../auth/viewer';
 import { attachPhoto, releasePhotos } from '../media/photos';
+import { resumeReportsOn } from '../moderation/departed-authors';
 import type { Actor } from '../visibility/actor';
 import { announcePerson } from '../people/person-changes';
 import { transact } from '../plumbing/transact';
@@ -69,6 +70,7 @@ export function saveProfile(context: Context, viewer: Actor, input: ProfileInput
       if (avatarKey) await attachPhoto(tx, user.id, avatarKey, 'avatar', user.id);
       await releasePhotos(tx, [user.avatarKey]);
     }
+    if (user.displayName === null) await resumeReportsOn(tx, user);
     const looksDifferent = PUBLIC_FIELDS.some((field) => saved?.[field] !== user[field]);
     if (user.displayName !== null && looksDifferent) await announcePerson(tx, user.id, 'edited');
     accountChanged.send(tx, { userId: user.id });

@@ -1,22 +1,19 @@
-import type { List } from '@nightlife/contract/schemas/common';
-import type { BannedPerson } from '@nightlife/contract/schemas/moderation';
-import { and, desc, eq, gt, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { parties } from '../../db/schema/parties';
 import { users } from '../../db/schema/users';
 import { conflict, notFound } from '../../errors';
+import { keepBan, liftKeptBan } from '../auth/kept-bans';
 import { accountChanged, toViewer } from '../auth/viewer';
 import { refreshMessagesOf } from '../chat/renumber-messages';
-import { pastCursor, toPage } from '../plumbing/cursor';
 import { lockParties } from '../listings/party-access';
-import { announcePartyChange } from '../parties/party-events';
+import { cancelAsModerator } from '../parties/cancel-party';
 import type { Actor } from '../visibility/actor';
 import { announcePerson } from '../people/person-changes';
-import { personColumns } from '../people/person-columns';
+import { runHooks } from '../plumbing/hooks';
 import { transact } from '../plumbing/transact';
+import { isHeldByBan } from './list-bans';
 import { recordAction } from './record-action';
-
-const PAGE_SIZE = 50;
 
 async function setBanned(
   tx: Context,
@@ -36,7 +33,9 @@ async function setBanned(
   accountChanged.send(tx, { userId: user.id });
   // Locking them lets the sales that are under way finish first.
   const upcoming = and(eq(parties.createdBy, user.id), gt(parties.endsAt, tx.clock.now()));
-  for (const { id } of await lockParties(tx, upcoming)) announcePartyChange(tx, id);
+  for (const { id } of await lockParties(tx, upcoming)) {
+    await runHooks(tx, 'party.edited', { partyId: id });
+  }
   await refreshMessagesOf(tx, user.id);
   if (!user.hiddenAt) await announcePerson(tx, user.id, isBanned ? 'hidden' : 'restored');
 }
@@ -45,20 +44,30 @@ export function ban(tx: Context, moderator: Actor, userId: string): Promise<void
   return setBanned(tx, moderator, userId, true);
 }
 
-export function unban(context: Context, moderator: Actor, userId: string): Promise<void> {
-  return transact(context, (tx) => setBanned(tx, moderator, userId, false));
+/** Bans the ways in of an account that was deleted. */
+export async function banDeparted(
+  tx: Context,
+  moderator: Actor,
+  marks: string[] | null,
+): Promise<void> {
+  if (!marks) throw conflict('The author has deleted their account.');
+  await keepBan(tx, marks);
+  await recordAction(tx, moderator, 'ban', 'user', null);
 }
 
-export async function listBans(
-  context: Context,
-  cursor: string | undefined,
-): Promise<List<BannedPerson>> {
-  const rows = await context.db
-    .select({ ...personColumns, bannedAt: sql`${users.bannedAt}`.mapWith(users.createdAt) })
-    .from(users)
-    .where(and(isNotNull(users.bannedAt), pastCursor(cursor, [users.bannedAt, users.id])))
-    .orderBy(desc(users.bannedAt), desc(users.id))
-    .limit(PAGE_SIZE + 1);
-  const people = rows.map((row) => ({ ...row, bannedAt: row.bannedAt.toISOString() }));
-  return toPage(people, PAGE_SIZE, ({ bannedAt, id }) => [bannedAt, id]);
+/** `id` is a person's, or that of a deleted account's ban. */
+export function unban(context: Context, moderator: Actor, id: string): Promise<void> {
+  return transact(context, async (tx) => {
+    if (await liftKeptBan(tx, id)) await recordAction(tx, moderator, 'unban', 'user', null);
+    else await setBanned(tx, moderator, id, false);
+  });
+}
+
+export function cancelHeldParty(context: Context, moderator: Actor, id: string): Promise<void> {
+  return transact(context, async (tx) => {
+    const [party] = await lockParties(tx, and(eq(parties.id, id), isHeldByBan(tx)));
+    if (!party) throw conflict('This party is not waiting on a ban.', 'not_held');
+    await cancelAsModerator(tx, id);
+    await recordAction(tx, moderator, 'cancel_party', 'party', id);
+  });
 }

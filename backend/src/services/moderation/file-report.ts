@@ -1,17 +1,18 @@
-import { DAY_MS, REPORTS_TO_HIDE } from '@nightlife/contract/limits';
+import { DAY_MS } from '@nightlife/contract/limits';
 import type { ReportInput } from '@nightlife/contract/schemas/moderation';
-import { and, eq, isNotNull, ne, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { memberships, messages } from '../../db/schema/chat';
-import { moderatorActions } from '../../db/schema/moderation';
 import { reports } from '../../db/schema/reports';
 import { invalid, notFound } from '../../errors';
+import { block } from '../people/blocks';
 import { newId } from '../plumbing/ids';
 import type { Actor } from '../visibility/actor';
 import { consumeRate, type RateLimit } from '../plumbing/rate-limit';
-import { lockKey, transact } from '../plumbing/transact';
+import { transact } from '../plumbing/transact';
 import { viewerChanged } from '../visibility/viewer-state';
 import { hidingOf } from './hiding';
+import { hideIfOftenReported, lockReportsOn } from './open-reports';
 import { findContent } from './reported-content';
 
 const REPORTS_PER_USER: RateLimit = {
@@ -20,15 +21,6 @@ const REPORTS_PER_USER: RateLimit = {
   windowMs: DAY_MS,
   message: 'You have sent a lot of reports today. Try again tomorrow.',
 };
-
-/** Reports on one item, and the decision about them, take turns. */
-export function lockReportsOn(tx: Context, targetId: string): Promise<void> {
-  return lockKey(tx, `reports:${targetId}`);
-}
-
-export function openReportsOn(targetId: string): SQL | undefined {
-  return and(eq(reports.targetId, targetId), eq(reports.status, 'open'));
-}
 
 /** Having been in the chat is enough, so that blocking or leaving first does not bar a report. */
 async function couldHaveRead(tx: Context, userId: string, messageId: string): Promise<boolean> {
@@ -54,6 +46,7 @@ export function fileReport(
     if (item.authorId === reporterId) throw invalid('You cannot report what is your own.');
 
     await lockReportsOn(tx, item.id);
+    if (targetKind === 'user') await block(tx, { id: reporterId }, item.id);
     const filed = await tx.db
       .insert(reports)
       .values({
@@ -72,25 +65,7 @@ export function fileReport(
     if (filed.length === 0) return;
     await consumeRate(tx, REPORTS_PER_USER, reporterId);
     viewerChanged.send(tx, [reporterId]);
-    await hidingOf[targetKind].hideFrom(tx, item.id, reporterId);
-
-    // A deleted account's report does not count, or one person could sign up three times over.
-    const counted = and(openReportsOn(item.id), isNotNull(reports.reporterId));
-    if ((await tx.db.$count(reports, counted)) >= REPORTS_TO_HIDE) {
-      await hidingOf[targetKind].hide(tx, item.id);
-    }
+    await hidingOf[targetKind].hideFrom?.(tx, item.id, reporterId);
+    await hideIfOftenReported(tx, targetKind, item.id);
   });
-}
-
-/** For an account that is about to be deleted: the records keep no name and no text of it. */
-export async function eraseFromReports(tx: Context, userId: string): Promise<void> {
-  const aboutUser = eq(reports.authorId, userId);
-  await tx.db.update(reports).set({ reason: '' }).where(eq(reports.reporterId, userId));
-  // A party outlives its creator, so its reports still need a decision.
-  await tx.db.delete(reports).where(and(aboutUser, ne(reports.targetKind, 'party')));
-  await tx.db.update(reports).set({ reason: '', textCopy: null }).where(aboutUser);
-  await tx.db
-    .update(moderatorActions)
-    .set({ targetId: null })
-    .where(eq(moderatorActions.targetId, userId));
 }

@@ -16,8 +16,9 @@ import { personColumns } from '../people/person-columns';
 import { atVenue } from '../posts/post-rows';
 import { transact } from '../plumbing/transact';
 import { isListed } from '../venues/find-venue';
-import { lockReportsOn } from './file-report';
 import { hidingOf } from './hiding';
+import { requireImpartial } from './impartiality';
+import { lockReportsOn } from './open-reports';
 import { recordAction } from './record-action';
 import { contentOf } from './reported-content';
 
@@ -78,6 +79,7 @@ export function restoreItem(context: Context, moderator: Actor, itemId: string):
       .for('update');
     if (!item)
       throw conflict('This has been restored already, or is gone for good.', 'not_restorable');
+    await requireImpartial(tx, moderator, (await contentOf(tx, [item])).get(itemId)?.authorId);
     await hidingOf[item.targetKind].restore(tx, item.targetId);
     await supersedeHides(tx, item.targetId);
     await recordAction(tx, moderator, 'restore', item.targetKind, item.targetId);

@@ -4,14 +4,15 @@ import type { Context } from '../../context';
 import { messages } from '../../db/schema/chat';
 import { parties } from '../../db/schema/parties';
 import { users } from '../../db/schema/users';
+import { announceMe } from '../auth/me';
 import { hideMessage, hideMessageFrom, restoreMessage } from '../chat/message-status';
-import { refreshMessagesBetween, renumberMessages } from '../chat/renumber-messages';
+import { renumberMessages } from '../chat/renumber-messages';
 import { emitToUsers } from '../live/events';
-import { callOff } from '../parties/cancel-party';
-import { lockParties } from '../listings/party-access';
-import { announcePartyChange } from '../parties/party-events';
-import { partyStatusNow } from '../listings/party-status';
+import { notify } from '../notifications/notify';
+import { cancelAsModerator } from '../parties/cancel-party';
+import { announcePartyTo } from '../parties/party-events';
 import { announcePerson } from '../people/person-changes';
+import { runHooks } from '../plumbing/hooks';
 import { hidePost, restorePost } from '../posts/post-status';
 
 /** How one kind of item leaves and returns to people's screens. Each step can be repeated. */
@@ -19,7 +20,7 @@ interface Hiding {
   hide(tx: Context, id: string): Promise<unknown>;
   restore(tx: Context, id: string): Promise<unknown>;
   /** Tells the devices of one reporter. The report itself is what hides the item from them. */
-  hideFrom(tx: Context, id: string, reporterId: string): unknown;
+  hideFrom?(tx: Context, id: string, reporterId: string): unknown;
   /** What a moderator's decision adds to hiding, and no number of reports may do. */
   makeFinal?(tx: Context, id: string): Promise<void>;
 }
@@ -31,7 +32,13 @@ const person: Hiding = {
       .set({ hiddenAt: tx.clock.now() })
       .where(and(eq(users.id, id), isNull(users.hiddenAt)))
       .returning({ id: users.id });
-    if (changed.length > 0) await announcePerson(tx, id, 'hidden');
+    if (changed.length === 0) return;
+    await announcePerson(tx, id, 'hidden');
+    await announceMe(tx, id);
+    await notify(tx, [id], {
+      title: 'Your profile is hidden',
+      body: 'It was reported. Until a moderator restores it, you cannot post or send messages.',
+    });
   },
   async restore(tx, id) {
     const [user] = await tx.db
@@ -39,12 +46,9 @@ const person: Hiding = {
       .set({ hiddenAt: null })
       .where(and(eq(users.id, id), isNotNull(users.hiddenAt)))
       .returning({ bannedAt: users.bannedAt });
-    if (user && !user.bannedAt) await announcePerson(tx, id, 'restored');
-  },
-  async hideFrom(tx, userId, reporterId) {
-    await refreshMessagesBetween(tx, userId, reporterId);
-    emitToUsers(tx, [reporterId], 'person.changed', { userId });
-    emitToUsers(tx, [reporterId], 'radar.changed', {});
+    if (!user) return;
+    await announceMe(tx, id);
+    if (!user.bannedAt) await announcePerson(tx, id, 'restored');
   },
 };
 
@@ -52,21 +56,15 @@ const party: Hiding = {
   async hide(tx, id) {
     const isShown = and(eq(parties.id, id), isNull(parties.hiddenAt));
     await tx.db.update(parties).set({ hiddenAt: tx.clock.now() }).where(isShown);
-    announcePartyChange(tx, id);
+    await runHooks(tx, 'party.edited', { partyId: id });
   },
   async restore(tx, id) {
     const isOn = and(eq(parties.id, id), ne(parties.status, 'cancelled'));
     await tx.db.update(parties).set({ hiddenAt: null }).where(isOn);
-    announcePartyChange(tx, id);
+    await runHooks(tx, 'party.edited', { partyId: id });
   },
-  hideFrom: (tx, partyId, reporterId) =>
-    emitToUsers(tx, [reporterId], 'party.changed', { partyId }),
-  async makeFinal(tx, id) {
-    for (const row of await lockParties(tx, eq(parties.id, id))) {
-      // Guests who had their night are owed no refund.
-      if (partyStatusNow(tx, row) !== 'ended') await callOff(tx, row);
-    }
-  },
+  hideFrom: announcePartyTo,
+  makeFinal: cancelAsModerator,
 };
 
 export const hidingOf: Record<ReportTarget, Hiding> = {

@@ -11,7 +11,7 @@ export async function recordAction(
   moderator: Actor,
   action: ActionRow['action'],
   targetKind: ActionRow['targetKind'],
-  targetId: string,
+  targetId: string | null,
 ): Promise<void> {
   await tx.db.insert(moderatorActions).values({
     id: newId(),

@@ -7,7 +7,9 @@ import { reports } from '../../db/schema/reports';
 import { users } from '../../db/schema/users';
 import { pastCursor, toPage } from '../plumbing/cursor';
 import { personColumns } from '../people/person-columns';
-import { contentOf } from './reported-content';
+import type { Actor } from '../visibility/actor';
+import { mayDecideOwnCase } from './impartiality';
+import { contentOf, latestPostsOf } from './reported-content';
 
 const PAGE_SIZE = 20;
 const REASONS_SHOWN = 50;
@@ -16,6 +18,7 @@ const isOpen = eq(reports.status, 'open');
 
 export async function listReportedItems(
   context: Context,
+  moderator: Actor,
   cursor: string | undefined,
 ): Promise<List<ReportedItem>> {
   const { db } = context;
@@ -37,6 +40,7 @@ export async function listReportedItems(
       targetId: reports.targetId,
       status: reports.status,
       author: personColumns,
+      mayBan: sql<boolean>`${reports.authorId} is not null or ${reports.authorMarks} is not null`,
       text: reports.textCopy,
       createdAt: reports.createdAt,
     })
@@ -60,7 +64,8 @@ export async function listReportedItems(
     .where(and(isOpen, inArray(reports.targetId, targetIds)))
     .orderBy(reports.createdAt, reports.id);
   const contents = await contentOf(context, page.items);
-  const items = page.items.map((item) => {
+  const isAlone = await mayDecideOwnCase(context, moderator);
+  const items = page.items.map(async (item) => {
     const content = contents.get(item.targetId);
     const onItem = open.filter(({ targetId }) => targetId === item.targetId);
     return {
@@ -70,7 +75,10 @@ export async function listReportedItems(
       place: content?.place ?? null,
       time: content?.time?.toISOString() ?? null,
       timeZone: content?.timeZone ?? null,
-      hidden: content?.hidden ?? true,
+      posts: item.targetKind === 'user' ? await latestPostsOf(context, item.targetId) : [],
+      hidden: content?.hidden ?? false,
+      deleted: !content,
+      mayDecide: isAlone || item.author?.id !== moderator.id,
       reportCount: onItem.length,
       reports: onItem
         .slice(0, REASONS_SHOWN)
@@ -78,5 +86,5 @@ export async function listReportedItems(
       createdAt: item.createdAt.toISOString(),
     };
   });
-  return { ...page, items };
+  return { ...page, items: await Promise.all(items) };
 }

@@ -1,5 +1,6 @@
 import { REPORT_TARGETS, type ReportTarget } from '@nightlife/contract/enums';
-import { and, eq, inArray, isNotNull, ne, sql } from 'drizzle-orm';
+import type { ReportedItem } from '@nightlife/contract/schemas/moderation';
+import { and, desc, eq, inArray, isNotNull, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { conversations, messages } from '../../db/schema/chat';
 import { parties } from '../../db/schema/parties';
@@ -7,6 +8,8 @@ import { posts } from '../../db/schema/posts';
 import { users } from '../../db/schema/users';
 import { venues } from '../../db/schema/venues';
 import { atVenue } from '../posts/post-rows';
+
+const POSTS_SHOWN = 12;
 
 /** An item as it stands now, whoever is blocked or banned. */
 export interface ReportedContent {
@@ -99,4 +102,13 @@ export async function contentOf(
     if (ids.length > 0) found.push(...(await findContent[kind](context, ids)));
   }
   return new Map(found.map((content) => [content.id, content]));
+}
+
+export function latestPostsOf({ db }: Context, userId: string): Promise<ReportedItem['posts']> {
+  return db
+    .select({ id: posts.id, photoKey: posts.photoKey, caption: posts.caption })
+    .from(posts)
+    .where(and(eq(posts.userId, userId), ne(posts.status, 'deleted')))
+    .orderBy(desc(posts.taggedAt))
+    .limit(POSTS_SHOWN);
 }

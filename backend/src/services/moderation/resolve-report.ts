@@ -5,10 +5,11 @@ import { reports } from '../../db/schema/reports';
 import { conflict, notFound } from '../../errors';
 import type { Actor } from '../visibility/actor';
 import { transact } from '../plumbing/transact';
-import { ban } from './bans';
-import { lockReportsOn, openReportsOn } from './file-report';
+import { ban, banDeparted } from './bans';
 import { hideItem, isHiddenByModerator } from './hidden-items';
 import { hidingOf } from './hiding';
+import { requireImpartial } from './impartiality';
+import { lockReportsOn, openReportsOn } from './open-reports';
 import { recordAction } from './record-action';
 
 type Report = typeof reports.$inferSelect;
@@ -28,10 +29,11 @@ const ACTIONS: Record<
     await recordAction(tx, moderator, 'dismiss', report.targetKind, report.targetId);
   },
   async ban(tx, moderator, report) {
-    if (!report.authorId) throw conflict('The author has deleted their account.');
+    if (!report.authorId) return banDeparted(tx, moderator, report.authorMarks);
     await ban(tx, moderator, report.authorId);
-    // The ban now hides a reported person, so that lifting it brings them back.
-    await (report.targetKind === 'user' ? lift(tx, report) : hideItem(tx, moderator, report));
+    // The ban itself now hides a person or holds a party, so that lifting it brings them back.
+    const followsBan = report.targetKind === 'user' || report.targetKind === 'party';
+    await (followsBan ? lift(tx, report) : hideItem(tx, moderator, report));
   },
 };
 
@@ -45,10 +47,11 @@ export function resolveReport(
   return transact(context, async (tx) => {
     const [report] = await tx.db.select().from(reports).where(eq(reports.id, reportId));
     if (!report) throw notFound('That report was not found.');
+    await requireImpartial(tx, moderator, report.authorId);
     await lockReportsOn(tx, report.targetId);
     const settled = await tx.db
       .update(reports)
-      .set({ status: action === 'dismiss' ? 'dismissed' : 'actioned' })
+      .set({ status: action === 'dismiss' ? 'dismissed' : 'actioned', authorMarks: null })
       .where(openReportsOn(report.targetId))
       .returning({ id: reports.id });
     if (!settled.some(({ id }) => id === report.id)) {

@@ -1,11 +1,61 @@
+import type { BannedPerson } from '@nightlife/contract/schemas/moderation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { liftBan, useBans } from '../../queries/moderation';
+import { cancelHeldParty, liftBan, useBans } from '../../queries/moderation';
 import { colors } from '../../theme/colors';
+import { describeRefunds } from '../party/describe-refunds';
 import { PersonRow } from '../people/PersonRow';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
+import { Panel } from '../ui/Panel';
+import { Text } from '../ui/Text';
 import { ModeratorButton } from './ModeratorButton';
+
+function Ban({ person }: { person: BannedPerson }): ReactElement {
+  const { t } = useTranslation();
+  const { username, displayName: name } = person;
+  const since = new Date(person.bannedAt);
+  return (
+    <>
+      <PersonRow
+        // A banned person's photo is no longer served.
+        person={{ ...person, avatarKey: null }}
+        subtitle={
+          // Only the time tells one deleted account from another.
+          person.isDeleted
+            ? t('moderation.bans.deletedSince', { date: since.toLocaleString() })
+            : t('moderation.bans.since', { username, date: since.toLocaleDateString() })
+        }
+        actions={
+          <ModeratorButton
+            title={t('moderation.bans.lift')}
+            label={t('moderation.bans.liftNamed', { name })}
+            act={() => liftBan(person.id)}
+            done={t('moderation.bans.lifted', { name })}
+          />
+        }
+      />
+      {person.heldParties.map(({ id, title }) => (
+        <Panel key={id}>
+          <Text variant="cardTitle">{title}</Text>
+          <Text color={colors.textSoft}>{t('moderation.bans.waiting')}</Text>
+          <ModeratorButton
+            kind="danger"
+            title={t('moderation.bans.cancel')}
+            label={t('moderation.bans.cancelNamed', { title })}
+            question={{
+              title: t('moderation.bans.cancelTitle', { title }),
+              message: async () =>
+                `${t('moderation.bans.cancelMessage')} ${await describeRefunds(id)}`,
+            }}
+            act={() => cancelHeldParty(id)}
+            done={t('moderation.bans.cancelled')}
+          />
+        </Panel>
+      ))}
+    </>
+  );
+}
 
 export function Bans(): ReactElement {
   const { t } = useTranslation();
@@ -17,24 +67,7 @@ export function Bans(): ReactElement {
         <EmptyState icon="ban-outline" accent={colors.staff} title={t('moderation.bans.empty')} />
       }
     >
-      {(person) => (
-        <PersonRow
-          // A banned person's photo is no longer served.
-          person={{ ...person, avatarKey: null }}
-          subtitle={t('moderation.bans.since', {
-            username: person.username,
-            date: new Date(person.bannedAt).toLocaleDateString(),
-          })}
-          actions={
-            <ModeratorButton
-              title={t('moderation.bans.lift')}
-              label={t('moderation.bans.liftNamed', { name: person.displayName })}
-              act={() => liftBan(person.id)}
-              done={t('moderation.bans.lifted', { name: person.displayName })}
-            />
-          }
-        />
-      )}
+      {(person) => <Ban person={person} />}
     </PagedList>
   );
 }

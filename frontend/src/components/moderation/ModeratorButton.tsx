@@ -7,7 +7,7 @@ import { Button, type ButtonProps } from '../ui/Button';
 
 interface ModeratorButtonProps extends Omit<ButtonProps, 'onPress'> {
   /** Asked first, for an action that cannot simply be taken back. */
-  question?: { title: string; message: string };
+  question?: { title: string; message: string | (() => Promise<string>) };
   act: () => Promise<void>;
   done: string;
   /** Offered afterwards, for an action that can. */
@@ -33,15 +33,15 @@ export function ModeratorButton({
     onError: showError,
   });
   const press = async (): Promise<void> => {
-    if (
-      !question ||
-      (await confirm({
-        ...question,
-        confirmLabel: button.title,
-        destructive: button.kind === 'danger',
-      }))
-    )
-      mutate();
+    if (!question) return mutate();
+    const { title, message } = question;
+    const isConfirmed = await confirm({
+      title,
+      message: typeof message === 'string' ? message : await message(),
+      confirmLabel: button.title,
+      destructive: button.kind === 'danger',
+    });
+    if (isConfirmed) mutate();
   };
   return (
     <Button
@@ -50,7 +50,7 @@ export function ModeratorButton({
       accent={colors.staff}
       {...button}
       loading={isPending}
-      onPress={press}
+      onPress={() => press().catch(showError)}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { ReportedItem } from '@nightlife/contract/schemas/moderation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { resolveReport, restoreItem, useReportedItems } from '../../queries/moderation';
+import { useReportedItems } from '../../queries/moderation';
 import { formatAge } from '../../services/format';
 import { formatDayAndTime } from '../../services/party/party-times';
 import { colors } from '../../theme/colors';
@@ -14,53 +14,9 @@ import { PagedList } from '../ui/PagedList';
 import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
 import { useNow } from '../ui/use-now';
+import { Decisions } from './Decisions';
 import { ModeratedContent } from './ModeratedContent';
-import { ModeratorButton } from './ModeratorButton';
-
-function Decisions({ item }: { item: ReportedItem }): ReactElement {
-  const { t } = useTranslation();
-  const { id, targetKind, targetId, author } = item;
-  const hideSafeguard =
-    targetKind === 'party'
-      ? {
-          question: {
-            title: t('moderation.reports.hidePartyTitle'),
-            message: t('moderation.reports.hidePartyMessage'),
-          },
-        }
-      : { undo: () => restoreItem(targetId) };
-  return (
-    <View style={styles.decisions}>
-      <ModeratorButton
-        kind="secondary"
-        title={t('moderation.reports.dismiss')}
-        act={() => resolveReport(id, 'dismiss')}
-        done={t('moderation.reports.dismissed')}
-        style={styles.decision}
-      />
-      <ModeratorButton
-        title={t('moderation.reports.hide')}
-        {...hideSafeguard}
-        act={() => resolveReport(id, 'hide')}
-        done={t(`moderation.reports.hid.${targetKind}`)}
-        style={styles.decision}
-      />
-      {author && (
-        <ModeratorButton
-          kind="danger"
-          title={t('moderation.reports.ban')}
-          question={{
-            title: t('moderation.reports.banTitle', { name: author.displayName }),
-            message: t('moderation.reports.banMessage'),
-          }}
-          act={() => resolveReport(id, 'ban')}
-          done={t('moderation.reports.banned', { name: author.displayName })}
-          style={styles.decision}
-        />
-      )}
-    </View>
-  );
-}
+import { ReportedPosts } from './ReportedPosts';
 
 /** Where and when the item appeared. A person has neither, nor has what its author deleted. */
 function Setting({ item, now }: { item: ReportedItem; now: number }): ReactElement | null {
@@ -84,9 +40,20 @@ function ReportCard({ item, now }: { item: ReportedItem; now: number }): ReactEl
         {item.hidden && (
           <Chip icon="eye-off" accent={colors.orange} label={t('moderation.reports.hidden')} />
         )}
+        {item.deleted && (
+          <Chip
+            icon="trash"
+            label={t(
+              item.targetKind === 'user'
+                ? 'moderation.reports.accountDeleted'
+                : 'moderation.reports.deleted',
+            )}
+          />
+        )}
       </ChipRow>
       <ModeratedContent {...item} />
       <Setting item={item} now={now} />
+      {item.posts.length > 0 && <ReportedPosts posts={item.posts} />}
       {item.reports.map(({ id, reason, createdAt }) => (
         <View key={id} style={styles.reason}>
           <Text variant="strong" color={colors.textSoft}>
@@ -125,6 +92,4 @@ export function ReportQueue(): ReactElement {
 
 const styles = StyleSheet.create({
   reason: { paddingLeft: space.md, borderLeftWidth: 2, borderLeftColor: colors.staff },
-  decisions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  decision: { flexGrow: 1 },
 });

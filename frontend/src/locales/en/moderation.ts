@@ -9,6 +9,11 @@ export const moderation = {
     count_one: '{{count}} report',
     count_other: '{{count}} reports',
     hidden: 'Hidden for review',
+    deleted: 'Deleted by its author',
+    accountDeleted: 'Account deleted',
+    ownCase: 'This is about you, so another moderator decides it.',
+    theirPosts: 'Their latest posts',
+    theirPhoto: 'A photo that they posted',
     photo: 'The reported photo',
     atVenue: 'At {{place}}',
     inChat: 'In the chat of {{place}}',
@@ -18,8 +23,7 @@ export const moderation = {
     dismissed: 'Reports dismissed',
     hide: 'Hide',
     hidePartyTitle: 'Hide and cancel this party?',
-    hidePartyMessage:
-      'Unless it ended over 12 hours ago, the party is cancelled and every paid order is refunded. That cannot be undone.',
+    hidePartyMessage: 'Unless it has ended, the party is cancelled, and that cannot be undone.',
     hid: {
       post: 'Post hidden',
       message: 'Message hidden',
@@ -29,7 +33,9 @@ export const moderation = {
     ban: 'Ban',
     banTitle: 'Ban {{name}}?',
     banMessage:
-      'They are locked out at once, their content is hidden and their sales stop. You can lift the ban later.',
+      'They are locked out at once and their content is hidden. You can lift the ban later. Their parties wait, off sale: two hours before its start, each passes to a co-host or is cancelled and refunded.',
+    banDeletedMessage:
+      'They cannot sign up again with the same address. You can lift the ban later.',
     banned: 'Banned {{name}}',
   },
   hosts: {
@@ -52,6 +58,13 @@ export const moderation = {
   bans: {
     empty: 'Nobody is banned',
     since: '@{{username}} · banned {{date}}',
+    deletedSince: 'Banned {{date}}',
+    waiting: 'Waiting, off sale',
+    cancel: 'Cancel party',
+    cancelNamed: 'Cancel party {{title}}',
+    cancelTitle: 'Cancel {{title}}?',
+    cancelMessage: 'Its guests are told, and lifting the ban does not bring it back.',
+    cancelled: 'Party cancelled',
     lift: 'Unban',
     liftNamed: 'Unban {{name}}',
     lifted: 'Unbanned {{name}}',
