@@ -26,7 +26,7 @@ it('finds the position beside the account, and asks for the feed without a scree
   answerMe();
   await settle();
   expect(server.calls('GET /feed').map(({ query }) => query.lat)).toEqual([52.52]);
-  expect(server.calls('GET /feed/hot')).toHaveLength(1);
+  expect(server.calls('GET /places')).toHaveLength(1);
 });
 
 it('asks again only once the socket has subscribed, and so misses nothing', async () => {
@@ -40,7 +40,7 @@ it('asks again only once the socket has subscribed, and so misses nothing', asyn
   await screen.findByText('Deleted');
   frozen.mockRestore();
   expect(server.calls('GET /feed')).toHaveLength(1);
-  expect(server.calls('GET /feed/hot')).toHaveLength(1);
+  expect(server.calls('GET /places')).toHaveLength(1);
 
   server.on('GET /feed', listOf([postAt('Meanwhile')]));
   server.acceptsSockets = true;

@@ -82,6 +82,8 @@ export function useUnnamePost(): UseMutationResult<Post, Error, Post> {
 export function addPost(post: Post): void {
   addToFeed(post, seemsOnRadar(post));
   insertPost(postKeys.ofVenue(post.venue.id), post);
+  // A post that a moderator restores comes back on its open page too.
+  patchQueries<Post | null>({ queryKey: postKeys.one(post.id) }, (held) => held ?? post);
   // Another person's grid must not gain tonight's posts: that would tell a stranger where they are.
   const { userId } = useSession.getState();
   if (userId && post.author?.id === userId) insertPost(postKeys.ofUser(userId), post);

@@ -15,8 +15,10 @@ import {
 import type { TestServer } from '../../../backend/test/support/server';
 import { followLikeCount } from '../../src/queries/counted-posts';
 import { useFeed } from '../../src/queries/feed';
-import { currentFeedView } from '../../src/queries/feed-view';
+import { currentOutlook, queryOf } from '../../src/queries/feed-view';
+import { rankPlaces, usePlaces } from '../../src/queries/places';
 import { useVenuePosts } from '../../src/queries/posts';
+import { useRequestCount } from '../../src/queries/radar-edits';
 import { chooseCity } from '../../src/store/slices/view';
 import { comeToRest, eventually, openApp } from './app';
 
@@ -56,9 +58,15 @@ export async function startNight(server: TestServer) {
   const app = await openApp(await Person.signIn(server, me.email), function useScreens() {
     const feed = useFeed(false);
     const { top } = useScroll();
-    const [first, second, third] = feed.data?.posts.slice(top) ?? [];
+    const [first, second, third] = feed.data?.items.slice(top) ?? [];
     const cardIds = [useCard(first?.id), useCard(second?.id), useCard(third?.id)];
-    return { feed: { ...feed }, venue: { ...useVenuePosts(watchedId) }, cardIds };
+    useRequestCount();
+    return {
+      feed,
+      places: usePlaces('hot').data?.items,
+      venue: { ...useVenuePosts(watchedId) },
+      cardIds,
+    };
   });
   chooseCity({ name: 'Town', country: 'Nowhere', ...town });
 
@@ -76,12 +84,18 @@ export async function startNight(server: TestServer) {
   async function expectCacheToBeFresh() {
     await comeToRest();
     await eventually(async () => {
-      const freshFeed = await wholeFeed(me, currentFeedView()!);
+      const { area, radar, filters } = currentOutlook();
+      const view = { ...area.query!, radar, ...filters };
+      const freshFeed = await wholeFeed(me, view);
+      const freshPlaces = await me.call('GET /places', { query: await queryOf(currentOutlook()) });
       const atVenue = (await wholeFeed(me, { scope: 'global' })).filter(
         ({ venue }) => venue.id === watchedId,
       );
-      const { feed, venue } = app.screens;
-      expectSame(feed.data?.posts, feed.hasNextPage, freshFeed);
+      const { feed, venue, places = [] } = app.screens;
+      expect(rankPlaces(places, 'hot', area, server.now().getTime())).toEqual(
+        freshPlaces.items.map((place) => ({ ...place, distanceM: null })),
+      );
+      expectSame(feed.data?.items, feed.hasNextPage, freshFeed);
       expectSame(venue.data, venue.hasNextPage, atVenue);
     });
   }

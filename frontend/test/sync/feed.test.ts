@@ -7,6 +7,7 @@ import { useServer as serverForFile } from '../../../backend/test/support/server
 import { setLiked } from '../../src/queries/likes';
 import { queuePost } from '../../src/queries/post-outbox';
 import { queryClient } from '../../src/queries/query-client';
+import { changeFilters } from '../../src/store/slices/finder';
 import { chooseScope, showRadar } from '../../src/store/slices/view';
 import { eventually } from './app';
 import { anyFault, inflict, runSettings } from './faults';
@@ -24,15 +25,18 @@ interface Choice {
 
 const method = (on: boolean) => (on ? 'PUT' : 'DELETE');
 const shownPost = ({ app }: Night, which: number) =>
-  pick(app.screens.feed.data?.posts ?? [], which);
+  pick(app.screens.feed.data?.items ?? [], which);
 
 /** Some are refused, such as a like on a deleted post. That is part of any night. */
 const ACTIONS: Record<string, (night: Night, choice: Choice) => unknown> = {
-  async 'someone posts'({ others, venues, posts }, { who, which }) {
+  async 'someone posts'({ others, venues, posts }, { who, which, on }) {
     const author = pick(others, who)!;
     const { status, body } = await author.post(
       '/posts',
-      await postInput(author, pick(venues, which)!),
+      await postInput(author, pick(venues, which)!, {
+        named: on,
+        vibe: which % 2 ? 'wild' : 'lively',
+      }),
     );
     if (status < 300) posts.push(body);
   },
@@ -42,7 +46,13 @@ const ACTIONS: Record<string, (night: Night, choice: Choice) => unknown> = {
   },
   'someone deletes'(night, { which }) {
     const { id, author } = shownPost(night, which) ?? pick(night.posts, which)!;
-    return night.others.find((other) => other.id === author.id)?.delete(`/posts/${id}`);
+    return night.others.find((other) => other.id === author?.id)?.delete(`/posts/${id}`);
+  },
+  'someone hides their name'(night, { which }) {
+    const { id, author } = shownPost(night, which) ?? pick(night.posts, which)!;
+    return night.others
+      .find((other) => other.id === author?.id)
+      ?.put(`/posts/${id}`, { named: false });
   },
   'someone blocks me': ({ me, others }, { who, on }) =>
     pick(others, who)!.request(method(on), `/blocks/${me.id}`),
@@ -69,6 +79,7 @@ const ACTIONS: Record<string, (night: Night, choice: Choice) => unknown> = {
   },
   'I switch the scope': (_, { on }) => chooseScope(on ? 'global' : 'local'),
   'I switch the Radar': (_, { on }) => showRadar(on),
+  'I switch a filter': (_, { on }) => changeFilters({ vibe: on ? ['wild'] : [] }),
   'I scroll a little': (night, { which }) => night.scrollTo(which % 4),
   'I scroll on': ({ app }) => void app.screens.feed.fetchNextPage({ cancelRefetch: false }),
 };
@@ -93,7 +104,7 @@ const anyNight = fc.array(fc.array(anyStep, { minLength: 3, maxLength: 10 }), {
 
 async function expectWishesGranted({ me, wishes }: Night, hadBlock: boolean) {
   const all = await wholeFeed(me, { scope: 'global' });
-  const mine = all.filter(({ author }) => author.id === me.id);
+  const mine = all.filter(({ author }) => author?.id === me.id);
   expect(mine.map(({ caption }) => caption).reverse()).toEqual(wishes.captions);
 
   // A block refuses a like for good, so only rounds without one must have kept every wish.

@@ -1,9 +1,20 @@
 import { DAY_MS } from '@nightlife/contract/limits';
+import type { Post } from '@nightlife/contract/schemas/post';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { device, storedText } from '../../../test/fake-device';
 import { refusal, server } from '../../../test/fake-server';
-import { ada, aPost, aVenueRef, deferred, listOf, minutesAgo } from '../../../test/fixtures';
+import { press, scrollFeedTo } from '../../../test/feed-gestures';
+import {
+  ada,
+  aPost,
+  aVenueRef,
+  ben,
+  deferred,
+  listOf,
+  minutesAgo,
+  personOf,
+} from '../../../test/fixtures';
 import {
   currentRoute,
   emit,
@@ -14,24 +25,14 @@ import {
   settle,
 } from '../../../test/render';
 import * as headings from '../../components/feed/PostHeading';
+import { acceptOwnPost, listedPosts } from '../../queries/posts';
+import { useOverlays } from '../../store/slices/overlays';
 import { FeedScreen } from './FeedScreen';
 
 const LAGOS = { name: 'Lagos', country: 'Nigeria', lat: 6.45407, lng: 3.39467 };
 
 const postAt = (name: string, minutes = 0) =>
   aPost({ venue: aVenueRef({ name }), createdAt: minutesAgo(minutes) });
-
-async function press(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await settle();
-}
-
-function scrollTo(y: number) {
-  const size = { width: 390, height: 844 };
-  fireEvent.scroll(screen.getByTestId('feed'), {
-    nativeEvent: { contentOffset: { x: 0, y }, contentSize: size, layoutMeasurement: size },
-  });
-}
 
 describe('what the feed shows', () => {
   it('invites the first post when there is none nearby', async () => {
@@ -53,6 +54,7 @@ describe('what the feed shows', () => {
       occupancy: 'packed',
       vibe: 'wild',
       music: 'Techno',
+      queue: 'short',
       genderRatioWomenPct: 0,
     } as const;
     const venue = aVenueRef({ lat: 52.53 });
@@ -61,9 +63,27 @@ describe('what the feed shows', () => {
     await renderScreen(FeedScreen);
 
     const texts = ['Berlin · 1.1 km', 'Packed', 'Wild', 'Techno', '0% women', '50 min ago'];
-    for (const text of [...texts, 'Location unverified', 'From library', '<b>hi</b>']) {
+    for (const text of [
+      ...texts,
+      'Short queue',
+      'Location unverified',
+      'From library',
+      '<b>hi</b>',
+    ]) {
       expect(await screen.findByText(text)).toBeOnTheScreen();
     }
+  });
+
+  it('opens a profile with the post that led there, and none from an unnamed post', async () => {
+    const named = postAt('Named', 1);
+    server.on('GET /feed', listOf([aPost({ author: null, named: false }), named]));
+    await renderScreen(FeedScreen);
+    await screen.findByText('Someone there');
+    await press('link', /profile$/);
+    expect(currentRoute()).toEqual({
+      name: 'Profile',
+      params: { userId: ben.id, postId: named.id },
+    });
   });
 
   it('asks for the next page at the end of the list', async () => {
@@ -94,7 +114,7 @@ describe('choosing the view', () => {
 
     const view = { scope: 'local', lat: 52.481, lng: 13.372, radar: false };
     expect(server.calls('GET /feed').at(-1)?.query).toEqual(view);
-    expect(server.heard).toContainEqual({ name: 'feed.watch', payload: view });
+    expect(server.heard).toContainEqual({ name: 'feed.watch', payload: { ...view, places: true } });
     expect(await storedText()).not.toMatch(/52\.481|13\.37/);
   });
 
@@ -107,6 +127,24 @@ describe('choosing the view', () => {
 
     await screen.findByRole('button', { name: 'Lagos. Change city' });
     expect(server.calls('GET /feed').map(({ query }) => query.lat)).toEqual([6.454]);
+  });
+
+  it('measures from the phone in a picked city', async () => {
+    server.on(
+      'GET /cities',
+      listOf([{ name: 'Potsdam', country: 'Germany', lat: 52.4, lng: 13.07 }]),
+    );
+    server.on('GET /feed', ({ query }) =>
+      listOf(query.lat === 52.4 ? [aPost({ venue: aVenueRef({ lat: 52.45, lng: 13.2 }) })] : []),
+    );
+    await renderScreen(FeedScreen);
+    await press('button', /Change city/);
+    await press('button', /Germany/);
+    await screen.findByText('Berlin · 16 km');
+
+    await killApp();
+    await renderScreen(FeedScreen);
+    expect(await screen.findByText('Berlin · 16 km')).toBeOnTheScreen();
   });
 
   it('says when Local hides Radar posts, and keeps the chosen view over a restart', async () => {
@@ -145,7 +183,7 @@ describe('live', () => {
     server.on('GET /feed', listOf([postAt('First', 5), postAt('Second', 6)]));
     await renderScreen(FeedScreen);
     await screen.findByText('First');
-    scrollTo(60);
+    scrollFeedTo(60);
 
     const deleted = postAt('Deleted');
     await emit('post.new', postAt('Arrived'));
@@ -156,9 +194,46 @@ describe('live', () => {
     expect(screen.getByText('1 new')).toBeOnTheScreen();
     expect(screen.queryByText('Arrived')).toBeNull();
 
-    scrollTo(0);
+    scrollFeedTo(0);
     await screen.findByText('Arrived');
     expect(screen.queryByText('1 new')).toBeNull();
+  });
+
+  it('puts a late post at its age, and holds it too while the reader has scrolled', async () => {
+    server.on('GET /feed', listOf([postAt('First', 5), postAt('Last', 180)]));
+    await renderScreen(FeedScreen);
+    await screen.findByText('First');
+    scrollFeedTo(60);
+    await emit('post.new', { ...postAt('Late'), taggedAt: minutesAgo(120) });
+    expect(screen.queryByText('Late')).toBeNull();
+
+    scrollFeedTo(0);
+    await screen.findByText('Late');
+    expect(listedPosts().map(({ venue }) => venue.name)).toEqual(['First', 'Late', 'Last']);
+  });
+
+  it('takes a hidden name off the screen and out of the saved cache', async () => {
+    const post = postAt('Back Room');
+    server.on('GET /feed', listOf([post]));
+    await renderScreen(FeedScreen);
+    await waitFor(async () => expect(await storedText()).toContain(ben.id));
+
+    await emit('post.changed', { ...post, author: null, named: false });
+    expect(screen.queryByText('Ben')).toBeNull();
+    await waitFor(async () => expect(await storedText()).not.toContain(ben.id));
+  });
+
+  it('keeps no name that was hidden during a gap, in a view that is not open either', async () => {
+    const post = postAt('Back Room');
+    server.on('GET /feed', listOf([post]));
+    await renderScreen(FeedScreen);
+    await press('radio', 'Global');
+    await waitFor(async () => expect(await storedText()).toContain(ben.id));
+
+    await goOffline();
+    server.on('GET /feed', listOf([{ ...post, author: null, named: false }]));
+    await goOnline();
+    await waitFor(async () => expect(await storedText()).not.toContain(ben.id));
   });
 
   it('keeps an own post off the Radar view when the server does', async () => {
@@ -168,6 +243,30 @@ describe('live', () => {
     await emit('post.new', postAt("A Friend's"));
     expect(screen.getByText("A Friend's")).toBeOnTheScreen();
     expect(screen.queryByText('Mine')).toBeNull();
+  });
+});
+
+describe('a sent post that is not at the top', () => {
+  const mine = (changes: Partial<Post> = {}) => aPost({ author: personOf(ada), ...changes });
+  const toast = () => useOverlays.getState().toast?.message;
+
+  it.each([
+    ['is late', { taggedAt: minutesAgo(125) }, /where it was tagged, 2 h ago/],
+    ['is over a day old', { taggedAt: minutesAgo(25 * 60) }, /on your profile only/],
+    ['is outside Local', { venue: aVenueRef(LAGOS) }, /It shows in Global/],
+  ])('says that it %s', async (_, changes, message) => {
+    await renderScreen(FeedScreen);
+    await act(async () => acceptOwnPost(mine(changes)));
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  it('says that a filter hides it, and nothing when none does', async () => {
+    await renderScreen(FeedScreen);
+    await press('checkbox', 'Techno');
+    await act(async () => acceptOwnPost(mine({ music: 'hard techno' })));
+    expect(toast()).toBeUndefined();
+    await act(async () => acceptOwnPost(mine({ music: 'Pop' })));
+    expect(toast()).toMatch(/Your filters hide it/);
   });
 });
 
