@@ -62,7 +62,7 @@ test('a tagged photo reaches a second device, is liked on both, and is deleted e
     await expect(packed).toHaveCount(0);
     await reader.getByRole('button', { name: 'Back' }).click();
     await expect(reader.getByText(/be the first/)).toBeVisible();
-    await expect(reader.getByText('Hot right now')).toBeHidden();
+    await expect(reader.getByRole('region', { name: 'Hot right now' })).toBeHidden();
   });
 });
 
@@ -143,19 +143,17 @@ test('nothing moves when posts arrive above a reader, live or after a gap', asyn
   server,
   openDevice,
 }) => {
-  const people = [
-    await server.signUp(),
-    await server.signUp(),
-    await server.signUp(),
-    await server.signUp(),
-  ];
+  const people = await Promise.all(Array.from({ length: 5 }, () => server.signUp()));
   const venue = await addVenue(people[0]!, BERLIN, 'Neon Cellar');
   let count = 0;
-  const postOne = () => post(people[count++ % people.length]!, venue);
+  const wordy = { caption: 'word '.repeat(40), music: 'music '.repeat(6), fromLibrary: true };
+  const postOne = () => post(people[count++ % people.length]!, venue, count % 3 ? {} : wordy);
   const posts = [];
   while (posts.length < 24) posts.unshift(await postOne());
 
-  const phone = await openDevice({ person: people[0], at: BERLIN });
+  // On a screen this short, a wordy card is taller than the others.
+  const viewport = { width: 360, height: 560 };
+  const phone = await openDevice({ person: people[0], at: BERLIN, viewport });
   const { page } = phone;
   await expectLive(page);
   const scrollUntil = (target: { id: string }) =>
@@ -176,9 +174,9 @@ test('nothing moves when posts arrive above a reader, live or after a gap', asyn
 
   await phone.dropSocket();
   let newest = posts[0]!;
-  for (let missed = 0; missed < 6; missed++) newest = await postOne();
+  for (let missed = 0; missed < 22; missed++) newest = await postOne();
   phone.restoreSocket();
-  await expect(page.getByRole('button', { name: '9 new' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '25 new' })).toBeVisible();
   expect(await fifteenth.boundingBox()).toEqual(place);
 
   await fifteenth.getByRole('link', { name: /Neon Cellar/ }).dispatchEvent('click');
@@ -187,7 +185,8 @@ test('nothing moves when posts arrive above a reader, live or after a gap', asyn
 
   await scrollUntil(posts[23]!);
   expect(await page.getByRole('article').count()).toBeLessThan(10);
-  await page.getByRole('button', { name: '9 new' }).click();
+  await page.getByRole('button', { name: '25 new' }).click();
   await expect(cardOf(page, newest)).toBeInViewport({ ratio: 0.5 });
-  await expect(page.getByRole('button', { name: '9 new' })).toBeHidden();
+  expect(await page.getByTestId('feed').evaluate((list) => list.scrollTop)).toBe(0);
+  await expect(page.getByRole('button', { name: '25 new' })).toBeHidden();
 });

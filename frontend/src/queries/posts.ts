@@ -51,12 +51,6 @@ export function useVenuePosts(venueId: string): UseInfiniteQueryResult<Post[]> {
   );
 }
 
-export function useUserPosts(userId: string): UseInfiniteQueryResult<Post[]> {
-  return useList(postKeys.ofUser(userId), (cursor) =>
-    request('GET /users/:id/posts', { params: { id: userId }, query: { cursor } }),
-  );
-}
-
 export function useDeletePost(): UseMutationResult<unknown, Error, Post> {
   return useMutation({
     mutationFn: ({ id }: Post) =>

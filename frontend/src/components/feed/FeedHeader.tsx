@@ -9,6 +9,7 @@ import { useDeviceLocation } from '../../store/slices/location';
 import { useView } from '../../store/slices/view';
 import { colors } from '../../theme/colors';
 import { isTextLarge, space } from '../../theme/layout';
+import { ActivityButton } from '../activity/ActivityButton';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -119,6 +120,7 @@ export function FeedHeader({ isRefreshing, onRefresh }: FeedHeaderProps): ReactE
         }
         onPress={() => navigation.navigate('Radar')}
       />
+      <ActivityButton />
       {isSearching && <VenueSearch onClose={() => setSearching(false)} />}
       <CityPicker visible={isPicking} onClose={() => setPicking(false)} />
     </View>

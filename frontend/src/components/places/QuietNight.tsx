@@ -1,10 +1,10 @@
 import type { PartyCard } from '@nightlife/contract/schemas/party';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useArea } from '../../queries/area';
-import { useTonightsParties } from '../../queries/parties';
+import { useTonightsParties } from '../../queries/party-lists';
 import { useQuietPlaces } from '../../queries/places';
 import { joinFacts } from '../../services/format';
 import { alpha, colors } from '../../theme/colors';
@@ -68,7 +68,9 @@ export function QuietNight(): ReactElement {
   const { t } = useTranslation();
   const { origin } = useArea();
   const now = useNow();
-  const parties = useTonightsParties().filter(({ endsAt }) => Date.parse(endsAt) > now);
+  const parties = useTonightsParties(useIsFocused()).filter(
+    ({ endsAt }) => Date.parse(endsAt) > now,
+  );
   const places = useQuietPlaces() ?? [];
   const rowsOf = (some: PartyCard[]): ReactElement[] =>
     some.slice(0, MOST_PARTIES).map((party) => <PartyRow key={party.id} party={party} />);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useVenueParties } from '../../queries/parties';
+import { useVenueParties } from '../../queries/party-lists';
 import { colors } from '../../theme/colors';
 import { CARD_GAP } from '../../theme/layout';
 import { PartyCard } from '../party/PartyCard';

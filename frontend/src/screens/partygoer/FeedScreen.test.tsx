@@ -2,7 +2,7 @@ import { DAY_MS } from '@nightlife/contract/limits';
 import type { Post } from '@nightlife/contract/schemas/post';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { device, storedText } from '../../../test/fake-device';
+import { device, moveDevice, storedText } from '../../../test/fake-device';
 import { refusal, server } from '../../../test/fake-server';
 import { press, scrollFeedTo } from '../../../test/feed-gestures';
 import {
@@ -116,6 +116,18 @@ describe('choosing the view', () => {
     expect(server.calls('GET /feed').at(-1)?.query).toEqual(view);
     expect(server.heard).toContainEqual({ name: 'feed.watch', payload: { ...view, places: true } });
     expect(await storedText()).not.toMatch(/52\.481|13\.37/);
+  });
+
+  it('follows the phone while the app stays open', async () => {
+    server.on('GET /feed', ({ query }) => listOf([postAt(query.lat === 52.52 ? 'Here' : 'There')]));
+    await renderScreen(FeedScreen);
+    await screen.findByText('Here');
+    await act(async () => moveDevice({ lat: 53.55, lng: 10 }));
+    await screen.findByText('There');
+    expect(server.heard).toContainEqual({
+      name: 'feed.watch',
+      payload: expect.objectContaining({ lat: 53.55 }),
+    });
   });
 
   it('offers a city when location is denied', async () => {
