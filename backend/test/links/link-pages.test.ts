@@ -29,10 +29,10 @@ async function visit(path: string) {
 const NOTHING = { shown: undefined, tags: {}, html: expect.stringContaining('id="root"') };
 
 it("shows a party's flyer, title, time and venue, and none of its people", async () => {
-  const host = await server.signUp({ displayName: 'Hidden Host' });
-  const venue = await addVenue(host, { lat: 52.52, lng: 13.4 });
   const year = server.now().getFullYear() + 1;
   await server.setClock(`${year}-01-01T12:00:00Z`);
+  const host = await server.signUp({ displayName: 'Hidden Host' });
+  const venue = await addVenue(host, { lat: 52.52, lng: 13.4 });
   const party = await throwParty(server, host, {
     venueId: venue.id,
     flyerKey: await upload(host),

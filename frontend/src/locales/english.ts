@@ -1,4 +1,5 @@
 import { account } from './en/account';
+import { activity } from './en/activity';
 import { camera } from './en/camera';
 import { chat } from './en/chat';
 import { cities } from './en/cities';
@@ -22,6 +23,7 @@ import { venue } from './en/venue';
 
 export const en = {
   account,
+  activity,
   camera,
   chat,
   cities,

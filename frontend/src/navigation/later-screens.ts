@@ -23,3 +23,8 @@ export { ReservationsScreen } from '../screens/host/ReservationsScreen';
 export { DoorScreen } from '../screens/host/DoorScreen';
 export { ModerationScreen } from '../screens/moderator/ModerationScreen';
 export { PartiesAttendedScreen } from '../screens/partygoer/PartiesAttendedScreen';
+export { FriendRequestsScreen } from '../screens/partygoer/FriendRequestsScreen';
+export { ActivityScreen } from '../screens/partygoer/ActivityScreen';
+export { InviteScreen } from '../screens/partygoer/InviteScreen';
+export { PrivacyScreen } from '../screens/partygoer/PrivacyScreen';
+export { MyLinkScreen } from '../screens/partygoer/MyLinkScreen';

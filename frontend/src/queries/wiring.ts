@@ -4,6 +4,7 @@ import { onCatchUp, wireLiveEvents } from '../services/connection/live-events';
 import { wireOutboxItems } from '../services/outbox/outbox-items';
 import { wireSavedView } from '../services/session/saved-view';
 import { wireSession } from '../services/session/session';
+import { wireActivity } from './activity';
 import { wireChatHistory } from './chat-history';
 import { wireConversations } from './conversations';
 import { wireFeed } from './feed';
@@ -17,6 +18,7 @@ import { wirePersistedCache } from './persisted-cache';
 import { wirePlaces } from './places';
 import { wirePostOutbox } from './post-outbox';
 import { wirePosts } from './posts';
+import { wireProfiles } from './profiles';
 import { wireRadar } from './radar';
 import { wireRadarEdits } from './radar-edits';
 import { wireReservations } from './reservations';
@@ -59,6 +61,8 @@ export function wireDataLayer(): void {
   wirePeople();
   wireRadar();
   wireRadarEdits();
+  wireProfiles();
+  wireActivity();
 
   onCatchUp(() => refreshQueries());
 }

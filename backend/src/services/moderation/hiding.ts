@@ -38,6 +38,7 @@ const person: Hiding = {
     await notify(tx, [id], {
       title: 'Your profile is hidden',
       body: 'It was reported. Until a moderator restores it, you cannot post or send messages.',
+      path: '/me',
     });
   },
   async restore(tx, id) {
