@@ -6,7 +6,7 @@ import { venueTimelines } from '../services/feed/recent-posts';
 import { isOnRadar } from '../services/feed/view';
 import { createBatcher } from '../services/live/batch';
 import { screenRoom } from '../services/live/watchers';
-import { partyNews } from '../services/places/tonight';
+import { partyNews } from '../services/parties/party-events';
 import { viewHoldsVenue } from '../services/places/find-places';
 import { toPlaces } from '../services/places/list-places';
 import { partiesTonight, venuesOfParty } from '../services/places/tonight';

@@ -1,16 +1,17 @@
 import { HOUR_MS, MINUTE_MS } from '@nightlife/contract/limits';
 import type { FeedView } from '@nightlife/contract/schemas/post';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { MIN_HELD } from '../../src/services/feed/recent-posts';
 import { insertPosts } from '../support/bulk-posts';
 import type { Person } from '../support/person';
 import {
   addVenue,
+  ago,
   befriend,
   idsOf,
   localView,
   newTown,
   north,
+  passTime,
   post,
   wholeFeed,
 } from '../support/posting';
@@ -23,8 +24,6 @@ let reader: Person;
 beforeEach(async () => {
   [author, reader] = await Promise.all([server.signUp(), server.signUp()]);
 });
-
-const ago = (ms: number) => new Date(server.now().getTime() - ms).toISOString();
 
 /** Also proves that memory and the database agree: a server that is cut off uses the latter. */
 async function feedIds(view: FeedView) {
@@ -56,14 +55,13 @@ describe('Local and Global', () => {
     expect(idsOf((await reader.call('GET /venues', { query: centre })).items)).toEqual([venue.id]);
   });
 
-  test('the 24 hours run from taggedAt, and the order from arrival', async () => {
+  test('the order and the 24 hours go by taggedAt, however late a post arrives', async () => {
     const venue = await addVenue(author);
     const fresh = await post(author, venue);
-    const queued = await post(author, venue, { taggedAt: ago(23 * HOUR_MS) });
-    await post(author, venue, { taggedAt: ago(25 * HOUR_MS) });
-    expect(await feedIds(localView(venue))).toEqual([queued.id, fresh.id]);
-    // Unlike the dev route, this leaves the caches as they are, as passing time does.
-    server.context.clock.setOffset(server.now().getTime() - Date.now() + 2 * HOUR_MS);
+    const queued = await post(author, venue, { taggedAt: ago(server, 23 * HOUR_MS) });
+    await post(author, venue, { taggedAt: ago(server, 25 * HOUR_MS) });
+    expect(await feedIds(localView(venue))).toEqual([fresh.id, queued.id]);
+    passTime(server, 2 * HOUR_MS);
     expect(await feedIds(localView(venue))).toEqual([fresh.id]);
   });
 
@@ -76,10 +74,10 @@ describe('Local and Global', () => {
 });
 
 describe('paging', () => {
-  test('past what memory holds, finds posts at venues that are new or have moved', async () => {
+  test('past the last three hours, finds posts at venues that are new or have moved', async () => {
     const town = newTown();
     const outOfReach = await addVenue(author, north(town, 25_010));
-    await insertPosts(server, author, outOfReach, Array(MIN_HELD + 1).fill(4 * HOUR_MS));
+    await insertPosts(server, author, outOfReach, Array(100).fill(4 * HOUR_MS));
     const moving = await addVenue(author, north(town, 25_020));
     const old = await insertPosts(server, author, moving, [5 * HOUR_MS]);
     expect(await feedIds(localView(town))).toEqual([]);
@@ -91,9 +89,9 @@ describe('paging', () => {
     expect(await feedIds(localView(town))).toEqual([id, ...old]);
   });
 
-  test('gives each post once, through tied times and past what memory holds', async () => {
+  test('gives each post once, through tied times and past the last three hours', async () => {
     const venue = await addVenue(author);
-    const ages = Array.from({ length: MIN_HELD + 45 }, (_, index) => 4 * HOUR_MS + (index >> 3));
+    const ages = Array.from({ length: 65 }, (_, index) => 4 * HOUR_MS + (index >> 3));
     const older = await insertPosts(server, author, venue, ages);
     expect(await feedIds(localView(venue))).toEqual(older);
 
@@ -109,8 +107,8 @@ describe('paging', () => {
   });
 
   test.each([
-    ['older', MIN_HELD + 5, 4 * HOUR_MS],
-    ['recent', 2100, HOUR_MS],
+    ['older', 100, 4 * HOUR_MS],
+    ['recent', 100, HOUR_MS],
   ])('finds a post behind many %s ones that are just out of reach', async (_name, count, age) => {
     const town = north(newTown(), 1000);
     const [inside, outside] = [
@@ -180,8 +178,8 @@ describe('hot right now', () => {
     for (const [name, fields] of [
       ['Verified', { position: town }],
       ['Unverified', { genderRatioWomenPct: 100 }],
-      ['Earlier', { position: town, taggedAt: ago(170 * MINUTE_MS) }],
-      ['Over', { position: town, taggedAt: ago(190 * MINUTE_MS) }],
+      ['Earlier', { position: town, taggedAt: ago(server, 170 * MINUTE_MS) }],
+      ['Over', { position: town, taggedAt: ago(server, 190 * MINUTE_MS) }],
     ] as const) {
       await post(author, await addVenue(author, town, name), fields);
     }
@@ -190,17 +188,17 @@ describe('hot right now', () => {
     expect(await strip(localView(newTown()))).toEqual([]);
   });
 
-  test("on the Radar, rests on friends' posts and watched venues", async () => {
+  test("on the Radar, holds watched venues and those of friends' posts", async () => {
     const town = newTown();
     const friend = await server.signUp();
     const watched = await addVenue(author, town, 'Watched');
     const visited = await addVenue(author, town, 'Visited');
     await befriend(reader, friend);
     await reader.put(`/radar/venue/${watched.id}`);
-    await post(author, watched, { occupancy: 'packed' });
+    await post(author, watched, { occupancy: 'packed', position: town });
     await post(author, visited);
     const params = await post(friend, visited);
-    expect(await strip(localView(town, true))).toEqual(['Watched 1', 'Visited 1']);
+    expect(await strip(localView(town, true))).toEqual(['Watched 1', 'Visited 2']);
     await friend.call('DELETE /posts/:id', { params });
     expect(await strip({ scope: 'global', radar: true })).toEqual(['Watched 1']);
   });
@@ -211,7 +209,7 @@ describe('hot right now', () => {
     for (let index = 0; index < 12; index++) {
       if (index % 4 === 0) author = await server.signUp();
       venues.push(await addVenue(author, town, `V${index}`));
-      await post(author, venues[index]!, { taggedAt: ago((index + 1) * 10 * MINUTE_MS) });
+      await post(author, venues[index]!, { taggedAt: ago(server, (index + 1) * 10 * MINUTE_MS) });
     }
     const firstTen = venues.slice(0, 10).map(({ name }) => `${name} 1`);
     expect([await strip(localView(town)), await strip(localView(town))]).toEqual([

@@ -5,11 +5,19 @@ import { hidePost, restorePost } from '../../src/services/posts/post-status';
 import { transact } from '../../src/services/plumbing/transact';
 import { FeedMirror } from '../support/feed-mirror';
 import type { Person } from '../support/person';
-import { addVenue, befriend, idsOf, localView, newTown, north, post } from '../support/posting';
+import {
+  addVenue,
+  befriend,
+  idsOf,
+  localView,
+  newTown,
+  north,
+  post,
+  signUpMany,
+} from '../support/posting';
 import { useServer } from '../support/server';
 
 const server = useServer();
-const signUp = (count: number) => Promise.all(Array.from({ length: count }, () => server.signUp()));
 
 async function watching(person: Person, event: string, payload: object) {
   const live = await person.connect();
@@ -18,7 +26,7 @@ async function watching(person: Person, event: string, payload: object) {
 }
 
 test('after each action, the old feed plus its events equals a fresh fetch', async () => {
-  const [author, friend, reader] = (await signUp(3)) as [Person, Person, Person];
+  const [author, friend, reader] = (await signUpMany(server, 3)) as [Person, Person, Person];
   const [here, away] = [await addVenue(author), await addVenue(author)];
   const views = [
     localView(here),
@@ -44,6 +52,7 @@ test('after each action, the old feed plus its events equals a fresh fetch', asy
     () => restorePost(server.context, id),
     () => reader.delete(`/posts/${id}/like`),
     () => author.put('/me', { displayName: 'Renamed' }),
+    () => author.put(`/posts/${id}`, { named: false }),
     () => author.put(`/blocks/${reader.id}`),
     () => post(author, here),
     () => author.delete(`/blocks/${reader.id}`),
@@ -63,8 +72,8 @@ test('after each action, the old feed plus its events equals a fresh fetch', asy
 });
 
 describe('audiences', () => {
-  test('a post, its likes and its removal reach only those who can be showing it', async () => {
-    const [author, reader] = (await signUp(2)) as [Person, Person];
+  test('a post, a change to it and its removal reach only those who can be showing it', async () => {
+    const [author, reader] = (await signUpMany(server, 2)) as [Person, Person];
     const venue = await addVenue(author);
     const showing = [
       await watching(reader, 'feed.watch', localView(north(venue, 24_000))),
@@ -86,9 +95,9 @@ describe('audiences', () => {
     const postId = created.id;
     for (const live of showing) expect(await live.next('post.new')).toEqual(created);
     showing.push(await watching(reader, 'screens.watch', { postIds: [postId] }));
-    await author.put(`/posts/${postId}/like`);
+    await author.put('/me', { displayName: 'Renamed' });
     for (const live of showing)
-      expect(await live.next('like.changed')).toEqual({ postId, likeCount: 1 });
+      expect((await live.next('post.changed')).author?.displayName).toBe('Renamed');
     await author.delete(`/posts/${postId}`);
     for (const live of showing) expect(await live.next('post.removed')).toEqual({ postId });
 
@@ -99,7 +108,7 @@ describe('audiences', () => {
   });
 
   test('a Radar watcher follows Radar changes with no new watch', async () => {
-    const [author, reader] = (await signUp(2)) as [Person, Person];
+    const [author, reader] = (await signUpMany(server, 2)) as [Person, Person];
     const venue = await addVenue(author);
     const live = await watching(reader, 'feed.watch', { scope: 'global', radar: true });
     const witness = await author.connect();
@@ -128,9 +137,10 @@ describe('audiences', () => {
 });
 
 test('a burst of likes arrives as its last count', async () => {
-  const [author, ...fans] = (await signUp(7)) as [Person, ...Person[]];
+  const [author, ...fans] = (await signUpMany(server, 7)) as [Person, ...Person[]];
   const { id } = await post(author, await addVenue(author));
   const live = await author.connect();
+  await live.send('screens.watch', { countedPostIds: [id] });
   // One transaction makes it a burst however slow the machine is.
   await transact(server.context, async (tx) => {
     for (const fan of fans) await setLike(tx, fan, id, true);
@@ -142,7 +152,7 @@ test('a burst of likes arrives as its last count', async () => {
 });
 
 test('an open Radar hears of its friends and venues anywhere, once each, and of no others', async () => {
-  const [reader, friend, stranger] = (await signUp(3)) as [Person, Person, Person];
+  const [reader, friend, stranger] = (await signUpMany(server, 3)) as [Person, Person, Person];
   const [followed, other] = [await addVenue(stranger), await addVenue(stranger)];
   await befriend(reader, friend);
   await reader.put(`/radar/venue/${followed.id}`);

@@ -104,12 +104,18 @@ test("a venue's page reads none of its posts again", async () => {
   expect([rowsRead(plans, 'venues'), rowsRead(plans, 'posts')]).toEqual([1, 0]);
 });
 
-test('a feed just outside a city does not step over its posts', async () => {
-  const { lat, lng } = crowdCities()[0]!;
-  const path = `/feed?scope=local&${near({ lat: lat + 0.33, lng })}&cursor=${earlier}`;
+const { lat, lng } = crowdCities()[0]!;
+
+test.each([
+  `/feed?scope=local&${near({ lat: lat + 0.33, lng })}&cursor=${earlier}`,
+  `/feed?scope=local&${dense}&music=reggae&vibe=lame`,
+  `/feed?${dense}&occupancy=quiet&withinM=1500`,
+  `/places?scope=local&${dense}&sort=near`,
+  '/places?vibe=wild',
+  `/places/nearby?${dense}`,
+])('%s is answered from memory the second time', async (path) => {
   const plans = await plansOf(path, { isWarm: true });
-  expect(plans).not.toHaveLength(0);
-  expect(rowsRead(plans, 'posts')).toBeLessThan(20);
+  expect(['posts', 'venues', 'parties'].map((table) => rowsRead(plans, table))).toEqual([0, 0, 0]);
 });
 
 test('no query starts a parallel worker, however large its table seems', async () => {

@@ -1,3 +1,4 @@
+import { MAX_COUNTED_POSTS } from '@nightlife/contract/limits';
 import type { FeedView, Post } from '@nightlife/contract/schemas/post';
 import { expect } from 'vitest';
 import { eventually, type LiveClient } from './live-client';
@@ -8,6 +9,7 @@ import { wholeFeed } from './posting';
 export class FeedMirror {
   private posts = new Map<string, Post>();
   private applied = 0;
+  private counted = '';
 
   private constructor(
     readonly person: Person,
@@ -31,11 +33,15 @@ export class FeedMirror {
       const { name, payload } = this.live.events[this.applied++]!;
       const { postId, ...likeState } = payload;
       if (name === 'post.new') this.posts.set(payload.id, payload);
+      if (name === 'post.changed') Object.assign(this.posts.get(payload.id) ?? {}, payload);
       if (name === 'post.removed') this.posts.delete(postId);
       if (name.startsWith('like.')) Object.assign(this.posts.get(postId) ?? {}, likeState);
-      if (name === 'person.changed' || (name === 'radar.changed' && this.view.radar))
-        await this.fetch();
+      if (name === 'person.changed' || name === 'radar.changed') await this.fetch();
     }
+    const countedPostIds = [...this.posts.keys()].slice(0, MAX_COUNTED_POSTS);
+    if (countedPostIds.join() === this.counted) return;
+    this.counted = countedPostIds.join();
+    await this.live.send('screens.watch', { countedPostIds });
   }
 
   /** Waits until the events have brought the mirror to what a fresh fetch gives. */

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS, REPORTS_TO_HIDE } from '@nightlife/contract/limits';
 import type { Point } from '@nightlife/contract/rules/distance';
 import type { FeedView, Post, PostInput } from '@nightlife/contract/schemas/post';
 import sharp from 'sharp';
 import type { Client } from './client';
+import type { TestServer } from './server';
 
 export function solidImage(width: number, height: number, background = '#c02080') {
   return sharp({ create: { width, height, channels: 3, background } });
@@ -84,4 +86,38 @@ export const idsOf = (items: { id: string }[]) => items.map((item) => item.id);
 export async function befriend(a: Client & { id: string }, b: Client & { id: string }) {
   await a.call('PUT /friends/:userId', { params: { userId: b.id } });
   await b.call('PUT /friends/:userId', { params: { userId: a.id } });
+}
+
+export const signUpMany = (server: TestServer, count: number) =>
+  Promise.all(Array.from({ length: count }, () => server.signUp()));
+
+export const ago = (server: TestServer, ms: number) =>
+  new Date(server.now().getTime() - ms).toISOString();
+
+/** Unlike the dev route, this leaves the caches as they are, as passing time does. */
+export function passTime(server: TestServer, ms: number) {
+  server.context.clock.setOffset(server.now().getTime() - Date.now() + ms);
+}
+
+export async function hideByReports(server: TestServer, { id }: { id: string }) {
+  for (const reporter of await signUpMany(server, REPORTS_TO_HIDE)) {
+    await reporter.call('POST /reports', {
+      body: { targetKind: 'user', targetId: id, reason: 'Spam' },
+    });
+  }
+}
+
+export function listParty(
+  server: TestServer,
+  host: Client,
+  venue: { id: string },
+  startsInMs: number,
+  status: 'draft' | 'published' = 'published',
+) {
+  const times = {
+    startsAt: ago(server, -startsInMs),
+    endsAt: ago(server, -startsInMs - 6 * HOUR_MS),
+  };
+  const party = { clientId: randomUUID(), venueId: venue.id, title: 'All night', status };
+  return host.call('POST /parties', { body: { ...party, ...times } });
 }

@@ -3,13 +3,12 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { parties } from '../../db/schema/parties';
 import { partyListedFor } from '../listings/party-access';
-import { defineSignal } from '../plumbing/signals';
+import { partyNews } from '../parties/party-events';
 import { defineExactCache } from '../plumbing/exact-cache';
 import { groupBy } from '../plumbing/group-by';
 import { STRANGER } from '../readings/readings';
 import type { ViewerState } from '../visibility/viewer-state';
 
-export const partyNews = defineSignal<{ partyId: string; isForAll?: boolean }>('party.news');
 const { id, venueId, title, startsAt, endsAt, todayFrom } = parties;
 const listingColumns = { id, venueId, title, startsAt, endsAt, todayFrom };
 type Listing = Pick<typeof parties.$inferSelect, keyof typeof listingColumns>;

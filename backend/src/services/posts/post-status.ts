@@ -80,7 +80,7 @@ export function unnamePost(context: Context, viewer: Actor, id: string): Promise
     if (post.author?.id !== viewer.id) throw forbidden('You can only change your own posts.');
     if (places.length > 0) {
       announcePosts(tx, 'edited', places);
-      await runHooks(tx, 'posts.changed', { postIds: [id] });
+      await runHooks(tx, 'posts.changed', { postIds: [id], lostName: true });
     }
     return post;
   });

@@ -2,13 +2,7 @@ import { OCCUPANCIES } from '@nightlife/contract/enums';
 import { MIN_POSTS_FOR_RATIO, OCCUPANCY_SLOT_MS } from '@nightlife/contract/limits';
 import { readingOf, type Reading } from '@nightlife/contract/rules/reading';
 import type { VenueNow, VenueSummary } from '@nightlife/contract/schemas/venue';
-import { and, type SQL } from 'drizzle-orm';
-import type { Context } from '../../context';
-import { prepared } from '../../db/prepared';
-import { posts as table } from '../../db/schema/posts';
-import { users } from '../../db/schema/users';
-import { byAuthor, isShownSince, latestTaggedFirst } from '../posts/post-rows';
-import { factColumns, toFacts, type PostFacts } from '../feed/post-facts';
+import type { PostFacts } from '../feed/post-facts';
 import { groupBy } from '../plumbing/group-by';
 import { NIL_ID } from '../plumbing/ids';
 import { maySeeAuthor, maySeePost } from '../visibility/posts';
@@ -63,19 +57,4 @@ export function occupancyHistory(posts: PostFacts[]): VenueNow['occupancyHistory
     at: new Date(slot * OCCUPANCY_SLOT_MS).toISOString(),
     level: mean(inSlot.map((post) => OCCUPANCIES.indexOf(post.occupancy))),
   })).reverse();
-}
-
-export { latestTaggedFirst };
-export function defineReadings(
-  where: SQL,
-): (context: Context, values: Record<string, unknown>) => Promise<PostFacts[]> {
-  const rows = prepared((db) =>
-    db
-      .select(factColumns)
-      .from(table)
-      .innerJoin(users, byAuthor)
-      .where(and(where, isShownSince))
-      .orderBy(latestTaggedFirst),
-  );
-  return async (context, values) => (await rows(context.db).execute(values)).map(toFacts);
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { postInput } from '../../support/posting';
 import {
   about,
@@ -13,12 +14,16 @@ import {
   type Samples,
 } from '../kit';
 
+const filters = { occupancy: 'quiet,busy', vibe: 'lively', music: 'house', withinM: 1500 };
+
 export const samples = {
   'POST /posts': async (scene) => ({
     body: await postInput(await scene.owner(), await scene.venue(), {
       music: 'House',
       genderRatioWomenPct: 50,
       caption: 'Hi',
+      queue: 'short',
+      named: true,
       fromLibrary: false,
       taggedAt: scene.server.now().toISOString(),
       position: { ...point, accuracyM: 20 },
@@ -26,6 +31,12 @@ export const samples = {
   }),
   'GET /posts/:id': about('post'),
   'DELETE /posts/:id': about('post'),
+  'PUT /posts/:id': async (scene) => ({ ...(await about('post')(scene)), body: { named: false } }),
+  'DELETE /sent-posts/:id': () => ({ params: { id: randomUUID() } }),
+  'GET /posts/:id/likes': pagedAbout('post'),
+  'GET /places': () => ({ query: { ...view, ...filters, ...page, sort: 'near' } }),
+  'GET /places/nearby': () => ({ query: point }),
+  'POST /venues/local': () => ({ body: { ...point, held: ['version'] } }),
   'PUT /posts/:id/like': about('post'),
   'DELETE /posts/:id/like': about('post'),
   'GET /feed': () => ({ query: { ...view, ...page } }),
@@ -41,6 +52,12 @@ export const rules = {
   'POST /posts': ownerOnly(422),
   'GET /posts/:id': members,
   'DELETE /posts/:id': ownerOnly(403),
+  'PUT /posts/:id': ownerOnly(403),
+  'DELETE /sent-posts/:id': members,
+  'GET /posts/:id/likes': ownerOnly(403),
+  'GET /places': members,
+  'GET /places/nearby': members,
+  'POST /venues/local': members,
   'PUT /posts/:id/like': members,
   'DELETE /posts/:id/like': members,
   'GET /feed': members,
