@@ -1,106 +1,174 @@
+import { MINUTE_MS } from '@nightlife/contract/limits';
+import type { MessageView } from '@nightlife/contract/rules/chat';
+import { searchMatcher, searchTerms } from '@nightlife/contract/rules/search';
 import type { Message } from '@nightlife/contract/schemas/chat';
 import {
   useMutation,
   useQuery,
+  type Query,
+  type QueryKey,
   type UseMutationResult,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { request } from '../services/api/request';
-import { ChatEngine, STORED_MESSAGES } from '../services/chat/chat-engine';
-import { keepNewest, type ChatHistory } from '../services/chat/history';
-import { onLiveEvent } from '../services/connection/live-events';
-import { onAccountClose } from '../services/session/account';
+import { ChatEngine, STORED_MESSAGES, type LiveChange } from '../services/chat/chat-engine';
+import { keepNewest, type ChatHistory, type MessageTest } from '../services/chat/history';
+import { HISTORY_SHAPE, SAVED_CHAT_VERSION, upgradeHistory } from '../services/chat/saved-chats';
 import { queryClient, refreshQueries } from './query-client';
+import { savedFriend } from './radar';
+import { describeSavedQuery } from './saved-queries';
+
+/** A view, a search, or the stretch around a place. With none of them, the newest messages. */
+export interface Selection {
+  only?: MessageView;
+  q?: string;
+  around?: number;
+}
 
 const HISTORIES = ['chat-history'];
-const historyKey = (conversationId: string): string[] => [...HISTORIES, conversationId];
+const SELECTION_KEPT_MS = 2 * MINUTE_MS;
 
-const engines = new Map<string, ChatEngine>();
+const engines = new WeakMap<Query, ChatEngine>();
 
-function engineOf(id: string): ChatEngine {
-  const params = { id };
-  const engine =
-    engines.get(id) ??
-    new ChatEngine(
-      {
-        fetchMessages: (before) =>
-          request('GET /conversations/:id/messages', { params, query: { before } }),
-        fetchChanges: (after) =>
-          request('GET /conversations/:id/changes', { params, query: { after } }),
+const IN_VIEW: Record<MessageView, MessageTest> = {
+  announcements: ({ isAnnouncement }) => isAnnouncement,
+  hosts: ({ senderRole, isNotice }) => senderRole !== null || isNotice,
+  friends: ({ sender }) => sender !== null && savedFriend(sender.id) !== undefined,
+  me: ({ forMe }) => forMe,
+};
+
+export function testOf({ only, q }: Selection): MessageTest {
+  if (!only && !q) return () => true;
+  const matches = searchMatcher(q ?? '');
+  return (message) =>
+    (!only || IN_VIEW[only](message)) && (!q || matches(searchTerms(message.body)));
+}
+
+function isNewest({ only, q, around }: Selection): boolean {
+  return (only ?? q ?? around) === undefined;
+}
+
+function keyOf(conversationId: string, selection: Selection): QueryKey {
+  return [...HISTORIES, conversationId, ...(isNewest(selection) ? [] : [selection])];
+}
+
+function selectionOf({ queryKey }: Query): Selection {
+  return queryKey[2] ?? {};
+}
+
+/** An engine writes to its own query alone, so a late reply cannot bring back a dropped chat. */
+function createEngine(query: Query): ChatEngine {
+  const params = { id: String(query.queryKey[1]) };
+  const selection = selectionOf(query);
+  const { only, q, around } = selection;
+  return new ChatEngine(
+    {
+      fetchMessages: ({ before, after }) =>
+        request('GET /conversations/:id/messages', {
+          params,
+          query: { only, q, before, after, around: (before ?? after) ? undefined : around },
+        }),
+      fetchChanges: (since) => request('GET /conversations/:id/changes', { params, query: since }),
+      belongs: testOf(selection),
+    },
+    {
+      read: () => query.state.data as ChatHistory | undefined,
+      write(history) {
+        const isResting = isNewest(selection) && query.getObserversCount() === 0;
+        query.setData(isResting ? keepNewest(history, STORED_MESSAGES) : history, { manual: true });
       },
-      {
-        read: () => queryClient.getQueryData(historyKey(id)),
-        write: (history) => queryClient.setQueryData(historyKey(id), history),
-      },
-    );
-  engines.set(id, engine);
+    },
+  );
+}
+
+function engineOf(query: Query): ChatEngine {
+  const engine = engines.get(query) ?? createEngine(query);
+  engines.set(query, engine);
   return engine;
 }
 
-function historyOptions(conversationId: string): UseQueryOptions<ChatHistory> {
-  return {
-    queryKey: historyKey(conversationId),
-    queryFn: () => engineOf(conversationId).sync(),
-    meta: { shorten: (history) => keepNewest(history as ChatHistory, STORED_MESSAGES) },
-  };
+function engineAt(queryKey: QueryKey): ChatEngine {
+  return engineOf(queryClient.getQueryCache().build(queryClient, { queryKey }));
 }
 
-/** For a chat that is about to open, whose messages would otherwise wait for its details. */
-export function prefetchHistory(conversationId: string, lastReadSeq: number): void {
-  engineOf(conversationId).resumeAt(lastReadSeq);
-  void queryClient.prefetchQuery(historyOptions(conversationId));
+function historyOptions(id: string, selection: Selection): UseQueryOptions<ChatHistory> {
+  const queryKey = keyOf(id, selection);
+  const options = { queryKey, queryFn: () => engineAt(queryKey).sync() };
+  if (!isNewest(selection)) {
+    return {
+      ...options,
+      gcTime: SELECTION_KEPT_MS,
+      staleTime: Infinity,
+      meta: { persist: 'never' },
+    };
+  }
+  const shorten = (history: unknown): unknown =>
+    keepNewest(history as ChatHistory, STORED_MESSAGES);
+  return { ...options, meta: { shorten } };
 }
 
-/** A chat's messages, live. The stored copy shows at once, offline too. */
+/** A chat's messages, live. The stored copy of the newest shows at once, offline too. */
 export function useChatHistory(
   conversationId: string,
-  lastReadSeq = Infinity,
+  selection: Selection = {},
 ): UseQueryResult<ChatHistory> {
-  const [leftOffAt] = useState(lastReadSeq);
-  useEffect(() => {
-    engineOf(conversationId).resumeAt(leftOffAt);
-    return engineOf(conversationId).open();
-  }, [conversationId, leftOffAt]);
-  return useQuery(historyOptions(conversationId));
+  return useQuery(historyOptions(conversationId, selection));
 }
 
-export function useLoadOlder(conversationId: string): UseMutationResult<unknown, Error, void> {
-  return useMutation({ mutationFn: () => engineOf(conversationId).loadOlder() });
+export function fetchHistory(conversationId: string, selection: Selection): Promise<ChatHistory> {
+  return queryClient.fetchQuery(historyOptions(conversationId, selection));
 }
 
-export function loadBackTo(conversationId: string, messageId: string): Promise<boolean> {
-  return engineOf(conversationId).loadBackTo(messageId);
+export function prefetchHistory(conversationId: string, selection: Selection = {}): Promise<void> {
+  return queryClient.prefetchQuery(historyOptions(conversationId, selection));
 }
 
-export function refreshHistory(conversationId: string): Promise<void> {
-  return refreshQueries({ queryKey: historyKey(conversationId) });
+export function useLoadMore(
+  direction: 'loadOlder' | 'loadNewer',
+  conversationId: string,
+  selection: Selection = {},
+): UseMutationResult<unknown, Error, void> {
+  return useMutation({ mutationFn: () => engineAt(keyOf(conversationId, selection))[direction]() });
+}
+
+export function catchUpHistories(conversationId: string): Promise<void> {
+  return refreshQueries({ queryKey: keyOf(conversationId, {}) });
 }
 
 export function useDeleteMessage(): UseMutationResult<unknown, Error, Message> {
   return useMutation({
     mutationFn: ({ id }: Message) => request('DELETE /messages/:id', { params: { id } }),
-    onSuccess: (_, { conversationId }) => refreshHistory(conversationId),
+    // Where sockets are blocked, no event tells of it.
+    onSuccess: (_, { conversationId }) => catchUpHistories(conversationId),
   });
 }
 
-export function addToHistory(message: Message): void {
-  engineOf(message.conversationId).receive(message);
-  fillGap(message.conversationId);
-}
-
-/** A chat that is not open catches up when it next opens. */
-function fillGap(conversationId: string): void {
-  const engine = engineOf(conversationId);
-  if (engine.isOpen && engine.isBehind) {
-    engine.fillGap().catch(() => refreshHistory(conversationId));
+/** Applies a change to every copy of one conversation, or with null of all of them. */
+export function changeHistories(conversationId: string | null, change: LiveChange): void {
+  const queryKey = conversationId ? keyOf(conversationId, {}) : HISTORIES;
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    engineOf(query).apply(change);
   }
 }
 
+/** For a reader at the end of a busy chat, whose copy would otherwise grow all night. */
+export function shortenHistory(conversationId: string, selection: Selection, count: number): void {
+  engineAt(keyOf(conversationId, selection)).apply((history) => keepNewest(history, count));
+}
+
+/** For a change in what the viewer may see: open copies are read again, others as they open. */
+export function rereadHistories(only?: MessageView): Promise<void> {
+  const filters = {
+    queryKey: HISTORIES,
+    predicate: (query: Query) => !only || selectionOf(query).only === only,
+  };
+  for (const query of queryClient.getQueryCache().findAll(filters)) engineOf(query).distrust();
+  return refreshQueries(filters);
+}
+
 export function dropHistory(conversationId: string): void {
-  engineOf(conversationId).forget();
-  queryClient.removeQueries({ queryKey: historyKey(conversationId) });
+  queryClient.removeQueries({ queryKey: keyOf(conversationId, {}) });
 }
 
 /** Access can end while the device is offline, so only chats that are still listed keep a copy. */
@@ -108,6 +176,7 @@ export function dropHistoriesExcept(conversationIds: string[]): void {
   queryClient.removeQueries({
     queryKey: HISTORIES,
     type: 'inactive',
+    fetchStatus: 'idle',
     predicate: ({ queryKey }) => !conversationIds.some((id) => queryKey.includes(id)),
   });
 }
@@ -115,15 +184,13 @@ export function dropHistoriesExcept(conversationIds: string[]): void {
 export function wireChatHistory(): void {
   // The engine keeps unchanged messages as they are. Comparing by index would copy them all.
   queryClient.setQueryDefaults(HISTORIES, { structuralSharing: false });
-  onLiveEvent('message.status', (change) => {
-    engineOf(change.conversationId).receiveStatus(change);
-    fillGap(change.conversationId);
+  describeSavedQuery(HISTORIES, {
+    version: SAVED_CHAT_VERSION,
+    upgrade: upgradeHistory,
+    shape: HISTORY_SHAPE,
   });
-  onLiveEvent('person.changed', () => {
-    // A stored copy could show a blocked person's messages before its next fetch.
-    dropHistoriesExcept([]);
-    engines.forEach((engine) => engine.distrust());
-    return refreshQueries({ queryKey: HISTORIES });
+  queryClient.getQueryCache().subscribe(({ type, query }) => {
+    const hasClosed = type === 'observerRemoved' && query.getObserversCount() === 0;
+    if (hasClosed && engines.has(query) && isNewest(selectionOf(query))) engineOf(query).rest();
   });
-  onAccountClose(() => engines.clear());
 }

@@ -1,4 +1,5 @@
-import type { Conversation, ConversationDetail, Message } from '@nightlife/contract/schemas/chat';
+import type { ChatLossReason } from '@nightlife/contract/rules/chat';
+import type { ChatSettingsInput, Conversation } from '@nightlife/contract/schemas/chat';
 import type { List } from '@nightlife/contract/schemas/common';
 import {
   infiniteQueryOptions,
@@ -7,203 +8,180 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { isGone } from '../services/api/api-error';
+import { useCallback } from 'react';
+import { hasStatus, isGone } from '../services/api/api-error';
 import { request } from '../services/api/request';
-import { onLiveEvent } from '../services/connection/live-events';
-import { defineOutboxKind } from '../services/outbox/outbox';
-import { useChatOnScreen } from '../store/slices/chat';
-import { isOffline } from '../store/slices/connection';
-import { showError } from '../store/slices/overlays';
-import { useSession } from '../store/slices/session';
-import { addToHistory, dropHistoriesExcept, dropHistory } from './chat-history';
+import {
+  CONVERSATION_SHAPE,
+  SAVED_CHAT_VERSION,
+  upgradeConversation,
+} from '../services/chat/saved-chats';
+import {
+  acceptConversation,
+  chatKeys,
+  findListedChat,
+  patchConversation,
+  removeConversation,
+  type ChatOrLost,
+} from './chat-cache';
+import { dropHistoriesExcept, dropHistory, prefetchHistory } from './chat-history';
+import { useWithWishes, wireChatMembership } from './chat-membership';
 import { byCursor, changeItems, itemsOf, type Pages } from './paging';
-import { patchQueries, queryClient, refreshQueries } from './query-client';
+import { queryClient, refreshQueries } from './query-client';
+import { describeSavedQuery, pagesShape } from './saved-queries';
 
-const ALL = ['conversations'];
-const LIST = [...ALL, 'list'];
-const detailKey = (id: string): string[] => [...ALL, 'one', id];
-export const membersKey = (id: string): string[] => [...ALL, 'members', id];
+type ChatPages = { pages: List<Conversation>[] };
 
 const listOptions = infiniteQueryOptions({
   ...byCursor,
-  queryKey: LIST,
+  queryKey: chatKeys.list,
   async queryFn({ pageParam: cursor }) {
     const page = await request('GET /conversations', { query: { cursor } });
-    if (!cursor) dropHistoriesExcept(page.items.map(({ id }) => id));
+    if (!cursor) {
+      dropHistoriesExcept(page.items.map(({ id }) => id));
+      // A chat opens from its row, which is now the newer copy.
+      queryClient.removeQueries({ queryKey: chatKeys.details, type: 'inactive' });
+    }
     return page;
   },
+  // Events keep it current, and catching up fetches it again.
+  staleTime: Infinity,
   meta: { persist: 'always' },
 });
 
-const muteOutbox = defineOutboxKind<{ id: string; muted: boolean }, Conversation>('mute', {
-  send: ({ payload: { id, muted } }) =>
-    request('PUT /conversations/:id/membership', { params: { id }, body: { muted } }),
-  onSent: ({ id, muted }) => patchConversation(id, () => ({ muted })),
-  onRefused(error) {
-    // A chat that has been left needs no muting.
-    if (!isGone(error)) showError(error);
-  },
-});
-
-export function setMuted(id: string, muted: boolean): Promise<void> {
-  return muteOutbox.enqueue({ id: `mute:${id}`, lane: 'mutes', payload: { id, muted } });
+/** Gives the function that turns the cached pages into the chats as they are shown. */
+function useShownChats(): (list: ChatPages) => Conversation[] {
+  const withWishes = useWithWishes();
+  return useCallback(
+    (list) =>
+      // A chat that an event moved to the first page may come again with a later one.
+      [...new Map(itemsOf(list).map((chat) => [chat.id, chat])).values()]
+        .filter(({ joinedAt, lastMessage }) => joinedAt ?? lastMessage)
+        .map(withWishes)
+        .sort((a, b) => b.lastActivityAt.localeCompare(a.lastActivityAt)),
+    [withWishes],
+  );
 }
 
-/** Gives the test of whether a chat is muted, in which the viewer's unsent wish counts. */
-export function useIsMuted(): (chat: Conversation) => boolean {
-  const wishes = muteOutbox.useItems();
-  return ({ id, muted }) => wishes.find(({ payload }) => payload.id === id)?.payload.muted ?? muted;
-}
-
-function byLatestActivity(data: { pages: List<Conversation>[] }): Conversation[] {
-  return itemsOf(data).sort((a, b) => b.lastActivityAt.localeCompare(a.lastActivityAt));
-}
-
-export function useConversations(): UseInfiniteQueryResult<Conversation[]> {
-  return useInfiniteQuery({ ...listOptions, select: byLatestActivity });
-}
-
-/** The tab's badge. A muted chat counts in its own row alone. */
-export function useUnreadTotal(): number {
-  const isMuted = useIsMuted();
-  const { data = 0 } = useInfiniteQuery({
+/** By latest activity: the viewer's chats, or strangers' requests. */
+export function useConversations(ofRequests = false): UseInfiniteQueryResult<Conversation[]> {
+  const shownChats = useShownChats();
+  return useInfiniteQuery({
     ...listOptions,
-    select: (list) =>
-      itemsOf(list).reduce((sum, chat) => sum + (isMuted(chat) ? 0 : chat.unreadCount), 0),
+    select: (list) => shownChats(list).filter(({ isRequest }) => isRequest === ofRequests),
   });
-  return data;
 }
 
-/** Null for a chat that is not, or is no longer, the viewer's to read. */
-export function useConversation(id: string): UseQueryResult<ConversationDetail | null> {
+function useChatsFact<Fact>(select: (chats: Conversation[]) => Fact): Fact | undefined {
+  const shownChats = useShownChats();
+  return useInfiniteQuery({ ...listOptions, select: (list) => select(shownChats(list)) }).data;
+}
+
+/** A muted chat counts in its own row alone, and a request counts once however much it holds. */
+function weightOf({ muted, isRequest, unreadCount }: Conversation): number {
+  if (muted) return 0;
+  return isRequest ? Math.min(unreadCount, 1) : unreadCount;
+}
+
+/** The tab's badge. */
+export function useUnreadTotal(): number {
+  return useChatsFact((chats) => chats.reduce((sum, chat) => sum + weightOf(chat), 0)) ?? 0;
+}
+
+export function useChatRequestCount(): number {
+  return useChatsFact((chats) => chats.filter(({ isRequest }) => isRequest).length) ?? 0;
+}
+
+export function useDirectChatId(peerId: string): string | null {
+  return useChatsFact((chats) => chats.find(({ peer }) => peer?.id === peerId)?.id) ?? null;
+}
+
+/** Fetches the list again if a chat beyond its loaded pages has stirred. */
+export function refreshStaleConversations(): Promise<void> {
+  return queryClient.refetchQueries({ queryKey: chatKeys.list, stale: true });
+}
+
+async function fetchConversation(id: string): Promise<ChatOrLost> {
+  try {
+    return await request('GET /conversations/:id', { params: { id } });
+  } catch (error) {
+    if (!isGone(error)) throw error;
+    dropHistory(id);
+    const wasDirect = hasStatus(error, 404) && error.code === 'direct_chat_ended';
+    return { lost: wasDirect ? 'direct_chat_ended' : 'not_going' };
+  }
+}
+
+/** A listed chat opens at once from its row, offline too. */
+export function useConversation(id: string): UseQueryResult<ChatOrLost> {
+  const withWishes = useWithWishes();
   return useQuery({
-    queryKey: detailKey(id),
-    async queryFn() {
-      try {
-        return await request('GET /conversations/:id', { params: { id } });
-      } catch (error) {
-        if (!isGone(error)) throw error;
-        dropHistory(id);
-        return null;
-      }
-    },
+    queryKey: chatKeys.detail(id),
+    queryFn: () => fetchConversation(id),
+    initialData: () => findListedChat((chat) => chat.id === id),
+    select: useCallback(
+      (chat: ChatOrLost) => ('lost' in chat ? chat : withWishes(chat)),
+      [withWishes],
+    ),
   });
-}
-
-function patchConversation(
-  id: string,
-  change: (conversation: Conversation) => Partial<Conversation> | undefined,
-): void {
-  const patch = <Row extends Conversation>(row: Row): Row => {
-    const changes = row.id === id && change(row);
-    return changes ? { ...row, ...changes } : row;
-  };
-  patchQueries<Pages<Conversation>>({ queryKey: LIST }, (list) =>
-    changeItems(list, (rows) => rows.map(patch)),
-  );
-  patchQueries<ConversationDetail | null>(
-    { queryKey: detailKey(id) },
-    (detail) => detail && patch(detail),
-  );
 }
 
 export function refreshConversation(id: string): Promise<void> {
   return refreshQueries({
-    queryKey: ALL,
+    queryKey: chatKeys.all,
     predicate: ({ queryKey }) => queryKey.includes('list') || queryKey.includes(id),
   });
 }
 
-/** Call once access is gained: an earlier refusal must not show while the chat loads. */
-export function joinConversation(id: string): Promise<void> {
-  if (queryClient.getQueryData(detailKey(id)) === null) {
-    void queryClient.resetQueries({ queryKey: detailKey(id) });
-  }
-  return refreshConversation(id);
+/** Call once the viewer has gained access. The chat then opens offline too. */
+export async function joinConversation(id: string): Promise<void> {
+  const held = queryClient.getQueryData<ChatOrLost>(chatKeys.detail(id));
+  // An earlier refusal must not show while the chat loads.
+  if (held && 'lost' in held) void queryClient.resetQueries({ queryKey: chatKeys.detail(id) });
+  await Promise.all([refreshConversation(id), prefetchHistory(id)]);
 }
 
 /** Removes all that the device holds of a chat. */
-export function leaveConversation(id: string): void {
-  queryClient.setQueriesData({ queryKey: detailKey(id) }, null);
-  queryClient.setQueryData<Pages<Conversation>>(
-    LIST,
-    (list) => list && changeItems(list, (rows) => rows.filter((row) => row.id !== id)),
-  );
-  void queryClient.resetQueries({ queryKey: membersKey(id) });
+export function forgetConversation(id: string, reason: ChatLossReason): void {
+  removeConversation(id, reason);
+  void queryClient.resetQueries({ queryKey: chatKeys.members(id) });
   dropHistory(id);
+}
+
+/** Call once the viewer has given up access. */
+export function leaveConversation(id: string): void {
+  forgetConversation(id, 'not_going');
   // Access may have come back since, as after Not going and Going in quick succession.
   void refreshConversation(id);
 }
 
 export async function openDirectChat(
   body: { userId: string } | { postId: string },
-): Promise<ConversationDetail> {
+): Promise<Conversation> {
   const chat = await request('POST /conversations', { body });
-  queryClient.setQueryData(detailKey(chat.id), chat);
+  acceptConversation(chat);
   return chat;
 }
 
-/** Marks a chat read as far as this device has seen it. Offline, it stays unread. */
-export async function markRead(id: string): Promise<void> {
-  const chat = queryClient.getQueryData<ConversationDetail | null>(detailKey(id));
-  if (!chat || !hasUnmarkedMessages(chat) || isOffline()) return;
-  const read = await request('PUT /conversations/:id/membership', {
+export async function saveChatSettings(id: string, body: ChatSettingsInput): Promise<void> {
+  const { slowModeSeconds, announcementsOnly } = await request('PUT /conversations/:id/settings', {
     params: { id },
-    body: { lastReadSeq: chat.lastMessage?.seq },
+    body,
   });
-  const { lastReadSeq, unreadCount } = read;
-  patchConversation(id, (row) =>
-    lastReadSeq > row.lastReadSeq ? { lastReadSeq, unreadCount } : undefined,
-  );
-}
-
-export function hasUnmarkedMessages({ lastMessage, lastReadSeq }: Conversation): boolean {
-  return (lastMessage?.seq ?? 0) > lastReadSeq;
-}
-
-/** Moves a chat up the list without a request, since a big party's every message comes here. */
-export function addMessage(message: Message): void {
-  const { conversationId: id, seq, sender } = message;
-  addToHistory(message);
-
-  const isMine = sender?.id === useSession.getState().userId;
-  const isSeen = isMine || useChatOnScreen.getState().conversationId === id;
-  const list = queryClient.getQueryData<Pages<Conversation>>(LIST);
-  const listed = list && itemsOf(list).find((row) => row.id === id);
-  const cameLate = !isSeen && seq < (listed?.lastMessage?.seq ?? 0);
-  // What a stranger may still send depends on the messages so far.
-  const detail = queryClient.getQueryData<ConversationDetail | null>(detailKey(id));
-  const mayChangeRights = detail?.kind === 'direct' && !detail.canSendPhotos;
-
-  patchConversation(id, (row) =>
-    seq > (row.lastMessage?.seq ?? 0)
-      ? {
-          lastMessage: message,
-          lastActivityAt: message.createdAt,
-          unreadCount: row.unreadCount + (isSeen ? 0 : 1),
-        }
-      : undefined,
-  );
-  if (!listed || cameLate || mayChangeRights || message.isNotice) void refreshConversation(id);
-}
-
-function refreshPartyChat({ partyId }: { partyId: string }): Promise<void> {
-  return refreshQueries({
-    queryKey: [...ALL, 'one'],
-    predicate: ({ state }) => (state.data as ConversationDetail | null)?.party?.id === partyId,
-  });
+  patchConversation(id, (chat) => ({ ...chat, slowModeSeconds, announcementsOnly }));
 }
 
 export function wireConversations(): void {
-  muteOutbox.register();
-  onLiveEvent('message.new', addMessage);
-  onLiveEvent('announcement', addMessage);
-  onLiveEvent('message.status', ({ conversationId }) => refreshConversation(conversationId));
-  onLiveEvent('conversation.changed', ({ conversationId }) => joinConversation(conversationId));
-  onLiveEvent('conversation.lost', ({ conversationId }) => leaveConversation(conversationId));
-  onLiveEvent('party.going', refreshPartyChat);
-  onLiveEvent('party.changed', (event) =>
-    Promise.all([refreshPartyChat(event), refreshQueries({ queryKey: LIST })]),
-  );
-  onLiveEvent('person.changed', () => refreshQueries({ queryKey: ALL }));
+  wireChatMembership();
+  describeSavedQuery(chatKeys.list, {
+    version: SAVED_CHAT_VERSION,
+    upgrade: (old: Pages<Conversation>) =>
+      changeItems(old, (rows) => rows.map(upgradeConversation)),
+    shape: pagesShape(CONVERSATION_SHAPE),
+  });
+  describeSavedQuery(chatKeys.details, {
+    version: SAVED_CHAT_VERSION,
+    upgrade: upgradeConversation,
+    shape: CONVERSATION_SHAPE,
+  });
 }

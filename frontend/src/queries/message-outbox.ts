@@ -1,20 +1,45 @@
 import type { Message } from '@nightlife/contract/schemas/chat';
+import type { Person } from '@nightlife/contract/schemas/person';
+import { t } from 'i18next';
+import { useMemo } from 'react';
 import { ApiError } from '../services/api/api-error';
 import { request } from '../services/api/request';
 import type { MessageDraft, QueuedMessage } from '../services/chat/timeline';
 import { onLiveEvent } from '../services/connection/live-events';
-import { defineOutboxKind, discardItem } from '../services/outbox/outbox';
-import { useSession } from '../store/slices/session';
-import { addMessage, refreshConversation } from './conversations';
+import { defineOutboxKind, settleItem } from '../services/outbox/outbox';
+import { useChatOnScreen } from '../store/slices/chat';
+import { openPath } from '../store/slices/links';
+import { showToast } from '../store/slices/overlays';
+import { findListedChat, viewerId } from './chat-cache';
+import { addMessage, wireChatEvents } from './chat-events';
+import { openDirectChat, refreshConversation } from './conversations';
 
 export const chatLane = (conversationId: string): string => `chat:${conversationId}`;
 
+async function chatIdFor({ conversationId, opens }: MessageDraft): Promise<string> {
+  if (!opens) return conversationId;
+  const { peer, postId } = opens;
+  const listed = findListedChat((chat) => chat.peer?.id === peer.id);
+  return (listed ?? (await openDirectChat(postId ? { postId } : { userId: peer.id }))).id;
+}
+
+/** The chat shows the reason under the message. Anywhere else, nothing would tell of it. */
+function tellOfRefusal(conversationId: string, { message: reason }: ApiError): void {
+  if (useChatOnScreen.getState().conversationId === conversationId) return;
+  showToast({
+    message: t('chat.list.failed', { text: reason }),
+    tone: 'error',
+    action: { label: t('chat.show'), onPress: () => openPath(`/chats/${conversationId}`) },
+  });
+}
+
 const messageOutbox = defineOutboxKind<MessageDraft, Message>('message', {
+  shape: { conversationId: 'string', body: 'string?' },
   async send({ id: clientId, photoKey, payload }) {
-    const { conversationId, body, isAnnouncement, replyTo, quotedPost } = payload;
+    const { body, isAnnouncement, replyTo, quotedPost, card } = payload;
     try {
       return await request('POST /conversations/:id/messages', {
-        params: { id: conversationId },
+        params: { id: await chatIdFor(payload) },
         body: {
           clientId,
           body,
@@ -22,32 +47,71 @@ const messageOutbox = defineOutboxKind<MessageDraft, Message>('message', {
           isAnnouncement,
           replyToId: replyTo?.id,
           quotedPostId: quotedPost?.id,
+          card: card && { kind: card.kind, id: card.id },
         },
       });
     } catch (error) {
-      // A refusal can be the first news that the chat has closed.
-      if (error instanceof ApiError && !error.isTemporary) void refreshConversation(conversationId);
+      if (error instanceof ApiError && !error.isTemporary) {
+        // A refusal can be the first news that the chat has closed.
+        void refreshConversation(payload.conversationId);
+        const isDiscarded = !messageOutbox.items().some(({ id }) => id === clientId);
+        if (!isDiscarded) tellOfRefusal(payload.conversationId, error);
+      }
       throw error;
     }
   },
   onSent: addMessage,
+  withdraw: ({ id: clientId }) =>
+    request('DELETE /messages/by-client-id/:clientId', { params: { clientId } }),
 });
 
 /** Settles once the message is safe on the device. */
 export function queueMessage(payload: MessageDraft, photoUri?: string): Promise<void> {
-  return messageOutbox.enqueue({ lane: chatLane(payload.conversationId), payload, photoUri });
+  const { conversationId } = payload;
+  // A direct chat's lane is its person's, so that messages keep their order as the chat opens.
+  const peer = findListedChat(({ id }) => id === conversationId)?.peer;
+  return messageOutbox.enqueue({ lane: chatLane(peer?.id ?? conversationId), payload, photoUri });
 }
 
-/** Oldest first. */
-export function useQueuedMessages(conversationId: string): QueuedMessage[] {
-  return messageOutbox.useItems(chatLane(conversationId));
+/** Works offline, and with a friend who has no chat yet. */
+export function sendCardToFriend(
+  friend: Person,
+  { kind, id, title }: NonNullable<MessageDraft['card']>,
+): Promise<void> {
+  const chat = findListedChat(({ peer }) => peer?.id === friend.id);
+  return queueMessage({
+    conversationId: chat?.id ?? friend.id,
+    opens: chat ? undefined : { peer: friend },
+    card: { kind, id, title },
+    senderRole: null,
+    isAnnouncement: false,
+    body: null,
+    replyTo: null,
+    quotedPost: null,
+  });
+}
+
+/** Every chat's, oldest first. */
+export function useAllQueuedMessages(): QueuedMessage[] {
+  return messageOutbox.useItems();
+}
+
+/** One chat's, oldest first. `peerId` adds those written before the chat was open. */
+export function useQueuedMessages(conversationId: string, peerId?: string): QueuedMessage[] {
+  const items = messageOutbox.useItems();
+  return useMemo(
+    () => items.filter(({ payload }) => [conversationId, peerId].includes(payload.conversationId)),
+    [items, conversationId, peerId],
+  );
 }
 
 function settleIfOwn({ sender, clientId }: Message): Promise<void> | undefined {
-  if (clientId && sender?.id === useSession.getState().userId) return discardItem(clientId);
+  if (clientId && sender?.id === viewerId()) return settleItem(clientId);
 }
 
 export function wireMessageOutbox(): void {
+  // A message must be in its chat before it leaves the queue, or its bubble would blink.
+  wireChatEvents();
   messageOutbox.register();
   onLiveEvent('message.new', settleIfOwn);
   onLiveEvent('announcement', settleIfOwn);

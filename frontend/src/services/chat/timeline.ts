@@ -1,16 +1,22 @@
 import { MINUTE_MS } from '@nightlife/contract/limits';
+import type { CardKind } from '@nightlife/contract/rules/chat';
 import type { Message } from '@nightlife/contract/schemas/chat';
 import { isSameDay } from 'date-fns/isSameDay';
+import type { ChatOpening } from '../../store/slices/chat';
 import type { OutboxItem } from '../../store/slices/outbox';
 import type { ChatHistory } from './history';
 
 const GROUP_GAP_MS = 5 * MINUTE_MS;
 
 /** All that is known of a message before the server has it. */
-export type MessageDraft = Pick<
+export interface MessageDraft extends Pick<
   Message,
   'conversationId' | 'senderRole' | 'isAnnouncement' | 'body' | 'replyTo' | 'quotedPost'
->;
+> {
+  card?: { kind: CardKind; id: string; title: string };
+  /** Until the chat is open, the other person's id stands in as `conversationId`. */
+  opens?: ChatOpening;
+}
 export type QueuedMessage = OutboxItem<MessageDraft>;
 
 export interface BubbleLayout {
@@ -72,7 +78,12 @@ export function buildTimeline({ history, queued, viewerId, unread }: TimelineInp
   const context = floorSeq > 0 && messages.length > 1 ? messages[0] : undefined;
   let above = context && turnOf(context);
 
-  function place(key: string, turn: Turn, { replyTo }: MessageDraft, isUnread = false): BubbleRow {
+  function place(
+    key: string,
+    turn: Turn,
+    { replyTo }: Pick<Message, 'replyTo'>,
+    isUnread = false,
+  ): BubbleRow {
     const isNewDay = !above || !isSameDay(above.time, turn.time);
     if (isNewDay) rows.push({ kind: 'day', key: `day:${key}`, time: turn.time });
     if (isUnread) rows.push({ kind: 'unread', key: 'unread' });

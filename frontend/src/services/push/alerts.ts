@@ -4,7 +4,7 @@ import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 import { useChatOnScreen } from '../../store/slices/chat';
-import { notificationPath } from './notification-path';
+import { isAbout, notificationPath, type AlertSubject } from './notification-path';
 
 const CHANNELS = ['chats', 'updates'] as const;
 
@@ -45,18 +45,16 @@ export async function showAlert({ id, title, body, ...target }: AppNotification)
   });
 }
 
-/** Clears one chat's alerts, or all of them. */
-export async function dismissAlerts(conversationId?: string): Promise<void> {
+/** Clears the alerts about a subject, or all of them. */
+export async function dismissAlerts(subject: AlertSubject = {}): Promise<void> {
   const presented = await Notifications.getPresentedNotificationsAsync();
   await Promise.all(
     presented
-      .filter(({ request }) => !conversationId || chatOf(request) === conversationId)
+      .filter(({ request }) =>
+        isAbout({ id: request.identifier, ...request.content.data }, subject),
+      )
       .map(({ request }) => Notifications.dismissNotificationAsync(request.identifier)),
   );
-}
-
-function chatOf({ content }: Notifications.NotificationRequest): unknown {
-  return content.data?.conversationId;
 }
 
 function follow({ notification }: Notifications.NotificationResponse): void {
@@ -71,7 +69,7 @@ export function startAlerts(): () => void {
   Notifications.setNotificationHandler({
     async handleNotification({ request }) {
       const { conversationId } = useChatOnScreen.getState();
-      const show = !conversationId || chatOf(request) !== conversationId;
+      const show = !conversationId || request.content.data?.conversationId !== conversationId;
       return {
         shouldShowBanner: show,
         shouldShowList: show,

@@ -1,7 +1,7 @@
 import type { AppNotification } from '@nightlife/contract/schemas/notification';
-import { useBanner } from '../../store/slices/banner';
+import { addBanner, dismissBanners } from '../../store/slices/banner';
 import { openPath } from '../../store/slices/links';
-import { notificationPath } from './notification-path';
+import { isAbout, notificationPath, type AlertSubject } from './notification-path';
 
 const shown = new Map<Notification, AppNotification>();
 
@@ -21,7 +21,7 @@ export async function canAlert(): Promise<boolean> {
 
 /** The page's own banner, and the system's too while the page is out of sight. */
 export async function showAlert(notification: AppNotification): Promise<void> {
-  useBanner.setState({ notification });
+  addBanner(notification);
   if (!document.hidden || permission() !== 'granted') return;
 
   const alert = new Notification(notification.title, {
@@ -37,10 +37,10 @@ export async function showAlert(notification: AppNotification): Promise<void> {
   };
 }
 
-export async function dismissAlerts(conversationId?: string): Promise<void> {
-  const matches = (notification: AppNotification | null): boolean =>
-    !conversationId || notification?.conversationId === conversationId;
-  if (matches(useBanner.getState().notification)) useBanner.setState({ notification: null });
+/** Clears the alerts about a subject, or all of them. */
+export async function dismissAlerts(subject: AlertSubject = {}): Promise<void> {
+  const matches = (notification: AppNotification): boolean => isAbout(notification, subject);
+  dismissBanners(matches);
   shown.forEach((notification, alert) => matches(notification) && alert.close());
 }
 

@@ -1,15 +1,17 @@
 import type { AppNotification } from '@nightlife/contract/schemas/notification';
 
-type Target = Partial<Pick<AppNotification, 'conversationId' | 'partyId' | 'venueId'>>;
+type Target = Partial<Pick<AppNotification, 'path' | 'conversationId' | 'partyId' | 'venueId'>>;
 
 /** Where a tap on a notification leads. */
-export function notificationPath({ conversationId, partyId, venueId }: Target): string {
+export function notificationPath({ path, conversationId, partyId, venueId }: Target): string {
+  if (path) return path;
   if (conversationId) return `/chats/${conversationId}`;
   if (partyId) return `/parties/${partyId}`;
   return venueId ? `/venues/${venueId}` : '/';
 }
 
 export interface AlertSubject {
+  id?: string;
   conversationId?: string;
   messageId?: string;
 }

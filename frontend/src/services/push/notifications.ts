@@ -31,6 +31,9 @@ export function startNotifications(account: Account, gateway: PushGateway): () =
     useChatOnScreen.subscribe(({ conversationId }) => {
       if (conversationId) dismissAlerts({ conversationId }).catch(console.warn);
     }),
+    onLiveEvent('notification.withdrawn', ({ ids }) =>
+      Promise.all(ids.map((id) => dismissAlerts({ id }))),
+    ),
     onLiveEvent('conversation.lost', ({ conversationId }) => dismissAlerts({ conversationId })),
     onLiveEvent(
       'message.status',
