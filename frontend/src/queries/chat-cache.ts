@@ -15,10 +15,14 @@ export const chatKeys = {
 };
 
 /** A chat that is not, or is no longer, the viewer's to read. */
-export interface LostChat {
+interface LostChat {
   lost: ChatLossReason;
 }
 export type ChatOrLost = Conversation | LostChat;
+
+export function heldChat(chat: ChatOrLost | undefined): Conversation | undefined {
+  return chat && 'lost' in chat ? undefined : chat;
+}
 
 export const viewerId = (): string => useSession.getState().userId ?? '';
 

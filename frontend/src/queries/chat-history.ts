@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@nightlife/contract/limits';
 import type { MessageView } from '@nightlife/contract/rules/chat';
 import { searchMatcher, searchTerms } from '@nightlife/contract/rules/search';
-import type { Message } from '@nightlife/contract/schemas/chat';
+import type { Conversation, Message } from '@nightlife/contract/schemas/chat';
 import {
   useMutation,
   useQuery,
@@ -27,6 +27,7 @@ export interface Selection {
 }
 
 const HISTORIES = ['chat-history'];
+const UNREAD_IN_NEWEST_PAGE = 40;
 const SELECTION_KEPT_MS = 2 * MINUTE_MS;
 
 const engines = new WeakMap<Query, ChatEngine>();
@@ -76,7 +77,9 @@ function createEngine(query: Query): ChatEngine {
       read: () => query.state.data as ChatHistory | undefined,
       write(history) {
         const isResting = isNewest(selection) && query.getObserversCount() === 0;
-        query.setData(isResting ? keepNewest(history, STORED_MESSAGES) : history, { manual: true });
+        const data = isResting ? keepNewest(history, STORED_MESSAGES) : history;
+        // Unlike `setData`, this leaves a copy that has missed events marked as stale.
+        query.setState({ data, dataUpdatedAt: Date.now() });
       },
     },
   );
@@ -116,8 +119,27 @@ export function useChatHistory(
   return useQuery(historyOptions(conversationId, selection));
 }
 
-export function fetchHistory(conversationId: string, selection: Selection): Promise<ChatHistory> {
-  return queryClient.fetchQuery(historyOptions(conversationId, selection));
+/** Where a chat opens. A first unread message far back is fetched with its neighbours alone. */
+export function openingSelection({
+  lastReadSeq,
+  unreadCount,
+}: Pick<Conversation, 'lastReadSeq' | 'unreadCount'>): Selection {
+  return unreadCount > UNREAD_IN_NEWEST_PAGE ? { around: lastReadSeq + 1 } : {};
+}
+
+/** A stretch of the chat that holds this place: one on the device, or else a new one. */
+export async function selectionReaching(conversationId: string, seq: number): Promise<Selection> {
+  const held = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: keyOf(conversationId, {}) })
+    .find((query) => {
+      const { only, q } = selectionOf(query);
+      const history = query.state.data as ChatHistory | undefined;
+      return !only && !q && history && reaches(history, seq);
+    });
+  if (held) return selectionOf(held);
+  await queryClient.fetchQuery(historyOptions(conversationId, { around: seq }));
+  return { around: seq };
 }
 
 export function prefetchHistory(conversationId: string, selection: Selection = {}): Promise<void> {
@@ -136,12 +158,10 @@ export function catchUpHistories(conversationId: string): Promise<void> {
   return refreshQueries({ queryKey: keyOf(conversationId, {}) });
 }
 
-export function useDeleteMessage(): UseMutationResult<unknown, Error, Message> {
-  return useMutation({
-    mutationFn: ({ id }: Message) => request('DELETE /messages/:id', { params: { id } }),
-    // Where sockets are blocked, no event tells of it.
-    onSuccess: (_, { conversationId }) => catchUpHistories(conversationId),
-  });
+export async function deleteMessage({ id, conversationId }: Message): Promise<void> {
+  await request('DELETE /messages/:id', { params: { id } });
+  // Where sockets are blocked, no event tells of it.
+  await catchUpHistories(conversationId);
 }
 
 /** Applies a change to every copy of one conversation, or with null of all of them. */

@@ -2,13 +2,7 @@ import type { LiveEvents } from '@nightlife/contract/events';
 import { searchMatcher, searchTerms } from '@nightlife/contract/rules/search';
 import type { ChatMember } from '@nightlife/contract/schemas/chat';
 import type { Person } from '@nightlife/contract/schemas/person';
-import {
-  keepPreviousData,
-  useMutation,
-  useQuery,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { request } from '../services/api/request';
 import { keepWatching } from '../services/connection/connection';
@@ -55,21 +49,12 @@ export function useMentionable(id: string, typed: string): ChatMember[] | undefi
   }).data?.items;
 }
 
-interface Silencing {
-  userId: string;
-  silenced: boolean;
-}
-
-export function useSilenceMember(id: string): UseMutationResult<unknown, Error, Silencing> {
-  return useMutation({
-    mutationFn: ({ userId, silenced }: Silencing) =>
-      request('PUT /conversations/:id/members/:userId', {
-        params: { id, userId },
-        body: { silenced },
-      }),
-    onSuccess: (_, { userId, silenced }) =>
-      patchMember(chatKeys.members(id), { id: userId, silenced }),
+export async function setSilenced(id: string, userId: string, silenced: boolean): Promise<void> {
+  await request('PUT /conversations/:id/members/:userId', {
+    params: { id, userId },
+    body: { silenced },
   });
+  patchMember(chatKeys.members(id), { id: userId, silenced });
 }
 
 export function matchesPerson(search: string): (person: Person) => boolean {

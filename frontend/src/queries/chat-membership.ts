@@ -41,8 +41,8 @@ export function acceptRequest(id: string): Promise<void> {
   return wish('accept', { id, accepted: true });
 }
 
-export function markRead(id: string, lastReadSeq: number): Promise<void> {
-  return wish('read', { id, lastReadSeq });
+export function markRead(id: string, lastReadSeq: number): void {
+  wish('read', { id, lastReadSeq }).catch(() => 'after sign-out there is nothing to mark');
 }
 
 function withWish(chat: Conversation, { id, accepted, ...fields }: Wish): Conversation {
@@ -64,7 +64,7 @@ export function useWithWishes(): (chat: Conversation) => Conversation {
 /** Marks a chat read up to `seenSeq` when `isReading` ends, and rarely before. */
 export function useReadMark(chat: Conversation, seenSeq: number, isReading: boolean): void {
   const mark = useEffectEvent(() => {
-    if (seenSeq > chat.lastReadSeq) markRead(chat.id, seenSeq).catch(() => undefined);
+    if (seenSeq > chat.lastReadSeq) markRead(chat.id, seenSeq);
   });
   useEffect(() => {
     if (!isReading) return;

@@ -1,13 +1,14 @@
-import type { Message } from '@nightlife/contract/schemas/chat';
+import type { Conversation, Message } from '@nightlife/contract/schemas/chat';
 import type { Person } from '@nightlife/contract/schemas/person';
 import { t } from 'i18next';
 import { useMemo } from 'react';
 import { ApiError } from '../services/api/api-error';
 import { request } from '../services/api/request';
 import type { MessageDraft, QueuedMessage } from '../services/chat/timeline';
+import { unopenedChat } from '../services/chat/unopened-chat';
 import { onLiveEvent } from '../services/connection/live-events';
 import { defineOutboxKind, settleItem } from '../services/outbox/outbox';
-import { useChatOnScreen } from '../store/slices/chat';
+import { draftOf, useChatOnScreen, type ChatOpening } from '../store/slices/chat';
 import { openPath } from '../store/slices/links';
 import { showToast } from '../store/slices/overlays';
 import { findListedChat, viewerId } from './chat-cache';
@@ -91,9 +92,18 @@ export function sendCardToFriend(
   });
 }
 
-/** Every chat's, oldest first. */
-export function useAllQueuedMessages(): QueuedMessage[] {
-  return messageOutbox.useItems();
+/** Whom a message is being written to under this id, if their chat is not open yet. */
+export function openingOf(id: string): ChatOpening | undefined {
+  const queued = messageOutbox.items().find(({ payload }) => payload.conversationId === id);
+  return draftOf(id).opens ?? queued?.payload.opens;
+}
+
+/** The chats that the queued messages will open. */
+export function useUnopenedChats(): Conversation[] {
+  const chats = messageOutbox
+    .useItems()
+    .flatMap(({ payload: { opens }, queuedAt }) => (opens ? unopenedChat(opens, queuedAt) : []));
+  return [...new Map(chats.map((chat) => [chat.id, chat])).values()];
 }
 
 /** One chat's, oldest first. `peerId` adds those written before the chat was open. */

@@ -12,12 +12,17 @@ import { Icon, type IconName } from '../ui/Icon';
 import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { CardPreview } from './CardPreview';
 import { gistOf } from './chat-text';
+import { MessageText } from './MessageText';
 import { Quote } from './Quote';
+
+/** A message of more lines is cut short, so that nobody can fill others' screens. */
+const MAX_LINES = 20;
 
 interface BubbleProps {
   row: BubbleLayout;
-  content: MessageDraft;
+  content: MessageDraft | Message;
   /** Shown above the text. Null is a deleted user. */
   sender?: Message['sender'];
   photo?: { photoKey?: string; uri?: string };
@@ -27,6 +32,9 @@ interface BubbleProps {
   onLongPress: () => void;
   onPressReply?: () => void;
   onPressPost?: () => void;
+  onPressCard?: () => void;
+  onPressLink?: (url: URL) => void;
+  onPressMore?: () => void;
 }
 
 export function Bubble({
@@ -38,21 +46,28 @@ export function Bubble({
   status,
   onPressReply,
   onPressPost,
+  onPressCard,
+  onPressLink,
+  onPressMore,
   ...press
 }: BubbleProps): ReactElement {
   const { t } = useTranslation();
-  const { body, replyTo, quotedPost, isAnnouncement, senderRole } = content;
+  const { body, replyTo, quotedPost, card, isAnnouncement, senderRole } = content;
+  const isCutShort = (body ?? '').split('\n').length > MAX_LINES;
   const quiet = status?.color ?? colors.textSoft;
   return (
     <Touchable
       {...press}
-      accessibilityHint={photo ? undefined : t('chat.actions.hint')}
+      onPress={(isCutShort && onPressMore) || press.onPress}
+      accessibilityHint={photo || isCutShort ? undefined : t('chat.actions.hint')}
       style={[
         styles.bubble,
         row.mine && styles.mine,
+        'forMe' in content && content.forMe && styles.forMe,
         isAnnouncement && styles.announcement,
         row.startsGroup && (row.mine ? styles.tailRight : styles.tailLeft),
         photo && styles.wide,
+        card && styles.widest,
       ]}
     >
       {isAnnouncement && (
@@ -94,10 +109,27 @@ export function Bubble({
           />
         </Shortcut>
       )}
+      {card && (
+        <Shortcut {...press} onPress={onPressCard ?? press.onPress}>
+          <CardPreview card={card} />
+        </Shortcut>
+      )}
       {photo && <Photo {...photo} restricted label={t('chat.photo')} style={styles.photo} />}
       <View style={styles.ending}>
-        {body ? <Text style={styles.body}>{body}</Text> : null}
-        {!body && !photo && <Text color={colors.textSoft}>{t('chat.removed')}</Text>}
+        {body ? (
+          <MessageText
+            body={body}
+            numberOfLines={isCutShort ? MAX_LINES : undefined}
+            onPressLink={onPressLink}
+            style={[styles.body, isCutShort && styles.cutShort]}
+          />
+        ) : null}
+        {isCutShort && (
+          <Text variant="strong" color={colors.cyan}>
+            {t('chat.readMore')}
+          </Text>
+        )}
+        {!body && !photo && !card && <Text color={colors.textSoft}>{t('chat.removed')}</Text>}
         <View style={styles.footnote}>
           <Text variant="meta" color={quiet} style={styles.time}>
             {footnote}
@@ -135,12 +167,15 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.quiet,
+    overflow: 'hidden',
   },
+  forMe: tint(colors.cyan),
   mine: { ...tint(colors.pink), backgroundColor: alpha(colors.pink, 0.18) },
   announcement: tint(colors.gold),
   tailLeft: { borderTopLeftRadius: 4 },
   tailRight: { borderTopRightRadius: 4 },
   wide: { width: '70%' },
+  widest: { width: '78%' },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { flexShrink: 1, fontSize: 13 },
   // A fixed shape, so that nothing moves when the photo arrives.
@@ -152,6 +187,7 @@ const styles = StyleSheet.create({
   },
   ending: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.sm },
   body: { flexShrink: 1, maxWidth: '100%', fontSize: 15 },
+  cutShort: { width: '100%' },
   footnote: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: 2 },
   time: { fontSize: 11, fontWeight: '400' },
 });

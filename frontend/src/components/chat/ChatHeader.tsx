@@ -1,29 +1,59 @@
-import type { ConversationDetail } from '@nightlife/contract/schemas/chat';
+import type { Conversation } from '@nightlife/contract/schemas/chat';
+import type { Person } from '@nightlife/contract/schemas/person';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { setMuted, useIsMuted } from '../../queries/conversations';
-import { useWatched } from '../../queries/watched';
+import { setMuted } from '../../queries/chat-membership';
+import { useVenueReading } from '../../queries/venues';
 import { handleOf } from '../../services/format';
-import { showError, showToast } from '../../store/slices/overlays';
+import { showError, showMenu, showToast } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
+import { useBlockAndReport } from '../people/use-block-and-report';
 import { BackButton } from '../ui/Header';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { ReadingLine } from '../venue/ReadingLine';
 import { titleOf } from './chat-text';
 import { ChatPicture } from './ChatPicture';
 
-export function ChatHeader({ chat }: { chat: ConversationDetail }): ReactElement {
+interface ChatHeaderProps {
+  chat: Conversation;
+  onSearch: () => void;
+}
+
+/** What the crowd at the party's venue says. Nothing is drawn while nobody has posted. */
+function VenueNow({ venueId }: { venueId: string }): ReactElement | null {
+  const reading = useVenueReading(venueId);
+  return reading?.occupancy ? <ReadingLine reading={reading} /> : null;
+}
+
+function PeerOptions({ peer, onSearch }: { peer: Person; onSearch: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isMuted = useIsMuted();
-  const { party, peer } = chat;
-  const muted = isMuted(chat);
-  // The member count follows the party's RSVPs.
-  useWatched('party', party?.id);
+  const safety = useBlockAndReport(() => navigation.goBack());
+  const search = { label: t('chat.search.open'), icon: 'search', onPress: onSearch } as const;
+  return (
+    <>
+      <IconButton
+        kind="plain"
+        icon="ellipsis-horizontal"
+        label={t('common.more')}
+        onPress={() =>
+          showMenu({ title: peer.displayName, actions: [search, ...safety.menuActions(peer)] })
+        }
+      />
+      {safety.sheet}
+    </>
+  );
+}
+
+export function ChatHeader({ chat, onSearch }: ChatHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { party, peer, muted } = chat;
 
   const openSubject = (): void => {
     if (party) navigation.navigate('Party', { partyId: party.id });
@@ -53,6 +83,7 @@ export function ChatHeader({ chat }: { chat: ConversationDetail }): ReactElement
           >
             {party ? t('chat.memberCount', { count: chat.memberCount }) : peer && handleOf(peer)}
           </Text>
+          {party?.venueId ? <VenueNow venueId={party.venueId} /> : null}
         </View>
       </Touchable>
       <IconButton
@@ -62,6 +93,7 @@ export function ChatHeader({ chat }: { chat: ConversationDetail }): ReactElement
         label={t(muted ? 'chat.unmute' : 'chat.mute')}
         onPress={toggleMute}
       />
+      {peer && <PeerOptions peer={peer} onSearch={onSearch} />}
       {party && (
         <IconButton
           kind="plain"

@@ -1,124 +1,113 @@
-import type { ConversationDetail, Message } from '@nightlife/contract/schemas/chat';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { readOnlyReason } from '@nightlife/contract/rules/chat';
+import type { Conversation } from '@nightlife/contract/schemas/chat';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { refreshHistory, useChatHistory } from '../../queries/chat-history';
+import { openingSelection } from '../../queries/chat-history';
 import { useQueuedMessages } from '../../queries/message-outbox';
-import { EMPTY_HISTORY, pinnedMessage } from '../../services/chat/history';
-import { buildTimeline } from '../../services/chat/timeline';
-import { useSession } from '../../store/slices/session';
-import { colors } from '../../theme/colors';
-import { space } from '../../theme/layout';
+import { withQueued } from '../../services/chat/sending-limits';
+import { showToast } from '../../store/slices/overlays';
 import { OfflineBanner } from '../feed/OfflineBanner';
-import { ReportSheet } from '../report/ReportSheet';
-import { EmptyState } from '../ui/EmptyState';
-import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { useNow } from '../ui/use-now';
 import { ChatFooter } from './ChatFooter';
 import { ChatHeader } from './ChatHeader';
-import { Composer } from './Composer';
-import { MessageSheet } from './MessageSheet';
-import { PinnedAnnouncement } from './PinnedAnnouncement';
-import { Timeline } from './Timeline';
-import { useMessageOptions } from './use-message-options';
-import { useOriginal } from './use-original';
+import { ChatMessages } from './ChatMessages';
+import { ChatSearch, type Search } from './ChatSearch';
+import { ChatViews } from './ChatViews';
+import { JumpButtons } from './JumpButtons';
+import { AllAnnouncements, PinnedAnnouncement } from './PinnedAnnouncement';
+import { useChatPlace } from './use-chat-place';
+import { useFriends } from './use-friends';
+import { useMessageActions } from './use-message-actions';
 import { useReading } from './use-reading';
+import { useKnownHistory } from './use-selected-history';
 
 interface ChatRoomProps {
-  chat: ConversationDetail;
+  chat: Conversation;
   /** The chat has been fetched since the screen opened. */
   isCurrent: boolean;
 }
 
 export function ChatRoom({ chat, isCurrent }: ChatRoomProps): ReactElement {
   const { t } = useTranslation();
-  const viewerId = useSession((session) => session.userId);
-  const query = useChatHistory(chat.id, chat.lastReadSeq);
-  const history = query.data ?? EMPTY_HISTORY;
-  const queued = useQueuedMessages(chat.id);
-  const unread = useReading(chat, isCurrent);
-  const rows = useMemo(
-    () => buildTimeline({ history, queued, viewerId, unread }),
-    [history, queued, viewerId, unread],
-  );
-  const pinned = pinnedMessage(history, chat.pinned);
+  // The Friends view and the links tell friends from strangers by the saved Radar.
+  useFriends();
+  const known = useKnownHistory(chat);
+  const queued = useQueuedMessages(chat.id, chat.peer?.id);
+  const reading = useReading(chat, isCurrent);
+  const place = useChatPlace(chat.id, openingSelection(reading.arrival));
+  const [isAtEnd, setAtEnd] = useState(true);
+  const [search, setSearch] = useState<Search>({ text: '' });
 
-  const [viewed, setViewed] = useState<Message | null>(null);
-  const [replyTo, setReplyTo] = useState<Message | null>(null);
-  const [reported, setReported] = useState<Message | null>(null);
-  const unlessRemoved = (message: Message | null): Message | null =>
-    message && !(message.id in history.removedAt) ? message : null;
-  const shownInFull = unlessRemoved(viewed);
-
-  const { sought, showOriginal } = useOriginal();
-  const openOptions = useMessageOptions(chat, {
-    onReply: setReplyTo,
-    onReport: setReported,
-    onShowOriginal: showOriginal,
+  const { only } = place.spot.selection;
+  const readOnly = readOnlyReason(withQueued(chat, queued), useNow());
+  const { handlers, sheets } = useMessageActions(chat, {
+    readOnly,
+    removedAt: known.removedAt,
+    isInView: only !== undefined,
+    lookUp: place.lookUp,
   });
-  const onOptions = useCallback(
-    (message: Message) => {
-      setViewed(null);
-      openOptions(message);
-    },
-    [openOptions],
-  );
+  const openSearch = (): void => place.setSearching(true);
 
+  function afterSending(isReply: boolean): void {
+    if (isAtEnd && !only) return;
+    if (!isReply && reading.unreadCount === 0) return place.showLatest();
+    showToast({
+      message: t('chat.addedAtEnd'),
+      action: { label: t('chat.show'), onPress: place.showLatest },
+    });
+  }
+
+  if (place.isSearching) {
+    return (
+      <ChatSearch
+        conversationId={chat.id}
+        known={known}
+        search={search}
+        isOpening={place.isJumping}
+        onChangeText={(text) => setSearch({ text })}
+        onOpen={({ seq }) => {
+          setSearch({ ...search, openedSeq: seq });
+          place.lookUp(seq);
+        }}
+        onClose={() => {
+          setSearch({ text: '' });
+          place.setSearching(false);
+        }}
+      />
+    );
+  }
   return (
     <Screen
-      header={<ChatHeader chat={chat} />}
-      footer={
-        <ChatFooter>
-          {chat.readOnly ? (
-            <Text role="status" color={colors.textSoft} center style={styles.readOnly}>
-              {t(`chat.readOnly.${chat.readOnly}`)}
-            </Text>
-          ) : (
-            <Composer
-              chat={chat}
-              replyTo={unlessRemoved(replyTo)}
-              onReplyDone={() => setReplyTo(null)}
-            />
-          )}
-        </ChatFooter>
-      }
+      header={<ChatHeader chat={chat} onSearch={openSearch} />}
+      footer={<ChatFooter {...{ chat, known, queued }} onSend={afterSending} />}
     >
       <OfflineBanner />
-      {pinned && <PinnedAnnouncement message={pinned} onPress={() => setViewed(pinned)} />}
-      {rows.length > 0 ? (
-        <Timeline
-          conversationId={chat.id}
-          rows={rows}
-          isCurrent={isCurrent && !query.isFetching}
-          sought={sought}
-          hasOlder={!query.data || history.floorSeq > 0}
-          showsSenders={chat.kind === 'party'}
-          onOptions={onOptions}
-          onViewPhoto={setViewed}
-          onShowOriginal={showOriginal}
-        />
+      {only === 'announcements' ? (
+        <AllAnnouncements onClose={() => place.showView(undefined)} />
       ) : (
-        <QueryState query={query}>
-          {() => (
-            <EmptyState
-              icon="chatbubbles-outline"
-              title={t('chat.emptyTitle')}
-              message={chat.readOnly ? undefined : t('chat.emptyMessage')}
-            />
-          )}
-        </QueryState>
+        chat.party && (
+          <>
+            {chat.pinned && (
+              <PinnedAnnouncement
+                message={chat.pinned}
+                onPress={() => place.showView('announcements')}
+              />
+            )}
+            <ChatViews shown={only} onShow={place.showView} onSearch={openSearch} />
+          </>
+        )
       )}
-      {shownInFull && (
-        <MessageSheet message={shownInFull} onOptions={onOptions} onClose={() => setViewed(null)} />
-      )}
-      <ReportSheet
-        target={reported && { kind: 'message', id: reported.id }}
-        onClose={() => setReported(null)}
-        onReported={() => refreshHistory(chat.id)}
+      <ChatMessages
+        {...{ chat, isCurrent, known, queued, place, reading, handlers, isAtEnd }}
+        canWrite={!readOnly}
+        onAtEnd={setAtEnd}
       />
+      <JumpButtons
+        {...{ place, reading, isAtEnd }}
+        hasFailed={queued.some(({ state }) => state === 'failed')}
+      />
+      {sheets}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ readOnly: { paddingVertical: space.md } });

@@ -1,56 +1,90 @@
 import { TEXT_LIMITS } from '@nightlife/contract/limits';
-import type { ConversationDetail, Message } from '@nightlife/contract/schemas/chat';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { Conversation } from '@nightlife/contract/schemas/chat';
+import { t } from 'i18next';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { setDraftPhoto } from '../../services/chat/saved-drafts';
+import { completeMention, cursorAfterEdit, typedMention } from '../../services/chat/typed-mention';
 import { nameOf } from '../../services/format';
+import { pickPhoto } from '../../services/photos';
 import { editDraft } from '../../store/slices/chat';
+import { showError } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 import { space, TOUCH_TARGET } from '../../theme/layout';
-import { ChipRow, FilterChip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { Input } from '../ui/Input';
 import { Text } from '../ui/Text';
-import { gistOf } from './chat-text';
+import { formatPause, gistOf } from './chat-text';
 import { composerInputProps } from './composer-input';
+import { HostTools } from './HostTools';
+import { MentionSuggestions } from './MentionSuggestions';
 import { Quote } from './Quote';
-import { useComposer } from './use-composer';
+import { useComposer, type ComposerProps } from './use-composer';
 
 const COUNTER_FROM = TEXT_LIMITS.message - 100;
-
-interface ComposerProps {
-  chat: ConversationDetail;
-  replyTo: Message | null;
-  onReplyDone: () => void;
-}
 
 function RemoveButton(props: { label: string; onPress: () => void }): ReactElement {
   return <IconButton {...props} kind="plain" icon="close" color={colors.textSoft} />;
 }
 
-export function Composer({ chat, replyTo, onReplyDone }: ComposerProps): ReactElement {
-  const { t } = useTranslation();
-  const input = useRef<TextInput>(null);
-  const composer = useComposer(chat, replyTo, onReplyDone);
-  const { quotedPost, photoUri, isAnnouncement, isTooLong, length } = composer;
-  const { style: platformStyle, ...platformProps } = composerInputProps(composer.send);
-  const accent = isAnnouncement ? colors.gold : colors.pink;
+/** The limit that the viewer writes under, told before they meet it. */
+function limitOf(chat: Conversation, waitSeconds: number): string | null {
+  const { textsLeft, peer, slowModeSeconds, myRole } = chat;
+  if (textsLeft !== null)
+    return t('chat.request.textsLeft', { count: textsLeft, name: nameOf(peer) });
+  if (waitSeconds > 0) return t('chat.pace.wait', { pause: formatPause(waitSeconds) });
+  if (slowModeSeconds === 0 || myRole) return null;
+  return t('chat.pace.hint', { pause: formatPause(slowModeSeconds) });
+}
 
-  const replyId = replyTo?.id;
+export function Composer(props: ComposerProps): ReactElement {
+  const { chat, known } = props;
+  const input = useRef<TextInput>(null);
+  const composer = useComposer(props);
+  const { text, replyTo, quotedPost, photoUri, isAnnouncement, isTooLong, length } = composer;
+  const { style: platformStyle, ...platformProps } = composerInputProps(composer.send);
+  const [cursor, setCursor] = useState(0);
+  const typed = chat.party ? typedMention(text, cursor) : undefined;
+  const hint = isAnnouncement
+    ? t('chat.composer.announceHint')
+    : limitOf(chat, composer.waitSeconds);
+
   useEffect(() => {
-    if (!replyId) return;
+    if (!replyTo) return;
     // The menu that offered Reply hands the focus back as it closes.
     const frame = requestAnimationFrame(() => input.current?.focus());
     return () => cancelAnimationFrame(frame);
-  }, [replyId]);
+  }, [replyTo]);
+
+  async function choosePhoto(): Promise<void> {
+    const photo = await pickPhoto();
+    if (photo) await setDraftPhoto(chat.id, photo.uri);
+  }
 
   return (
     <View style={styles.composer}>
+      {typed !== undefined && (
+        <MentionSuggestions
+          conversationId={chat.id}
+          typed={typed}
+          messages={known.messages}
+          onChoose={({ username }) => {
+            editDraft(chat.id, { text: completeMention(text, cursor, username) });
+            setCursor(0);
+            input.current?.focus();
+          }}
+        />
+      )}
       {replyTo && (
         <Quote
           title={t('chat.composer.replyingTo', { name: nameOf(replyTo.sender) })}
           text={gistOf(replyTo)}
-          action={<RemoveButton label={t('chat.composer.cancelReply')} onPress={onReplyDone} />}
+          action={
+            <RemoveButton
+              label={t('chat.composer.cancelReply')}
+              onPress={() => editDraft(chat.id, { replyTo: null })}
+            />
+          }
         />
       )}
       {quotedPost && (
@@ -70,26 +104,18 @@ export function Composer({ chat, replyTo, onReplyDone }: ComposerProps): ReactEl
           uri={photoUri}
           title={t('chat.photo')}
           action={
-            <RemoveButton label={t('chat.composer.removePhoto')} onPress={composer.removePhoto} />
+            <RemoveButton
+              label={t('chat.composer.removePhoto')}
+              onPress={() => setDraftPhoto(chat.id, null).catch(showError)}
+            />
           }
         />
       )}
-      {chat.myRole && (
-        <ChipRow>
-          <FilterChip
-            role="checkbox"
-            icon="megaphone"
-            accent={colors.gold}
-            label={t('chat.announcement')}
-            selected={isAnnouncement}
-            onPress={() => composer.setAnnouncement(!isAnnouncement)}
-          />
-          {isAnnouncement && (
-            <Text variant="meta" color={colors.textMuted}>
-              {t('chat.composer.announceHint')}
-            </Text>
-          )}
-        </ChipRow>
+      {chat.myRole && <HostTools chat={chat} isAnnouncement={isAnnouncement} />}
+      {hint && (
+        <Text variant="meta" color={colors.textMuted} center maxFontSizeMultiplier={1.5}>
+          {hint}
+        </Text>
       )}
       {(isTooLong || length >= COUNTER_FROM) && (
         <Text
@@ -104,11 +130,11 @@ export function Composer({ chat, replyTo, onReplyDone }: ComposerProps): ReactEl
         </Text>
       )}
       <View style={styles.bar}>
-        {chat.canSendPhotos && (
+        {chat.textsLeft === null && (
           <IconButton
             icon="image-outline"
             label={t('chat.composer.addPhoto')}
-            onPress={composer.choosePhoto}
+            onPress={() => choosePhoto().catch(showError)}
           />
         )}
         <Input
@@ -119,8 +145,11 @@ export function Composer({ chat, replyTo, onReplyDone }: ComposerProps): ReactEl
           placeholder={t(
             isAnnouncement ? 'chat.composer.announcePlaceholder' : 'chat.composer.label',
           )}
-          value={composer.text}
-          onChangeText={(text) => editDraft(chat.id, { text })}
+          value={text}
+          onChangeText={(edited) => {
+            setCursor(cursorAfterEdit(text, edited));
+            editDraft(chat.id, { text: edited });
+          }}
           style={[styles.input, isAnnouncement && styles.announcing, platformStyle]}
         />
         <IconButton
@@ -133,7 +162,7 @@ export function Composer({ chat, replyTo, onReplyDone }: ComposerProps): ReactEl
             composer.send();
             input.current?.focus();
           }}
-          style={{ backgroundColor: accent }}
+          style={{ backgroundColor: isAnnouncement ? colors.gold : colors.pink }}
         />
       </View>
     </View>

@@ -3,16 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { prefetchHistory } from '../../queries/chat-history';
-import { useIsMuted } from '../../queries/conversations';
+import { openingSelection, prefetchHistory } from '../../queries/chat-history';
 import { useQueuedMessages } from '../../queries/message-outbox';
+import { useIsLeaving } from '../../queries/rsvps';
 import type { QueuedMessage } from '../../services/chat/timeline';
 import { nameOf } from '../../services/format';
 import { useDrafts } from '../../store/slices/chat';
 import { useSession } from '../../store/slices/session';
 import { colors } from '../../theme/colors';
 import { radius, space } from '../../theme/layout';
-import { CountBadge } from '../ui/Badge';
+import { Badge, CountBadge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -33,7 +33,7 @@ function unsentLine(queued: QueuedMessage[]): string | undefined {
   const failed = queued.find(({ state }) => state === 'failed');
   const item = failed ?? queued.at(-1);
   if (!item) return undefined;
-  const text = item.payload.body ?? t('chat.photo');
+  const text = gistOf(item.payload);
   return t(failed ? 'chat.list.failed' : 'chat.list.sending', { text });
 }
 
@@ -44,13 +44,14 @@ export const ConversationRow = memo(function ConversationRow({
 }): ReactElement {
   const navigation = useNavigation();
   const viewerId = useSession((session) => session.userId);
-  const draft = useDrafts((drafts) => drafts[chat.id]?.text.trim());
-  const unsent = unsentLine(useQueuedMessages(chat.id));
-  const isMuted = useIsMuted();
-  const muted = isMuted(chat);
-  const { unreadCount } = chat;
+  const draft = useDrafts((drafts) => drafts[chat.id]?.text?.trim());
+  const unsent = unsentLine(useQueuedMessages(chat.id, chat.peer?.id));
+  const isLeaving = useIsLeaving(chat.party?.id ?? null);
+  const { unreadCount, muted, isRequest, forMeSeqs } = chat;
 
-  const own = unsent ?? (draft && unreadCount === 0 ? t('chat.list.draft', { text: draft }) : null);
+  const drafted =
+    draft && unreadCount === 0 ? t('chat.list.draft', { text: gistOf({ body: draft }) }) : null;
+  const own = unsent ?? (isLeaving ? t('chat.list.leaving') : drafted);
   const line = own ?? lastLine(chat, viewerId);
   const time = formatActivity(chat.lastActivityAt, useNow());
   const unread = unreadCount > 0 && t('chat.list.unread', { count: unreadCount });
@@ -59,7 +60,7 @@ export const ConversationRow = memo(function ConversationRow({
   return (
     <Touchable
       onPress={() => {
-        prefetchHistory(chat.id, chat.lastReadSeq);
+        if (chat.lastMessage) void prefetchHistory(chat.id, openingSelection(chat));
         navigation.navigate('Chat', { conversationId: chat.id });
       }}
       style={styles.row}
@@ -70,6 +71,7 @@ export const ConversationRow = memo(function ConversationRow({
           <Text variant="cardTitle" numberOfLines={1} style={styles.fill}>
             {titleOf(chat)}
           </Text>
+          {isRequest && <Badge label={t('chat.list.request')} accent={colors.orange} />}
           <Text
             variant="meta"
             color={unread && !muted ? colors.pink : colors.textMuted}
@@ -88,6 +90,15 @@ export const ConversationRow = memo(function ConversationRow({
           {muted && (
             <View role="img" aria-label={t('chat.list.muted')}>
               <Icon name="notifications-off" size={14} color={colors.textMuted} />
+            </View>
+          )}
+          {forMeSeqs.length > 0 && (
+            <View
+              role="img"
+              aria-label={t('chat.list.forMe', { count: forMeSeqs.length })}
+              style={styles.forMe}
+            >
+              <Icon name="at" size={14} color={colors.onAccent} />
             </View>
           )}
           {unread && (
@@ -115,4 +126,5 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   fill: { flex: 1 },
+  forMe: { padding: 2, borderRadius: radius.round, backgroundColor: colors.cyan },
 });

@@ -6,7 +6,8 @@ import { nameOf } from '../../services/format';
 import { Button } from '../ui/Button';
 import { Photo } from '../ui/Photo';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { MessageText } from './MessageText';
+import { openLink } from './open-link';
 
 interface MessageSheetProps {
   message: Message;
@@ -14,7 +15,7 @@ interface MessageSheetProps {
   onClose: () => void;
 }
 
-/** One message in full: a photo uncropped, or an announcement too long for its pin. */
+/** One message in full: a photo uncropped, or a text too long for its bubble. */
 export function MessageSheet({ message, onOptions, onClose }: MessageSheetProps): ReactElement {
   const { t } = useTranslation();
   const [aspectRatio, setAspectRatio] = useState(1);
@@ -42,7 +43,14 @@ export function MessageSheet({ message, onOptions, onClose }: MessageSheetProps)
       {message.body ? (
         // A keyboard scrolls only what holds its focus.
         <View tabIndex={0}>
-          <Text selectable>{message.body}</Text>
+          <MessageText
+            selectable
+            body={message.body}
+            onPressLink={(url) => {
+              onClose();
+              void openLink(url, message.sender);
+            }}
+          />
         </View>
       ) : null}
     </Sheet>

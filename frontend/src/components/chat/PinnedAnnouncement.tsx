@@ -6,8 +6,10 @@ import { nameOf } from '../../services/format';
 import { colors, tint } from '../../theme/colors';
 import { GUTTER, space } from '../../theme/layout';
 import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useAndroidBack } from '../ui/use-android-back';
 import { gistOf } from './chat-text';
 
 interface PinnedAnnouncementProps {
@@ -18,7 +20,7 @@ interface PinnedAnnouncementProps {
 export function PinnedAnnouncement({ message, onPress }: PinnedAnnouncementProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Touchable onPress={onPress} style={styles.strip}>
+    <Touchable onPress={onPress} accessibilityHint={t('chat.pinHint')} style={styles.strip}>
       <Icon name="megaphone" size={18} color={colors.gold} />
       <View style={styles.lines}>
         <Text variant="label" color={colors.gold} numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -28,8 +30,30 @@ export function PinnedAnnouncement({ message, onPress }: PinnedAnnouncementProps
           {gistOf(message)}
         </Text>
       </View>
-      <Icon name="chevron-forward" size={16} color={colors.goldMuted} />
+      <Icon name="list" size={20} color={colors.goldMuted} />
     </Touchable>
+  );
+}
+
+/** Takes the pin's place while every announcement is shown. */
+export function AllAnnouncements({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  useAndroidBack(true, onClose);
+  return (
+    <View style={[styles.strip, styles.open]}>
+      <Icon name="megaphone" size={18} color={colors.gold} />
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="cardTitle"
+        color={colors.gold}
+        maxFontSizeMultiplier={1.4}
+        style={styles.lines}
+      >
+        {t('chat.views.announcements')}
+      </Text>
+      <IconButton kind="plain" icon="close" label={t('chat.views.close')} onPress={onClose} />
+    </View>
   );
 }
 
@@ -43,5 +67,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderBottomWidth: 1,
   },
+  open: { paddingVertical: space.xs, paddingRight: space.xs },
   lines: { flex: 1 },
 });

@@ -1,57 +1,68 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useLoadOlder } from '../../queries/chat-history';
+import { StyleSheet, View } from 'react-native';
+import { useLoadMore } from '../../queries/chat-history';
 import type { TimelineRow } from '../../services/chat/timeline';
-import { colors, glow } from '../../theme/colors';
-import { GUTTER, space } from '../../theme/layout';
-import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
+import { space } from '../../theme/layout';
 import { ListCell } from '../ui/ListCell';
-import { Text } from '../ui/Text';
 import { SentMessage, type MessageHandlers } from './SentMessage';
-import { DayDivider, Notice, UnreadMarker } from './TimelineMarks';
+import { DayDivider, ListEdge, Notice, UnreadMarker } from './TimelineMarks';
 import { UnsentMessage } from './UnsentMessage';
-import type { Sought } from './use-original';
-import { useTimelineScroll } from './use-timeline-scroll';
+import type { Spot } from './use-chat-place';
+import { useTimelineScroll, type Sight } from './use-timeline-scroll';
 
-const KEEP_PLACE = {
-  startRenderingFromBottom: true,
+const HIGHLIGHT_MS = 2500;
+
+const KEEP_PLACE = { startRenderingFromBottom: true };
+const FOLLOW_END = {
+  ...KEEP_PLACE,
   autoscrollToBottomThreshold: 0.2,
   // A glide that the next message overtakes would leave the reader behind.
   animateAutoScrollToBottom: false,
 };
 
-interface TimelineProps extends MessageHandlers {
+interface TimelineProps {
   conversationId: string;
+  spot: Spot;
   rows: TimelineRow[];
   /** The rows have been fetched since the chat opened. */
   isCurrent: boolean;
-  sought: Sought;
-  hasOlder: boolean;
+  /** Stands above the first row when there is nothing older to load. */
+  beginning: string | null;
+  hasNewer: boolean;
   showsSenders: boolean;
+  handlers: MessageHandlers;
+  onSight: (sight: Sight) => void;
 }
 
 export function Timeline({
   conversationId,
+  spot,
   rows,
-  isCurrent,
-  sought,
-  hasOlder,
+  beginning,
   showsSenders,
-  onOptions,
-  onViewPhoto,
-  onShowOriginal,
+  handlers,
+  ...options
 }: TimelineProps): ReactElement {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<TimelineRow>>(null);
-  const { start, missed, jumpToLatest, onScroll, onLoad, onLayout } = useTimelineScroll(
-    list,
-    rows,
-    { isCurrent, sought },
+  const { start, onScroll, onLoad, onLayout } = useTimelineScroll(list, rows, {
+    ...options,
+    startAt: spot.start,
+  });
+  const { hasNewer } = options;
+  const older = useLoadMore('loadOlder', conversationId, spot.selection);
+  const newer = useLoadMore('loadNewer', conversationId, spot.selection);
+
+  const [soughtSeq, setSoughtSeq] = useState(
+    typeof spot.start === 'object' && spot.start.isSought ? spot.start.seq : null,
   );
-  const older = useLoadOlder(conversationId);
+  useEffect(() => {
+    if (soughtSeq === null) return;
+    const timer = setTimeout(() => setSoughtSeq(null), HIGHLIGHT_MS);
+    return () => clearTimeout(timer);
+  }, [soughtSeq]);
 
   const renderItem = useCallback(
     ({ item: row }: { item: TimelineRow }): ReactElement => {
@@ -66,17 +77,12 @@ export function Timeline({
           return <UnsentMessage item={row.item} row={row} />;
         case 'sent': {
           const { key, kind, ...sent } = row;
-          return (
-            <SentMessage
-              {...sent}
-              {...{ showsSenders, onOptions, onViewPhoto, onShowOriginal }}
-              isSought={sent.message.id === sought?.id}
-            />
-          );
+          const isSought = sent.message.seq === soughtSeq;
+          return <SentMessage {...sent} {...{ showsSenders, handlers, isSought }} />;
         }
       }
     },
-    [showsSenders, sought, onOptions, onViewPhoto, onShowOriginal],
+    [showsSenders, soughtSeq, handlers],
   );
 
   return (
@@ -91,56 +97,23 @@ export function Timeline({
         keyExtractor={(row) => row.key}
         CellRendererComponent={ListCell}
         getItemType={(row) => row.kind}
-        maintainVisibleContentPosition={KEEP_PLACE}
-        onStartReached={() => hasOlder && !older.isPending && older.mutate()}
+        maintainVisibleContentPosition={hasNewer ? KEEP_PLACE : FOLLOW_END}
+        onStartReached={() => beginning === null && !older.isPending && older.mutate()}
         onStartReachedThreshold={1}
+        onEndReached={() => hasNewer && !newer.isPending && !newer.isError && newer.mutate()}
+        onEndReachedThreshold={1}
         onScroll={onScroll}
         onLoad={onLoad}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          <View style={styles.top}>
-            {!hasOlder ? (
-              <Text variant="meta" color={colors.textMuted} maxFontSizeMultiplier={1.5}>
-                {t('chat.start')}
-              </Text>
-            ) : older.isPending ? (
-              <ActivityIndicator aria-label={t('common.loading')} color={colors.pink} />
-            ) : (
-              <Button
-                compact
-                kind="plain"
-                title={t('chat.loadOlder')}
-                onPress={() => older.mutate()}
-              />
-            )}
-          </View>
+        ListHeaderComponent={<ListEdge note={beginning} title={t('chat.loadOlder')} more={older} />}
+        ListFooterComponent={
+          hasNewer ? <ListEdge title={t('chat.loadNewer')} more={newer} /> : null
         }
       />
-      {missed !== null && (
-        <IconButton
-          icon="chevron-down"
-          label={missed > 0 ? t('chat.jumpWithNew', { count: missed }) : t('chat.jump')}
-          count={missed}
-          onPress={jumpToLatest}
-          style={styles.jump}
-        />
-      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  content: { paddingBottom: space.md },
-  // One height for every state, so that the rows below stay where they are.
-  top: { height: 60, alignItems: 'center', justifyContent: 'center' },
-  jump: {
-    position: 'absolute',
-    right: GUTTER,
-    bottom: space.md,
-    backgroundColor: colors.raised,
-    ...glow(colors.black, 12, 0.6),
-  },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 }, content: { paddingBottom: space.md } });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, tint } from '../../theme/colors';
 import { GUTTER, radius, space } from '../../theme/layout';
+import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { SectionBreak } from '../ui/SectionBreak';
 import { Text } from '../ui/Text';
@@ -47,7 +48,33 @@ export function Notice({ text }: { text: string | null }): ReactElement {
   );
 }
 
+interface ListEdgeProps {
+  /** Shown when there is nothing more to load. */
+  note?: string | null;
+  title: string;
+  more: { isPending: boolean; mutate: () => void };
+}
+
+export function ListEdge({ note, title, more }: ListEdgeProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.edge}>
+      {note ? (
+        <Text variant="meta" color={colors.textMuted} center maxFontSizeMultiplier={1.5}>
+          {note}
+        </Text>
+      ) : more.isPending ? (
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.pink} />
+      ) : (
+        <Button compact kind="plain" title={title} onPress={() => more.mutate()} />
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  // One height for every state, so that the rows beside it stay where they are.
+  edge: { height: 60, alignItems: 'center', justifyContent: 'center' },
   day: { paddingTop: space.lg },
   row: { paddingHorizontal: GUTTER, paddingTop: space.md },
   notice: {

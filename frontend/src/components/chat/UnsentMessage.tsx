@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { BubbleLayout, QueuedMessage } from '../../services/chat/timeline';
 import { discardItem, retryItem, useQueuedPhotoUri } from '../../services/outbox/outbox';
+import { useWaitingNote } from '../../services/outbox/waiting-note';
 import { confirm, showError, showMenu } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
@@ -21,6 +22,8 @@ export function UnsentMessage({ item, row }: UnsentMessageProps): ReactElement {
   const { t } = useTranslation();
   const uri = useQueuedPhotoUri(item);
   const hasFailed = item.state === 'failed';
+  // The banner says it once when there is no network, so only the server's reasons are told here.
+  const note = useWaitingNote(item);
 
   const discard = async (): Promise<void> => {
     const confirmed = await confirm({
@@ -65,10 +68,10 @@ export function UnsentMessage({ item, row }: UnsentMessageProps): ReactElement {
           color={hasFailed ? colors.error : colors.textSoft}
           style={styles.reason}
         >
-          {item.reason}
+          {note}
         </Text>
       ) : null}
-      {hasFailed && (
+      {item.reason !== undefined && (
         <View style={styles.choices}>
           <Button
             compact
@@ -77,19 +80,41 @@ export function UnsentMessage({ item, row }: UnsentMessageProps): ReactElement {
             title={t('chat.actions.discard')}
             onPress={discard}
           />
-          <Button
-            compact
-            kind="plain"
-            title={t('chat.actions.retry')}
-            onPress={() => retryItem(item.id).catch(showError)}
-          />
+          {hasFailed && (
+            <Button
+              compact
+              kind="plain"
+              title={t('chat.actions.retry')}
+              onPress={() => retryItem(item.id).catch(showError)}
+            />
+          )}
         </View>
       )}
     </View>
   );
 }
 
+const ON_ITS_OWN = { mine: true, startsGroup: true, replyRemoved: true };
+
+interface UnsentMessagesProps {
+  items: QueuedMessage[];
+  children?: ReactNode;
+}
+
+/** The viewer's unsent words in a chat that has no history to show them in. */
+export function UnsentMessages({ items, children }: UnsentMessagesProps): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.alone}>
+      {children}
+      {items.map((item) => (
+        <UnsentMessage key={item.id} item={item} row={ON_ITS_OWN} />
+      ))}
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
+  alone: { flexGrow: 1, paddingBottom: 40 },
   row: { alignItems: 'flex-end', paddingHorizontal: space.md, paddingTop: 3 },
   first: { paddingTop: space.md },
   reason: { maxWidth: '78%', paddingTop: space.xs, textAlign: 'right' },

@@ -1,17 +1,42 @@
 import { DAY_MS } from '@nightlife/contract/limits';
-import type { Conversation, Message } from '@nightlife/contract/schemas/chat';
+import type { Conversation, Message, MessageCard } from '@nightlife/contract/schemas/chat';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { t } from 'i18next';
+import type { MessageDraft } from '../../services/chat/timeline';
 import { nameOf } from '../../services/format';
 
 export function titleOf({ party, peer }: Conversation): string {
   return party?.title ?? nameOf(peer);
 }
 
-/** A message in one line. A deleted user's messages are empty. */
-export function gistOf({ body, sender }: Pick<Message, 'body' | 'sender'>): string {
-  return body || t(sender ? 'chat.photo' : 'chat.removed');
+export type AnyCard = MessageCard | NonNullable<MessageDraft['card']>;
+
+export function cardTitle(card: AnyCard): string {
+  if ('title' in card) return card.title;
+  if (!card.preview) return t('common.goneTitle');
+  if (card.kind === 'party') return card.preview.title;
+  return card.kind === 'post' ? card.preview.venueName : card.preview.name;
+}
+
+interface Gist extends Partial<Pick<Message, 'sender' | 'photoKey'>> {
+  body: string | null;
+  card?: AnyCard | null;
+}
+
+/** A message in one line. A deleted user's are empty, and a quote holds nothing but text. */
+export function gistOf({ body, sender, photoKey, card }: Gist): string {
+  if (body) return body.replace(/\s+/g, ' ');
+  if (card)
+    return t('chat.card.gist', { kind: t(`chat.card.kind.${card.kind}`), title: cardTitle(card) });
+  if (sender === null) return t('chat.removed');
+  return t(photoKey ? 'chat.photo' : 'chat.attachment');
+}
+
+export function formatPause(seconds: number): string {
+  return seconds < 60
+    ? t('chat.pace.seconds', { count: seconds })
+    : t('chat.pace.minutes', { count: Math.ceil(seconds / 60) });
 }
 
 export function formatClock(time: string | number): string {

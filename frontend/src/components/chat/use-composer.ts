@@ -1,76 +1,112 @@
 import { TEXT_LIMITS } from '@nightlife/contract/limits';
+import { cleanText } from '@nightlife/contract/rules/text';
 import { fitsLength, textLength } from '@nightlife/contract/rules/text-length';
-import type { ConversationDetail, Message } from '@nightlife/contract/schemas/chat';
-import { useState } from 'react';
+import type { Conversation } from '@nightlife/contract/schemas/chat';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { queueMessage } from '../../queries/message-outbox';
-import { pickPhoto } from '../../services/photos';
+import { serverNow } from '../../services/api/server-clock';
+import type { ChatHistory } from '../../services/chat/history';
+import { nextTurnAt } from '../../services/chat/sending-limits';
+import type { QueuedMessage } from '../../services/chat/timeline';
+import { dropQueuedPhoto, queuedPhotoUri } from '../../services/outbox/queued-photos';
 import { askToNotify } from '../../services/push/alerts';
-import { editDraft, EMPTY_DRAFT, useDrafts, type Draft } from '../../store/slices/chat';
+import {
+  draftOf,
+  editDraft,
+  EMPTY_DRAFT,
+  useDrafts,
+  type ChatOpening,
+  type Draft,
+} from '../../store/slices/chat';
 import { showError } from '../../store/slices/overlays';
+import { useSession } from '../../store/slices/session';
+
+export interface ComposerProps {
+  chat: Conversation;
+  known: ChatHistory;
+  queued: QueuedMessage[];
+  opens?: ChatOpening;
+  onSend?: (isReply: boolean) => void;
+}
 
 interface Composer extends Draft {
   length: number;
   isTooLong: boolean;
+  /** How long slow mode still holds the viewer back. */
+  waitSeconds: number;
   canSend: boolean;
   photoUri: string | undefined;
-  choosePhoto: () => void;
-  removePhoto: () => void;
-  isAnnouncement: boolean;
-  setAnnouncement: (isAnnouncement: boolean) => void;
   send: () => void;
 }
 
-export function useComposer(
-  chat: ConversationDetail,
-  replyTo: Message | null,
-  onSend: () => void,
-): Composer {
-  const draft = useDrafts((drafts) => drafts[chat.id] ?? EMPTY_DRAFT);
-  const [photoUri, setPhotoUri] = useState<string>();
-  const [wantsToAnnounce, setAnnouncement] = useState(false);
-  const isAnnouncement = wantsToAnnounce && chat.myRole !== null;
-  const body = draft.text.trim();
+function useSecondsUntil(time: number): number {
+  const subscribe = useCallback(
+    (tick: () => void) => {
+      const timer = time > serverNow() ? setInterval(tick, 500) : undefined;
+      return () => clearInterval(timer);
+    },
+    [time],
+  );
+  return useSyncExternalStore(subscribe, () => Math.max(Math.ceil((time - serverNow()) / 1000), 0));
+}
+
+function useDraftPhoto(photoId: string | null): string | undefined {
+  const [photo, setPhoto] = useState<{ id: string; uri: string | null }>();
+  useEffect(() => {
+    if (photoId)
+      queuedPhotoUri(photoId).then((uri) => setPhoto({ id: photoId, uri }), console.warn);
+  }, [photoId]);
+  return (photo?.id === photoId && photo.uri) || undefined;
+}
+
+export function useComposer({ chat, known, queued, opens, onSend }: ComposerProps): Composer {
+  const viewerId = useSession((session) => session.userId);
+  const stored = useDrafts((drafts) => drafts[chat.id]);
+  const draft = { ...EMPTY_DRAFT, ...stored };
+  const photoUri = useDraftPhoto(draft.photoId);
+  const lastOwn = known.messages.findLast(({ sender }) => sender?.id === viewerId);
+  const waitSeconds = useSecondsUntil(nextTurnAt(chat, lastOwn, queued));
+
+  const isAnnouncement = draft.isAnnouncement && chat.myRole !== null;
+  const replyTo = draft.replyTo && !(draft.replyTo.id in known.removedAt) ? draft.replyTo : null;
+  const body = cleanText(draft.text);
   const isTooLong = !fitsLength(body, TEXT_LIMITS.message);
-  const canSend = !isTooLong && Boolean(body || photoUri);
+  const canSend = !isTooLong && waitSeconds === 0 && Boolean(body || photoUri);
 
   async function send(): Promise<void> {
-    if (!canSend) return;
+    if (!canSend || useDrafts.getState()[chat.id] !== stored) return;
     // Emptied first, so that a second tap has nothing to send and fast typing goes on undisturbed.
     editDraft(chat.id, EMPTY_DRAFT);
-    setPhotoUri(undefined);
-    setAnnouncement(false);
-    onSend();
     if (chat.kind === 'direct' && !chat.lastMessage) void askToNotify();
 
     const message = {
       conversationId: chat.id,
       senderRole: chat.myRole,
-      isAnnouncement,
       body: body || null,
-      replyTo: replyTo && { id: replyTo.id, sender: replyTo.sender, body: replyTo.body },
       quotedPost: draft.quotedPost,
+      isAnnouncement,
+      replyTo,
+      opens,
     };
     try {
       await queueMessage(message, photoUri);
     } catch (error) {
-      const typedSince = useDrafts.getState()[chat.id]?.text ?? '';
-      editDraft(chat.id, { ...draft, text: draft.text + typedSince });
-      setPhotoUri(photoUri);
-      setAnnouncement(isAnnouncement);
-      showError(error);
+      editDraft(chat.id, { ...draft, text: draft.text + draftOf(chat.id).text });
+      return showError(error);
     }
+    onSend?.(replyTo !== null);
+    if (draft.photoId) await dropQueuedPhoto(draft.photoId).catch(console.warn);
   }
 
   return {
     ...draft,
+    isAnnouncement,
+    replyTo,
     length: textLength(body),
     isTooLong,
+    waitSeconds,
     canSend,
     photoUri,
-    choosePhoto: () => pickPhoto().then((photo) => photo && setPhotoUri(photo.uri), showError),
-    removePhoto: () => setPhotoUri(undefined),
-    isAnnouncement,
-    setAnnouncement,
     send,
   };
 }

@@ -1,36 +1,26 @@
-import type { ConversationDetail } from '@nightlife/contract/schemas/chat';
+import { applyUpdate } from '@nightlife/contract/rules/chat-state';
+import type { Conversation } from '@nightlife/contract/schemas/chat';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
-import { hasUnmarkedMessages, markRead } from '../../queries/conversations';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { markRead, useReadMark } from '../../queries/chat-membership';
+import { afterGlance, NO_PROGRESS, waitingForMe, type Glance } from '../../services/chat/reading';
 import type { UnreadRange } from '../../services/chat/timeline';
 import { useChatOnScreen } from '../../store/slices/chat';
-import { useIsOffline } from '../../store/slices/connection';
 import { useIsAppInFront } from '../ui/use-is-app-in-front';
 
-/** In a busy chat, one request covers every message of this long. */
-const MARK_EVERY_MS = 2000;
-
-/** A mark that fails is made again on the next turn of the timer. */
-function mark(conversationId: string): void {
-  markRead(conversationId).catch(() => undefined);
+export interface ChatReading {
+  /** What was unread when the chat opened. */
+  arrival: UnreadRange & Pick<Conversation, 'lastReadSeq' | 'unreadCount'>;
+  unreadCount: number;
+  /** The places of the mentions and replies that the viewer has yet to see. */
+  forMeSeqs: number[];
+  takeIn: (glance: Glance) => void;
 }
 
-/**
- * Keeps a chat read, and its alerts quiet, while it is on screen. Gives what was unread on arrival.
- * `isCurrent` says that `chat` has been fetched since then, as another device may have read on.
- */
-export function useReading(chat: ConversationDetail, isCurrent: boolean): UnreadRange {
-  const { id, lastReadSeq } = chat;
+/** Keeps a chat's alerts quiet while it is on screen, and tells whether it is. */
+export function useIsChatOnScreen(id: string): boolean {
   const isFocused = useIsFocused();
   const isOnScreen = useIsAppInFront() && isFocused;
-  const isOffline = useIsOffline();
-  const upTo = chat.lastMessage?.seq ?? 0;
-  const unread = useMemo(() => ({ after: lastReadSeq, upTo }), [lastReadSeq, upTo]);
-  const [unreadOnArrival, setUnreadOnArrival] = useState<UnreadRange | null>(null);
-  if (isCurrent && !unreadOnArrival) setUnreadOnArrival(unread);
-  const isReading = isOnScreen && unreadOnArrival !== null && !isOffline;
-  const hasUnmarked = hasUnmarkedMessages(chat);
-
   useEffect(() => {
     if (!isOnScreen) return;
     useChatOnScreen.setState({ conversationId: id });
@@ -39,18 +29,48 @@ export function useReading(chat: ConversationDetail, isCurrent: boolean): Unread
         now.conversationId === id ? { conversationId: null } : now,
       );
   }, [id, isOnScreen]);
+  return isOnScreen;
+}
 
+/**
+ * Counts messages as read once they have been on screen. `isCurrent` says that `chat` has been
+ * fetched since it opened, as another device may have read on.
+ */
+export function useReading(chat: Conversation, isCurrent: boolean): ChatReading {
+  const { id, lastReadSeq, unreadCount, unreadSeqs, forMeSeqs } = chat;
+  const isOnScreen = useIsChatOnScreen(id);
+
+  const upTo = chat.lastMessage?.seq ?? 0;
+  const unreadNow = useMemo(
+    () => ({ after: lastReadSeq, upTo, lastReadSeq, unreadCount }),
+    [lastReadSeq, upTo, unreadCount],
+  );
+  const [arrival, setArrival] = useState<ChatReading['arrival']>();
+  if (isCurrent && !arrival) setArrival(unreadNow);
+
+  const [progress, setProgress] = useState(NO_PROGRESS);
+  const takeIn = useCallback(
+    (glance: Glance) => {
+      if (isOnScreen) setProgress((now) => afterGlance(now, { unreadSeqs, forMeSeqs }, glance));
+    },
+    [isOnScreen, unreadSeqs, forMeSeqs],
+  );
+  const left = applyUpdate(chat, { conversationId: id, lastReadSeq: progress.seenSeq }).unreadCount;
+  useReadMark(chat, progress.seenSeq, isOnScreen);
+
+  // One early mark clears the badge on the reader's other devices.
+  const [caughtUpAt, setCaughtUpAt] = useState(0);
+  if (!caughtUpAt && arrival?.unreadCount && unreadCount > 0 && left === 0) {
+    setCaughtUpAt(progress.seenSeq);
+  }
   useEffect(() => {
-    if (!isReading) return;
-    mark(id);
-    return () => mark(id);
-  }, [id, isReading]);
+    if (caughtUpAt) markRead(id, caughtUpAt);
+  }, [id, caughtUpAt]);
 
-  useEffect(() => {
-    if (!isReading || !hasUnmarked) return;
-    const timer = setInterval(() => mark(id), MARK_EVERY_MS);
-    return () => clearInterval(timer);
-  }, [id, isReading, hasUnmarked]);
-
-  return unreadOnArrival ?? unread;
+  return {
+    arrival: arrival ?? unreadNow,
+    unreadCount: left,
+    forMeSeqs: waitingForMe(progress, chat),
+    takeIn,
+  };
 }

@@ -1,13 +1,19 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
-import type { TimelineRow } from '../../services/chat/timeline';
-import { useReducedMotion } from '../../theme/motion';
-import type { Sought } from './use-original';
+import { seqOf, type TimelineRow } from '../../services/chat/timeline';
+import type { Spot } from './use-chat-place';
 
-const AWAY_FROM_END = 160;
-/** Rows farther apart than this have not all been measured, so a scroll would miss. */
-const GLIDE_ROWS = 10;
+const AWAY_FROM_END = 100;
+const ROWS_ABOVE_SOUGHT = 2;
+
+export interface Sight {
+  /** The places of the messages on screen, oldest first. */
+  seqs: number[];
+  isAtEnd: boolean;
+  /** The list is where it was meant to start, or where the reader took it. */
+  isSettled: boolean;
+}
 
 interface TimelineScroll {
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
@@ -16,61 +22,68 @@ interface TimelineScroll {
   onLayout: (event: LayoutChangeEvent) => void;
   /** With no index the list starts at its end. One that has started needs a new key to move. */
   start: { index?: number; key?: string };
-  /** How many messages came since the reader scrolled up; null while they are at the end. */
-  missed: number | null;
-  jumpToLatest: () => void;
 }
 
-/** The list starts at the first unread message, and moves by itself only for the user's own. */
+interface ScrollOptions {
+  startAt: Spot['start'];
+  /** The rows have been fetched since the chat opened. */
+  isCurrent: boolean;
+  hasNewer: boolean;
+  onSight: (sight: Sight) => void;
+}
+
+function indexOfStart(rows: TimelineRow[], startAt: Spot['start']): number | undefined {
+  if (typeof startAt === 'string') return undefined;
+  const index = rows.findIndex((row) => (seqOf(row) ?? 0) >= startAt.seq);
+  return index < 0 ? undefined : Math.max(index - (startAt.isSought ? ROWS_ABOVE_SOUGHT : 0), 0);
+}
+
+/** Starts the list at its spot and reports what is on screen. It moves by itself only at its end. */
 export function useTimelineScroll(
   list: RefObject<FlashListRef<TimelineRow> | null>,
   rows: TimelineRow[],
-  { isCurrent, sought }: { isCurrent: boolean; sought: Sought },
+  { startAt, isCurrent, hasNewer, onSight }: ScrollOptions,
 ): TimelineScroll {
-  const animated = !useReducedMotion();
-  const [isLaidOut, setLaidOut] = useState(false);
-  const [leftAtSeq, setLeftAtSeq] = useState<number | null>(null);
-  const [start, setStart] = useState<TimelineScroll['start']>({});
-  const [isStartFinal, setStartFinal] = useState(false);
-  const [jump, setJump] = useState<{ sought: Sought; glideTo?: number }>({ sought: null });
+  const [start, setStart] = useState<TimelineScroll['start']>(() => ({
+    index: indexOfStart(rows, startAt),
+  }));
+  const [loadedStart, setLoadedStart] = useState<TimelineScroll['start']>();
+  const [isSettled, setSettled] = useState(startAt !== 'unread');
   const frame = useRef({ height: 0, isAtEnd: false });
-
-  const received = rows.flatMap((row) => (row.kind === 'sent' && !row.mine ? row.message.seq : []));
-  const markerIndex = rows.findIndex((row) => row.kind === 'unread');
+  const isLoaded = loadedStart === start;
   const last = rows.at(-1);
+
+  // The stored messages come first, and may lack the marker or what follows it.
+  if (!isSettled) {
+    const markerIndex = rows.findIndex((row) => row.kind === 'unread');
+    if (markerIndex >= 0 && start.key !== `${rows.length} ${last?.key}`) {
+      setStart({ index: Math.max(markerIndex - 1, 0), key: `${rows.length} ${last?.key}` });
+    } else if (isCurrent) setSettled(true);
+  }
+
+  const report = useCallback(() => {
+    if (!isLoaded || !list.current) return;
+    const { startIndex, endIndex } = list.current.computeVisibleIndices();
+    // At the end, the list is about to scroll to whatever has just come.
+    const isAtEnd = frame.current.isAtEnd && !hasNewer;
+    const inSight = rows.slice(Math.max(startIndex, 0), isAtEnd ? undefined : endIndex + 1);
+    onSight({ seqs: inSight.flatMap((row) => seqOf(row) ?? []), isAtEnd, isSettled });
+  }, [list, rows, isLoaded, isSettled, hasNewer, onSight]);
+  useEffect(report, [report]);
+
   const justQueued = last?.kind === 'queued' ? last.key : null;
-  const isAway = leftAtSeq !== null;
-
-  // The stored messages come first, and may lack the marker or what follows it. Once the reader
-  // has scrolled, it is too late to start again.
-  if (!isStartFinal) {
-    if (!isAway && markerIndex >= 0 && start.key !== last?.key) {
-      setStart({ index: Math.max(markerIndex - 1, 0), key: last?.key });
-    } else if (isAway || isCurrent) setStartFinal(true);
-  }
-
-  const indexOf = (id: string): number =>
-    rows.findIndex((row) => row.kind === 'sent' && row.message.id === id);
-  if (sought && sought !== jump.sought && indexOf(sought.id) >= 0) {
-    const index = indexOf(sought.id);
-    const isNear = indexOf(sought.replyId) - index <= GLIDE_ROWS;
-    setJump({ sought, glideTo: isNear ? index : undefined });
-    if (!isNear) setStart({ index: Math.max(index - 2, 0), key: `${start.key} ${index}` });
-  }
-
   useEffect(() => {
-    const index = jump.glideTo;
-    if (index !== undefined)
-      void list.current?.scrollToIndex({ index, viewPosition: 0.3, animated });
-  }, [list, jump, animated]);
-
-  useEffect(() => {
-    if (justQueued) void list.current?.scrollToEnd({ animated: false });
+    if (justQueued && frame.current.isAtEnd) void list.current?.scrollToEnd({ animated: false });
   }, [list, justQueued]);
 
   return {
     start,
-    onLoad: () => setLaidOut(true),
+    onLoad() {
+      const endIndex = list.current?.computeVisibleIndices().endIndex;
+      const showsLast = start.index === undefined || endIndex === rows.length - 1;
+      frame.current.isAtEnd = showsLast && !hasNewer;
+      setLoadedStart(start);
+    },
     onLayout({ nativeEvent: { layout } }) {
       const { height, isAtEnd } = frame.current;
       frame.current.height = layout.height;
@@ -78,11 +91,8 @@ export function useTimelineScroll(
     },
     onScroll({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) {
       const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
-      frame.current.isAtEnd = below <= AWAY_FROM_END;
-      const latestSeq = received.at(-1) ?? 0;
-      setLeftAtSeq((seq) => (isLaidOut && below > AWAY_FROM_END ? (seq ?? latestSeq) : null));
+      frame.current.isAtEnd = below <= AWAY_FROM_END && !hasNewer;
+      report();
     },
-    missed: isAway ? received.filter((seq) => seq > leftAtSeq).length : null,
-    jumpToLatest: () => void list.current?.scrollToEnd({ animated }),
   };
 }

@@ -1,41 +1,96 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ConversationRow } from '../../components/chat/ConversationRow';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
+import { ChipRow, FilterChip } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Header } from '../../components/ui/Header';
 import { PagedList } from '../../components/ui/PagedList';
 import { Screen } from '../../components/ui/Screen';
-import { useConversations } from '../../queries/conversations';
+import { Text } from '../../components/ui/Text';
+import { useOnReturn } from '../../components/ui/use-on-return';
+import {
+  refreshStaleConversations,
+  useChatRequestCount,
+  useConversations,
+} from '../../queries/conversations';
+import { useUnopenedChats } from '../../queries/message-outbox';
+import { colors } from '../../theme/colors';
+import { CARD_GAP, GUTTER, space } from '../../theme/layout';
 
 export function ChatsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useConversations();
+  const requestCount = useChatRequestCount();
+  const [showsRequests, setShowsRequests] = useState(false);
+  if (showsRequests && requestCount === 0) setShowsRequests(false);
+  const query = useConversations(showsRequests);
+  const unopened = useUnopenedChats().filter(
+    ({ id }) => !query.data?.some(({ peer }) => peer?.id === id),
+  );
+  useOnReturn(refreshStaleConversations);
 
+  const noChats = (
+    <EmptyState
+      icon="chatbubbles-outline"
+      title={t('chat.list.emptyTitle')}
+      message={t('chat.list.emptyMessage')}
+      action={{
+        title: t('chat.list.findParty'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Parties' }),
+      }}
+    />
+  );
   return (
     <Screen
       header={<Header large title={t('chat.list.title')} subtitle={t('chat.list.subtitle')} />}
     >
       <OfflineBanner />
+      {requestCount > 0 && (
+        <ChipRow label={t('chat.list.title')} style={styles.tabs}>
+          <FilterChip
+            label={t('chat.list.mine')}
+            selected={!showsRequests}
+            onPress={() => setShowsRequests(false)}
+          />
+          <FilterChip
+            label={t('chat.list.requests')}
+            accent={colors.orange}
+            count={requestCount}
+            selected={showsRequests}
+            onPress={() => setShowsRequests(true)}
+          />
+        </ChipRow>
+      )}
       <PagedList
         query={query}
         keyOf={({ id }) => id}
-        empty={
-          <EmptyState
-            icon="chatbubbles-outline"
-            title={t('chat.list.emptyTitle')}
-            message={t('chat.list.emptyMessage')}
-            action={{
-              title: t('chat.list.findParty'),
-              onPress: () => navigation.navigate('Tabs', { screen: 'Parties' }),
-            }}
-          />
+        header={
+          showsRequests ? (
+            <Text color={colors.textSoft} style={styles.above}>
+              {t('chat.list.aboutRequests')}
+            </Text>
+          ) : (
+            <>
+              {unopened.map((chat) => (
+                <View key={chat.id} style={styles.above}>
+                  <ConversationRow chat={chat} />
+                </View>
+              ))}
+            </>
+          )
         }
+        empty={unopened.length === 0 ? noChats : undefined}
       >
         {(chat) => <ConversationRow chat={chat} />}
       </PagedList>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: GUTTER, paddingBottom: space.sm },
+  above: { paddingHorizontal: GUTTER, paddingBottom: CARD_GAP },
+});

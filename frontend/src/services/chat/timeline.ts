@@ -36,6 +36,10 @@ export type TimelineRow =
   | { kind: 'day'; key: string; time: number }
   | { kind: 'unread'; key: string };
 
+export function seqOf(row: TimelineRow): number | undefined {
+  return 'message' in row ? row.message.seq : undefined;
+}
+
 /** The places of the messages that were unread when the chat was opened. */
 export interface UnreadRange {
   after: number;

@@ -1,0 +1,58 @@
+import type { Conversation, Message } from '@nightlife/contract/schemas/chat';
+import { useMemo, useState, type ReactElement } from 'react';
+import type { ChatHistory } from '../../services/chat/history';
+import { useBlockAndReport } from '../people/use-block-and-report';
+import { ReportSheet } from '../report/ReportSheet';
+import { allowsReactions, showMessageMenu, type MenuContext } from './message-menu';
+import { MessageSheet } from './MessageSheet';
+import type { MessageHandlers } from './SentMessage';
+
+interface MessageActions {
+  /** They stay the same as messages arrive, so that rows need not be drawn again. */
+  handlers: MessageHandlers;
+  sheets: ReactElement;
+}
+
+type Options = Pick<MenuContext, 'readOnly' | 'isInView' | 'lookUp'> &
+  Pick<ChatHistory, 'removedAt'>;
+
+/** What a press on a message does, and the sheets that it opens. */
+export function useMessageActions(
+  chat: Conversation,
+  { readOnly, isInView, lookUp, removedAt }: Options,
+): MessageActions {
+  const [viewed, setViewed] = useState<Message | null>(null);
+  const [reported, report] = useState<Message | null>(null);
+  const [{ block }] = useState(useBlockAndReport());
+  const isHost = chat.myRole !== null;
+
+  const handlers = useMemo<MessageHandlers>(
+    () => ({
+      canReact: allowsReactions(readOnly),
+      showInFull: setViewed,
+      lookUp,
+      showOptions(message) {
+        setViewed(null);
+        showMessageMenu(message, { isHost, readOnly, isInView, lookUp, report, block });
+      },
+    }),
+    [isHost, readOnly, isInView, lookUp, block],
+  );
+
+  const sheets = (
+    <>
+      {viewed && !(viewed.id in removedAt) && (
+        <MessageSheet
+          message={viewed}
+          onOptions={handlers.showOptions}
+          onClose={() => setViewed(null)}
+        />
+      )}
+      <ReportSheet
+        target={reported && { kind: 'message', id: reported.id, hasPhoto: !!reported.photoKey }}
+        onClose={() => report(null)}
+      />
+    </>
+  );
+  return { handlers, sheets };
+}
