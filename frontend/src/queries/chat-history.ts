@@ -13,7 +13,7 @@ import {
 } from '@tanstack/react-query';
 import { request } from '../services/api/request';
 import { ChatEngine, STORED_MESSAGES, type LiveChange } from '../services/chat/chat-engine';
-import { keepNewest, type ChatHistory, type MessageTest } from '../services/chat/history';
+import { keepNewest, reaches, type ChatHistory, type MessageTest } from '../services/chat/history';
 import { HISTORY_SHAPE, SAVED_CHAT_VERSION, upgradeHistory } from '../services/chat/saved-chats';
 import { queryClient, refreshQueries } from './query-client';
 import { savedFriend } from './radar';

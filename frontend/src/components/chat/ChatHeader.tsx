@@ -1,3 +1,4 @@
+import { ageReading, NO_READING } from '@nightlife/contract/rules/reading';
 import type { Conversation } from '@nightlife/contract/schemas/chat';
 import type { Person } from '@nightlife/contract/schemas/person';
 import { useNavigation } from '@react-navigation/native';
@@ -8,13 +9,15 @@ import { setMuted } from '../../queries/chat-membership';
 import { useVenueReading } from '../../queries/venues';
 import { handleOf } from '../../services/format';
 import { showError, showMenu, showToast } from '../../store/slices/overlays';
-import { colors } from '../../theme/colors';
+import { colors, heat } from '../../theme/colors';
 import { space } from '../../theme/layout';
 import { useBlockAndReport } from '../people/use-block-and-report';
 import { BackButton } from '../ui/Header';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useNow } from '../ui/use-now';
 import { ReadingLine } from '../venue/ReadingLine';
 import { titleOf } from './chat-text';
 import { ChatPicture } from './ChatPicture';
@@ -26,8 +29,19 @@ interface ChatHeaderProps {
 
 /** What the crowd at the party's venue says. Nothing is drawn while nobody has posted. */
 function VenueNow({ venueId }: { venueId: string }): ReactElement | null {
-  const reading = useVenueReading(venueId);
-  return reading?.occupancy ? <ReadingLine reading={reading} /> : null;
+  const { t } = useTranslation();
+  const reading = ageReading(useVenueReading(venueId) ?? NO_READING, useNow());
+  if (!reading.occupancy) return null;
+  return (
+    <View style={styles.reading}>
+      <View role="img" aria-label={t('chat.atVenue')}>
+        <Icon name="pulse" size={14} color={heat[reading.occupancy].text} />
+      </View>
+      <View style={styles.titles}>
+        <ReadingLine reading={reading} />
+      </View>
+    </View>
+  );
 }
 
 function PeerOptions({ peer, onSearch }: { peer: Person; onSearch: () => void }): ReactElement {
@@ -68,54 +82,56 @@ export function ChatHeader({ chat, onSearch }: ChatHeaderProps): ReactElement {
 
   return (
     <View style={styles.header}>
-      <BackButton />
-      <Touchable role="link" onPress={openSubject} style={styles.subject}>
-        <ChatPicture chat={chat} size={38} />
-        <View style={styles.titles}>
-          <Text role="heading" variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {titleOf(chat)}
-          </Text>
-          <Text
-            variant="meta"
-            color={colors.textMuted}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-          >
-            {party ? t('chat.memberCount', { count: chat.memberCount }) : peer && handleOf(peer)}
-          </Text>
-          {party?.venueId ? <VenueNow venueId={party.venueId} /> : null}
-        </View>
-      </Touchable>
-      <IconButton
-        kind="plain"
-        icon={muted ? 'notifications-off' : 'notifications-outline'}
-        color={muted ? colors.pink : colors.text}
-        label={t(muted ? 'chat.unmute' : 'chat.mute')}
-        onPress={toggleMute}
-      />
-      {peer && <PeerOptions peer={peer} onSearch={onSearch} />}
-      {party && (
+      <View style={styles.bar}>
+        <BackButton />
+        <Touchable role="link" onPress={openSubject} style={styles.subject}>
+          <ChatPicture chat={chat} size={38} />
+          <View style={styles.titles}>
+            <Text role="heading" variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              {titleOf(chat)}
+            </Text>
+            <Text
+              variant="meta"
+              color={colors.textMuted}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+            >
+              {party ? t('chat.memberCount', { count: chat.memberCount }) : peer && handleOf(peer)}
+            </Text>
+          </View>
+        </Touchable>
         <IconButton
           kind="plain"
-          icon="people-outline"
-          label={t('chat.members.title')}
-          onPress={() => navigation.navigate('Members', { conversationId: chat.id })}
+          icon={muted ? 'notifications-off' : 'notifications-outline'}
+          color={muted ? colors.pink : colors.text}
+          label={t(muted ? 'chat.unmute' : 'chat.mute')}
+          onPress={toggleMute}
         />
-      )}
+        {peer && <PeerOptions peer={peer} onSearch={onSearch} />}
+        {party && (
+          <IconButton
+            kind="plain"
+            icon="people-outline"
+            label={t('chat.members.title')}
+            onPress={() => navigation.navigate('Members', { conversationId: chat.id })}
+          />
+        )}
+      </View>
+      {party?.venueId ? <VenueNow venueId={party.venueId} /> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingLeft: space.md,
     paddingRight: space.xs,
     paddingVertical: space.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
+  bar: { flexDirection: 'row', alignItems: 'center' },
+  reading: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingTop: 2, paddingLeft: 82 },
   subject: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, marginLeft: 10 },
   titles: { flex: 1 },
 });

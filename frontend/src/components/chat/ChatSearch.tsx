@@ -1,4 +1,5 @@
 import type { Message } from '@nightlife/contract/schemas/chat';
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,7 @@ import { useAndroidBack } from '../ui/use-android-back';
 import { useDebounced } from '../ui/use-debounced';
 import { SearchHit } from './SearchHit';
 import { ListEdge } from './TimelineMarks';
+import { useSelectedHistory } from './use-selected-history';
 
 /** Outlasts the search screen, so that coming back from a hit finds the results as they were. */
 export interface Search {
@@ -40,7 +42,7 @@ export function ChatSearch({ onChangeText, onClose, ...props }: ChatSearchProps)
   const { t } = useTranslation();
   const { text, openedSeq } = props.search;
   const q = useDebounced(text.trim());
-  useAndroidBack(true, onClose);
+  useAndroidBack(useIsFocused() ? onClose : null);
 
   return (
     <Screen

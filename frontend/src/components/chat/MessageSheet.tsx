@@ -7,16 +7,16 @@ import { Button } from '../ui/Button';
 import { Photo } from '../ui/Photo';
 import { Sheet } from '../ui/Sheet';
 import { MessageText } from './MessageText';
-import { openLink } from './open-link';
+import type { MessageHandlers } from './SentMessage';
 
 interface MessageSheetProps {
   message: Message;
-  onOptions: (message: Message) => void;
+  handlers: MessageHandlers;
   onClose: () => void;
 }
 
 /** One message in full: a photo uncropped, or a text too long for its bubble. */
-export function MessageSheet({ message, onOptions, onClose }: MessageSheetProps): ReactElement {
+export function MessageSheet({ message, handlers, onClose }: MessageSheetProps): ReactElement {
   const { t } = useTranslation();
   const [aspectRatio, setAspectRatio] = useState(1);
   const name = nameOf(message.sender);
@@ -26,7 +26,11 @@ export function MessageSheet({ message, onOptions, onClose }: MessageSheetProps)
       title={name}
       onClose={onClose}
       footer={
-        <Button kind="secondary" title={t('common.more')} onPress={() => onOptions(message)} />
+        <Button
+          kind="secondary"
+          title={t('common.more')}
+          onPress={() => handlers.showOptions(message)}
+        />
       }
     >
       {message.photoKey && (
@@ -48,7 +52,7 @@ export function MessageSheet({ message, onOptions, onClose }: MessageSheetProps)
             body={message.body}
             onPressLink={(url) => {
               onClose();
-              void openLink(url, message.sender);
+              handlers.openLink(url, message.sender);
             }}
           />
         </View>

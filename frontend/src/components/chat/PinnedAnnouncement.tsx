@@ -1,4 +1,5 @@
 import type { Message } from '@nightlife/contract/schemas/chat';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -38,7 +39,7 @@ export function PinnedAnnouncement({ message, onPress }: PinnedAnnouncementProps
 /** Takes the pin's place while every announcement is shown. */
 export function AllAnnouncements({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  useAndroidBack(true, onClose);
+  useAndroidBack(useIsFocused() ? onClose : null);
   return (
     <View style={[styles.strip, styles.open]}>
       <Icon name="megaphone" size={18} color={colors.gold} />

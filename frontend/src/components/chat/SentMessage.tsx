@@ -12,7 +12,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Bubble } from './Bubble';
 import { formatClock } from './chat-text';
-import { openCard, openLink } from './open-link';
+import { openCard } from './open-link';
 import { Reactions } from './Reactions';
 
 export interface MessageHandlers {
@@ -20,6 +20,7 @@ export interface MessageHandlers {
   showOptions: (message: Message) => void;
   showInFull: (message: Message) => void;
   lookUp: (seq: number) => void;
+  openLink: (url: URL, sender: Message['sender']) => void;
 }
 
 interface SentMessageProps extends BubbleLayout {
@@ -33,7 +34,7 @@ interface SentMessageProps extends BubbleLayout {
 /** A plain press opens the options too, which is how a keyboard or a screen reader reaches them. */
 export const SentMessage = memo(function SentMessage({
   message: stored,
-  handlers: { canReact, showOptions, showInFull, lookUp },
+  handlers: { canReact, showOptions, showInFull, lookUp, openLink },
   showsSenders,
   isSought,
   ...row
@@ -78,7 +79,7 @@ export const SentMessage = memo(function SentMessage({
           onPressReply={() => replyTo && lookUp(replyTo.seq)}
           onPressPost={() => quotedPost && openCard({ kind: 'post', id: quotedPost.id })}
           onPressCard={card?.preview ? () => openCard(card) : undefined}
-          onPressLink={(url) => void openLink(url, sender)}
+          onPressLink={(url) => openLink(url, sender)}
         />
       </View>
       {isHidden ? (

@@ -10,7 +10,7 @@ import { haptic } from '../../services/haptics';
 import { editDraft } from '../../store/slices/chat';
 import { confirm, showError, showMenu, type MenuAction } from '../../store/slices/overlays';
 import { copyActions } from './copy-actions';
-import { openCard, openLink } from './open-link';
+import { openCard } from './open-link';
 import { ReactionPicker } from './Reactions';
 import { silenceAction } from './silence';
 
@@ -21,6 +21,7 @@ export interface MenuContext {
   readOnly: ReadOnlyReason | null;
   isInView: boolean;
   lookUp: (seq: number) => void;
+  openLink: (url: URL, sender: Person | null) => void;
   report: (message: Message) => void;
   block: (person: Person) => void;
 }
@@ -32,7 +33,8 @@ export function allowsReactions(readOnly: ReadOnlyReason | null): boolean {
   return readOnly === null || readOnly === 'announcements_only';
 }
 
-function readingActions(message: Message, { readOnly, isInView, lookUp }: MenuContext): Offer[] {
+function readingActions(message: Message, context: MenuContext): Offer[] {
+  const { readOnly, isInView, lookUp, openLink } = context;
   const { id, conversationId, seq, sender, body, replyTo, quotedPost, card, status } = message;
   const urls = partsOf(body ?? '').flatMap((part) => (part.kind === 'link' ? part.url : []));
   const links = new Map(urls.map((url) => [(url.host + url.pathname).replace(/\/$/, ''), url]));
@@ -52,7 +54,7 @@ function readingActions(message: Message, { readOnly, isInView, lookUp }: MenuCo
     ...[...links].slice(0, MAX_LINK_ACTIONS).map(([address, url]): MenuAction => ({
       label: t('chat.actions.openLink', { address }),
       icon: 'link-outline',
-      onPress: () => void openLink(url, sender),
+      onPress: () => openLink(url, sender),
     })),
     replyTo && {
       label: t('chat.actions.showOriginal'),

@@ -4,7 +4,6 @@ import { t } from 'i18next';
 import { Linking } from 'react-native';
 import { viewerId } from '../../queries/chat-cache';
 import { savedFriend } from '../../queries/radar';
-import { savedServerInfo } from '../../queries/server-info';
 import { serverUrl } from '../../services/api/server-url';
 import { openPath } from '../../store/slices/links';
 import { confirm, showToast } from '../../store/slices/overlays';
@@ -15,15 +14,14 @@ export function openCard({ kind, id }: { kind: CardKind; id: string }): void {
   openPath(`/${CARD_PATHS[kind]}/${id}`);
 }
 
-function isOurs({ origin }: URL): boolean {
-  return [serverUrl(), savedServerInfo()?.publicUrl].some(
-    (own) => own && new URL(own).origin === origin,
-  );
-}
-
 /** Our own links open in the app. A stranger's outside link first shows where it really leads. */
-export async function openLink(url: URL, sender: Person | null): Promise<void> {
-  if (isOurs(url)) return openPath(url.pathname + url.search);
+export async function followLink(
+  url: URL,
+  sender: Person | null,
+  publicUrl: string,
+): Promise<void> {
+  const isOurs = [serverUrl(), publicUrl].some((own) => new URL(own).origin === url.origin);
+  if (isOurs) return openPath(url.pathname + url.search);
 
   const isKnown = sender && (sender.id === viewerId() || savedFriend(sender.id));
   const question = {

@@ -3,8 +3,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 import type { ChatHistory } from '../../services/chat/history';
 import { useBlockAndReport } from '../people/use-block-and-report';
 import { ReportSheet } from '../report/ReportSheet';
+import { usePublicLink } from '../share/links';
 import { allowsReactions, showMessageMenu, type MenuContext } from './message-menu';
 import { MessageSheet } from './MessageSheet';
+import { followLink } from './open-link';
 import type { MessageHandlers } from './SentMessage';
 
 interface MessageActions {
@@ -23,30 +25,30 @@ export function useMessageActions(
 ): MessageActions {
   const [viewed, setViewed] = useState<Message | null>(null);
   const [reported, report] = useState<Message | null>(null);
+  // Any render's `block` does the same, and keeping the first keeps the handlers as they are.
   const [{ block }] = useState(useBlockAndReport());
+  const publicUrl = usePublicLink('');
   const isHost = chat.myRole !== null;
 
-  const handlers = useMemo<MessageHandlers>(
-    () => ({
+  const handlers = useMemo((): MessageHandlers => {
+    const openLink: MenuContext['openLink'] = (url, sender) =>
+      void followLink(url, sender, publicUrl);
+    return {
       canReact: allowsReactions(readOnly),
       showInFull: setViewed,
       lookUp,
+      openLink,
       showOptions(message) {
         setViewed(null);
-        showMessageMenu(message, { isHost, readOnly, isInView, lookUp, report, block });
+        showMessageMenu(message, { isHost, readOnly, isInView, lookUp, openLink, report, block });
       },
-    }),
-    [isHost, readOnly, isInView, lookUp, block],
-  );
+    };
+  }, [isHost, readOnly, isInView, lookUp, block, publicUrl]);
 
   const sheets = (
     <>
       {viewed && !(viewed.id in removedAt) && (
-        <MessageSheet
-          message={viewed}
-          onOptions={handlers.showOptions}
-          onClose={() => setViewed(null)}
-        />
+        <MessageSheet message={viewed} handlers={handlers} onClose={() => setViewed(null)} />
       )}
       <ReportSheet
         target={reported && { kind: 'message', id: reported.id, hasPhoto: !!reported.photoKey }}

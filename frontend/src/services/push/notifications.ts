@@ -6,13 +6,12 @@ import type { PushGateway } from './push-gateway';
 
 /** Alerts an account through a gateway. Returns the function that stops it and clears its alerts. */
 export function startNotifications(account: Account, gateway: PushGateway): () => void {
-  const token = gateway.getToken(account);
   let isRegistered = false;
 
   async function register(): Promise<void> {
     if (isRegistered || account.closed.aborted) return;
     try {
-      await gateway.registerDevice(await token);
+      await gateway.registerDevice(await gateway.getToken(account));
       isRegistered = true;
     } catch {
       // The next connection tries again.
