@@ -22,7 +22,22 @@ function freshDevice() {
 /** What the stand-ins for the phone's own modules hold. */
 export const device = freshDevice();
 
+const setItem = jest.mocked(AsyncStorage.setItem);
+const store = setItem.getMockImplementation()!;
+
+/** Leaves this many characters free. A write that needs more fails, as on a full disk. */
+export async function limitStorage(free: number) {
+  const capacity = (await storedText()).length + free;
+  setItem.mockImplementation(async (key, value) => {
+    const replaced = (await AsyncStorage.getItem(key)) ?? '';
+    const needed = (await storedText()).length - replaced.length + value.length;
+    if (needed > capacity) throw new Error('database or disk is full (code 13)');
+    return store(key, value);
+  });
+}
+
 export function resetDevice() {
+  setItem.mockImplementation(store);
   Object.assign(device, freshDevice());
   location.getCurrentPositionAsync.mockImplementation(currentFix);
 }

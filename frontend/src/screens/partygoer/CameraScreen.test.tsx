@@ -1,77 +1,29 @@
-import type { NearbyVenue } from '@nightlife/contract/schemas/venue';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { useCameraPermissions } from 'expo-camera';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Modal, Platform } from 'react-native';
-import { device, location } from '../../../test/fake-device';
-import { images } from '../../../test/fake-images';
-import { lostReply, server } from '../../../test/fake-server';
-import { BERLIN, aPost, aVenueRef, deferred, listOf } from '../../../test/fixtures';
-import { currentRoute, goOffline, goOnline, renderScreen, settle } from '../../../test/render';
+import {
+  askForCamera,
+  cameraPermission,
+  sentPost,
+  shoot,
+  tagAndPost,
+  tap,
+  venueAt,
+} from '../../../test/camera';
+import { device, limitStorage, location } from '../../../test/fake-device';
+import { lostReply, refusal, server } from '../../../test/fake-server';
+import { BERLIN, aPost, deferred, listOf } from '../../../test/fixtures';
+import { currentRoute, goOffline, goOnline, renderScreen } from '../../../test/render';
 import { useOutbox } from '../../store/slices/outbox';
 import { chooseCity } from '../../store/slices/view';
 import { CameraScreen } from './CameraScreen';
 
-jest.mock('expo-image-manipulator', () => require('../../../test/fake-images').manipulator);
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  ...require('../../../test/fake-device').fileSystem,
-  File: require('../../../test/fake-images').SavedFile,
-}));
-jest.mock('expo-camera', () => {
-  const { Component, createElement } = require('react');
-  class CameraView extends Component {
-    takePictureAsync = async () => ({ uri: 'file:///camera.jpg' });
-    render = () => createElement('CameraView', { ...this.props, testID: 'lens' });
-  }
-  return { CameraView, useCameraPermissions: jest.fn() };
-});
+const { launchImageLibraryAsync } = jest.requireMock('expo-image-picker');
 
-function venueAt(name: string, metresNorth: number): NearbyVenue {
-  const place = aVenueRef({ name, lat: BERLIN.lat + metresNorth / 111_195 });
-  return {
-    ...place,
-    address: null,
-    category: null,
-    timeZone: 'Europe/Berlin',
-    source: 'osm',
-    distanceM: metresNorth,
-  };
-}
 const near = venueAt('Neon Cellar', 80);
 const far = venueAt('Far Hall', 2000);
 
-const askForCamera = jest.fn();
-const cameraPermission = (granted: boolean, canAskAgain = true) =>
-  jest
-    .mocked(useCameraPermissions)
-    .mockReturnValue([{ granted, canAskAgain }, askForCamera, jest.fn()] as any);
-
-async function tap(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await settle();
-}
-
-async function shoot() {
-  fireEvent(screen.getByTestId('lens'), 'cameraReady');
-  await tap('button', 'Take photo');
-  await screen.findByRole('button', { name: 'Post' });
-}
-
-async function tagAndPost() {
-  await tap('radio', 'Packed');
-  await tap('radio', 'Wild');
-  await tap('button', 'Post');
-}
-
-async function sentPost() {
-  await waitFor(() => expect(server.calls('POST /posts')).toHaveLength(1));
-  return server.calls('POST /posts')[0]!.body;
-}
-
 beforeEach(() => {
-  cameraPermission(true);
-  images.add('file:///camera.jpg', { width: 3024, height: 4032 });
+  server.listVenues([far, near]);
   server.on('GET /venues', listOf([far, near]));
   server.on('POST /posts', ({ body }) => aPost({ clientId: body.clientId }));
 });
@@ -89,6 +41,8 @@ test('posts to the nearest venue with the exact position, and stops the camera',
     vibe: 'wild',
     genderRatioWomenPct: null,
     fromLibrary: false,
+    named: true,
+    queue: null,
     position: { ...BERLIN, accuracyM: 20 },
   });
   await waitFor(() => expect(currentRoute().name).toBe('Tabs'));
@@ -139,6 +93,17 @@ describe('the photo travels while it is tagged', () => {
     expect(await sentPost()).toMatchObject({ photoKey: 'upload-2' });
   });
 
+  test('if the server asked to wait, the queue waits too', async () => {
+    server.on('POST /media', () =>
+      Promise.reject(refusal(503, 'Busy.', {}, { 'retry-after': '600' })),
+    );
+    await tagAndPost();
+    await waitFor(() =>
+      expect(useOutbox.getState().items).toMatchObject([{ state: 'queued', reason: 'Busy.' }]),
+    );
+    expect(server.calls('POST /media')).toHaveLength(1);
+  });
+
   test('if that fails, the queue uploads its own copy', async () => {
     server.on('POST /media', () => {
       if (server.calls('POST /media').length === 1) throw lostReply();
@@ -158,6 +123,26 @@ test('flash is the lamp at the back and the screen at the front', async () => {
   expect(lens()).toMatchObject({ facing: 'back', flash: 'on' });
   await tap('button', 'Flip camera');
   expect(lens()).toMatchObject({ facing: 'front', flash: 'screen' });
+});
+
+test('flipping keeps the camera that is open, and the shutter ready', async () => {
+  await renderScreen(CameraScreen);
+  const lens = screen.getByTestId('lens');
+  fireEvent(lens, 'cameraReady');
+  await tap('button', 'Flip camera');
+  expect(screen.getByTestId('lens') === lens).toBe(true);
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+});
+
+test('with no storage left, says so and keeps the caption', async () => {
+  await renderScreen(CameraScreen);
+  await shoot();
+  fireEvent.changeText(screen.getByLabelText('Caption'), 'Worth the queue');
+  await limitStorage(-Infinity);
+  await tagAndPost();
+  expect(await screen.findByText(/no storage left/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Caption')).toHaveDisplayValue('Worth the queue');
+  expect(server.calls('POST /posts')).toEqual([]);
 });
 
 test('a screen reader can set the ratio to 0, which is sent as a value', async () => {
@@ -209,7 +194,7 @@ test('says what is missing or too long, and keeps what was typed', async () => {
 });
 
 test('does not queue a post for a venue that is too far away', async () => {
-  server.on('GET /venues', listOf([far]));
+  server.listVenues([far]);
   await renderScreen(CameraScreen);
   await shoot();
   await tagAndPost();
@@ -262,12 +247,12 @@ describe('a missing venue', () => {
     await tap('button', 'Add venue');
   }
 
-  test('is placed by its coordinates when location is off, never at the city centre', async () => {
+  test('is placed by coordinates in any script when location is off, never at the city centre', async () => {
     device.locationPermission = 'denied';
     await startAdding();
     await addAt('');
     expect(await screen.findByText(/Paste two numbers/)).toBeOnTheScreen();
-    await addAt('52.5111, 13.4430');
+    await addAt('٥٢٫٥١١١، ۱۳.۴۴۳۰');
     await screen.findByRole('button', { name: /Back Room/ });
     expect(server.calls('POST /venues')).toMatchObject([{ body: { lat: 52.5111, lng: 13.443 } }]);
   });

@@ -1,18 +1,32 @@
 import { server } from '../../../test/fake-server';
+import { BERLIN } from '../../../test/fixtures';
+import { keepDevKeyFrom } from './dev-key';
+import { request } from './request';
 
-process.env.EXPO_PUBLIC_DEV_KEY = 'secret';
-
-it.each([
-  ['development', true, 'secret'],
-  ['release', false, undefined],
-])("sends the demo's key in development alone: %s", async (_, isDev, sent) => {
-  const build = jest.replaceProperty(globalThis as any, '__DEV__', isDev);
+it("sends the key from the demo's link to the demo's routes alone", async () => {
   const answer = jest.spyOn(server, 'answer');
-  let http: any;
-  jest.isolateModules(() => (http = require('./http')));
-  build.restore();
+  server.on('GET /dev/mail', { code: '123456' });
+  const readMail = () => request('GET /dev/mail', { query: { to: 'ada@example.com' } });
 
-  await http.sendHttp({ url: '/health' });
+  await readMail();
+  keepDevKeyFrom('exp://192.168.1.20:8081/--/?devKey=se-cr_et');
+  keepDevKeyFrom('nightlife://chats');
+  await readMail();
+  await request('GET /health');
 
-  expect(answer.mock.lastCall![0].headers['x-dev-key']).toBe(sent);
+  const sent = answer.mock.calls.map(([{ headers }]) => headers['x-dev-key']);
+  expect(sent).toEqual([undefined, 'se-cr_et', undefined]);
+});
+
+it('puts a position in the body, and the rest of the query in the URL', async () => {
+  const answer = jest.spyOn(server, 'answer');
+  await request('GET /feed', { query: { scope: 'local', ...BERLIN } });
+
+  const { method, url, params, data } = answer.mock.lastCall![0];
+  expect([method, url, params, JSON.parse(data)]).toEqual([
+    'post',
+    '/feed/near',
+    { scope: 'local' },
+    BERLIN,
+  ]);
 });

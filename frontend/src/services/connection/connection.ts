@@ -1,4 +1,5 @@
 import type { Acknowledgement, ClientEvents } from '@nightlife/contract/events';
+import { MINUTE_MS } from '@nightlife/contract/limits';
 import NetInfo from '@react-native-community/netinfo';
 import type { Socket } from 'socket.io-client';
 import { useConnection, type ConnectionStatus } from '../../store/slices/connection';
@@ -13,8 +14,8 @@ import { catchUp, deliverLiveEvent, onLiveEvent } from './live-events';
 import { openSocket } from './open-socket';
 
 const ACKNOWLEDGE_TIMEOUT_MS = 5000;
-/** Keeps a server that drops each socket at once from being asked in a tight loop. */
-const UNTIMED_RETRY_GAP_MS = 10_000;
+/** Enough to replace a spent token on the way, and few enough to never become a tight loop. */
+const UNTIMED_RETRIES_PER_MINUTE = 3;
 
 type WatchName = Extract<keyof ClientEvents, `${string}.watch`>;
 
@@ -37,7 +38,7 @@ class Connection {
   /** The access token that the server holds for the socket. */
   private token = '';
   private failures = 0;
-  private lastUntimedRetryAt = 0;
+  private untimedRetries: number[] = [];
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   /** Identifies the attempt under way, so that an abandoned one can tell. */
   private attempt: object | null = null;
@@ -110,21 +111,13 @@ class Connection {
     socket.onAny(deliverLiveEvent);
     socket.on('connect', () => void this.subscribe(attempt));
     socket.on('connect_error', () => void this.explainFailure(attempt));
-    socket.on('disconnect', () => this.replaceSocket());
+    socket.on('disconnect', () => this.retryLater());
   }
 
   /** Android stops timers in the background, so the server says when, and no timer has to. */
   private async renewToken(): Promise<void> {
     const token = await replaceAccessToken(this.account, this.token);
     if (await this.emit('token.renew', { token })) this.token = token;
-  }
-
-  /** For the same reason, the first try in the background does not wait. */
-  private replaceSocket(): void {
-    this.retryLater();
-    if (isAppInFront() || Date.now() - this.lastUntimedRetryAt < UNTIMED_RETRY_GAP_MS) return;
-    this.lastUntimedRetryAt = Date.now();
-    void this.connect();
   }
 
   private async subscribe(attempt: object): Promise<void> {
@@ -165,6 +158,15 @@ class Connection {
     this.hangUp();
     if (status() === 'live') setStatus('connecting');
     this.retryTimer = setTimeout(() => void this.connect(), backoffDelay(this.failures++));
+    if (!isAppInFront() && status() !== 'offline') this.retryWithoutTimer();
+  }
+
+  /** On Android, the timer would not fire before the app is back in front. */
+  private retryWithoutTimer(): void {
+    const recent = this.untimedRetries.filter((time) => Date.now() - time < MINUTE_MS);
+    if (recent.length >= UNTIMED_RETRIES_PER_MINUTE) return;
+    this.untimedRetries = [...recent, Date.now()];
+    void this.connect();
   }
 
   private hangUp(): void {

@@ -36,10 +36,10 @@ export function trackExactPosition(report: (position: Position | null) => void):
     isAnswered = true;
     if (!isStopped) report(position);
   }
-  function accept(fix: Position): void {
-    heldAt = Date.now();
+  function accept(fix: Position, ageMs = 0): void {
+    heldAt = Date.now() - ageMs;
     hold(held && confirms(fix, held) ? held : fix);
-    schedule('expiry', FIX_GOOD_FOR_MS, () => hold(null));
+    schedule('expiry', FIX_GOOD_FOR_MS - ageMs, () => hold(null));
   }
   async function read(): Promise<void> {
     schedule('read', CONFIRM_EVERY_MS, read);
@@ -49,7 +49,7 @@ export function trackExactPosition(report: (position: Position | null) => void):
   }
   async function standIn(): Promise<void> {
     const earlier = await recentPosition(EARLIER_FIX_MS);
-    if (earlier && !isAnswered && !isStopped) report(earlier);
+    if (earlier && !isAnswered) accept(earlier, EARLIER_FIX_MS);
   }
 
   const stopFollowing = followInFront({

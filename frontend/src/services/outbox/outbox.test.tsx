@@ -1,7 +1,7 @@
 import type { Post } from '@nightlife/contract/schemas/post';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { device, moveDocuments, storedText } from '../../../test/fake-device';
+import { device, limitStorage, moveDocuments, storedText } from '../../../test/fake-device';
 import { lostReply, refusal, server, type Call } from '../../../test/fake-server';
 import {
   ada,
@@ -16,6 +16,7 @@ import {
 import { emit, goOffline, goOnline, killApp, renderScreen, settle } from '../../../test/render';
 import { setLiked } from '../../queries/likes';
 import { queuePost } from '../../queries/post-outbox';
+import { queryClient } from '../../queries/query-client';
 import { FeedScreen } from '../../screens/partygoer/FeedScreen';
 import { useOutbox } from '../../store/slices/outbox';
 import { useSession } from '../../store/slices/session';
@@ -56,7 +57,15 @@ async function press(name: string) {
   await settle();
 }
 
+const withdrawnIds = () => server.calls('DELETE /sent-posts/:id').map(({ params }) => params.id);
+
+async function discard() {
+  await press('Discard');
+  await press('Discard');
+}
+
 beforeEach(async () => {
+  server.on('DELETE /sent-posts/:id', undefined);
   feed.clear();
   server.on('GET /feed', ({ user }) => listOf(user?.id === ada.id ? [...feed.values()] : []));
   server.on('POST /posts', published);
@@ -145,17 +154,107 @@ it('shows one card when the live event overtakes the reply', async () => {
 });
 
 it('sends nothing that the device could not store, and says so', async () => {
-  const setItem = jest.mocked(AsyncStorage.setItem);
-  const store = setItem.getMockImplementation()!;
-  setItem.mockImplementation((key, value) =>
-    key.includes('outbox') ? Promise.reject(new Error('Disk full')) : store(key, value),
-  );
-  await act(() => expect(queuePost(draft)).rejects.toThrow('Disk full'));
-  setItem.mockImplementation(store);
+  await limitStorage(-Infinity);
+  await act(() => expect(queuePost(draft)).rejects.toThrow('This device has no storage left.'));
 
   await settle();
   expect(server.calls('POST /media')).toEqual([]);
   expect(device.files.size).toBe(0);
+});
+
+it('makes room on a full device from the saved cache, and keeps what must be kept', async () => {
+  queryClient.setQueryData(['old chat'], 'chatter '.repeat(1000));
+  await waitFor(async () => expect(await storedText()).toContain('chatter'));
+  await goOffline();
+  await limitStorage(0);
+  await post('Squeezed in');
+
+  const stored = await storedText();
+  expect(stored).toContain('Squeezed in');
+  expect(stored).toContain(ada.email);
+});
+
+it('says why an upload keeps failing, and a discard frees the post behind it', async () => {
+  const busy = refusal(503, 'Too many photos at once. Try again.', {}, { 'retry-after': '20' });
+  server.on('POST /media', () => Promise.reject(busy));
+  await post('Stuck');
+  await post('Behind');
+  expect(screen.getByText('Too many photos at once. Trying again shortly.')).toBeOnTheScreen();
+  expect(screen.getByText('Waiting for the one before it.')).toBeOnTheScreen();
+
+  server.on('POST /media', { key: 'through' });
+  await discard();
+  await drained();
+  expect(sentPosts()).toMatchObject([{ caption: 'Behind' }]);
+});
+
+it('says when the eleventh post will go out, and holds to that through a relaunch', async () => {
+  const limit = refusal(429, 'Ten an hour. Try again later.', {}, { 'retry-after': '1400' });
+  server.on('POST /posts', () => Promise.reject(limit));
+  await post('Eleventh');
+  await killApp();
+  await renderScreen(FeedScreen);
+  await emit('resync', {});
+
+  expect(screen.getByText('Ten an hour. It goes out by itself in 23 minutes.')).toBeOnTheScreen();
+  expect(screen.queryByText('Sending…')).toBeNull();
+  expect(sentPosts()).toHaveLength(1);
+});
+
+it('withdraws a post that is discarded in flight, and ignores its late reply', async () => {
+  const reply = deferred();
+  server.on('POST /posts', ({ body }) =>
+    reply.promise.then(() => aPost({ caption: body.caption })),
+  );
+  await post('Regretted');
+  await discard();
+  await drained();
+  expect(withdrawnIds()).toEqual([sentPosts()[0].clientId]);
+
+  reply.resolve();
+  await settle();
+  expect(screen.queryByText('Regretted')).toBeNull();
+});
+
+it('withdraws a post that goes out while the question is open', async () => {
+  const reply = deferred();
+  server.on('POST /posts', (call) => reply.promise.then(() => published(call)));
+  await post('Regretted');
+  await press('Discard');
+  reply.resolve();
+  await drained();
+  await press('Discard');
+  await waitFor(() => expect(withdrawnIds()).toEqual([sentPosts()[0].clientId]));
+});
+
+it('withdraws a post whose reply was lost, after an offline discard and a relaunch', async () => {
+  server.on('POST /posts', () => Promise.reject(lostReply()));
+  await post('Regretted');
+  await goOffline();
+  await discard();
+  const tries = sentPosts().length;
+  expect(device.files.size).toBe(0);
+
+  await killApp();
+  await goOnline();
+  await renderScreen(FeedScreen);
+  await drained();
+  expect(withdrawnIds()).toEqual([sentPosts()[0].clientId]);
+  expect(sentPosts()).toHaveLength(tries);
+});
+
+it('sends what is whole in a queue that is partly damaged', async () => {
+  await goOffline();
+  await post('Whole');
+  const [item] = useOutbox.getState().items;
+  await killApp();
+  const damaged = ['{"id":', 'null', JSON.stringify({ ...item, id: 'hollow', payload: {} })];
+  await AsyncStorage.multiSet(damaged.map((json, n) => [`account:${ada.id}:outbox:${n}`, json]));
+
+  await goOnline();
+  await renderScreen(FeedScreen);
+  await drained();
+  expect(sentPosts()).toMatchObject([{ caption: 'Whole' }]);
 });
 
 it('keeps the queue through a forced sign-in', async () => {
