@@ -55,6 +55,44 @@ test('a post takes five taps and no scrolling on a small phone, and the camera s
   expect(await stream.evaluate((media) => media.active)).toBe(false);
 });
 
+test('on a street of bars, the neighbours and the music need no scrolling', async ({
+  server,
+  openDevice,
+}) => {
+  const person = await server.signUp();
+  for (const [name, metres] of [
+    ['Rockz', 0],
+    ['Next Door', 18],
+    ['Corner Pub', 35],
+  ] as const) {
+    await addVenue(person, north(HERE, metres), name);
+  }
+  const viewport = { width: 360, height: 640 };
+  const { page, context } = await openDevice({ person, at: HERE, path: '/camera', viewport });
+  await button(page, 'Take photo').click();
+  await tag(page);
+  for (const control of [
+    button(page, 'I am at Corner Pub'),
+    page.getByRole('radio', { name: 'Live band' }),
+    page.getByRole('radio', { name: 'Friends' }),
+  ]) {
+    await expect(control).toBeInViewport({ ratio: 1 });
+  }
+
+  await page.getByLabel('Caption').fill('Front left');
+  await context.setGeolocation({
+    latitude: north(HERE, 20).lat,
+    longitude: HERE.lng,
+    accuracy: 20,
+  });
+  await expect(button(page, 'Venue: Rockz. Change')).toContainText('20 m');
+  await expect(button(page, 'Venue: Rockz. Change')).toBeInViewport({ ratio: 1 });
+  await button(page, 'Post').click();
+  await expect
+    .poll(() => wholeFeed(person, { scope: 'global' }))
+    .toMatchObject([{ venue: { name: 'Rockz' }, locationVerified: true }]);
+});
+
 test('a library photo is turned upright and posted at a venue added on the spot', async ({
   server,
   openDevice,

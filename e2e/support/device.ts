@@ -21,6 +21,8 @@ export interface DeviceOptions extends BrowserContextOptions {
   /** Where the device is. Left out, location is denied. */
   at?: Point & { accuracy?: number };
   path?: string;
+  /** The notch and the home bar, in points. */
+  safeArea?: { top: number; bottom: number };
 }
 
 /**
@@ -49,6 +51,7 @@ export class Device {
   private constructor(
     readonly context: BrowserContext,
     private readonly watchdog: Watchdog,
+    private readonly safeArea: DeviceOptions['safeArea'],
   ) {}
 
   static async open(
@@ -57,7 +60,7 @@ export class Device {
     watchdog: Watchdog,
     options: DeviceOptions,
   ) {
-    const { person, at, path, ...contextOptions } = options;
+    const { person, at, path, safeArea, ...contextOptions } = options;
     const context = await browser.newContext({
       baseURL: server.url,
       storageState: person && (await storageOf(server, person.email)),
@@ -68,7 +71,7 @@ export class Device {
       ...contextOptions,
     });
     watchdog.watch(context);
-    const device = new Device(context, watchdog);
+    const device = new Device(context, watchdog, safeArea);
     await context.addInitScript(dropLateFrames);
     await context.addInitScript(recordToasts);
     await context.routeWebSocket(/./, (socket) => device.relay(socket));
@@ -104,6 +107,10 @@ export class Device {
     await this.page?.close();
     this.sockets.clear();
     this.page = await this.context.newPage();
+    if (this.safeArea) {
+      const session = await this.context.newCDPSession(this.page);
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets: this.safeArea });
+    }
     await this.page.goto(path);
     return this.page;
   }

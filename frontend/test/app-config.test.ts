@@ -1,16 +1,23 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
-import { beforeAll, expect, it } from 'vitest';
+import { cpSync, existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { LINK_FOLDERS } from '@nightlife/contract/rules/shared-links';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { dependencies } from '../package.json';
 
 let config: any;
 let ios: any;
 let manifest: any;
 
+function expo(command: string, cwd: string, serverUrl: string) {
+  const env = { ...process.env, EXPO_PUBLIC_SERVER_URL: serverUrl, CI: '1' };
+  const args = [resolve('frontend/expo-cli.js'), ...command.split(' ')];
+  return execFileSync(process.execPath, args, { cwd, env, encoding: 'utf8' });
+}
+
 // This is what `expo prebuild` would write into the native projects.
 beforeAll(() => {
-  const args = ['expo-cli.js', 'config', '--type', 'introspect', '--json'];
-  config = JSON.parse(execFileSync(process.execPath, args, { cwd: 'frontend', encoding: 'utf8' }));
+  config = JSON.parse(expo('config --type introspect --json', 'frontend', 'http://localhost:3000'));
   ios = config._internal.modResults.ios.infoPlist;
   manifest = config._internal.modResults.android.manifest.manifest;
 }, 120_000);
@@ -56,7 +63,7 @@ it('explains each iOS permission in words of its own', () => {
   expect(ios.UIBackgroundModes).toBeUndefined();
 });
 
-it('opens nightlife:// links on both phones', () => {
+it('opens nightlife:// links on both phones, and claims none of a server without HTTPS', () => {
   const filters = manifest.application[0].activity[0]['intent-filter'];
 
   expect(ios.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('nightlife');
@@ -76,4 +83,42 @@ it('has its name, and every picture that it names', () => {
   expect(ios.CFBundleDisplayName).toBe('Nightlife');
   expect(pictures).toEqual(expect.arrayContaining(['./assets/icon.png', './assets/splash.png']));
   expect(pictures.filter((path) => !existsSync(`frontend/${path}`))).toEqual([]);
+});
+
+describe('the projects that prebuild writes', () => {
+  let folder: string;
+  const written = (path: string) => readFileSync(join(folder, path), 'utf8');
+
+  beforeAll(() => {
+    mkdirSync('frontend/.cache', { recursive: true });
+    folder = mkdtempSync('frontend/.cache/prebuild-');
+    for (const name of ['app.json', 'app.config.js', 'link-paths.json', 'package.json', 'assets']) {
+      cpSync(join('frontend', name), join(folder, name), { recursive: true });
+    }
+    expo('prebuild --no-install', folder, 'https://night.example');
+    return () => rmSync(folder, { recursive: true });
+  }, 120_000);
+
+  it('start iOS in a scene, without which the iOS 27 SDK stops the app at launch', () => {
+    expect(written('ios/Nightlife/Info.plist')).toMatch(
+      /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/,
+    );
+    expect(written('ios/Nightlife/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+    expect(written('ios/Nightlife/AppDelegate.swift')).not.toContain('startReactNative');
+  });
+
+  it("claim the server's shared links, and neither its sign-in nor its payment pages", () => {
+    const android = written('android/app/src/main/AndroidManifest.xml');
+    const verified = /<intent-filter android:autoVerify="true"[^]*?<\/intent-filter>/.exec(
+      android,
+    )![0];
+
+    expect(verified.match(/<data .*\/>/g)).toEqual(
+      [...LINK_FOLDERS.keys()].map(
+        (name) =>
+          `<data android:scheme="https" android:host="night.example" android:pathPrefix="/${name}/"/>`,
+      ),
+    );
+    expect(written('ios/Nightlife/Nightlife.entitlements')).toContain('applinks:night.example');
+  });
 });

@@ -161,11 +161,23 @@ class FakeServer {
     this.on('PUT /devices', undefined);
     this.on('POST /media', () => ({ key: `upload-${this.calls('POST /media').length}` }));
     this.on('DELETE /media/:key', undefined);
-    this.on('GET /radar', { friends: [], venues: [], incoming: [], requested: [] });
+    this.on('GET /radar', {
+      friends: [],
+      venues: [],
+      incoming: [],
+      requested: [],
+      readings: {},
+      incomingCount: 0,
+    });
     this.listVenues([]);
     this.on('GET /cities', listOf([]));
     this.on('GET /feed', listOf([]));
-    this.on('GET /feed/hot', listOf([]));
+    this.on('GET /places', listOf([]));
+    this.on('GET /places/nearby', listOf([]));
+    this.on('GET /parties', listOf([]));
+    this.on('GET /me/rsvps', listOf([]));
+    this.on('GET /activity', { ...listOf([]), seenAt: null, unreadCount: 0 });
+    this.on('GET /friend-suggestions', listOf([]));
     this.on('GET /conversations', listOf([]) as never);
   }
 

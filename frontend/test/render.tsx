@@ -20,7 +20,8 @@ import { server } from './fake-server';
 import { ada, tokensOf } from './fixtures';
 
 const ROUTES = `Tabs Camera PostDetail Venue Radar Profile EditProfile Settings BlockedPeople Party
-  Chat Members Checkout Orders Order EditParty Reservations Door Moderation`.split(/\s+/);
+  Chat Members Checkout Orders Order EditParty Reservations Door Moderation FriendRequests Activity
+  Invite Privacy MyLink PartiesAttended`.split(/\s+/);
 
 const Stack = createNativeStackNavigator<any>();
 const navigation = createNavigationContainerRef<any>();

@@ -1,10 +1,10 @@
 // Lets the web app open with no signal. It stores the built files and nothing else: no reply of the
 // API, no photo, and no page that the server wrote for a link.
+import { sharedLinkAt } from '@nightlife/contract/rules/shared-links';
 import { cacheNames, setCacheNameDetails } from 'workbox-core';
 import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { NetworkOnly } from 'workbox-strategies';
-import linkPaths from '../link-paths.json';
 
 declare const self: ServiceWorkerGlobalScope;
 /** Both are filled in by `scripts/build-worker.ts`. */
@@ -37,8 +37,10 @@ const linkPage = new NetworkOnly({
     },
   ],
 });
-const links = linkPaths.map((path) => new RegExp(`^${path}[^/]+$`));
-registerRoute(new NavigationRoute(linkPage, { allowlist: links }));
+registerRoute(
+  ({ request, url }) => request.mode === 'navigate' && sharedLinkAt(url.pathname),
+  linkPage,
+);
 registerRoute(new NavigationRoute(savedPage, { denylist: NOT_A_SCREEN }));
 
 async function dropOldReleases(): Promise<void> {

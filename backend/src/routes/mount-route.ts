@@ -1,4 +1,5 @@
 import { deepStrictEqual } from 'node:assert';
+import { gunzipSync } from 'node:zlib';
 import { endpoints } from '@nightlife/contract/endpoints';
 import type { Endpoint } from '@nightlife/contract/endpoints/endpoint';
 import { NEAR_SUFFIX } from '@nightlife/contract/rules/near-form';
@@ -20,8 +21,9 @@ declare module 'fastify' {
 }
 
 /** Parsing drops unknown fields, so a reply that leaks one differs from its parsed self. */
-function assertMatches(schema: z.ZodType, json: string): void {
-  const sent: unknown = JSON.parse(json);
+function assertMatches(schema: z.ZodType, { content }: RawBody, reply: FastifyReply): void {
+  const json = reply.getHeader('content-encoding') === 'gzip' ? gunzipSync(content) : content;
+  const sent: unknown = JSON.parse(json.toString());
   deepStrictEqual(sent, schema.parse(sent));
 }
 
@@ -59,7 +61,7 @@ export function mountRoute(
       return reply.code(reply.statusCode === 200 ? 204 : reply.statusCode).send();
     }
     const raw = result instanceof RawBody ? result : new RawBody(JSON.stringify(result));
-    if (checkResponses && response) assertMatches(response, raw.content.toString());
+    if (checkResponses && response) assertMatches(response, raw, reply);
     return reply.type(raw.contentType).send(raw.content);
   }
 

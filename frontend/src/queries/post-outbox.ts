@@ -1,7 +1,6 @@
 import { OCCUPANCIES, VIBES } from '@nightlife/contract/enums';
 import { MINUTE_MS } from '@nightlife/contract/limits';
 import type { Post, PostInput } from '@nightlife/contract/schemas/post';
-import { t } from 'i18next';
 import { ApiError, hasStatus } from '../services/api/api-error';
 import { request } from '../services/api/request';
 import { serverNow } from '../services/api/server-clock';
@@ -9,12 +8,7 @@ import { onLiveEvent } from '../services/connection/live-events';
 import { defineOutboxKind, settleItem } from '../services/outbox/outbox';
 import { isOneOf } from '../services/storage/stored-shape';
 import type { OutboxItem } from '../store/slices/outbox';
-import { showToast } from '../store/slices/overlays';
 import { useSession } from '../store/slices/session';
-import { useView } from '../store/slices/view';
-import { isInCurrentArea } from './feed';
-import { refreshHotVenues } from './hot-venues';
-import { postKeys } from './post-cache';
 import { noteVenue, type KnownVenue } from './local-venues-store';
 import {
   isFromTonight,
@@ -23,8 +17,7 @@ import {
   wirePosting,
   type EarlierPost,
 } from './posting';
-import { addPost, listedPosts } from './posts';
-import { refreshQueries } from './query-client';
+import { acceptOwnPost, listedPosts } from './posts';
 
 type Tags = Omit<PostInput, 'clientId' | 'venueId' | 'photoKey' | 'taggedAt'>;
 
@@ -49,9 +42,6 @@ async function listedIdOf({ id, unlisted }: Payload['venue']): Promise<string> {
   }
 }
 
-/** Client ids of posts whose live event overtook their reply. */
-const announced = new Set<string>();
-
 const postOutbox = defineOutboxKind<Payload, Post>('post', {
   shape: {
     venue: { id: 'string', name: 'string' },
@@ -69,17 +59,7 @@ const postOutbox = defineOutboxKind<Payload, Post>('post', {
   onSent(post) {
     rememberOwnPost(post);
     noteVenue(post.venue);
-    if (!announced.delete(post.clientId)) {
-      addPost(post);
-      // The reply to a repeated request is the first one again, even if the post is gone by now.
-      void refreshQueries({ queryKey: postKeys.lists });
-    }
-    void refreshHotVenues();
-    // Without a word, a post that the current view leaves out would seem to have been lost.
-    if (useView.getState().radar || !isInCurrentArea(post)) {
-      const message = t('post.queued.sentElsewhere', { venue: post.venue.name });
-      showToast({ message, tone: 'success' });
-    }
+    acceptOwnPost(post);
   },
 });
 
@@ -115,8 +95,6 @@ export function wirePostOutbox(): void {
   onLiveEvent('post.new', (post) => {
     if (!isOwn(post)) return;
     rememberOwnPost(post);
-    if (!postOutbox.items().some(({ id }) => id === post.clientId)) return;
-    announced.add(post.clientId);
     return settleItem(post.clientId);
   });
 }

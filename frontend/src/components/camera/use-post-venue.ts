@@ -5,13 +5,14 @@ import {
   suggestVenue,
   withoutRepeats,
 } from '@nightlife/contract/rules/suggest-venue';
+import { useIsFetching } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useNearbyVenues, type KnownVenue } from '../../queries/local-venues';
-import { useVenuesOfMyPartiesNow } from '../../queries/parties';
+import { goingList, useVenuesOfMyPartiesNow } from '../../queries/party-lists';
 import type { EarlierPost } from '../../queries/posting';
 import { useVenue } from '../../queries/venues';
 
-/** A suggestion stays, so it waits this long for a close fix and for the list to be refreshed. */
+/** A suggestion stays, so it waits this long for a close fix and for the lists to be refreshed. */
 const PATIENCE_MS = 1000;
 const CLOSE_FIX_M = 50;
 const CHOICES_WITHOUT_FIX = 2;
@@ -54,11 +55,12 @@ export function usePostVenue(
   const cameFrom = useVenue(cameFromId);
   const nearby = useNearbyVenues(position);
   const partyVenues = useVenuesOfMyPartiesNow();
+  const isRefreshing = useIsFetching({ queryKey: goingList.queryKey }) > 0 || nearby.isLoading;
   const hasWaited = useHasWaited(position !== null && !venue);
 
   const familiar = withoutRepeats([...tonight.map((post) => post.venue), ...partyVenues]);
   const around = position && { position, familiar, nearest: nearby.venues };
-  const isInformed = !nearby.isLoading && (position?.accuracyM ?? 0) <= CLOSE_FIX_M;
+  const isInformed = !isRefreshing && (position?.accuracyM ?? 0) <= CLOSE_FIX_M;
   const isReady = !cameFrom.isLoading && (isInformed || hasWaited);
   if (!venue) {
     const suggested = cameFrom.data ?? (around && isReady ? suggestVenue(around) : undefined);

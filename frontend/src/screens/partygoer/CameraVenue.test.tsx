@@ -4,7 +4,7 @@ import { north, sentPost, shoot, tagAndPost, tap, venueAt } from '../../../test/
 import { device, location, moveDevice, storedText } from '../../../test/fake-device';
 import { refusal, server } from '../../../test/fake-server';
 import { BERLIN, aPost, ada, listOf, minutesAgo, personOf } from '../../../test/fixtures';
-import { aParty } from '../../../test/order-fixtures';
+import { aParty } from '../../../test/chat-fixtures';
 import { emit, goOffline, goOnline, killApp, renderScreen, settle } from '../../../test/render';
 import { useOutbox } from '../../store/slices/outbox';
 import { chooseCity } from '../../store/slices/view';
@@ -90,7 +90,7 @@ test('suggests the venue of my party, though a bar is nearer', async () => {
     startsAt: minutesAgo(30),
     endsAt: minutesAgo(-240),
   });
-  server.on('GET /me/going', listOf([party]));
+  server.on('GET /me/rsvps', listOf([party]));
   await relaunchIntoCamera();
   await shownVenue('Kit Kat Club');
   expect(otherVenues()).toEqual(['I am at Rockz', 'I am at Next Door']);
