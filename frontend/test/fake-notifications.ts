@@ -38,6 +38,8 @@ export const notifications = {
     tray.permission = tray.answer;
     return permission();
   }),
+  getDevicePushTokenAsync: jest.fn(async () => ({ type: 'ios', data: 'native-token' })),
+  addPushTokenListener: jest.fn(() => ({ remove() {} })),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: async (id: string) => void tray.channels.push(id),
   scheduleNotificationAsync: async (request: object) => void tray.shown.push(request),

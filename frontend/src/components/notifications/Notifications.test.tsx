@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { Linking, Platform } from 'react-native';
-import { CHAT_ID } from '../../../test/chat-fixtures';
+import { CHAT_ID, ChatLog } from '../../../test/chat-fixtures';
 import { notifications, tapNotification, tray } from '../../../test/fake-notifications';
 import { server } from '../../../test/fake-server';
 import { emit, killApp, renderScreen, settle } from '../../../test/render';
@@ -16,7 +16,9 @@ const announcement = {
   id: 'alert-1',
   title: 'Basement Heat',
   body: 'Noor: Doors open',
+  path: null,
   conversationId: CHAT_ID,
+  messageId: 'message-1',
   partyId: null,
   venueId: null,
 };
@@ -70,6 +72,21 @@ it("clears a chat's alerts when it comes on screen, and shows no more", async ()
 
   expect(tray.shown.map(({ identifier }) => identifier)).toEqual(['venue']);
   expect(acknowledged()).toHaveLength(3);
+});
+
+it('takes back the alert of a deleted message, and one that the server withdraws', async () => {
+  const log = new ChatLog();
+  await launch();
+  await emit('notification', { ...announcement, messageId: log.add().id });
+  for (const id of ['withdrawn', 'kept'])
+    await emit('notification', { ...announcement, id, messageId: null, path: '/activity' });
+
+  await emit('message.status', log.setStatus('message-1', 'deleted'));
+  await emit('notification.withdrawn', { ids: ['withdrawn'] });
+
+  expect(tray.shown.map(({ identifier }) => identifier)).toEqual(['kept']);
+  tapNotification(tray.shown[0]);
+  expect(openURL).toHaveBeenCalledWith('nightlife://activity');
 });
 
 it('asks only when told to, takes no for an answer, and then stays quiet', async () => {

@@ -40,6 +40,7 @@ export const chat = {
   quotedPost: 'Post from {{venue}}',
   memberCount_one: '{{count}} member',
   memberCount_other: '{{count}} members',
+  atVenue: 'At the venue now',
   mute: 'Mute',
   unmute: 'Unmute',
   mutedNow: 'Muted. This chat will not notify you.',

@@ -1,15 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { CHAT_ID } from '../../../test/chat-fixtures';
+import { aChat, aDirectChat, CHAT_ID } from '../../../test/chat-fixtures';
 import { serveChat } from '../../../test/fake-chat';
+import { openChat, press, send, SEND } from '../../../test/fake-chat-user';
 import { lostReply, refusal, server } from '../../../test/fake-server';
 import { ada, personOf } from '../../../test/fixtures';
-import { emit, goOffline, goOnline, killApp, renderScreen, settle } from '../../../test/render';
+import { emit, goOffline, goOnline, killApp, settle } from '../../../test/render';
 import * as bubbles from '../../components/chat/Bubble';
 import { queryClient } from '../../queries/query-client';
 import { pickPhoto } from '../../services/photos';
-import { ChatScreen } from './ChatScreen';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('../../services/photos', () => ({ pickPhoto: jest.fn() }));
@@ -17,20 +17,6 @@ jest.mock('react-native-safe-area-context', () => ({
   ...require('react-native-safe-area-context/jest/mock').default,
   useSafeAreaInsets: () => ({ top: 47, bottom: 34, left: 0, right: 0 }),
 }));
-
-const SEND = 'POST /conversations/:id/messages';
-
-const openChat = () => renderScreen(ChatScreen, { params: { conversationId: CHAT_ID } });
-
-async function press(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await settle();
-}
-
-async function send(text: string) {
-  fireEvent.changeText(await screen.findByLabelText('Message'), text);
-  await press('Send');
-}
 
 it('shows history with badges, the pin and the unread marker, and marks it read', async () => {
   const { log, chat } = serveChat({ lastReadSeq: 1 });
@@ -120,16 +106,29 @@ it('counts characters as a reader would, and keeps a text that is too long', asy
   expect(screen.getByText(/at most 1000 characters/)).toBeOnTheScreen();
 });
 
-it('keeps a draft through a restart', async () => {
-  serveChat();
+it('keeps the whole draft through a restart: text, reply, photo and the switch', async () => {
+  const question = serveChat({ myRole: 'promoter' }).log.add({ body: 'Set times?' });
+  jest.mocked(pickPhoto).mockResolvedValue({ uri: 'file:///cache/a.jpg', width: 4, height: 3 });
   await openChat();
-  fireEvent.changeText(await screen.findByLabelText('Message'), 'Half a thought');
+  await press(/Set times/);
+  await press('Reply');
+  await press('Announcement', 'checkbox');
+  await press('Add a photo');
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Half a thought');
   await settle();
 
   await killApp();
   await openChat();
+  await screen.findByRole('button', { name: 'Remove photo' });
+  await press('Send');
 
-  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Half a thought');
+  const whole = {
+    body: 'Half a thought',
+    isAnnouncement: true,
+    photoKey: 'upload-1',
+    replyToId: question.id,
+  };
+  await waitFor(() => expect(server.calls(SEND)[0]?.body).toMatchObject(whole));
 });
 
 it('uploads a picked photo and sends its key', async () => {
@@ -194,19 +193,26 @@ it('mutes', async () => {
   expect(chat.muted).toBe(true);
 });
 
-it.each(['ended', 'cancelled', 'silenced', 'awaiting_reply', 'peer_gone'] as const)(
-  'has no composer when read-only as %s',
-  async (readOnly) => {
-    serveChat({ readOnly }).log.add();
-    await openChat();
-
-    expect(await screen.findByText('Message 1')).toBeOnTheScreen();
-    expect(screen.queryByLabelText('Message')).toBeNull();
-  },
-);
+const party = aChat().party!;
 
 it.each([
-  ['live', () => emit('conversation.lost', { conversationId: CHAT_ID })],
+  [/party is over/, { party: { ...party, closesAt: '2020-01-01T00:00:00.000Z' } }],
+  [/was cancelled/, { party: { ...party, isCancelled: true } }],
+  [/silenced you/, { silenced: true }],
+  [/kept this chat to announcements/, { announcementsOnly: true }],
+  [/once they accept or reply/, aDirectChat({ textsLeft: 0 })],
+  [/no longer here/, aDirectChat({ peer: null })],
+])('has no composer, and says why: %s', async (reason, fields) => {
+  serveChat(fields).log.add();
+  await openChat();
+
+  expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+  expect(screen.getByText(reason)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+it.each([
+  ['live', () => emit('conversation.lost', { conversationId: CHAT_ID, reason: 'not_going' })],
   ['while offline', () => goOffline().then(goOnline)],
 ])('drops its copy when access is lost %s', async (_, hearOfIt) => {
   serveChat().log.add({ body: 'Members only' });

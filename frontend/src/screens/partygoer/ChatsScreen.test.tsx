@@ -1,11 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { aChat, aMessage, CHAT_ID, chatPerson } from '../../../test/chat-fixtures';
+import { serveChat } from '../../../test/fake-chat';
 import { server } from '../../../test/fake-server';
 import { ada, aPost, listOf, personOf } from '../../../test/fixtures';
-import { currentRoute, emit, renderScreen } from '../../../test/render';
+import { currentRoute, emit, goOffline, goOnline, renderScreen } from '../../../test/render';
 import { useDirectChat } from '../../components/chat/use-direct-chat';
 import { useUnreadTotal } from '../../queries/conversations';
+import { sendCardToFriend } from '../../queries/message-outbox';
 import { useDrafts } from '../../store/slices/chat';
 import { ChatsScreen } from './ChatsScreen';
 
@@ -45,13 +47,67 @@ it('counts messages from others once each, with no request, and opens the chat',
   await waitFor(() => expect(server.calls('GET /conversations/:id/messages')).toHaveLength(1));
 });
 
+it('marks the row of a chat that holds something for me', async () => {
+  server.on('GET /conversations', listOf([aChat()]));
+  await renderScreen(ChatsScreen);
+  await emit('message.new', aMessage(1));
+  expect(screen.queryByLabelText('A message for you')).toBeNull();
+
+  await emit('message.new', aMessage(2, { forMe: true }));
+
+  expect(screen.getByLabelText('A message for you')).toBeOnTheScreen();
+});
+
+it('sets requests apart, and counts each once', async () => {
+  const request = { ...direct, isRequest: true, unreadCount: 3, lastMessage: aMessage(3) };
+  server.on('GET /conversations', listOf([request, aChat()]));
+  await renderScreen(ChatsWithBadge);
+  await screen.findByText('Badge 1');
+  expect(screen.queryByText('Rex')).toBeNull();
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Requests' }));
+
+  expect(await screen.findByRole('button', { name: /Rex/ })).toHaveTextContent(/Request/);
+  expect(screen.queryByText('Basement Heat')).toBeNull();
+});
+
+it.each([
+  ['Ana\u202e', 'meet at door 12', 'Ana: meet at door 12'],
+  ['נועה', '2 tickets left!', '\u2068נועה\u2069: 2 tickets left!'],
+  ['Rex', `a${'\n'.repeat(150)}b`, 'Rex: a b'],
+])('shows what %j wrote as it was typed', async (name, body, line) => {
+  const lastMessage = aMessage(1, { sender: chatPerson(name), body });
+  server.on('GET /conversations', listOf([aChat({ lastMessage })]));
+  await renderScreen(ChatsScreen);
+
+  expect(await screen.findByText(line)).toBeOnTheScreen();
+});
+
+it('queues a card offline for a friend with no chat, shows it, and opens the chat to send it', async () => {
+  serveChat();
+  server.on('GET /conversations', listOf([]));
+  server.on('POST /conversations', direct);
+  await renderScreen(ChatsScreen);
+  await goOffline();
+
+  await act(() => sendCardToFriend(chatPerson('Rex'), { kind: 'party', id: 'p', title: 'Heat' }));
+  expect(screen.getByText('Sending… Party · Heat')).toBeOnTheScreen();
+  await goOnline();
+
+  await waitFor(() =>
+    expect(server.calls('POST /conversations/:id/messages')).toMatchObject([
+      { params: { id: 'direct' }, body: { card: { kind: 'party', id: 'p' } } },
+    ]),
+  );
+  expect(server.calls('POST /conversations')[0]?.body).toEqual({ userId: 'id-Rex' });
+});
+
 it('follows a read on another device', async () => {
-  server.on('GET /conversations', listOf([aChat({ unreadCount: 3 })]));
+  server.on('GET /conversations', listOf([aChat({ unreadCount: 3, unreadSeqs: [1, 2, 3] })]));
   await renderScreen(ChatsWithBadge);
   await screen.findByText('Badge 3');
 
-  server.on('GET /conversations', listOf([aChat()]));
-  await emit('conversation.changed', { conversationId: CHAT_ID });
+  await emit('conversation.updated', { conversationId: CHAT_ID, lastReadSeq: 3 });
 
   expect(await screen.findByText('Badge 0')).toBeOnTheScreen();
 });
