@@ -1,9 +1,14 @@
 import { idParams } from '@nightlife/contract/schemas/common';
+import { startMemberEvents, watchMembers } from '../realtime/member-events';
 import { onClientEvent } from '../realtime/socket';
 import { chatRoutes } from '../routes/chat';
 import { chatRoomsOf } from '../services/chat/chat-events';
+import { memberCounts } from '../services/chat/conversation-events';
+import { refreshMessages } from '../services/chat/message-changes';
+import { reactionCounts } from '../services/chat/reactions';
 import { pushSendersOf, sendNotifications } from '../services/notifications/delivery';
 import { notifyAboutMessage } from '../services/notifications/message-notifications';
+import { notifyCrowd } from '../services/notifications/notify';
 import {
   markReceived,
   missedNotifications,
@@ -13,8 +18,17 @@ import type { Feature } from './feature';
 
 export const chat: Feature = {
   routes: chatRoutes,
-  jobs: [notifyAboutMessage, sendNotifications, removeOldNotifications],
-  async start(context) {
+  jobs: [
+    refreshMessages,
+    notifyAboutMessage,
+    notifyCrowd,
+    sendNotifications,
+    removeOldNotifications,
+  ],
+  async start(context, io) {
+    memberCounts.start(context);
+    reactionCounts.start(context);
+    startMemberEvents(context, io);
     await pushSendersOf(context);
   },
   roomsOf: chatRoomsOf,
@@ -23,6 +37,7 @@ export const chat: Feature = {
     for (const notification of missed) socket.emit('notification', notification);
   },
   clientEvents: [
+    watchMembers,
     onClientEvent('notification.received', idParams, ({ context, viewer, payload }) =>
       markReceived(context, viewer.id, payload.id),
     ),

@@ -1,6 +1,9 @@
 import type { Server as HttpServer } from 'node:http';
+import { MINUTE_MS } from '@nightlife/contract/limits';
 import { Server } from 'socket.io';
+import { z } from 'zod';
 import type { Context } from '../context';
+import { unauthorized } from '../errors';
 import { requireAccess } from '../middleware/access';
 import { toApiError } from '../middleware/error-reply';
 import { readAccessToken } from '../services/auth/access-tokens';
@@ -8,6 +11,7 @@ import { accountExists } from '../services/auth/accounts';
 import { accountChanged, loadViewer, sessionEnded, type Viewer } from '../services/auth/viewer';
 import {
   eventEmitted,
+  eventsEmittedToEach,
   GROUP_PREFIX,
   groupRoom,
   membershipChanged,
@@ -16,10 +20,11 @@ import {
 import { eventsLost } from '../services/plumbing/signals';
 import { answerClientEvents } from './client-events';
 import { replaceRooms, socketsIn } from './rooms';
-import type { ClientEventHandler, LiveServer, LiveSocket } from './socket';
+import { onClientEvent, type ClientEventHandler, type LiveServer, type LiveSocket } from './socket';
 import { createStandingLoader, type RoomsOf } from './standing';
 
 const MAX_MESSAGE_BYTES = 32 * 1024;
+const RENEW_WITHIN_MS = 2 * MINUTE_MS;
 
 export interface LiveHooks {
   /** The rooms that a user's sockets belong in. Asked on connection and after lost events. */
@@ -46,9 +51,22 @@ function writeInBatches(conn: LiveSocket['conn']): void {
 export function closeExpiredSockets(context: Context, io: LiveServer): void {
   const now = context.clock.now().getTime();
   for (const socket of io.sockets.sockets.values()) {
-    if (socket.data.claims.expiresAtMs <= now) dropConnection(socket);
+    const leftMs = socket.data.claims.expiresAtMs - now;
+    if (leftMs <= 0) dropConnection(socket);
+    // An app in the background has no timers, but an event still wakes it.
+    else if (leftMs <= RENEW_WITHIN_MS) socket.emit('token.expiring', {});
   }
 }
+
+const renewToken = onClientEvent(
+  'token.renew',
+  z.object({ token: z.string() }),
+  async ({ context, socket, payload }) => {
+    const claims = await readAccessToken(context, payload.token);
+    if (claims.sessionId !== socket.data.claims.sessionId) throw unauthorized();
+    if (claims.expiresAtMs > socket.data.claims.expiresAtMs) socket.data.claims = claims;
+  },
+);
 
 async function applyAccount(
   context: Context,
@@ -73,6 +91,13 @@ function followSignals(context: Context, io: LiveServer): void {
     io.to(rooms)
       .except(except)
       .emit(event, payload as never);
+  });
+  eventsEmittedToEach.listen(context, ({ event, payloads, exceptSessionId }) => {
+    for (const [userId, payload] of payloads) {
+      for (const socket of socketsOfUser(io, userId)) {
+        if (socket.data.claims.sessionId !== exceptSessionId) socket.emit(event, payload as never);
+      }
+    }
   });
   membershipChanged.listen(context, ({ userIds, room, isMember }) => {
     for (const socket of userIds.flatMap((userId) => socketsOfUser(io, userId))) {
@@ -108,7 +133,7 @@ export function createLiveServer(
     connectTimeout: 30_000,
   });
   io.engine.on('connection', writeInBatches);
-  const handlers = features.flatMap((feature) => feature.clientEvents ?? []);
+  const handlers = [renewToken, ...features.flatMap((feature) => feature.clientEvents ?? [])];
   const loadStanding = createStandingLoader(
     context,
     features.flatMap((feature) => feature.roomsOf ?? []),

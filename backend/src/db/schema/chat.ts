@@ -1,6 +1,6 @@
 import { HOST_ROLES, MESSAGE_STATUSES } from '@nightlife/contract/enums';
 import { CARD_KINDS, REACTIONS, type Reaction } from '@nightlife/contract/rules/chat';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -15,6 +15,22 @@ import {
 import { instant } from './columns';
 import { parties } from './parties';
 import { users } from './users';
+import { termsOf } from './word-search';
+
+/** A search reads a chat in stretches of this many numbers, newest first, until it has a page. */
+export const SEARCH_STRETCH = sql.raw('2000');
+
+/** Begins each indexed term, so that a search meets no hits from other chats or other stretches. */
+export function stretchPrefix(conversationId: SQLWrapper, stretch: SQLWrapper): SQL {
+  return sql`(left(md5(${conversationId}::text), 6) || (${stretch})::text || '.')`;
+}
+
+export function prefixedTerms(
+  message: Record<'conversationId' | 'seq' | 'searchTerms', SQLWrapper>,
+): SQL {
+  const prefix = stretchPrefix(message.conversationId, sql`${message.seq} / ${SEARCH_STRETCH}`);
+  return sql`${prefix} || replace(${message.searchTerms}, ' ', ' ' || ${prefix})`;
+}
 
 export const conversations = pgTable(
   'conversations',
@@ -110,6 +126,10 @@ export const messages = pgTable(
       .on(table.conversationId, table.seq)
       .where(sql`${table.senderRole} is not null or ${table.isNotice}`),
     index('messages_by_member').on(table.senderId, table.conversationId, table.seq),
+    // Every stretch would otherwise read the index's whole list of recent entries.
+    index('messages_search')
+      .using('gin', termsOf(prefixedTerms(table)))
+      .with({ fastupdate: 'off' }),
     index('messages_cards')
       .on(table.cardId)
       .where(sql`${table.cardId} is not null`),

@@ -33,7 +33,7 @@ export const notifications = pgTable(
     body: text().notNull(),
     path: text(),
     /** The person whom it tells of. A block, a ban or their deletion takes it back. */
-    actorId: uuid(),
+    aboutUserId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     messageId: uuid(),
     conversationId: uuid(),
     partyId: uuid(),
@@ -47,9 +47,9 @@ export const notifications = pgTable(
   (table) => [
     index('notifications_user').on(table.userId, table.createdAt),
     uniqueIndex('notifications_message').on(table.messageId, table.userId),
-    index('notifications_actor')
-      .on(table.actorId)
-      .where(sql`${table.actorId} is not null`),
+    index('notifications_about')
+      .on(table.aboutUserId)
+      .where(sql`${table.aboutUserId} is not null`),
     index('notifications_age').on(table.createdAt),
   ],
 );

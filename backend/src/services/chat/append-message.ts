@@ -1,29 +1,23 @@
+import { searchTerms } from '@nightlife/contract/rules/search';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { conversations, messages } from '../../db/schema/chat';
-import { newId, NIL_ID } from '../plumbing/ids';
 import { notifyAboutMessage } from '../notifications/message-notifications';
-import { emitToChat } from './chat-events';
+import { newId } from '../plumbing/ids';
 import { lockPartyChat } from './membership';
-import { readMessage } from './read-messages';
-import type { ConversationRow } from './seat';
+import { emitNewMessage } from './message-events';
 
 const raiseHead = prepared((db) =>
   db
     .update(conversations)
     .set({ headSeq: sql`${conversations.headSeq} + 1` })
-    .where(eq(conversations.id, sql.placeholder('conversationId')))
-    .returning({ seq: conversations.headSeq }),
+    .where(eq(conversations.id, sql.placeholder('conversationId'))),
 );
 
-/** Takes the next number, and with it the conversation's lock until the transaction ends. */
-export async function takeNextSeq(
-  tx: Context,
-  conversationId: string,
-): Promise<number | undefined> {
-  const [taken] = await raiseHead(tx.db).execute({ conversationId });
-  return taken?.seq;
+/** Raises `headSeq`, and holds the conversation's lock until the transaction ends. */
+export async function takeNextSeq(tx: Context, conversationId: string): Promise<void> {
+  await raiseHead(tx.db).execute({ conversationId });
 }
 
 const { placeholder } = sql;
@@ -42,52 +36,51 @@ const insertStatement = prepared((db) =>
     photoKey: placeholder('photoKey'),
     replyToId: placeholder('replyToId'),
     quotedPostId: placeholder('quotedPostId'),
+    cardKind: placeholder('cardKind'),
+    cardId: placeholder('cardId'),
+    searchTerms: placeholder('searchTerms'),
     status: 'sent',
     createdAt: placeholder('createdAt'),
   }),
 );
 
-type Draft = Omit<
-  typeof messages.$inferSelect,
-  'conversationId' | 'changeSeq' | 'status' | 'createdAt'
->;
+type Draft = Omit<typeof messages.$inferInsert, 'changeSeq' | 'status' | 'createdAt'>;
 
-/** One row whatever the size of the chat: notifications are worked out later, by a job. */
-export async function insertMessage(
-  tx: Context,
-  conversation: ConversationRow,
-  draft: Draft,
-): Promise<void> {
+const BLANK = {
+  clientId: null,
+  senderId: null,
+  senderRole: null,
+  isNotice: false,
+  isAnnouncement: false,
+  photoKey: null,
+  replyToId: null,
+  quotedPostId: null,
+  cardKind: null,
+  cardId: null,
+};
+
+/** One row whatever the size of the chat. */
+export async function insertMessage(tx: Context, draft: Draft): Promise<void> {
   await insertStatement(tx.db).execute({
+    ...BLANK,
     ...draft,
-    conversationId: conversation.id,
+    searchTerms: searchTerms(draft.body),
     createdAt: tx.clock.now(),
   });
-  const isPartyChatter = conversation.partyId && !draft.isAnnouncement && !draft.isNotice;
-  if (!isPartyChatter) await notifyAboutMessage.enqueue(tx, draft.id);
 }
 
-/** Nobody has this id, so nothing is hidden from it. */
-const ANYONE = NIL_ID;
-
-/** The party itself speaks, so blocks do not apply. */
+/** The party itself speaks, so neither blocks nor mute apply. */
 export async function postNotice(tx: Context, partyId: string, body: string): Promise<void> {
-  const conversation = await lockPartyChat(tx, partyId);
+  const chat = await lockPartyChat(tx, partyId);
   const id = newId();
-  await takeNextSeq(tx, conversation.id);
-  await insertMessage(tx, conversation, {
+  await takeNextSeq(tx, chat.id);
+  await insertMessage(tx, {
     id,
-    seq: conversation.headSeq + 1,
+    conversationId: chat.id,
+    seq: chat.headSeq + 1,
     body,
     isNotice: true,
-    isAnnouncement: false,
-    clientId: null,
-    senderId: null,
-    senderRole: null,
-    photoKey: null,
-    replyToId: null,
-    quotedPostId: null,
   });
-  const notice = await readMessage(tx, ANYONE, id);
-  if (notice) emitToChat(tx, conversation, 'message.new', notice);
+  await notifyAboutMessage.enqueue(tx, id);
+  await emitNewMessage(tx, chat, id);
 }

@@ -9,10 +9,12 @@ import { parties } from '../../db/schema/parties';
 import { emitToRoom, emitToUsers } from '../live/events';
 import type { Actor } from '../visibility/actor';
 import { defineSharedRead } from '../plumbing/shared-read';
+import { defineSignal } from '../plumbing/signals';
+import type { GuestAudience } from '../visibility/guests';
 import type { ConversationRow } from './seat';
 
 /** An older chat is long read-only. Its rare removals reach a device when it next catches up. */
-const LIVE_AFTER_END_MS = 30 * DAY_MS;
+export const LIVE_AFTER_END_MS = 30 * DAY_MS;
 
 export const partyChatRoom = (partyId: string): string => `chat:${partyId}`;
 
@@ -62,3 +64,13 @@ export function emitToChat<Name extends LiveEventName>(
     emitToUsers(context, userIds, event, payload);
   }
 }
+
+export interface MemberRowChange {
+  conversationId: string;
+  userId: string;
+  /** Set when the row may have left some lists: the viewers who could be showing it. */
+  wasShownTo?: GuestAudience;
+}
+
+/** Open member lists read the row again. */
+export const memberRowChanged = defineSignal<MemberRowChange>('member-row.changed');

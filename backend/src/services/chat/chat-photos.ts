@@ -11,7 +11,7 @@ export async function maySeeChatPhoto(
   messageId: string,
 ): Promise<boolean> {
   const found = await findSeatedMessage(context, viewer.id, messageId);
-  if (found?.message.status === 'sent') return true;
+  if (found?.message.photoKey) return true;
   return (
     viewer.isModerator && (await context.db.$count(reports, eq(reports.targetId, messageId))) > 0
   );

@@ -1,54 +1,57 @@
 import { MAX_UNREAD_COUNT } from '@nightlife/contract/limits';
-import type { Conversation, ConversationDetail } from '@nightlife/contract/schemas/chat';
+import { readOnlyReason } from '@nightlife/contract/rules/chat';
+import { UNREAD_SEQS_KEPT } from '@nightlife/contract/rules/chat-state';
+import type { Conversation } from '@nightlife/contract/schemas/chat';
 import type { List } from '@nightlife/contract/schemas/common';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
-import { QueryBuilder } from 'drizzle-orm/pg-core';
+import { and, desc, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { firstRows } from '../../db/first-rows';
 import { prepared } from '../../db/prepared';
-import { conversations, memberships, messages } from '../../db/schema/chat';
-import { parties } from '../../db/schema/parties';
+import { addressees, conversations, memberships, messages } from '../../db/schema/chat';
+import { parties, partyHosts } from '../../db/schema/parties';
 import { users } from '../../db/schema/users';
-import { notFound } from '../../errors';
-import { decodeCursor, timeAndIdCursor, toPage } from '../plumbing/cursor';
-import { emitToUsers } from '../live/events';
-import type { Actor } from '../visibility/actor';
 import { personColumns } from '../people/person-columns';
-import { transact } from '../plumbing/transact';
-import { viewerPlaceholder } from '../visibility/policy';
-import { findPinned } from './history';
-import { membershipOf } from './membership';
+import { decodeCursor, timeAndIdCursor, toPage } from '../plumbing/cursor';
+import type { Actor } from '../visibility/actor';
+import { awaitsAcceptance } from '../visibility/message-requests';
 import { messageVisibleTo } from '../visibility/message-visibility';
-import { messageQuery } from './read-messages';
-import { NO_SEAT, peerIdOfViewer, requireSeat, viewerHasSeat } from './seat';
-import { writeAccessOf } from './write-access';
+import { viewerPlaceholder } from '../visibility/policy';
+import { asSummary, idList, messageQuery, newestMessage } from './read-messages';
+import {
+  memberIsHost,
+  noSeat,
+  peerIdOfViewer,
+  seatColumns,
+  toChatParty,
+  viewerHasSeat,
+} from './seat';
 
 const PAGE_SIZE = 50;
 
-const shownInThisChat = and(
-  eq(messages.conversationId, conversations.id),
-  messageVisibleTo(viewerPlaceholder),
-);
+const latest = sql`${newestMessage(conversations.id, viewerPlaceholder, 'any')} as latest`;
+const pinned = sql`${newestMessage(conversations.id, viewerPlaceholder, 'announcement')} as pinned`;
+const activityAt = sql`coalesce(latest.created_at, ${memberships.joinedAt})`;
 
-const latest = new QueryBuilder({ casing: 'snake_case' })
-  .select({ id: messages.id, createdAt: messages.createdAt })
-  .from(messages)
-  .where(shownInThisChat)
-  .orderBy(desc(messages.seq))
-  .limit(1)
-  .as('latest');
+/** Newest first. `source` is a FROM and a WHERE that give this chat's `messages`. */
+function unreadAmong(source: SQL, seq: Column): SQL<number[]> {
+  return sql`array(select ${seq} from ${source}
+    and ${seq} > ${memberships.lastReadSeq} and ${messageVisibleTo(viewerPlaceholder)}
+    order by ${seq} desc limit ${firstRows(UNREAD_SEQS_KEPT)})`;
+}
 
-const activityAt = sql<Date | null>`coalesce(${latest.createdAt}, ${memberships.joinedAt})`;
+const fromOthers = sql`${messages} where ${messages.conversationId} = ${conversations.id}
+  and (${messages.isNotice} or ${messages.senderId} <> ${viewerPlaceholder})`;
 
-const unreadCount = sql<number>`(select count(*) from (
-  select from ${messages}
-  where ${shownInThisChat} and ${messages.seq} > ${memberships.lastReadSeq}
-    and (${messages.isNotice} or ${messages.senderId} <> ${viewerPlaceholder})
-  order by ${messages.seq} desc limit ${firstRows(MAX_UNREAD_COUNT)}) as unread)`;
+const forViewer = sql`${addressees} join ${messages} on ${messages.id} = ${addressees.messageId}
+  where ${addressees.userId} = ${viewerPlaceholder}
+    and ${addressees.conversationId} = ${conversations.id}`;
+
+const isRequest = sql<boolean>`(${awaitsAcceptance(peerIdOfViewer, viewerPlaceholder)}
+  and ${users.id} is not null and ${conversations.headSeq} > 0)`;
 
 const selectByIds = messageQuery({
-  where: [sql`${messages.id} = any(${sql.placeholder('ids')})`],
-  limit: PAGE_SIZE + 1,
+  where: [sql`${messages.id} = any(${idList('ids')})`],
+  limit: 2 * (PAGE_SIZE + 1),
 });
 
 type ConversationQuery = (
@@ -61,18 +64,22 @@ function conversationQuery(where: SQL): ConversationQuery {
   const statement = prepared((db) =>
     db
       .select({
-        id: conversations.id,
-        party: { id: parties.id, title: parties.title, flyerKey: parties.flyerKey },
+        ...seatColumns,
         peer: personColumns,
+        joinedAt: memberships.joinedAt,
         lastReadSeq: memberships.lastReadSeq,
         muted: memberships.muted,
-        unreadCount,
-        latestId: latest.id,
+        unreadSeqs: unreadAmong(fromOthers, messages.seq),
+        forMeSeqs: unreadAmong(forViewer, addressees.seq),
+        isRequest,
+        latestId: sql<string | null>`latest.id`,
+        pinnedId: sql<string | null>`(select pinned.id from ${pinned})`,
         activityAt: sql`${activityAt}`.mapWith(messages.createdAt) as SQL<Date | null>,
       })
       .from(memberships)
       .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
       .leftJoin(parties, eq(parties.id, conversations.partyId))
+      .leftJoin(partyHosts, memberIsHost)
       .leftJoin(users, eq(users.id, peerIdOfViewer))
       .leftJoinLateral(latest, sql`true`)
       .where(and(viewerHasSeat, where))
@@ -81,14 +88,27 @@ function conversationQuery(where: SQL): ConversationQuery {
   );
   return async (context, values) => {
     const rows = await statement(context.db).execute(values);
-    const ids = rows.flatMap(({ latestId }) => latestId ?? []);
-    const lastMessages = await selectByIds(context, { viewerId: values.viewerId, ids });
-    return rows.map(({ latestId, activityAt, ...row }) => ({
-      ...row,
-      kind: row.party ? 'party' : 'direct',
-      lastMessage: lastMessages.find(({ id }) => id === latestId) ?? null,
-      lastActivityAt: (activityAt ?? context.clock.now()).toISOString(),
-    }));
+    const ids = rows.flatMap((row) => [row.latestId, row.pinnedId]).filter((id) => id !== null);
+    const shown = ids.length > 0 ? await selectByIds(context, { ...values, ids }) : [];
+    const now = context.clock.now();
+    return rows.map(({ conversation, latestId, pinnedId, activityAt, ...row }) => {
+      const { partyId, firstUserId, secondUserId, ...shared } = conversation;
+      const facts = { ...shared, ...row, party: toChatParty(row.party) };
+      const readOnly = readOnlyReason(facts, now.getTime());
+      return {
+        ...facts,
+        kind: partyId ? 'party' : 'direct',
+        lastMessage: asSummary(shown.find(({ id }) => id === latestId)),
+        pinned: asSummary(shown.find(({ id }) => id === pinnedId)),
+        joinedAt: row.joinedAt?.toISOString() ?? null,
+        lastActivityAt: (activityAt ?? now).toISOString(),
+        unreadCount: Math.min(row.unreadSeqs.length, MAX_UNREAD_COUNT),
+        unreadSeqs: row.unreadSeqs.reverse(),
+        forMeSeqs: row.forMeSeqs.reverse(),
+        readOnly,
+        canSendPhotos: !readOnly && row.textsLeft === null,
+      };
+    });
   };
 }
 
@@ -108,46 +128,21 @@ export async function listConversations(
   return toPage(found, PAGE_SIZE, (chat) => [chat.lastActivityAt, chat.id]);
 }
 
-async function requireSummary(
+export async function findConversation(
   context: Context,
   viewerId: string,
   id: string,
-): Promise<Conversation> {
-  const [summary] = await selectOne(context, { viewerId, id });
-  if (!summary) throw notFound(NO_SEAT);
-  return summary;
+): Promise<Conversation | undefined> {
+  const [conversation] = await selectOne(context, { viewerId, id });
+  return conversation;
 }
 
 export async function getConversation(
   context: Context,
   viewer: Actor,
   id: string,
-): Promise<ConversationDetail> {
-  const seat = await requireSeat(context, viewer.id, id);
-  return {
-    ...(await requireSummary(context, viewer.id, id)),
-    ...(await writeAccessOf(context, viewer.id, seat)),
-    memberCount: seat.conversation.memberCount,
-    myRole: seat.role,
-    pinned: seat.party && (await findPinned(context, viewer.id, id)),
-  };
-}
-
-/** The read mark only moves forward, so a device that reports late undoes nothing. */
-export async function updateMembership(
-  context: Context,
-  viewer: Actor,
-  id: string,
-  { muted, lastReadSeq = 0 }: { muted?: boolean; lastReadSeq?: number },
 ): Promise<Conversation> {
-  await transact(context, async (tx) => {
-    const { conversation } = await requireSeat(tx, viewer.id, id);
-    const readTo = Math.min(lastReadSeq, conversation.headSeq);
-    await tx.db
-      .update(memberships)
-      .set({ muted, lastReadSeq: sql`greatest(${memberships.lastReadSeq}, ${readTo})` })
-      .where(membershipOf(id, viewer.id));
-    emitToUsers(tx, [viewer.id], 'conversation.changed', { conversationId: conversation.id });
-  });
-  return requireSummary(context, viewer.id, id);
+  const conversation = await findConversation(context, viewer.id, id);
+  if (!conversation) throw await noSeat(context, viewer.id, id);
+  return conversation;
 }

@@ -1,18 +1,27 @@
-import { eq, sql } from 'drizzle-orm';
-import { posts } from '../../db/schema/posts';
 import type { HookHandlers } from '../plumbing/hooks';
-import { endDirectChat } from './direct-chats';
-import { refreshQuotesOf } from './message-status';
-import { refreshMessagesBetween } from './renumber-messages';
+import { endDirectChat, reviewDirectChat } from './direct-chats';
+import { announceMemberRows, announceWhoIsHere } from './member-changes';
+import { refreshCardsOf, refreshCardsOfPosts } from './message-changes';
+import { announceNewLook, namedPostsBy, refreshMessagesBetween } from './people-in-chats';
 
 export const chatHooks: HookHandlers = {
   async 'person.changed'(tx, { userId, change }) {
-    if (change !== 'edited') await refreshQuotesOf(tx, eq(posts.userId, userId));
+    if (change === 'edited') return announceNewLook(tx, userId);
+    await announceMemberRows(tx, userId, { mayVanish: change === 'hidden' });
+    await refreshCardsOfPosts(tx, namedPostsBy(userId));
+  },
+  'privacy.changed': (tx, { userId, wasListedAsGoing: wasListed }) =>
+    announceMemberRows(tx, userId, { mayVanish: wasListed, wasListed }),
+  async 'friendship.changed'(tx, { userId, otherId, state }) {
+    if (state === 'friends' || state === 'none') await reviewDirectChat(tx, userId, otherId);
   },
   async 'block.changed'(tx, { userId, otherId, isBlocked }) {
     await refreshMessagesBetween(tx, userId, otherId);
     if (isBlocked) await endDirectChat(tx, userId, otherId);
   },
-  'posts.changed': (tx, { postIds }) =>
-    refreshQuotesOf(tx, sql`${posts.id} = any(${sql.param(postIds)})`),
+  'post.published': (tx, { postId }) => announceWhoIsHere(tx, [postId]),
+  async 'posts.changed'(tx, { postIds, lostName }) {
+    await refreshCardsOf(tx, postIds);
+    await announceWhoIsHere(tx, postIds, lostName);
+  },
 };

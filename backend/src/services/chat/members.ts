@@ -1,129 +1,139 @@
-import type { HostRole } from '@nightlife/contract/enums';
 import type { ChatMember } from '@nightlife/contract/schemas/chat';
 import type { List } from '@nightlife/contract/schemas/common';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { conversations, memberships } from '../../db/schema/chat';
-import { parties, partyHosts, rsvps } from '../../db/schema/parties';
+import { memberships } from '../../db/schema/chat';
 import { friendships } from '../../db/schema/relationships';
 import { users } from '../../db/schema/users';
-import { conflict, forbidden, notFound } from '../../errors';
+import { matchesSearch, toTermQuery } from '../../db/schema/word-search';
+import { ApiError } from '../../errors';
+import { openGuestList } from '../listings/guest-list-bound';
+import { viewerFriendship } from '../people/friendship-column';
 import { decodeCursor, toPage } from '../plumbing/cursor';
-import { emitToUsers } from '../live/events';
 import type { Actor } from '../visibility/actor';
-import { friendshipWith, viewerFriendship } from '../people/friendship-column';
-import { personColumns } from '../people/person-columns';
+import { viewerPlaceholder } from '../visibility/policy';
 import { friendIds } from '../visibility/radar-members';
-import { transact } from '../plumbing/transact';
-import { personVisibleTo, viewerPlaceholder } from '../visibility/policy';
-import { membershipOf } from './membership';
-import { memberIsHost, requireSeat } from './seat';
+import {
+  hostIds,
+  isActiveMember,
+  memberColumns,
+  memberRowValues,
+  memberShownTo,
+  partiesInCommon,
+} from './member-rows';
+import { requireSeat } from './seat';
 
 const PAGE_SIZE = 50;
-/** Bounds the work for someone who has been out every night for years. */
-const PARTIES_COMPARED = 50;
+const SUGGESTIONS = 8;
 
+const { placeholder } = sql;
+
+/** Hosts are in tier 2, friends in 1 and the rest in 0. */
 const memberCursor = z.tuple([z.int32(), z.int32(), z.guid()]);
+const ABOVE_HOSTS = [3, 0, null] as const;
 
-const party = sql.placeholder('partyId');
+const memberIds = sql`(select ${memberships.userId} from ${memberships} where ${isActiveMember})`;
 
-/** One JSON object from user id to count, which each member then looks up with no join. */
-const sharedParties = sql`(select jsonb_object_agg(user_id, total) from (
-  select ${rsvps.userId}, count(*) as total from ${rsvps}
-  where ${rsvps.status} = 'going' and ${rsvps.userId} <> ${viewerPlaceholder}
-    and ${rsvps.partyId} = any(array(
-      select ${parties.id} from ${rsvps} join ${parties} on ${parties.id} = ${rsvps.partyId}
-      where ${rsvps.userId} = ${viewerPlaceholder} and ${rsvps.status} = 'going'
-        and ${parties.status} = 'published' and ${parties.id} is distinct from ${party}
-      order by ${rsvps.updatedAt} desc limit ${sql.raw(String(PARTIES_COMPARED))}))
-  group by 1) as shared)`;
-
-/** Ranks bare ids, so that only one page of people is ever joined. */
+/** Ranks bare ids, so that people are looked up only until the page is full. */
 const ranked = sql`(
-  select ${memberships.userId}, ${memberships.silenced},
-    case when ${memberships.userId} in (select ${partyHosts.userId} from ${partyHosts}
-        where ${partyHosts.partyId} = ${party} and ${partyHosts.acceptedAt} is not null) then 2
+  select ${memberships.userId}, ${memberships.hasSpoken},
+    case when ${memberships.userId} in ${hostIds} then 2
       when ${memberships.userId} in ${friendIds(viewerPlaceholder)} then 1 else 0 end as tier,
-    coalesce((${sharedParties} ->> ${memberships.userId}::text)::int, 0) as in_common
-  from ${memberships}
-  where ${memberships.conversationId} = ${sql.placeholder('conversationId')} and ${memberships.active}
+    coalesce((${partiesInCommon(viewerPlaceholder, memberIds)}
+      ->> ${memberships.userId}::text)::int, 0) as in_common
+  from ${memberships} where ${isActiveMember}
   order by tier desc, in_common desc, user_id desc offset 0) as ranked`;
 
-const selectMembers = prepared((db) => {
-  const shown = db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(sql`${users.id} = ranked.user_id`, personVisibleTo(viewerPlaceholder)));
-  const { placeholder } = sql;
+type RankedMember = ChatMember & { tier: number };
+type MemberQuery = (
+  context: Context,
+  viewer: Actor,
+  conversationId: string,
+  query: { q?: string; cursor?: string },
+) => Promise<RankedMember[]>;
+
+function memberQuery(limit: number, isWanted: SQL): MemberQuery {
+  const terms = sql`nullif(${placeholder('terms')}::text, '')`;
   const page = sql`(select * from ${ranked}
     where (tier, in_common, user_id)
         < (${placeholder('tier')}, ${placeholder('inCommon')}, ${placeholder('userId')})
-      and ${shown} is not distinct from user_id
-    order by tier desc, in_common desc, user_id desc
-    limit ${sql.raw(String(PAGE_SIZE + 1))}) as page`;
-  return db
-    .select({
-      ...personColumns,
-      friendship: friendshipWith(viewerPlaceholder),
-      role: sql<HostRole | null>`case when page.tier = 2 then (select ${partyHosts.role}
-        from ${partyHosts} where ${partyHosts.partyId} = ${party} and ${partyHosts.userId} = ${users.id}) end`,
-      silenced: sql<boolean>`page.silenced`,
-      partiesInCommon: sql<number>`page.in_common`,
-      tier: sql<number>`page.tier`,
-    })
-    .from(users)
-    .innerJoin(page, sql`page.user_id = ${users.id}`)
-    .leftJoin(friendships, viewerFriendship(viewerPlaceholder))
-    .orderBy(sql`page.tier desc, page.in_common desc, page.user_id desc`);
-});
+      and ${isWanted}
+      and (select case when (${matchesSearch(users.searchTerms, sql`(select ${terms}::tsquery)`)})
+          is not false then ${memberShownTo(viewerPlaceholder)} end
+        from ${users} where ${users.id} = ranked.user_id)
+    order by tier desc, in_common desc, user_id desc limit ${sql.raw(String(limit))}) as page`;
+  const statement = prepared((db) =>
+    db
+      .select({
+        ...memberColumns(viewerPlaceholder),
+        partiesInCommon: sql<number>`page.in_common`,
+        tier: sql<number>`page.tier`,
+      })
+      .from(users)
+      .innerJoin(page, sql`page.user_id = ${users.id}`)
+      .innerJoin(memberships, eq(memberships.userId, users.id))
+      .leftJoin(friendships, viewerFriendship(viewerPlaceholder))
+      .where(isActiveMember)
+      .orderBy(sql`page.tier desc, page.in_common desc, page.user_id desc`),
+  );
+  return async (context, viewer, conversationId, { q = '', cursor }) => {
+    const [tier, inCommon, userId] = decodeCursor(cursor, memberCursor) ?? ABOVE_HOSTS;
+    return statement(context.db).execute({
+      ...(await memberRowValues(context, conversationId)),
+      viewerId: viewer.id,
+      terms: toTermQuery(q.replace(/^@/, '')),
+      tier,
+      inCommon,
+      userId,
+    });
+  };
+}
 
-const ABOVE_HOSTS = 3;
+const isAnother = sql`user_id <> ${viewerPlaceholder}`;
+const selectPage = memberQuery(PAGE_SIZE + 1, sql`true`);
+const suggestAnyone = memberQuery(SUGGESTIONS, isAnother);
+const suggestKnown = memberQuery(SUGGESTIONS, sql`${isAnother} and (tier > 0 or has_spoken)`);
+
+const withoutTier = (rows: RankedMember[]): ChatMember[] => rows.map(({ tier, ...row }) => row);
+
+/** A party chat's members are its guest list, of which one account can open only so many a day. */
+export async function openMemberList(
+  context: Context,
+  viewer: Actor,
+  conversationId: string,
+): Promise<void> {
+  const { party } = await requireSeat(context, viewer.id, conversationId);
+  if (party) await openGuestList(context, viewer.id, party.id);
+}
 
 export async function listMembers(
   context: Context,
   viewer: Actor,
   conversationId: string,
-  cursor: string | undefined,
+  query: { q?: string; cursor?: string },
 ): Promise<List<ChatMember>> {
-  const seat = await requireSeat(context, viewer.id, conversationId);
-  const [tier, inCommon, userId] = decodeCursor(cursor, memberCursor) ?? [ABOVE_HOSTS, 0, null];
-  const rows = await selectMembers(context.db).execute({
-    viewerId: viewer.id,
-    conversationId,
-    partyId: seat.party?.id ?? null,
-    tier,
-    inCommon,
-    userId,
-  });
-
+  await openMemberList(context, viewer, conversationId);
+  const rows = await selectPage(context, viewer, conversationId, query);
   const page = toPage(rows, PAGE_SIZE, (row) => [row.tier, row.partiesInCommon, row.id]);
-  const items = page.items.map(({ tier, silenced, ...member }) => ({
-    ...member,
-    silenced: silenced && seat.role !== null && member.role === null,
-  }));
-  return { ...page, items };
+  return { ...page, items: withoutTier(page.items) };
 }
 
-export function setSilenced(
+/** Past the day's guest lists, only hosts, friends and those who took part are suggested. */
+export async function suggestMentions(
   context: Context,
   viewer: Actor,
-  { id: conversationId, userId }: { id: string; userId: string },
-  silenced: boolean,
-): Promise<void> {
-  return transact(context, async (tx) => {
-    const seat = await requireSeat(tx, viewer.id, conversationId);
-    if (!seat.role) throw forbidden('Only a host can silence a member.');
-    const [member] = await tx.db
-      .select({ id: memberships.userId, role: partyHosts.role })
-      .from(memberships)
-      .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
-      .leftJoin(partyHosts, memberIsHost)
-      .where(membershipOf(conversationId, userId));
-    if (!member) throw notFound('This person is not in this chat.');
-    if (member.role && silenced) throw conflict('A host cannot be silenced.');
-    await tx.db.update(memberships).set({ silenced }).where(membershipOf(conversationId, userId));
-    emitToUsers(tx, [member.id], 'conversation.changed', { conversationId: seat.conversation.id });
-  });
+  conversationId: string,
+  q: string | undefined,
+): Promise<List<ChatMember>> {
+  const suggest = await openMemberList(context, viewer, conversationId).then(
+    () => suggestAnyone,
+    (error: unknown) => {
+      if (error instanceof ApiError && error.status === 429) return suggestKnown;
+      throw error;
+    },
+  );
+  const rows = await suggest(context, viewer, conversationId, { q });
+  return { items: withoutTier(rows), nextCursor: null };
 }

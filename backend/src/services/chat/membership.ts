@@ -1,59 +1,82 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { conversations, memberships } from '../../db/schema/chat';
 import { emitToUsers, joinRoom, leaveRoom } from '../live/events';
-import { partyChatRoom } from './chat-events';
-import type { ConversationRow } from './seat';
+import { guestAudience } from '../visibility/guests';
+import { memberRowChanged, partyChatRoom } from './chat-events';
+import { announceSeat, memberCounts } from './conversation-events';
+import { lossReasonOf, type ConversationRow, type Seat } from './seat';
 
-export function membershipOf(conversationId: string, userId: string): SQL | undefined {
-  return and(eq(memberships.conversationId, conversationId), eq(memberships.userId, userId));
-}
+const { placeholder } = sql;
+const isThisMembership = sql`${memberships.conversationId} = ${placeholder('conversationId')}
+  and ${memberships.userId} = ${placeholder('userId')}`;
 
 /** Sending takes the same lock, so a message commits either before a change of members or after. */
-export async function lockConversation(
-  tx: Context,
+export function conversationLock(
   where: SQL | undefined,
-): Promise<ConversationRow | undefined> {
-  const [conversation] = await tx.db.select().from(conversations).where(where).for('no key update');
-  return conversation;
+): (tx: Context, values: Record<string, string>) => Promise<ConversationRow | undefined> {
+  const lock = prepared((db) => db.select().from(conversations).where(where).for('no key update'));
+  return async (tx, values) => (await lock(tx.db).execute(values))[0];
 }
 
+const lockByParty = conversationLock(eq(conversations.partyId, placeholder('partyId')));
+
 export async function lockPartyChat(tx: Context, partyId: string): Promise<ConversationRow> {
-  const conversation = await lockConversation(tx, eq(conversations.partyId, partyId));
+  const conversation = await lockByParty(tx, { partyId });
   if (!conversation) throw new Error('Every party has a conversation.');
   return conversation;
 }
 
-async function addToMemberCount(tx: Context, where: SQL, change: number): Promise<void> {
-  await tx.db
+const addToMemberCount = prepared((db) =>
+  db
     .update(conversations)
-    .set({ memberCount: sql`${conversations.memberCount} + ${change}` })
-    .where(where);
-}
+    .set({ memberCount: sql`${conversations.memberCount} + ${placeholder('change')}` })
+    .where(eq(conversations.id, placeholder('conversationId'))),
+);
+
+const activate = prepared((db) => {
+  const joined = {
+    active: true,
+    lastReadSeq: sql`${placeholder('headSeq')}`,
+    joinedAt: sql`${placeholder('joinedAt')}`,
+  };
+  return db
+    .insert(memberships)
+    .values({
+      conversationId: placeholder('conversationId'),
+      userId: placeholder('userId'),
+      ...joined,
+    })
+    .onConflictDoUpdate({
+      target: [memberships.conversationId, memberships.userId],
+      set: joined,
+      setWhere: sql`not ${memberships.active}`,
+    });
+});
 
 /** The history is there to read, but none of it counts as unread. `conversation` is locked. */
 export async function addMember(
   tx: Context,
-  conversation: ConversationRow,
+  { id: conversationId, partyId, headSeq }: ConversationRow,
   userId: string,
   joinedAt: Date | null = tx.clock.now(),
 ): Promise<void> {
-  const conversationId = conversation.id;
-  const joined = { active: true, lastReadSeq: conversation.headSeq, joinedAt };
-  const added = await tx.db
-    .insert(memberships)
-    .values({ conversationId, userId, ...joined })
-    .onConflictDoUpdate({
-      target: [memberships.conversationId, memberships.userId],
-      set: joined,
-      setWhere: eq(memberships.active, false),
-    })
-    .returning();
-  if (added.length === 0) return;
-  await addToMemberCount(tx, eq(conversations.id, conversationId), 1);
-  if (conversation.partyId) joinRoom(tx, [userId], partyChatRoom(conversation.partyId));
-  emitToUsers(tx, [userId], 'conversation.changed', { conversationId });
+  const added = await activate(tx.db).execute({ conversationId, userId, headSeq, joinedAt });
+  if (!added.rowCount) return;
+  await addToMemberCount(tx.db).execute({ conversationId, change: 1 });
+  if (!partyId) return;
+  joinRoom(tx, [userId], partyChatRoom(partyId));
+  memberCounts.add(tx, conversationId);
+  await announceSeat(tx, conversationId, [userId]);
 }
+
+const deactivate = prepared((db) =>
+  db
+    .update(memberships)
+    .set({ active: false })
+    .where(sql`${isThisMembership} and ${memberships.active}`),
+);
 
 /** `conversation` is locked. */
 export async function removeMember(
@@ -61,28 +84,28 @@ export async function removeMember(
   conversation: ConversationRow,
   userId: string,
 ): Promise<void> {
-  const conversationId = conversation.id;
-  const removed = await tx.db
-    .update(memberships)
-    .set({ active: false })
-    .where(and(membershipOf(conversationId, userId), eq(memberships.active, true)))
-    .returning();
-  if (removed.length === 0) return;
-  await addToMemberCount(tx, eq(conversations.id, conversationId), -1);
-  if (conversation.partyId) leaveRoom(tx, [userId], partyChatRoom(conversation.partyId));
-  emitToUsers(tx, [userId], 'conversation.lost', { conversationId });
+  const { id: conversationId, partyId } = conversation;
+  const removed = await deactivate(tx.db).execute({ conversationId, userId });
+  if (!removed.rowCount) return;
+  await addToMemberCount(tx.db).execute({ conversationId, change: -1 });
+  if (partyId) {
+    leaveRoom(tx, [userId], partyChatRoom(partyId));
+    memberCounts.add(tx, conversationId);
+    const wasShownTo = await guestAudience(tx, partyId, userId);
+    memberRowChanged.send(tx, { conversationId, userId, wasShownTo });
+  }
+  const reason = lossReasonOf(conversation);
+  emitToUsers(tx, [userId], 'conversation.lost', { conversationId, reason });
 }
 
-/** For an account that is about to be deleted. A direct chat goes with the second of its pair. */
-export async function leaveEveryChat(tx: Context, userId: string): Promise<void> {
-  const joined = tx.db
-    .select({ id: memberships.conversationId })
-    .from(memberships)
-    .where(and(eq(memberships.userId, userId), eq(memberships.active, true)));
-  await addToMemberCount(tx, inArray(conversations.id, joined), -1);
-  const { firstUserId, secondUserId } = conversations;
-  await tx.db.delete(conversations).where(
-    sql`(${firstUserId} = ${userId} and ${secondUserId} is null)
-      or (${secondUserId} = ${userId} and ${firstUserId} is null)`,
-  );
+const setSpoken = prepared((db) =>
+  db.update(memberships).set({ hasSpoken: true }).where(isThisMembership),
+);
+
+/** A first message or reaction shows an unlisted guest to the others, and answers a request. */
+export async function markSpoken(tx: Context, seat: Seat, userId: string): Promise<void> {
+  if (seat.hasSpoken) return;
+  const member = { conversationId: seat.conversation.id, userId };
+  await setSpoken(tx.db).execute(member);
+  if (seat.party) memberRowChanged.send(tx, member);
 }

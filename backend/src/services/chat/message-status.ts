@@ -1,39 +1,27 @@
 import type { MessageStatus } from '@nightlife/contract/enums';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { messages } from '../../db/schema/chat';
-import { posts } from '../../db/schema/posts';
-import { forbidden, notFound } from '../../errors';
-import { emitToUsers } from '../live/events';
+import { addressees, messages, reactions } from '../../db/schema/chat';
+import { forbidden } from '../../errors';
 import { releasePhotos } from '../media/photos';
-import { withdrawNotifications } from '../notifications/message-notifications';
-import type { Actor } from '../visibility/actor';
+import { withdrawMessageNotifications } from '../notifications/message-notifications';
 import { transact } from '../plumbing/transact';
-import { emitToChat } from './chat-events';
+import type { Actor } from '../visibility/actor';
 import { peopleWhoCannotSee } from '../visibility/message-visibility';
-import { lockChatsHolding, refreshMessagesOf, renumberMessages } from './renumber-messages';
-import { findSeatedMessage } from './seat';
+import { announceMessages } from './message-changes';
+import { isOneOf, lockChatsHolding } from './renumber-messages';
+import { findSeatedMessage, noSuchMessage } from './seat';
 
-const NO_SUCH_MESSAGE = 'This message is no longer there.';
-
-const NO_CONTENT = { body: null, photoKey: null, replyToId: null, quotedPostId: null };
-
-async function announceStatus(
-  tx: Context,
-  message: { id: string; senderId: string | null },
-  status: MessageStatus,
-): Promise<void> {
-  const excluded = await peopleWhoCannotSee(tx, message);
-  for (const chat of await renumberMessages(tx, eq(messages.id, message.id))) {
-    const change = {
-      messageId: message.id,
-      conversationId: chat.id,
-      status,
-      changeSeq: chat.headSeq,
-    };
-    emitToChat(tx, chat, 'message.status', change, excluded);
-  }
-}
+const NO_CONTENT = {
+  body: null,
+  searchTerms: '',
+  photoKey: null,
+  replyToId: null,
+  quotedPostId: null,
+  cardKind: null,
+  cardId: null,
+  reactionCounts: null,
+};
 
 async function changeStatus(
   tx: Context,
@@ -49,8 +37,12 @@ async function changeStatus(
     .where(and(isMessage, inArray(messages.status, from)))
     .returning({ id: messages.id, senderId: messages.senderId });
   if (!message) return;
-  await withdrawNotifications(tx, isMessage);
-  await announceStatus(tx, message, status);
+  if (status === 'deleted') await tx.db.delete(reactions).where(eq(reactions.messageId, messageId));
+  await withdrawMessageNotifications(tx, isMessage);
+  await announceMessages(tx, isMessage, {
+    subject: { messageId, status },
+    exceptUserIds: await peopleWhoCannotSee(tx, message),
+  });
 }
 
 export function hideMessage(tx: Context, id: string): Promise<void> {
@@ -61,55 +53,49 @@ export function restoreMessage(tx: Context, id: string): Promise<void> {
   return changeStatus(tx, id, ['hidden'], 'sent');
 }
 
-/** For posts that vanish or come back. Devices read the messages that quote them again. */
-export async function refreshQuotesOf(tx: Context, whichPosts: SQL): Promise<void> {
-  const quoting = await tx.db
-    .select({ id: messages.id, senderId: messages.senderId })
-    .from(messages)
-    .innerJoin(posts, eq(posts.id, messages.quotedPostId))
-    .where(and(whichPosts, eq(messages.status, 'sent')));
-  for (const message of quoting) await announceStatus(tx, message, 'sent');
+/** Takes a message off the devices of the one person who can no longer see it. */
+export function hideMessageFrom(tx: Context, messageId: string, userId: string): Promise<void> {
+  return announceMessages(tx, eq(messages.id, messageId), {
+    subject: { messageId, status: 'hidden' },
+    onlyUserId: userId,
+  });
 }
 
-/** Takes a message off the devices of the one person who can no longer see it. */
-export async function hideMessageFrom(
+export async function removeMessage(
   tx: Context,
-  messageId: string,
-  userId: string,
+  { id, photoKey }: { id: string; photoKey: string | null },
 ): Promise<void> {
-  for (const { id, headSeq } of await renumberMessages(tx, eq(messages.id, messageId))) {
-    emitToUsers(tx, [userId], 'message.status', {
-      messageId,
-      conversationId: id,
-      status: 'hidden',
-      changeSeq: headSeq,
-    });
-  }
+  await changeStatus(tx, id, ['sent', 'hidden'], 'deleted');
+  await releasePhotos(tx, [photoKey]);
 }
 
 export function deleteMessage(context: Context, viewer: Actor, id: string): Promise<void> {
   return transact(context, async (tx) => {
     const found = await findSeatedMessage(tx, viewer.id, id);
-    const [stored] = await tx.db.select().from(messages).where(eq(messages.id, id));
-    if (!found || !stored) throw notFound(NO_SUCH_MESSAGE);
-    if (stored.status === 'deleted') return;
-    if (stored.senderId !== viewer.id) {
-      if (found.message.status !== 'sent') throw notFound(NO_SUCH_MESSAGE);
-      if (!found.seat.role) throw forbidden("Only a host can remove someone else's message.");
-      if (stored.isNotice) throw forbidden("A party's notices cannot be removed.");
+    if (!found) throw noSuchMessage();
+    const { message, seat } = found;
+    if (message.status === 'deleted') return;
+    if (message.sender?.id !== viewer.id) {
+      if (message.status !== 'sent') throw noSuchMessage();
+      if (!seat.myRole) throw forbidden("Only a host can remove someone else's message.");
+      if (message.isNotice) throw forbidden("A party's notices cannot be removed.");
     }
-    await changeStatus(tx, id, ['sent', 'hidden'], 'deleted');
-    await releasePhotos(tx, [stored.photoKey]);
+    await removeMessage(tx, message);
   });
 }
 
-/** Leaves empty rows, which the others see as from a deleted user. */
+/** Leaves empty rows, which the others see as from a deleted user. The chats are locked already. */
 export async function eraseMessagesOf(tx: Context, userId: string): Promise<void> {
   const sentByUser = eq(messages.senderId, userId);
-  await withdrawNotifications(tx, sentByUser);
-  await refreshMessagesOf(tx, userId);
-  await tx.db
+  const sent = tx.db.select({ id: messages.id }).from(messages).where(sentByUser);
+  await withdrawMessageNotifications(tx, sentByUser);
+  for (const table of [reactions, addressees]) {
+    await tx.db.delete(table).where(inArray(table.messageId, sent));
+  }
+  const erased = await tx.db
     .update(messages)
     .set({ ...NO_CONTENT, senderId: null, senderRole: null, clientId: null, isAnnouncement: false })
-    .where(sentByUser);
+    .where(sentByUser)
+    .returning({ id: messages.id });
+  if (erased.length > 0) await announceMessages(tx, isOneOf(erased.map(({ id }) => id)));
 }

@@ -1,48 +1,66 @@
+import { REACTIONS, type Reaction } from '@nightlife/contract/rules/chat';
 import type { Message } from '@nightlife/contract/schemas/chat';
-import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, eq, getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { firstRows } from '../../db/first-rows';
 import { prepared } from '../../db/prepared';
-import { messages } from '../../db/schema/chat';
-import { posts } from '../../db/schema/posts';
+import { addressees, messages, reactions } from '../../db/schema/chat';
 import { users } from '../../db/schema/users';
-import { venues } from '../../db/schema/venues';
 import { personColumns } from '../people/person-columns';
-import { contentVisibleTo, viewerPlaceholder } from '../visibility/policy';
-import { messageVisibleTo } from '../visibility/message-visibility';
+import { messageShownTo, messageVisibleTo } from '../visibility/message-visibility';
+import { viewerPlaceholder, type UserRef } from '../visibility/policy';
+import { cardFor, quotedPostFor, replyToFor } from './attachments';
 
-const original = alias(messages, 'original');
+const { senderId, replyToId, quotedPostId, cardKind, cardId, searchTerms, ...storedColumns } =
+  getTableColumns(messages);
 
-/** A subquery, so that only the messages that quote something pay for the look-up. */
-const replyTo = sql<Message['replyTo']>`case when ${messages.replyToId} is not null then (
-  select json_build_object('id', ${original.id}, 'body', ${original.body}, 'sender',
-    case when ${users.id} is not null then json_build_object('id', ${users.id},
-      'username', ${users.username}, 'displayName', ${users.displayName},
-      'avatarKey', ${users.avatarKey}) end)
-  from ${messages} as ${original} left join ${users} on ${users.id} = ${original.senderId}
-  where ${original.id} = ${messages.replyToId} and ${messageVisibleTo(viewerPlaceholder, original)}
-) end`;
-
-const quotedPost = sql<Message['quotedPost']>`case when ${messages.quotedPostId} is not null then (
-  select json_build_object('id', ${posts.id}, 'photoKey', ${posts.photoKey},
-    'venueName', ${venues.name})
-  from ${posts} join ${venues} on ${venues.id} = ${posts.venueId}
-    join ${users} on ${users.id} = ${posts.userId}
-  where ${posts.id} = ${messages.quotedPostId} and ${posts.status} = 'published'
-    and ${contentVisibleTo(viewerPlaceholder, posts.id)}
-) end`;
-
-interface MessageRow extends Pick<Message, 'sender' | 'replyTo' | 'quotedPost'> {
-  stored: typeof messages.$inferSelect;
-  isVisible: boolean;
+interface MessageRow extends Pick<Message, 'sender' | 'replyTo' | 'quotedPost' | 'card' | 'forMe'> {
+  stored: Pick<typeof messages.$inferSelect, keyof typeof storedColumns>;
+  isShown: boolean;
+  myReaction: Reaction | null;
 }
 
-/** What the viewer may not see is reduced to the fact that it is gone. */
-function toMessage({ stored, isVisible, ...joined }: MessageRow): Message {
-  const { senderId, replyToId, quotedPostId, createdAt, ...fields } = stored;
-  const message = { ...fields, ...joined, createdAt: createdAt.toISOString() };
-  if (isVisible) return message;
+type ReaderColumns = {
+  [Name in keyof Omit<MessageRow, 'stored' | 'sender'>]: SQL<MessageRow[Name]>;
+};
+
+const sharedColumns = { stored: storedColumns, sender: personColumns };
+
+function columnsFor(readerId: UserRef): ReaderColumns {
+  return {
+    isShown: messageShownTo(readerId),
+    replyTo: replyToFor(readerId),
+    quotedPost: quotedPostFor(readerId),
+    card: cardFor(readerId),
+    forMe: sql`(select true from ${addressees} where ${addressees.messageId} = ${messages.id}
+      and ${addressees.userId} = ${readerId}) is true`,
+    myReaction: sql`case when ${messages.reactionCounts} is not null then (
+      select ${reactions.emoji} from ${reactions}
+      where ${reactions.messageId} = ${messages.id} and ${reactions.userId} = ${readerId}) end`,
+  };
+}
+
+export function toReactions(
+  counts: Partial<Record<Reaction, number>> | null,
+  mine: Reaction | null,
+): Message['reactions'] {
+  if (!counts) return [];
+  return REACTIONS.flatMap((emoji) => {
+    const count = counts[emoji];
+    return count ? { emoji, count, mine: emoji === mine } : [];
+  });
+}
+
+/** What the reader may not see is reduced to the fact that it is gone. */
+function toMessage({ stored, isShown, myReaction, ...joined }: MessageRow): Message {
+  const { reactionCounts, createdAt, ...fields } = stored;
+  const message = {
+    ...fields,
+    ...joined,
+    reactions: toReactions(reactionCounts, myReaction),
+    createdAt: createdAt.toISOString(),
+  };
+  if (isShown) return message;
   return {
     ...message,
     status: stored.status === 'deleted' ? 'deleted' : 'hidden',
@@ -53,7 +71,27 @@ function toMessage({ stored, isVisible, ...joined }: MessageRow): Message {
     photoKey: null,
     replyTo: null,
     quotedPost: null,
+    card: null,
+    forMe: false,
+    reactions: [],
   };
+}
+
+/** A message as a chat's row or pin holds it. Reactions leave that as it is. */
+export function asSummary(message: Message | undefined): Message | null {
+  return message?.status === 'sent' ? { ...message, changeSeq: message.seq, reactions: [] } : null;
+}
+
+/** Selects the `id` and `created_at` of a chat's newest message, or announcement, for one reader. */
+export function newestMessage(
+  conversationId: UserRef,
+  readerId: UserRef,
+  kind: 'any' | 'announcement',
+): SQL {
+  return sql`(select ${messages.id}, ${messages.createdAt} from ${messages}
+    where ${messages.conversationId} = ${conversationId} and ${messageVisibleTo(readerId)}
+      and ${kind === 'any' ? sql`true` : messages.isAnnouncement}
+    order by ${messages.seq} desc limit 1)`;
 }
 
 interface MessageSelection {
@@ -62,7 +100,7 @@ interface MessageSelection {
   limit: number;
 }
 
-type MessageQuery = (
+export type MessageQuery = (
   context: Context,
   values: { viewerId: string } & Record<string, unknown>,
 ) => Promise<Message[]>;
@@ -71,13 +109,7 @@ type MessageQuery = (
 export function messageQuery({ where, orderBy, limit }: MessageSelection): MessageQuery {
   const statement = prepared((db) =>
     db
-      .select({
-        stored: messages,
-        isVisible: messageVisibleTo(viewerPlaceholder),
-        sender: personColumns,
-        replyTo,
-        quotedPost,
-      })
+      .select({ ...sharedColumns, ...columnsFor(viewerPlaceholder) })
       .from(messages)
       .leftJoin(users, eq(users.id, messages.senderId))
       .where(and(...where))
@@ -97,4 +129,36 @@ export async function readMessage(
 ): Promise<Message | undefined> {
   const [message] = await selectOne(context, { viewerId, id });
   return message;
+}
+
+/** Hides an array's length from the planner, which would otherwise plan a statement at every call. */
+export function idList(placeholder: string): SQL {
+  return sql`((select ${sql.placeholder(placeholder)}::uuid[])::uuid[])`;
+}
+
+const selectCopies = prepared((db) => {
+  const readerId = sql<string>`wanted.reader_id`;
+  return db
+    .select({ readerId, ...sharedColumns, ...columnsFor(readerId) })
+    .from(messages)
+    .innerJoin(
+      sql`unnest(${idList('readerIds')}, ${idList('ids')}) as wanted (reader_id, id)`,
+      sql`wanted.id = ${messages.id}`,
+    )
+    .leftJoin(users, eq(users.id, messages.senderId));
+});
+
+/** Reads each reader's own copy of the messages wanted for them, with one statement. */
+export async function readCopies(
+  context: Context,
+  wanted: { readerId: string; id: string }[],
+): Promise<(readerId: string, id: string | null) => Message | undefined> {
+  const rows = await selectCopies(context.db).execute({
+    readerIds: wanted.map(({ readerId }) => readerId),
+    ids: wanted.map(({ id }) => id),
+  });
+  const copies = new Map(
+    rows.map(({ readerId, ...row }) => [`${readerId} ${row.stored.id}`, toMessage(row)]),
+  );
+  return (readerId, id) => copies.get(`${readerId} ${id}`);
 }

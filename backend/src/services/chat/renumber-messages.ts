@@ -1,7 +1,7 @@
-import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { conversations, memberships, messages } from '../../db/schema/chat';
-import { emitToChat } from './chat-events';
+import { groupBy } from '../plumbing/group-by';
 import type { ConversationRow } from './seat';
 
 /** A chat is locked before any of its messages is changed. */
@@ -22,12 +22,12 @@ export function lockChatsHolding(tx: Context, where: SQL | undefined): Promise<{
 export async function renumberMessages(
   tx: Context,
   where: SQL | undefined,
-): Promise<ConversationRow[]> {
+): Promise<{ chat: ConversationRow; newestFirst: string[] }[]> {
   // A statement of its own, so that the next one sees every reply that committed before the lock.
   const locked = await lockChatsHolding(tx, where);
   if (locked.length === 0) return [];
 
-  await tx.db.execute(sql`
+  const { rows } = await tx.db.execute<{ id: string; chatId: string; seq: number }>(sql`
     with matching as (select id, conversation_id, seq from ${messages} where ${where}),
     changed as (
       select id, conversation_id,
@@ -44,26 +44,25 @@ export async function renumberMessages(
       returning id, head_seq)
     update ${messages} set change_seq = heads.head_seq - changed.behind_head
     from changed join heads on heads.id = changed.conversation_id
-    where ${messages.id} = changed.id`);
-  const ids = locked.map(({ id }) => id);
-  return tx.db.select().from(conversations).where(inArray(conversations.id, ids));
+    where ${messages.id} = changed.id
+    returning changed.id, changed.conversation_id as "chatId", seq`);
+  const byChat = groupBy(
+    rows.sort((a, b) => b.seq - a.seq),
+    ({ chatId }) => chatId,
+  );
+  const chats = await tx.db
+    .select()
+    .from(conversations)
+    .where(inArray(conversations.id, [...byChat.keys()]));
+  return chats.map((chat) => ({ chat, newestFirst: byChat.get(chat.id)!.map(({ id }) => id) }));
 }
 
-/** For when everything that a person wrote appears, vanishes or is emptied. */
-export async function refreshMessagesOf(tx: Context, userId: string): Promise<void> {
-  for (const conversation of await renumberMessages(tx, eq(messages.senderId, userId))) {
-    emitToChat(tx, conversation, 'person.changed', { userId });
-  }
+/** The messages of every chat that a person is in, or was. */
+export function inChatsOf(userId: string): SQL {
+  return sql`${messages.conversationId} in (select ${memberships.conversationId}
+    from ${memberships} where ${memberships.userId} = ${userId})`;
 }
 
-/** For when two people stop or start seeing each other. */
-export async function refreshMessagesBetween(tx: Context, a: string, b: string): Promise<void> {
-  const sentTo = (readerId: string, senderId: string): SQL | undefined => {
-    const chats = tx.db
-      .select({ id: memberships.conversationId })
-      .from(memberships)
-      .where(eq(memberships.userId, readerId));
-    return and(eq(messages.senderId, senderId), inArray(messages.conversationId, chats));
-  };
-  await renumberMessages(tx, or(sentTo(a, b), sentTo(b, a)));
+export function isOneOf(messageIds: string[]): SQL {
+  return sql`${messages.id} = any(${sql.param(messageIds)})`;
 }

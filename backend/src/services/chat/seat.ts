@@ -1,25 +1,49 @@
-import type { HostRole } from '@nightlife/contract/enums';
-import type { Message } from '@nightlife/contract/schemas/chat';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { CHAT_OPEN_AFTER_END_MS, TEXTS_BEFORE_REPLY } from '@nightlife/contract/limits';
+import type { ChatLossReason } from '@nightlife/contract/rules/chat';
+import type { Conversation, Message } from '@nightlife/contract/schemas/chat';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { conversations, memberships } from '../../db/schema/chat';
+import { conversations, memberships, messages } from '../../db/schema/chat';
 import { parties, partyHosts } from '../../db/schema/parties';
-import { notFound } from '../../errors';
-import { viewerPlaceholder } from '../visibility/policy';
+import { users } from '../../db/schema/users';
+import { notFound, type ApiError } from '../../errors';
+import { awaitsAcceptance } from '../visibility/message-requests';
 import { senderVisibleTo } from '../visibility/message-visibility';
+import { viewerPlaceholder } from '../visibility/policy';
 import { readMessage } from './read-messages';
 
 export type ConversationRow = typeof conversations.$inferSelect;
 
+export const chatPartyColumns = {
+  id: parties.id,
+  title: parties.title,
+  flyerKey: parties.flyerKey,
+  venueId: parties.venueId,
+  status: parties.status,
+  endsAt: parties.endsAt,
+};
+type ChatPartyRow = Pick<typeof parties.$inferSelect, keyof typeof chatPartyColumns>;
+
+export function toChatParty(row: ChatPartyRow | null): Conversation['party'] {
+  if (!row) return null;
+  const { status, endsAt, ...party } = row;
+  const closesAt = new Date(endsAt.getTime() + CHAT_OPEN_AFTER_END_MS).toISOString();
+  return { ...party, isCancelled: status === 'cancelled', closesAt };
+}
+
 /** A person's place in a conversation. Every way into a chat starts by finding it. */
-export interface Seat {
+export interface Seat extends Pick<Conversation, 'party' | 'myRole' | 'silenced' | 'textsLeft'> {
   conversation: ConversationRow;
-  party: Pick<typeof parties.$inferSelect, 'id' | 'status' | 'endsAt'> | null;
   /** The other person of a direct chat, unless they have deleted their account. */
   peerId: string | null;
-  role: HostRole | null;
-  silenced: boolean;
+  hasSpoken: boolean;
+  /** Reports have hidden this person, pending review. */
+  isUnderReview: boolean;
+}
+
+export function membershipOf(conversationId: string, userId: string): SQL | undefined {
+  return and(eq(memberships.conversationId, conversationId), eq(memberships.userId, userId));
 }
 
 export const peerIdOfViewer = sql<string | null>`(case
@@ -40,14 +64,26 @@ export const memberIsHost = and(
   isNotNull(partyHosts.acceptedAt),
 );
 
+export const seatColumns = {
+  conversation: conversations,
+  party: chatPartyColumns,
+  myRole: partyHosts.role,
+  silenced: memberships.silenced,
+  // Deleted messages count, or deleting them would buy a stranger more.
+  textsLeft: sql<number | null>`case when ${awaitsAcceptance(viewerPlaceholder, peerIdOfViewer)}
+    then (select greatest(0, ${sql.raw(String(TEXTS_BEFORE_REPLY))} - count(*)) from ${messages}
+      where ${messages.senderId} = ${viewerPlaceholder}
+        and ${messages.conversationId} = ${conversations.id}) end`,
+};
+
 const selectSeat = prepared((db) =>
   db
     .select({
-      conversation: conversations,
-      party: { id: parties.id, status: parties.status, endsAt: parties.endsAt },
+      ...seatColumns,
       peerId: peerIdOfViewer,
-      role: partyHosts.role,
-      silenced: memberships.silenced,
+      hasSpoken: memberships.hasSpoken,
+      isUnderReview: sql<boolean>`(select ${users.hiddenAt} is not null from ${users}
+        where ${users.id} = ${viewerPlaceholder})`,
     })
     .from(memberships)
     .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
@@ -56,16 +92,33 @@ const selectSeat = prepared((db) =>
     .where(and(eq(memberships.conversationId, sql.placeholder('conversationId')), viewerHasSeat)),
 );
 
-async function findSeat(
+export async function findSeat(
   context: Context,
   viewerId: string,
   conversationId: string,
 ): Promise<Seat | undefined> {
-  const [seat] = await selectSeat(context.db).execute({ viewerId, conversationId });
-  return seat;
+  const [row] = await selectSeat(context.db).execute({ viewerId, conversationId });
+  return row && { ...row, party: toChatParty(row.party) };
 }
 
-export const NO_SEAT = 'You are not in this chat.';
+export function lossReasonOf({ partyId }: Pick<ConversationRow, 'partyId'>): ChatLossReason {
+  return partyId ? 'not_going' : 'direct_chat_ended';
+}
+
+/** Only someone who was in the chat learns what kind it is. */
+export async function noSeat(
+  context: Context,
+  viewerId: string,
+  conversationId: string,
+): Promise<ApiError> {
+  const [former] = await context.db
+    .select({ partyId: conversations.partyId })
+    .from(memberships)
+    .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
+    .where(membershipOf(conversationId, viewerId));
+  const message = former?.partyId === null ? 'This chat has ended.' : 'You are not in this chat.';
+  return notFound(message, former && lossReasonOf(former));
+}
 
 export async function requireSeat(
   context: Context,
@@ -73,8 +126,12 @@ export async function requireSeat(
   conversationId: string,
 ): Promise<Seat> {
   const seat = await findSeat(context, viewerId, conversationId);
-  if (!seat) throw notFound(NO_SEAT);
+  if (!seat) throw await noSeat(context, viewerId, conversationId);
   return seat;
+}
+
+export function noSuchMessage(): ApiError {
+  return notFound('This message is no longer there.');
 }
 
 /** A message, standing or removed, of a chat that the viewer is in. */

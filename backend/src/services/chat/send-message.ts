@@ -1,23 +1,30 @@
 import { MINUTE_MS } from '@nightlife/contract/limits';
 import type { Message, MessageInput } from '@nightlife/contract/schemas/chat';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { memberships, messages } from '../../db/schema/chat';
+import { prepared } from '../../db/prepared';
+import { messages } from '../../db/schema/chat';
 import { posts } from '../../db/schema/posts';
-import { forbidden, invalid, notFound } from '../../errors';
-import { newId } from '../plumbing/ids';
-import { emitToUsers } from '../live/events';
+import { users } from '../../db/schema/users';
+import { banned, conflict, invalid, notFound } from '../../errors';
 import { attachPhoto } from '../media/photos';
-import type { Actor } from '../visibility/actor';
+import { alertsEveryMember, notifyAboutMessage } from '../notifications/message-notifications';
+import { newId } from '../plumbing/ids';
 import { consumeRate, type RateLimit } from '../plumbing/rate-limit';
 import { lockKey, transact } from '../plumbing/transact';
-import { viewerPlaceholder } from '../visibility/policy';
+import { isWithdrawn, recordWithdrawal } from '../plumbing/withdrawals';
+import type { Actor } from '../visibility/actor';
+import { authorShownTo } from '../visibility/posts';
 import { insertMessage, takeNextSeq } from './append-message';
-import { emitToChat, pairOf } from './chat-events';
-import { peopleWhoCannotSee } from '../visibility/message-visibility';
-import { messageQuery, readMessage } from './read-messages';
-import { NO_SEAT, requireSeat, type ConversationRow, type Seat } from './seat';
-import { refusalToWrite, writeAccessOf } from './write-access';
+import { pairOf } from './chat-events';
+import { sendOwnCopies } from './conversation-events';
+import { markSpoken } from './membership';
+import { addressMessage } from './mentions';
+import { emitNewMessage } from './message-events';
+import { removeMessage } from './message-status';
+import { readMessage } from './read-messages';
+import { requireSeat, type Seat } from './seat';
+import { checkMaySend } from './write-access';
 
 const MESSAGES_PER_SENDER: RateLimit = {
   name: 'messages',
@@ -26,76 +33,85 @@ const MESSAGES_PER_SENDER: RateLimit = {
   message: 'You are sending messages too quickly. Wait a moment.',
 };
 
-const selectByClientId = messageQuery({
-  where: [
-    eq(messages.clientId, sql.placeholder('clientId')),
-    eq(messages.senderId, viewerPlaceholder),
-  ],
-  limit: 1,
-});
+const selectByClientId = prepared((db) =>
+  db
+    .select({ id: messages.id, photoKey: messages.photoKey })
+    .from(messages)
+    .where(
+      and(
+        eq(messages.clientId, sql.placeholder('clientId')),
+        eq(messages.senderId, sql.placeholder('senderId')),
+      ),
+    ),
+);
 
-async function checkMaySend(
+/** Makes the sends and withdrawals of one message take turns. Gives it, if it is stored. */
+async function lockSending(
+  tx: Context,
+  senderId: string,
+  clientId: string,
+): Promise<{ id: string; photoKey: string | null } | undefined> {
+  await lockKey(tx, `message:${senderId}:${clientId}`);
+  return (await selectByClientId(tx.db).execute({ senderId, clientId }))[0];
+}
+
+/** One that has been removed since is no error: the reply goes without its quote. */
+async function checkReply(tx: Context, seat: Seat, replyToId: string): Promise<void> {
+  const inThisChat = eq(messages.conversationId, seat.conversation.id);
+  const found = await tx.db.$count(messages, and(eq(messages.id, replyToId), inThisChat));
+  if (!found) throw invalid('You can only reply to a message of this chat.');
+}
+
+/**
+ * A post that is gone, or whose author one of the pair may not know, is left out without a word.
+ * A refusal would tell the sender whose post it is not.
+ */
+async function quotablePostId(
   tx: Context,
   senderId: string,
   seat: Seat,
-  input: MessageInput,
-): Promise<void> {
-  if (input.isAnnouncement && !seat.role) throw forbidden('Only hosts can post announcements.');
-  const { readOnly, canSendPhotos } = await writeAccessOf(tx, senderId, seat);
-  if (readOnly) throw refusalToWrite(readOnly);
-  if (input.photoKey && !canSendPhotos) {
-    throw forbidden('You can send photos once they reply.', 'awaiting_reply');
+  postId: string,
+): Promise<string | null> {
+  const [post] = await tx.db
+    .select({ authorId: posts.userId, isKnownToPeer: authorShownTo(seat.peerId ?? senderId) })
+    .from(posts)
+    .innerJoin(users, eq(users.id, posts.userId))
+    .where(and(eq(posts.id, postId), authorShownTo(senderId)));
+  if (post && !pairOf(seat.conversation).includes(post.authorId)) {
+    throw invalid('A post can only be quoted in a direct chat with its author.');
   }
+  return post?.isKnownToPeer ? postId : null;
 }
 
-/** A quoted item that has been removed since is no error: the message goes without its quote. */
-async function checkQuotes(tx: Context, seat: Seat, input: MessageInput): Promise<void> {
-  const { replyToId, quotedPostId } = input;
-  if (replyToId) {
-    const inThisChat = eq(messages.conversationId, seat.conversation.id);
-    const found = await tx.db.$count(messages, and(eq(messages.id, replyToId), inThisChat));
-    if (!found) throw invalid('You can only reply to a message of this chat.');
-  }
-  if (quotedPostId) {
-    const [post] = await tx.db.select().from(posts).where(eq(posts.id, quotedPostId));
-    if (post && !pairOf(seat.conversation).includes(post.userId)) {
-      throw invalid('A post can only be quoted in a direct chat with its author.');
-    }
-  }
-}
-
-async function membersAmong(tx: Context, conversationId: string, ids: string[]): Promise<string[]> {
-  if (ids.length === 0) return [];
-  const members = await tx.db
-    .select({ userId: memberships.userId })
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.conversationId, conversationId),
-        eq(memberships.active, true),
-        inArray(memberships.userId, ids),
-      ),
-    );
-  return members.map(({ userId }) => userId);
-}
-
-async function emitMessage(
+async function storeMessage(
   tx: Context,
-  conversation: ConversationRow,
   senderId: string,
-  message: Message,
-): Promise<void> {
-  const event = message.isAnnouncement ? 'announcement' : 'message.new';
-  const excluded = await peopleWhoCannotSee(tx, { id: message.id, senderId });
-  const { replyTo, quotedPost } = message;
-  const unseeing = replyTo
-    ? await peopleWhoCannotSee(tx, { id: replyTo.id, senderId: replyTo.sender?.id ?? null })
-    : [];
-  if (quotedPost) unseeing.push(...(await peopleWhoCannotSee(tx, { id: quotedPost.id, senderId })));
-  const withoutQuote = unseeing.filter((userId) => !excluded.includes(userId));
-  emitToChat(tx, conversation, event, message, [...excluded, ...withoutQuote]);
-  const members = await membersAmong(tx, conversation.id, withoutQuote);
-  emitToUsers(tx, members, event, { ...message, replyTo: null, quotedPost: null });
+  seat: Seat,
+  { card, photoKey = null, replyToId = null, quotedPostId, ...input }: MessageInput,
+): Promise<string> {
+  if (replyToId) await checkReply(tx, seat, replyToId);
+  const draft = {
+    id: newId(),
+    conversationId: seat.conversation.id,
+    seq: seat.conversation.headSeq,
+    clientId: input.clientId,
+    senderId,
+    senderRole: seat.myRole,
+    isAnnouncement: input.isAnnouncement ?? false,
+    body: input.body || null,
+    photoKey,
+    replyToId,
+    quotedPostId: quotedPostId ? await quotablePostId(tx, senderId, seat, quotedPostId) : null,
+    ...(card && { cardKind: card.kind, cardId: card.id }),
+  };
+  if (photoKey) await attachPhoto(tx, senderId, photoKey, 'message', draft.id);
+  await insertMessage(tx, draft);
+  await markSpoken(tx, seat, senderId);
+  const isAddressed = await addressMessage(tx, seat, draft);
+  if (isAddressed || alertsEveryMember(draft, seat.party !== null)) {
+    await notifyAboutMessage.enqueue(tx, draft.id);
+  }
+  return draft.id;
 }
 
 export function sendMessage(
@@ -104,39 +120,36 @@ export function sendMessage(
   conversationId: string,
   input: MessageInput,
 ): Promise<Message> {
-  const { clientId, photoKey } = input;
   return transact(context, async (tx) => {
-    await lockKey(tx, `message:${senderId}:${clientId.toLowerCase()}`);
-    const [first] = await selectByClientId(tx, { viewerId: senderId, clientId });
+    const stored = await lockSending(tx, senderId, input.clientId);
+    const first = stored && (await readMessage(tx, senderId, stored.id));
     if (first) return first;
+    if (await isWithdrawn(tx, senderId, input.clientId)) {
+      throw conflict('This message was discarded.', 'withdrawn');
+    }
     await consumeRate(tx, MESSAGES_PER_SENDER, senderId);
 
     // The seat is read under the lock, so nothing gets in after leaving or after a cancellation.
-    const seq = await takeNextSeq(tx, conversationId);
-    if (seq === undefined) throw notFound(NO_SEAT);
+    await takeNextSeq(tx, conversationId);
     const seat = await requireSeat(tx, senderId, conversationId);
     await checkMaySend(tx, senderId, seat, input);
-    await checkQuotes(tx, seat, input);
 
-    const id = newId();
-    if (photoKey) await attachPhoto(tx, senderId, photoKey, 'message', id);
-    await insertMessage(tx, seat.conversation, {
-      id,
-      seq,
-      clientId,
-      senderId,
-      senderRole: seat.role,
-      isNotice: false,
-      isAnnouncement: input.isAnnouncement ?? false,
-      body: input.body || null,
-      photoKey: photoKey ?? null,
-      replyToId: input.replyToId ?? null,
-      quotedPostId: input.quotedPostId ?? null,
-    });
-    const message = await readMessage(tx, senderId, id);
+    const id = await storeMessage(tx, senderId, seat, input);
+    const message = await emitNewMessage(tx, seat.conversation, id, senderId);
     // Only a ban that landed during this request hides a message from its own sender.
-    if (message?.status !== 'sent') throw notFound(NO_SEAT);
-    await emitMessage(tx, seat.conversation, senderId, message);
+    if (message?.status !== 'sent') throw banned();
+    if (message.card?.preview === null)
+      throw notFound(`This ${message.card.kind} is not available.`);
+    await sendOwnCopies(tx, conversationId, pairOf(seat.conversation));
     return message;
+  });
+}
+
+/** Deletes the message if it has arrived, and refuses it if it arrives later. It needs no seat. */
+export function withdrawMessage(context: Context, sender: Actor, clientId: string): Promise<void> {
+  return transact(context, async (tx) => {
+    const stored = await lockSending(tx, sender.id, clientId);
+    if (stored) await removeMessage(tx, stored);
+    else await recordWithdrawal(tx, sender.id, clientId);
   });
 }

@@ -1,47 +1,13 @@
-import { TEXTS_BEFORE_REPLY } from '@nightlife/contract/limits';
-import type { ConversationDetail } from '@nightlife/contract/schemas/chat';
-import { and, eq } from 'drizzle-orm';
+import { readOnlyReason, type ReadOnlyReason } from '@nightlife/contract/rules/chat';
+import type { MessageInput } from '@nightlife/contract/schemas/chat';
+import { and, desc, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { messages } from '../../db/schema/chat';
-import { conflict, forbidden, type ApiError } from '../../errors';
-import { partyStatusNow } from '../listings/party-status';
-import { areFriends } from '../people/friends';
+import { users } from '../../db/schema/users';
+import { conflict, forbidden, tooOften, type ApiError } from '../../errors';
 import type { Seat } from './seat';
 
-type WriteAccess = Pick<ConversationDetail, 'readOnly' | 'canSendPhotos'>;
-type ReadOnlyReason = NonNullable<WriteAccess['readOnly']>;
-
-const OPEN: WriteAccess = { readOnly: null, canSendPhotos: true };
-const closed = (readOnly: ReadOnlyReason): WriteAccess => ({ readOnly, canSendPhotos: false });
-
-/** Deleted messages count, or deleting them would buy a stranger more. */
-async function countSent(context: Context, seat: Seat, senderId: string): Promise<number> {
-  const sent = await context.db
-    .select({ seq: messages.seq })
-    .from(messages)
-    .where(and(eq(messages.conversationId, seat.conversation.id), eq(messages.senderId, senderId)))
-    .limit(TEXTS_BEFORE_REPLY);
-  return sent.length;
-}
-
-export async function writeAccessOf(
-  context: Context,
-  viewerId: string,
-  seat: Seat,
-): Promise<WriteAccess> {
-  if (seat.party) {
-    const status = partyStatusNow(context, seat.party);
-    if (status === 'ended' || status === 'cancelled') return closed(status);
-    return seat.silenced && !seat.role ? closed('silenced') : OPEN;
-  }
-  if (!seat.peerId) return closed('peer_gone');
-  if (await areFriends(context, viewerId, seat.peerId)) return OPEN;
-  if ((await countSent(context, seat, seat.peerId)) > 0) return OPEN;
-  const hasTextsLeft = (await countSent(context, seat, viewerId)) < TEXTS_BEFORE_REPLY;
-  return hasTextsLeft ? { readOnly: null, canSendPhotos: false } : closed('awaiting_reply');
-}
-
-export function refusalToWrite(reason: ReadOnlyReason): ApiError {
+function refusalToWrite(reason: ReadOnlyReason): ApiError {
   switch (reason) {
     case 'ended':
       return conflict('This party is over, so its chat is read-only.', reason);
@@ -51,7 +17,63 @@ export function refusalToWrite(reason: ReadOnlyReason): ApiError {
       return conflict('This person has deleted their account.', reason);
     case 'silenced':
       return forbidden('A host has silenced you in this chat.', reason);
+    case 'announcements_only':
+      return forbidden('Only the hosts can write here for now.', reason);
     case 'awaiting_reply':
-      return forbidden('You can send more once they reply.', reason);
+      return forbidden('You can send more once they accept or reply.', reason);
   }
+}
+
+function checkMayTakePart(context: Context, seat: Seat, announcementsOnly: boolean): void {
+  // A host goes on, or three accounts could cut them off from their guests on the night.
+  if (seat.isUnderReview && !seat.myRole) {
+    throw forbidden('You cannot write while your account is under review.', 'account_hidden');
+  }
+  const peer = seat.peerId ? { id: seat.peerId } : null;
+  const now = context.clock.now().getTime();
+  const reason = readOnlyReason({ ...seat, peer, announcementsOnly }, now);
+  if (reason) throw refusalToWrite(reason);
+}
+
+/** Guests can still react where only hosts may write. */
+export function checkMayReact(context: Context, seat: Seat): void {
+  checkMayTakePart(context, seat, false);
+}
+
+/** A chat that was accepted before the setting changed goes on. */
+export async function checkTakesStrangers(context: Context, seat: Seat): Promise<void> {
+  if (seat.textsLeft === null || !seat.peerId) return;
+  const refuses = and(eq(users.id, seat.peerId), eq(users.strangersMayMessage, false));
+  if (await context.db.$count(users, refuses)) {
+    throw forbidden('This person takes messages from friends only.', 'strangers_off');
+  }
+}
+
+/** A deleted message counts, or deleting it would end the wait. */
+async function checkPace(tx: Context, senderId: string, seat: Seat): Promise<void> {
+  const { id, slowModeSeconds } = seat.conversation;
+  if (slowModeSeconds === 0 || seat.myRole) return;
+  const [last] = await tx.db
+    .select({ createdAt: messages.createdAt })
+    .from(messages)
+    .where(and(eq(messages.senderId, senderId), eq(messages.conversationId, id)))
+    .orderBy(desc(messages.seq))
+    .limit(1);
+  const waitMs = last ? +last.createdAt + slowModeSeconds * 1000 - +tx.clock.now() : 0;
+  if (waitMs > 0) throw tooOften('The hosts have slowed this chat down.', waitMs, 'slow_mode');
+}
+
+export async function checkMaySend(
+  tx: Context,
+  senderId: string,
+  seat: Seat,
+  input: MessageInput,
+): Promise<void> {
+  if (input.isAnnouncement && !seat.myRole) throw forbidden('Only hosts can post announcements.');
+  checkMayTakePart(tx, seat, seat.conversation.announcementsOnly);
+  await checkTakesStrangers(tx, seat);
+  if (seat.textsLeft !== null && (input.photoKey || input.card)) {
+    throw forbidden('You can send only text until they accept or reply.', 'awaiting_reply');
+  }
+  await checkPace(tx, senderId, seat);
 }

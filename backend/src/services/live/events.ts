@@ -2,12 +2,27 @@ import type { LiveEventName, LiveEvents } from '@nightlife/contract/events';
 import type { Context } from '../../context';
 import { defineSignal } from '../plumbing/signals';
 
+/** These take something from a user's sight. */
+const VITAL_EVENTS: LiveEventName[] = [
+  'message.status',
+  'messages.changed',
+  'conversation.lost',
+  'notification.withdrawn',
+];
+const isVital = ({ event }: { event: LiveEventName }): boolean => VITAL_EVENTS.includes(event);
+
 export const eventEmitted = defineSignal<{
   rooms: string[];
   except: string[];
   event: LiveEventName;
   payload: unknown;
-}>('event.emitted', ({ event }) => event === 'message.status');
+}>('event.emitted', isVital);
+
+export const eventsEmittedToEach = defineSignal<{
+  event: LiveEventName;
+  payloads: [userId: string, payload: unknown][];
+  exceptSessionId?: string;
+}>('events.emitted-to-each', isVital);
 
 export const membershipChanged = defineSignal<{
   userIds: string[];
@@ -31,6 +46,16 @@ export function emitToUsers<Name extends LiveEventName>(
   // To Socket.IO, no rooms means everyone.
   if (userIds.length === 0) return;
   eventEmitted.send(context, { rooms: userIds.map(userRoom), except: [], event, payload });
+}
+
+/** Gives each user a payload of their own. The session that caused the change needs no echo. */
+export function emitToEach<Name extends LiveEventName>(
+  context: Context,
+  event: Name,
+  payloads: [userId: string, payload: LiveEvents[Name]][],
+  exceptSessionId?: string,
+): void {
+  if (payloads.length > 0) eventsEmittedToEach.send(context, { event, payloads, exceptSessionId });
 }
 
 /** A socket that is in several of the rooms gets the event once. */

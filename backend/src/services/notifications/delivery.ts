@@ -1,3 +1,4 @@
+import { tameText } from '@nightlife/contract/rules/text';
 import { and, eq, inArray, isNull, sql, type SQLWrapper } from 'drizzle-orm';
 import { loadPushSender } from '../../adapters/push/load-sender';
 import type { Push, PushSender } from '../../adapters/push/push-sender';
@@ -72,9 +73,13 @@ export const sendNotifications = defineJob<string[]>('send-notifications', async
   if (failure) throw failure.reason;
 });
 
-interface NotificationContent {
+export interface NotificationContent {
   title: string;
   body: string;
+  /** The app's address that a tap opens. */
+  path?: string;
+  /** The person whom it tells of, whom the recipient must still see when it is delivered. */
+  aboutUserId?: string;
   messageId?: string;
   conversationId?: string;
   partyId?: string | null;
@@ -90,11 +95,13 @@ export async function queueNotifications(
   recipients: SQLWrapper,
   content: NotificationContent,
 ): Promise<void> {
-  const { title, body, messageId, conversationId, partyId, venueId } = content;
+  const { title, body, path, aboutUserId, messageId, conversationId, partyId, venueId } = content;
   const { rows } = await tx.db.execute<{ id: string }>(sql`
     insert into ${notifications}
-      (id, user_id, title, body, message_id, conversation_id, party_id, venue_id, created_at)
-    select gen_random_uuid(), recipient.id, ${title}, ${body}, ${messageId ?? null},
+      (id, user_id, title, body, path, about_user_id,
+        message_id, conversation_id, party_id, venue_id, created_at)
+    select gen_random_uuid(), recipient.id, ${tameText(title)}, ${tameText(body)},
+      ${path ?? null}, ${aboutUserId ?? null}, ${messageId ?? null},
       ${conversationId ?? null}, ${partyId ?? null}, ${venueId ?? null}, ${tx.clock.now()}
     from ${users} as recipient where recipient.id = any(array${recipients})
     for key share skip locked

@@ -1,14 +1,17 @@
 import { DAY_MS, HOUR_MS } from '@nightlife/contract/limits';
 import type { AppNotification } from '@nightlife/contract/schemas/notification';
-import { and, desc, eq, gt, isNotNull, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { memberships, messages } from '../../db/schema/chat';
 import { notifications } from '../../db/schema/notifications';
-import { messageVisibleTo } from '../visibility/message-visibility';
+import { users } from '../../db/schema/users';
 import { defineTask } from '../jobs/job';
 import { defineSharedRead } from '../plumbing/shared-read';
+import { messageVisibleTo } from '../visibility/message-visibility';
+import { personVisibleTo } from '../visibility/policy';
 
 const KEPT_MS = DAY_MS;
 const SHOWN_ON_CONNECT = 20;
@@ -17,24 +20,30 @@ export const notificationColumns = {
   id: notifications.id,
   title: notifications.title,
   body: notifications.body,
+  path: notifications.path,
   conversationId: notifications.conversationId,
+  messageId: notifications.messageId,
   partyId: notifications.partyId,
   venueId: notifications.venueId,
 };
 
-/** For a query that joins `memberships` and `messages`. */
-export const memberWantsMessage = sql`(${memberships.active} and not ${memberships.muted}
+/** For a query that joins `memberships` and `messages`. Mute silences no move or cancellation. */
+export const memberWantsMessage = sql`(${memberships.active}
+  and (${messages.isNotice} or not ${memberships.muted})
   and ${messageVisibleTo(memberships.userId)})`;
 
+const subject = alias(users, 'subject');
+
 /** Asked again at each delivery, since its user may have left, muted or blocked in between. */
-export function stillWanted(also: SQL = sql`true`): SQL | undefined {
-  return or(
-    isNull(notifications.messageId),
-    sql`exists (select from ${messages}
+export function stillWanted(ofMessage: SQL = sql`true`): SQL {
+  return sql`((${notifications.messageId} is null or exists (select from ${messages}
       join ${memberships} on ${memberships.conversationId} = ${messages.conversationId}
       where ${messages.id} = ${notifications.messageId}
-        and ${memberships.userId} = ${notifications.userId} and ${memberWantsMessage} and ${also})`,
-  );
+        and ${memberships.userId} = ${notifications.userId}
+        and ${memberWantsMessage} and ${ofMessage}))
+    and (${notifications.aboutUserId} is null or exists (select from ${users} as ${subject}
+      where ${subject.id} = ${notifications.aboutUserId}
+        and ${personVisibleTo(notifications.userId, subject)})))`;
 }
 
 const selectMissed = prepared((db) => {

@@ -11,7 +11,7 @@ import { blockedIds, notBlocked, notReported, type UserRef } from './policy';
  * but not its messages, so three accounts cannot cut a host off from their guests.
  */
 export function senderVisibleTo(viewerId: UserRef, senderId: UserRef): SQL {
-  return sql`(${notBlocked(viewerId, senderId)} and ${notReported(viewerId, senderId)}
+  return sql`(${notBlocked(viewerId, senderId)}
     and not exists (select from ${users}
       where ${users.id} = ${senderId} and ${users.bannedAt} is not null))`;
 }
@@ -25,11 +25,17 @@ export function messageVisibleTo(
     and ${senderVisibleTo(viewerId, message.senderId)} then true else false end)`;
 }
 
+/** A sender keeps their own hidden message, so that they can be told of it. */
+export function messageShownTo(viewerId: UserRef): SQL<boolean> {
+  return sql<boolean>`(case when ${messages.status} = 'hidden' and ${messages.senderId} = ${viewerId}
+    then true else ${messageVisibleTo(viewerId)} end)`;
+}
+
 const selectUnseeing = prepared((db) =>
   db.select({ id: sql<string>`id` }).from(
     sql`(${blockedIds(sql.placeholder('senderId'))} union all
       select ${reports.reporterId} from ${reports} where ${reports.reporterId} is not null
-        and ${reports.targetId} in (${sql.placeholder('senderId')}, ${sql.placeholder('id')})
+        and ${reports.targetId} = ${sql.placeholder('id')}
     ) as unseeing (id)`,
   ),
 );

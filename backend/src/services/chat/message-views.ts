@@ -1,0 +1,100 @@
+import type { MessageView } from '@nightlife/contract/rules/chat';
+import { desc, sql, type SQL } from 'drizzle-orm';
+import { firstRows } from '../../db/first-rows';
+import {
+  addressees,
+  messages,
+  prefixedTerms,
+  SEARCH_STRETCH,
+  stretchPrefix,
+} from '../../db/schema/chat';
+import { matchesSearch } from '../../db/schema/word-search';
+import { messageShownTo, messageVisibleTo } from '../visibility/message-visibility';
+import { viewerPlaceholder } from '../visibility/policy';
+import { friendIds } from '../visibility/radar-members';
+import { messageQuery, type MessageQuery } from './read-messages';
+
+/*
+ * One page of a chat's messages before a place, newest first. Each kind finds its ids through an
+ * index of its own, so that none reads a long chat through.
+ */
+
+export const HISTORY_PAGE_SIZE = 50;
+/** Where friends write much, the page is among this many of the newest numbers. */
+const NEARBY = sql.raw('1000');
+
+const conversationId = sql`${sql.placeholder('conversationId')}::uuid`;
+const before = sql`${sql.placeholder('before')}::int`;
+const onePage = firstRows(HISTORY_PAGE_SIZE + 1);
+const isVisible = messageVisibleTo(viewerPlaceholder);
+const isEarlier = sql`${messages.conversationId} = ${conversationId} and ${messages.seq} < ${before}`;
+
+const IS_IN_VIEW: Record<MessageView, SQL> = {
+  announcements: sql`${messages.isAnnouncement}`,
+  hosts: sql`(${messages.senderRole} is not null or ${messages.isNotice})`,
+  friends: sql`(${messages.senderId} in ${friendIds(viewerPlaceholder)}) is true`,
+  me: sql`(${messages.id} in (select ${addressees.messageId} from ${addressees}
+    where ${addressees.userId} = ${viewerPlaceholder}
+      and ${addressees.conversationId} = ${conversationId})) is true`,
+};
+
+function page(...where: SQL[]): MessageQuery {
+  return messageQuery({ where, orderBy: desc(messages.seq), limit: HISTORY_PAGE_SIZE + 1 });
+}
+
+function pageOfIds(ids: SQL): MessageQuery {
+  return page(sql`${messages.id} = any(array(${ids} limit ${onePage}))`);
+}
+
+const forMe = sql`select ${addressees.messageId} from ${addressees}
+  where ${addressees.userId} = ${viewerPlaceholder}
+    and ${addressees.conversationId} = ${conversationId} and ${addressees.seq} < ${before}
+    and (select ${isVisible} from ${messages} where ${messages.id} = ${addressees.messageId})
+  order by ${addressees.seq} desc`;
+
+/** The second half, which gathers each friend's places, runs only if the first leaves room. */
+const fromFriends = sql`(select ${messages.id} from ${messages}
+    where ${isEarlier} and ${messages.seq} >= ${before} - ${NEARBY}
+      and case when ${IS_IN_VIEW.friends} then ${isVisible} end
+    order by ${messages.seq} desc limit ${onePage})
+  union all (select found.id from (
+      select written.seq from ${friendIds(viewerPlaceholder)} as friend (id), lateral (
+        select ${messages.seq} from ${messages}
+        where ${messages.senderId} = friend.id and ${messages.conversationId} = ${conversationId}
+          and ${messages.seq} < ${before} - ${NEARBY} offset 0) as written
+      order by written.seq desc offset 0) as place, lateral (
+    select ${messages.id} from ${messages}
+    where ${messages.conversationId} = ${conversationId} and ${messages.seq} = place.seq
+      and ${isVisible} offset 0) as found)`;
+
+/** Puts a stretch's prefix inside each opening quote of the query. */
+const stretchQuery = sql`replace(' ' || ${sql.placeholder('terms')}::text, ' ''',
+  ' ''' || ${stretchPrefix(conversationId, sql`stretch`)})`;
+
+function hits(isInView: SQL = sql`true`): MessageQuery {
+  return pageOfIds(sql`select hit.id
+    from generate_series((select ${before} / ${SEARCH_STRETCH}), 0, -1) as stretch, lateral (
+      select id from (
+        select id, conversation_id, seq, sender_id, sender_role, is_notice, is_announcement, status
+        from ${messages} where ${matchesSearch(prefixedTerms(messages), stretchQuery)}
+        order by seq desc offset 0) as ${messages}
+      where ${isEarlier} and ${isInView} and ${isVisible} offset 0) as hit`);
+}
+
+type Pages = Record<MessageView | 'all', MessageQuery>;
+
+export const viewPages: Pages = {
+  all: page(isEarlier, messageShownTo(viewerPlaceholder)),
+  announcements: page(isEarlier, IS_IN_VIEW.announcements, isVisible),
+  hosts: page(isEarlier, IS_IN_VIEW.hosts, isVisible),
+  friends: pageOfIds(fromFriends),
+  me: pageOfIds(forMe),
+};
+
+export const searchPages: Pages = {
+  all: hits(),
+  announcements: hits(IS_IN_VIEW.announcements),
+  hosts: hits(IS_IN_VIEW.hosts),
+  friends: hits(IS_IN_VIEW.friends),
+  me: hits(IS_IN_VIEW.me),
+};
