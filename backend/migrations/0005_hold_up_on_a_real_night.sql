@@ -35,6 +35,13 @@ CREATE TABLE "withdrawn_posts" (
 	CONSTRAINT "withdrawn_posts_user_id_client_id_pk" PRIMARY KEY("user_id","client_id")
 );
 --> statement-breakpoint
+CREATE TABLE "withdrawals" (
+	"user_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "withdrawals_user_id_client_id_pk" PRIMARY KEY("user_id","client_id")
+);
+--> statement-breakpoint
 DROP INDEX "users_words";--> statement-breakpoint
 DROP INDEX "venues_words";--> statement-breakpoint
 DROP INDEX "posts_newest";--> statement-breakpoint
@@ -51,7 +58,7 @@ ALTER TABLE "messages" ADD COLUMN "reaction_counts" jsonb;--> statement-breakpoi
 ALTER TABLE "messages" ADD COLUMN "search_terms" text;--> statement-breakpoint
 ALTER TABLE "banned_emails" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "path" text;--> statement-breakpoint
-ALTER TABLE "notifications" ADD COLUMN "actor_id" uuid;--> statement-breakpoint
+ALTER TABLE "notifications" ADD COLUMN "about_user_id" uuid;--> statement-breakpoint
 ALTER TABLE "installation" ADD COLUMN "mark_keys" text[];--> statement-breakpoint
 ALTER TABLE "installation" ADD COLUMN "has_search_terms" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "ending" text;--> statement-breakpoint
@@ -85,12 +92,15 @@ ALTER TABLE "reactions" ADD CONSTRAINT "reactions_message_id_messages_id_fk" FOR
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "guest_list_views" ADD CONSTRAINT "guest_list_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "withdrawn_posts" ADD CONSTRAINT "withdrawn_posts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "withdrawals" ADD CONSTRAINT "withdrawals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "addressees_user" ON "addressees" USING btree ("user_id","conversation_id","seq");--> statement-breakpoint
 CREATE INDEX "reactions_user" ON "reactions" USING btree ("user_id");--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_about_user_id_users_id_fk" FOREIGN KEY ("about_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "messages_from_hosts" ON "messages" USING btree ("conversation_id","seq") WHERE "messages"."sender_role" is not null or "messages"."is_notice";--> statement-breakpoint
 CREATE INDEX "messages_by_member" ON "messages" USING btree ("sender_id","conversation_id","seq");--> statement-breakpoint
+CREATE INDEX "messages_search" ON "messages" USING gin (array_to_tsvector(string_to_array((left(md5("conversation_id"::text), 6) || ("seq" / 2000)::text || '.') || replace("search_terms", ' ', ' ' || (left(md5("conversation_id"::text), 6) || ("seq" / 2000)::text || '.')), ' '))) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "messages_cards" ON "messages" USING btree ("card_id") WHERE "messages"."card_id" is not null;--> statement-breakpoint
-CREATE INDEX "notifications_actor" ON "notifications" USING btree ("actor_id") WHERE "notifications"."actor_id" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_about" ON "notifications" USING btree ("about_user_id") WHERE "notifications"."about_user_id" is not null;--> statement-breakpoint
 CREATE INDEX "likes_newest" ON "likes" USING btree ("post_id","created_at","user_id");--> statement-breakpoint
 CREATE INDEX "posts_author" ON "posts" USING btree ("user_id","tagged_at","id") WHERE "posts"."status" = 'published';--> statement-breakpoint
 CREATE INDEX "friendships_state" ON "friendships" USING btree ("user_id","state","created_at","other_id");--> statement-breakpoint

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@nightlife/contract/limits';
 import { idParams } from '@nightlife/contract/schemas/common';
 import { startMemberEvents, watchMembers } from '../realtime/member-events';
 import { onClientEvent } from '../realtime/socket';
@@ -6,6 +7,7 @@ import { chatRoomsOf } from '../services/chat/chat-events';
 import { memberCounts } from '../services/chat/conversation-events';
 import { refreshMessages } from '../services/chat/message-changes';
 import { reactionCounts } from '../services/chat/reactions';
+import { defineTask } from '../services/jobs/job';
 import { pushSendersOf, sendNotifications } from '../services/notifications/delivery';
 import { notifyAboutMessage } from '../services/notifications/message-notifications';
 import { notifyCrowd } from '../services/notifications/notify';
@@ -14,6 +16,7 @@ import {
   missedNotifications,
   removeOldNotifications,
 } from '../services/notifications/pending';
+import { forgetOldWithdrawals } from '../services/plumbing/withdrawals';
 import type { Feature } from './feature';
 
 export const chat: Feature = {
@@ -24,6 +27,7 @@ export const chat: Feature = {
     notifyCrowd,
     sendNotifications,
     removeOldNotifications,
+    defineTask('old-withdrawals', DAY_MS, forgetOldWithdrawals),
   ],
   async start(context, io) {
     memberCounts.start(context);

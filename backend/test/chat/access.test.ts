@@ -27,13 +27,15 @@ const OK = 200;
 const FILTERED = 'filtered';
 
 /*
- * The speaker is the party's creator, who announces with a photo. `host` is a co-host with no RSVP,
- * and `blocked` is going but blocked by the speaker. Columns follow KINDS.
+ * The speaker is the party's creator, who announces with a photo and mentions everyone. `host` is a
+ * co-host with no RSVP, and `blocked` is going but blocked by the speaker. Columns follow KINDS.
  */
 const READING = {
   history: [404, OK, 404, OK, FILTERED, 403],
   members: [404, OK, 404, OK, FILTERED, 403],
+  settings: [404, 403, 404, OK, 403, 403],
   photo: [404, OK, 404, OK, 404, 404],
+  mention: [false, true, false, true, false, false],
   liveEvent: [false, true, false, true, false, false],
   notification: [false, true, false, true, false, false],
 };
@@ -41,11 +43,13 @@ const OPEN = {
   ...READING,
   send: [404, OK, 404, OK, OK, 403],
   announce: [404, 403, 404, OK, 403, 403],
+  react: [404, OK, 404, OK, 404, 403],
 };
 const CLOSED = {
   ...READING,
   send: [404, 409, 404, 409, 409, 403],
   announce: [404, 403, 404, 409, 403, 403],
+  react: [404, 409, 404, 409, 404, 403],
 };
 const HOSTS_ONLY = [404, 404, 404, OK, 404, 403];
 const DRAFT = {
@@ -53,6 +57,9 @@ const DRAFT = {
   members: HOSTS_ONLY,
   send: HOSTS_ONLY,
   announce: HOSTS_ONLY,
+  react: HOSTS_ONLY,
+  settings: HOSTS_ONLY,
+  mention: [false, false, false, true, false, false],
   photo: [404, 404, 404, OK, 404, 404],
   liveEvent: [false, false, false, true, false, false],
   notification: [false, false, false, true, false, false],
@@ -99,17 +106,18 @@ async function stage(state: State) {
     isAnnouncement: true,
     photoKey: await upload(speaker),
   });
+  const mention = await say(speaker, party, cast.map(({ username }) => `@${username}`).join(' '));
   await server.finishJobs();
   if (state === 'ended') await server.setClock(new Date(closesAt));
   if (state === 'cancelled') await speaker.call('POST /parties/:id/cancel', { params: party });
   await sockets[KINDS.indexOf('banned')]!.closed;
   await Promise.all(sockets.filter(({ socket }) => socket.connected).map((live) => live.settle()));
-  return { party, speaker, cast, sockets, spoken };
+  return { party, speaker, cast, sockets, spoken, mention };
 }
 
 describe('each way into a party chat, for each kind of person', () => {
   it.each(RULES)('while the party is %s', async (state, expected) => {
-    const { party, speaker, cast, sockets, spoken } = await stage(state);
+    const { party, speaker, cast, sockets, spoken, mention } = await stage(state);
     const chat = `/conversations/${party.conversationId}`;
     const statusOf = async (reply: Promise<{ status: number }>) => (await reply).status;
     const findIn = async (person: Person, path: string, id: string) => {
@@ -123,6 +131,15 @@ describe('each way into a party chat, for each kind of person', () => {
       notification: await forEach(async (person) =>
         (await pushesTo(server, person)).some(({ body }) => body === spoken.body),
       ),
+      mention: await forEach(async (person) =>
+        (await pushesTo(server, person)).some(({ messageId }) => messageId === mention.id),
+      ),
+      react: await forEach((person) =>
+        statusOf(person.put(`/messages/${spoken.id}/reaction`, { emoji: '🔥' })),
+      ),
+      settings: await forEach((person) =>
+        statusOf(person.put(`${chat}/settings`, { slowModeSeconds: 0 })),
+      ),
       history: await forEach((person) => findIn(person, `${chat}/messages`, spoken.id)),
       members: await forEach((person) => findIn(person, `${chat}/members`, speaker.id)),
       photo: await forEach((person) => statusOf(person.get(`/media/${spoken.photoKey}`))),
@@ -131,9 +148,21 @@ describe('each way into a party chat, for each kind of person', () => {
         statusOf(trySay(person, party, 'Listen', { isAnnouncement: true })),
       ),
     }).toEqual(expected);
-    expect(await forEach((person) => findIn(person, `${chat}/changes?after=0`, spoken.id))).toEqual(
-      expected.history,
-    );
+    const otherWaysIn: [path: string, id: string][] = [
+      ['changes?after=0', spoken.id],
+      [`messages?around=${spoken.seq}`, spoken.id],
+      ['messages?after=0', spoken.id],
+      ['messages?only=announcements', spoken.id],
+      ['messages?only=hosts', spoken.id],
+      ['messages?only=me', mention.id],
+      ['messages?q=doors', spoken.id],
+      [`members?q=${speaker.username}`, speaker.id],
+      ['mentionable', speaker.id],
+    ];
+    for (const [path, id] of otherWaysIn) {
+      const found = await forEach((person) => findIn(person, `${chat}/${path}`, id));
+      expect(found, path).toEqual(expected.history);
+    }
     expect((await server.nobody.get(`/media/${spoken.photoKey}`)).status).toBe(404);
     for (const live of sockets) live.close();
   });

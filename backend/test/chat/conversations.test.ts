@@ -38,11 +38,19 @@ describe('the list of chats', () => {
       { kind: 'party', peer: null, party: { id: party.id }, unreadCount: 2 },
     ]);
 
-    const otherDevice = await ana.connect();
+    const [thisDevice, otherDevice] = [
+      await ana.connect(),
+      await (await server.signIn(ana.email)).connect(),
+    ];
     const mark = async (lastReadSeq: number) =>
       (await ana.put(`/conversations/${party.conversationId}/membership`, { lastReadSeq })).body;
     expect((await mark(first.seq)).unreadCount).toBe(1);
-    await otherDevice.next('conversation.changed');
+    const isReadMark = (update: object) => 'lastReadSeq' in update;
+    expect((await otherDevice.next('conversation.updated', isReadMark)).lastReadSeq).toBe(
+      first.seq,
+    );
+    await thisDevice.settle();
+    expect(thisDevice.received('conversation.updated').filter(isReadMark)).toEqual([]);
     expect((await mark(0)).unreadCount).toBe(1);
     expect(await mark(1000)).toMatchObject({ unreadCount: 0, lastReadSeq: 3 });
   });
@@ -104,12 +112,11 @@ describe('a direct chat', () => {
       const live = await reader.connect();
 
       if (fate === 'reported') await report(reader, 'post', quoted);
-      else {
-        await author.delete(fate === 'deleted' ? `/posts/${quoted.id}` : '/me');
-        expect(await live.next('message.status')).toMatchObject({ messageId: id, status: 'sent' });
-      }
+      else await author.delete(fate === 'deleted' ? `/posts/${quoted.id}` : '/me');
+      const { messages } = await live.next('messages.changed');
       const { items } = await changesOf(reader, chat, changeSeq);
       expect(items).toMatchObject([{ id, body: 'Still on?', quotedPost: null }]);
+      expect(messages).toEqual(items);
     },
   );
 
@@ -121,7 +128,10 @@ describe('a direct chat', () => {
     const live = await ben.connect();
     await block(ana, ben);
 
-    expect(await live.next('conversation.lost')).toEqual(chat);
+    expect(await live.next('conversation.lost')).toEqual({ ...chat, reason: 'direct_chat_ended' });
+    expect((await ben.get(`/conversations/${chat.conversationId}`)).body.code).toBe(
+      'direct_chat_ended',
+    );
     expect((await ben.get(`/media/${photoKey}`)).status).toBe(404);
     expect((await ben.post('/conversations', { userId: ana.id })).status).toBe(404);
     await ana.delete(`/blocks/${ben.id}`);

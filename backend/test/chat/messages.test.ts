@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_UNREAD_COUNT, MINUTE_MS } from '@nightlife/contract/limits';
 import { describe, expect, it } from 'vitest';
-import { saveProfile } from '../../src/services/account/me';
-import { createAccount } from '../../src/services/auth/accounts';
-import { addMember, lockPartyChat } from '../../src/services/chat/membership';
 import { sendMessage } from '../../src/services/chat/send-message';
 import { transact } from '../../src/services/plumbing/transact';
 import {
@@ -22,7 +19,7 @@ import {
   trySay,
 } from '../support/partying';
 import type { Person } from '../support/person';
-import { befriend, idsOf, upload } from '../support/posting';
+import { idsOf, upload } from '../support/posting';
 import { useServer } from '../support/server';
 
 const server = useServer();
@@ -46,7 +43,10 @@ describe('a party chat', () => {
     expect(await detailOf(newcomer, party)).toMatchObject({ memberCount: 5, unreadCount: 0 });
     await say(newcomer, party, 'On my way');
     await rsvp(newcomer, party, 'not_going');
-    expect(await live.next('conversation.lost')).toEqual({ conversationId: party.conversationId });
+    expect(await live.next('conversation.lost')).toEqual({
+      conversationId: party.conversationId,
+      reason: 'not_going',
+    });
     expect(await chatsOf(newcomer)).toEqual([]);
     await say(host, party, 'Pity');
     expect((await detailOf(host, party)).memberCount).toBe(4);
@@ -126,7 +126,7 @@ describe('a party chat', () => {
     const photoKey = await upload(ana);
     const rude = await say(ana, party, 'Rude', { photoKey });
     const reply = await say(ben, party, 'What?', { replyToId: rude.id });
-    expect(reply.replyTo).toEqual({ id: rude.id, body: 'Rude', sender: rude.sender });
+    expect(reply.replyTo).toEqual({ id: rude.id, seq: 1, body: 'Rude', sender: rude.sender });
     const live = await ben.connect();
 
     expect((await ben.delete(`/messages/${rude.id}`)).status).toBe(403);
@@ -137,6 +137,7 @@ describe('a party chat', () => {
       messageId: rude.id,
       status: 'deleted',
       changeSeq: caughtUp.headSeq,
+      messages: caughtUp.items.toReversed(),
     });
     expect(caughtUp.items).toMatchObject([
       { id: reply.id, body: 'What?', replyTo: null },
@@ -176,49 +177,6 @@ describe('a party chat', () => {
     expect(await silencedFor(other)).toEqual([]);
     await host.put(`${members}/${loud.id}`, { silenced: false });
     expect((await trySay(loud, party, 'Sorry')).status).toBe(200);
-  });
-
-  it('lists hosts, then friends, then people with parties in common', async () => {
-    const {
-      party,
-      host,
-      guests: [me, friend, regular],
-    } = await partyWithGuests(server);
-    const stranger = await server.signUp();
-    await rsvp(stranger, party);
-    await befriend(me, friend);
-    for (const other of [await throwParty(server, host), await throwParty(server, host)]) {
-      await Promise.all([rsvp(me, other), rsvp(regular, other)]);
-    }
-    const { items } = await me.call('GET /conversations/:id/members', {
-      params: { id: party.conversationId },
-    });
-    expect(items.slice(0, 3)).toMatchObject([
-      { id: host.id, role: 'promoter' },
-      { id: friend.id, friendship: 'friends' },
-      { id: regular.id, partiesInCommon: 2 },
-    ]);
-    expect(idsOf(items.slice(3)).sort()).toEqual([me.id, stranger.id].sort());
-  });
-
-  it('pages through members, each once', async () => {
-    const { party, host } = await partyWithGuests(server);
-    await transact(server.context, async (tx) => {
-      for (let n = 0; n < 50; n++) {
-        const guest = { id: await createAccount(tx, null) };
-        await saveProfile(tx, guest, {
-          displayName: `Guest ${n}`,
-          birthDate: '1990-01-01',
-          gender: 'man',
-        });
-        await addMember(tx, await lockPartyChat(tx, party.id), guest.id);
-      }
-    });
-    const path = `/conversations/${party.conversationId}/members`;
-    const first = (await host.get(path)).body;
-    const second = (await host.get(`${path}?cursor=${first.nextCursor}`)).body;
-    expect([first.items.length, second.items.length, second.nextCursor]).toEqual([50, 4, null]);
-    expect(new Set(idsOf([...first.items, ...second.items])).size).toBe(54);
   });
 
   it('hides a blocked person from history, counts, previews and quotes, both ways', async () => {

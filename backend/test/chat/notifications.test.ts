@@ -2,7 +2,10 @@ import { resolve } from 'node:path';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@nightlife/contract/limits';
 import type { AppNotification } from '@nightlife/contract/schemas/notification';
 import { describe, expect, it } from 'vitest';
+import { addExtras } from '../../src/dev/demo/big-chat';
+import { notify } from '../../src/services/notifications/notify';
 import { missedNotifications } from '../../src/services/notifications/pending';
+import { transact } from '../../src/services/plumbing/transact';
 import {
   addDevice,
   block,
@@ -12,8 +15,7 @@ import {
   rsvp,
   say,
 } from '../support/partying';
-import type { Person } from '../support/person';
-import { befriend, upload } from '../support/posting';
+import { befriend, idsOf, upload } from '../support/posting';
 import { useServer } from '../support/server';
 
 const service = {
@@ -31,7 +33,7 @@ const deliveredTo = (token: string) =>
   );
 
 /** A connection is shown these at a moment of its own, so their absence is read at the source. */
-async function waitingFor(person: Person) {
+async function waitingFor(person: { id: string }) {
   await server.finishJobs();
   return bodiesOf(await missedNotifications(server.context, person.id));
 }
@@ -62,7 +64,9 @@ describe('who is notified', () => {
 
   it("is the other person of a direct message, under the sender's name", async () => {
     const [ana, ben] = [await server.signUp({ displayName: 'Ana' }), await server.signUp()];
-    await Promise.all([befriend(ana, ben), addDevice(ben)]);
+    await befriend(ana, ben);
+    await server.finishJobs();
+    await addDevice(ben);
     const chat = await openDirect(ana, { userId: ben.id });
     await say(ana, chat, null, { photoKey: await upload(ana) });
     await server.finishJobs();
@@ -74,6 +78,28 @@ describe('who is notified', () => {
       { ...chat, title: 'Ana', body: 'Sent a photo' },
       { body: `${'👨‍👩‍👧‍👦'.repeat(27)}…` },
     ]);
+  });
+
+  it('is also a guest who muted the chat, when the party is cancelled', async () => {
+    const { party, host, guests } = await partyWithGuests(server);
+    await addDevice(guests[0]);
+    await guests[0].put(`/conversations/${party.conversationId}/membership`, { muted: true });
+    await host.call('POST /parties/:id/cancel', { params: party });
+    expect(await pushesTo(server, guests[0])).toMatchObject([
+      { body: expect.stringMatching(/cancelled/) },
+    ]);
+  });
+
+  it('is each of a crowd once, by jobs, unless they no longer see whom it tells of', async () => {
+    const { party, host, guests } = await partyWithGuests(server);
+    const crowd = [...(await addExtras(server.context, party, 110)), ...guests];
+    const alert = { title: 'Out now', body: 'At the club', path: '/radar', aboutUserId: host.id };
+    await transact(server.context, (tx) =>
+      notify(tx, idsOf(crowd), { ...alert, setting: 'friends' }),
+    );
+    await block(guests[2], host);
+    const waiting = await Promise.all(crowd.map(waitingFor));
+    expect(waiting).toEqual(crowd.map(({ id }) => (id === guests[2].id ? [] : [alert.body])));
   });
 
   it('is whoever registered a device last, until they sign out', async () => {

@@ -80,19 +80,25 @@ function statements(crowd: Crowd) {
     `(array['${words.join("','")}'])[1 + floor(${random(salt)} * ${words.length})]`;
   const firstName = oneOf(1, ['Ana', 'Ben', 'Chidi', 'Dara', 'Emre', 'Fumi', 'Gus', 'Hana']);
   const venueName = `${oneOf(2, ['Club', 'Bar', 'The', 'Cafe'])} || ' ' || left(md5('name' || n), 8)`;
+  const name = `${firstName} || ' ' || left(md5('name' || n), 8)`;
+  const termsOfTwoWords = (words: string) =>
+    `lower(replace(${words}, ' ', '') || ' ' || split_part(${words}, ' ', 2))`;
   const recent = posts / 10;
   const age = hoursAgo(
     `case when n < ${recent} then 24.0 * n / ${recent} else 24 + 2000.0 * (n - ${recent}) / ${posts} end`,
   );
 
   return [
-    `insert into users (id, email, username, display_name, birth_date, gender, created_at)
+    `insert into users (id, email, username, display_name, search_terms, birth_date, gender, created_at)
       select ${id('user', 'n')}, 'user' || n || '@example.com', 'user' || n,
-        ${firstName} || ' ' || left(md5('name' || n), 8), '1995-05-05', 'woman', ${hoursAgo(3000)}
+        ${name}, ${termsOfTwoWords(name)} || ' user' || n || ' ' || n,
+        '1995-05-05', 'woman', ${hoursAgo(3000)}
       from generate_series(0, ${users - 1}) n`,
-    `insert into venues (id, source, name, search_name, lat, lng, cell, city, time_zone, created_at)
+    `insert into venues (id, source, name, search_name, search_terms, lat, lng, cell, city,
+        time_zone, created_at)
       select ${id('venue', 'n')}, case when n % 20 = 0 then 'user' else 'osm' end, ${venueName},
-        lower(${venueName}), lat, lng, cell, city, 'UTC', ${hoursAgo('3000 + n')}
+        lower(${venueName}), ${termsOfTwoWords(venueName)},
+        lat, lng, cell, city, 'UTC', ${hoursAgo('3000 + n')}
       from places`,
     `insert into posts (id, client_id, user_id, venue_id, lat, lng, cell, photo_key, blurhash, caption,
         occupancy, vibe, music, gender_ratio_women_pct, location_verified, from_library, like_count,
@@ -101,7 +107,9 @@ function statements(crowd: Crowd) {
         venue_id, lat, lng, cell, md5('photo' || n), 'TAM1yn|$fQ]Xo2fQfQfQfQ]Xo2fQ',
         'The second room just opened and the queue is moving',
         ${oneOf(4, ['empty', 'quiet', 'busy', 'packed'])}, ${oneOf(5, ['chill', 'lively', 'wild', 'lame'])},
-        'House', 10 * floor(${random(6)} * 11), ${random(7)} < 0.8, false, (n % 4 = 0)::int,
+        case when n % 20000 = 7777 then 'Jazz'
+          else ${oneOf(10, ['House', 'melodic techno', 'Hip-hop', 'Pop'])} end,
+        10 * floor(${random(6)} * 11), ${random(7)} < 0.8, false, (n % 4 = 0)::int,
         case when n % 50 = 49 then 'deleted' else 'published' end, ${age}, ${age}
       from generate_series(${posts - 1}, 0, -1) n
       join (select n as place, ${id('venue', 'n')} as venue_id, lat, lng, cell from places) p

@@ -4,6 +4,10 @@ import type { Party } from '@nightlife/contract/schemas/party';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { parties } from '../../db/schema/parties';
+import { updateMembership } from '../../services/chat/chat-settings';
+import { sendOwnCopies } from '../../services/chat/conversation-events';
+import { getConversation } from '../../services/chat/conversations';
+import { setReaction } from '../../services/chat/reactions';
 import { sendMessage } from '../../services/chat/send-message';
 import { newId } from '../../services/plumbing/ids';
 import { storePhoto } from '../../services/media/photos';
@@ -14,8 +18,9 @@ import { setRsvp } from '../../services/parties/rsvp';
 import { createParty } from '../../services/parties/save-party';
 import { finishSession } from '../payments/stand-in-provider';
 import { drawFlyer } from '../pictures/artwork';
+import { addExtras, makeSmallTalk } from './big-chat';
 import type { Night } from './night';
-import { CHATTER, HEADLINE, OPENING, type Billing, type Line } from './programme';
+import { CHATTER, FULL_HOUSE, HEADLINE, OPENING, type Billing, type Line } from './programme';
 import { inThePast, unlessRefused, withoutAlerts } from './stagecraft';
 import type { Member, Troupe } from './troupe';
 
@@ -31,19 +36,48 @@ export interface Bill {
   guests: Member[];
 }
 
+type Cast = Bill & Partial<Pick<Troupe, 'leo' | 'maya'>>;
+
 async function say(
   context: Context,
   { conversationId }: Party,
   lines: Line[],
-  cast: Bill & { leo?: Member },
+  cast: Cast,
+  beforeEach?: (minutesAgo: number) => Promise<void>,
 ): Promise<void> {
-  for (const { minutesAgo, speaker, ...message } of lines) {
+  const idAt = new Map<number | undefined, string>();
+  for (const { minutesAgo, speaker, answers, reactions = [], ...line } of lines) {
+    await beforeEach?.(minutesAgo);
     const sender = typeof speaker === 'number' ? cast.guests[speaker] : cast[speaker];
     if (!sender) continue;
-    await inThePast(context, minutesAgo, (past) =>
-      unlessRefused(sendMessage(past, sender, conversationId, { clientId: newId(), ...message })),
+    const input = { ...line, clientId: newId(), replyToId: idAt.get(answers) };
+    const message = await inThePast(context, minutesAgo, (past) =>
+      unlessRefused(sendMessage(past, sender, conversationId, input)),
     );
+    if (!message) continue;
+    idAt.set(minutesAgo, message.id);
+    for (const [n, guest] of cast.guests.slice(0, reactions.length).entries()) {
+      await unlessRefused(setReaction(context, guest, message.id, reactions[n] ?? null));
+    }
+    // She has been away since, which leaves her something to catch up on.
+    if (speaker === 'maya') {
+      await updateMembership(context, sender, conversationId, { lastReadSeq: message.seq });
+    }
   }
+}
+
+async function fillChat(context: Context, party: Party, cast: Cast): Promise<void> {
+  const { memberCount } = await getConversation(context, cast.host, party.conversationId);
+  const extras = await addExtras(context, party, FULL_HOUSE.members - memberCount);
+  const end = CHATTER.at(-1)?.minutesAgo ?? 0;
+  let from = OPENING.at(-1)?.minutesAgo ?? 0;
+  let left = FULL_HOUSE.messages - OPENING.length - CHATTER.length;
+  await say(context, party, CHATTER, cast, async (to) => {
+    const count = Math.round((left * (from - to)) / (from - end));
+    await makeSmallTalk(context, party, extras, { count, from, to });
+    left -= count;
+    from = to;
+  });
 }
 
 /** Gives nothing when that night's party is listed already. */
@@ -106,8 +140,10 @@ export async function throwHeadlineParty(
   if (!party) return;
 
   await withoutAlerts(context, [maya, leo], party.conversationId, () =>
-    say(context, party, CHATTER, { host, performer, guests, leo }),
+    fillChat(context, party, { host, performer, guests, leo, maya }),
   );
+  // The small talk came with no events, and a lead may have the app open.
+  await sendOwnCopies(context, party.conversationId, [maya.id, leo.id, host.id]);
 
   // An operator's own payment module would take real money.
   if (context.config.PAYMENT_MODULE) return;

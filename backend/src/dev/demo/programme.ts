@@ -1,3 +1,4 @@
+import type { Reaction } from '@nightlife/contract/rules/chat';
 import type { PartyInput } from '@nightlife/contract/schemas/party';
 import type { Look } from '../pictures/photo';
 import type { SpotName } from './places';
@@ -73,9 +74,13 @@ export const REST_OF_WEEK: Billing[] = [
 export interface Line {
   minutesAgo: number;
   /** A number is that guest in the list of those going. */
-  speaker: 'host' | 'performer' | 'leo' | number;
+  speaker: 'host' | 'performer' | 'leo' | 'maya' | number;
   body: string;
   isAnnouncement?: boolean;
+  /** The `minutesAgo` of the line that it replies to. */
+  answers?: number;
+  /** One from each of the first guests. */
+  reactions?: Reaction[];
 }
 
 /** Every party's chat starts with this, so that none greets a newcomer with silence. */
@@ -85,8 +90,18 @@ export const OPENING: Line[] = [
   { minutesAgo: 126, speaker: 'host', body: 'Cards and cash. Just bring your ID.' },
 ];
 
-/** How the chat of tonight's big party goes on. */
+/** The size of tonight's big party's chat, which extras and their small talk make up. */
+export const FULL_HOUSE = { members: 315, messages: 500 };
+
+/** How that chat goes on, amid the small talk. */
 export const CHATTER: Line[] = [
+  {
+    minutesAgo: 95,
+    speaker: 'host',
+    body: 'Set times: residents from 22:00, our guest from 01:00, back to back from 04:00.',
+    isAnnouncement: true,
+    reactions: ['🔥', '🔥', '🔥', '🙌'],
+  },
   { minutesAgo: 81, speaker: 0, body: 'Anyone meeting for a drink first?' },
   {
     minutesAgo: 79,
@@ -94,8 +109,21 @@ export const CHATTER: Line[] = [
     body: 'A few of us are at the cocktail place round the corner. Come say hi',
   },
   { minutesAgo: 78, speaker: 0, body: 'On my way 🏃' },
+  { minutesAgo: 62, speaker: 'maya', body: 'Is there a step-free way in?' },
+  {
+    minutesAgo: 50,
+    speaker: 'host',
+    body: 'Yes, by the side door. Ring and we will fetch you.',
+    answers: 62,
+  },
   { minutesAgo: 44, speaker: 1, body: 'Is there a dress code?' },
-  { minutesAgo: 42, speaker: 'host', body: 'Come as you are. Just wear shoes you can dance in.' },
+  {
+    minutesAgo: 42,
+    speaker: 'host',
+    body: 'Come as you are. Just wear shoes you can dance in.',
+    answers: 44,
+  },
+  { minutesAgo: 30, speaker: 'leo', body: '@maya_okafor we are upstairs' },
   {
     minutesAgo: 21,
     speaker: 'host',
@@ -106,6 +134,7 @@ export const CHATTER: Line[] = [
     minutesAgo: 12,
     speaker: 'performer',
     body: 'Bringing three unreleased tracks tonight. You will hear them first 🎧',
+    reactions: ['🔥', '🔥', '❤️'],
   },
-  { minutesAgo: 9, speaker: 2, body: 'See you front left!' },
+  { minutesAgo: 11, speaker: 2, body: 'See you front left!', reactions: ['👍'] },
 ];

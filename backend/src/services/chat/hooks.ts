@@ -1,4 +1,5 @@
 import type { HookHandlers } from '../plumbing/hooks';
+import { announcePartyChat } from './conversation-events';
 import { endDirectChat, reviewDirectChat } from './direct-chats';
 import { announceMemberRows, announceWhoIsHere } from './member-changes';
 import { refreshCardsOf, refreshCardsOfPosts } from './message-changes';
@@ -19,6 +20,8 @@ export const chatHooks: HookHandlers = {
     await refreshMessagesBetween(tx, userId, otherId);
     if (isBlocked) await endDirectChat(tx, userId, otherId);
   },
+  'party.edited': (tx, { partyId }) => announcePartyChat(tx, partyId),
+  'party.cancelled': (tx, { partyId }) => announcePartyChat(tx, partyId),
   'post.published': (tx, { postId }) => announceWhoIsHere(tx, [postId]),
   async 'posts.changed'(tx, { postIds, lostName }) {
     await refreshCardsOf(tx, postIds);
