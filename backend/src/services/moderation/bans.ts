@@ -5,7 +5,7 @@ import { users } from '../../db/schema/users';
 import { conflict, notFound } from '../../errors';
 import { keepBan, liftKeptBan } from '../auth/kept-bans';
 import { accountChanged, toViewer } from '../auth/viewer';
-import { refreshMessagesOf } from '../chat/renumber-messages';
+import { refreshMessagesOf } from '../chat/people-in-chats';
 import { lockParties } from '../listings/party-access';
 import { cancelAsModerator } from '../parties/cancel-party';
 import type { Actor } from '../visibility/actor';

@@ -1,12 +1,11 @@
 import type { ReportTarget } from '@nightlife/contract/enums';
 import { and, eq, isNotNull, isNull, ne } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { messages } from '../../db/schema/chat';
 import { parties } from '../../db/schema/parties';
 import { users } from '../../db/schema/users';
 import { announceMe } from '../auth/me';
 import { hideMessage, hideMessageFrom, restoreMessage } from '../chat/message-status';
-import { renumberMessages } from '../chat/renumber-messages';
+import { hideSubjectFrom } from '../chat/message-changes';
 import { emitToUsers } from '../live/events';
 import { notify } from '../notifications/notify';
 import { cancelAsModerator } from '../parties/cancel-party';
@@ -64,7 +63,10 @@ const party: Hiding = {
     await tx.db.update(parties).set({ hiddenAt: null }).where(isOn);
     await runHooks(tx, 'party.edited', { partyId: id });
   },
-  hideFrom: announcePartyTo,
+  async hideFrom(tx, id, reporterId) {
+    await hideSubjectFrom(tx, id, reporterId);
+    announcePartyTo(tx, id, reporterId);
+  },
   makeFinal: cancelAsModerator,
 };
 
@@ -73,8 +75,7 @@ export const hidingOf: Record<ReportTarget, Hiding> = {
     hide: hidePost,
     restore: restorePost,
     async hideFrom(tx, postId, reporterId) {
-      // No event goes with this, since it would tell the author who reported them.
-      await renumberMessages(tx, eq(messages.quotedPostId, postId));
+      await hideSubjectFrom(tx, postId, reporterId);
       emitToUsers(tx, [reporterId], 'post.removed', { postId });
     },
   },

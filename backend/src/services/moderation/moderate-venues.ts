@@ -8,6 +8,7 @@ import { venues } from '../../db/schema/venues';
 import { matchesSearch } from '../../db/schema/word-search';
 import { conflict } from '../../errors';
 import type { Viewer } from '../auth/viewer';
+import { refreshCardsOf } from '../chat/message-changes';
 import { pastCursor, toPage } from '../plumbing/cursor';
 import { cellOf } from '../geo/grid';
 import { recordAction } from './record-action';
@@ -87,6 +88,7 @@ export function correctVenue(
     }
     await followVenueChange(tx, venue);
     await relistPartiesAt(tx, venue);
+    await refreshCardsOf(tx, [id]);
     announceVenue(tx, id, venue);
     await recordAction(tx, moderator, 'correct_venue', 'venue', id);
     return venue;
@@ -99,6 +101,7 @@ export function removeVenue(context: Context, moderator: Viewer, id: string): Pr
     await updateAdded(tx, id, { removedAt: tx.clock.now() });
     await hidePostsAt(tx, id);
     await cancelPartiesAt(tx, id);
+    await refreshCardsOf(tx, [id]);
     announceVenue(tx, id, null);
     await recordAction(tx, moderator, 'remove_venue', 'venue', id);
     const watchers = await tx.db.delete(radarVenues).where(eq(radarVenues.venueId, id)).returning();
