@@ -42,6 +42,11 @@ test('a 16-year-old cannot finish signing up, and an adult lands on the link the
   await button(page, 'Continue').click();
   await expect(page.getByText('Accept the terms to continue.')).toBeVisible();
 
+  const opened = page.context().waitForEvent('page');
+  await page.getByRole('link', { name: 'Terms' }).click();
+  await expect((await opened).getByRole('heading', { name: 'House rules' })).toBeVisible();
+  await (await opened).close();
+
   await fillProfile(page, `${new Date().getFullYear() - 16}-01-01`);
   await expect(page.getByRole('alert')).toHaveText('You must be 18 or older to use Nightlife.');
   const account = await server.signIn(email);
@@ -112,7 +117,7 @@ test('settings are saved, and signing out leaves nothing to come back to', async
   await phone.page.getByRole('switch', { name: 'Direct messages' }).click();
   await expect
     .poll(async () => (await person.call('GET /me')).notifications)
-    .toEqual({ directMessages: false, partyUpdates: true, venueAlerts: true });
+    .toEqual({ directMessages: false, partyUpdates: true, venueAlerts: true, friends: true });
 
   await phone.page.getByRole('button', { name: 'Sign out' }).click();
   await expect(button(phone.page, 'Email me a code')).toBeVisible();

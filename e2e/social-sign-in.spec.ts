@@ -29,9 +29,15 @@ withIssuer('signs in through a real provider', async ({ server, issuer, watchdog
   await answer('Allow');
   await expect(page.getByText('Club ID did not confirm who you are')).toBeVisible();
 
-  // The provider remembers the consent, so it does not ask again.
+  // The provider has a session by now, and still asks who is signing in.
   issuer.forgedClaims = {};
   await page.getByRole('button', { name: 'Continue with Club ID' }).click();
+  await expect(page.getByRole('button', { name: 'Allow' })).toBeVisible();
+  await server.setClock(new Date(Date.now() + 16 * 60_000));
+  await page.getByRole('button', { name: 'Allow' }).click();
+  await expect(page.getByRole('alert')).toContainText('That sign-in took too long');
+
+  await answer('Allow');
   await expect(page.getByText('Noor').first()).toBeVisible();
   await expect(page).toHaveURL(`${server.url}/me`);
 });

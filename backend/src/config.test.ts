@@ -39,6 +39,9 @@ it.each([
   [{ S3_URL: 'https://s3.example.com/photos' }, 'S3_SECRET_ACCESS_KEY is required'],
   [{ TRUSTED_PROXIES: '10.0.0.0/8, nginx' }, 'TRUSTED_PROXIES must be addresses'],
   [{ MODERATOR_EMAILS: 'everyone' }, 'MODERATOR_EMAILS must be email addresses'],
+  [{ IOS_APP_IDS: 'com.example.night' }, 'IOS_APP_IDS must be team and bundle ids'],
+  [{ ANDROID_PACKAGE: 'com.example.night' }, 'ANDROID_CERT_FINGERPRINTS is required'],
+  [{ ANDROID_CERT_FINGERPRINTS: '14:6D' }, 'ANDROID_CERT_FINGERPRINTS must be SHA-256'],
 ])('refuses %j by name', (change, message) => {
   expect(() => loadConfig({ ...production, ...change })).toThrow(message);
 });

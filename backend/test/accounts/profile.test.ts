@@ -4,6 +4,7 @@ import { useServer } from '../support/server';
 
 const server = useServer();
 const profile = { displayName: 'Zoë Ng', birthDate: '2000-06-15', gender: 'non_binary' };
+const RESERVED = 'That display name is reserved for deleted accounts. Choose another.';
 
 describe('finishing sign-up', () => {
   it('is all that a new account can do', async () => {
@@ -41,6 +42,17 @@ describe('finishing sign-up', () => {
     }
   });
 
+  it('takes a birth date in the digits of any script', async () => {
+    const person = await server.signUp({ birthDate: '۲۰۰۰-٠٦-१५' });
+    expect((await person.call('GET /me')).birthDate).toBe('2000-06-15');
+  });
+
+  it('has house rules and an account of what is stored to agree to', async () => {
+    const { termsUrl, privacyUrl } = await server.nobody.call('GET /config');
+    expect(await (await fetch(termsUrl!)).text()).toContain('<h1>House rules</h1>');
+    expect(await (await fetch(privacyUrl!)).text()).toContain('<h1>What is stored</h1>');
+  });
+
   it('refuses someone under 18 and keeps nothing', async () => {
     await server.setClock('2030-02-28T12:00:00Z');
     const person = await server.signIn();
@@ -65,6 +77,13 @@ describe('finishing sign-up', () => {
     [{ birthDate: '0000-01-01' }, 'Enter your birth date.'],
     [{ gender: undefined }, 'Choose a gender, or "prefer not to say".'],
     [{ displayName: ' x ' }, 'Display name needs at least 2 characters.'],
+    [{ displayName: undefined }, 'Enter a display name.'],
+    [{ displayName: '\u200b\u200b' }, 'Display name needs characters that can be seen.'],
+    [{ displayName: '\u3164\u3164' }, 'Display name needs characters that can be seen.'],
+    [{ displayName: 'Ana\nBen' }, 'Display name cannot have a line break.'],
+    [{ displayName: 'Ana\u2028Ben' }, 'Display name cannot have a line break.'],
+    [{ displayName: 'Deleted user' }, RESERVED],
+    [{ displayName: '[ＤＥＬÉTED\u200b_user]' }, RESERVED],
     [{ displayName: 'a\0b' }, 'The text contains a character that cannot be stored.'],
     [{ displayName: 'ab\ud83d' }, 'The text contains a character that cannot be stored.'],
   ])('refuses %j', async (change, message) => {
@@ -86,6 +105,30 @@ describe('editing a profile', () => {
     const names = ['Sam', 'Sam', 'Sam', 'Sam', 'ليلى', 'ليلى'];
     const people = await Promise.all(names.map((displayName) => server.signUp({ displayName })));
     expect(new Set(people.map((person) => person.username)).size).toBe(names.length);
+  });
+
+  it.each([
+    ['Łukasz Søren', 'lukaszsoren'],
+    ['Aydın Straße', 'aydinstrasse'],
+    ['Наташа 🎉', 'natasha'],
+    ['🎉🎉', 'guest'],
+  ])('spells the username of %s as %s', async (displayName, username) => {
+    expect((await server.signUp({ displayName })).username).toBe(username);
+  });
+
+  it('keeps the edits of two devices, tells each of the other, and refuses a stale version', async () => {
+    const phone = await server.signUp();
+    const laptop = await server.signIn(phone.email);
+    const live = await phone.connect();
+    const { version } = await phone.call('GET /me');
+
+    const edited = await laptop.call('PUT /me', { body: { username: 'from_laptop', version } });
+    expect(await live.next('me.changed')).toEqual(edited);
+    expect((await phone.put('/me', { displayName: 'From Phone', version })).status).toBe(409);
+    expect(await phone.call('PUT /me', { body: { displayName: 'From Phone' } })).toMatchObject({
+      displayName: 'From Phone',
+      username: 'from_laptop',
+    });
   });
 
   it('compares usernames without case', async () => {

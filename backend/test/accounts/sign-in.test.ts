@@ -64,6 +64,12 @@ describe('a sign-in code', () => {
     expect((await meWith(body.accessToken)).body.id).toBe(person.id);
   });
 
+  it('may be typed in the digits of any script', async () => {
+    const email = newEmail();
+    const code = (await requestCode(email)).replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[+digit]!);
+    expect((await submit(email, code)).status).toBe(200);
+  });
+
   it('does not tell whether an account exists', async () => {
     const { email } = await server.signUp();
     const known = await nobody.post('/auth/email', { email });
@@ -71,12 +77,14 @@ describe('a sign-in code', () => {
     expect([unknown.status, unknown.body]).toEqual([known.status, known.body]);
   });
 
-  it('is refused to the address of a banned, deleted account', async () => {
+  it('is refused to the address of a banned, deleted account, under any JWT_SECRET', async () => {
     const email = newEmail();
     await keepBan(
       server.context,
       await marksOf(server.context, { id: crypto.randomUUID(), email }),
     );
+    server.environment.JWT_SECRET = crypto.randomUUID();
+    await server.restart();
     const reply = await submit(email, await requestCode(email));
     expect(reply).toMatchObject({ status: 403, body: { banned: true } });
   });
@@ -154,6 +162,21 @@ describe('a session', () => {
     expect((await refresh(phone.refreshToken)).status).toBe(401);
     await laptopLive.settle();
     expect((await refresh(laptop.refreshToken)).status).toBe(200);
+  });
+
+  it('tells a device that its account was deleted, and not merely signed out', async () => {
+    const phone = await server.signUp();
+    const laptop = await server.signIn(phone.email);
+    const { accessToken, refreshToken } = phone;
+    const refusal = async (accessToken?: string) =>
+      (await nobody.post('/auth/refresh', { accessToken, refreshToken })).body.code;
+    await nobody.call('POST /auth/sign-out', { body: { refreshToken } });
+    expect(await refusal(accessToken)).toBe('unauthorized');
+
+    await laptop.call('DELETE /me');
+    await server.advance(DAY_MS);
+    expect(await refusal(accessToken)).toBe('account_deleted');
+    expect(await refusal(accessToken!.slice(0, -4))).toBe('unauthorized');
   });
 
   it('survives a restart, and lapses after half a year unused', async () => {

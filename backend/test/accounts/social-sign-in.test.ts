@@ -22,17 +22,26 @@ const start = (returnTo: string) =>
   server.nobody.post('/auth/social/start', { issuerId: issuer.url, codeChallenge, returnTo });
 
 /** Follows the redirects as a phone's browser would, and taps Allow on the way. */
-async function visitIssuer() {
+async function visitIssuer(whileThere = async () => {}) {
   const cookies: string[] = [];
   let url: string = (await start('nightlife://social-sign-in')).body.url;
+  let form: URLSearchParams | undefined;
+  await whileThere();
   while (url.startsWith('http')) {
     const response = await fetch(url, {
-      method: url.includes('/interaction/') ? 'POST' : 'GET',
+      method: form || url.includes('/interaction/') ? 'POST' : 'GET',
+      body: form,
       headers: { cookie: cookies.join('; ') },
       redirect: 'manual',
     });
     cookies.unshift(...response.headers.getSetCookie().map((cookie) => cookie.split(';')[0]!));
-    url = new URL(response.headers.get('location')!, url).href;
+    const page = await response.text();
+    const action = /<form method="post" action="(.*?)"/.exec(page)?.[1];
+    const fields = Array.from(page.matchAll(/name="(\w+)" value="(.*?)"/g), (field) =>
+      field.slice(1),
+    );
+    form = action ? new URLSearchParams(Object.fromEntries(fields)) : undefined;
+    url = new URL(action ?? response.headers.get('location')!, url).href;
   }
   return new URL(url).hash.slice(1);
 }
@@ -108,6 +117,12 @@ describe('social sign-in', () => {
     const answer = await visitIssuer();
     await server.advance(16 * 60_000);
     expect((await finish(answer)).body.code).toBe('social_expired');
+  });
+
+  it('sends someone who returns after 15 minutes back to the app, with the reason', async () => {
+    expect(await visitIssuer(() => server.advance(16 * 60_000))).toBe('error=social_expired');
+    const { headers } = await server.nobody.get('/auth/social/callback?state=unknown&code=1');
+    expect(headers.get('location')).toBe('/#error=social_expired');
   });
 
   it.each([

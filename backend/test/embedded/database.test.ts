@@ -40,6 +40,35 @@ describe('a running embedded database', () => {
     expect(stats).toEqual({ vacuum_count: 0, n_dead_tup: 100 });
   });
 
+  it('keeps the system tables from growing', async () => {
+    await query(`create table wide as select md5(n::text) as a, md5(md5(n::text)) as b, n
+      from generate_series(1, 300) as n`);
+    const sizeAfterChurn = async () => {
+      for (let round = 0; round < 100; round++) await query('analyze wide');
+      await server.advance(0);
+      return Number(
+        (await query("select pg_total_relation_size('pg_statistic') as size"))[0]!.size,
+      );
+    };
+    await sizeAfterChurn();
+    const settled = await sizeAfterChurn();
+    for (let day = 0; day < 3; day++) await sizeAfterChurn();
+    expect(await sizeAfterChurn()).toBeLessThan(1.3 * settled);
+  });
+
+  it('advances the frozen transaction id of every database', async () => {
+    const age = async () =>
+      Number((await query('select max(age(datfrozenxid)) as age from pg_database'))[0]!.age);
+    await query(
+      'do $$ begin for n in 1..3000 loop perform txid_current(); commit; end loop; end $$',
+    );
+    expect(await age()).toBeGreaterThan(3000);
+    await server.advance(0);
+    expect(await age()).toBeLessThan(500);
+    await server.restart();
+    await server.signUp();
+  });
+
   it('answers a socket while a query is running', async () => {
     const live = await (await server.signUp()).connect();
     let isDone = false;

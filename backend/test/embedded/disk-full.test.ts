@@ -30,12 +30,17 @@ it('loses nothing, and keeps no half-written photo, when the disk fills up', asy
   const failingWrite = await fillDisk();
   const refusal = await sendFile(person, await solidImage(20, 20).jpeg().toBuffer());
   expect([refusal.status, refusal.headers.has('retry-after')]).toEqual([503, true]);
+  expect(await server.nobody.get('/health')).toMatchObject({
+    status: 503,
+    body: { code: 'disk_full' },
+  });
   const uploads = eq(rateCounters.key, keyedHash(server.context, 'uploads', person.id));
   expect(await server.context.db.select().from(rateCounters).where(uploads)).toMatchObject([
     { count: 0 },
   ]);
   await eventually(() => expect(failingWrite.mock.calls.length).toBeGreaterThan(12));
   failingWrite.mockRestore();
+  expect((await server.nobody.get('/health')).status).toBe(200);
   await traffic.expectNothingLost();
 
   const folder = join(server.context.config.DATA_DIR, 'photos');

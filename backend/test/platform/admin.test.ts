@@ -32,10 +32,17 @@ beforeAll(async () => {
 afterAll(() => rm(folder, { recursive: true }));
 
 it('imports venues while the server runs', async () => {
-  await writeFile(join(folder, 'venues.csv'), 'name,lat,lng\nKeller Süd,47.37,8.54\n');
+  await writeFile(join(folder, 'venues.csv'), 'Lokal,lat,lng\nKeller Süd,47.37,8.54\n');
   const environment = { ...server.environment, INIT_CWD: folder };
-  const { code, output } = await runCli('admin', environment, 'import-venues', 'venues.csv');
-  expect([code, output]).toEqual([0, expect.stringMatching(/added.*1|1 added/i)]);
+  const { code, output } = await runCli(
+    'admin',
+    environment,
+    'import-venues',
+    'venues.csv',
+    '--column',
+    'name=Lokal',
+  );
+  expect([code, output]).toEqual([0, expect.stringMatching(/Added 1.*name=Lokal/s)]);
   const { items } = await (await scene.owner()).call('GET /venues', { query: { q: 'Keller' } });
   expect(items).toMatchObject([{ name: 'Keller Süd' }]);
 });

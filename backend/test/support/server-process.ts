@@ -6,6 +6,7 @@ import type { Environment } from '../../src/config';
 import { Client } from './client';
 import { Person, type SignUpOptions } from './person';
 import { freePort, Program } from './services/program';
+import type { MailServer } from './services/smtp';
 import { CACHE_DIR } from './setup/template';
 
 const LISTENING = /Listening on (\S+)/;
@@ -13,6 +14,8 @@ const LISTENING = /Listening on (\S+)/;
 /** The built server in a process of its own. It keeps its port when it starts again. */
 export class ServerProcess extends Program {
   readonly nobody: Client;
+  /** Where a production server's sign-in codes arrive. */
+  mail?: MailServer;
 
   private constructor(
     readonly url: string,

@@ -28,11 +28,26 @@ async function venuesNamed(q: string) {
 }
 
 describe('importing venues', () => {
+  it('adds a website and opening hours to a stored venue, and keeps them', async () => {
+    const bare = 'name,lat,lng\nNachtwerk,48.1,11.5';
+    await run(bare);
+    await run('name,lat,lng,Web site,Hours\nNachtwerk,48.1,11.5,nachtwerk.example,Fr 23:00-06:00');
+    expect(await run(bare)).toMatchObject({ updated: 0 });
+    const { id } = (await venuesNamed('Nachtwerk'))[0]!;
+    expect(await (await server.signUp()).call('GET /venues/:id', { params: { id } })).toMatchObject(
+      {
+        website: 'https://nachtwerk.example',
+        openingHours: 'Fr 23:00-06:00',
+      },
+    );
+  });
+
   it('adds each venue once, with its city and time zone, and reports the rest', async () => {
     const csv =
       'name,lat,lng\nCafé Ost,52.52,13.405\nCAFE OST,52.5203,13.405\nCafé Ost,52.521,13.405\n,1,2';
     expect(formatImportReport(await run(csv))).toBe(
-      'Added 2, updated 0, skipped 2.\n  1 without a name (line 5)\n  1 listed earlier in the file (line 3)',
+      'Added 2, updated 0, skipped 2.\n  1 without a name (line 5)\n  1 listed earlier in the file (line 3)\n' +
+        'Columns used: name=name, latitude=lat, longitude=lng.',
     );
     expect(await run(csv)).toMatchObject({ added: 0, updated: 0 });
     expect(await venuesNamed('cafe ost')).toMatchObject(

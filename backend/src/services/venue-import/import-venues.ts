@@ -10,6 +10,7 @@ import { transact } from '../plumbing/transact';
 import { lockVenueList } from '../venues/find-venue';
 import { followVenueChange } from '../moderation/moderate-venues';
 import { describePlace } from '../venues/place';
+import { announceVenues } from '../venues/venue-signals';
 import { planImport, type Entry, type VenueRow } from './plan';
 import { readVenueFile } from './read-venue-file';
 import type { ImportReport } from './report';
@@ -68,6 +69,7 @@ export async function importVenues(
       saved += batch.length;
       onProgress?.(saved, rows.length, 'Saving');
     }
+    if (rows.length > 0) announceVenues(tx);
     await updatePostsAt(tx, updated);
     for (const venue of updated) {
       if (venue.timeZone !== zoneBefore.get(venue.id)) await relistPartiesAt(tx, venue);

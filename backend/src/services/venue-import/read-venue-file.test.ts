@@ -76,6 +76,95 @@ describe('CSV', () => {
   });
 });
 
+describe('headers', () => {
+  const columnsOf = (header: string, picks: string[] = []) =>
+    readVenueFile(Buffer.from(header), picks).columns;
+
+  it("of a city's open-data list are understood", () => {
+    const file = read(
+      'Census year,Block ID,Building address,Trading_name,Business_address,Seating type,Longitude,Latitude\n' +
+        '2023,5,2 Quay Street,The Depot,"Shop 1, 2 Quay Street",Indoor,144.96,-37.81',
+    );
+    expect(file.venues.map(({ venue }) => venue)).toEqual([
+      { name: 'The Depot', address: 'Shop 1, 2 Quay Street', lat: -37.81, lng: 144.96 },
+    ]);
+    expect(file.columns).toEqual({
+      name: ['Trading_name'],
+      address: ['Business_address'],
+      latitude: ['Latitude'],
+      longitude: ['Longitude'],
+    });
+  });
+
+  it.each([
+    ['PremisesName', 'Owner name'],
+    ['Name of the establishment', 'Street name'],
+    ['BAR_NAME', 'Building name'],
+    ['DBA', 'Business name'],
+    ['Pub name', 'Place'],
+    ['Tavern name', 'Licensee name'],
+    ['Title', 'Region name'],
+  ])('give the name as %s, not %s', (name, other) => {
+    expect(columnsOf(`${other},${name},lat,lng`).name).toEqual([name]);
+  });
+
+  it.each([
+    ['Latitude WGS84', 'Longitude WGS84'],
+    ['venue_lat', 'venue_long'],
+    ['Y coordinate', 'X coordinate'],
+  ])('give the position as %s and %s', (lat, lng) => {
+    expect(columnsOf(`name,${lng},${lat},Email address,Happy hours`)).toEqual({
+      name: ['name'],
+      latitude: [lat],
+      longitude: [lng],
+    });
+  });
+
+  it('that leave the name open are refused with the candidates, until one is picked', () => {
+    const header = 'Tavern name,Inn name,lat,lng';
+    expect(() => columnsOf(header)).toThrow(/any of: Tavern name, Inn name.*--column/);
+    expect(columnsOf(header, ['name=inn_name']).name).toEqual(['Inn name']);
+    expect(() => columnsOf(header, ['name=Bar'])).toThrow(/name=Bar. The file has: Tavern name/);
+    expect(() => columnsOf(header, ['colour=Inn name'])).toThrow(/FIELD is one of: name/);
+  });
+
+  it('that leave the address open are reported', () => {
+    expect(read('name,lat,lng,Main address,Side address').undecided).toEqual({
+      address: ['Main address', 'Side address'],
+    });
+  });
+
+  it('that differ only in brackets can be told apart', () => {
+    const bytes = Buffer.from('Name (de),Name (en),lat,lng\nKeller,Cellar,1,2');
+    expect(readVenueFile(bytes, ['name=Name (en)']).venues[0]!.venue.name).toBe('Cellar');
+  });
+
+  it('work as GeoJSON properties too', () => {
+    const geometry = { type: 'Point', coordinates: [2, 1] };
+    expect(venuesOf({ type: 'Feature', geometry, properties: { trading_name: 'A' } })).toEqual([
+      { name: 'A', lat: 1, lng: 2 },
+    ]);
+    expect(() => read({ type: 'Feature', geometry, properties: { Lokal: 'A' } })).toThrow(
+      /The file has: Lokal/,
+    );
+  });
+});
+
+it.each([
+  ['http://a.example/club', 'http://a.example/club', []],
+  ['www.a.example; b.example', 'https://www.a.example', []],
+  ['N/A', undefined, []],
+  ['javascript:alert(1)', undefined, ['node/1']],
+  ['info@a.example', undefined, ['node/1']],
+  ['ask at the door', undefined, ['node/1']],
+])('reads the website %s as %s', (given, website, trimmed) => {
+  const tags = { ...club('A'), 'contact:website': given, opening_hours: 'Sa 23:00-08:00' };
+  expect(read({ elements: [{ type: 'node', id: 1, lat: 1, lon: 2, tags }] })).toMatchObject({
+    venues: [{ venue: { website, openingHours: 'Sa 23:00-08:00' } }],
+    trimmed,
+  });
+});
+
 describe('Overpass JSON', () => {
   const corners = [
     { lat: 10, lon: 20 },

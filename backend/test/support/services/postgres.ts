@@ -39,7 +39,11 @@ export async function createDatabase(
 }
 
 /** Starts on a new cluster, or on a copy of the folder of a stopped one. */
-export async function startPostgres({ savedFolder = '', fsync = 'off' } = {}) {
+export async function startPostgres({
+  savedFolder = '',
+  fsync = 'off',
+  tls = undefined as { cert: string; key: string } | undefined,
+} = {}) {
   const folder = await mkdtemp(join(tmpdir(), 'nightlife-postgres-'));
   if (savedFolder) await cp(savedFolder, folder, { recursive: true });
   const user = unprivilegedUser();
@@ -73,6 +77,13 @@ export async function startPostgres({ savedFolder = '', fsync = 'off' } = {}) {
     // Only a power cut needs it, and no test pulls the plug.
     `fsync=${fsync}`,
   ];
+  if (tls) {
+    // PostgreSQL looks for these names, and insists on owning the key.
+    await cp(tls.cert, join(folder, 'server.crt'));
+    await cp(tls.key, join(folder, 'server.key'));
+    if (user) execFileSync('chown', ['-R', `${user.uid}:${user.gid}`, folder]);
+    settings.push('ssl=on');
+  }
   const program = await new Program(
     [findPostgresProgram('postgres'), '-D', folder, ...settings.flatMap((line) => ['-c', line])],
     (output) => output.includes('ready to accept connections'),

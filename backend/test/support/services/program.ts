@@ -58,6 +58,10 @@ export class Program {
     private readonly options: SpawnOptions = {},
   ) {}
 
+  get pid() {
+    return this.child?.pid;
+  }
+
   get isRunning() {
     return this.child?.exitCode === null && this.child.signalCode === null;
   }
