@@ -100,7 +100,6 @@ describe('headers', () => {
     ['PremisesName', 'Owner name'],
     ['Name of the establishment', 'Street name'],
     ['BAR_NAME', 'Building name'],
-    ['DBA', 'Business name'],
     ['Pub name', 'Place'],
     ['Tavern name', 'Licensee name'],
     ['Title', 'Region name'],
@@ -118,6 +117,11 @@ describe('headers', () => {
       latitude: [lat],
       longitude: [lng],
     });
+  });
+
+  it('give the trading name, and the business name where there is none', () => {
+    const text = 'Business name,DBA,lat,lng\nA Ltd,Depot,1,2\nKeller,,3,4';
+    expect(venuesOf(text).map(({ name }) => name)).toEqual(['Depot', 'Keller']);
   });
 
   it('that leave the name open are refused with the candidates, until one is picked', () => {

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sendSignInCode } from '../../queries/account';
 import { errorMessage } from '../../services/api/api-error';
+import { LinkWelcome } from '../links/LinkWelcome';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Welcome } from './Welcome';
@@ -25,7 +26,9 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactElemen
   };
   return (
     <>
-      <Welcome title={t('account.signIn.headline')} message={t('account.signIn.pitch')} />
+      <LinkWelcome>
+        <Welcome title={t('account.signIn.headline')} message={t('account.signIn.pitch')} />
+      </LinkWelcome>
       <Field
         value={email}
         onChangeText={setEmail}

@@ -57,10 +57,19 @@ it.each([
   ['is closed on iOS', { type: 'cancel' }],
   ['is closed on Android', { type: 'dismiss' }],
   ['brings a no', { type: 'success', url: `${RETURN_LINK}#error=access_denied&state=sealed` }],
+  [
+    'brings a no in other words',
+    { type: 'success', url: `${RETURN_LINK}#error=user_cancelled_authorize` },
+  ],
 ])('stays ready for another try when the browser %s', async (_, result) => {
   await visitEndsWith(result);
 
   expect(server.calls('POST /auth/social')).toEqual([]);
   expect(screen.queryByRole('alert')).toBeNull();
   expect(screen.getByRole('button', { name: 'Continue with Acme' })).toBeEnabled();
+});
+
+it('says so when the visit took too long', async () => {
+  await visitEndsWith({ type: 'success', url: `${RETURN_LINK}#error=social_expired` });
+  expect(await screen.findByText(/took too long/)).toBeOnTheScreen();
 });

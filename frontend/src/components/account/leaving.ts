@@ -3,6 +3,7 @@ import { deleteAccount } from '../../queries/account';
 import { signOut } from '../../services/session/session';
 import { useOutbox } from '../../store/slices/outbox';
 import { confirm, showError, showToast } from '../../store/slices/overlays';
+import { describeRefunds } from '../party/describe-refunds';
 
 export async function askToSignOut(): Promise<void> {
   const count = useOutbox.getState().items.length;
@@ -24,9 +25,11 @@ function ticketWarning(unusedOrders: number | undefined): string | null {
 
 /** Leave `unusedOrders` out when it is not known. */
 export async function askToDeleteAccount(unusedOrders?: number): Promise<void> {
+  // The message already says that parties are refunded, so it can do without the amount.
+  const refunds = await describeRefunds().catch(() => '');
   const agreed = await confirm({
     title: t('account.delete.title'),
-    message: [ticketWarning(unusedOrders), t('account.delete.message')]
+    message: [ticketWarning(unusedOrders), t('account.delete.message'), refunds]
       .filter(Boolean)
       .join('\n\n'),
     confirmLabel: t('account.delete.confirm'),

@@ -12,6 +12,7 @@ import { request } from '../api/request';
 import { serverNow } from '../api/server-clock';
 import { reconnectNow } from '../connection/connection';
 import { onCatchUp } from '../connection/live-events';
+import { currentAccount } from './account';
 import { signOut } from './session';
 
 const netInfoSettings = jest.mocked(NetInfo.configure).mock.calls[0]?.[0];
@@ -47,6 +48,21 @@ describe('tokens', () => {
     await attempt(() => request('GET /radar'));
     expect(sessionStatus()).toBe('signed_out');
     expect(device.keychain.size).toBe(0);
+  });
+
+  it.each([
+    ['unauthorized', true],
+    ['account_deleted', false],
+  ])('after a refresh refused as %s, keeps drafts: %s', async (code, isKept) => {
+    await start();
+    await currentAccount()!.storage.setItem('note', 'half a thought');
+    server.expireTokens();
+    server.on('POST /auth/refresh', () => Promise.reject(refusal(401, 'No.', { code })));
+    await attempt(() => request('GET /radar'));
+
+    expect(server.calls('POST /auth/refresh')[0]!.body).toHaveProperty('accessToken');
+    expect(sessionStatus()).toBe('signed_out');
+    expect((await storedText()).includes('half a thought')).toBe(isKept);
   });
 
   it('keeps the tokens in the keychain alone, and finds them on the next launch', async () => {
