@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { cleanLine } from '@nightlife/contract/rules/text';
 import { LRUCache } from 'lru-cache';
 
@@ -32,7 +33,8 @@ export class Fields {
   constructor(entries: [label: string, value: unknown][]) {
     for (const [label, value] of entries) {
       if (typeof value !== 'string' && typeof value !== 'number') continue;
-      const text = cleanLine(String(value).replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')).normalize();
+      const uncoloured = stripVTControlCharacters(String(value));
+      const text = cleanLine(uncoloured.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')).normalize();
       if (text && !this.byLabel.has(label)) this.byLabel.set(label, text);
     }
   }

@@ -20,6 +20,7 @@ describe('CSV', () => {
     ['a typographic minus', 'name,lat,lon\nCafé Öl,+52.5,−13.25'],
     ['accounting negatives', 'name,lat,lon\nCafé Öl,52.5,(13.25)'],
     ['full-width digits and a trailing minus', 'name,lat,lon\nCafé Öl,５２.５,13.25-'],
+    ['terminal colours', 'name,lat,lon\n\x1b[32mCafé Öl\x1b[0m,52.5,-13.25'],
     ['decomposed accents', 'name,lat,lon\nCafe\u0301 O\u0308l,52.5,-13.25'],
   ])('reads %s', (_, text) => {
     expect(venuesOf(text)).toEqual([{ name: 'Café Öl', lat: 52.5, lng: -13.25 }]);
@@ -279,6 +280,7 @@ describe('a file that cannot be read', () => {
     ['{"elements": [], "remark": "runtime error: Query timed out"}', /did not finish/],
     ['{"features": [], "crs": {"properties": {"name": "EPSG:2056"}}}', /EPSG:2056.*WGS 84/],
     ['[{"name": "A"}]', /neither "elements" nor "features"/],
+    ['// Bars\n{"features": []}', /other text before its JSON/],
     ['<osm></osm>', /XML/],
   ])('%j names the cause', (text, message) => {
     expect(() => read(text)).toThrow(message);

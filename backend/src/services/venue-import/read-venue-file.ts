@@ -19,13 +19,16 @@ export function readVenueFile(bytes: Uint8Array, columnOptions: string[] = []): 
   if (!start) throw new VenueFileError('The file is empty.');
   if (start === '<') throw new VenueFileError(`The file is XML or HTML. ${FORMATS}`);
   if (start === '{' || start === '[') return readJson(text, picks);
+  if (/"(features|elements)"\s*:\s*\[/.test(text)) {
+    throw new VenueFileError('The file has other text before its JSON. It must start with "{".');
+  }
   const { records, ...reading } = readCsv(text, picks);
   return sortRecords(records, reading, false);
 }
 
 function decode(bytes: Uint8Array): string {
   // UTF-16 without a byte-order mark is valid UTF-8 as long as it is all ASCII, but full of NULs.
-  if (bytes.includes(0)) throw new VenueFileError(NOT_UTF8);
+  if (bytes.includes(0)) throw new VenueFileError(`Byte ${bytes.indexOf(0)} is a NUL. ${NOT_UTF8}`);
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (cause) {
