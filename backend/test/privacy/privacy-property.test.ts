@@ -1,0 +1,132 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { samples, sendAs } from '../every-route/samples';
+import { pushesTo, rsvp } from '../support/partying';
+import { createScene } from '../support/scene';
+import { useServer } from '../support/server';
+import { openNight, PEOPLE, perform, step, type Night, type Step } from './night';
+import { Facts, factsTiedIn, withDoubles } from './secrets';
+import { aimedAt, readEverything, ROUTES } from './walk';
+
+const SEED = Number(process.env.PRIVACY_SEED ?? 20_270_108);
+const NIGHTS = Number(process.env.PRIVACY_NIGHTS ?? 3);
+const STEPS = 60;
+const READERS = 2;
+const TIMEOUT_MS = 200_000;
+
+const server = useServer();
+
+async function play(isListed: boolean[], steps: Step[]) {
+  const night = await openNight(server, isListed);
+  const facts = new Facts(night);
+  for (const next of steps) {
+    await perform(night, next);
+    await facts.update();
+  }
+  await server.finishJobs();
+  return { night, facts };
+}
+
+async function signUpDoubles({ people }: Night) {
+  const doubles = new Map<string, string>();
+  for (const { id } of people) {
+    const double = await server.signUp();
+    await double.call('PUT /me/privacy', { body: { listedAsGoing: false } });
+    doubles.set(id, double.id);
+  }
+  return doubles;
+}
+
+test(
+  'nothing that a non-friend receives ties a person to an unnamed post or an unlisted RSVP',
+  { timeout: NIGHTS * TIMEOUT_MS },
+  async () => {
+    const tried = { post: 0, rsvp: 0, tiesSeenByThoseEntitled: 0 };
+    const settings = fc.array(fc.constantFrom(false, false, true), {
+      minLength: PEOPLE,
+      maxLength: PEOPLE,
+    });
+    const script = fc.array(step, { minLength: STEPS, maxLength: STEPS });
+
+    const keepsSecrets = fc.asyncProperty(settings, script, async (isListed, steps) => {
+      const { night, facts } = await play(isListed, steps);
+      const doubles = await signUpDoubles(night);
+
+      // Whatever a count, an order or a block gives away shows as a difference between the two walks.
+      for (const viewer of night.people.slice(0, READERS)) {
+        const secrets = facts.keptFrom(viewer.id);
+        const answers = await readEverything(night, viewer);
+        const otherwise = await withDoubles(night, secrets, doubles, () =>
+          readEverything(night, viewer),
+        );
+        for (const [index, answer] of answers.entries()) {
+          expect(answer.status, answer.path).toBeLessThan(429);
+          expect(factsTiedIn(night, secrets, answer.body, answer.askedFor), answer.path).toEqual(
+            [],
+          );
+          expect(answer).toEqual(otherwise[index]);
+        }
+        for (const { kind } of secrets) tried[kind]++;
+      }
+
+      for (const [index, viewer] of night.people.entries()) {
+        const secrets = facts.keptFrom(viewer.id);
+        const socket = night.sockets[index]!;
+        await socket.settle();
+        for (const received of [...socket.events, ...(await pushesTo(server, viewer))]) {
+          expect(factsTiedIn(night, secrets, received), JSON.stringify(received)).toEqual([]);
+          tried.tiesSeenByThoseEntitled += factsTiedIn(night, facts.all, received).length;
+        }
+        // A post that stirs when a person is renamed or blocked names that person too.
+        for (const { itemId } of secrets.filter(({ kind }) => kind === 'post')) {
+          const isGone = (await viewer.get(`/posts/${itemId}`)).status === 404;
+          const stirred = socket.events
+            .filter(({ payload }) => (payload.postId ?? payload.id) === itemId)
+            .map(({ name }) => name)
+            .filter((name) => name !== 'like.changed' && !(isGone && name === 'post.removed'));
+          expect(stirred.join()).toMatch(/^(post\.new)?$/);
+        }
+        socket.close();
+      }
+    });
+
+    await fc.assert(keepsSecrets, { seed: SEED, numRuns: NIGHTS, endOnFailure: true });
+    expect(Math.min(...Object.values(tried)), JSON.stringify(tried)).toBeGreaterThan(0);
+  },
+);
+
+test(
+  'no route that writes answers a stranger with such a tie',
+  { timeout: TIMEOUT_MS },
+  async () => {
+    const { night, facts } = await play(
+      [false, true],
+      [
+        { action: 'postUnnamed', who: 0, pick: 2 },
+        { action: 'go', who: 0, pick: 0 },
+      ],
+    );
+    const [party, scene] = [night.parties[0]!, createScene(server)];
+    const ids = [
+      night.people[0]!.id,
+      night.posts[0]!.id,
+      night.hideout.id,
+      party.id,
+      party.conversationId,
+    ];
+    expect(facts.all).toHaveLength(2);
+
+    for (const [key] of ROUTES.filter(([key]) => !key.startsWith('GET '))) {
+      const stranger = await server.signUp();
+      await rsvp(stranger, party);
+      const sample = await samples[key](scene);
+      for (const id of ids) {
+        const parts = aimedAt(sample, id);
+        const askedFor = JSON.stringify(parts).includes(id) ? id : '';
+        const { body } = await sendAs(stranger, key, askedFor ? parts : sample);
+        expect(factsTiedIn(night, facts.all, body, askedFor), key).toEqual([]);
+        if (!askedFor) break;
+      }
+    }
+  },
+);
