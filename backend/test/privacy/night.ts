@@ -75,7 +75,7 @@ async function watchEverything({ venues, posts, parties, people, sockets }: Watc
       'screens.watch': { venueIds, postIds, partyIds, countedPostIds: postIds, radar: true },
       'profiles.watch': { userIds },
       'members.watch': { conversationId: parties[index % 2]!.conversationId },
-      'parties.watch': PARTY_LISTS,
+      'parties.watch': { area: { scope: 'global' }, mine: true },
     };
     for (const [name, payload] of Object.entries(watches))
       expect(await socket.send(name, payload)).toEqual({ ok: true });

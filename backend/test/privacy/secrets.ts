@@ -83,13 +83,11 @@ export class Facts {
   }
 }
 
-/** What people typed into a chat is their own telling, and not the server's. */
+/** What someone writes or shares in a chat is their own telling, and not the server's. */
 const withoutTyped = (node: object) =>
-  'sender' in node
-    ? { ...node, body: null }
-    : 'title' in node && Reflect.get(node, 'conversationId') && 'body' in node
-      ? { ...node, body: null }
-      : node;
+  Reflect.get(node, 'conversationId') || 'sender' in node
+    ? { ...node, body: null, card: null }
+    : node;
 
 /** The texts that stand together: each item of each list, with all that encloses it. */
 function* passagesOf(payload: unknown, around = ''): Generator<string> {
