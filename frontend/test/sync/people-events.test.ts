@@ -10,6 +10,7 @@ import {
 } from '../../../backend/test/support/partying';
 import type { Person } from '../../../backend/test/support/person';
 import { addVenue, befriend, idsOf, post } from '../../../backend/test/support/posting';
+import { useServer } from '../../../backend/test/support/server';
 import { agedRadar, radarRows } from '../../src/components/radar/radar-rows';
 import { useActivity, useUnreadActivity } from '../../src/queries/activity';
 import { useFriendRequests } from '../../src/queries/people';
@@ -17,7 +18,8 @@ import { useProfile, useUserPosts } from '../../src/queries/profiles';
 import { useLiveRadar } from '../../src/queries/radar';
 import { openApp } from './app';
 import { proveEvents } from './carried';
-SERVER_LINE;
+
+const server = useServer();
 
 const ownAccess = { mayFetch: true };
 

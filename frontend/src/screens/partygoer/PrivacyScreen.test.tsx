@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { refusal, server } from '../../../test/fake-server';
-import { ME } from '../../../test/fixtures';
+import { ada } from '../../../test/fixtures';
 import { renderScreen } from '../../../test/render';
 import { PrivacyScreen } from './PrivacyScreen';
 
 const listed = () => screen.getByRole('switch', { name: 'Listed as going' });
 
 it('saves one switch, and says what it now means', async () => {
-  server.on('PUT /me/privacy', ({ body }) => ({ ...ME, privacy: { ...ME.privacy, ...body } }));
+  server.on('PUT /me/privacy', ({ body }) => ({ ...ada, privacy: { ...ada.privacy, ...body } }));
   await renderScreen(PrivacyScreen);
 
   fireEvent.press(await waitFor(listed));

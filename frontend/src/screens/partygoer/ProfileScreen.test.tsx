@@ -25,7 +25,7 @@ it('groups a friend’s photos by night, and drops them when the friendship ends
     postAt('Dock 9', 32, '2027-01-08'),
     postAt('Roof', 200, '2027-01-01'),
   ]);
-  await renderScreen(ProfileScreen, { userId: ben.id });
+  await renderScreen(ProfileScreen, { params: { userId: ben.id } });
 
   expect(await screen.findByRole('heading', { name: 'Fri 8 Jan' })).toBeOnTheScreen();
   expect(screen.getByText('Cellar · Dock 9')).toBeOnTheScreen();
@@ -41,7 +41,7 @@ it('shows a stranger the post that they came from, and says that tonight is for 
   const origin = postAt('Cellar', 0, '2027-01-08');
   serve('none', []);
   server.on('GET /posts/:id', origin);
-  await renderScreen(ProfileScreen, { userId: ben.id, postId: origin.id });
+  await renderScreen(ProfileScreen, { params: { userId: ben.id, postId: origin.id } });
 
   await waitFor(() => expect(tiles()).toHaveLength(1));
   expect(screen.getByText(/^Tonight’s posts are for friends/)).toBeOnTheScreen();
@@ -55,7 +55,7 @@ it('blocks someone whose profile is not available', async () => {
     throw refusal(404, 'This profile is not available.');
   });
   server.on('PUT /blocks/:userId', () => undefined);
-  await renderScreen(ProfileScreen, { userId: ben.id });
+  await renderScreen(ProfileScreen, { params: { userId: ben.id } });
 
   for (const name of ['More options', 'Block this person', 'Block']) {
     fireEvent.press(await screen.findByRole('button', { name }));
