@@ -1,7 +1,10 @@
 import { DAY_MS } from '@nightlife/contract/limits';
+import { and, eq, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { notifications } from '../../db/schema/notifications';
 import { ApiError } from '../../errors';
 import { notify } from '../notifications/notify';
+import { withdrawNotifications } from '../notifications/withdraw';
 import { consumeRate, type RateLimit } from '../plumbing/rate-limit';
 import type { Actor } from '../visibility/actor';
 import { getPerson } from './find-person';
@@ -37,4 +40,11 @@ export async function alertOfFriendship(
     setting: 'friends',
     aboutUserId: actor.id,
   });
+}
+
+/** One of them may say where the other is. */
+export async function withdrawAlertsBetween(tx: Context, a: string, b: string): Promise<void> {
+  const about = (userId: string, aboutUserId: string): SQL | undefined =>
+    and(eq(notifications.userId, userId), eq(notifications.aboutUserId, aboutUserId));
+  await withdrawNotifications(tx, or(about(a, b), about(b, a))!);
 }

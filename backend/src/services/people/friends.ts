@@ -8,7 +8,7 @@ import { transact } from '../plumbing/transact';
 import type { Actor } from '../visibility/actor';
 import { RADAR_CAPACITY } from '../visibility/radar-members';
 import { getPerson, lockPair } from './find-person';
-import { alertOfFriendship } from './friend-alerts';
+import { alertOfFriendship, withdrawAlertsBetween } from './friend-alerts';
 import { news } from './news';
 import { announceRadars } from './radar-changes';
 
@@ -100,6 +100,7 @@ export function endFriendship(
         { userId: viewer.id, otherId, state: 'none' },
         ended.state === 'friends',
       );
+      await withdrawAlertsBetween(tx, viewer.id, otherId);
     }
     return { friendship: 'none' };
   });
