@@ -37,7 +37,8 @@ async function setBanned(
     await runHooks(tx, 'party.edited', { partyId: id });
   }
   await refreshMessagesOf(tx, user.id);
-  if (!user.hiddenAt) await announcePerson(tx, user.id, isBanned ? 'hidden' : 'restored');
+  // Also for someone who is hidden already: their unnamed posts follow the ban alone.
+  await announcePerson(tx, user.id, isBanned || user.hiddenAt ? 'hidden' : 'restored');
 }
 
 export function ban(tx: Context, moderator: Actor, userId: string): Promise<void> {
