@@ -49,7 +49,8 @@ const selectAccounts = prepared((db) =>
 
 interface Account {
   viewer: Viewer;
-  sessionIds: Set<string | null>;
+  /** Whether each session that has been asked about is open. */
+  isOpen: Map<string | null, boolean>;
 }
 
 async function readAccounts(
@@ -58,9 +59,9 @@ async function readAccounts(
 ): Promise<(Account | null)[]> {
   const found = new Map<string, Account>();
   for (const row of await selectAccounts(context.db).execute({ userIds })) {
-    const account = found.get(row.id) ?? { viewer: toViewer(context, row), sessionIds: new Set() };
+    const account = found.get(row.id) ?? { viewer: toViewer(context, row), isOpen: new Map() };
     found.set(row.id, account);
-    account.sessionIds.add(row.sessionId);
+    account.isOpen.set(row.sessionId, true);
   }
   return userIds.map((userId) => found.get(userId) ?? null);
 }
@@ -85,11 +86,10 @@ export async function loadViewer(
   { userId, sessionId }: Claims,
 ): Promise<Viewer | null> {
   const account = await accounts.get(context, userId);
-  if (!account || account.sessionIds.has(sessionId)) return account?.viewer ?? null;
-
-  // A new session is not announced, since its first request could overtake the signal.
-  const [fresh] = await readAccounts(context, [userId]);
-  if (!fresh?.sessionIds.has(sessionId)) return null;
-  account.sessionIds.add(sessionId);
-  return fresh.viewer;
+  if (account && !account.isOpen.has(sessionId)) {
+    // A new session is not announced, since its first request could overtake the signal.
+    const [fresh] = await readAccounts(context, [userId]);
+    account.isOpen.set(sessionId, fresh?.isOpen.has(sessionId) ?? false);
+  }
+  return account?.isOpen.get(sessionId) ? account.viewer : null;
 }
