@@ -1,6 +1,12 @@
 import { useIsFetching } from '@tanstack/react-query';
-import { lazy, useEffect, type ComponentType } from 'react';
-import { Platform } from 'react-native';
+import {
+  createElement,
+  lazy,
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import type * as laterScreens from './later-screens';
 import { PATHS, type StackName } from './paths';
 
@@ -8,22 +14,30 @@ type Screens = typeof laterScreens;
 
 const PRELOAD_AFTER_MS = 2000;
 
-const load = (): Promise<Screens> => import('./later-screens');
+let loaded: Screens | undefined;
+
+async function load(): Promise<Screens> {
+  return (loaded = await import('./later-screens'));
+}
 
 function later<Name extends keyof Screens>(name: Name): Screens[Name] {
-  const screen = lazy(async () => ({ default: (await load())[name] as ComponentType }));
-  // A lazy component renders like the one that it loads, and takes the same props.
-  return screen as unknown as Screens[Name];
+  const awaited = lazy(async () => ({ default: (await load())[name] as ComponentType }));
+  function LaterScreen(props: object): ReactElement {
+    // A lazy component suspends even if its code is here, and React holds a fallback for 0.3 s.
+    const [screen] = useState(() => (loaded?.[name] ?? awaited) as ComponentType);
+    return createElement(screen, props);
+  }
+  return LaterScreen as unknown as Screens[Name];
 }
 
 /**
- * In a browser, fetches the other screens so that they open offline too. It waits for a pause in
- * the requests, because on a slow network they would hold up the first post and its photo.
+ * Fetches the other screens, so that they open at once and offline. It waits for a pause in the
+ * requests, because on a slow network they would hold up the first post and its photo.
  */
 export function PreloadScreens(): null {
   const isBusy = useIsFetching() > 0;
   useEffect(() => {
-    if (Platform.OS !== 'web' || isBusy) return;
+    if (loaded || isBusy) return;
     // If this fails, they are asked for again when one is opened.
     const timer = setTimeout(() => load().catch(() => undefined), PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
