@@ -5,12 +5,10 @@ import { startVenueEvents } from '../realtime/venue-events';
 import { watchEvents } from '../realtime/watching';
 import { postRoutes } from '../routes/posts';
 import { venueRoutes } from '../routes/venues';
-import { sweepWithdrawnPosts } from '../services/posts/withdraw-post';
 import type { Feature } from './feature';
 
 export const feed: Feature = {
   routes: [...postRoutes, ...venueRoutes],
-  jobs: [sweepWithdrawnPosts],
   clientEvents: watchEvents,
   start(context, io) {
     // Venues take turns of their own, so that a new post never waits for a batch of readings.

@@ -44,6 +44,22 @@ describe('the demo night', () => {
     );
   });
 
+  it('has one answer to "techno, not packed, within 1.5 km", with all that a venue can show', async () => {
+    const find = async (filters: object) => {
+      const query = { ...localView(BERLIN), music: 'techno', ...filters };
+      return (await visitor.call('GET /places', { query })).items;
+    };
+    const notPacked = { occupancy: 'empty,quiet,busy' };
+    expect(await find(notPacked)).toHaveLength(2);
+    const found = await find({ ...notPacked, withinM: 1500 });
+    expect(found).toMatchObject([{ trend: 'filling', queue: 'short', peopleCount: 3 }]);
+    expect(await visitor.call('GET /venues/:id', { params: found[0]!.venue })).toMatchObject({
+      opening: { isOpen: true },
+      usual: [{ weekday: 5, occupancy: 'packed', genre: 'techno' }],
+    });
+    expect((await visitor.call('GET /places/nearby', { query: BERLIN })).items).toHaveLength(1);
+  });
+
   it('gives each lead something to do', async () => {
     const [partygoer, host, moderator] = [
       await lead('partygoer'),
@@ -63,7 +79,7 @@ describe('the demo night', () => {
     const suva = { lat: -18.14, lng: 179.999 };
     expect((await openLocal(suva)).length).toBeGreaterThan(5);
     const { items } = await visitor.call('GET /venues', { query: suva });
-    expect(items).toHaveLength(5);
+    expect(items).toHaveLength(8);
     expect(items[0]!.distanceM).toBeLessThan(VERIFIED_RADIUS_M);
   });
 
@@ -85,6 +101,6 @@ describe('the demo night', () => {
       query: { scope: 'local', ...BERLIN, range: 'today' },
     });
     expect(today.items.length).toBeGreaterThanOrEqual(2);
-    expect((await visitor.call('GET /venues', { query: BERLIN })).items).toHaveLength(5);
+    expect((await visitor.call('GET /venues', { query: BERLIN })).items).toHaveLength(8);
   });
 });

@@ -83,16 +83,3 @@ export const likes = pgTable(
     index('likes_user').on(table.userId, table.createdAt),
   ],
 );
-
-/** Posts that their author discarded, perhaps before the request to publish them arrived. */
-export const withdrawnPosts = pgTable(
-  'withdrawn_posts',
-  {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    clientId: uuid().notNull(),
-    createdAt: instant().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.userId, table.clientId] })],
-);

@@ -14,7 +14,10 @@ const LONGEST_WAIT_MS = 6000;
 const WAITS_FOR: Partial<Record<Route['key'], 'posts' | 'parties'>> = {
   'GET /feed': 'posts',
   'GET /feed/hot': 'posts',
+  'GET /places': 'posts',
+  'GET /places/nearby': 'posts',
   'GET /venues': 'posts',
+  'POST /venues/local': 'posts',
   'GET /parties': 'parties',
   'GET /conversations': 'parties',
 };
@@ -56,7 +59,8 @@ export function demoNight(): Feature & { settled(): Promise<void> } {
         ...route,
         async handle(call) {
           const deadline = delay(LONGEST_WAIT_MS, undefined, { ref: false });
-          await Promise.race([prepare(call.query as Partial<Point> | undefined, need), deadline]);
+          const point = (call.query ?? call.body) as Partial<Point> | undefined;
+          await Promise.race([prepare(point, need), deadline]);
           return route.handle(call);
         },
       };

@@ -11,7 +11,7 @@ import { CITY_ORIGINS, openNight, originNear, type Night, type Origin } from './
 import { announceParty, throwHeadlineParty, type Bill } from './parties';
 import { gatherLikes, missingMoments, postMoment } from './posts';
 import { HEADLINE, REST_OF_WEEK } from './programme';
-import { awayNight, NIGHT, type Moment } from './script';
+import { awayNight, HISTORY, NIGHT, type Moment } from './script';
 import { gatherTroupe, type Member, type Troupe } from './troupe';
 
 /** How many posts of a night are made while its visitor waits. The rest follow. */
@@ -94,7 +94,7 @@ export class Director {
     const moments = await missingMoments(
       context,
       night,
-      isHome ? NIGHT : awayNight(origin.edition),
+      isHome ? [...NIGHT, ...HISTORY] : awayNight(origin.edition),
     );
     const post = (moment: Moment): Promise<Post | undefined> =>
       postMoment(context, night, moment, moment.by ? troupe[moment.by] : this.nextInCrowd(troupe));

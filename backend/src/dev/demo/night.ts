@@ -1,14 +1,16 @@
 import { EARTH_RADIUS_M, toRadians, type Point } from '@nightlife/contract/rules/distance';
-import type { Venue } from '@nightlife/contract/schemas/venue';
-import { and, inArray, isNull } from 'drizzle-orm';
+import type { Venue, VenueInput } from '@nightlife/contract/schemas/venue';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { venues } from '../../db/schema/venues';
 import { addVenue } from '../../services/venues/add-venue';
 import { withinLocalRadius } from '../../services/venues/local';
+import { announceVenues } from '../../services/venues/venue-signals';
 import type { Look } from '../pictures/photo';
 import { seededRandom } from '../random';
 import { CITIES, SPOTS, type SpotName } from './places';
-import type { Troupe } from './troupe';
+import { unlessRefused } from './stagecraft';
+import type { Member, Troupe } from './troupe';
 
 interface DemoVenue extends Venue {
   look: Look;
@@ -69,6 +71,19 @@ export async function originNear(
   };
 }
 
+/** Each scout can add only a few venues a day. */
+async function addByFirstAble(
+  context: Context,
+  scouts: Member[],
+  input: VenueInput,
+): Promise<Venue> {
+  for (const scout of scouts) {
+    const venue = await unlessRefused(addVenue(context, scout, input));
+    if (venue) return venue;
+  }
+  throw new Error('The demo has added all the venues that it can for today.');
+}
+
 /** Adds the venues that are not there yet. */
 export async function openNight(
   context: Context,
@@ -76,17 +91,24 @@ export async function openNight(
   { club, edition }: Origin,
 ): Promise<Night> {
   const random = seededRandom(`${club.lat} ${club.lng}`);
-  const scouts = random.shuffle(troupe.crowd);
-  const entries = Object.entries(SPOTS).map(async ([key, spot], index) => {
+  const entries = Object.entries(SPOTS).map(async ([key, spot]) => {
     const name = spot.names[edition] ?? key;
-    const venue = await addVenue(context, scouts[index] ?? troupe.zara, {
+    const venue = await addByFirstAble(context, random.shuffle(troupe.crowd), {
       ...(key === 'club' ? club : walk(club, spot.distanceM, name)),
       name,
       address: `${random.integer(2, 90)} ${spot.street}`,
       category: spot.category,
     });
+    // Only an import can give these two.
+    const website = `https://${name.toLowerCase().replace(/\W+/g, '-')}.example`;
+    await context.db
+      .update(venues)
+      .set({ website, openingHours: spot.openingHours })
+      .where(eq(venues.id, venue.id));
     const look: Look = { room: spot.room, palette: spot.palettes[edition] ?? 'magenta' };
     return [key, { ...venue, look, music: spot.music }];
   });
-  return Object.fromEntries(await Promise.all(entries)) as Night;
+  const night = Object.fromEntries(await Promise.all(entries)) as Night;
+  announceVenues(context);
+  return night;
 }

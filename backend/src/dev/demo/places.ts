@@ -1,7 +1,7 @@
 import type { Point } from '@nightlife/contract/rules/distance';
 import type { Look } from '../pictures/photo';
 
-/** One of the five invented venues that every night has, under a different name in each city. */
+/** One of the invented venues that every night has, under a different name in each city. */
 export interface Spot {
   names: string[];
   category: string;
@@ -9,6 +9,7 @@ export interface Spot {
   room: Look['room'];
   palettes: Look['palette'][];
   music: string[];
+  openingHours: string;
   /** From the centre of the night. The first spot is near enough to post at. */
   distanceM: number;
 }
@@ -20,7 +21,8 @@ export const SPOTS = {
     street: 'Turbine Yard',
     room: 'club',
     palettes: ['magenta', 'ice', 'ultraviolet', 'ember', 'magenta', 'magenta'],
-    music: ['Techno', 'House'],
+    music: ['Techno', 'Techno', 'House'],
+    openingHours: '24/7',
     distanceM: 130,
   },
   rooftop: {
@@ -37,6 +39,7 @@ export const SPOTS = {
     room: 'rooftop',
     palettes: ['miami', 'amber', 'ultraviolet', 'ember', 'miami', 'amber'],
     music: ['Afrobeats', 'Latin'],
+    openingHours: 'Mo-Su 16:00-03:00',
     distanceM: 650,
   },
   disco: {
@@ -53,6 +56,7 @@ export const SPOTS = {
     room: 'disco',
     palettes: ['ultraviolet', 'magenta', 'amber', 'miami', 'ultraviolet', 'ice'],
     music: ['Disco', 'Pop'],
+    openingHours: 'Mo-Su 21:00-05:00',
     distanceM: 800,
   },
   bar: {
@@ -69,6 +73,7 @@ export const SPOTS = {
     room: 'bar',
     palettes: ['amber', 'acid', 'amber', 'ember', 'amber', 'amber'],
     music: ['Jazz', 'Soul'],
+    openingHours: 'Su-Th 17:00-02:00; Fr-Sa 17:00-04:00',
     distanceM: 380,
   },
   basement: {
@@ -85,7 +90,45 @@ export const SPOTS = {
     room: 'club',
     palettes: ['acid', 'ember', 'acid', 'ice', 'ice', 'acid'],
     music: ['Hip-hop', 'Drum and bass'],
+    openingHours: 'Doors as announced',
     distanceM: 950,
+  },
+  warehouse: {
+    names: ['Cold Store', 'Unit Nine', 'Dry Dock', 'Iron Works', 'Pump House', 'Freight Lift'],
+    category: 'nightclub',
+    street: 'Canal Road',
+    room: 'club',
+    palettes: ['ice', 'acid', 'ice', 'ultraviolet', 'ember', 'ice'],
+    music: ['Melodic techno', 'Techno', 'Dub techno'],
+    openingHours: 'Mo-Su 22:00-10:00',
+    distanceM: 1100,
+  },
+  hangar: {
+    names: ['Runway Two', 'Far Field', 'Last Stop', 'Outer Ring', 'Water Tower', 'Signal Box'],
+    category: 'nightclub',
+    street: 'Airfield Way',
+    room: 'club',
+    palettes: ['ember', 'ultraviolet', 'magenta', 'acid', 'acid', 'ember'],
+    music: ['Hard techno'],
+    openingHours: 'Mo-Su 23:00-12:00',
+    distanceM: 3600,
+  },
+  pub: {
+    names: [
+      'The Tin Whistle',
+      'The Night Bus',
+      'Two Crows',
+      'The Long Pour',
+      'Old Wick',
+      'The Snug',
+    ],
+    category: 'pub',
+    street: 'Market Corner',
+    room: 'bar',
+    palettes: ['ember', 'amber', 'ember', 'amber', 'ember', 'ember'],
+    music: ['Live band'],
+    openingHours: 'Tu-Su 18:00-01:00',
+    distanceM: 520,
   },
 } satisfies Record<string, Spot>;
 export type SpotName = keyof typeof SPOTS;

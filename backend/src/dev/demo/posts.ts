@@ -25,7 +25,7 @@ export async function missingMoments(
   script: Moment[],
 ): Promise<Moment[]> {
   const [last] = await context.db
-    .select({ at: posts.createdAt })
+    .select({ at: posts.taggedAt })
     .from(posts)
     .where(
       inArray(
@@ -33,7 +33,7 @@ export async function missingMoments(
         Object.values(night).map(({ id }) => id),
       ),
     )
-    .orderBy(desc(posts.createdAt))
+    .orderBy(desc(posts.taggedAt))
     .limit(1);
   const gap = last ? (context.clock.now().getTime() - last.at.getTime()) / MINUTE_MS : Infinity;
   return gap < STILL_CURRENT_MINUTES ? [] : script.filter(({ minutesAgo }) => minutesAgo < gap);
@@ -63,7 +63,9 @@ export async function postMoment(
     music: random.pick(venue.music),
     genderRatioWomenPct: occupancy === 'empty' ? null : random.integer(4, 6) * 10,
     caption: moment.caption ?? random.pick(CAPTIONS[occupancy]),
-    position: { lat: venue.lat, lng: venue.lng },
+    queue: moment.queue,
+    named: moment.named,
+    position: moment.hasPosition === false ? null : { lat: venue.lat, lng: venue.lng },
   };
   return inThePast(context, moment.minutesAgo, (past) =>
     unlessRefused(createPost(past, author, input)),

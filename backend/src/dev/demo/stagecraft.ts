@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@nightlife/contract/limits';
 import type { Context } from '../../context';
 import { ApiError } from '../../errors';
 import type { Viewer } from '../../services/auth/viewer';
-import { updateMembership } from '../../services/chat/conversations';
+import { updateMembership } from '../../services/chat/chat-settings';
 
 /** Runs real services as if it were some minutes ago. */
 export async function inThePast<Result>(

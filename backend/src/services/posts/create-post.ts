@@ -4,7 +4,7 @@ import type { Post, PostInput } from '@nightlife/contract/schemas/post';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { posts, withdrawnPosts } from '../../db/schema/posts';
+import { posts } from '../../db/schema/posts';
 import { users } from '../../db/schema/users';
 import { conflict, forbidden, invalid } from '../../errors';
 import { cellOf } from '../geo/grid';
@@ -16,6 +16,7 @@ import { lockPerson } from '../people/find-person';
 import { runHooks } from '../plumbing/hooks';
 import { defineRollingLimit } from '../plumbing/rolling-limit';
 import { transact } from '../plumbing/transact';
+import { isWithdrawn } from '../plumbing/withdrawals';
 import { holdVenue } from '../venues/find-venue';
 import { postGone, selectPosts } from './find-posts';
 import { toPost } from './post-rows';
@@ -37,21 +38,16 @@ const earlierAttempt = prepared((db) =>
 );
 const result = prepared((db) => selectPosts(db, userId, isThisPost));
 
-const obstacles = prepared((db) =>
-  db
-    .select({ hiddenAt: users.hiddenAt, withdrawnAt: withdrawnPosts.createdAt })
-    .from(users)
-    .leftJoin(
-      withdrawnPosts,
-      and(eq(withdrawnPosts.userId, userId), eq(withdrawnPosts.clientId, clientId)),
-    )
-    .where(eq(users.id, userId)),
+const standing = prepared((db) =>
+  db.select({ hiddenAt: users.hiddenAt }).from(users).where(eq(users.id, userId)),
 );
 
 async function requireMayPublish(tx: Context, viewer: Actor, input: PostInput): Promise<void> {
-  const [found] = await obstacles(tx.db).execute({ userId: viewer.id, clientId: input.clientId });
-  if (found?.withdrawnAt) throw conflict('You discarded this post.', 'withdrawn');
-  if (found?.hiddenAt) {
+  if (await isWithdrawn(tx, viewer.id, input.clientId)) {
+    throw conflict('You discarded this post.', 'withdrawn');
+  }
+  const [author] = await standing(tx.db).execute({ userId: viewer.id });
+  if (author?.hiddenAt) {
     throw forbidden(
       'Your profile is hidden until a moderator has looked at reports about it, so you cannot post for now.',
       'under_review',

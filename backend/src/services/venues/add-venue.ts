@@ -9,7 +9,7 @@ import { transact } from '../plumbing/transact';
 import { findSameVenues, lockVenueList } from './find-venue';
 import { describePlace, type Place } from './place';
 import { venueColumns } from './venue-columns';
-import { venueAdded } from './venue-signals';
+import { venuesChanged } from './venue-signals';
 
 const enforceDailyLimit = defineRollingLimit({
   owner: venues.addedBy,
@@ -45,7 +45,7 @@ export function addVenue(context: Context, viewer: Actor, input: VenueInput): Pr
         createdAt: tx.clock.now(),
       })
       .returning(venueColumns);
-    venueAdded.send(tx, { cell: fields.cell });
+    venuesChanged.send(tx, { cell: fields.cell });
     return added!;
   });
 }

@@ -4,14 +4,14 @@ import type { Point } from '@nightlife/contract/rules/distance';
 import type { VenuePart } from '@nightlife/contract/rules/venue-parts';
 import type { LocalVenues, VenueRow } from '@nightlife/contract/schemas/venue';
 import { and, sql } from 'drizzle-orm';
-import type { Context } from '../../context';
+import { perServer, type Context } from '../../context';
 import { venues } from '../../db/schema/venues';
 import { cellOf, cellsWithin } from '../geo/grid';
 import { defineExactCache } from '../plumbing/exact-cache';
 import { groupBy } from '../plumbing/group-by';
 import { isListed } from './find-venue';
 import { listedVenueColumns, type ListedVenue } from './venue-columns';
-import { venueAdded } from './venue-signals';
+import { venuesChanged } from './venue-signals';
 
 const VENUES_PER_PART = 200;
 
@@ -36,10 +36,13 @@ function toParts(listed: ListedVenue[]): VenuePart[] {
   });
 }
 
+const loadedCells = perServer(() => new Set<number>());
+
 export const venuesByCell = defineExactCache<number, { venues: ListedVenue[]; parts: VenuePart[] }>(
   {
     maxEntries: 2000,
     async load(context, cells) {
+      for (const cell of cells) loadedCells(context).add(cell);
       const rows = await context.db
         .select(listedVenueColumns)
         .from(venues)
@@ -51,7 +54,10 @@ export const venuesByCell = defineExactCache<number, { venues: ListedVenue[]; pa
         .map((listed) => ({ venues: listed, parts: toParts(listed) }));
     },
     keepExact(context, cache) {
-      venueAdded.listen(context, ({ cell }) => cache.drop(cell));
+      venuesChanged.listen(context, ({ cell }) => {
+        for (const changed of cell === undefined ? loadedCells(context) : [cell])
+          cache.drop(changed);
+      });
     },
   },
 );

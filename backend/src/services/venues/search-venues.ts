@@ -11,10 +11,6 @@ import { isListed } from './find-venue';
 import { withinLocalRadius } from './local';
 import { venueColumns } from './venue-columns';
 
-export function nameContains(text: string): SQL {
-  return matchesSearch(venues.searchTerms, text);
-}
-
 /** The world's matches are cut short, so those nearby are looked for by themselves too. */
 function matching(text: string, centre: Point | null): SQL {
   const wordsMatch = matchesSearch(venues.searchTerms, text);

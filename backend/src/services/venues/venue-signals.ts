@@ -2,13 +2,14 @@ import type { Venue } from '@nightlife/contract/schemas/venue';
 import type { Context } from '../../context';
 import { eventEmitted } from '../live/events';
 import { screenRoom } from '../live/watchers';
-import { cachesStale, defineSignal } from '../plumbing/signals';
+import { defineSignal } from '../plumbing/signals';
 
-export const venueAdded = defineSignal<{ cell: number }>('venue.added');
+/** Names the cell where it is just one. */
+export const venuesChanged = defineSignal<{ cell?: number }>('venues.changed');
 
 /** Call it in the transaction that changes any number of venues, anywhere. */
 export function announceVenues(tx: Context): void {
-  cachesStale.send(tx, null);
+  venuesChanged.send(tx, {});
 }
 
 /** Call it in the transaction that corrects a venue, or with null in the one that removes it. */
