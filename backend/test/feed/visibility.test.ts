@@ -16,6 +16,8 @@ async function scene() {
   const local = `scope=local&lat=${venue.lat}&lng=${venue.lng}`;
   const paths = [
     ...['scope=global', local, 'radar=true', `${local}&radar=true`].map((view) => `/feed?${view}`),
+    `/feed?${local}&vibe=lively`,
+    `/places?${local}`,
     `/feed/hot?${local}`,
     `/posts/${shown.id}`,
     `/venues/${venue.id}`,

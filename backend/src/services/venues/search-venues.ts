@@ -1,7 +1,8 @@
 import type { Point } from '@nightlife/contract/rules/distance';
+import { foldText } from '@nightlife/contract/rules/search';
 import type { List } from '@nightlife/contract/schemas/common';
 import type { NearbyVenue } from '@nightlife/contract/schemas/venue';
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, ne, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { venues } from '../../db/schema/venues';
 import { matchesSearch } from '../../db/schema/word-search';
@@ -28,12 +29,14 @@ export function searchVenues(
 ): Promise<List<NearbyVenue>> {
   const distance = centre && distanceSql(centre, venues);
   const which = text ? matching(text, centre) : centre && withinLocalRadius(centre, venues);
+  const wholeNameFirst = text ? [ne(venues.searchName, foldText(text))] : [];
+  const order = distance ? [distance] : [...wholeNameFirst, venues.searchName];
   return searchPage(cursor, (offset, limit) =>
     context.db
       .select({ ...venueColumns, distanceM: sql<number | null>`round(${distance}::float8)` })
       .from(venues)
       .where(and(which ?? undefined, isListed))
-      .orderBy(distance ?? venues.searchName, venues.id)
+      .orderBy(...order, venues.id)
       .offset(offset)
       .limit(limit),
   );
