@@ -109,7 +109,3 @@ export async function markSpoken(tx: Context, seat: Seat, userId: string): Promi
   await setSpoken(tx.db).execute(member);
   if (seat.party) memberRowChanged.send(tx, member);
 }
-
-// Moved to people-in-chats.ts.
-export const leaveEveryChat = async (tx: Context, userId: string): Promise<void> =>
-  (await import('./people-in-chats')).eraseFromChats(tx, userId);

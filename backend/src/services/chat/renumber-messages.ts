@@ -66,9 +66,3 @@ export function inChatsOf(userId: string): SQL {
 export function isOneOf(messageIds: string[]): SQL {
   return sql`${messages.id} = any(${sql.param(messageIds)})`;
 }
-
-// Moved to people-in-chats.ts.
-export const refreshMessagesOf = async (tx: Context, userId: string): Promise<void> =>
-  (await import('./people-in-chats')).refreshMessagesOf(tx, userId);
-export const refreshMessagesBetween = async (tx: Context, a: string, b: string): Promise<void> =>
-  (await import('./people-in-chats')).refreshMessagesBetween(tx, a, b);
