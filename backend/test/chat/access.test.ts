@@ -126,6 +126,21 @@ describe('each way into a party chat, for each kind of person', () => {
     };
     const forEach = (look: (person: Person) => Promise<unknown>) => Promise.all(cast.map(look));
 
+    const otherWaysIn: [path: string, id: string][] = [
+      ['changes?after=0', spoken.id],
+      [`messages?around=${spoken.seq}`, spoken.id],
+      ['messages?after=0', spoken.id],
+      ['messages?only=announcements', spoken.id],
+      ['messages?only=hosts', spoken.id],
+      ['messages?only=me', mention.id],
+      ['messages?q=doors', spoken.id],
+      [`members?q=${speaker.username}`, speaker.id],
+      ['mentionable', speaker.id],
+    ];
+    for (const [path, id] of otherWaysIn) {
+      const found = await forEach((person) => findIn(person, `${chat}/${path}`, id));
+      expect(found, path).toEqual(expected.history);
+    }
     expect({
       liveEvent: sockets.map((live) => JSON.stringify(live.events).includes(spoken.body!)),
       notification: await forEach(async (person) =>
@@ -148,21 +163,6 @@ describe('each way into a party chat, for each kind of person', () => {
         statusOf(trySay(person, party, 'Listen', { isAnnouncement: true })),
       ),
     }).toEqual(expected);
-    const otherWaysIn: [path: string, id: string][] = [
-      ['changes?after=0', spoken.id],
-      [`messages?around=${spoken.seq}`, spoken.id],
-      ['messages?after=0', spoken.id],
-      ['messages?only=announcements', spoken.id],
-      ['messages?only=hosts', spoken.id],
-      ['messages?only=me', mention.id],
-      ['messages?q=doors', spoken.id],
-      [`members?q=${speaker.username}`, speaker.id],
-      ['mentionable', speaker.id],
-    ];
-    for (const [path, id] of otherWaysIn) {
-      const found = await forEach((person) => findIn(person, `${chat}/${path}`, id));
-      expect(found, path).toEqual(expected.history);
-    }
     expect((await server.nobody.get(`/media/${spoken.photoKey}`)).status).toBe(404);
     for (const live of sockets) live.close();
   });

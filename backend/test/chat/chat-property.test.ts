@@ -11,7 +11,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { ChatEngine } from '../../../frontend/src/services/chat/chat-engine';
 import type { ChatHistory, MessageTest } from '../../../frontend/src/services/chat/history';
-import { effectOn } from '../support/chat-mirror';
+import { effectOn, withoutNumbers } from '../support/chat-mirror';
 import { pageOf } from '../support/chatting';
 import { eventually, type LiveClient } from '../support/live-client';
 import { block, changesOf, detailOf, historyOf, partyWithGuests, say } from '../support/partying';
@@ -115,7 +115,7 @@ class Device {
     // The last batch of reactions may still be on its way.
     await eventually(() => {
       for (const { history, belongs } of this.copies) {
-        expect(history!.messages).toEqual(stored.filter(belongs));
+        expect(withoutNumbers(history!.messages)).toEqual(withoutNumbers(stored.filter(belongs)));
       }
       const row = this.live!.events.reduce(
         (chat, { name, payload }) =>

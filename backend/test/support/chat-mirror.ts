@@ -54,3 +54,7 @@ export function effectOn(chatId: string, name: string, payload: any): ChatEffect
   const isElsewhere = payload.conversationId && payload.conversationId !== chatId;
   return (!isElsewhere && EFFECTS[name as keyof LiveEvents]?.(payload)) || {};
 }
+
+/** A member is not told of a change that leaves a message as it was for them, such as a hidden quote's. */
+export const withoutNumbers = (messages: Message[]) =>
+  messages.map(({ changeSeq, ...message }) => message);

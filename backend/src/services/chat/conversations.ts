@@ -146,8 +146,3 @@ export async function getConversation(
   if (!conversation) throw await noSeat(context, viewer.id, id);
   return conversation;
 }
-
-// Moved to chat-settings.ts.
-export const updateMembership: (typeof import('./chat-settings'))['updateMembership'] = async (
-  ...args
-) => (await import('./chat-settings')).updateMembership(...args);

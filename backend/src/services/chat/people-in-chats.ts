@@ -50,6 +50,11 @@ export async function announceNewLook(tx: Context, userId: string): Promise<void
   await announceMemberRows(tx, userId);
 }
 
+/** Only a ban or a deletion takes these down. Cards of named posts follow every change of standing. */
+function refreshUnnamedCardsOf(tx: Context, userId: string): Promise<void> {
+  return refreshCardsOfPosts(tx, and(eq(posts.userId, userId), eq(posts.named, false)));
+}
+
 async function tellPeer(tx: Context, chat: ConversationRow, userId: string): Promise<void> {
   const peerIds = pairOf(chat).filter((memberId) => memberId !== userId);
   const unseated = await sendOwnCopies(tx, chat.id, peerIds);
@@ -69,7 +74,7 @@ export async function refreshMessagesOf(tx: Context, userId: string): Promise<vo
       sql`${userId} in (${firstUserId}, ${secondUserId}) and ${conversations.memberCount} > 0`,
     );
   for (const chat of directChats) await tellPeer(tx, chat, userId);
-  await refreshCardsOfPosts(tx, eq(posts.userId, userId));
+  await refreshUnnamedCardsOf(tx, userId);
 }
 
 /** For two people who stop or start seeing each other. Their devices catch up by themselves. */
@@ -114,5 +119,5 @@ export async function eraseFromChats(tx: Context, userId: string): Promise<void>
   await eraseMessagesOf(tx, userId);
   await withdrawReactionsOf(tx, userId);
   await leaveEveryChat(tx, userId);
-  await refreshCardsOfPosts(tx, eq(posts.userId, userId));
+  await refreshUnnamedCardsOf(tx, userId);
 }
