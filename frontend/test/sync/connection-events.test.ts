@@ -51,7 +51,7 @@ export const proven = proveEvents({
     socket.onAny(deliverLiveEvent);
     expect(app.screens).toEqual([]);
     await carried(
-      () => eventsLost.send(server.context, {}),
+      () => eventsLost.send(server.context, null),
       () => expect(app.screens).toEqual([id]),
       { mayFetch: true },
     );

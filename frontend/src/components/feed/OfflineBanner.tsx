@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { reconnectNow } from '../../services/connection/connection';
 import { useIsOffline } from '../../store/slices/connection';
-import { useOutbox, type OutboxItem } from '../../store/slices/outbox';
+import { unsentWork, useOutbox, type OutboxItem } from '../../store/slices/outbox';
 import { colors, tint } from '../../theme/colors';
 import { GUTTER, isTextLarge, space } from '../../theme/layout';
 import { Button } from '../ui/Button';
@@ -18,7 +18,7 @@ const kindOf = (item: OutboxItem): string => KINDS.find((kind) => kind === item.
 
 function Waiting(): ReactElement {
   const { t } = useTranslation();
-  const items = useOutbox((outbox) => outbox.items);
+  const items = unsentWork(useOutbox((outbox) => outbox.items));
   const waiting = KINDS.flatMap((kind) => {
     const count = items.filter((item) => kindOf(item) === kind && item.state === 'queued').length;
     return count > 0 ? t(`connection.items.${kind}`, { count }) : [];

@@ -10,7 +10,7 @@ import { takeBackUpload, takeEarlyUpload } from './early-uploads';
 import type { OutboxHandler } from './outbox-handlers';
 import { findItem, outboxItems, putItem, removeItem } from './outbox-items';
 import { queuedPhotoUri } from './queued-photos';
-import { handlerOf } from './withdrawal';
+import { handlerOf, WITHDRAWAL } from './withdrawal';
 
 /** How the first item of a lane is faring. */
 interface Turn {
@@ -117,7 +117,8 @@ export class OutboxSender {
     // The key only saves a second upload, so the request does not wait for it to be stored.
     if (photoKey !== item.photoKey) this.amend(item, { photoKey }).catch(console.warn);
     const reply = await handler.send({ ...item, photoKey });
-    if (this.account.closed.aborted || this.withdrawn.has(item.id)) return;
+    const isWithdrawn = item.kind !== WITHDRAWAL && this.withdrawn.has(item.id);
+    if (this.account.closed.aborted || isWithdrawn) return;
     handler.onSent(reply, item);
     if (this.isCurrent(item)) await removeItem(this.account, item);
   }

@@ -21,3 +21,8 @@ export interface OutboxItem<Payload = unknown> {
 
 /** The signed-in account's unsent writes, oldest first. */
 export const useOutbox = create<{ items: OutboxItem[] }>(() => ({ items: [] }));
+
+/** What the user would miss. A read mark waits in the queue too, but is no work of theirs. */
+export function unsentWork(items: OutboxItem[]): OutboxItem[] {
+  return items.filter(({ id }) => !id.startsWith('read:'));
+}
