@@ -12,6 +12,7 @@ import { hasFilters, useFinder } from '../store/slices/finder';
 import { useDeviceLocation } from '../store/slices/location';
 import { useView } from '../store/slices/view';
 import { AROUND_DEVICE, currentArea, refreshAroundDevice, useArea, type Area } from './area';
+import { queryClient } from './query-client';
 
 /** Everything that chooses what Posts and Places list. */
 export interface Outlook {
@@ -72,6 +73,9 @@ export function passesFilters({ area, filters }: Outlook, tags: Tags, venue: Poi
   return !!isNear && matchesTags(tags, filters);
 }
 
+/** A `staleTime`: events keep the watched view's lists current, and a new view refreshes its own. */
+export const FRESH_WHILE_WATCHED = Infinity;
+
 let pendingWatch: Promise<unknown> | null = null;
 
 /** True from a change of view until the server confirms it. */
@@ -100,10 +104,20 @@ function watchCurrentView(): void {
   pendingWatch = watch;
 }
 
+/** What is held of the new view, or on its way, has missed the events since it was last watched. */
+async function changeView(): Promise<void> {
+  watchCurrentView();
+  const view = keyOfArea(currentOutlook());
+  const predicate = ({ queryKey }: { queryKey: QueryKey }): boolean =>
+    view.every((part) => queryKey.includes(part));
+  await queryClient.cancelQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+}
+
 /** Keeps the server told which feed is on screen. Returns the function that stops it. */
 export function followFeedView(): () => void {
   watchCurrentView();
-  const stopFollowingView = useView.subscribe(watchCurrentView);
+  const stopFollowingView = useView.subscribe(changeView);
   const stopFollowingDevice = useDeviceLocation.subscribe(({ point }, before) => {
     if (!point || point === before.point) return;
     if (currentArea().key === AROUND_DEVICE) watchCurrentView();

@@ -17,6 +17,7 @@ import { useSession } from '../store/slices/session';
 import {
   currentOutlook,
   filtersIn,
+  FRESH_WHILE_WATCHED,
   isFeedWatchPending,
   isInArea,
   keyOf,
@@ -31,7 +32,7 @@ import {
 import { useNarrowedList, type Listed, type NarrowedList } from './narrowed-list';
 import { byCursor, itemsOf, type Pages } from './paging';
 import { insertPost, isNewer, postKeys } from './post-cache';
-import { freshUntilCatchUp, patchQueries, queryClient, refreshQueries } from './query-client';
+import { patchQueries, queryClient, refreshQueries } from './query-client';
 import { isVenueWatched } from './watched';
 
 const MAX_PAGES_TO_BRIDGE = 5;
@@ -76,7 +77,7 @@ export function feedQuery(outlook: Outlook, keepsPlace: boolean): FeedQuery {
       return fetchDownTo(view, held?.pages[0]?.items.at(-1));
     },
     enabled: outlook.area.query !== null,
-    staleTime: freshUntilCatchUp,
+    staleTime: FRESH_WHILE_WATCHED,
     select: toFeed,
     meta: hasFilters(outlook.filters) ? { persist: 'never' } : undefined,
   };
@@ -138,5 +139,3 @@ export function refreshRadarFeeds(): Promise<void> {
 export function wireFeed(): void {
   onLiveEvent('radar.changed', refreshRadarFeeds);
 }
-
-export const isInCurrentArea = ({ venue }: Post): boolean => isInArea(currentOutlook().area, venue);

@@ -19,6 +19,7 @@ import { AROUND_DEVICE, currentArea, useArea, type Area } from './area';
 import {
   currentOutlook,
   filtersIn,
+  FRESH_WHILE_WATCHED,
   isFeedWatchPending,
   isInArea,
   keyOf,
@@ -31,7 +32,7 @@ import {
 } from './feed-view';
 import { useNarrowedList, type Listed, type NarrowedList } from './narrowed-list';
 import { byCursor, changeItems, itemsOf, type Pages } from './paging';
-import { freshUntilCatchUp, patchQueries, queryClient, refreshQueries } from './query-client';
+import { patchQueries, queryClient, refreshQueries } from './query-client';
 import { describeSavedQuery, pagesShape } from './saved-queries';
 
 const ALL = ['places'];
@@ -66,7 +67,7 @@ export function placesQuery(outlook: Outlook, sort: PlaceSort): PlacesQuery {
       return { ...page, items: page.items.map(withoutDistance) };
     },
     enabled: outlook.area.query !== null,
-    staleTime: freshUntilCatchUp,
+    staleTime: FRESH_WHILE_WATCHED,
     select: toPlaces,
     meta: isByDistance || hasFilters(outlook.filters) ? { persist: 'never' } : undefined,
   };

@@ -73,7 +73,7 @@ export function useUnnamePost(): UseMutationResult<Post, Error, Post> {
   });
 }
 
-export function addPost(post: Post): void {
+function addPost(post: Post): void {
   addToFeed(post, seemsOnRadar(post));
   insertPost(postKeys.ofVenue(post.venue.id), post);
   // A post that a moderator restores comes back on its open page too.

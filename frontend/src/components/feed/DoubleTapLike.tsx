@@ -38,12 +38,13 @@ interface DoubleTapLikeProps {
 export function DoubleTapLike({ post, tap, style, children }: DoubleTapLikeProps): ReactElement {
   const [hasHeart, setHeart] = useState(false);
   const dropHeart = useCallback(() => setHeart(false), []);
+  const isMotionReduced = useReducedMotion();
   const firstTap = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   function like(): void {
     haptic('medium');
     setLiked(post, true).catch(showError);
-    setHeart(!useReducedMotion.getState());
+    setHeart(!isMotionReduced);
   }
 
   function handlePress(): void {

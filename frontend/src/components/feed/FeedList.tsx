@@ -20,12 +20,12 @@ import { ListCell } from '../ui/ListCell';
 import { useBottomClearance } from '../ui/Screen';
 import { SkeletonList } from '../ui/Skeleton';
 import { useNow } from '../ui/use-now';
+import { DeferredPostCard } from './DeferredPostCard';
 import { pullToRefresh, RadarElsewhereNote, type Refreshing } from './FeedStates';
 import { HotStrip } from './HotStrip';
 import { ListEnd } from './ListEnd';
 import { useNeedsCity } from './NeedsCity';
 import { NewPostsPill } from './NewPostsPill';
-import { PostCard } from './PostCard';
 import { QueuedPostCard } from './QueuedPostCard';
 import { useCardHeight } from './use-card-height';
 import { useFirstPhoto } from './use-first-photo';
@@ -151,7 +151,8 @@ export function FeedList({ room, ...refreshing }: FeedListProps): ReactElement {
               row.post === shown[0] ? slideIn.first : slideIn.others,
             ]}
           >
-            <PostCard
+            <DeferredPostCard
+              isFirst={row.post === shown[0]}
               post={row.post}
               now={now}
               origin={origin}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOutlook } from '../../queries/feed-view';
@@ -25,6 +25,7 @@ interface ListEndProps {
 export function ListEnd({ of, list, isEmpty, skeleton, onLoadMore }: ListEndProps): ReactNode {
   const { t } = useTranslation();
   const isFiltered = hasFilters(useOutlook().filters);
+  const isListDrawn = useDeferredValue(true, false);
   if (useNeedsCity(list)) return <NeedsCity />;
   // What was saved last night has expired, which says nothing about tonight.
   if (isEmpty && list.data?.items.length && list.isFetching) return skeleton;
@@ -42,7 +43,7 @@ export function ListEnd({ of, list, isEmpty, skeleton, onLoadMore }: ListEndProp
               <SectionBreak kind="rule" label={t('feed.end')} accent={colors.textMuted} />
             </View>
           )}
-          {!isFiltered && <QuietNight />}
+          {!isFiltered && isListDrawn && <QuietNight />}
         </>
       )}
     </QueryState>

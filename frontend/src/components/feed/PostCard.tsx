@@ -21,7 +21,7 @@ const FADE = 84;
 const CLEAR_FADE = 40;
 const SMALLEST_PHOTO = 130;
 
-interface PostCardProps {
+export interface PostCardProps {
   post: Post;
   now: number;
   /** Adds the venue's distance from here. */
@@ -50,6 +50,7 @@ export const PostCard = memo(function PostCard({
           photoKey={post.photoKey}
           blurhash={post.blurhash}
           loading="eager"
+          transition={0}
           onLoadEnd={onPhotoLoadEnd}
           style={StyleSheet.absoluteFill}
         />

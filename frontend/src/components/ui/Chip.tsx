@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, tint } from '../../theme/colors';
 import { GUTTER, radius, space } from '../../theme/layout';
@@ -14,7 +14,7 @@ interface ChipProps {
 }
 
 /** States a fact. */
-export function Chip({ label, icon, accent }: ChipProps): ReactElement {
+export const Chip = memo(function Chip({ label, icon, accent }: ChipProps): ReactElement {
   const ink = accent ?? colors.textSoft;
   return (
     <View style={[styles.fact, accent !== undefined && tint(accent)]}>
@@ -24,7 +24,7 @@ export function Chip({ label, icon, accent }: ChipProps): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 interface FilterChipProps extends ChipProps {
   selected: boolean;

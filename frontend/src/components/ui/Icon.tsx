@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { colors } from '../../theme/colors';
 
@@ -15,7 +15,11 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the label. The box holds its place while the font loads. */
-export function Icon({ name, size = 22, color = colors.text }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = colors.text,
+}: IconProps): ReactElement {
   return (
     <View
       aria-hidden
@@ -24,4 +28,4 @@ export function Icon({ name, size = 22, color = colors.text }: IconProps): React
       <Ionicons name={name} size={size} color={color} />
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { hasStackedMarks, isolate, tameText } from '@nightlife/contract/rules/text';
 import type { ReactElement, ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { colors } from '../../theme/colors';
 import { scaleFont } from '../../theme/font-scale';
 import { typography, type TextVariant } from '../../theme/typography';
@@ -28,6 +28,11 @@ function tamed(children: ReactNode): ReactNode {
   return children.map((child: ReactNode) => (isString(child) ? isolate(child) : child));
 }
 
+function paintsOutside(children: ReactNode): boolean {
+  if (isString(children)) return hasStackedMarks(children);
+  return Array.isArray(children) && children.some(paintsOutside);
+}
+
 export function Text({
   variant = 'body',
   color = colors.text,
@@ -37,13 +42,12 @@ export function Text({
   maxFontSizeMultiplier = MAX_SCALE[variant],
   ...props
 }: TextProps): ReactElement {
-  const styles = [
-    typography[variant],
-    { color },
+  const look = [
+    variants[variant],
+    inks[color] ?? { color },
     // A right-to-left name stays beside its picture. Running text follows its own direction.
-    variant !== 'body' && { textAlign: 'left' as const },
-    center && { textAlign: 'center' as const },
-    [children].flat().filter(isString).some(hasStackedMarks) && { overflow: 'hidden' as const },
+    center ? styles.centred : variant !== 'body' && styles.left,
+    paintsOutside(children) && styles.clipped,
     style,
   ];
   return (
@@ -51,9 +55,20 @@ export function Text({
       aria-level={props.role === 'heading' ? 1 : undefined}
       {...props}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={[styles, scaleFont(styles, maxFontSizeMultiplier)]}
+      style={[look, scaleFont(look, maxFontSizeMultiplier)]}
     >
       {tamed(children)}
     </NativeText>
   );
 }
+
+// In a browser a registered style becomes a class once, and any other is converted on each render.
+const variants = StyleSheet.create(typography);
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.values(colors).map((color) => [color, { color }])),
+);
+const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  centred: { textAlign: 'center' },
+  clipped: { overflow: 'hidden' },
+});

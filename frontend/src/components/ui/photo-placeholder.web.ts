@@ -2,12 +2,13 @@ import { decode, isBlurhashValid } from 'blurhash';
 import type { ImageSource } from 'expo-image';
 
 /** A blur has no detail to lose, and the browser smooths it as it scales it up. */
-const SIZE = 16;
+const SIZE = 8;
+
+const canvas = Object.assign(document.createElement('canvas'), { width: SIZE, height: SIZE });
+const context = canvas.getContext('2d', { willReadFrequently: true });
 
 /** expo-image would draw a blurhash into a 12 kB blob that it never frees, for every post seen. */
 export function placeholderOf(blurhash: string): ImageSource | null {
-  const canvas = Object.assign(document.createElement('canvas'), { width: SIZE, height: SIZE });
-  const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context || !isBlurhashValid(blurhash).result) return null;
 
   const image = context.createImageData(SIZE, SIZE);

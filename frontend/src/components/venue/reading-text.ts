@@ -17,10 +17,10 @@ export function musicOf({ music, genres: [genre] }: Reading): string | null {
   return genre ? t(`venue.genre.${genre}`) : music;
 }
 
-/** As `6 say so`, or `6 of 7 say so`. */
+/** As `6 say so` or `6 of 7 say so`. In a room that has filled, the earlier posts are no dissent. */
 export function sayersOf({ peopleCount: count, agreeCount: agreeing }: Reading): string {
   if (agreeing === count) return t('venue.sayers', { count });
-  return t(agreeing > 0 ? 'venue.someSayers' : 'venue.mixedSayers', { agreeing, count });
+  return t(agreeing > count / 2 ? 'venue.someSayers' : 'venue.mixedSayers', { agreeing, count });
 }
 
 /** An imported category that the app has no word for is shown as the file gave it. */

@@ -52,19 +52,6 @@ export const post = {
     message: 'It was deleted, or is no longer available.',
     action: 'Back to the feed',
   },
-  queued: {
-    sentElsewhere: 'Posted at {{venue}}',
-    label: 'Unsent post at {{venue}}',
-    sending: 'Sending…',
-    whenOnline: 'Goes out as soon as you are back online.',
-    failed: 'Not posted',
-    retry: 'Retry',
-    discard: 'Discard',
-    confirmDiscard: {
-      title: 'Discard this post?',
-      message: 'Its photo and tags will be lost.',
-    },
-  },
   age: {
     now: 'Just now',
     minutes: '{{count}} min ago',

@@ -1,35 +1,5 @@
 export const venue = {
   credit: 'Includes venue data © OpenStreetMap contributors',
-  picker: {
-    title: 'Choose a venue',
-    search: 'Search venues',
-    add: 'Add a missing venue',
-    noneNear: 'No venues here yet. Search by name, or add one.',
-    noMatch: 'No venue has that name. Check the spelling, or add it.',
-    offline: 'The search did not get through, so only venues saved on this device are shown.',
-  },
-  add: {
-    title: 'Add a venue',
-    explanation: 'Everyone will see it, and can post there.',
-    name: 'Venue name',
-    address: 'Address (optional)',
-    category: 'Kind of venue',
-    submit: 'Add venue',
-    where: 'Where is it?',
-    placing: { here: 'I am there now', coordinates: 'Paste from a map' },
-    coordinates: 'Coordinates',
-    coordinatesHint: 'In your maps app, press and hold the venue and copy its coordinates.',
-    badCoordinates: 'Paste two numbers from your maps app, such as 52.5111, 13.4430.',
-    noPosition:
-      'Location is off, or has no signal. Allow it in your settings, or choose “Paste from a map”.',
-    roughPosition:
-      'Your position could be {{distance}} out. Turn on precise location, or choose “Paste from a map”.',
-    elsewhere: {
-      title: 'Is it near {{place}}?',
-      message: 'That is where these coordinates point. Latitude comes first.',
-      confirm: 'Add it there',
-    },
-  },
   category: { bar: 'Bar', nightclub: 'Club', pub: 'Pub', music_venue: 'Live music' },
   gone: 'This venue is no longer listed.',
   genre: {
@@ -51,7 +21,7 @@ export const venue = {
   sayers_one: '{{count}} says so',
   sayers_other: '{{count}} say so',
   someSayers: '{{agreeing}} of {{count}} say so',
-  mixedSayers: '{{count}} posting',
+  mixedSayers: '{{count}} people',
   opening: {
     open: 'Open',
     closed: 'Closed',

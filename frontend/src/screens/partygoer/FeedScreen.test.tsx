@@ -1,7 +1,7 @@
 import { DAY_MS } from '@nightlife/contract/limits';
 import type { Post } from '@nightlife/contract/schemas/post';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { device, moveDevice, storedText } from '../../../test/fake-device';
 import { refusal, server } from '../../../test/fake-server';
 import { press, scrollFeedTo } from '../../../test/feed-gestures';
@@ -70,7 +70,7 @@ describe('what the feed shows', () => {
       'From library',
       '<b>hi</b>',
     ]) {
-      expect(await screen.findByText(text)).toBeOnTheScreen();
+      expect(within(await screen.findByTestId(/^post-/)).getByText(text)).toBeOnTheScreen();
     }
   });
 

@@ -1,1 +1,0 @@
-export { refreshPlaces as refreshHotVenues, wirePlaces as wireHotVenues } from './places';
