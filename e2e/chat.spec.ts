@@ -162,8 +162,10 @@ test('a chat opens at its first unread message, and reading clears every device'
   const { page } = await openDevice({ person: guest, path: chatPath });
 
   await expect(page.getByText('New messages')).toBeInViewport();
-  await expect(button(tablet, /Noor: Line 130$/)).toBeVisible();
   await expect(bubble(page, 'Line 1')).toBeInViewport();
+  await button(page, /^Jump to latest, 100 new/).click();
+  await expect(bubble(page, 'Line 130')).toBeInViewport();
+  await expect(button(tablet, /Noor: Line 130$/)).toBeVisible();
 });
 
 test('a stored chat that fell far behind opens at its first unread message too', async ({

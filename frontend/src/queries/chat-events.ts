@@ -17,7 +17,7 @@ import {
 } from './chat-cache';
 import { catchUpHistories, changeHistories, rereadHistories } from './chat-history';
 import { wireChatMembers } from './chat-members';
-import { forgetConversation } from './conversations';
+import { forgetConversation, refreshConversation } from './conversations';
 import { wireReactions } from './message-reactions';
 import { queryClient, refreshQueries } from './query-client';
 
@@ -30,11 +30,11 @@ export function addMessage(message: Message): void {
   }
 }
 
-function applyChange(change: MessagesChange): Promise<void> | undefined {
+function applyChange(change: MessagesChange): Promise<unknown> | undefined {
   const { conversationId: id, messages, isPartial } = change;
   changeHistories(id, (history, belongs) => receiveMessages(history, messages, belongs));
   patchConversation(id, (chat) => applyMessagesChange(chat, change, viewerId()));
-  if (isPartial) return catchUpHistories(id);
+  if (isPartial) return Promise.all([catchUpHistories(id), refreshConversation(id)]);
 }
 
 function applyPerson(person: Person): void {

@@ -1,21 +1,15 @@
+import { REACTIONS } from '@nightlife/contract/rules/chat';
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import {
-  detailOf,
-  historyOf,
-  partyWithGuests,
-  say,
-  trySay,
-} from '../../../backend/test/support/partying';
-import { Person } from '../../../backend/test/support/person';
+import { react } from '../../../backend/test/support/chatting';
+import { historyOf, say, trySay } from '../../../backend/test/support/partying';
 import { useServer as serverForFile } from '../../../backend/test/support/server';
-import { useChatHistory, useLoadOlder } from '../../src/queries/chat-history';
-import { markRead, useConversation, useConversations } from '../../src/queries/conversations';
+import { markRead } from '../../src/queries/chat-membership';
 import { queueMessage } from '../../src/queries/message-outbox';
-import { pinnedMessage } from '../../src/services/chat/history';
-import { comeToRest, eventually, openApp } from './app';
+import { toggleReaction } from '../../src/queries/message-reactions';
+import { comeToRest, eventually } from './app';
+import { expectChatToBeFresh, openChatNight } from './chat-night';
 import { anyFault, inflict, runSettings } from './faults';
-import { pick } from './feed-night';
 import { network } from './network';
 
 const server = serverForFile();
@@ -25,32 +19,37 @@ network.server = server;
 const OPENING_MESSAGES = 55;
 
 async function startChat() {
-  const { party, host, guests } = await partyWithGuests(server);
-  const [me, ...others] = guests;
-  const id = party.conversationId;
-  for (let line = 0; line < OPENING_MESSAGES; line++)
-    await say(pick(others, line)!, party, `${line}`);
-
-  const app = await openApp(await Person.signIn(server, me.email), function useScreens() {
-    return {
-      history: useChatHistory(id).data,
-      chat: useConversation(id).data,
-      list: useConversations().data,
-      loadOlder: useLoadOlder(id).mutate,
-    };
-  });
-  return { app, party, host, me, others, written: [] as string[] };
+  const night = await openChatNight(server, OPENING_MESSAGES);
+  const { username } = await night.me.call('GET /me');
+  return { ...night, username, others: [night.stranger, night.friend], written: [] as string[] };
 }
 
 type Chat = Awaited<ReturnType<typeof startChat>>;
 
-const recent = ({ app }: Chat, which: number) => app.screens.history?.messages.at(-1 - which);
+const recent = ({ app }: Chat, which: number) =>
+  app.screens.copies[0]?.history?.messages.at(-1 - which);
+const emoji = (which: number) => REACTIONS[which % 3]!;
 
 const ACTIONS: Record<string, (chat: Chat, which: number) => unknown> = {
   'others write at once': ({ party, host, others }) =>
     Promise.all([host, ...others].map((person) => say(person, party, 'Hello'))),
   'someone replies': (chat, which) =>
-    trySay(pick(chat.others, which)!, chat.party, 'Same', { replyToId: recent(chat, which)?.id }),
+    trySay(chat.others[which % 2]!, chat.party, 'Same', { replyToId: recent(chat, which)?.id }),
+  'someone mentions me': ({ others, party, username }, which) =>
+    say(others[which % 2]!, party, `Hello @${username}`),
+  'others react at once'(chat, which) {
+    const message = recent(chat, which);
+    const people = [chat.host, ...chat.others];
+    // The phone may be showing a message that is already gone.
+    return (
+      message &&
+      Promise.allSettled(people.map((person, nth) => react(person, message, emoji(which * nth))))
+    );
+  },
+  'I react'(chat, which) {
+    const message = recent(chat, which % 2);
+    return message && toggleReaction(message, emoji(which));
+  },
   'the host announces': ({ party, host }) => say(host, party, 'News', { isAnnouncement: true }),
   'the host removes a message'(chat, which) {
     const message = recent(chat, which);
@@ -65,8 +64,9 @@ const ACTIONS: Record<string, (chat: Chat, which: number) => unknown> = {
     const plain = { senderRole: null, isAnnouncement: false, replyTo: null, quotedPost: null };
     return queueMessage({ ...plain, conversationId, body });
   },
-  'I read': ({ party }) => void markRead(party.conversationId).catch(() => 'the reply was lost'),
+  'I read': (chat, which) => markRead(chat.party.conversationId, recent(chat, which)?.seq ?? 0),
   'I scroll up': ({ app }) => app.screens.loadOlder(),
+  'I read on from far back': ({ app }) => app.screens.loadNewer(),
 };
 
 const anyAction = fc.record({
@@ -76,23 +76,16 @@ const anyAction = fc.record({
 const anyStep = fc.oneof({ weight: 3, arbitrary: anyAction }, { weight: 1, arbitrary: anyFault });
 const anyRound = fc.array(anyStep, { minLength: 3, maxLength: 10 });
 
-async function expectCacheToBeFresh({ app, party, me, written }: Chat) {
+async function expectCacheToBeFresh(chat: Chat) {
+  const { party, me, written } = chat;
   await comeToRest();
-  await eventually(async () => {
-    const fresh = await historyOf(me, party);
-    const { unreadCount, lastMessage, pinned } = await detailOf(me, party);
-    const { history, chat, list } = app.screens;
-
-    expect(history?.messages).toEqual(fresh.filter(({ seq }) => seq >= history!.floorSeq));
-    expect(pinnedMessage(history!, chat!.pinned)?.id).toBe(pinned?.id);
-    expect(list).toMatchObject([{ unreadCount, lastMessage: { id: lastMessage?.id } }]);
-    const mine = fresh.filter(({ sender }) => sender?.id === me.id);
-    expect(mine.map(({ body }) => body)).toEqual(written);
-  });
+  await eventually(() => expectChatToBeFresh(chat));
+  const mine = (await historyOf(me, party)).filter(({ sender }) => sender?.id === me.id);
+  expect(mine.map(({ body }) => body)).toEqual(written);
 }
 
 it(
-  'holds the chat as a fresh fetch gives it, with own messages in order and once each',
+  'holds the chat, its views and a search as fresh fetches give them, with own messages in order and once each',
   { timeout: 600_000 },
   async () => {
     const property = fc.asyncProperty(

@@ -8,6 +8,7 @@ import { withQueued } from '../../services/chat/sending-limits';
 import { showToast } from '../../store/slices/overlays';
 import { OfflineBanner } from '../feed/OfflineBanner';
 import { Screen } from '../ui/Screen';
+import { useIsKeyboardOpen } from '../ui/use-home-bar-inset';
 import { useNow } from '../ui/use-now';
 import { ChatFooter } from './ChatFooter';
 import { ChatHeader } from './ChatHeader';
@@ -38,6 +39,8 @@ export function ChatRoom({ chat, isCurrent }: ChatRoomProps): ReactElement {
   const place = useChatPlace(chat.id, openingSelection(reading.arrival));
   const [isAtEnd, setAtEnd] = useState(true);
   const [search, setSearch] = useState<Search>({ text: '' });
+  // On a small phone, the keyboard, the pin and the views would leave no room for messages.
+  const isKeyboardOpen = useIsKeyboardOpen();
 
   const { only } = place.spot.selection;
   const readOnly = readOnlyReason(withQueued(chat, queued), useNow());
@@ -86,7 +89,8 @@ export function ChatRoom({ chat, isCurrent }: ChatRoomProps): ReactElement {
       {only === 'announcements' ? (
         <AllAnnouncements onClose={() => place.showView(undefined)} />
       ) : (
-        chat.party && (
+        chat.party &&
+        !isKeyboardOpen && (
           <>
             {chat.pinned && (
               <PinnedAnnouncement

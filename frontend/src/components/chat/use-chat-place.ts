@@ -52,9 +52,9 @@ export function useChatPlace(conversationId: string, opening: Selection): ChatPl
     setIsSearching(false);
   }, []);
 
-  const noteTop = useCallback(({ selection, isAside }: Spot, seq: number | null) => {
+  const noteTop = useCallback(({ selection: { only }, isAside }: Spot, seq: number | null) => {
     const start = seq === null ? 'end' : { seq, isSought: false };
-    places.current.now = { selection, start, isAside };
+    places.current.now = { selection: only ? { only } : {}, start, isAside };
     if (!isAside) places.current.reading = places.current.now;
   }, []);
 
@@ -79,7 +79,12 @@ export function useChatPlace(conversationId: string, opening: Selection): ChatPl
 
   function go(move: Move): void {
     stopJump();
-    moveTo(move);
+    if (move.selection.only || typeof move.start === 'string') return moveTo(move);
+    // The stretch that the reader left may no longer be on the device.
+    reach(move.start.seq, {
+      onSuccess: (selection) => moveTo({ ...move, selection }),
+      onError: () => moveTo(LATEST),
+    });
   }
   function setSearching(isWanted: boolean): void {
     if (isWanted) setIsSearching(true);
