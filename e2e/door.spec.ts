@@ -30,6 +30,7 @@ test('the door reads the QR code on a guest’s screen, and admits their group o
   const path = `/parties/${office.party.id}/door`;
   const { page } = await openDevice({ person: office.host, path });
   await expect(page.getByRole('alert')).toContainText(/Admitted.*1 of 4.*Ada/);
+  await expect(page.locator('video')).toHaveCSS('transform', 'none');
   await page.getByRole('button', { name: 'Admit all' }).click();
   await expect(page.getByRole('alert')).toContainText('4 of 4');
   await expect(guest.page.getByText('4 of 4 admitted')).toBeVisible();

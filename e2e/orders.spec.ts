@@ -106,10 +106,11 @@ test('a reserved table reaches the host live, and is refunded when the party is 
   await button(page, 'Increase Guests').click();
   await button(page, 'Pay €150.00').click();
   await answer(page, 'Approve');
-  await expect(page.getByText('Admits 3')).toBeVisible();
+  await expect(page.getByText('Admits up to 6')).toBeVisible();
   await expect(host.page.getByText('1 × Booth · 3 guests')).toBeVisible();
 
   await office.cancel();
-  await expect(page.getByRole('heading', { name: 'Refunded' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'The party was cancelled' })).toBeVisible();
+  await expect(page.getByText('Refunded', { exact: true })).toBeVisible();
   await expect(qrCode(page)).toBeHidden();
 });

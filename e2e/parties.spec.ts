@@ -79,13 +79,24 @@ test("a party made and saved three times from New York stays on Berlin's clock",
   await page.getByLabel('Start time').fill('23:00');
   const choosing = page.waitForEvent('filechooser');
   await button(page, 'Add a flyer').click();
-  const buffer = await solidImage(400, 500).jpeg().toBuffer();
+  const buffer = await solidImage(1080, 1528).jpeg().toBuffer();
   await (await choosing).setFiles({ name: 'flyer.jpg', mimeType: 'image/jpeg', buffer });
   await expect(button(page, 'Change flyer')).toBeVisible();
   await button(page, 'Add a co-host').click();
+  await page.getByRole('textbox', { name: 'Title' }).scrollIntoViewIfNeeded();
+  await button(page, 'Save draft').click();
+  await expect(page.getByText(/A username is/)).toBeInViewport();
   await page.getByRole('textbox', { name: 'Co-host 1' }).fill(guest.username);
   await button(page, 'Save draft').click();
   await expect(page.getByText('Only hosts can see this draft')).toBeVisible();
+
+  const flyer = (await button(page, 'Open the flyer').boundingBox())!;
+  const title = (await page.getByRole('heading', { name: 'Transatlantic' }).boundingBox())!;
+  expect(flyer.width / flyer.height).toBeCloseTo(1080 / 1528);
+  expect(title.y).toBeGreaterThan(flyer.y + flyer.height);
+  await button(page, 'Open the flyer').click();
+  await expect(page.getByRole('img', { name: 'Flyer of Transatlantic' })).toBeVisible();
+  await page.keyboard.press('Escape');
 
   for (const save of ['Publish', 'Save changes', 'Save changes']) {
     await button(page, 'Edit').click();

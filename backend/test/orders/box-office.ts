@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { PaymentResult } from '@nightlife/contract/enums';
 import { DAY_MS, HOUR_MS } from '@nightlife/contract/limits';
 import type { Order, OrderInput } from '@nightlife/contract/schemas/order';
-import type { Party, PartyInput } from '@nightlife/contract/schemas/party';
+import type { Party, PartyEdit, PartyInput } from '@nightlife/contract/schemas/party';
 import { eq } from 'drizzle-orm';
 import { standInPayments } from '../../src/db/schema/orders';
 import type { Person } from '../support/person';
@@ -94,7 +94,7 @@ export class BoxOffice {
   cancel = () => this.host.call('POST /parties/:id/cancel', { params: { id: this.party.id } });
   scan = (body: object, host = this.host) => host.post(`/parties/${this.party.id}/check-ins`, body);
 
-  edit(changes: Partial<PartyInput>) {
+  edit(changes: Partial<PartyEdit>) {
     const { ticketTypes, tablePackages, ...unchanged } = this.input;
     return this.host.put(`/parties/${this.party.id}`, { ...unchanged, ...changes });
   }

@@ -91,7 +91,7 @@ describe('ordering', () => {
     await server.advance(ORDER_HOLD_MS - 60_000);
     expect(await office.read()).toMatchObject({ soldOut: true, priceFromMinor: null });
     await server.advance(60_000);
-    expect(await statusOf(ada, order)).toBe('cancelled');
+    expect(await reread(ada, order)).toMatchObject({ status: 'cancelled', ending: 'expired' });
     expect(await office.read()).toMatchObject({ soldOut: false, priceFromMinor: 2000 });
   });
 
@@ -100,7 +100,7 @@ describe('ordering', () => {
     const live = await ben.connect();
     await live.send('screens.watch', { venueIds: [], postIds: [], partyIds: [office.party.id] });
     await office.order(ada);
-    expect(await live.next('party.changed')).toEqual({ partyId: office.party.id });
+    expect(await live.next('party.stock')).toMatchObject({ ticketTypes: [{ available: 1 }] });
   });
 
   it('charges a table its price, and records the minimum spend and party size', async () => {
@@ -109,7 +109,8 @@ describe('ordering', () => {
     expect(await office.buy(ada, { ...office.table, partySize: 4 })).toMatchObject({
       totalMinor: 15000,
       minSpendMinor: 40000,
-      admits: 4,
+      partySize: 4,
+      admits: TABLE.capacity,
     });
     expect((await office.read()).tablePackages[0]).toMatchObject({ sold: 1, available: 1 });
   });

@@ -76,6 +76,19 @@ describe('undoing an admission', () => {
     await undo(office, order);
     expect((await reread(ada, order)).admitted).toBe(0);
   });
+
+  it("leaves another door's guests inside, and counts once when it is sent again", async () => {
+    const office = await BoxOffice.open(server);
+    const { id: orderId } = await office.buy(await server.signUp(), { quantity: 5 });
+    for (const count of [1, 4]) await office.scan({ orderId, count });
+    const sent = {
+      params: { id: office.party.id, orderId },
+      query: { count: 1, clientId: randomUUID() },
+    };
+    const takeBack = () => office.host.call('DELETE /parties/:id/check-ins/:orderId', sent);
+
+    expect([await takeBack(), await takeBack()]).toMatchObject([{ admitted: 4 }, { admitted: 4 }]);
+  });
 });
 
 describe('a check-in that is sent again', () => {

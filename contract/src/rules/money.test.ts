@@ -20,6 +20,9 @@ describe('parseMoney', () => {
     ['3,000', 'JPY', 3000],
     ['3000.00', 'JPY', 3000],
     ['1.500', 'KWD', 1500],
+    ['٢٥', 'EUR', 2500],
+    ['١٬٢٣٤٫٥', 'EUR', 123450],
+    ['３，０００', 'JPY', 3000],
   ])('reads %j in %s as %i', (typed, currency, minor) => {
     expect(parseMoney(typed, currency)).toEqual({ minor });
   });

@@ -1,10 +1,11 @@
+import type { Reservation } from '@nightlife/contract/schemas/order';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { Linking } from 'react-native';
 import { lostReply, refusal, server } from '../../../test/fake-server';
 import { ben, listOf, personOf } from '../../../test/fixtures';
 import { anOrder } from '../../../test/order-fixtures';
-import { renderScreen, settle } from '../../../test/render';
+import { goOffline, renderScreen, settle } from '../../../test/render';
 import { DoorScreen } from './DoorScreen';
 
 jest.mock('expo-camera', () => ({
@@ -13,13 +14,13 @@ jest.mock('expo-camera', () => ({
   useCameraPermissions: jest.fn(),
 }));
 
-async function openDoor({ admits = 1, granted = true } = {}) {
+async function openDoor({ admits = 1, granted = true, older = [] as Reservation[] } = {}) {
   const guest = { ...anOrder({ admits, quantity: admits }), buyer: personOf(ben) };
   jest
     .mocked(useCameraPermissions)
     .mockReturnValue([{ granted, canAskAgain: false }, jest.fn(), jest.fn()] as any);
-  server.on('GET /parties/:id/reservations', () => ({
-    ...listOf([guest]),
+  server.on('GET /parties/:id/reservations', ({ query }) => ({
+    ...(query.cursor ? listOf(older) : { items: [guest], nextCursor: older[0]?.id ?? null }),
     totals: {
       tickets: admits,
       tables: 0,
@@ -48,32 +49,66 @@ async function press(name: string) {
   await settle();
 }
 
-function letTimePass() {
-  const { now } = Date;
-  const later = jest.spyOn(Date, 'now').mockImplementation(() => now() + 5000);
-  return () => later.mockRestore();
+function letTimePass(ms: number) {
+  const later = Date.now() + ms;
+  jest.spyOn(Date, 'now').mockReturnValue(later);
 }
 
-it('says not valid, admitted, then already used', async () => {
+afterEach(() => jest.spyOn(Date, 'now').mockRestore());
+
+it('says not valid, admitted, then already used when the phone is passed back', async () => {
   await openDoor();
   await show('junk');
   expect(await screen.findByText('Not valid')).toBeOnTheScreen();
   await show('secret-code');
   expect(await screen.findByText('Admitted')).toBeOnTheScreen();
-  await press('Next guest');
 
-  const restoreTime = letTimePass();
+  letTimePass(8000);
   await show('secret-code');
-  restoreTime();
   expect(await screen.findByText('Already used')).toBeOnTheScreen();
+  expect(screen.queryByText('Admitted')).toBeNull();
+});
+
+it('counts the second of two tickets, and undoes that admission alone', async () => {
+  await openDoor({ admits: 2 });
+  server.on('DELETE /parties/:id/check-ins/:orderId', {
+    ...anOrder({ admits: 2, admitted: 1 }),
+    buyer: personOf(ben),
+  });
+  await show('secret-code');
+  letTimePass(8000);
+  await show('secret-code');
+  expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
+
+  await press('Undo');
+
+  expect(server.calls('DELETE /parties/:id/check-ins/:orderId')).toMatchObject([
+    { query: { count: 1 } },
+  ]);
+  expect(await screen.findByText('Undone. Ben: 1 of 2 inside.')).toBeOnTheScreen();
+});
+
+it('searches every page of the guest list offline, by name or reference', async () => {
+  const buyer = { ...personOf(ben), displayName: 'Aydın', username: 'a1' };
+  await openDoor({ older: [{ ...anOrder({ id: '7f3a9c21-0000' }), buyer }] });
+  fireEvent.press(await screen.findByRole('radio', { name: 'Guest list' }));
+  await screen.findByText('Aydın');
+  await goOffline();
+
+  for (const search of ['aydin', '7F3A']) {
+    fireEvent.changeText(screen.getByLabelText('Search guests'), search);
+    await settle();
+    expect(screen.getByText('Aydın')).toBeOnTheScreen();
+    expect(screen.queryByText('Ben')).toBeNull();
+  }
 });
 
 it('admits one of a group however long the code stays in view, then all', async () => {
   await openDoor({ admits: 4 });
-  await show('secret-code');
-  const restoreTime = letTimePass();
-  await show('secret-code');
-  restoreTime();
+  for (let second = 0; second < 6; second++) {
+    letTimePass(1000);
+    await show('secret-code');
+  }
   expect(await screen.findByText('1 of 4')).toBeOnTheScreen();
   await press('Admit all');
   expect(await screen.findByText('4 of 4')).toBeOnTheScreen();

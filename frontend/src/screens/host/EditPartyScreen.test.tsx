@@ -1,7 +1,9 @@
+import type { Party } from '@nightlife/contract/schemas/party';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { aParty, PARTY_ID } from '../../../test/chat-fixtures';
 import { lostReply, refusal, server } from '../../../test/fake-server';
-import { ada, deferred } from '../../../test/fixtures';
+import { ada, aVenueDetail, deferred } from '../../../test/fixtures';
+import { aTicketType } from '../../../test/order-fixtures';
 import { currentRoute, renderScreen, settle } from '../../../test/render';
 import { request } from '../../services/api/request';
 import { EditPartyScreen } from './EditPartyScreen';
@@ -14,20 +16,7 @@ async function press(name: string) {
 }
 
 async function startAtVenue() {
-  const summary = {
-    occupancy: null,
-    vibe: null,
-    genderRatioWomenPct: null,
-    postCount: 0,
-    latestAt: null,
-  };
-  server.on('GET /venues/:id', {
-    ...own.venue,
-    summary,
-    occupancyHistory: [],
-    coverPhotoKey: null,
-    onRadar: false,
-  });
+  server.on('GET /venues/:id', aVenueDetail(own.venue));
   await renderScreen(EditPartyScreen, { params: { venueId: own.venue.id } });
   fireEvent.changeText(await screen.findByLabelText('Title'), 'First title');
 }
@@ -117,6 +106,68 @@ it('sends an untouched time back as it came, even in the hour that the clocks re
   await press('Save changes');
 
   await waitFor(() => expect(server.calls('PUT /parties/:id')[0]?.body).toMatchObject(secondPass));
+});
+
+describe('when another host saved meanwhile', () => {
+  async function fixTitleAfter(theirEdit: Partial<Party>) {
+    let party = { ...own, currency: 'EUR', ticketTypes: [aTicketType()], version: 1 } as Party;
+    server.on('GET /parties/:id', () => party);
+    server.on('PUT /parties/:id', ({ body }) => {
+      if (body.version !== party.version) throw refusal(409, 'Changed.', { code: 'stale_version' });
+      return party;
+    });
+    await renderScreen(EditPartyScreen, { params: { partyId: PARTY_ID } });
+    fireEvent.changeText(await screen.findByLabelText('Title'), 'My title');
+    party = { ...party, ...theirEdit, version: 2 };
+    await press('Save changes');
+  }
+
+  const saved = () => server.calls('PUT /parties/:id').find(({ body }) => body.version === 2)?.body;
+
+  it('keeps both edits', async () => {
+    const venue = { ...own.venue, id: '00000000-0000-4000-8000-0000000000e2' };
+    const ticketTypes = [
+      aTicketType({ priceMinor: 2500 }),
+      aTicketType({ id: 'late', name: 'Late' }),
+    ];
+    await fixTitleAfter({ venue, ticketTypes });
+
+    await waitFor(() =>
+      expect(saved()).toMatchObject({
+        title: 'My title',
+        venueId: venue.id,
+        ticketTypes: [{ priceMinor: 2500 }, { id: 'late' }],
+      }),
+    );
+  });
+
+  it('asks where both changed the same thing, and loses nothing typed', async () => {
+    await fixTitleAfter({ title: 'Their title', description: 'Their words' });
+    expect(await screen.findByText(/Title: Their title/)).toBeOnTheScreen();
+
+    await press('Back to the form');
+
+    expect(saved()).toBeUndefined();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('My title');
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue('Their words');
+  });
+});
+
+it('reads a price and a quantity in Arabic-Indic digits', async () => {
+  server.on('POST /parties', own);
+  await startAtVenue();
+  await press('Add a ticket type');
+  for (const [label, typed] of Object.entries({ Name: 'Entry', Price: '٢٥', Quantity: '٤٠' })) {
+    fireEvent.changeText(screen.getByLabelText(label), typed);
+  }
+
+  await press('Publish');
+
+  await waitFor(() =>
+    expect(server.calls('POST /parties')[0]?.body.ticketTypes).toMatchObject([
+      { priceMinor: 2500, quantity: 40 },
+    ]),
+  );
 });
 
 it('offers a guest no form', async () => {

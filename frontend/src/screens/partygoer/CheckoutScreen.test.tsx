@@ -55,6 +55,20 @@ it('repeats an order under the same id after a lost reply, and a new one after a
   expect(third).not.toBe(first);
 });
 
+it('takes a refusal away when another type is chosen', async () => {
+  server.on('POST /orders', () => {
+    throw refusal(409, 'Only 1 left');
+  });
+  await openCheckout({ ticketTypes: [aTicketType(), aTicketType({ id: 'late', name: 'Late' })] });
+  await press('Pay €19.99');
+  await screen.findByText('Only 1 left');
+
+  fireEvent.press(screen.getByRole('radio', { name: /Late/ }));
+  await settle();
+
+  expect(screen.queryByText('Only 1 left')).toBeNull();
+});
+
 it('is disabled offline', async () => {
   await openCheckout();
   await screen.findByText('Entry');

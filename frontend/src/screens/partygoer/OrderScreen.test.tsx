@@ -3,9 +3,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { aParty } from '../../../test/chat-fixtures';
 import { server } from '../../../test/fake-server';
-import { listOf } from '../../../test/fixtures';
+import { ada, listOf } from '../../../test/fixtures';
 import { anOrder, aPendingOrder } from '../../../test/order-fixtures';
 import { emit, killApp, renderElement, renderScreen, settle } from '../../../test/render';
+import { accountStorage } from '../../services/session/account-storage';
 import { OrderScreen } from './OrderScreen';
 
 const openOrder = () => renderScreen(OrderScreen, { params: { orderId: 'order-1' } });
@@ -51,6 +52,52 @@ it("hands a bank's link to its app, and says so when there is none", async () =>
 
   expect(jest.mocked(Linking.openURL).mock.calls).toEqual([['bank://confirm']]);
   expect(await screen.findByText(/not on this phone/)).toBeOnTheScreen();
+});
+
+it("opens an intent link as its bank's own, and else its fallback page", async () => {
+  server.on('GET /orders/:id', aPendingOrder());
+  await openOrder();
+  const page = await screen.findByLabelText('Payment page');
+  jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No Activity found'));
+
+  const url = 'intent://pay#Intent;scheme=bank;S.browser_fallback_url=https%3A%2F%2Fbank.test;end';
+  expect(page.props.onShouldStartLoadWithRequest({ url })).toBe(false);
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith('bank://pay');
+  await waitFor(() => expect(page).toHaveProp('source', { uri: 'https://bank.test' }));
+});
+
+it.each([
+  ['expired', 'Time ran out', 1],
+  ['party_cancelled', 'The party was cancelled', 0],
+  ['by_host', 'The host cancelled this order', 0],
+] as const)('says why an order ended: %s', async (ending, title, againCount) => {
+  server.on('GET /orders/:id', anOrder({ status: 'cancelled', qrCode: null, ending }));
+  await openOrder();
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+  expect(screen.queryAllByText('Order again')).toHaveLength(againCount);
+});
+
+it('shows a ticket offline that release 1.1.0 saved', async () => {
+  const {
+    ending,
+    party: { isCancelled, ...party },
+    ...order
+  } = anOrder();
+  const data = { pages: [listOf([{ ...order, party }])], pageParams: [null] };
+  const wallet = {
+    queryKey: ['orders', 'list'],
+    queryHash: '["orders","list"]',
+    meta: { persist: 'always' },
+    state: { data, dataUpdatedAt: 1, status: 'success', fetchStatus: 'idle', isInvalidated: true },
+  };
+  const cache = { buster: '1', timestamp: 1, clientState: { queries: [wallet], mutations: [] } };
+  await accountStorage(ada.id).setItem('cache', JSON.stringify(cache));
+
+  server.isReachable = false;
+  await openOrder();
+
+  expect(await findQrCode()).toBeOnTheScreen();
 });
 
 it('shows a ticket offline that was never opened on this device', async () => {

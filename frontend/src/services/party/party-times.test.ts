@@ -1,6 +1,6 @@
 import { aParty } from '../../../test/chat-fixtures';
 import { byNight } from './by-night';
-import { formatPartyTimes } from './party-times';
+import { formatDateFrom, formatPartyTimes } from './party-times';
 
 const inBerlin = (title: string, start: string, end: string) =>
   aParty({ title, startsAt: `2030-01-${start}:00+01:00`, endsAt: `2030-01-${end}:00+01:00` });
@@ -29,4 +29,13 @@ it("writes times on the venue's clock, with the last day of a long party", () =>
   expect(formatPartyTimes(inBerlin('', '11T23:00', '14T08:00'))).toBe(
     'Fri 11 Jan · 23:00 – Mon 14 Jan · 08:00',
   );
+});
+
+it.each([
+  ['2030-01-17', 'Thu 17'],
+  ['2030-01-18', 'Fri 18 Jan'],
+  ['2029-12-31', 'Mon 31 Dec'],
+  ['2031-01-10', 'Fri 10 Jan 2031'],
+])('on 11 January 2030, writes %s as %s', (date, written) => {
+  expect(formatDateFrom('2030-01-11', date)).toBe(written);
 });
