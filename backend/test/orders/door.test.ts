@@ -97,7 +97,8 @@ describe('reservations', () => {
     const { items, totals } = await list(office);
     expect(items.map(({ buyer }) => buyer?.id)).toEqual([ben.id, ada.id]);
     expect(totals).toEqual({ tickets: 2, tables: 1, guests: 8, admitted: 1, revenueMinor: 19000 });
-    for (const q of ['%_', 'BOOTH', `@${ben.username}`]) {
+    expect((await list(office, { q: '%' })).items).toEqual([]);
+    for (const q of ['100%_', 'BOOTH', `@${ben.username}`]) {
       expect((await list(office, { q })).items).toMatchObject([{ buyer: { id: ben.id } }]);
     }
     expect((await ben.get(`/parties/${office.party.id}/reservations`)).status).toBe(403);

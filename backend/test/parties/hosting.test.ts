@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@nightlife/contract/limits';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { BoxOffice, reread, statusOf, TABLE, tickets } from '../orders/box-office';
 import { addDevice, ban, chatsOf, pushesTo, rsvp, throwParty } from '../support/partying';
+import type { Person } from '../support/person';
 import { addVenue, upload } from '../support/posting';
-import { createScene } from '../support/scene';
 import { useServer } from '../support/server';
 
 const server = useServer();
@@ -148,22 +148,26 @@ describe('cancelling', () => {
 });
 
 describe("a banned creator's party", () => {
+  let moderator: Person;
+  beforeAll(async () => {
+    moderator = await server.moderator();
+  });
+
   async function banCreator({ withCoHost = false } = {}) {
     const [buyer, coHost] = [await server.signUp(), await server.signUp()];
     const coHosts = [{ username: coHost.username, role: 'manager' as const }];
     const office = await BoxOffice.open(server, { ...tickets(5), coHosts });
     if (withCoHost) await coHost.call('PUT /parties/:id/hosting', { params: office.party });
     const order = await office.buy(buyer);
-    const moderator = await createScene(server).moderator();
     await ban(moderator, office.host);
     const page = () => buyer.call('GET /parties/:id', { params: office.party });
     const goTo = (time: string, offsetMs: number) =>
       server.setClock(new Date(Date.parse(time) + offsetMs).toISOString());
-    return { office, order, buyer, coHost, moderator, page, goTo };
+    return { office, order, buyer, coHost, page, goTo };
   }
 
   it('waits off sale, and is on again once the ban is lifted', async () => {
-    const { office, order, buyer, moderator, page, goTo } = await banCreator();
+    const { office, order, buyer, page, goTo } = await banCreator();
     await goTo(office.party.startsAt, -3 * HOUR_MS);
     expect(await page()).toMatchObject({ status: 'published', isOnHold: true });
     expect((await office.tryOrder(buyer)).body.code).toBe('sales_closed');

@@ -18,8 +18,6 @@ import { patchQueries, queryClient, refreshQueries } from './query-client';
 import { describeSavedQuery, pagesShape } from './saved-queries';
 import { useWatched } from './watched';
 
-export { useTonightsParties, useVenueParties, useVenuesOfMyPartiesNow } from './party-lists';
-
 export function fetchParty(id: string): Promise<Party> {
   return request('GET /parties/:id', { params: { id } });
 }

@@ -26,8 +26,10 @@ import { useWatched } from '../../src/queries/watched';
 import { useView } from '../../src/store/slices/view';
 import { openApp } from './app';
 import { proveEvents } from './carried';
+import { network } from './network';
 
 const server = useServer();
+network.server = server;
 
 const rename = (person: Person, displayName: string) =>
   person.call('PUT /me', { body: { displayName } });

@@ -87,7 +87,10 @@ export async function saveHosts(
     if (!isCreator) throw forbidden("Only the party's creator can change hosts.");
     if (!role) await removeHost(tx, party.id, userId);
     else if (!current.has(userId)) await inviteHost(tx, party, userId, role);
-    else await tx.db.update(partyHosts).set({ role }).where(hostingOf(party.id, userId));
+    else {
+      await tx.db.update(partyHosts).set({ role }).where(hostingOf(party.id, userId));
+      await settleChatAccess(tx, party.id, userId);
+    }
   }
 }
 

@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { rsvps } from '../../db/schema/parties';
+import { announceSeat } from '../chat/conversation-events';
 import { addMember, lockPartyChat, removeMember } from '../chat/membership';
 import { isHost } from '../listings/hosts';
 
@@ -25,14 +26,16 @@ export async function findRsvp(
   return (await selectRsvp(tx.db).execute({ partyId, userId }))[0];
 }
 
+/** Returns the chat's id. */
 export async function setChatAccess(
   tx: Context,
   partyId: string,
   userId: string,
   belongs: boolean,
-): Promise<void> {
+): Promise<string> {
   const conversation = await lockPartyChat(tx, partyId);
   await (belongs ? addMember : removeMember)(tx, conversation, userId);
+  return conversation.id;
 }
 
 /** The chat holds exactly the hosts and those going. Call it after a person's hosting changed. */
@@ -42,5 +45,7 @@ export async function settleChatAccess(
   userId: string,
 ): Promise<void> {
   const isGoing = (await findRsvp(tx, partyId, userId))?.status === 'going';
-  await setChatAccess(tx, partyId, userId, isGoing || (await isHost(tx, partyId, userId)));
+  const belongs = isGoing || (await isHost(tx, partyId, userId));
+  const conversationId = await setChatAccess(tx, partyId, userId, belongs);
+  if (belongs) await announceSeat(tx, conversationId, [userId]);
 }

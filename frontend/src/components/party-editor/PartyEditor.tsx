@@ -4,7 +4,7 @@ import { FormikProvider } from 'formik';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { KnownVenue } from '../../queries/venues';
+import type { KnownVenue } from '../../queries/local-venues';
 import type { StackNavigation } from '../../routes';
 import { serverNow } from '../../services/api/server-clock';
 import { showToast } from '../../store/slices/overlays';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { KnownVenue } from '../../queries/venues';
+import type { KnownVenue } from '../../queries/local-venues';
 import { FieldFrame } from '../ui/FieldFrame';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';

@@ -15,7 +15,7 @@ import {
 import { format } from 'date-fns/format';
 import { t } from 'i18next';
 import { z } from 'zod';
-import type { KnownVenue } from '../../queries/venues';
+import type { KnownVenue } from '../../queries/local-venues';
 import {
   offersInputOf,
   offersValuesOf,

@@ -6,7 +6,7 @@ import { server } from '../../../test/fake-server';
 import { ada, listOf } from '../../../test/fixtures';
 import { anOrder, aPendingOrder } from '../../../test/order-fixtures';
 import { emit, killApp, renderElement, renderScreen, settle } from '../../../test/render';
-import { accountStorage } from '../../services/session/account-storage';
+import { createAccountStorage } from '../../services/session/account-storage';
 import { OrderScreen } from './OrderScreen';
 
 const openOrder = () => renderScreen(OrderScreen, { params: { orderId: 'order-1' } });
@@ -92,7 +92,10 @@ it('shows a ticket offline that release 1.1.0 saved', async () => {
     state: { data, dataUpdatedAt: 1, status: 'success', fetchStatus: 'idle', isInvalidated: true },
   };
   const cache = { buster: '1', timestamp: 1, clientState: { queries: [wallet], mutations: [] } };
-  await accountStorage(ada.id).setItem('cache', JSON.stringify(cache));
+  await createAccountStorage(ada.id, new AbortController().signal).setItem(
+    'cache',
+    JSON.stringify(cache),
+  );
 
   server.isReachable = false;
   await openOrder();
