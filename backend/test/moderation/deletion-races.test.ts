@@ -9,7 +9,6 @@ import { parties } from '../../src/db/schema/parties';
 import { errorCode } from '../../src/errors';
 import type { Feature } from '../../src/features/feature';
 import { deleteAccount } from '../../src/services/account/delete-account';
-import { lockConversation } from '../../src/services/chat/membership';
 import { sendMessage } from '../../src/services/chat/send-message';
 import { notifyAboutMessage } from '../../src/services/notifications/message-notifications';
 import { lockParties } from '../../src/services/listings/party-access';
@@ -209,7 +208,11 @@ describe('a write that a deletion waits for meets no deadlock:', () => {
   const lockChat =
     ({ conversationId }: { conversationId: string }): Step =>
     (tx) =>
-      lockConversation(tx, eq(conversations.id, conversationId));
+      tx.db
+        .select()
+        .from(conversations)
+        .where(eq(conversations.id, conversationId))
+        .for('no key update');
 
   it("the leaver's own message", async () => {
     const { party, guests } = await partyWithGuests(server);

@@ -234,7 +234,9 @@ describe('a ban', () => {
     await ban(moderator, host);
     await own.closed;
     expect(own.received('account.closed')).toEqual([{ reason: 'banned' }]);
-    expect(await other.next('person.changed')).toEqual({ userId: host.id });
+    expect((await other.next('messages.changed')).messages).toMatchObject([
+      { status: 'hidden', body: null },
+    ]);
     expect(await trySay(host, party, 'Let me in')).toMatchObject({
       status: 403,
       body: { banned: true },
