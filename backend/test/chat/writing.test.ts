@@ -96,16 +96,17 @@ describe('reports', () => {
     });
   });
 
-  it('stop a hidden person from writing, except as host to their own guests', async () => {
+  it('stop a hidden person from writing or reacting, a host too', async () => {
     const { party, host, guests } = await partyWithGuests(server);
     await befriend(host, guests[1]);
     const direct = await openDirect(host, { userId: guests[1].id });
+    const { id } = await say(host, party, 'Doors at ten');
     for (const reporter of await signUpMany(server, 3)) {
       for (const person of [host, guests[0]]) await report(reporter, 'user', person);
     }
-    const { id } = await say(host, party, 'Doors at ten');
     const refusals = [
       await trySay(host, direct, 'Hi'),
+      await trySay(host, party, 'Hi'),
       await trySay(guests[0], party, 'Hi'),
       await guests[0].put(`/messages/${id}/reaction`, { emoji: '🔥' }),
     ];

@@ -29,14 +29,13 @@ const onePage = firstRows(HISTORY_PAGE_SIZE + 1);
 const isVisible = messageVisibleTo(viewerPlaceholder);
 const isEarlier = sql`${messages.conversationId} = ${conversationId} and ${messages.seq} < ${before}`;
 
-const IS_IN_VIEW: Record<MessageView, SQL> = {
-  announcements: sql`${messages.isAnnouncement}`,
-  hosts: sql`(${messages.senderRole} is not null or ${messages.isNotice})`,
-  friends: sql`(${messages.senderId} in ${friendIds(viewerPlaceholder)}) is true`,
-  me: sql`(${messages.id} in (select ${addressees.messageId} from ${addressees}
-    where ${addressees.userId} = ${viewerPlaceholder}
-      and ${addressees.conversationId} = ${conversationId})) is true`,
-};
+const isAnnouncement = sql`${messages.isAnnouncement}`;
+const isFromHosts = sql`(${messages.senderRole} is not null or ${messages.isNotice})`;
+const isFromFriend = sql`(${messages.senderId} in ${friendIds(viewerPlaceholder)}) is true`;
+
+const terms = sql`(select ${sql.placeholder('terms')}::text)`;
+const isVisibleHit = sql`case when ${matchesSearch(messages.searchTerms, sql`(select ${terms}::tsquery)`)}
+  then ${isVisible} else false end`;
 
 function page(...where: SQL[]): MessageQuery {
   return messageQuery({ where, orderBy: desc(messages.seq), limit: HISTORY_PAGE_SIZE + 1 });
@@ -46,16 +45,16 @@ function pageOfIds(ids: SQL): MessageQuery {
   return page(sql`${messages.id} = any(array(${ids} limit ${onePage}))`);
 }
 
-const forMe = sql`select ${addressees.messageId} from ${addressees}
+const forMe = (isWanted: SQL): SQL => sql`select ${addressees.messageId} from ${addressees}
   where ${addressees.userId} = ${viewerPlaceholder}
     and ${addressees.conversationId} = ${conversationId} and ${addressees.seq} < ${before}
-    and (select ${isVisible} from ${messages} where ${messages.id} = ${addressees.messageId})
+    and (select ${isWanted} from ${messages} where ${messages.id} = ${addressees.messageId})
   order by ${addressees.seq} desc`;
 
 /** The second half, which gathers each friend's places, runs only if the first leaves room. */
 const fromFriends = sql`(select ${messages.id} from ${messages}
     where ${isEarlier} and ${messages.seq} >= ${before} - ${NEARBY}
-      and case when ${IS_IN_VIEW.friends} then ${isVisible} end
+      and case when ${isFromFriend} then ${isVisible} end
     order by ${messages.seq} desc limit ${onePage})
   union all (select found.id from (
       select written.seq from ${friendIds(viewerPlaceholder)} as friend (id), lateral (
@@ -68,7 +67,7 @@ const fromFriends = sql`(select ${messages.id} from ${messages}
       and ${isVisible} offset 0) as found)`;
 
 /** Puts a stretch's prefix inside each opening quote of the query. */
-const stretchQuery = sql`replace(' ' || ${sql.placeholder('terms')}::text, ' ''',
+const stretchQuery = sql`replace(' ' || ${terms}, ' ''',
   ' ''' || ${stretchPrefix(conversationId, sql`stretch`)})`;
 
 function hits(isInView: SQL = sql`true`): MessageQuery {
@@ -83,18 +82,23 @@ function hits(isInView: SQL = sql`true`): MessageQuery {
 
 type Pages = Record<MessageView | 'all', MessageQuery>;
 
+/** These views are short enough to be searched by reading them through. */
+function shortViews(isWanted: SQL): Omit<Pages, 'all' | 'friends'> {
+  return {
+    announcements: page(isEarlier, isAnnouncement, isWanted),
+    hosts: page(isEarlier, isFromHosts, isWanted),
+    me: pageOfIds(forMe(isWanted)),
+  };
+}
+
 export const viewPages: Pages = {
   all: page(isEarlier, messageShownTo(viewerPlaceholder)),
-  announcements: page(isEarlier, IS_IN_VIEW.announcements, isVisible),
-  hosts: page(isEarlier, IS_IN_VIEW.hosts, isVisible),
   friends: pageOfIds(fromFriends),
-  me: pageOfIds(forMe),
+  ...shortViews(isVisible),
 };
 
 export const searchPages: Pages = {
   all: hits(),
-  announcements: hits(IS_IN_VIEW.announcements),
-  hosts: hits(IS_IN_VIEW.hosts),
-  friends: hits(IS_IN_VIEW.friends),
-  me: hits(IS_IN_VIEW.me),
+  friends: hits(isFromFriend),
+  ...shortViews(isVisibleHit),
 };

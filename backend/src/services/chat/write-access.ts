@@ -25,8 +25,7 @@ function refusalToWrite(reason: ReadOnlyReason): ApiError {
 }
 
 function checkMayTakePart(context: Context, seat: Seat, announcementsOnly: boolean): void {
-  // A host goes on, or three accounts could cut them off from their guests on the night.
-  if (seat.isUnderReview && !seat.myRole) {
+  if (seat.isUnderReview) {
     throw forbidden('You cannot write while your account is under review.', 'account_hidden');
   }
   const peer = seat.peerId ? { id: seat.peerId } : null;

@@ -8,7 +8,7 @@ import { blockedIds, notBlocked, notReported, type UserRef } from './policy';
 
 /**
  * Holds for a deleted user and for a notice, which have no sender. Reports alone hide a profile
- * but not its messages, so three accounts cannot cut a host off from their guests.
+ * but not the messages already sent, so three accounts cannot take down a host's announcements.
  */
 export function senderVisibleTo(viewerId: UserRef, senderId: UserRef): SQL {
   return sql`(${notBlocked(viewerId, senderId)}
