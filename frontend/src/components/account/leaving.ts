@@ -1,12 +1,12 @@
 import { t } from 'i18next';
 import { deleteAccount } from '../../queries/account';
 import { signOut } from '../../services/session/session';
-import { useOutbox } from '../../store/slices/outbox';
+import { unsentWork, useOutbox } from '../../store/slices/outbox';
 import { confirm, showError, showToast } from '../../store/slices/overlays';
 import { describeRefunds } from '../party/describe-refunds';
 
 export async function askToSignOut(): Promise<void> {
-  const count = useOutbox.getState().items.length;
+  const count = unsentWork(useOutbox.getState().items).length;
   const agreed =
     count === 0 ||
     (await confirm({
