@@ -2,7 +2,7 @@ import { LIVE_WINDOW_MS } from '@nightlife/contract/limits';
 import type { Place } from '@nightlife/contract/schemas/place';
 import type { Context } from '../context';
 import type { PostFacts } from '../services/feed/post-facts';
-import { venueTimelines } from '../services/feed/recent-posts';
+import { authorTimelines, venueTimelines } from '../services/feed/recent-posts';
 import { isOnRadar } from '../services/feed/view';
 import { createBatcher } from '../services/live/batch';
 import { screenRoom } from '../services/live/watchers';
@@ -122,6 +122,16 @@ async function sendPlaces(context: Context, io: LiveServer, batch: VenueChange[]
   }
 }
 
+/** For friends, a post also takes its author from an earlier venue, or by going puts them back. */
+async function movesOfAuthor(context: Context, post: PostPlace): Promise<VenueChange[]> {
+  const timeline = await authorTimelines.get(context, post.authorId);
+  const mayHear = (viewer: ViewerState): boolean => viewer.friends.has(post.authorId);
+  return timeline
+    .since(liveSince(context))
+    .filter(({ venueId }) => venueId !== post.venueId)
+    .map(({ venueId }) => ({ venueId, mayHear }));
+}
+
 /** Gives a function that takes each change to a venue's posts. What follows goes out in batches. */
 export function startVenueEvents(
   context: Context,
@@ -146,8 +156,13 @@ export function startVenueEvents(
       for (const venueId of venueIds) noteForPlaces({ venueId, mayHear: () => true });
     });
   });
-  return (change) => {
+  const note = (change: VenueChange): void => {
     noteForPages(change);
     noteForPlaces(change);
+  };
+  return (change) => {
+    note(change);
+    const { place } = change;
+    if (place) void inTurn(async () => (await movesOfAuthor(context, place)).forEach(note));
   };
 }

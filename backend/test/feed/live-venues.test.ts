@@ -63,11 +63,14 @@ test('after each action, Places and a venue plus their events equal a fresh fetc
     await mirrorVenue(reader, venue),
     await mirrorVenue(moderator, venue),
   ];
-  let [postId, partyId] = ['', ''];
+  const nextDoor = await addVenue(reader, venue);
+  let [postId, laterId, partyId] = ['', '', ''];
   for (const act of [
     async () => (postId = (await post(friend, venue, { music: 'House' })).id),
     () => post(author, venue, { occupancy: 'packed', queue: 'long' }),
     () => friend.call('PUT /me', { body: { displayName: 'Renamed' } }),
+    async () => (laterId = (await post(friend, nextDoor)).id),
+    () => friend.call('DELETE /posts/:id', { params: { id: laterId } }),
     async () => (partyId = (await listParty(server, reader, venue, -HOUR_MS)).id),
     () => reader.call('POST /parties/:id/cancel', { params: { id: partyId } }),
     () => moderator.call('PUT /venues/:id', { params: venue, body: { ...venue, name: 'New' } }),

@@ -90,8 +90,12 @@ test('a name taken off leaves the screens of strangers, and only its author can 
 });
 
 test('strangers hear nothing when its author is renamed or hidden, and a ban removes it', async () => {
-  const { id } = await post(author, venue, { named: false });
   const [toFriend, toStranger] = [await watchVenue(friend), await watchVenue(stranger)];
+  const { id } = await post(author, venue, { named: false });
+  for (const live of [toFriend, toStranger]) {
+    await live.next('venue.now');
+    live.events.length = 0;
+  }
   await author.call('PUT /me', { body: { displayName: 'Renamed' } });
   expect((await toFriend.next('post.changed')).author?.displayName).toBe('Renamed');
   await toFriend.next('venue.now');

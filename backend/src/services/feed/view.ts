@@ -49,12 +49,13 @@ export function activeFilters(query: FeedView): FilterName[] {
   return FILTER_NAMES.filter((name) => (name === 'withinM' ? query.withinM : query[name]?.length));
 }
 
-/** For a view with no results: each filter without which it would have some. */
+/** For a filtered view with no results: each filter without which it would have some. */
 export async function filtersToLoosen(
   query: FeedView,
   hasResults: (view: View) => Promise<boolean>,
-): Promise<FilterName[]> {
+): Promise<FilterName[] | undefined> {
   const names = activeFilters(query);
+  if (names.length === 0) return undefined;
   const helps = await Promise.all(
     names.map((name) => hasResults(toView({ ...query, [name]: undefined }))),
   );

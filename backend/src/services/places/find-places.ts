@@ -2,11 +2,14 @@ import { distanceM } from '@nightlife/contract/rules/distance';
 import type { PlaceSort } from '@nightlife/contract/rules/filters';
 import type { Context } from '../../context';
 import type { LiveArea } from '../feed/live-area';
+import type { PostFacts } from '../feed/post-facts';
 import { liveAreas } from '../feed/recent-posts';
 import { hasWantedTags } from '../feed/tag-bits';
 import { areasOf, isInReach, isOnRadar, type View } from '../feed/view';
 import { Circle } from '../geo/grid';
 import { liveVenue, rankingOf, type LiveVenue, type Ranking } from '../readings/ranking';
+import { STRANGER } from '../readings/readings';
+import { maySeeAuthor, maySeePost } from '../visibility/posts';
 import type { ViewerState } from '../visibility/viewer-state';
 
 /** The best `count` of the venues that it is offered. The lower a rank, the better. */
@@ -56,17 +59,23 @@ class Shortlist {
   }
 }
 
-/** The venues that this viewer may see otherwise than a stranger does. */
+function postsBy(area: LiveArea, people: Iterable<string>): PostFacts[] {
+  return [...people].flatMap((id) => area.byAuthor.get(id) ?? []);
+}
+
+function radarVenueIds(area: LiveArea, { friends, radarVenues }: ViewerState): Set<string> {
+  return new Set([...radarVenues, ...postsBy(area, friends).map(({ venueId }) => venueId)]);
+}
+
+/** The venues whose reading is not the same for this viewer as for a stranger. */
 function personalVenueIds(area: LiveArea, viewer: ViewerState): Set<string> {
-  const ids = new Set<string>();
-  for (const people of [[viewer.userId], viewer.friends, viewer.blocked]) {
-    for (const id of people) area.byAuthor.get(id)?.forEach(({ venueId }) => ids.add(venueId));
-  }
-  for (const id of viewer.reported) {
-    const post = area.byId.get(id);
-    if (post) ids.add(post.venueId);
-  }
-  return ids;
+  const { userId, friends, blocked, reported } = viewer;
+  const tied = postsBy(area, [userId, ...friends, ...blocked]).concat(
+    [...reported].flatMap((id) => area.byId.get(id) ?? []),
+  );
+  const differs = (post: PostFacts): boolean =>
+    [maySeePost, maySeeAuthor].some((may) => may(viewer, post) !== may(STRANGER, post));
+  return new Set(tied.filter(differs).map(({ venueId }) => venueId));
 }
 
 /** Whether a view holds the venue, whatever its tags. */
@@ -88,9 +97,8 @@ export async function findPlaces(
   const nowMs = context.clock.now().getTime();
   const shortlist = new Shortlist(view, sort, count);
   for (const area of areas.filter(({ size }) => size > 0)) {
-    const personalIds = personalVenueIds(area, viewer);
-    if (view.radar) viewer.radarVenues.forEach((id) => personalIds.add(id));
-    else shortlist.offerAll(rankingOf(area, nowMs), personalIds);
+    const personalIds = (view.radar ? radarVenueIds : personalVenueIds)(area, viewer);
+    if (!view.radar) shortlist.offerAll(rankingOf(area, nowMs), personalIds);
 
     for (const id of personalIds) {
       const venue = liveVenue(viewer, area.byVenue.get(id), nowMs);
