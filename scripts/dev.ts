@@ -24,6 +24,8 @@ const programs = [
   }),
   start('frontend', ['expo-cli.js', 'start', '--web', '--localhost', '--port', `${bundlerPort}`], {
     BROWSER: 'none',
+    // Without it, Expo announces itself to the network and downloads a debugger for phones.
+    EXPO_UNSTABLE_HEADLESS: '1',
   }),
 ];
 
