@@ -43,6 +43,13 @@ test('after 500 messages, what matters is two taps away, and looking or replying
   const { host, guest, party } = await anHourAway(server);
   const { page } = await openDevice({ person: guest, path: '/chats' });
 
+  await test.step('each missed alert shows', async () => {
+    for (const text of ['Set times', 'At three', 'we are upstairs', 'Cloakroom']) {
+      const alert = page.getByRole('alert').filter({ hasText: text });
+      await alert.getByRole('button', { name: 'Dismiss notification' }).click();
+    }
+  });
+
   await test.step('every announcement', async () => {
     await button(page, /^Basement Heat.*2 messages for you/).click();
     await button(page, /^Pinned/i).click();

@@ -31,6 +31,11 @@ import { network } from './network';
 
 vi.mock('../../src/services/push/alerts', () => import('../../src/services/push/alerts.web'));
 
+vi.mock(
+  '../../src/services/push/device-token',
+  () => import('../../src/services/push/device-token.web'),
+);
+
 const server = serverForFile();
 network.server = server;
 

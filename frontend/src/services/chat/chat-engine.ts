@@ -111,19 +111,19 @@ export class ChatEngine {
     this.store(startFrom(await this.source.fetchMessages({})));
   }
 
-  private async reread(): Promise<void> {
+  private async reread(count = this.history.messages.length): Promise<void> {
     const { messages, ceilingSeq } = this.history;
     const oldestSeq = messages[0]?.seq ?? Infinity;
     const newest = await this.source.fetchMessages({ before: ceilingSeq && ceilingSeq + 1 });
     let fresh: ChatHistory = { ...startFrom(newest), ...(ceilingSeq && { ceilingSeq }) };
-    while (fresh.floorSeq > oldestSeq && fresh.messages.length < MAX_REREAD) {
-      if (fresh.messages.length > messages.length) break;
+    while (fresh.floorSeq > oldestSeq && fresh.messages.length <= Math.min(count, MAX_REREAD)) {
       fresh = addOlder(fresh, await this.source.fetchMessages({ before: fresh.floorSeq }));
     }
     this.store(fresh);
   }
 
   private async replay(): Promise<void> {
+    const loadedCount = this.history.messages.length;
     for (let pages = 0; pages < MAX_CATCH_UP_PAGES; pages += 1) {
       const { headSeq, messages } = this.history;
       const newestId = messages.findLast(({ seq }) => seq <= headSeq)?.id;
@@ -132,7 +132,7 @@ export class ChatEngine {
       this.store(addChanges(this.history, page, this.source.belongs));
       if (!page.nextCursor) return;
     }
-    await this.reread();
+    await this.reread(loadedCount);
   }
 
   private store(fetched: ChatHistory): void {
