@@ -10,7 +10,7 @@ import {
 } from '../../../backend/test/support/partying';
 import type { Person } from '../../../backend/test/support/person';
 import { addVenue, befriend, idsOf, post } from '../../../backend/test/support/posting';
-import { useServer } from '../../../backend/test/support/server';
+import { useServer as serverForFile } from '../../../backend/test/support/server';
 import { agedRadar, radarRows } from '../../src/components/radar/radar-rows';
 import { useActivity, useUnreadActivity } from '../../src/queries/activity';
 import { useFriendRequests } from '../../src/queries/people';
@@ -18,8 +18,10 @@ import { useProfile, useUserPosts } from '../../src/queries/profiles';
 import { useLiveRadar } from '../../src/queries/radar';
 import { openApp } from './app';
 import { proveEvents } from './carried';
+import { network } from './network';
 
-const server = useServer();
+const server = serverForFile();
+network.server = server;
 
 const ownAccess = { mayFetch: true };
 
