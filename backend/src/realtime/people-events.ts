@@ -15,7 +15,7 @@ import { onClientEvent, type LiveServer } from './socket';
 
 /** Lets the request that made the news be answered before the database is asked about it. */
 const HEAD_START_MS = 50;
-const INTERVAL_MS = 250;
+const INTERVAL_MS = 1000;
 const PROFILE_ROOM_PREFIX = 'profile:';
 
 export const watchProfiles = onClientEvent(
@@ -54,7 +54,13 @@ export function sendPeopleEvents(context: Context, io: LiveServer): () => Promis
   async function send(batch: News[]): Promise<void> {
     await pause(HEAD_START_MS);
     if (isStopped) return;
-    const items = [...batch, ...(await newsOfPosts(context, about(batch, 'post')))];
+    const awaited = about(batch, 'newPost').filter(
+      ({ authorId }) => listeners.watchingProfile(authorId).length > 0,
+    );
+    const items = [
+      ...batch,
+      ...(await newsOfPosts(context, [...awaited, ...about(batch, 'post')])),
+    ];
     await sendPeople(context, listeners, about(items, 'person'));
     await sendLikes(context, listeners, about(items, 'likes'));
     for (const partyId of new Set(about(items, 'party').map((item) => item.partyId))) {

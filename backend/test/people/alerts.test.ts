@@ -35,6 +35,11 @@ describe('friend requests', () => {
     expect(await bodies(ben)).toEqual(['Accepted your friend request.']);
   });
 
+  test('a request that was accepted alerts no other device later', async () => {
+    await befriend(ben, ana);
+    expect(await missedNotifications(server.context, ana.id)).toEqual([]);
+  });
+
   test('the Friends switch silences them', async () => {
     await ana.call('PUT /me/notifications', { body: { friends: false } });
     await ben.put(`/friends/${ana.id}`);

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@nightlife/contract/limits';
-import { and, eq, or, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { notifications } from '../../db/schema/notifications';
 import { ApiError } from '../../errors';
@@ -13,6 +13,14 @@ const ALERTS = {
   requested: { body: 'Wants to be friends.', path: '/radar/requests' },
   friends: { body: 'Accepted your friend request.', path: '/radar' },
 };
+
+function about(userId: string, aboutUserId: string): SQL | undefined {
+  return and(
+    eq(notifications.userId, userId),
+    eq(notifications.aboutUserId, aboutUserId),
+    isNull(notifications.conversationId),
+  );
+}
 
 /** Withdrawing a request and sending it again must not be a way to pester someone. */
 async function isFirstToday(tx: Context, subject: string): Promise<boolean> {
@@ -32,6 +40,13 @@ export async function alertOfFriendship(
   otherId: string,
   state: keyof typeof ALERTS,
 ): Promise<void> {
+  if (state === 'friends') {
+    // The request is answered, so no device need show its alert any more.
+    await tx.db
+      .update(notifications)
+      .set({ receivedAt: tx.clock.now() })
+      .where(about(actor.id, otherId));
+  }
   if (!(await isFirstToday(tx, `${state}:${actor.id}:${otherId}`))) return;
   const { displayName: title } = await getPerson(tx, actor, actor.id);
   await notify(tx, [otherId], {
@@ -44,7 +59,5 @@ export async function alertOfFriendship(
 
 /** One of them may say where the other is. */
 export async function withdrawAlertsBetween(tx: Context, a: string, b: string): Promise<void> {
-  const about = (userId: string, aboutUserId: string): SQL | undefined =>
-    and(eq(notifications.userId, userId), eq(notifications.aboutUserId, aboutUserId));
   await withdrawNotifications(tx, or(about(a, b), about(b, a))!);
 }

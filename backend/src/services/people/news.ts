@@ -5,6 +5,7 @@ import { defineSignal } from '../plumbing/signals';
 export type News =
   /** Without `toIds` it is for their friends alone. */
   | { about: 'person'; userId: string; toIds?: string[] }
+  | { about: 'newPost'; postId: string; authorId: string }
   | { about: 'post'; postId: string; lostName?: boolean }
   | { about: 'likes'; postId: string; authorId: string }
   | { about: 'party'; partyId: string }

@@ -9,7 +9,10 @@ import { viewerStates } from '../visibility/viewer-state';
 import { getProfile, listPostsBy, strangersWindow } from './profiles';
 
 /** What it means for Radars, Activity and profiles that these posts appeared, changed or went. */
-export async function newsOfPosts(context: Context, changes: NewsAbout<'post'>[]): Promise<News[]> {
+export async function newsOfPosts(
+  context: Context,
+  changes: Omit<NewsAbout<'post'>, 'about'>[],
+): Promise<News[]> {
   if (changes.length === 0) return [];
   const { since, until } = strangersWindow(context);
   const rows = await context.db

@@ -5,8 +5,12 @@ import { alertIfTurnedPacked, ringForNewParty } from './venue-bells';
 
 export const radarHooks: HookHandlers = {
   async 'post.published'(tx, post) {
-    news.send(tx, [{ about: 'post', postId: post.postId }]);
-    await alertFriendsOfPost(tx, post.postId, post.authorId);
+    const { postId, authorId } = post;
+    news.send(tx, [
+      { about: 'person', userId: authorId },
+      { about: 'newPost', postId, authorId },
+    ]);
+    await alertFriendsOfPost(tx, postId, authorId);
     if (post.occupancy === 'packed') await alertIfTurnedPacked(tx, post);
   },
   'posts.changed': async (tx, { postIds, lostName }) =>

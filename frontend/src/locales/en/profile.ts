@@ -33,11 +33,12 @@ export const profile = {
   invite: {
     title: 'Add a friend',
     none: {
-      message: 'Friends see where each other is tonight, and which parties they are going to.',
+      message:
+        'As friends, you each see where the other is tonight and which parties they are going to.',
       action: 'Send friend request',
     },
     incoming: {
-      message: 'They have asked you already. Friends see where each other is tonight.',
+      message: 'They have asked you already. Friends see where you are tonight.',
       action: 'Accept friend request',
     },
     requested: { message: 'Your request is waiting for their answer.', action: 'Open My Radar' },
