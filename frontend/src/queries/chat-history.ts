@@ -172,7 +172,6 @@ export function changeHistories(conversationId: string | null, change: LiveChang
   }
 }
 
-/** For a reader at the end of a busy chat, whose copy would otherwise grow all night. */
 export function shortenHistory(conversationId: string, selection: Selection, count: number): void {
   engineAt(keyOf(conversationId, selection)).apply((history) => keepNewest(history, count));
 }

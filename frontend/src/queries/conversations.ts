@@ -16,6 +16,7 @@ import {
   SAVED_CHAT_VERSION,
   upgradeConversation,
 } from '../services/chat/saved-chats';
+import { editDraft } from '../store/slices/chat';
 import {
   acceptConversation,
   chatKeys,
@@ -146,6 +147,7 @@ export function forgetConversation(id: string, reason: ChatLossReason): void {
   removeConversation(id, reason);
   void queryClient.resetQueries({ queryKey: chatKeys.members(id) });
   dropHistory(id);
+  editDraft(id, { replyTo: null });
 }
 
 /** Call once the viewer has given up access. */

@@ -169,14 +169,16 @@ export const proven = proveEvents({
 
   async 'members.changed'(carried) {
     const { app, party, me, host, stranger } = await openChat();
+    const { lat, lng } = party.venue;
     await carried(
       async () => {
         await rsvp(await server.signUp(), party);
         await rsvp(stranger, party, 'not_going');
-        await post(host, party.venue);
+        await post(host, party.venue, { position: { lat, lng } });
       },
       async () => expect(app.screens.members).toEqual(await membersOf(me, party)),
     );
+    expect(app.screens.members?.[0]).toMatchObject({ id: host.id, isHere: true });
   },
 
   async notification(carried) {

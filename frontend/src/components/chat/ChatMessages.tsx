@@ -14,7 +14,15 @@ import type { ChatReading } from './use-reading';
 import { useSelectedHistory } from './use-selected-history';
 import type { Sight } from './use-timeline-scroll';
 
-const MAX_HELD_AT_END = 600;
+const MAX_HELD = 600;
+
+/** A busy chat would grow all night. `mayShorten` says that nobody is reading its oldest part. */
+function useBounded(id: string, history: ChatHistory, mayShorten: boolean, around?: number): void {
+  const isDue = mayShorten && history.messages.length > MAX_HELD;
+  useEffect(() => {
+    if (isDue) shortenHistory(id, { around }, MAX_HELD / 2);
+  }, [isDue, id, around]);
+}
 
 interface ChatMessagesProps {
   chat: Conversation;
@@ -70,10 +78,8 @@ export function ChatMessages({
     [takeIn, noteTop, onAtEnd, spot, isFetched],
   );
 
-  const isOverlong = isAtEnd && history.messages.length > MAX_HELD_AT_END;
-  useEffect(() => {
-    if (isOverlong) shortenHistory(chat.id, { only, around }, MAX_HELD_AT_END / 2);
-  }, [isOverlong, chat.id, only, around]);
+  useBounded(chat.id, known, isAtEnd || history !== known);
+  useBounded(chat.id, history, isAtEnd && around !== undefined, around);
 
   // The few messages that the device knows would only flash before the right ones.
   const isAwaited = !only && !isFetched && query.failureCount === 0 && queued.length === 0;

@@ -2,6 +2,7 @@ import type { MessageView } from '@nightlife/contract/rules/chat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
 import { ChipRow, FilterChip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
@@ -40,6 +41,13 @@ export function ChatViews({ shown, onShow, onSearch }: ChatViewsProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', paddingVertical: 2, paddingRight: space.xs },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 2,
+    paddingRight: space.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
   chips: { flexWrap: 'nowrap', paddingLeft: space.md },
 });

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { notificationPath } from '../../services/push/notification-path';
 import { dismissBanners } from '../../store/slices/banner';
 import { openPath } from '../../store/slices/links';
-import { alpha, colors, glow } from '../../theme/colors';
-import { radius, space } from '../../theme/layout';
+import { colors } from '../../theme/colors';
+import { space } from '../../theme/layout';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -61,15 +61,7 @@ export function NotificationBanner({
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radius.button,
-    borderWidth: 1,
-    borderColor: alpha(colors.pink, 0.4),
-    backgroundColor: colors.raised,
-    ...glow(colors.black, 24, 0.7),
-  },
+  banner: { flexDirection: 'row', alignItems: 'center' },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   lines: { flex: 1 },
 });

@@ -1,5 +1,7 @@
 export const notifications = {
   dismiss: 'Dismiss notification',
+  waiting: '{{count}} more',
+  clear: 'Clear all',
   test: {
     send: 'Send a test notification',
     title: 'Test notification',
