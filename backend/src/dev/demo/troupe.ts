@@ -1,9 +1,12 @@
+import { inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { notifications } from '../../db/schema/notifications';
 import { saveProfile } from '../../services/account/me';
 import { findOrCreateAccount } from '../../services/auth/accounts';
 import { getMe } from '../../services/auth/me';
 import type { Viewer } from '../../services/auth/viewer';
 import { storePhoto } from '../../services/media/photos';
+import { withdrawNotifications } from '../../services/notifications/withdraw';
 import { askOrAccept } from '../../services/people/friends';
 import { drawAvatar } from '../pictures/artwork';
 import { CROWD, emailOf, LEADS, type Character, type Lead } from './cast';
@@ -71,4 +74,7 @@ async function makeFriends(context: Context, { maya, leo, zara, crowd }: Troupe)
     }
   }
   for (const admirer of crowd.slice(9, 10)) await ask(admirer, maya);
+  // Their alerts would all greet the first person to sign in.
+  const cast = [maya, leo, zara, ...crowd].map(({ id }) => id);
+  await withdrawNotifications(context, inArray(notifications.aboutUserId, cast));
 }

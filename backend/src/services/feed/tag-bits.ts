@@ -29,3 +29,12 @@ export function wantedTags({ occupancy, vibe, music }: Filters): WantedTags {
 export function hasWantedTags(bits: number, { occupancy, vibe, music }: WantedTags): boolean {
   return (bits & music) !== 0 && (bits & occupancy) !== 0 && (bits & vibe) !== 0;
 }
+
+/** The last index from `start` up to `end` whose bits are wanted, or one before `start`. */
+export function lastWanted(list: number[], wanted: WantedTags, start: number, end: number): number {
+  // Music is the tag that can be rare, so the loop is kept to that one test.
+  const { music } = wanted;
+  let index = end - 1;
+  while (index >= start && !(list[index]! & music && hasWantedTags(list[index]!, wanted))) index--;
+  return index;
+}

@@ -1,5 +1,5 @@
 import type { PostFacts } from './post-facts';
-import { hasWantedTags, tagBits } from './tag-bits';
+import { lastWanted, tagBits } from './tag-bits';
 import type { View } from './view';
 
 export interface Ordered {
@@ -70,8 +70,7 @@ export class Timeline {
     const found: PostFacts[] = [];
     const first = this.countBefore(justAfter(sinceMs));
     let index = before ? this.countBefore(before) : this.posts.length;
-    while (--index >= first) {
-      if (!hasWantedTags(this.tags[index]!, tags)) continue;
+    while ((index = lastWanted(this.tags, tags, first, index)) >= first) {
       if (reach && !reach.holds(this.lats[index]!, this.lngs[index]!)) continue;
       const post = this.posts[index]!;
       if (accepts(post) && found.push(post) === count) break;

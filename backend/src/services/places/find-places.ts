@@ -1,3 +1,4 @@
+import { LOCAL_RADIUS_M } from '@nightlife/contract/limits';
 import { distanceM } from '@nightlife/contract/rules/distance';
 import type { PlaceSort } from '@nightlife/contract/rules/filters';
 import type { Context } from '../../context';
@@ -93,6 +94,12 @@ export async function findPlaces(
   sort: PlaceSort,
   count: number,
 ): Promise<LiveVenue[]> {
+  if (sort === 'near' && !view.reach) {
+    // The nearest are nearly always in town, which spares a pass over the world.
+    const reach = new Circle(view.origin!, LOCAL_RADIUS_M);
+    const inTown = await findPlaces(context, viewer, { ...view, reach }, sort, count);
+    if (inTown.length === count) return inTown;
+  }
   const areas = await liveAreas.getMany(context, areasOf(view));
   const nowMs = context.clock.now().getTime();
   const shortlist = new Shortlist(view, sort, count);
