@@ -1,10 +1,13 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import type { PhotoSize } from '@nightlife/contract/enums';
-import { PHOTO_MAX_BYTES, PHOTO_MAX_SIDE_PX } from '@nightlife/contract/limits';
+import { MINUTE_MS, PHOTO_MAX_BYTES, PHOTO_MAX_SIDE_PX } from '@nightlife/contract/limits';
 import { encode as encodeBlurhash } from 'blurhash';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { invalid, tooLarge, type ApiError } from '../errors';
+import { shrinkImage } from './shrink-image.js';
 
 export interface RenderedPhoto {
   renditions: Record<PhotoSize, Buffer>;
@@ -15,6 +18,7 @@ export interface RenderedPhoto {
 export type ImageSource = Buffer | string;
 
 const MAX_MEGAPIXELS = 64;
+const HEAVY_BYTES = 16_000_000;
 const MAX_DECODING_BYTES = 190_000_000;
 /** About how many rows libvips holds while it shrinks a PNG. */
 const STRIP_ROWS = 4000;
@@ -75,8 +79,15 @@ function heldBytesPerPixel(header: Metadata): number {
   return rowShare * channels * (depth === 'ushort' ? 2 : 1);
 }
 
-/** Reads the header alone, and refuses what cannot be used. Gives the memory that decoding needs. */
-export async function weighImage(source: ImageSource): Promise<number> {
+interface CheckedImage {
+  source: ImageSource;
+  format: string;
+  /** Decoding it takes far more memory than an ordinary photo. */
+  isHeavy: boolean;
+}
+
+/** Reads the header alone, and refuses what cannot be used. */
+export async function checkImage(source: ImageSource): Promise<CheckedImage> {
   const format = await acceptedFormat(source);
   const header = await sharp(source, { failOn: 'error', limitInputPixels: false })
     .metadata()
@@ -91,7 +102,7 @@ export async function weighImage(source: ImageSource): Promise<number> {
     const most = Math.floor(MAX_DECODING_BYTES / bytesPerPixel / 1e6);
     throw tooLarge(`A ${kind} like this can have at most ${most} megapixels.`, 'too_many_pixels');
   }
-  return pixels * bytesPerPixel;
+  return { source, format, isHeavy: pixels * bytesPerPixel > HEAVY_BYTES };
 }
 
 interface Pixels {
@@ -99,17 +110,29 @@ interface Pixels {
   info: { width: number; height: number; channels: 1 | 2 | 3 | 4 };
 }
 
-/** Upright, opaque sRGB pixels. A damaged file has a sound header, so only decoding finds it. */
-async function decode(source: ImageSource): Promise<Pixels> {
-  const format = await acceptedFormat(source);
-  return sharp(source, { failOn: 'error', limitInputPixels: MAX_MEGAPIXELS * 1e6 })
-    .resize(PHOTO_MAX_SIDE_PX, PHOTO_MAX_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
-    .autoOrient()
-    .flatten({ background: 'white' })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(() => Promise.reject(damaged(format)));
+/** Each of our threads would keep a large decode's memory. A process gives it back by ending. */
+async function shrinkApart(source: ImageSource): Promise<Pixels | null> {
+  const child = fork(new URL('./shrink-process.js', import.meta.url), {
+    execArgv: [],
+    serialization: 'advanced',
+    timeout: MINUTE_MS,
+  });
+  let pixels: Pixels | null | undefined;
+  child.once('message', (reply: Pixels | null) => (pixels = reply));
+  child.send([source, PHOTO_MAX_SIDE_PX]);
+  await once(child, 'close');
+  if (child.killed) throw tooLarge('That photo takes too long to read. Use a smaller one.');
+  if (pixels === undefined) throw new Error('The process that shrinks large photos has failed.');
+  return pixels;
+}
+
+/** A damaged file has a sound header, so only decoding finds it. */
+async function decode({ source, format, isHeavy }: CheckedImage): Promise<Pixels> {
+  const pixels = await (isHeavy
+    ? shrinkApart(source)
+    : shrinkImage(source, PHOTO_MAX_SIDE_PX).catch(() => null));
+  if (!pixels) throw damaged(format);
+  return pixels;
 }
 
 function open({ data, info: { width, height, channels } }: Pixels): Sharp {
@@ -152,8 +175,8 @@ async function blurhashOf(pixels: Pixels): Promise<string> {
  * Every rendition is encoded from bare pixels, so none can carry the upload's metadata. They are
  * made one after another, so that a photo occupies one of Node's threads.
  */
-export async function renderPhoto(source: ImageSource): Promise<RenderedPhoto> {
-  const pixels = await decode(source);
+export async function renderPhoto(image: CheckedImage): Promise<RenderedPhoto> {
+  const pixels = await decode(image);
   const renditions = {
     full: await fullSize(pixels),
     feed: await toJpegWithin(crop(pixels, CARD.width, CARD.height), CARD_QUALITIES, CARD_BYTES),

@@ -6,7 +6,7 @@ import { users } from './schema/users';
 
 /** Dev mode lets anyone sign in as anyone, so its data and production's must never mix. */
 export async function claimForMode(db: Db, mode: Config['APP_MODE']): Promise<void> {
-  await db.insert(installation).values({ id: 1, mode }).onConflictDoNothing();
+  await db.insert(installation).values({ id: 1, mode, hasSearchTerms: true }).onConflictDoNothing();
   const [stored] = await db.select().from(installation);
   if (stored?.mode === mode) return;
 

@@ -1,5 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import sharp from 'sharp';
 import { expect, it, onTestFinished } from 'vitest';
 import { withUploadSlot } from '../../src/services/media/upload-slots';
 import { eventually } from '../support/live-client';
@@ -52,6 +53,15 @@ it('refuses by its header a photo that would take too much memory to decode', as
     status: 413,
     body: { message: 'A progressive JPEG like this can have at most 31 megapixels.' },
   });
+});
+
+it('takes a heavy photo, and tells a damaged one apart', async () => {
+  const person = await server.signUp();
+  const heavy = await solidImage(3200, 2400).withMetadata({ orientation: 6 }).png().toBuffer();
+  const { body } = await person.get(`/media/${await upload(person, heavy)}?size=full`);
+  expect(await sharp(body).metadata()).toMatchObject({ width: 1200, height: 1600 });
+  const cutShort = heavy.subarray(0, heavy.length / 2);
+  expect((await sendFile(person, cutShort)).body.code).toBe('damaged_image');
 });
 
 it('takes 160 photos from 20 people at once, and leaves no file waiting', async () => {

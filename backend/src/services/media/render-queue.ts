@@ -1,14 +1,12 @@
 import { availableParallelism } from 'node:os';
 import PQueue from 'p-queue';
-import { renderPhoto, weighImage } from '../../adapters/images';
+import { checkImage, renderPhoto } from '../../adapters/images';
 import type { ImageSource, RenderedPhoto } from '../../adapters/images';
 import { unavailable } from '../../errors';
 
-const HEAVY_BYTES = 16_000_000;
 const MAX_WAITING_HEAVY = 8;
 
-// Photos share Node's threads with file reads and token checks. Of those threads, one is for heavy
-// photos and one stays free.
+// Photos share Node's threads with file reads and token checks. Two are left to those.
 const threadCount = Number(process.env.UV_THREADPOOL_SIZE) || 4;
 const ordinary = new PQueue({
   concurrency: Math.max(1, Math.min(availableParallelism(), threadCount - 2)),
@@ -18,9 +16,9 @@ const heavy = new PQueue({ concurrency: 1 });
 
 /** First come, first served, with a bound on the memory that decoding takes. */
 export async function renderInTurn(source: ImageSource): Promise<RenderedPhoto> {
-  const isHeavy = (await weighImage(source)) > HEAVY_BYTES;
-  if (isHeavy && heavy.size >= MAX_WAITING_HEAVY) {
+  const image = await checkImage(source);
+  if (image.isHeavy && heavy.size >= MAX_WAITING_HEAVY) {
     throw unavailable('Too many very large photos are waiting. Try again in a moment.', 'busy');
   }
-  return (isHeavy ? heavy : ordinary).add(() => renderPhoto(source));
+  return (image.isHeavy ? heavy : ordinary).add(() => renderPhoto(image));
 }
