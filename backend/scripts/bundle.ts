@@ -6,7 +6,12 @@ import manifest from '../package.json' with { type: 'json' };
 export async function bundleServer(outdir: string): Promise<void> {
   await build({
     absWorkingDir: fileURLToPath(new URL('..', import.meta.url)),
-    entryPoints: ['src/cli/serve.ts', 'src/cli/admin.ts', 'src/db/embedded/pglite-worker.js'],
+    entryPoints: [
+      'src/cli/serve.ts',
+      'src/cli/admin.ts',
+      'src/db/embedded/pglite-worker.js',
+      'src/adapters/shrink-process.js',
+    ],
     entryNames: '[name]',
     outdir,
     bundle: true,

@@ -175,8 +175,8 @@ async function blurhashOf(pixels: Pixels): Promise<string> {
  * Every rendition is encoded from bare pixels, so none can carry the upload's metadata. They are
  * made one after another, so that a photo occupies one of Node's threads.
  */
-export async function renderPhoto(image: CheckedImage): Promise<RenderedPhoto> {
-  const pixels = await decode(image);
+export async function renderPhoto(source: ImageSource): Promise<RenderedPhoto> {
+  const pixels = await decode(await checkImage(source));
   const renditions = {
     full: await fullSize(pixels),
     feed: await toJpegWithin(crop(pixels, CARD.width, CARD.height), CARD_QUALITIES, CARD_BYTES),

@@ -2,6 +2,7 @@ import type { Me, NotificationSettings } from '@nightlife/contract/schemas/accou
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { request } from '../services/api/request';
 import { serverNow } from '../services/api/server-clock';
+import { reconnectNow } from '../services/connection/connection';
 import { onLiveEvent } from '../services/connection/live-events';
 import { markBanLifted } from '../services/session/account';
 import { signIn, signOut } from '../services/session/session';
@@ -38,6 +39,7 @@ export async function checkBan(): Promise<void> {
   if (!me) return;
   cacheMe(me);
   markBanLifted();
+  reconnectNow();
 }
 
 export async function deleteAccount(): Promise<void> {

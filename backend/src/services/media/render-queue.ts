@@ -16,9 +16,9 @@ const heavy = new PQueue({ concurrency: 1 });
 
 /** First come, first served, with a bound on the memory that decoding takes. */
 export async function renderInTurn(source: ImageSource): Promise<RenderedPhoto> {
-  const image = await checkImage(source);
-  if (image.isHeavy && heavy.size >= MAX_WAITING_HEAVY) {
+  const { isHeavy } = await checkImage(source);
+  if (isHeavy && heavy.size >= MAX_WAITING_HEAVY) {
     throw unavailable('Too many very large photos are waiting. Try again in a moment.', 'busy');
   }
-  return (image.isHeavy ? heavy : ordinary).add(() => renderPhoto(image));
+  return (isHeavy ? heavy : ordinary).add(() => renderPhoto(source));
 }

@@ -21,11 +21,14 @@ it('lets someone back in, live, once their ban is lifted', async () => {
   await renderElement(<Watching />);
   server.on('GET /me', () => Promise.reject(refusal(403, 'Banned.', { banned: true })));
   await emit('account.closed', { reason: 'banned' });
+  server.acceptsSockets = false;
+  act(() => server.dropSockets());
   await comeToFront();
   expect(useSession.getState().status).toBe('banned');
   expect(useConnection.getState().status).not.toBe('live');
 
   server.on('GET /me', ada);
+  server.acceptsSockets = true;
   await comeToFront();
   await waitFor(() => expect(useConnection.getState().status).toBe('live'));
   expect(useSession.getState()).toEqual({ status: 'signed_in', userId: ada.id });

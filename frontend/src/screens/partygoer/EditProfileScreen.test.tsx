@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { server } from '../../../test/fake-server';
 import { ada } from '../../../test/fixtures';
-import { emit, renderScreen } from '../../../test/render';
+import { emit, renderScreen, settle } from '../../../test/render';
 import { EditProfileScreen } from './EditProfileScreen';
 
 it("sends only what was edited here, so another device's edit stays", async () => {
@@ -12,6 +12,7 @@ it("sends only what was edited here, so another device's edit stays", async () =
   await emit('me.changed', elsewhere);
 
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await settle();
 
   await screen.findByText('Profile saved');
   expect(server.calls('PUT /me').map(({ body }) => body)).toEqual([{ displayName: 'Ada L' }]);

@@ -6,6 +6,7 @@ import { device, storedText } from '../../../test/fake-device';
 import { lostReply, refusal, server } from '../../../test/fake-server';
 import { ada } from '../../../test/fixtures';
 import { emit, killApp, renderElement, settle } from '../../../test/render';
+import { wireDataLayer } from '../../queries/wiring';
 import { useConnection } from '../../store/slices/connection';
 import { useSession } from '../../store/slices/session';
 import { request } from '../api/request';
@@ -15,6 +16,8 @@ import { onCatchUp } from '../connection/live-events';
 import { currentAccount } from './account';
 import { signOut } from './session';
 
+// Read here, because the mocks' calls are cleared between tests and the wiring happens once.
+wireDataLayer();
 const netInfoSettings = jest.mocked(NetInfo.configure).mock.calls[0]?.[0];
 
 const start = (user: typeof ada | null = ada) => renderElement(<></>, { user });
