@@ -86,7 +86,7 @@ export class PartyEvents {
       ...userIds.flatMap((userId) => socketsIn(this.io, userRoom(userId))),
       ...(isForAll
         ? [...onlookers, ...socketsIn(this.io, membersRoom(partyId))]
-        : this.thoseShowingGuests(facts, news, onlookers)),
+        : this.thoseShowingPeople(facts, news, onlookers)),
     ]);
     const shoppers = news.some((item) => item.hasNewStock) ? onlookers : [];
     if (readers.size + shoppers.length === 0) return;
@@ -97,18 +97,19 @@ export class PartyEvents {
     await this.sendParty(facts, offers, [...readers]);
   }
 
-  private thoseShowingGuests(
+  private thoseShowingPeople(
     { party, lastFaceSince }: PartyFacts,
     news: PartyNews[],
     onlookers: LiveSocket[],
   ): LiveSocket[] {
     const named = new Set(news.flatMap((item) => item.onlookerIds ?? []));
-    const changesFaces = news.some(
-      ({ guestSinceMs }) => guestSinceMs && (!lastFaceSince || guestSinceMs <= +lastFaceSince),
+    const changesPage = news.some(
+      ({ isForPage, guestSinceMs }) =>
+        isForPage || (guestSinceMs && guestSinceMs <= +(lastFaceSince ?? Infinity)),
     );
     return [
       ...onlookers.filter((socket) => named.has(viewerOf(socket))),
-      ...(changesFaces ? socketsIn(this.io, screenRoom('party', party.id)) : []),
+      ...(changesPage ? socketsIn(this.io, screenRoom('party', party.id)) : []),
     ];
   }
 

@@ -47,9 +47,11 @@ export async function refundPartyOrders(context: Context, partyId: string): Prom
 export async function detachBuyer(context: Context, userId: string): Promise<void> {
   const own = eq(orders.userId, userId);
   const dropped = await dropHolds(context, own, 'cancelled');
-  await context.db
+  const detached = await context.db
     .update(orders)
     .set({ userId: null, clientId: null, paymentUrl: null })
-    .where(own);
+    .where(own)
+    .returning();
+  tellHosts(context, detached);
   await announceOrders(context, dropped);
 }

@@ -33,19 +33,20 @@ async function announceGuest(tx: Context, userId: string, wasListed = false): Pr
   }
 }
 
-async function announceHost(tx: Context, userId: string): Promise<void> {
+/** A new name shows on the page. A change of standing can take the party off every list. */
+async function announceHost(tx: Context, userId: string, isForAll: boolean): Promise<void> {
   const hosted = await tx.db
     .select({ id: parties.id })
     .from(partyHosts)
     .innerJoin(parties, eq(parties.id, partyHosts.partyId))
     .where(and(eq(partyHosts.userId, userId), isRecent(tx)));
-  for (const { id } of hosted) announcePartyChange(tx, id);
+  for (const { id } of hosted) partyNews.send(tx, { partyId: id, isForPage: true, isForAll });
 }
 
 export const partyHooks: HookHandlers = {
-  async 'person.changed'(tx, { userId }) {
+  async 'person.changed'(tx, { userId, change }) {
     await announceGuest(tx, userId);
-    await announceHost(tx, userId);
+    await announceHost(tx, userId, change !== 'edited');
   },
   'privacy.changed': (tx, { userId }) => announceGuest(tx, userId, true),
   'party.edited': async (tx, { partyId }) => announcePartyChange(tx, partyId),

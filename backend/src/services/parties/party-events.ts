@@ -7,6 +7,8 @@ export interface PartyNews {
   partyId: string;
   /** It concerns everyone who has the party on screen, and all its hosts and guests. */
   isForAll?: boolean;
+  /** It shows on the party's own page alone. */
+  isForPage?: boolean;
   /** Lists around this venue held the party until now. */
   formerVenue?: Pick<VenueRef, 'id' | 'lat' | 'lng'>;
   /** Told on every device. */

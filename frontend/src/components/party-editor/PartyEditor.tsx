@@ -75,6 +75,10 @@ export function PartyEditor({ party, venue }: PartyEditorProps): ReactElement {
       form.submit();
     },
   });
+  // A move that was merged in from another host has been told already.
+  const isMoving =
+    isPublished &&
+    [initialValues, partyValuesOf(party)].every((saved) => movesParty(saved, form.values));
   const hasErrors = form.submitCount > 0 && !form.isValid;
 
   return (
@@ -84,7 +88,7 @@ export function PartyEditor({ party, venue }: PartyEditorProps): ReactElement {
       footer={
         <Footer>
           <ErrorText message={hasErrors ? t('partyEditor.fixErrors') : form.submitError} />
-          {isPublished && movesParty(initialValues, form.values) && (
+          {isMoving && (
             <Text variant="meta" color={colors.textSoft}>
               {t('partyEditor.tellsGuests')}
             </Text>

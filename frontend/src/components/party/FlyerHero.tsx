@@ -12,7 +12,7 @@ import { Touchable } from '../ui/Touchable';
 /** A sheet of A4, until the flyer's own shape is known. */
 const POSTER_ASPECT = Math.SQRT1_2;
 /** Of the window's height. It leaves the title and Going on the first screen. */
-const HEIGHT_SHARE = 0.34;
+const HEIGHT_SHARE = 0.31;
 /** The buttons that float over the top of the page. */
 const BAR_HEIGHT = space.md + TOUCH_TARGET + space.xs;
 
@@ -44,6 +44,8 @@ export function FlyerHero({ flyerKey, title, children }: FlyerHeroProps): ReactE
       <Touchable label={t('parties.flyer.open')} onPress={() => setOpen(true)} style={styles.frame}>
         <Photo
           photoKey={flyerKey}
+          // The smaller renditions are cropped.
+          size="full"
           contentFit="contain"
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}
           style={[styles.flyer, { width, aspectRatio }]}

@@ -81,6 +81,7 @@ export function RsvpPanel({ party: saved }: { party: Party }): ReactElement {
         </Text>
       </View>
       {(isOn || party.goingCount > 0) && <Attendees party={party} />}
+      {(state === 'ask' || state === 'joined') && <WhoSeesGoing />}
       <View style={styles.buttons}>
         {(state === 'ask' || canRejoin) && (
           <Button
@@ -109,7 +110,6 @@ export function RsvpPanel({ party: saved }: { party: Party }): ReactElement {
           />
         )}
       </View>
-      {(state === 'ask' || state === 'joined') && <WhoSeesGoing />}
     </Panel>
   );
 }

@@ -52,7 +52,7 @@ export const parties = {
   localTime: '{{city}} time',
   rsvp: {
     ask: 'Are you going?',
-    askHint: 'Say so, and you join the chat with the hosts and everyone going.',
+    askHint: 'Say so to chat with the hosts and the crowd.',
     joined: 'You are going',
     joinedHint: 'Say hello to the hosts and everyone going.',
     hosting: 'You are hosting',
