@@ -3,6 +3,7 @@ import {
   filterQuery,
   matchesTags,
   type Filters,
+  type PlaceSort,
   type Tags,
 } from '@nightlife/contract/rules/filters';
 import type { QueryKey } from '@tanstack/react-query';
@@ -50,12 +51,16 @@ export function keyOfArea({ area, radar }: Outlook): QueryKey {
   return [area.key, radar];
 }
 
+function measuresDistance({ filters }: Outlook, sort: PlaceSort): boolean {
+  return sort === 'near' || filters.withinM !== undefined;
+}
+
 /** A narrowed list's key ends in its filters, and names what it measures distance from. */
-export function keyOf(outlook: Outlook, isByDistance = false): QueryKey {
+export function keyOf(outlook: Outlook, sort: PlaceSort = 'hot'): QueryKey {
   const { area, filters } = outlook;
-  if (!isByDistance && !hasFilters(filters)) return keyOfArea(outlook);
-  const from = isByDistance || filters.withinM ? (area.origin?.cityName ?? AROUND_DEVICE) : null;
-  return [...keyOfArea(outlook), from, isByDistance, filters];
+  if (sort === 'hot' && !hasFilters(filters)) return keyOfArea(outlook);
+  const from = measuresDistance(outlook, sort) ? (area.origin?.cityName ?? AROUND_DEVICE) : null;
+  return [...keyOfArea(outlook), from, sort, filters];
 }
 
 export function filtersIn(queryKey: QueryKey): Filters {
@@ -84,13 +89,13 @@ export function isFeedWatchPending(): boolean {
 }
 
 /** Waits until the server watches the view, so that no change falls between the two. */
-export async function queryOf(outlook: Outlook, isByDistance = false): Promise<ViewQuery> {
+export async function queryOf(outlook: Outlook, sort: PlaceSort = 'hot'): Promise<ViewQuery> {
   await pendingWatch;
   const { radar, filters } = outlook;
   // The device can move under an unchanged key.
   const latest = currentArea();
   const area = latest.key === outlook.area.key && latest.query ? latest : outlook.area;
-  const from = isByDistance || filters.withinM ? area.origin?.point : null;
+  const from = measuresDistance(outlook, sort) ? area.origin?.point : null;
   return { scope: 'local', ...area.query, ...from, radar, ...filterQuery(filters) };
 }
 

@@ -13,6 +13,7 @@ import {
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { request } from '../services/api/request';
+import { serverNow } from '../services/api/server-clock';
 import { onLiveEvent } from '../services/connection/live-events';
 import { hasFilters } from '../store/slices/finder';
 import { AROUND_DEVICE, currentArea, useArea, type Area } from './area';
@@ -57,19 +58,18 @@ function toPlaces(data: InfiniteData<PlacesPage>): Places {
 type PlacesQuery = UseInfiniteQueryOptions<PlacesPage, Error, Places, QueryKey, string | undefined>;
 
 export function placesQuery(outlook: Outlook, sort: PlaceSort): PlacesQuery {
-  const isByDistance = sort === 'near';
   return {
     ...byCursor,
-    queryKey: [...LISTS, ...keyOf(outlook, isByDistance)],
+    queryKey: [...LISTS, ...keyOf(outlook, sort)],
     async queryFn({ pageParam: cursor }) {
-      const query = { ...(await queryOf(outlook, isByDistance)), sort, cursor };
+      const query = { ...(await queryOf(outlook, sort)), sort, cursor };
       const page = await request('GET /places', { query });
       return { ...page, items: page.items.map(withoutDistance) };
     },
     enabled: outlook.area.query !== null,
     staleTime: FRESH_WHILE_WATCHED,
     select: toPlaces,
-    meta: isByDistance || hasFilters(outlook.filters) ? { persist: 'never' } : undefined,
+    meta: sort === 'near' || hasFilters(outlook.filters) ? { persist: 'never' } : undefined,
   };
 }
 
@@ -115,6 +115,16 @@ export function refreshPlaces(): Promise<void> {
   return refreshQueries({ queryKey: ALL });
 }
 
+/** A venue that ranks behind every loaded row is left for a later page, which bounds the list. */
+function withinLoaded(list: Pages<Place>, places: Place[], sort: PlaceSort): Place[] {
+  if (!list.pages.at(-1)?.nextCursor) return places;
+  const loaded = itemsOf(list);
+  const loadedIds = new Set(loaded.map(({ venue }) => venue.id));
+  const ranked = rankPlaces([...loaded, ...places], sort, currentArea(), serverNow());
+  const end = ranked.findLastIndex(({ venue }) => loadedIds.has(venue.id));
+  return places.filter((place) => ranked.indexOf(place) <= end);
+}
+
 function withChanges(list: Pages<Place>, staleIds: Set<string>, fresh: Place[]): Pages<Place> {
   const rest = changeItems(list, (places) => places.filter(({ venue }) => !staleIds.has(venue.id)));
   return {
@@ -134,9 +144,10 @@ function hearPlaces({ places, goneIds }: { places: Place[]; goneIds: string[] })
   const lists = { queryKey: [...LISTS, ...keyOfArea(outlook)] };
   for (const { queryKey } of queryClient.getQueryCache().findAll(lists)) {
     const narrowed = { ...outlook, filters: filtersIn(queryKey) };
+    const sort = queryKey.includes('near') ? 'near' : 'hot';
     const fresh = inArea.filter((place) => passesFilters(narrowed, place, place.venue));
     patchQueries<Pages<Place>>({ queryKey, exact: true }, (list) =>
-      withChanges(list, staleIds, fresh),
+      withChanges(list, staleIds, withinLoaded(list, fresh, sort)),
     );
   }
   patchQueries<NearbyPlace[]>({ queryKey: NEARBY }, (quiet) =>

@@ -10,8 +10,6 @@ import { patchQueries, queryClient, refreshQueries } from './query-client';
 import { describeSavedQuery } from './saved-queries';
 import { useWatched } from './watched';
 
-export type { KnownVenue } from './local-venues';
-
 const venueKeys = {
   details: ['venues', 'one'],
   one: (venueId: string) => ['venues', 'one', venueId],

@@ -98,6 +98,15 @@ describe('Places', () => {
     expect(listed()).toEqual(['Third', 'New', 'Second']);
   });
 
+  it('leaves a venue that ranks behind the loaded rows to its own page', async () => {
+    server.on('GET /places', listOf([aPlace('Loaded')], 'more'));
+    await renderScreen(FeedScreen);
+    const places = [aPlace('Hotter', PACKED), aPlace('Colder', { occupancy: 'quiet', level: 1 })];
+    await emit('places.changed', { places, goneIds: [] });
+    expect(screen.getByLabelText('Hot right now')).toHaveTextContent(/Hotter.*Loaded/);
+    expect(screen.queryByText('Colder')).toBeNull();
+  });
+
   it('lets saved readings age out offline', async () => {
     await openPlaces(
       aPlace('Fresh', { queue: 'long' }),

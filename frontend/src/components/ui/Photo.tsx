@@ -1,6 +1,6 @@
 import type { PhotoSize } from '@nightlife/contract/enums';
 import { Image, type ImageProps } from 'expo-image';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { photoUrl, usePrivatePhotoSource } from '../../services/api/media';
 import { colors } from '../../theme/colors';
@@ -19,7 +19,7 @@ interface PhotoProps extends Omit<ImageProps, 'source' | 'placeholder' | 'alt'> 
   restricted?: boolean;
 }
 
-export function Photo({
+export const Photo = memo(function Photo({
   photoKey,
   uri,
   size = 'feed',
@@ -53,6 +53,6 @@ export function Photo({
       style={[styles.photo, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ photo: { backgroundColor: colors.panel } });
