@@ -1,3 +1,4 @@
+import { linkPhotoSize, type LinkKind } from '@nightlife/contract/rules/shared-links';
 import type { LinkPreview } from '@nightlife/contract/schemas/link-preview';
 import { escapeHtml } from './html-page';
 
@@ -12,22 +13,23 @@ const STYLE = `
   #link-page b { color: #ff3366; font-size: 13px; font-weight: 900; letter-spacing: 4px }
   #link-page p:last-child { margin-top: 24px; color: #b0b0b0 }`;
 
-const photoPath = (key: string): string => `/api/media/${key}?size=feed`;
+const photoPath = (key: string, kind: LinkKind): string =>
+  `/api/media/${key}?size=${linkPhotoSize(kind)}`;
 
-function head({ title, lines, invitation, photoKey }: LinkPreview, url: URL): string {
+function head({ kind, title, lines, invitation, photoKey }: LinkPreview, url: URL): string {
   const tags = Object.entries({
     type: 'website',
     site_name: 'Nightlife',
     url: url.origin + url.pathname,
     title,
     description: lines.join(' · ') || invitation,
-    ...(photoKey && { image: url.origin + photoPath(photoKey) }),
+    ...(photoKey && { image: url.origin + photoPath(photoKey, kind) }),
   }).map(([name, value]) => `<meta property="og:${name}" content="${escapeHtml(value)}">`);
   return `<title>${escapeHtml(title)} · Nightlife</title>${tags.join('')}<style>${STYLE}</style>`;
 }
 
 function card({ kind, title, lines, invitation, photoKey }: LinkPreview): string {
-  const photo = photoKey ? `<img class="${kind}" src="${photoPath(photoKey)}" alt="">` : '';
+  const photo = photoKey ? `<img class="${kind}" src="${photoPath(photoKey, kind)}" alt="">` : '';
   const text = [...lines, invitation].map((line) => `<p>${escapeHtml(line)}</p>`).join('');
   const heading = `<p><b>NIGHTLIFE</b></p><h1 dir="auto">${escapeHtml(title)}</h1>`;
   return `<article id="link-page">${photo}${heading}${text}</article>`;

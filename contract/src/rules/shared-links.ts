@@ -1,3 +1,5 @@
+import type { PhotoSize } from '../enums';
+
 export const LINK_KINDS = ['party', 'venue', 'post', 'person'] as const;
 export type LinkKind = (typeof LINK_KINDS)[number];
 
@@ -16,4 +18,9 @@ export function sharedLinkAt(path: string): { kind: LinkKind; id: string } | und
   const [, folder = '', id = ''] = FOLDER_AND_ID.exec(path) ?? [];
   const kind = LINK_FOLDERS.get(folder);
   return kind && { kind, id: id.toLowerCase() };
+}
+
+/** The smaller sizes are cropped, and a flyer must be read whole. */
+export function linkPhotoSize(kind: LinkKind): PhotoSize {
+  return kind === 'party' ? 'full' : 'thumb';
 }

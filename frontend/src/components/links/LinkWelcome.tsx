@@ -1,3 +1,4 @@
+import { linkPhotoSize } from '@nightlife/contract/rules/shared-links';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -26,6 +27,7 @@ export function LinkWelcome({ children }: { children: ReactElement }): ReactElem
       {preview.photoKey && (
         <Photo
           photoKey={preview.photoKey}
+          size={linkPhotoSize(preview.kind)}
           contentFit={isPerson ? 'cover' : 'contain'}
           style={isPerson ? styles.avatar : [styles.flyer, flyer]}
         />
