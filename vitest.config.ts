@@ -1,4 +1,5 @@
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
+import { SHORT_LIVED } from './backend/test/support/node-flags';
 
 const API_TESTS = 'backend/test/**/*.test.ts';
 const CLUSTER_TESTS = 'backend/test/{cluster,outside}/**';
@@ -26,6 +27,7 @@ const EMBEDDED_TESTS = 'backend/test/embedded/**';
 export default defineConfig({
   test: {
     maxWorkers: '100%',
+    execArgv: SHORT_LIVED,
     projects: [
       {
         test: {
