@@ -7,6 +7,7 @@ it.each([
   // Each venue is named by its distance in metres.
   ['the nearest, alone', 10, [], [20, 200], [20]],
   ['the next two within the error', 30, [], [10, 30, 50, 60], [10, 30, 50]],
+  ['the next two as soon as one is within it', 10, [], [10, 30, 70], [10, 30, 70]],
   ['a familiar venue before a nearer one', 10, [50], [30, 50], [50, 30]],
   ["tonight's venue before the party's", 10, [90, 50], [30, 50, 90], [90, 50, 30]],
   ['the next bar after a walk, with the last one a tap away', 10, [400], [15, 400], [15, 400]],

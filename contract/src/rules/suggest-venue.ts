@@ -49,11 +49,15 @@ function candidates<Venue extends Place>({
   const metresTo = (venue: Venue): number => distanceM(position, venue);
   const errorM = errorOf(position);
   const nearestM = nearest[0] ? metresTo(nearest[0]) : 0;
-  return withoutRepeats([
+  const plausible = withoutRepeats([
     ...familiar.filter((venue) => metresTo(venue) <= GROUNDS_M + errorM),
     ...nearest.filter((venue) => metresTo(venue) <= nearestM + errorM),
+  ]);
+  return withoutRepeats([
+    ...plausible,
     // Someone who has walked a few streets on is more likely in the next bar than still in the last.
     ...familiar,
+    ...(plausible.length > 1 ? nearest : []),
   ]).filter((venue) => presenceAt(venue, position) !== 'too_far');
 }
 

@@ -7,6 +7,7 @@ import { onCatchUp, onLiveEvent } from '../services/connection/live-events';
 import { currentAccount, type Account } from '../services/session/account';
 import { onStorageFull } from '../services/storage/make-room';
 import { dropSavedVenues, readSavedVenues, saveVenues } from '../services/venues/saved-venues';
+import { isOffline } from '../store/slices/connection';
 import { useDeviceLocation } from '../store/slices/location';
 import { useView } from '../store/slices/view';
 import { afterFetching } from './query-client';
@@ -18,6 +19,7 @@ import { afterFetching } from './query-client';
 
 /** The download reaches 25 km, so a walk changes nothing. */
 const REFRESH_AFTER_M = 3000;
+const RETRY_AFTER_MS = 30_000;
 
 /** Enough to post at. */
 export type KnownVenue = VenueRef &
@@ -64,6 +66,10 @@ async function download({ storage }: Account, centre: Point): Promise<void> {
   saveVenues(storage, parts, centre).catch(console.warn);
 }
 
+function forgetVenues(): void {
+  useLocalVenues.setState(useLocalVenues.getInitialState(), true);
+}
+
 /** Shows what is saved, then fetches the parts that have changed. It never rejects. */
 export async function refreshLocalVenues(): Promise<void> {
   const account = currentAccount();
@@ -73,6 +79,7 @@ export async function refreshLocalVenues(): Promise<void> {
     if (!account.closed.aborted) useLocalVenues.setState(changes);
   };
 
+  account.closed.addEventListener('abort', forgetVenues);
   const centre = venueCentre();
   update({ isRefreshing: true, centre });
   try {
@@ -121,17 +128,22 @@ function replaceVenue(venueId: string, venue: KnownVenue | null): void {
 
 /** Returns the function that stops it. */
 export function keepLocalVenues({ storage }: Account): () => void {
+  let retry: ReturnType<typeof setTimeout> | undefined;
   const followMove = (): unknown => hasMoved() && refreshLocalVenues();
   const stops = [
     onCatchUp(() => afterFetching().then(refreshLocalVenues)),
     useDeviceLocation.subscribe(followMove),
     useView.subscribe(followMove),
+    useLocalVenues.subscribe(({ error }) => {
+      clearTimeout(retry);
+      if (error && !isOffline()) retry = setTimeout(refreshLocalVenues, RETRY_AFTER_MS);
+    }),
     onLiveEvent('post.new', ({ venue }) => noteVenue(venue)),
     onLiveEvent('venue.changed', ({ venueId, venue }) => replaceVenue(venueId, venue)),
     onStorageFull(() => dropSavedVenues(storage)),
   ];
   return () => {
     stops.forEach((stop) => stop());
-    useLocalVenues.setState(useLocalVenues.getInitialState(), true);
+    clearTimeout(retry);
   };
 }

@@ -19,7 +19,12 @@ export function OtherVenues({ venues, onChoose }: OtherVenuesProps): ReactElemen
   if (venues.length === 0) return null;
   return (
     <View style={styles.row}>
-      <Text variant="meta" color={colors.textMuted} maxFontSizeMultiplier={FOOTER_TEXT_SCALE}>
+      <Text
+        variant="meta"
+        color={colors.textMuted}
+        maxFontSizeMultiplier={FOOTER_TEXT_SCALE}
+        style={styles.label}
+      >
         {t('camera.venue.others')}
       </Text>
       {venues.map((venue) => (
@@ -47,8 +52,9 @@ export function OtherVenues({ venues, onChoose }: OtherVenuesProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  target: { flex: 1, justifyContent: 'center', borderRadius: radius.sheet },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginBottom: space.xs },
+  label: { flexShrink: 0 },
+  target: { flexShrink: 1, justifyContent: 'center', borderRadius: radius.sheet },
   pill: {
     paddingHorizontal: space.md,
     paddingVertical: 7,

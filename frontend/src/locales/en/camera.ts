@@ -61,7 +61,7 @@ export const camera = {
   venue: {
     choose: 'Choose a venue',
     change: 'Venue: {{name}}. Change',
-    others: 'Or at',
+    others: 'Nearby',
     switch: 'I am at {{name}}',
     finding: 'Finding where you are…',
     noneNear: 'None is close by. Find or add yours.',
@@ -74,7 +74,7 @@ export const camera = {
     add: 'Add a missing venue',
     noneNear: 'No venues here yet. Search by name, or add one.',
     noMatch: 'No venue has that name. Check the spelling, or add it.',
-    offline: 'The search did not get through, so only venues saved on this device are shown.',
+    offline: 'The server did not answer, so only this area was searched.',
   },
   add: {
     title: 'Add a venue',

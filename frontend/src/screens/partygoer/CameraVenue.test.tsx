@@ -259,8 +259,9 @@ describe('adding a venue with a like name 70 m from a listed one', () => {
   });
 
   test('offers the listed one', async () => {
-    await tap('button', /^Kit Kat Club/);
+    fireEvent.press(screen.getAllByRole('button', { name: /^Kit Kat Club/ }).at(-1)!);
     await shownVenue('Kit Kat Club');
+    expect(screen.queryByText('Did you mean…?')).toBeNull();
     expect(server.calls('POST /venues')).toEqual([]);
   });
 

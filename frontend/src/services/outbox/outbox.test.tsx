@@ -1,6 +1,6 @@
 import type { Post } from '@nightlife/contract/schemas/post';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { device, limitStorage, moveDocuments, storedText } from '../../../test/fake-device';
 import { lostReply, refusal, server, type Call } from '../../../test/fake-server';
 import {
@@ -183,7 +183,12 @@ it('says why an upload keeps failing, and a discard frees the post behind it', a
   expect(screen.getByText('Waiting for the one before it.')).toBeOnTheScreen();
 
   server.on('POST /media', { key: 'through' });
-  await discard();
+  const cards = screen.getAllByLabelText(/^Unsent post/).map((card) => within(card));
+  fireEvent.press(
+    cards.find((card) => card.queryByText('Stuck'))!.getByRole('button', { name: 'Discard' }),
+  );
+  await settle();
+  await press('Discard');
   await drained();
   expect(sentPosts()).toMatchObject([{ caption: 'Behind' }]);
 });
