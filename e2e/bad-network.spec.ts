@@ -14,7 +14,7 @@ test('Going and Radar edits made offline show at once, outlive a relaunch and ar
   await milo.call('PUT /friends/:userId', { params: { userId: yara.id } });
   const phone = await openDevice({ person: yara, at: BERLIN, path: `/parties/${party.id}` });
   // Lists hold the title and the people too, so each wait is for what one screen alone stores.
-  await expectStored(phone.page, party.conversationId);
+  await expectStored(phone.page, 'ticketTypes');
   let page = await phone.relaunch('/radar');
   await expect(button(page, /^Add Kellerlicht/)).toBeVisible();
   await expectStored(page, 'outAt');
@@ -23,6 +23,7 @@ test('Going and Radar edits made offline show at once, outlive a relaunch and ar
   await button(page, /^Add Kellerlicht/).click();
   await page.getByRole('switch', { name: 'Tell me when Kellerlicht is packed' }).click();
   await button(page, /^Accept Milo/).click();
+  await button(page, 'Edit').click();
   await button(page, /^Remove Noor/).click();
   await button(page, 'Unfriend').click();
   await expect(
@@ -36,8 +37,8 @@ test('Going and Radar edits made offline show at once, outlive a relaunch and ar
   await expect(button(page, 'Open chat')).toBeDisabled();
 
   page = await phone.relaunch('/radar');
-  await expect(page.getByRole('switch')).toBeChecked();
-  await expect(button(page, /^Remove Noor/)).toHaveCount(0);
+  await expect(page.getByRole('switch', { name: 'Kellerlicht' })).toBeChecked();
+  await expect(button(page, /^Noor/)).toHaveCount(0);
   await phone.goOnline();
 
   await expect(page.getByText('Going to Basement Heat at Kellerlicht')).toBeVisible({

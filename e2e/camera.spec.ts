@@ -205,7 +205,7 @@ test('an own post is saved, and shared as a card and as a link', async ({ server
     return sharp(await (await download).path()).metadata();
   };
 
-  await page.getByRole('button', { name: /share/i }).click();
+  await button(page, 'Save or share').click();
   expect(await downloadBy('Save photo')).toMatchObject({ format: 'jpeg', width: 16, height: 20 });
   expect(await downloadBy('Share card')).toMatchObject({ format: 'jpeg', width: 350 });
   await button(page, 'Copy link').click();

@@ -48,7 +48,7 @@ test('the app can be installed, opens with no signal, and its worker stores noth
     'content',
     /Basement Heat/,
   );
-  await expectStored(page, party.conversationId);
+  await expectStored(page, 'ticketTypes');
   const session = await phone.context.newCDPSession(page);
   const { installabilityErrors } = await session.send('Page.getInstallabilityErrors');
   expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
@@ -69,7 +69,6 @@ test('the app can be installed, opens with no signal, and its worker stores noth
 });
 
 const withOwnBuild = test.extend<{ webFolder: string }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   webFolder: async ({}, use) => {
     const folder = mkdtempSync(join(tmpdir(), 'nightlife-web-'));
     cpSync('frontend/dist', folder, {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { create } from 'zustand';
 import { north, sentPost, shoot, tagAndPost, tap, venueAt } from '../../../test/camera';
 import { device, location, moveDevice, storedText } from '../../../test/fake-device';
@@ -254,12 +254,13 @@ describe('adding a venue with a like name 70 m from a listed one', () => {
     device.position = { ...north(120), accuracyM: 20 };
     server.on('POST /venues', venueAt('KitKat', 120));
     await relaunchIntoCamera();
+    await tap('button', 'I am at Corner Pub');
     await addVenue('KitKat');
     await screen.findByText('Did you mean…?');
   });
 
   test('offers the listed one', async () => {
-    fireEvent.press(screen.getAllByRole('button', { name: /^Kit Kat Club/ }).at(-1)!);
+    await userEvent.press(screen.getAllByRole('button', { name: /^Kit Kat Club/ }).at(-1)!);
     await shownVenue('Kit Kat Club');
     expect(screen.queryByText('Did you mean…?')).toBeNull();
     expect(server.calls('POST /venues')).toEqual([]);
