@@ -51,7 +51,7 @@ export async function expectCarried(
 
 type Carried = (act: () => unknown, expectFresh: () => unknown, allow?: Allowance) => Promise<void>;
 
-/** Makes one test of each proof. Export the result as `proven`, for `every-event.ts`. */
+/** Makes one test of each proof. Export the result as `proven`, for `every-event.test.ts`. */
 export function proveEvents<Name extends LiveEventName>(
   proofs: Record<Name, (carried: Carried) => Promise<unknown>>,
 ): Name[] {
