@@ -156,6 +156,7 @@ export function FeedList({ room, ...refreshing }: FeedListProps): ReactElement {
               post={row.post}
               now={now}
               origin={origin}
+              holdsPhoto={firstPhoto.isAwaited && row.post !== shown[0]}
               onPhotoLoadEnd={firstPhoto.onLoadEnd}
             />
           </Animated.View>

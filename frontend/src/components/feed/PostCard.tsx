@@ -26,6 +26,8 @@ export interface PostCardProps {
   now: number;
   /** Adds the venue's distance from here. */
   origin: Point | null;
+  /** Shows only the blur, and asks for no photo yet. */
+  holdsPhoto: boolean;
   onPhotoLoadEnd?: () => void;
 }
 
@@ -34,6 +36,7 @@ export const PostCard = memo(function PostCard({
   post,
   now,
   origin,
+  holdsPhoto,
   onPhotoLoadEnd,
 }: PostCardProps): ReactElement {
   const navigation = useNavigation();
@@ -47,11 +50,11 @@ export const PostCard = memo(function PostCard({
     <View role="article" testID={`post-${post.id}`} style={[styles.card, { borderColor }]}>
       <DoubleTapLike post={post} tap={open} style={styles.photo}>
         <Photo
-          photoKey={post.photoKey}
+          photoKey={holdsPhoto ? null : post.photoKey}
           blurhash={post.blurhash}
           loading="eager"
           transition={0}
-          onLoadEnd={onPhotoLoadEnd}
+          onLoadEnd={holdsPhoto ? undefined : onPhotoLoadEnd}
           style={StyleSheet.absoluteFill}
         />
       </DoubleTapLike>

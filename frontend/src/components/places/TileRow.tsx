@@ -76,7 +76,7 @@ export function Fact({
 const styles = StyleSheet.create({
   row: {
     flexGrow: 1,
-    minHeight: 64,
+    minHeight: 72,
     flexDirection: 'row',
     borderRadius: radius.field,
     borderWidth: 1,
