@@ -10,7 +10,7 @@ export async function bundleServer(outdir: string): Promise<void> {
       'src/cli/serve.ts',
       'src/cli/admin.ts',
       'src/db/embedded/pglite-worker.js',
-      'src/adapters/shrink-process.js',
+      'src/adapters/render-process.ts',
     ],
     entryNames: '[name]',
     outdir,

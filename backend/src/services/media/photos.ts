@@ -1,7 +1,8 @@
 import { PHOTO_SIZES, type PhotoSize } from '@nightlife/contract/enums';
 import { DAY_MS, HOUR_MS } from '@nightlife/contract/limits';
 import { and, eq, inArray, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
-import type { ImageSource, RenderedPhoto } from '../../adapters/images';
+import type { ImageSource } from '../../adapters/check-image';
+import type { RenderedPhoto } from '../../adapters/images';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';

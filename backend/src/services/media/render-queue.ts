@@ -1,7 +1,8 @@
 import { availableParallelism } from 'node:os';
 import PQueue from 'p-queue';
-import { checkImage, renderPhoto } from '../../adapters/images';
-import type { ImageSource, RenderedPhoto } from '../../adapters/images';
+import { checkImage, type ImageSource } from '../../adapters/check-image';
+import { renderPhoto, type RenderedPhoto } from '../../adapters/images';
+import { renderApart } from '../../adapters/render-apart';
 import { unavailable } from '../../errors';
 
 const MAX_WAITING_HEAVY = 8;
@@ -17,8 +18,9 @@ const heavy = new PQueue({ concurrency: 1 });
 /** First come, first served, with a bound on the memory that decoding takes. */
 export async function renderInTurn(source: ImageSource): Promise<RenderedPhoto> {
   const { isHeavy } = await checkImage(source);
-  if (isHeavy && heavy.size >= MAX_WAITING_HEAVY) {
+  if (!isHeavy) return ordinary.add(() => renderPhoto(source));
+  if (heavy.size >= MAX_WAITING_HEAVY) {
     throw unavailable('Too many very large photos are waiting. Try again in a moment.', 'busy');
   }
-  return (isHeavy ? heavy : ordinary).add(() => renderPhoto(source));
+  return heavy.add(() => renderApart(source));
 }
