@@ -1,5 +1,5 @@
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
-import { SHORT_LIVED } from './backend/test/support/node-flags';
+import { SHORT_LIVED } from './backend/test/support/node-flags.ts';
 
 const API_TESTS = 'backend/test/**/*.test.ts';
 const CLUSTER_TESTS = 'backend/test/{cluster,outside}/**';

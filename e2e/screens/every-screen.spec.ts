@@ -1,7 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import type { Page } from '@playwright/test';
-import { PATHS } from '../../frontend/src/navigation/paths';
 import { BERLIN } from '../support/feed';
 import { axeFaults, controlFaults, endlessAnimations, keyboardFaults } from './access-faults';
 import { layoutFaults } from './layout-faults';
@@ -39,7 +38,8 @@ async function expectToFit(page: Page, place: Place) {
 
 test('the table has every route', async () => {
   const tabs = (await read('navigation/Tabs.tsx')).matchAll(/\.Screen\s+name="(\w+)"/g);
-  const routes = [...Object.keys(PATHS), ...[...tabs].map(([, name]) => name)];
+  const stacked = (await read('navigation/paths.ts')).matchAll(/(\w+): \{ path: '/g);
+  const routes = [...tabs, ...stacked].map(([, name]) => name);
   expect(new Set(routes)).toEqual(idsOf(SCREENS));
 });
 
