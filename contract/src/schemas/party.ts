@@ -19,7 +19,7 @@ import { venue } from './venue';
 
 const MAX_CO_HOSTS = 20;
 
-export const hostRole = z.enum(HOST_ROLES);
+const hostRole = z.enum(HOST_ROLES);
 
 const partyHost = z.object({ person, role: hostRole, accepted: z.boolean() });
 export type PartyHost = z.infer<typeof partyHost>;

@@ -24,6 +24,9 @@ interface FormScrollProps extends Pick<ScrollViewProps, 'children' | 'contentCon
   onScrolled?: (top: number) => void;
 }
 
+/** The web ignores `innerViewRef`. This method is on every platform, though not in the types. */
+type WithInnerView = ScrollView & { getInnerViewRef(): HostInstance | null };
+
 function topWithin(content: HostInstance, field: HostInstance): Promise<number> {
   return new Promise((resolve) => field.measureLayout(content, (_x, y) => resolve(y)));
 }
@@ -55,7 +58,7 @@ export function FormScroll({ ref, onScrolled, ...props }: FormScrollProps): Reac
   useEffect(
     () =>
       refusedSubmits.add(async () => {
-        const within = content.current;
+        const within = (scroll.current as WithInnerView | null)?.getInnerViewRef();
         if (!within || fieldsInError.size === 0) return;
         const tops = await Promise.all([...fieldsInError].map((field) => topWithin(within, field)));
         scroll.current?.scrollTo({ y: Math.max(Math.min(...tops) - MARGIN, 0) });
