@@ -44,7 +44,8 @@ const selectAccounts = prepared((db) =>
     .select({ id, email, displayName, bannedAt, sessionId: sessions.id })
     .from(users)
     .leftJoin(sessions, eq(sessions.userId, id))
-    .where(sql`${id} = any(${sql.placeholder('userIds')})`),
+    // Shown the list's length, the planner would plan each call anew.
+    .where(sql`${id} = any((select ${sql.placeholder('userIds')}::uuid[])::uuid[])`),
 );
 
 interface Account {
