@@ -2,12 +2,11 @@ import { DAY_MS } from '@nightlife/contract/limits';
 import { QueryClient, type Query, type QueryFilters } from '@tanstack/react-query';
 import { ApiError } from '../services/api/api-error';
 import { backoffDelay } from '../services/backoff';
-import { isOffline, useConnection } from '../store/slices/connection';
+import { isOffline } from '../store/slices/connection';
 
 const MAX_RETRIES = 2;
 /** How often an open screen tries again once its retries are spent. */
 const REPAIR_INTERVAL_MS = 10_000;
-const JUST_FETCHED_MS = 5000;
 
 /** Offline, nothing is tried again until the connection is back and catches up. */
 function mayPassSoon(error: Error | null): boolean {
@@ -29,14 +28,6 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
-
-/**
- * The `staleTime` of what a launch asks for ahead of its screen. The screen need not ask again as
- * it opens, since everything is fetched once more when the socket has subscribed.
- */
-export function freshUntilCatchUp(): number {
-  return useConnection.getState().status === 'connecting' ? JUST_FETCHED_MS : 0;
-}
 
 type Patch = (data: unknown) => unknown;
 

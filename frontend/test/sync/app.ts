@@ -30,6 +30,7 @@ export async function openApp<Screens>(
     return null;
   }
 
+  network.server = person['server'];
   network.heal();
   await signIn({ accessToken: person.accessToken!, refreshToken: person.refreshToken });
   const tree = create(createElement(DataProvider, null, createElement(OpenScreens)));

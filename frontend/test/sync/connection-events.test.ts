@@ -8,13 +8,13 @@ import { useVenuePosts } from '../../src/queries/posts';
 import { deliverLiveEvent } from '../../src/services/connection/live-events';
 import { discardItem } from '../../src/services/outbox/outbox';
 import { useOutbox } from '../../src/store/slices/outbox';
+import { useSession } from '../../src/store/slices/session';
 import { eventually, openApp } from './app';
 import { fallQuiet, proveEvents } from './carried';
 import { PHOTO_URI } from './feed-night';
 import { network } from './network';
 
 const server = serverForFile();
-network.server = server;
 
 async function openVenue() {
   const [me, other] = await Promise.all([server.signUp(), server.signUp()]);
@@ -22,7 +22,7 @@ async function openVenue() {
   const app = await openApp(me, function useScreens() {
     return useVenuePosts(venue.id).data?.map(({ id }) => id);
   });
-  return { app, other, venue };
+  return { app, me, other, venue };
 }
 
 export const proven = proveEvents({
@@ -40,6 +40,16 @@ export const proven = proveEvents({
     const { id } = await post(other, venue);
     await eventually(() => expect(app.screens).toEqual([id]));
     expect(socket?.connected).toBe(true);
+  },
+
+  async 'account.closed'(carried) {
+    const { me } = await openVenue();
+    const laptop = await server.signIn(me.email);
+    await carried(
+      () => laptop.call('DELETE /me'),
+      () => expect(useSession.getState().status).toBe('signed_out'),
+      { mayFetch: true },
+    );
   },
 
   async resync(carried) {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { create } from 'zustand';
 import { north, sentPost, shoot, tagAndPost, tap, venueAt } from '../../../test/camera';
 import { device, location, moveDevice, storedText } from '../../../test/fake-device';
@@ -6,6 +6,7 @@ import { refusal, server } from '../../../test/fake-server';
 import { BERLIN, aPost, ada, listOf, minutesAgo, personOf } from '../../../test/fixtures';
 import { aParty } from '../../../test/chat-fixtures';
 import { emit, goOffline, goOnline, killApp, renderScreen, settle } from '../../../test/render';
+import { AddVenueSheet } from '../../components/venue/AddVenueSheet';
 import { useOutbox } from '../../store/slices/outbox';
 import { chooseCity } from '../../store/slices/view';
 import { CameraScreen } from './CameraScreen';
@@ -260,7 +261,8 @@ describe('adding a venue with a like name 70 m from a listed one', () => {
   });
 
   test('offers the listed one', async () => {
-    await userEvent.press(screen.getAllByRole('button', { name: /^Kit Kat Club/ }).at(-1)!);
+    const sheet = within(screen.UNSAFE_getByType(AddVenueSheet));
+    await userEvent.press(sheet.getByRole('button', { name: /^Kit Kat Club/ }));
     await shownVenue('Kit Kat Club');
     expect(screen.queryByText('Did you mean…?')).toBeNull();
     expect(server.calls('POST /venues')).toEqual([]);
