@@ -1,11 +1,13 @@
 import { expect } from 'vitest';
 import { upload } from '../../../backend/test/support/posting';
-import { useServer } from '../../../backend/test/support/server';
+import { useServer as serverForFile } from '../../../backend/test/support/server';
 import { useMe } from '../../src/queries/me';
 import { openApp } from './app';
 import { proveEvents } from './carried';
+import { network } from './network';
 
-const server = useServer();
+const server = serverForFile();
+network.server = server;
 
 export const proven = proveEvents({
   async 'me.changed'(carried) {
