@@ -1,8 +1,10 @@
 import { DAY_MS, LIVE_WINDOW_MS, VERIFIED_RADIUS_M } from '@nightlife/contract/limits';
+import { inArray } from 'drizzle-orm';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
+import { notifications } from '../../src/db/schema/notifications';
 import { demoNight } from '../../src/dev/demo/demo-night';
 import type { Person } from '../support/person';
-import { addVenue, localView, solidImage, wholeFeed } from '../support/posting';
+import { addVenue, idsOf, localView, solidImage, wholeFeed } from '../support/posting';
 import { useServer } from '../support/server';
 
 // Drawing is nearly all of the demo's cost, and has tests of its own.
@@ -58,6 +60,17 @@ describe('the demo night', () => {
       usual: [{ weekday: 5, occupancy: 'packed', genre: 'techno' }],
     });
     expect((await visitor.call('GET /places/nearby', { query: BERLIN })).items).toHaveLength(1);
+  });
+
+  it('leaves no alert from its backstory waiting for a lead', async () => {
+    await server.finishJobs();
+    const { items } = await server.nobody.call('GET /dev/people');
+    const leads = await Promise.all(items.map(({ email }) => server.signIn(email)));
+    const waiting = await server.context.db
+      .select({ title: notifications.title, body: notifications.body })
+      .from(notifications)
+      .where(inArray(notifications.userId, idsOf(leads)));
+    expect(waiting).toEqual([]);
   });
 
   it('gives each lead something to do', async () => {

@@ -13,6 +13,9 @@ import { STRANGER } from '../readings/readings';
 import { maySeeAuthor, maySeePost } from '../visibility/posts';
 import type { ViewerState } from '../visibility/viewer-state';
 
+/** The nearest are nearly always within one of these, which spares a pass over all the rest. */
+const NEAR_RADII_M = [2500, LOCAL_RADIUS_M];
+
 /** The best `count` of the venues that it is offered. The lower a rank, the better. */
 class Shortlist {
   private readonly entries: { venue: LiveVenue; rank: number }[] = [];
@@ -86,20 +89,13 @@ export function viewHoldsVenue(view: View, viewer: ViewerState, venue: LiveVenue
   );
 }
 
-/** The first `count` venues of a view that have a reading. */
-export async function findPlaces(
+async function bestInView(
   context: Context,
   viewer: ViewerState,
   view: View,
   sort: PlaceSort,
   count: number,
 ): Promise<LiveVenue[]> {
-  if (sort === 'near' && !view.reach) {
-    // The nearest are nearly always in town, which spares a pass over the world.
-    const reach = new Circle(view.origin!, LOCAL_RADIUS_M);
-    const inTown = await findPlaces(context, viewer, { ...view, reach }, sort, count);
-    if (inTown.length === count) return inTown;
-  }
   const areas = await liveAreas.getMany(context, areasOf(view));
   const nowMs = context.clock.now().getTime();
   const shortlist = new Shortlist(view, sort, count);
@@ -115,4 +111,21 @@ export async function findPlaces(
     }
   }
   return shortlist.best();
+}
+
+/** The first `count` venues of a view that have a reading. */
+export async function findPlaces(
+  context: Context,
+  viewer: ViewerState,
+  view: View,
+  sort: PlaceSort,
+  count: number,
+): Promise<LiveVenue[]> {
+  for (const radiusM of sort === 'near' ? NEAR_RADII_M : []) {
+    if (view.reach && radiusM >= view.reach.radiusM) break;
+    const reach = new Circle(view.origin!, radiusM);
+    const nearest = await bestInView(context, viewer, { ...view, reach }, sort, count);
+    if (nearest.length === count) return nearest;
+  }
+  return bestInView(context, viewer, view, sort, count);
 }
