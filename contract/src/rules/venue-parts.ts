@@ -1,4 +1,14 @@
-import type { LocalVenues, VenueRef, VenueRow } from '../schemas/venue';
+import type { Point } from './distance';
+
+export type VenueRow = [
+  id: string,
+  name: string,
+  lat: number,
+  lng: number,
+  city: string,
+  address: string | null,
+  category: string | null,
+];
 
 /** A few hundred venues at most. Its version changes with any of them. */
 export interface VenuePart {
@@ -8,7 +18,16 @@ export interface VenuePart {
   venues: VenueRow[];
 }
 
-export interface LocalVenue extends VenueRef {
+export interface LocalVenues {
+  /** Those of the held versions that are still right. The device drops the others. */
+  kept: string[];
+  parts: VenuePart[];
+}
+
+export interface LocalVenue extends Point {
+  id: string;
+  name: string;
+  city: string;
   address: string | null;
   category: string | null;
 }

@@ -9,6 +9,7 @@ import {
   count,
   id,
   latitude,
+  line,
   longitude,
   mediaKey,
   numberInput,
@@ -57,7 +58,7 @@ export const postInput = z.object({
   photoKey: mediaKey,
   occupancy: z.enum(OCCUPANCIES, 'Choose how busy it is.'),
   vibe: z.enum(VIBES, 'Choose a vibe.'),
-  music: text('Music', TEXT_LIMITS.music).nullish(),
+  music: line('Music', TEXT_LIMITS.music).nullish(),
   genderRatioWomenPct: z
     .int(RATIO_MESSAGE)
     .min(0, RATIO_MESSAGE)

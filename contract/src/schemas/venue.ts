@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { OCCUPANCIES, VIBES } from '../enums';
 import { TEXT_LIMITS } from '../limits';
 import { GENRES } from '../rules/music';
-import { count, id, latitude, longitude, mediaKey, text, timestamp } from './common';
+import type { LocalVenues } from '../rules/venue-parts';
+import { count, id, latitude, line, longitude, mediaKey, timestamp } from './common';
 import { person } from './person';
 import { reading } from './reading';
 
@@ -95,11 +96,11 @@ export const hotVenue = z.object({
 export type HotVenue = z.infer<typeof hotVenue>;
 
 export const venueInput = z.object({
-  name: text('Venue name', TEXT_LIMITS.venueName, 1),
+  name: line('Venue name', TEXT_LIMITS.venueName, 1),
   lat: latitude,
   lng: longitude,
-  address: text('Address', TEXT_LIMITS.address).nullish(),
-  category: text('Category', TEXT_LIMITS.category).nullish(),
+  address: line('Address', TEXT_LIMITS.address).nullish(),
+  category: line('Category', TEXT_LIMITS.category).nullish(),
 });
 export type VenueInput = z.infer<typeof venueInput>;
 
@@ -123,11 +124,8 @@ const venueRow = z.tuple([
   nullableText,
   nullableText,
 ]);
-export type VenueRow = z.infer<typeof venueRow>;
 
 export const localVenues = z.object({
-  /** Those of the held versions that are still right. The device drops the others. */
   kept: z.array(z.string()),
   parts: z.array(z.object({ version: z.string(), hasOsm: z.boolean(), venues: z.array(venueRow) })),
-});
-export type LocalVenues = z.infer<typeof localVenues>;
+}) satisfies z.ZodType<LocalVenues>;

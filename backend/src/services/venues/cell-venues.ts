@@ -1,8 +1,7 @@
 import { createHash } from 'node:crypto';
 import { LOCAL_RADIUS_M } from '@nightlife/contract/limits';
 import type { Point } from '@nightlife/contract/rules/distance';
-import type { VenuePart } from '@nightlife/contract/rules/venue-parts';
-import type { LocalVenues, VenueRow } from '@nightlife/contract/schemas/venue';
+import type { LocalVenues, VenuePart, VenueRow } from '@nightlife/contract/rules/venue-parts';
 import { and, sql } from 'drizzle-orm';
 import { perServer, type Context } from '../../context';
 import { venues } from '../../db/schema/venues';
