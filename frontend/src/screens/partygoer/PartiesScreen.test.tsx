@@ -17,5 +17,5 @@ it('shows on a card its distance, the friends going, and the month of a later da
 
   expect(await screen.findByText('Kellerlicht · 1.1 km')).toBeOnTheScreen();
   expect(screen.getByText('Ben is going')).toBeOnTheScreen();
-  expect(screen.getByText(/12 Jun/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Fri 12 Jun\b/)).toBeOnTheScreen();
 });
