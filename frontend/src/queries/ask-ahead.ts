@@ -2,7 +2,6 @@ import type { Me } from '@nightlife/contract/schemas/account';
 import { locateDevice } from '../services/location/location';
 import type { Account } from '../services/session/account';
 import { useDeviceLocation } from '../store/slices/location';
-import { useView } from '../store/slices/view';
 import { currentArea } from './area';
 import { feedQuery } from './feed';
 import { currentOutlook } from './feed-view';

@@ -1,7 +1,7 @@
 import { POSTS_PER_HOUR } from '@nightlife/contract/limits';
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { namedPostsOf } from '../../../backend/src/realtime/named-posts';
+import { countedPostsOf } from '../../../backend/src/realtime/counted-posts';
 import { befriend, postInput, wholeFeed } from '../../../backend/test/support/posting';
 import { useServer as serverForFile } from '../../../backend/test/support/server';
 import { setLiked } from '../../src/queries/likes';
@@ -150,7 +150,7 @@ it('hears no count of a card that is off screen, and is right once it is back', 
     night.scrollTo(10);
     // Until then the count could still come, by the old list or with a fetch.
     await eventually(() => {
-      const named = namedPostsOf(server.context);
+      const named = countedPostsOf(server.context);
       expect([away, near].map(({ id }) => named.socketsNaming(id).length)).toEqual([0, 1]);
       expect(queryClient.isFetching()).toBe(0);
     });

@@ -153,6 +153,6 @@ export function LeftPlaceRow({ place: { venue } }: { place: Place }): ReactEleme
 
 const styles = StyleSheet.create({
   name: { flexGrow: 1, flexShrink: 1, lineHeight: 19 },
-  occupancy: { fontWeight: '900', lineHeight: 19 },
+  occupancy: { flexShrink: 0, fontWeight: '900', lineHeight: 19 },
   overlapping: { marginLeft: -space.sm },
 });

@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.xs,
   },
-  fact: { lineHeight: 15 },
+  fact: { flexShrink: 0, lineHeight: 15 },
   shrinks: { flexShrink: 1 },
   grows: { flexGrow: 1, flexShrink: 1, flexBasis: isTextLarge ? 'auto' : 80 },
 });
