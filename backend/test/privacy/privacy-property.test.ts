@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { samples, sendAs } from '../every-route/samples';
 import { pushesTo, rsvp } from '../support/partying';
 import { createScene } from '../support/scene';
@@ -55,10 +55,13 @@ test(
       // Whatever a count, an order or a block gives away shows as a difference between the two walks.
       for (const viewer of night.people.slice(0, READERS)) {
         const secrets = facts.keptFrom(viewer.id);
+        // Venues change places as their readings age.
+        const heldClock = vi.spyOn(server.context.clock, 'now').mockReturnValue(server.now());
         const answers = await readEverything(night, viewer);
         const otherwise = await withDoubles(night, secrets, doubles, () =>
           readEverything(night, viewer),
         );
+        heldClock.mockRestore();
         for (const [index, answer] of answers.entries()) {
           expect(answer.status, answer.path).toBeLessThan(429);
           expect(factsTiedIn(night, secrets, answer.body, answer.askedFor), answer.path).toEqual(
