@@ -77,7 +77,8 @@ test(
         const socket = night.sockets[index]!;
         await socket.settle();
         for (const received of [...socket.events, ...(await pushesTo(server, viewer))]) {
-          expect(factsTiedIn(night, secrets, received), JSON.stringify(received)).toEqual([]);
+          const tied = factsTiedIn(night, facts.asOf(received, secrets), received);
+          expect(tied, JSON.stringify(received)).toEqual([]);
           tried.tiesSeenByThoseEntitled += factsTiedIn(night, facts.all, received).length;
         }
         // A post that stirs when a person is renamed or blocked names that person too.

@@ -22,6 +22,9 @@ export interface Fact {
 export class Facts {
   private readonly byKey = new Map<string, Fact>();
 
+  /** For each event, how many of the facts there were once the step that it arrived in was done. */
+  private readonly factCounts = new Map<unknown, number>();
+
   constructor(private readonly night: Night) {}
 
   get all() {
@@ -66,6 +69,15 @@ export class Facts {
         isListed || spoken.has(userId + id),
       );
     }
+    for (const event of this.night.sockets.flatMap((socket) => socket.events)) {
+      if (!this.factCounts.has(event)) this.factCounts.set(event, this.byKey.size);
+    }
+  }
+
+  /** An event that came before a post or an RSVP cannot have given it away. */
+  asOf(event: unknown, facts: Fact[]): Fact[] {
+    const keys = [...this.byKey.keys()].slice(0, this.factCounts.get(event));
+    return facts.filter(({ userId, itemId }) => keys.includes(userId + itemId));
   }
 
   /** A venue is no secret to someone who knows of another post that the person made there. */

@@ -59,15 +59,6 @@ export function personVisibleTo(viewerId: UserRef, person: UserTable = users): S
     or (${inGoodStanding(person)} and ${notBlocked(viewerId, person.id)}))`;
 }
 
-/** For anything with an author, in a query that joins that author. */
-export function contentVisibleTo(
-  viewerId: UserRef,
-  itemId: SQLWrapper,
-  author: UserTable = users,
-): SQL {
-  return sql`(${personVisibleTo(viewerId, author)} and ${notReported(viewerId, itemId)})`;
-}
-
 /** What one viewer must not be shown. */
 export interface Sight {
   userId: string;
@@ -81,7 +72,7 @@ export interface AuthoredItem {
   authorInGoodStanding: boolean;
 }
 
-/** `contentVisibleTo`, for something already in hand. */
+/** `notReported` and its author's `personVisibleTo`, for something already in hand. */
 export function maySee(
   sight: Sight,
   { id, authorId, authorInGoodStanding }: AuthoredItem,

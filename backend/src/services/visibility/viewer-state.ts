@@ -23,7 +23,9 @@ function toSet(ids: string[]): ReadonlySet<string> {
 
 const viewerRows = prepared((db) => {
   const viewerId = sql`viewer.id`;
-  const listed = (ids: SQL): SQL<string[]> => sql<string[]>`array${ids}`;
+  const listed = (query: SQL): SQL<string[]> => sql<string[]>`array${query}`;
+  // Hides the array's length from the planner, which would otherwise plan this at every call.
+  const ids = sql`(select ${sql.placeholder('ids')}::uuid[])::uuid[]`;
   return db
     .select({
       userId: sql<string>`${viewerId}`,
@@ -32,7 +34,7 @@ const viewerRows = prepared((db) => {
       friends: listed(friendIds(viewerId)),
       radarVenues: listed(radarVenueIds(viewerId)),
     })
-    .from(sql`unnest(${sql.placeholder('ids')}::uuid[]) with ordinality as viewer(id, place)`)
+    .from(sql`unnest(${ids}) with ordinality as viewer(id, place)`)
     .orderBy(sql`viewer.place`);
 });
 
