@@ -15,12 +15,6 @@ import { useTimelineScroll, type Sight } from './use-timeline-scroll';
 const HIGHLIGHT_MS = 2500;
 
 const KEEP_PLACE = { startRenderingFromBottom: true };
-const FOLLOW_END = {
-  ...KEEP_PLACE,
-  autoscrollToBottomThreshold: 0.2,
-  // A glide that the next message overtakes would leave the reader behind.
-  animateAutoScrollToBottom: false,
-};
 
 interface TimelineProps {
   conversationId: string;
@@ -47,7 +41,7 @@ export function Timeline({
 }: TimelineProps): ReactElement {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<TimelineRow>>(null);
-  const { start, onScroll, onLoad, onLayout } = useTimelineScroll(list, rows, {
+  const { start, onScroll, onLoad, followEnd } = useTimelineScroll(list, rows, {
     ...options,
     startAt: spot.start,
   });
@@ -86,7 +80,7 @@ export function Timeline({
   );
 
   return (
-    <View style={styles.fill} onLayout={onLayout}>
+    <View style={styles.fill} onLayout={followEnd}>
       <FlashList
         key={start.key}
         initialScrollIndex={start.index}
@@ -97,7 +91,8 @@ export function Timeline({
         keyExtractor={(row) => row.key}
         CellRendererComponent={ListCell}
         getItemType={(row) => row.kind}
-        maintainVisibleContentPosition={hasNewer ? KEEP_PLACE : FOLLOW_END}
+        maintainVisibleContentPosition={KEEP_PLACE}
+        onContentSizeChange={followEnd}
         onStartReached={() => beginning === null && !older.isPending && older.mutate()}
         onStartReachedThreshold={1}
         onEndReached={() => hasNewer && !newer.isPending && !newer.isError && newer.mutate()}

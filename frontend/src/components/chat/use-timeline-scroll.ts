@@ -1,10 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
-import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { seqOf, type TimelineRow } from '../../services/chat/timeline';
 import type { Spot } from './use-chat-place';
 
-const AWAY_FROM_END = 100;
+const AWAY_FROM_END = 40;
 const ROWS_ABOVE_SOUGHT = 2;
 
 export interface Sight {
@@ -18,8 +18,8 @@ export interface Sight {
 interface TimelineScroll {
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   onLoad: () => void;
-  /** For the view around the list: keeps the end in sight as a keyboard or the composer grows. */
-  onLayout: (event: LayoutChangeEvent) => void;
+  /** Keeps the end in sight for a reader who is there, as messages come or the keyboard opens. */
+  followEnd: () => void;
   /** With no index the list starts at its end. One that has started needs a new key to move. */
   start: { index?: number; key?: string };
 }
@@ -31,6 +31,8 @@ interface ScrollOptions {
   hasNewer: boolean;
   onSight: (sight: Sight) => void;
 }
+
+const seqsOf = (rows: TimelineRow[]): number[] => rows.flatMap((row) => seqOf(row) ?? []);
 
 function indexOfStart(rows: TimelineRow[], startAt: Spot['start']): number | undefined {
   if (typeof startAt === 'string') return undefined;
@@ -49,7 +51,7 @@ export function useTimelineScroll(
   }));
   const [loadedStart, setLoadedStart] = useState<TimelineScroll['start']>();
   const [isSettled, setSettled] = useState(startAt !== 'unread');
-  const frame = useRef({ height: 0, isAtEnd: false });
+  const frame = useRef({ isAtEnd: false, offset: 0, topSeq: 0 });
   const isLoaded = loadedStart === start;
   const last = rows.at(-1);
 
@@ -67,14 +69,9 @@ export function useTimelineScroll(
     // At the end, the list is about to scroll to whatever has just come.
     const isAtEnd = frame.current.isAtEnd && !hasNewer;
     const inSight = rows.slice(Math.max(startIndex, 0), isAtEnd ? undefined : endIndex + 1);
-    onSight({ seqs: inSight.flatMap((row) => seqOf(row) ?? []), isAtEnd, isSettled });
+    onSight({ seqs: seqsOf(inSight), isAtEnd, isSettled });
   }, [list, rows, isLoaded, isSettled, hasNewer, onSight]);
   useEffect(report, [report]);
-
-  const justQueued = last?.kind === 'queued' ? last.key : null;
-  useEffect(() => {
-    if (justQueued && frame.current.isAtEnd) void list.current?.scrollToEnd({ animated: false });
-  }, [list, justQueued]);
 
   return {
     start,
@@ -84,14 +81,20 @@ export function useTimelineScroll(
       frame.current.isAtEnd = showsLast && !hasNewer;
       setLoadedStart(start);
     },
-    onLayout({ nativeEvent: { layout } }) {
-      const { height, isAtEnd } = frame.current;
-      frame.current.height = layout.height;
-      if (isAtEnd && layout.height < height) void list.current?.scrollToEnd({ animated: false });
+    followEnd() {
+      if (!isLoaded || !frame.current.isAtEnd) return;
+      list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     },
     onScroll({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) {
-      const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
-      frame.current.isAtEnd = below <= AWAY_FROM_END && !hasNewer;
+      const before = frame.current;
+      const offset = contentOffset.y;
+      const top = list.current?.computeVisibleIndices().startIndex ?? 0;
+      const topSeq = seqsOf(rows.slice(top))[0] ?? Infinity;
+      // A burst outruns the list's own following, so only scrolling up counts as leaving the end.
+      const hasLeft = offset < before.offset && topSeq < before.topSeq;
+      const isNear = contentSize.height - offset - layoutMeasurement.height <= AWAY_FROM_END;
+      const isAtEnd = !hasNewer && (isNear || (before.isAtEnd && !hasLeft));
+      frame.current = { isAtEnd, offset, topSeq };
       report();
     },
   };

@@ -1,8 +1,9 @@
+import { MINUTE_MS } from '@nightlife/contract/limits';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { create } from 'zustand';
-import { aDirectChat, aParty, CHAT_ID, chatPerson } from '../../../test/chat-fixtures';
+import { aChat, aDirectChat, aParty, CHAT_ID, chatPerson } from '../../../test/chat-fixtures';
 import { serveChat } from '../../../test/fake-chat';
 import { openChat, press, send, SEND } from '../../../test/fake-chat-user';
 import { lostReply, refusal, server } from '../../../test/fake-server';
@@ -39,6 +40,8 @@ function App(props: ScreenProps<'Chat'>) {
     </>
   );
 }
+
+afterEach(() => void jest.useRealTimers());
 
 async function launchApp() {
   await setOpen(false);
@@ -102,6 +105,22 @@ it('is shut by a Not going that is still queued', async () => {
   await act(() => setRsvp(aParty({ myRsvp: 'going' }), 'not_going'));
 
   expect(screen.getByText('You are not in this chat')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+it('loses its composer as the chat closes, with no event', async () => {
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
+  });
+  const closesAt = new Date(Date.now() + 2 * MINUTE_MS).toISOString();
+  serveChat({ party: { ...aChat().party!, closesAt } });
+  await openChat();
+  await screen.findByLabelText('Message');
+
+  await act(() => jest.advanceTimersByTimeAsync(2 * MINUTE_MS));
+
+  expect(screen.getByText(/party is over/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
 
