@@ -6,6 +6,7 @@ import { useLoadMore } from '../../queries/chat-history';
 import type { TimelineRow } from '../../services/chat/timeline';
 import { space } from '../../theme/layout';
 import { ListCell } from '../ui/ListCell';
+import { scrollGestureProps } from './scroll-gestures';
 import { SentMessage, type MessageHandlers } from './SentMessage';
 import { DayDivider, ListEdge, Notice, UnreadMarker } from './TimelineMarks';
 import { UnsentMessage } from './UnsentMessage';
@@ -41,7 +42,7 @@ export function Timeline({
 }: TimelineProps): ReactElement {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<TimelineRow>>(null);
-  const { start, onScroll, onLoad, followEnd } = useTimelineScroll(list, rows, {
+  const { start, onScroll, onLoad, onGesture, followEnd } = useTimelineScroll(list, rows, {
     ...options,
     startAt: spot.start,
   });
@@ -97,6 +98,7 @@ export function Timeline({
         onStartReachedThreshold={1}
         onEndReached={() => hasNewer && !newer.isPending && !newer.isError && newer.mutate()}
         onEndReachedThreshold={1}
+        {...scrollGestureProps(onGesture)}
         onScroll={onScroll}
         onLoad={onLoad}
         keyboardDismissMode="interactive"

@@ -1,10 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { seqOf, type TimelineRow } from '../../services/chat/timeline';
+import { AWAY_FROM_END, EndFollower } from './end-follower';
 import type { Spot } from './use-chat-place';
 
-const AWAY_FROM_END = 40;
 const ROWS_ABOVE_SOUGHT = 2;
 
 export interface Sight {
@@ -18,6 +18,7 @@ export interface Sight {
 interface TimelineScroll {
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   onLoad: () => void;
+  onGesture: () => void;
   /** Keeps the end in sight for a reader who is there, as messages come or the keyboard opens. */
   followEnd: () => void;
   /** With no index the list starts at its end. One that has started needs a new key to move. */
@@ -51,7 +52,7 @@ export function useTimelineScroll(
   }));
   const [loadedStart, setLoadedStart] = useState<TimelineScroll['start']>();
   const [isSettled, setSettled] = useState(startAt !== 'unread');
-  const frame = useRef({ isAtEnd: false, offset: 0, topSeq: 0 });
+  const [follower] = useState(() => new EndFollower());
   const isLoaded = loadedStart === start;
   const last = rows.at(-1);
 
@@ -67,34 +68,30 @@ export function useTimelineScroll(
     if (!isLoaded || !list.current) return;
     const { startIndex, endIndex } = list.current.computeVisibleIndices();
     // At the end, the list is about to scroll to whatever has just come.
-    const isAtEnd = frame.current.isAtEnd && !hasNewer;
+    const { isAtEnd } = follower;
     const inSight = rows.slice(Math.max(startIndex, 0), isAtEnd ? undefined : endIndex + 1);
     onSight({ seqs: seqsOf(inSight), isAtEnd, isSettled });
   }, [list, rows, isLoaded, isSettled, hasNewer, onSight]);
   useEffect(report, [report]);
 
+  function followEnd(): void {
+    if (!isLoaded) return;
+    follower.follow(() => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }));
+  }
+
   return {
     start,
+    followEnd,
+    onGesture: () => follower.noteGesture(),
     onLoad() {
       const endIndex = list.current?.computeVisibleIndices().endIndex;
-      const showsLast = start.index === undefined || endIndex === rows.length - 1;
-      frame.current.isAtEnd = showsLast && !hasNewer;
+      follower.startAt(!hasNewer && (start.index === undefined || endIndex === rows.length - 1));
       setLoadedStart(start);
     },
-    followEnd() {
-      if (!isLoaded || !frame.current.isAtEnd) return;
-      list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-    },
     onScroll({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) {
-      const before = frame.current;
-      const offset = contentOffset.y;
-      const top = list.current?.computeVisibleIndices().startIndex ?? 0;
-      const topSeq = seqsOf(rows.slice(top))[0] ?? Infinity;
-      // A burst outruns the list's own following, so only scrolling up counts as leaving the end.
-      const hasLeft = offset < before.offset && topSeq < before.topSeq;
-      const isNear = contentSize.height - offset - layoutMeasurement.height <= AWAY_FROM_END;
-      const isAtEnd = !hasNewer && (isNear || (before.isAtEnd && !hasLeft));
-      frame.current = { isAtEnd, offset, topSeq };
+      const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
+      follower.noteScroll(contentOffset.y, hasNewer ? Infinity : below);
+      if (below > AWAY_FROM_END) followEnd();
       report();
     },
   };

@@ -119,6 +119,18 @@ it("opens our own links in the app, and names the real host of a stranger's firs
   expect(openURL).toHaveBeenCalledWith(disguised);
 });
 
+it('lets no message push the next off the screen, or paint over it', async () => {
+  const { log } = serveChat();
+  log.add({ body: `a${'\n'.repeat(150)}b` });
+  log.add({ body: `z${'\u0301'.repeat(64)}` });
+  log.add({ body: 'line\n'.repeat(100) });
+  await openChat();
+
+  expect((await screen.findByText('a b')).props.children).toBe('a\n\nb');
+  expect(screen.getByRole('button', { name: /^z/ })).toHaveStyle({ overflow: 'hidden' });
+  expect(screen.getByText(/^line/)).toHaveProp('numberOfLines', 20);
+});
+
 it('opens a card, and shows nothing of one that the reader may not see', async () => {
   const { log } = serveChat();
   const preview = { name: 'Rockz', city: 'Berlin', category: null };
