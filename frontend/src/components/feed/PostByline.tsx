@@ -13,6 +13,8 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+const AVATAR = 28;
+
 function LikeButton({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const { likedByMe, likeCount } = useLikes(post);
@@ -39,20 +41,13 @@ function Author({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { author } = post;
-  const face = (
-    <>
-      <Avatar user={author} size={28} />
-      <Text
-        variant="strong"
-        color={colors.textSoft}
-        numberOfLines={author ? 1 : undefined}
-        style={styles.name}
-      >
-        {author?.displayName ?? t('post.noAuthor')}
+  if (!author) {
+    return (
+      <Text variant="strong" color={colors.textSoft} style={styles.name}>
+        {t('post.noAuthor')}
       </Text>
-    </>
-  );
-  if (!author) return <View style={styles.author}>{face}</View>;
+    );
+  }
   return (
     <Touchable
       role="link"
@@ -60,7 +55,9 @@ function Author({ post }: { post: Post }): ReactElement {
       onPress={() => navigation.navigate('Profile', { userId: author.id, postId: post.id })}
       style={styles.author}
     >
-      {face}
+      <Text variant="strong" color={colors.textSoft} numberOfLines={1} style={styles.name}>
+        {author.displayName}
+      </Text>
     </Touchable>
   );
 }
@@ -69,6 +66,7 @@ function Author({ post }: { post: Post }): ReactElement {
 export function PostByline({ post }: { post: Post }): ReactElement {
   return (
     <View style={styles.byline}>
+      <Avatar user={post.author} size={AVATAR} />
       <Author post={post} />
       <LikeButton post={post} />
     </View>
@@ -76,14 +74,16 @@ export function PostByline({ post }: { post: Post }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  byline: {
+  byline: { flexDirection: 'row', alignItems: 'center', marginTop: -space.xs },
+  // The link lies over the avatar. Inside it, the initial would count as part of the link's name.
+  author: { flexShrink: 1, justifyContent: 'center', marginLeft: -AVATAR, paddingLeft: AVATAR },
+  name: { flexShrink: 1, marginLeft: space.sm },
+  like: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: space.md,
-    marginTop: -space.xs,
+    alignItems: 'center',
+    gap: 6,
+    marginLeft: 'auto',
+    paddingLeft: space.xl,
   },
-  author: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  name: { flexShrink: 1 },
-  like: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: space.md },
   count: { fontVariant: ['tabular-nums'] },
 });
