@@ -6,7 +6,7 @@ import { chatRoutes } from '../routes/chat';
 import { chatRoomsOf } from '../services/chat/chat-events';
 import { memberCounts } from '../services/chat/conversation-events';
 import { refreshMessages } from '../services/chat/message-changes';
-import { reactionCounts } from '../services/chat/reactions';
+import { reactionCounts } from '../services/chat/reaction-counts';
 import { defineTask } from '../services/jobs/job';
 import { pushSendersOf, sendNotifications } from '../services/notifications/delivery';
 import { notifyAboutMessage } from '../services/notifications/message-notifications';

@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { addExtras } from '../../src/dev/demo/big-chat';
-import { setReaction } from '../../src/services/chat/reactions';
-import { transact } from '../../src/services/plumbing/transact';
+import { writeReactions } from '../../src/services/chat/reactions';
 import { react } from '../support/chatting';
 import {
   addDevice,
@@ -42,15 +41,40 @@ describe('reactions', () => {
     const crowd = await addExtras(server.context, party, 30);
     const message = await say(host, party, 'Encore?');
     const live = await host.connect();
-    await transact(server.context, async (tx) => {
-      for (const guest of crowd) await setReaction(tx, guest, message.id, '🙌');
-    });
+    await writeReactions(
+      server.context,
+      crowd.map(({ id }) => ({ userId: id, messageId: message.id, emoji: '🙌' })),
+    );
     expect(await live.next('reactions.changed')).toEqual({
       conversationId: party.conversationId,
       messages: [{ messageId: message.id, changeSeq: 31, counts: { '🙌': 30 } }],
     });
     await live.settle();
     expect(live.received('reactions.changed')).toHaveLength(1);
+  });
+
+  it('that share a transaction end as they would one by one, whoever is refused', async () => {
+    const [first, second] = [await partyWithGuests(server), await partyWithGuests(server)];
+    const [ana, ben] = first.guests;
+    const here = await say(first.host, first.party, 'Here');
+    const there = await say(second.host, second.party, 'There');
+    await react(ben, here, '😂');
+    const outcomes = await writeReactions(server.context, [
+      { userId: ana.id, messageId: here.id, emoji: '👍' },
+      { userId: ana.id, messageId: there.id, emoji: '👍' },
+      { userId: second.host.id, messageId: there.id, emoji: '😮' },
+      { userId: ben.id, messageId: here.id, emoji: '🔥' },
+      { userId: ana.id, messageId: here.id, emoji: '🔥' },
+      { userId: ben.id, messageId: here.id, emoji: null },
+      { userId: ana.id, messageId: here.id, emoji: '🔥' },
+    ]);
+
+    expect(outcomes[1]).toMatchObject({ status: 404 });
+    expect(outcomes[6]).toMatchObject({ reactions: [{ emoji: '🔥', count: 1, mine: true }] });
+    expect(await historyOf(ana, first.party)).toEqual([outcomes[6]]);
+    expect(await historyOf(ben, first.party)).toEqual([outcomes[5]]);
+    expect(await historyOf(second.host, second.party)).toEqual([outcomes[2]]);
+    expect((await say(ana, first.party, 'Next')).seq).toBe(7);
   });
 
   it('go with the account that made them', async () => {

@@ -7,7 +7,7 @@ import { parties } from '../../db/schema/parties';
 import { updateMembership } from '../../services/chat/chat-settings';
 import { sendOwnCopies } from '../../services/chat/conversation-events';
 import { getConversation } from '../../services/chat/conversations';
-import { setReaction } from '../../services/chat/reactions';
+import { writeReactions } from '../../services/chat/reactions';
 import { sendMessage } from '../../services/chat/send-message';
 import { newId } from '../../services/plumbing/ids';
 import { storePhoto } from '../../services/media/photos';
@@ -56,9 +56,10 @@ async function say(
     );
     if (!message) continue;
     idAt.set(minutesAgo, message.id);
-    for (const [n, guest] of cast.guests.slice(0, reactions.length).entries()) {
-      await unlessRefused(setReaction(context, guest, message.id, reactions[n] ?? null));
-    }
+    const wishes = cast.guests
+      .slice(0, reactions.length)
+      .map(({ id }, n) => ({ userId: id, messageId: message.id, emoji: reactions[n] ?? null }));
+    if (wishes.length > 0) await writeReactions(context, wishes);
     // She has been away since, which leaves her something to catch up on.
     if (speaker === 'maya') {
       await updateMembership(context, sender, conversationId, { lastReadSeq: message.seq });

@@ -20,7 +20,7 @@ import { asSummary, idList, messageQuery, newestMessage } from './read-messages'
 import {
   memberIsHost,
   noSeat,
-  peerIdOfViewer,
+  peerIdOfMember,
   seatColumns,
   toChatParty,
   viewerHasSeat,
@@ -46,7 +46,7 @@ const forViewer = sql`${addressees} join ${messages} on ${messages.id} = ${addre
   where ${addressees.userId} = ${viewerPlaceholder}
     and ${addressees.conversationId} = ${conversations.id}`;
 
-const isRequest = sql<boolean>`(${awaitsAcceptance(peerIdOfViewer, viewerPlaceholder)}
+const isRequest = sql<boolean>`(${awaitsAcceptance(peerIdOfMember, viewerPlaceholder)}
   and ${users.id} is not null and ${conversations.headSeq} > 0)`;
 
 const selectByIds = messageQuery({
@@ -80,7 +80,7 @@ function conversationQuery(where: SQL): ConversationQuery {
       .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
       .leftJoin(parties, eq(parties.id, conversations.partyId))
       .leftJoin(partyHosts, memberIsHost)
-      .leftJoin(users, eq(users.id, peerIdOfViewer))
+      .leftJoin(users, eq(users.id, peerIdOfMember))
       .leftJoinLateral(latest, sql`true`)
       .where(and(viewerHasSeat, where))
       .orderBy(desc(activityAt), desc(conversations.id))

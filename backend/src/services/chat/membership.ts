@@ -103,9 +103,9 @@ const setSpoken = prepared((db) =>
 );
 
 /** A first message or reaction shows an unlisted guest to the others, and answers a request. */
-export async function markSpoken(tx: Context, seat: Seat, userId: string): Promise<void> {
+export async function markSpoken(tx: Context, seat: Seat): Promise<void> {
   if (seat.hasSpoken) return;
-  const member = { conversationId: seat.conversation.id, userId };
+  const member = { conversationId: seat.conversation.id, userId: seat.userId };
   await setSpoken(tx.db).execute(member);
   if (seat.party) memberRowChanged.send(tx, member);
 }

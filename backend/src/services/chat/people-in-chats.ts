@@ -16,7 +16,7 @@ import {
   showingAnyOf,
 } from './message-changes';
 import { eraseMessagesOf } from './message-status';
-import { withdrawReactionsOf } from './reactions';
+import { withdrawReactionsOf } from './reaction-counts';
 import { inChatsOf, renumberMessages } from './renumber-messages';
 import type { ConversationRow } from './seat';
 

@@ -1,145 +1,170 @@
 import type { Reaction } from '@nightlife/contract/rules/chat';
 import type { Message } from '@nightlife/contract/schemas/chat';
-import { eq, sql } from 'drizzle-orm';
-import type { Context } from '../../context';
+import DataLoader from 'dataloader';
+import { sql, type SQL } from 'drizzle-orm';
+import { perServer, type Context } from '../../context';
 import { prepared } from '../../db/prepared';
-import { conversations, messages, reactions } from '../../db/schema/chat';
-import { defineBatch } from '../live/batch';
+import { conversations, memberships, messages, reactions } from '../../db/schema/chat';
+import type { ApiError } from '../../errors';
 import { emitToUsers } from '../live/events';
-import { groupBy } from '../plumbing/group-by';
 import { transact } from '../plumbing/transact';
 import type { Actor } from '../visibility/actor';
-import { emitToChat, pairOf } from './chat-events';
+import { pairOf } from './chat-events';
 import { sendOwnCopies } from './conversation-events';
-import { conversationLock, markSpoken } from './membership';
-import { idList, toReactions } from './read-messages';
-import { isOneOf, renumberMessages } from './renumber-messages';
-import { findSeatedMessage, noSuchMessage } from './seat';
-import { checkMayReact } from './write-access';
+import { markSpoken } from './membership';
+import { reactionCounts } from './reaction-counts';
+import { idList, readCopies, toReactions } from './read-messages';
+import { holdsSeat, noSuchMessage, seatQuery, type Seat } from './seat';
+import { refusalToReact } from './write-access';
 
-/** Each batch costs a chat as much as a message does. */
-const REACTION_INTERVAL_MS = 1000;
+/** From this many a second, reactions wait briefly so that several share one transaction. */
+const RUSH_PER_SECOND = 10;
+const GATHER_MS = 250;
 
-const { placeholder } = sql;
-const [messageId, userId] = [placeholder('messageId'), placeholder('userId')];
+/** The wanted state, so a repeat changes nothing. Null takes the person's reaction back. */
+interface Wish {
+  userId: string;
+  messageId: string;
+  emoji: Reaction | null;
+}
 
-const selectCounts = prepared((db) =>
-  db
-    .select({
-      chat: conversations,
-      messageId: messages.id,
-      changeSeq: messages.changeSeq,
-      counts: messages.reactionCounts,
-    })
-    .from(messages)
-    .innerJoin(conversations, eq(conversations.id, messages.conversationId))
-    .where(sql`${messages.id} = any(${idList('ids')}) and ${messages.status} = 'sent'`),
+/** It takes a change number, so that a device that was offline catches up with it. */
+interface Change extends Wish {
+  chatId: string;
+  changeSeq: number;
+  counts: Partial<Record<Reaction, number>>;
+}
+
+const lockSeats = seatQuery(
+  sql`(${memberships.conversationId}, ${memberships.userId}) in (
+      select (select ${messages.conversationId} from ${messages} where ${messages.id} = wish.id),
+        wish.user_id
+      from unnest(${idList('ids')}, ${idList('userIds')}) as wish (id, user_id) offset 0)
+    and ${holdsSeat(memberships.userId)}`,
+  { locks: true },
 );
 
-export const reactionCounts = defineBatch<string>(
-  'reactions',
-  REACTION_INTERVAL_MS,
-  async (context, ids) => {
-    const rows = await selectCounts(context.db).execute({ ids });
-    for (const [conversationId, changed] of groupBy(rows, ({ chat }) => chat.id)) {
-      emitToChat(context, changed[0]!.chat, 'reactions.changed', {
-        conversationId,
-        messages: changed.map(({ chat, counts, ...row }) => ({ ...row, counts: counts ?? {} })),
-      });
-    }
-  },
-);
-
-const lockChatOfMessage = conversationLock(sql`${conversations.id} =
-  (select ${messages.conversationId} from ${messages} where ${messages.id} = ${messageId})`);
-
-const putReaction = prepared((db) =>
-  db
+const storeChanges = prepared((db) => {
+  const lastOfEach = (key: string): SQL => sql`(select distinct on (${sql.raw(key)}) *
+    from json_to_recordset(${sql.placeholder('changes')}) as change (
+      "userId" uuid, "messageId" uuid, emoji text, "chatId" uuid, "changeSeq" int, counts jsonb)
+    order by ${sql.raw(key)}, "changeSeq" desc) as last`;
+  const chosen = lastOfEach('"messageId", "userId"');
+  const put = db
     .insert(reactions)
-    .values({ messageId, userId, emoji: placeholder('emoji') })
+    .select(sql`select "messageId", "userId", emoji from ${chosen} where emoji is not null`)
     .onConflictDoUpdate({
       target: [reactions.messageId, reactions.userId],
       set: { emoji: sql`excluded.emoji` },
-    }),
-);
-
-const dropReaction = prepared((db) =>
-  db
-    .delete(reactions)
-    .where(sql`${reactions.messageId} = ${messageId} and ${reactions.userId} = ${userId}`),
-);
-
-/** A reaction takes a change number, so that a device that was offline catches up with it. */
-const storeCounts = prepared((db) => {
-  const head = db.$with('head').as(
-    db
-      .update(conversations)
-      .set({ headSeq: sql`${placeholder('changeSeq')}` })
-      .where(eq(conversations.id, placeholder('conversationId'))),
-  );
-  return db
-    .with(head)
-    .update(messages)
+    });
+  const dropped = db.delete(reactions).where(sql`${reactions.messageId} = any(${idList('ids')})
+    and (${reactions.messageId}, ${reactions.userId})
+      in (select "messageId", "userId" from ${chosen} where emoji is null)`);
+  const heads = db
+    .update(conversations)
     .set({
-      reactionCounts: sql`${placeholder('counts')}::jsonb`,
-      changeSeq: sql`${placeholder('changeSeq')}`,
+      headSeq: sql`(select "changeSeq" from ${lastOfEach('"chatId"')}
+        where "chatId" = ${conversations.id})`,
     })
-    .where(eq(messages.id, messageId));
+    .where(sql`${conversations.id} = any(${idList('chatIds')})`);
+  return db
+    .with(db.$with('put').as(put), db.$with('dropped').as(dropped), db.$with('heads').as(heads))
+    .update(messages)
+    .set({ reactionCounts: sql`last.counts`, changeSeq: sql`last."changeSeq"` })
+    .from(lastOfEach('"messageId"'))
+    .where(sql`${messages.id} = any(${idList('ids')}) and ${messages.id} = last."messageId"`);
 });
 
-function countsAfter(message: Message, emoji: Reaction | null): Partial<Record<Reaction, number>> {
-  const counts: Partial<Record<Reaction, number>> = {};
-  for (const reaction of message.reactions) {
-    const ofOthers = reaction.count - Number(reaction.mine);
-    if (ofOthers > 0) counts[reaction.emoji] = ofOthers;
+/** Adds a wish to `changes`, after those of the same transaction. Gives the message as it then is. */
+function applyWish(changes: Change[], wish: Wish, seat: Seat, stored: Message): Message {
+  const { userId, messageId, emoji } = wish;
+  const earlier = changes.filter((change) => change.messageId === messageId);
+  const own =
+    earlier.findLast((change) => change.userId === userId) ??
+    stored.reactions.find(({ mine }) => mine);
+  const storedCounts = Object.fromEntries(stored.reactions.map((one) => [one.emoji, one.count]));
+  const counts: Change['counts'] = { ...(earlier.at(-1)?.counts ?? storedCounts) };
+  let { changeSeq } = earlier.at(-1) ?? stored;
+
+  if (emoji !== (own?.emoji ?? null)) {
+    if (own?.emoji && --counts[own.emoji]! === 0) delete counts[own.emoji];
+    if (emoji) counts[emoji] = (counts[emoji] ?? 0) + 1;
+    const { id: chatId, headSeq } = seat.conversation;
+    changeSeq = (changes.findLast((change) => change.chatId === chatId)?.changeSeq ?? headSeq) + 1;
+    changes.push({ ...wish, chatId, changeSeq, counts });
   }
-  if (emoji) counts[emoji] = (counts[emoji] ?? 0) + 1;
-  return counts;
+  return { ...stored, changeSeq, reactions: toReactions(counts, emoji) };
 }
 
-/** Sets the wanted state, so a repeat changes nothing. Null takes the viewer's reaction back. */
-export function setReaction(
+async function announce(tx: Context, seat: Seat, message: Message): Promise<void> {
+  await markSpoken(tx, seat);
+  if (!seat.hasSpoken) await sendOwnCopies(tx, message.conversationId, pairOf(seat.conversation));
+  emitToUsers(tx, [seat.userId], 'reaction.mine', message);
+  reactionCounts.add(tx, message.id);
+}
+
+/** Gives each wish's message as its person now sees it, or the refusal of that wish alone. */
+export function writeReactions(
   context: Context,
-  viewer: Actor,
-  id: string,
-  emoji: Reaction | null,
-): Promise<Message> {
+  wishes: readonly Wish[],
+): Promise<(Message | ApiError)[]> {
   return transact(context, async (tx) => {
-    await lockChatOfMessage(tx, { messageId: id });
-    const found = await findSeatedMessage(tx, viewer.id, id);
-    if (found?.message.status !== 'sent') throw noSuchMessage();
-    const { message, seat } = found;
-    if (emoji === (message.reactions.find(({ mine }) => mine)?.emoji ?? null)) return message;
-    if (emoji) checkMayReact(tx, seat);
+    const wanted = wishes.map(({ userId, messageId }) => ({ readerId: userId, id: messageId }));
+    const seats = await lockSeats(tx, {
+      ids: wanted.map(({ id }) => id),
+      userIds: wanted.map(({ readerId }) => readerId),
+    });
+    const copyOf = await readCopies(tx, wanted);
 
-    const { conversationId } = message;
-    const counts = countsAfter(message, emoji);
-    const changeSeq = seat.conversation.headSeq + 1;
-    const values = { messageId: id, userId: viewer.id, emoji, conversationId, changeSeq, counts };
-    await (emoji ? putReaction : dropReaction)(tx.db).execute(values);
-    await storeCounts(tx.db).execute(values);
-    await markSpoken(tx, seat, viewer.id);
-    if (!seat.hasSpoken) await sendOwnCopies(tx, conversationId, pairOf(seat.conversation));
+    const changes: Change[] = [];
+    const outcomes: (Message | ApiError)[] = [];
+    for (const wish of wishes) outcomes.push(await grant(wish));
+    if (changes.length > 0) {
+      await storeChanges(tx.db).execute({
+        changes: JSON.stringify(changes),
+        ids: changes.map(({ messageId }) => messageId),
+        chatIds: changes.map(({ chatId }) => chatId),
+      });
+    }
+    return outcomes;
 
-    const changed = { ...message, changeSeq, reactions: toReactions(counts, emoji) };
-    emitToUsers(tx, [viewer.id], 'reaction.mine', changed);
-    reactionCounts.add(tx, id);
-    return changed;
+    async function grant(wish: Wish): Promise<Message | ApiError> {
+      const stored = copyOf(wish.userId, wish.messageId);
+      const seat = seats.find(
+        ({ userId, conversation }) =>
+          userId === wish.userId && conversation.id === stored?.conversationId,
+      );
+      if (!seat || stored?.status !== 'sent') return noSuchMessage();
+      const refusal = wish.emoji && refusalToReact(tx, seat);
+      if (refusal) return refusal;
+      const countBefore = changes.length;
+      const message = applyWish(changes, wish, seat, stored);
+      if (changes.length > countBefore) await announce(tx, seat, message);
+      return message;
+    }
   });
 }
 
-/** For an account that is about to be deleted, whose chats are locked already. */
-export async function withdrawReactionsOf(tx: Context, reactorId: string): Promise<void> {
-  const withdrawn = await tx.db
-    .delete(reactions)
-    .where(eq(reactions.userId, reactorId))
-    .returning({ id: reactions.messageId });
-  const ids = withdrawn.map(({ id }) => id);
-  if (ids.length === 0) return;
-  const recounted = sql`(select jsonb_object_agg(emoji, total) from (
-    select emoji, count(*) as total from ${reactions} where message_id = ${messages.id}
-    group by emoji) as counted)`;
-  await tx.db.update(messages).set({ reactionCounts: recounted }).where(isOneOf(ids));
-  await renumberMessages(tx, isOneOf(ids));
-  for (const id of ids) reactionCounts.add(tx, id);
+const writerOf = perServer((context) => {
+  let arrivals: number[] = [];
+  const writer = new DataLoader<Wish, Message>((wishes) => writeReactions(context, wishes), {
+    cache: false,
+    maxBatchSize: 200,
+    batchScheduleFn: (write) =>
+      arrivals.length < RUSH_PER_SECOND ? setImmediate(write) : setTimeout(write, GATHER_MS),
+  });
+  return (wish: Wish) => {
+    const now = performance.now();
+    arrivals = [...arrivals.filter((at) => now - at < 1000), now].slice(-RUSH_PER_SECOND);
+    return writer.load(wish);
+  };
+});
+
+export function setReaction(
+  context: Context,
+  viewer: Actor,
+  messageId: string,
+  emoji: Reaction | null,
+): Promise<Message> {
+  return writerOf(context)({ userId: viewer.id, messageId, emoji });
 }

@@ -10,7 +10,7 @@ import { users } from '../../db/schema/users';
 import { notFound, type ApiError } from '../../errors';
 import { awaitsAcceptance } from '../visibility/message-requests';
 import { senderVisibleTo } from '../visibility/message-visibility';
-import { viewerPlaceholder } from '../visibility/policy';
+import { viewerPlaceholder, type UserRef } from '../visibility/policy';
 import { readMessage } from './read-messages';
 
 export type ConversationRow = typeof conversations.$inferSelect;
@@ -35,6 +35,7 @@ export function toChatParty(row: ChatPartyRow | null): Conversation['party'] {
 /** A person's place in a conversation. Every way into a chat starts by finding it. */
 export interface Seat extends Pick<Conversation, 'party' | 'myRole' | 'silenced' | 'textsLeft'> {
   conversation: ConversationRow;
+  userId: string;
   /** The other person of a direct chat, unless they have deleted their account. */
   peerId: string | null;
   hasSpoken: boolean;
@@ -46,15 +47,18 @@ export function membershipOf(conversationId: string, userId: string): SQL | unde
   return and(eq(memberships.conversationId, conversationId), eq(memberships.userId, userId));
 }
 
-export const peerIdOfViewer = sql<string | null>`(case
-  when ${conversations.firstUserId} = ${viewerPlaceholder} then ${conversations.secondUserId}
+export const peerIdOfMember = sql<string | null>`(case
+  when ${conversations.firstUserId} = ${memberships.userId} then ${conversations.secondUserId}
   else ${conversations.firstUserId} end)`;
 
-/** For a query that joins `memberships` and `conversations`. */
+/** For a query that joins that member's `memberships` and `conversations`. */
+export function holdsSeat(memberId: UserRef): SQL {
+  return sql`${memberships.active} and ${senderVisibleTo(memberId, peerIdOfMember)}`;
+}
+
 export const viewerHasSeat = and(
   eq(memberships.userId, viewerPlaceholder),
-  sql`${memberships.active}`,
-  senderVisibleTo(viewerPlaceholder, peerIdOfViewer),
+  holdsSeat(viewerPlaceholder),
 );
 
 /** Joins `partyHosts` to the memberships that belong to a host of the conversation's party. */
@@ -70,26 +74,42 @@ export const seatColumns = {
   myRole: partyHosts.role,
   silenced: memberships.silenced,
   // Deleted messages count, or deleting them would buy a stranger more.
-  textsLeft: sql<number | null>`case when ${awaitsAcceptance(viewerPlaceholder, peerIdOfViewer)}
+  textsLeft: sql<number | null>`case when ${awaitsAcceptance(memberships.userId, peerIdOfMember)}
     then (select greatest(0, ${sql.raw(String(TEXTS_BEFORE_REPLY))} - count(*)) from ${messages}
-      where ${messages.senderId} = ${viewerPlaceholder}
+      where ${messages.senderId} = ${memberships.userId}
         and ${messages.conversationId} = ${conversations.id}) end`,
 };
 
-const selectSeat = prepared((db) =>
-  db
-    .select({
-      ...seatColumns,
-      peerId: peerIdOfViewer,
-      hasSpoken: memberships.hasSpoken,
-      isUnderReview: sql<boolean>`(select ${users.hiddenAt} is not null from ${users}
-        where ${users.id} = ${viewerPlaceholder})`,
-    })
-    .from(memberships)
-    .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
-    .leftJoin(parties, eq(parties.id, conversations.partyId))
-    .leftJoin(partyHosts, memberIsHost)
-    .where(and(eq(memberships.conversationId, sql.placeholder('conversationId')), viewerHasSeat)),
+type SeatQuery = (context: Context, values: Record<string, unknown>) => Promise<Seat[]>;
+
+/** With `locks`, only `conversation` is sure to be from after the wait for the lock. */
+export function seatQuery(where: SQL | undefined, { locks = false } = {}): SeatQuery {
+  const statement = prepared((db) => {
+    const select = db
+      .select({
+        ...seatColumns,
+        userId: memberships.userId,
+        peerId: peerIdOfMember,
+        hasSpoken: memberships.hasSpoken,
+        isUnderReview: sql<boolean>`(select ${users.hiddenAt} is not null from ${users}
+          where ${users.id} = ${memberships.userId})`,
+      })
+      .from(memberships)
+      .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
+      .leftJoin(parties, eq(parties.id, conversations.partyId))
+      .leftJoin(partyHosts, memberIsHost)
+      .where(where);
+    if (!locks) return select;
+    return select.orderBy(conversations.id).for('no key update', { of: conversations });
+  });
+  return async (context, values) => {
+    const rows = await statement(context.db).execute(values);
+    return rows.map((row) => ({ ...row, party: toChatParty(row.party) }));
+  };
+}
+
+const selectSeat = seatQuery(
+  and(eq(memberships.conversationId, sql.placeholder('conversationId')), viewerHasSeat),
 );
 
 export async function findSeat(
@@ -97,8 +117,7 @@ export async function findSeat(
   viewerId: string,
   conversationId: string,
 ): Promise<Seat | undefined> {
-  const [row] = await selectSeat(context.db).execute({ viewerId, conversationId });
-  return row && { ...row, party: toChatParty(row.party) };
+  return (await selectSeat(context, { viewerId, conversationId }))[0];
 }
 
 export function lossReasonOf({ partyId }: Pick<ConversationRow, 'partyId'>): ChatLossReason {

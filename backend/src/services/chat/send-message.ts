@@ -106,7 +106,7 @@ async function storeMessage(
   };
   if (photoKey) await attachPhoto(tx, senderId, photoKey, 'message', draft.id);
   await insertMessage(tx, draft);
-  await markSpoken(tx, seat, senderId);
+  await markSpoken(tx, seat);
   const isAddressed = await addressMessage(tx, seat, draft);
   if (isAddressed || alertsEveryMember(draft, seat.party !== null)) {
     await notifyAboutMessage.enqueue(tx, draft.id);

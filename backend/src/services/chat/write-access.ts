@@ -24,19 +24,23 @@ function refusalToWrite(reason: ReadOnlyReason): ApiError {
   }
 }
 
-function checkMayTakePart(context: Context, seat: Seat, announcementsOnly: boolean): void {
+function refusalToTakePart(
+  context: Context,
+  seat: Seat,
+  announcementsOnly: boolean,
+): ApiError | null {
   if (seat.isUnderReview) {
-    throw forbidden('You cannot write while your account is under review.', 'account_hidden');
+    return forbidden('You cannot write while your account is under review.', 'account_hidden');
   }
   const peer = seat.peerId ? { id: seat.peerId } : null;
   const now = context.clock.now().getTime();
   const reason = readOnlyReason({ ...seat, peer, announcementsOnly }, now);
-  if (reason) throw refusalToWrite(reason);
+  return reason && refusalToWrite(reason);
 }
 
 /** Guests can still react where only hosts may write. */
-export function checkMayReact(context: Context, seat: Seat): void {
-  checkMayTakePart(context, seat, false);
+export function refusalToReact(context: Context, seat: Seat): ApiError | null {
+  return refusalToTakePart(context, seat, false);
 }
 
 /** A chat that was accepted before the setting changed goes on. */
@@ -69,7 +73,8 @@ export async function checkMaySend(
   input: MessageInput,
 ): Promise<void> {
   if (input.isAnnouncement && !seat.myRole) throw forbidden('Only hosts can post announcements.');
-  checkMayTakePart(tx, seat, seat.conversation.announcementsOnly);
+  const refusal = refusalToTakePart(tx, seat, seat.conversation.announcementsOnly);
+  if (refusal) throw refusal;
   await checkTakesStrangers(tx, seat);
   if (seat.textsLeft !== null && (input.photoKey || input.card)) {
     throw forbidden('You can send only text until they accept or reply.', 'awaiting_reply');
