@@ -63,6 +63,7 @@ export function layoutFaults(page: Page) {
       if (pane && pane.scrollHeight > pane.clientHeight && pane.clientHeight < innerHeight / 4) {
         faults.add(`Only ${pane.clientHeight} points are left to scroll in`);
       }
+      const strip = parents.find((parent) => scrolls(parent, 'overflowX'))?.getBoundingClientRect();
       // Word by word, because the space at the end of a line may hang over the edge.
       const words = [...text.matchAll(/\S+/g)].flatMap(({ 0: word, index }) =>
         linesOf(node, index, index + word.length),
@@ -70,6 +71,12 @@ export function layoutFaults(page: Page) {
       for (const line of shortened ? [block.getBoundingClientRect()] : words) {
         if (isCut(line, parents, 'overflowX')) note('Cut off at the side');
         if (isCut(line, parents, 'overflowY')) note('Cut off above or below');
+        // What has scrolled out of a strip is not drawn, so it covers nothing.
+        const x = Math.max(line.x, strip?.x ?? -Infinity);
+        Object.assign(line, {
+          x,
+          width: Math.max(0, Math.min(line.right, strip?.right ?? Infinity) - x),
+        });
         const under = placed.find(
           (other) =>
             other.pane === pane &&

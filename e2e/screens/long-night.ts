@@ -53,7 +53,7 @@ async function castOf(server: AppServer) {
 
 /** An alert that is still due would show as a banner in whichever test came first. */
 async function setAlerts({ guest, host, stranger }: Record<string, Person>, isOn: boolean) {
-  const body = { directMessages: isOn, partyUpdates: isOn, venueAlerts: isOn };
+  const body = { directMessages: isOn, partyUpdates: isOn, venueAlerts: isOn, friends: isOn };
   for (const person of [guest, host, stranger])
     await person!.call('PUT /me/notifications', { body });
 }
@@ -111,6 +111,7 @@ export async function longNight(server: AppServer) {
   const ownPost = await postBy(guest);
   const friendsPost = await postBy(friend);
 
+  await friend.call('PUT /posts/:id/like', { params: ownPost });
   await befriend(guest, friend);
   await stranger.call('PUT /friends/:userId', { params: { userId: guest.id } });
   await guest.call('PUT /radar/:kind/:id', { params: { kind: 'venue', id: venue.id } });
@@ -136,6 +137,7 @@ export async function longNight(server: AppServer) {
     });
   }
   const direct = await openDirect(friend, { postId: ownPost.id });
+  await say(friend, direct, `Long${USER_TEXT}${'\nand on'.repeat(25)}`);
   await say(friend, direct, longest('caption', 'Hello'), { quotedPostId: ownPost.id });
 
   const order = (buyer: Person, kind: 'ticket' | 'table', { id }: { id: string }) =>

@@ -95,15 +95,16 @@ export const SHEETS: Place[] = [
   { id: 'ShareSheet', from: '/posts/:post', press: ['Share'], shows: /^@friend/ },
   { id: 'PictureSheet', from: '/posts/:ownPost', press: ['Save or share'], shows: /^Seen by/ },
   { id: 'ReportSheet', from: '/posts/:post', press: ['More options', 'Report post'], shows: 'Something else' },
+  { id: 'FlyerHero', from: '/parties/:party', press: ['Open the flyer'], shows: 'Flyer' },
   { id: 'VenuePicker', from: '/party-editor', press: [/Choose a venue/], shows: /^Venuew/ },
   { id: 'AddVenueSheet', from: '/party-editor', press: [/Choose a venue/, 'Add a missing venue'], shows: 'Venue name' },
   { id: 'MessageSheet', from: '/chats/:direct', press: [/Longw/], shows: /^Longw/ },
   { id: 'VenueEditor', as: 'moderator', from: '/moderation', press: ['Venues', /^Correct/], shows: 'Latitude' },
   { id: 'OverlayHost', variant: 'menu', as: 'host', from: '/chats/:chat', press: [/Latestw/], shows: 'Reply' },
-  { id: 'OverlayHost', variant: 'question', from: '/radar', press: [/^Remove Friendw/], shows: 'Unfriend' },
+  { id: 'OverlayHost', variant: 'question', from: '/radar', press: ['Edit', /^Remove Friendw/], shows: 'Unfriend' },
 ];
 
-const NEED_NO_FETCH = ['Camera', 'EditProfile', 'Settings'];
+const NEED_NO_FETCH = ['Camera', 'EditProfile', 'Settings', 'Privacy', 'MyLink'];
 
 /** What is checked while its data is on the way, refused, or out of reach. */
 // prettier-ignore
@@ -124,7 +125,7 @@ export const EMPTY: Place[] = [
   { id: 'Parties', variant: 'week', from: '/parties', press: ['Local', 'This Week'], shows: 'No parties this week' },
   { id: 'Chats', from: '/chats', press: [], shows: 'No chats yet' },
   { id: 'Me', from: '/me', press: [], shows: 'Photos that you post appear here.' },
-  { id: 'Profile', from: '/people/:friend', press: [], shows: /^Nothing from the last/ },
+  { id: 'Profile', from: '/people/:friend', press: [], shows: 'No posts to show.' },
   { id: 'Venue', from: '/venues/:venue', press: [], shows: 'No posts in the last 3 hours.' },
   { id: 'Activity', from: '/activity', press: [], shows: 'Nothing yet' },
   { id: 'FriendRequests', from: '/radar/requests', press: [], shows: 'No requests are waiting' },
