@@ -11,7 +11,7 @@ import {
 } from '../../../backend/test/support/partying';
 import type { Person } from '../../../backend/test/support/person';
 import { addVenue, befriend } from '../../../backend/test/support/posting';
-import { useServer } from '../../../backend/test/support/server';
+import { useServer as serverForFile } from '../../../backend/test/support/server';
 import { useOrders } from '../../src/queries/orders';
 import { useParty } from '../../src/queries/parties';
 import {
@@ -28,7 +28,7 @@ import { openApp } from './app';
 import { proveEvents } from './carried';
 import { network } from './network';
 
-const server = useServer();
+const server = serverForFile();
 network.server = server;
 
 const rename = (person: Person, displayName: string) =>
