@@ -61,6 +61,8 @@ describe.each(realFiles(/berlin-bars\.csv$/))('$name', ({ bytes }) => {
     const { added } = await importVenues(server.context, bytes);
     const { parts } = await (await server.signUp()).call('POST /venues/local', { body: BERLIN });
     const venues = parts.flatMap((part) => part.venues.map(toLocalVenue));
+    // The download's order depends on random ids, and the seed alone must decide the result.
+    venues.sort((a, b) => a.lat - b.lat || a.lng - b.lng || a.name.localeCompare(b.name));
     expect(venues).toHaveLength(added);
 
     const first = ERRORS_M.map((errorM) => simulate(venues, errorM, 'first'));

@@ -59,14 +59,15 @@ export function VenueChoice({
         />
       )}
       <View style={styles.row}>
-        <Touchable
-          label={venue ? t('camera.venue.change', { name: venue.name }) : t('camera.venue.choose')}
-          accessibilityHint={note()}
-          haptic="light"
-          onPress={onPress}
-          style={styles.venue}
-        >
-          <View style={styles.line}>
+        <View style={styles.venue}>
+          <Touchable
+            label={
+              venue ? t('camera.venue.change', { name: venue.name }) : t('camera.venue.choose')
+            }
+            haptic="light"
+            onPress={onPress}
+            style={styles.line}
+          >
             <Text
               variant="cardTitle"
               color={venue ? colors.text : colors.pink}
@@ -77,8 +78,8 @@ export function VenueChoice({
               {venue?.name ?? t('camera.venue.choose')}
             </Text>
             <Icon name="chevron-down" size={16} color={colors.textSoft} />
-          </View>
-          <View style={styles.line}>
+          </Touchable>
+          <View style={[styles.line, styles.note]}>
             {mark && <Icon {...mark} size={14} />}
             <Text
               variant="meta"
@@ -89,7 +90,7 @@ export function VenueChoice({
               {note()}
             </Text>
           </View>
-        </Touchable>
+        </View>
         {children}
       </View>
     </View>
@@ -99,7 +100,9 @@ export function VenueChoice({
 const styles = StyleSheet.create({
   lines: { gap: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  venue: { flex: 1, justifyContent: 'center', gap: 2 },
+  venue: { flex: 1 },
+  // The name's touch target is taller than its text.
+  note: { marginTop: -space.xs, pointerEvents: 'none' },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   shrink: { flexShrink: 1, minWidth: 0 },
 });
