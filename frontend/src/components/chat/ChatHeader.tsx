@@ -10,7 +10,7 @@ import { useVenueReading } from '../../queries/venues';
 import { handleOf } from '../../services/format';
 import { showError, showMenu, showToast } from '../../store/slices/overlays';
 import { colors, heat } from '../../theme/colors';
-import { space } from '../../theme/layout';
+import { isTextLarge, space } from '../../theme/layout';
 import { useBlockAndReport } from '../people/use-block-and-report';
 import { BackButton } from '../ui/Header';
 import { Icon } from '../ui/Icon';
@@ -38,7 +38,7 @@ function VenueNow({ venueId }: { venueId: string }): ReactElement | null {
         <Icon name="pulse" size={14} color={heat[reading.occupancy].text} />
       </View>
       <View style={styles.titles}>
-        <ReadingLine reading={reading} />
+        <ReadingLine reading={isTextLarge ? { ...reading, music: null, trend: null } : reading} />
       </View>
     </View>
   );

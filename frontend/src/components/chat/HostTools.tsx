@@ -7,9 +7,10 @@ import { saveChatSettings } from '../../queries/conversations';
 import { editDraft } from '../../store/slices/chat';
 import { showError, showMenu } from '../../store/slices/overlays';
 import { colors } from '../../theme/colors';
-import { space } from '../../theme/layout';
+import { isTextLarge, space } from '../../theme/layout';
 import { Button } from '../ui/Button';
 import { ChipRow, FilterChip } from '../ui/Chip';
+import { IconButton } from '../ui/IconButton';
 import { formatPause } from './chat-text';
 
 type Pace = Pick<Conversation, 'slowModeSeconds' | 'announcementsOnly'>;
@@ -48,6 +49,10 @@ interface HostToolsProps {
 
 export function HostTools({ chat, isAnnouncement }: HostToolsProps): ReactElement {
   const isRestricted = chat.announcementsOnly || chat.slowModeSeconds > 0;
+  const accent = isRestricted ? colors.gold : colors.textSoft;
+  const title = nameOfPace(chat, 'state');
+  const icon = isRestricted ? 'timer' : 'timer-outline';
+  const pace = { kind: 'plain', icon, onPress: () => choosePace(chat) } as const;
   return (
     <ChipRow style={styles.tools}>
       <FilterChip
@@ -58,15 +63,11 @@ export function HostTools({ chat, isAnnouncement }: HostToolsProps): ReactElemen
         selected={isAnnouncement}
         onPress={() => editDraft(chat.id, { isAnnouncement: !isAnnouncement })}
       />
-      <Button
-        compact
-        kind="plain"
-        icon={isRestricted ? 'timer' : 'timer-outline'}
-        accent={isRestricted ? colors.gold : colors.textSoft}
-        title={nameOfPace(chat, 'state')}
-        onPress={() => choosePace(chat)}
-        style={styles.pace}
-      />
+      {isTextLarge ? (
+        <IconButton {...pace} color={accent} label={title} />
+      ) : (
+        <Button {...pace} compact accent={accent} title={title} style={styles.pace} />
+      )}
     </ChipRow>
   );
 }

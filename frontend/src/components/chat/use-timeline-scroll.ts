@@ -71,7 +71,7 @@ export function useTimelineScroll(
     const { isAtEnd } = follower;
     const inSight = rows.slice(Math.max(startIndex, 0), isAtEnd ? undefined : endIndex + 1);
     onSight({ seqs: seqsOf(inSight), isAtEnd, isSettled });
-  }, [list, rows, isLoaded, isSettled, hasNewer, onSight]);
+  }, [list, rows, isLoaded, isSettled, follower, onSight]);
   useEffect(report, [report]);
 
   function followEnd(): void {
