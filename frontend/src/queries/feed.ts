@@ -137,5 +137,6 @@ export function refreshRadarFeeds(): Promise<void> {
 }
 
 export function wireFeed(): void {
-  onLiveEvent('radar.changed', refreshRadarFeeds);
+  // Beyond what My Radar shows, a friendship decides whose unnamed posts have an author.
+  onLiveEvent('radar.changed', () => refreshQueries({ queryKey: postKeys.all }));
 }
