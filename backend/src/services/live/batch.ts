@@ -2,10 +2,12 @@ import { setTimeout as pause } from 'node:timers/promises';
 import type { Context } from '../../context';
 import { defineSignal } from '../plumbing/signals';
 
+const MAX_ATTEMPTS = 5;
+
 /**
  * Gives a function that collects items for `send`. The first goes out at once. The pause starts
  * when a batch is out, so a busy server sends less often rather than falling behind. A batch that
- * fails joins the next.
+ * fails joins the next a few times. After a longer outage, apps are told to fetch again.
  */
 export function createBatcher<Item>(
   context: Context,
@@ -14,6 +16,7 @@ export function createBatcher<Item>(
 ): (item: Item) => void {
   let due = new Set<Item>();
   let isSending = false;
+  let failures = 0;
 
   async function sendBatches(): Promise<void> {
     isSending = true;
@@ -24,9 +27,10 @@ export function createBatcher<Item>(
       due = new Set();
       try {
         await send(items);
+        failures = 0;
       } catch (err) {
-        context.log.warn({ err }, 'could not send a batch of events');
-        due = new Set([...items, ...due]);
+        if (++failures < MAX_ATTEMPTS) due = new Set([...items, ...due]);
+        else context.log.warn({ err }, 'could not send a batch of events');
       }
       await pause(intervalMs, undefined, { ref: false });
     }

@@ -1,9 +1,10 @@
 import { tameText } from '@nightlife/contract/rules/text';
-import { and, eq, inArray, isNull, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQLWrapper } from 'drizzle-orm';
 import { loadPushSender } from '../../adapters/push/load-sender';
 import type { Push, PushSender } from '../../adapters/push/push-sender';
 import { createSocketSender } from '../../adapters/push/socket-sender';
 import { perServer, type Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { devices, notifications } from '../../db/schema/notifications';
 import { users } from '../../db/schema/users';
 import { batchesOf } from '../plumbing/batches';
@@ -45,8 +46,8 @@ const devicesOfUser = sql<Push['devices']>`(
     'token', ${devices.token}, 'platform', ${devices.platform})), '[]')
   from ${devices} where ${devices.userId} = ${notifications.userId})`;
 
-export const sendNotifications = defineJob<string[]>('send-notifications', async (context, ids) => {
-  const unsent = await context.db
+const selectUnsent = prepared((db) =>
+  db
     .select({
       notification: notificationColumns,
       userId: notifications.userId,
@@ -55,8 +56,17 @@ export const sendNotifications = defineJob<string[]>('send-notifications', async
     })
     .from(notifications)
     .innerJoin(users, and(eq(users.id, notifications.userId), isNull(users.bannedAt)))
-    .where(and(inArray(notifications.id, ids), isNull(notifications.sentTo), stillWanted()));
+    .where(
+      and(
+        sql`${notifications.id} = any(array(select unnest(${sql.placeholder('ids')}::uuid[])))`,
+        isNull(notifications.sentTo),
+        stillWanted(),
+      ),
+    ),
+);
 
+export const sendNotifications = defineJob<string[]>('send-notifications', async (context, ids) => {
+  const unsent = await selectUnsent(context.db).execute({ ids });
   const sent: { id: string; tokens: string[] }[] = [];
   const outcomes = await Promise.allSettled(
     unsent.map(async ({ receivedAt, ...push }) => {

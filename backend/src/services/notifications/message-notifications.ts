@@ -1,6 +1,7 @@
 import { isolate } from '@nightlife/contract/rules/text';
 import { and, eq, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { prepared } from '../../db/prepared';
 import { addressees, conversations, memberships, messages } from '../../db/schema/chat';
 import { notifications } from '../../db/schema/notifications';
 import { parties } from '../../db/schema/parties';
@@ -54,10 +55,10 @@ function wordingOf(occasion: Occasion): { title: string; body: string } {
 }
 
 /** The lock makes a removal wait, so that it also withdraws what is written here. */
-async function lockOccasion(tx: Context, messageId: string): Promise<Occasion | undefined> {
+const lockOccasion = prepared((db) => {
   const { firstUserId, secondUserId } = conversations;
   const recipientId = sql`coalesce(nullif(${firstUserId}, ${messages.senderId}), ${secondUserId})`;
-  const [occasion] = await tx.db
+  return db
     .select({
       message: messages,
       party: { id: parties.id, title: parties.title },
@@ -68,10 +69,9 @@ async function lockOccasion(tx: Context, messageId: string): Promise<Occasion | 
     .innerJoin(conversations, eq(conversations.id, messages.conversationId))
     .leftJoin(parties, eq(parties.id, conversations.partyId))
     .leftJoin(users, eq(users.id, messages.senderId))
-    .where(eq(messages.id, messageId))
+    .where(eq(messages.id, sql.placeholder('messageId')))
     .for('share', { of: messages });
-  return occasion;
-}
+});
 
 async function followsAnother(tx: Context, message: MessageRow): Promise<boolean> {
   const isEarlier = and(
@@ -84,7 +84,7 @@ async function followsAnother(tx: Context, message: MessageRow): Promise<boolean
 
 export const notifyAboutMessage = defineJob<string>('notify-about-message', (context, messageId) =>
   transact(context, async (tx) => {
-    const occasion = await lockOccasion(tx, messageId);
+    const [occasion] = await lockOccasion(tx.db).execute({ messageId });
     if (!occasion) return;
     const { message, party } = occasion;
     if (occasion.isRequest && (await followsAnother(tx, message))) return;
