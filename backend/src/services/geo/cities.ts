@@ -1,12 +1,8 @@
-import {
-  foldText,
-  searchMatcher,
-  searchTerms,
-  searchWords,
-} from '@nightlife/contract/rules/search';
+import { searchMatcher, searchTerms, searchWords } from '@nightlife/contract/rules/search';
 import type { City } from '@nightlife/contract/schemas/venue';
 import { groupBy } from '../plumbing/group-by';
-import { cityAt, gazetteer } from './gazetteer';
+import { namesHolding, type FoldedNames } from './city-names';
+import { cityAt, gazetteer, nameAt } from './gazetteer';
 import { US_STATES } from './us-states';
 
 const MAX_MATCHES = 30;
@@ -29,84 +25,62 @@ const WEIGHTS = {
   words: 0.03,
 };
 
-interface Searchable {
-  /** Folded, and with their words run together. */
-  names: string[];
-  otherNames: string[];
-  /** Each country or US state, with its cities. */
-  regions: { terms: string; cities: number[] }[];
-}
-
-let prepared: Searchable | undefined;
-
-/** Made on the first search, which a server that only places venues never makes. */
-function searchable(): Searchable {
-  if (prepared) return prepared;
-  const { names, otherNames, countries, states } = gazetteer();
-  const lettersOf = (text: string): string => foldText(text).replace(/[^\p{L}\p{M}\d,]/gu, '');
-  const byRegion = groupBy([...names.keys()], (index) => countries[index]! + states[index]!);
-  const regions = Array.from(byRegion.values(), (cities) => {
-    const code = countries[cities[0]!]!;
-    const { country, state = '' } = cityAt(cities[0]!);
-    const terms = searchTerms(code, country, OTHER_COUNTRY_NAMES[code], state, US_STATES[state]);
-    return { terms, cities };
-  });
-  prepared = {
-    names: names.map(lettersOf),
-    otherNames: otherNames.map((list) => list && lettersOf(`,${list},`)),
-    regions,
-  };
-  return prepared;
-}
-
-/** Weighs a city by its names, or gives 0 when none matches. */
-function scaleFor(words: string[]): (index: number) => number {
-  const { names, otherNames } = searchable();
-  const wanted = words.join('');
-  const [start, whole] = [`,${wanted}`, `,${wanted},`];
-  const matches = searchMatcher(words.join(' '));
-  return (index) => {
-    const [name, others] = [names[index]!, otherNames[index]!];
-    if (name.startsWith(wanted)) return name === wanted ? WEIGHTS.wholeName : WEIGHTS.nameStart;
-    if (others.includes(start)) {
-      return others.includes(whole) ? WEIGHTS.wholeOtherName : WEIGHTS.otherNameStart;
-    }
-    // Terms are worked out only for the few names that could match. Two letters are in too many.
-    const mayMatch = wanted.length > 2 && words.every((word) => name.includes(word));
-    return mayMatch && matches(searchTerms(gazetteer().names[index])) ? WEIGHTS.words : 0;
-  };
-}
-
 interface Match {
   index: number;
   weight: number;
 }
 
-function matchesAmong(cities: Iterable<number>, words: string[]): Match[] {
-  const weightOf = scaleFor(words);
+function findMatches(words: string[], isInRegion = (_index: number): boolean => true): Match[] {
+  const wanted = words.join('');
+  const matches = searchMatcher(words.join(' '));
+  const longest = words.reduce((a, b) => (b.length > a.length ? b : a));
+  // Two letters are inside too many names to be looked for anywhere but at the start.
+  const mayBeInside = longest.length > 2;
+  const weightOf = ({ index, name, others }: FoldedNames): number => {
+    if (name.startsWith(wanted)) return name === wanted ? WEIGHTS.wholeName : WEIGHTS.nameStart;
+    if (others.includes(`,${wanted}`)) {
+      return others.includes(`,${wanted},`) ? WEIGHTS.wholeOtherName : WEIGHTS.otherNameStart;
+    }
+    const mayMatch = mayBeInside && words.every((word) => name.includes(word));
+    return mayMatch && matches(searchTerms(nameAt(index))) ? WEIGHTS.words : 0;
+  };
+
   const found: Match[] = [];
-  for (const index of cities) {
-    const weight = weightOf(index);
-    if (weight > 0) found.push({ index, weight });
+  for (const names of namesHolding(mayBeInside ? longest : `,${wanted}`)) {
+    const weight = isInRegion(names.index) ? weightOf(names) : 0;
+    if (weight > 0) found.push({ index: names.index, weight });
   }
   return found;
 }
 
-function citiesIn(regionWords: string[]): number[] {
+const termsByRegion = new Map<string, string>();
+
+/** What a city's country, or its US state, is found by. */
+function regionTermsAt(index: number): string {
+  const { countries, states } = gazetteer();
+  const [code, state] = [countries[index]!, states[index]!];
+  const terms =
+    termsByRegion.get(code + state) ??
+    searchTerms(code, cityAt(index).country, OTHER_COUNTRY_NAMES[code], state, US_STATES[state]);
+  termsByRegion.set(code + state, terms);
+  return terms;
+}
+
+function findInRegion(words: string[], regionWords: string[]): Match[] {
   const matches = searchMatcher(regionWords.join(' '));
-  return searchable().regions.flatMap(({ terms, cities }) => (matches(terms) ? cities : []));
+  return findMatches(words, (index) => matches(regionTermsAt(index)));
 }
 
 /** By a city's name in any language, with or without its country or state before or after it. */
 export function searchCities(text: string): City[] {
   const { populations } = gazetteer();
-  const words = searchWords(text);
+  const words = searchWords(text).filter((word) => !word.includes(','));
   if (words.length === 0) return [];
-  let matches = matchesAmong(populations.keys(), words);
+  let matches = findMatches(words);
   for (let count = 1; count < words.length && count <= MAX_REGION_WORDS; count++) {
     matches = matches.concat(
-      matchesAmong(citiesIn(words.slice(-count)), words.slice(0, -count)),
-      matchesAmong(citiesIn(words.slice(0, count)), words.slice(count)),
+      findInRegion(words.slice(0, -count), words.slice(-count)),
+      findInRegion(words.slice(count), words.slice(0, count)),
     );
   }
 
