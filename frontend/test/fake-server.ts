@@ -2,7 +2,8 @@ import type { EndpointKey, Reply } from '@nightlife/contract/endpoints';
 import type { LiveEventName, LiveEvents } from '@nightlife/contract/events';
 import { isNearForm, NEAR_SUFFIX } from '@nightlife/contract/rules/near-form';
 import type { Me } from '@nightlife/contract/schemas/account';
-import type { VenueRef, VenueRow } from '@nightlife/contract/schemas/venue';
+import type { VenueRow } from '@nightlife/contract/rules/venue-parts';
+import type { VenueRef } from '@nightlife/contract/schemas/venue';
 import { FakeSocket } from './fake-socket';
 import { ada, ben, listOf, tokensOf } from './fixtures';
 

@@ -1,6 +1,10 @@
 import { distanceM, isLocal, roundForReads, type Point } from '@nightlife/contract/rules/distance';
-import { mergeVenueParts, type VenuePart } from '@nightlife/contract/rules/venue-parts';
-import type { Venue, VenueInput, VenueRef, VenueRow } from '@nightlife/contract/schemas/venue';
+import {
+  mergeVenueParts,
+  type VenuePart,
+  type VenueRow,
+} from '@nightlife/contract/rules/venue-parts';
+import type { Venue, VenueInput, VenueRef } from '@nightlife/contract/schemas/venue';
 import { create } from 'zustand';
 import { request } from '../services/api/request';
 import { onCatchUp, onLiveEvent } from '../services/connection/live-events';
