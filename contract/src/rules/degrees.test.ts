@@ -22,3 +22,7 @@ test.each([
 ])('“%s” is not', (text) => {
   expect(parseCoordinates(text)).toBeNull();
 });
+
+test('reads the digits and marks of other scripts', () => {
+  expect(parseCoordinates('٥٢٫٥١١١، ۱۳٫۴۴۳۰')).toEqual({ lat: 52.5111, lng: 13.443 });
+});
