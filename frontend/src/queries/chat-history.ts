@@ -3,6 +3,7 @@ import type { MessageView } from '@nightlife/contract/rules/chat';
 import { searchMatcher, searchTerms } from '@nightlife/contract/rules/search';
 import type { Conversation, Message } from '@nightlife/contract/schemas/chat';
 import {
+  keepPreviousData,
   useMutation,
   useQuery,
   type Query,
@@ -12,9 +13,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { request } from '../services/api/request';
-import { ChatEngine, STORED_MESSAGES, type LiveChange } from '../services/chat/chat-engine';
+import { ChatEngine, type LiveChange } from '../services/chat/chat-engine';
 import { keepNewest, reaches, type ChatHistory, type MessageTest } from '../services/chat/history';
 import { HISTORY_SHAPE, SAVED_CHAT_VERSION, upgradeHistory } from '../services/chat/saved-chats';
+import { freshWhileLive } from './chat-cache';
 import { queryClient, refreshQueries } from './query-client';
 import { savedFriend } from './radar';
 import { describeSavedQuery } from './saved-queries';
@@ -27,6 +29,8 @@ export interface Selection {
 }
 
 const HISTORIES = ['chat-history'];
+/** How much of a chat stays on the device while it is not on screen. */
+const STORED_MESSAGES = 60;
 const UNREAD_IN_NEWEST_PAGE = 40;
 const SELECTION_KEPT_MS = 2 * MINUTE_MS;
 
@@ -58,6 +62,13 @@ function selectionOf({ queryKey }: Query): Selection {
   return queryKey[2] ?? {};
 }
 
+/** The copy of a chat that is not open. */
+function isResting(query: Query): boolean {
+  return isNewest(selectionOf(query)) && query.getObserversCount() === 0;
+}
+
+const asStored = (history: ChatHistory): ChatHistory => keepNewest(history, STORED_MESSAGES);
+
 /** An engine writes to its own query alone, so a late reply cannot bring back a dropped chat. */
 function createEngine(query: Query): ChatEngine {
   const params = { id: String(query.queryKey[1]) };
@@ -76,8 +87,7 @@ function createEngine(query: Query): ChatEngine {
     {
       read: () => query.state.data as ChatHistory | undefined,
       write(history) {
-        const isResting = isNewest(selection) && query.getObserversCount() === 0;
-        const data = isResting ? keepNewest(history, STORED_MESSAGES) : history;
+        const data = isResting(query) ? asStored(history) : history;
         // Unlike `setData`, this leaves a copy that has missed events marked as stale.
         query.setState({ data, dataUpdatedAt: Date.now() });
       },
@@ -106,9 +116,8 @@ function historyOptions(id: string, selection: Selection): UseQueryOptions<ChatH
       meta: { persist: 'never' },
     };
   }
-  const shorten = (history: unknown): unknown =>
-    keepNewest(history as ChatHistory, STORED_MESSAGES);
-  return { ...options, meta: { shorten } };
+  const shorten = (history: unknown): unknown => asStored(history as ChatHistory);
+  return { ...options, staleTime: freshWhileLive, meta: { shorten } };
 }
 
 /** A chat's messages, live. The stored copy of the newest shows at once, offline too. */
@@ -117,6 +126,11 @@ export function useChatHistory(
   selection: Selection = {},
 ): UseQueryResult<ChatHistory> {
   return useQuery(historyOptions(conversationId, selection));
+}
+
+/** The answer to the search before stands in while this one is fetched. */
+export function useMessageSearch(conversationId: string, q: string): UseQueryResult<ChatHistory> {
+  return useQuery({ ...historyOptions(conversationId, { q }), placeholderData: keepPreviousData });
 }
 
 /** Where a chat opens. A first unread message far back is fetched with its neighbours alone. */
@@ -208,8 +222,10 @@ export function wireChatHistory(): void {
     upgrade: upgradeHistory,
     shape: HISTORY_SHAPE,
   });
-  queryClient.getQueryCache().subscribe(({ type, query }) => {
-    const hasClosed = type === 'observerRemoved' && query.getObserversCount() === 0;
-    if (hasClosed && engines.has(query) && isNewest(selectionOf(query))) engineOf(query).rest();
+  queryClient.getQueryCache().subscribe((event) => {
+    const engine = engines.get(event.query);
+    if (!engine || !isResting(event.query)) return;
+    if (event.type === 'observerRemoved') engine.apply(asStored);
+    if (event.type === 'updated' && event.action.type === 'invalidate') engine.abandon();
   });
 }

@@ -21,15 +21,23 @@ import {
   acceptConversation,
   chatKeys,
   findListedChat,
+  freshWhileLive,
   patchConversation,
   removeConversation,
   type ChatOrLost,
 } from './chat-cache';
-import { dropHistoriesExcept, dropHistory, prefetchHistory } from './chat-history';
+import {
+  dropHistoriesExcept,
+  dropHistory,
+  openingSelection,
+  prefetchHistory,
+} from './chat-history';
 import { useWithWishes, wireChatMembership } from './chat-membership';
 import { byCursor, changeItems, itemsOf, type Pages } from './paging';
 import { queryClient, refreshQueries } from './query-client';
 import { describeSavedQuery, pagesShape } from './saved-queries';
+
+const PREPARED_CHATS = 4;
 
 type ChatPages = { pages: List<Conversation>[] };
 
@@ -50,18 +58,17 @@ const listOptions = infiniteQueryOptions({
   meta: { persist: 'always' },
 });
 
+function byActivity(list: ChatPages): Conversation[] {
+  // A chat that an event moved to the first page may come again with a later one.
+  return [...new Map(itemsOf(list).map((chat) => [chat.id, chat])).values()]
+    .filter(({ joinedAt, lastMessage }) => joinedAt ?? lastMessage)
+    .sort((a, b) => Date.parse(b.lastActivityAt) - Date.parse(a.lastActivityAt));
+}
+
 /** Gives the function that turns the cached pages into the chats as they are shown. */
 function useShownChats(): (list: ChatPages) => Conversation[] {
   const withWishes = useWithWishes();
-  return useCallback(
-    (list) =>
-      // A chat that an event moved to the first page may come again with a later one.
-      [...new Map(itemsOf(list).map((chat) => [chat.id, chat])).values()]
-        .filter(({ joinedAt, lastMessage }) => joinedAt ?? lastMessage)
-        .map(withWishes)
-        .sort((a, b) => b.lastActivityAt.localeCompare(a.lastActivityAt)),
-    [withWishes],
-  );
+  return useCallback((list) => byActivity(list).map(withWishes), [withWishes]);
 }
 
 /** By latest activity: the viewer's chats, or strangers' requests. */
@@ -97,9 +104,17 @@ export function useDirectChatId(peerId: string): string | null {
   return useChatsFact((chats) => chats.find(({ peer }) => peer?.id === peerId)?.id) ?? null;
 }
 
-/** Fetches the list again if a chat beyond its loaded pages has stirred. */
-export function refreshStaleConversations(): Promise<void> {
-  return queryClient.refetchQueries({ queryKey: chatKeys.list, stale: true });
+/**
+ * Fetches the list again if a chat beyond its loaded pages has stirred, and then what the top chats
+ * open on, so that a tap waits for nothing. What is current already costs no request.
+ */
+export async function prepareTopChats(): Promise<void> {
+  await queryClient.prefetchInfiniteQuery(listOptions);
+  const list = queryClient.getQueryData(listOptions.queryKey);
+  const chats = list ? byActivity(list).filter((chat) => chat.lastMessage && !chat.isRequest) : [];
+  await Promise.all(
+    chats.slice(0, PREPARED_CHATS).map((chat) => prefetchHistory(chat.id, openingSelection(chat))),
+  );
 }
 
 async function fetchConversation(id: string): Promise<ChatOrLost> {
@@ -120,6 +135,8 @@ export function useConversation(id: string): UseQueryResult<ChatOrLost> {
     queryKey: chatKeys.detail(id),
     queryFn: () => fetchConversation(id),
     initialData: () => findListedChat((chat) => chat.id === id),
+    staleTime: () =>
+      queryClient.getQueryState(chatKeys.list)?.isInvalidated ? 0 : freshWhileLive(),
     select: useCallback(
       (chat: ChatOrLost) => ('lost' in chat ? chat : withWishes(chat)),
       [withWishes],

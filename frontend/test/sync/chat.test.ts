@@ -1,14 +1,21 @@
 import { REACTIONS } from '@nightlife/contract/rules/chat';
 import * as fc from 'fast-check';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import { expect, it } from 'vitest';
+import { writeBackup } from '../../../backend/src/services/backup/write-backup';
 import { react } from '../../../backend/test/support/chatting';
+import { freshEnvironment } from '../../../backend/test/support/environment';
 import { historyOf, say, trySay } from '../../../backend/test/support/partying';
 import { useServer as serverForFile } from '../../../backend/test/support/server';
+import { runCli } from '../../../backend/test/support/server-process';
 import { markRead } from '../../src/queries/chat-membership';
 import { queueMessage } from '../../src/queries/message-outbox';
 import { toggleReaction } from '../../src/queries/message-reactions';
+import { reconnectNow } from '../../src/services/connection/connection';
 import { comeToRest, eventually } from './app';
-import { expectChatToBeFresh, openChatNight } from './chat-night';
+import { fallQuiet } from './carried';
+import { expectChatToBeFresh, openChatNight, rename } from './chat-night';
 import { anyFault, inflict, runSettings } from './faults';
 import { network } from './network';
 
@@ -58,6 +65,7 @@ const ACTIONS: Record<string, (chat: Chat, which: number) => unknown> = {
   },
   'a block starts or ends': ({ me, others }, which) =>
     others[0]!.request(which % 2 ? 'PUT' : 'DELETE', `/blocks/${me.id}`),
+  'someone takes a new name': ({ others }, which) => rename(others[which % 2]!, `Name ${which}`),
   'I write'({ party: { conversationId }, written }) {
     const body = `Mine ${written.length}`;
     written.push(body);
@@ -108,3 +116,41 @@ it(
     await fc.assert(property, runSettings(4));
   },
 );
+
+it('shows a name that changed while the phone was offline', { timeout: 60_000 }, async () => {
+  const night = await openChatNight(server, 4);
+  await say(night.host, night.party, 'Hello', { replyToId: night.said[0]!.id });
+  await fallQuiet();
+
+  network.isDown = true;
+  network.dropSocket();
+  await rename(night.stranger, 'Renamed');
+  await comeToRest();
+
+  await eventually(() => expectChatToBeFresh(night));
+});
+
+it('shows what is written after a backup has been restored', { timeout: 120_000 }, async () => {
+  const night = await openChatNight(server, 2);
+  const { app, party, friend } = night;
+  const lostFolder = server.environment.DATA_DIR!;
+  const backup = join(lostFolder, 'backup.tar');
+  await writeBackup(server.context, backup, () => {});
+  for (const line of [1, 2, 3, 4]) await say(friend, party, `Hello ${line}`);
+  markRead(party.conversationId, 6);
+  await fallQuiet();
+  await eventually(() => expectChatToBeFresh(night));
+
+  await server.running.stop();
+  server.environment = await freshEnvironment();
+  expect(await runCli('admin', server.environment, 'restore', backup)).toMatchObject({ code: 0 });
+  await rm(lostFolder, { recursive: true });
+  await server.start();
+  reconnectNow();
+  await comeToRest();
+  await say(friend, party, 'Hello again');
+
+  await eventually(() => expectChatToBeFresh(night));
+  const shown = app.screens.copies[0]?.history?.messages.map(({ body }) => body);
+  expect(shown).toEqual(['0', '1', 'Hello again']);
+});

@@ -1,5 +1,5 @@
 import { readOnlyReason } from '@nightlife/contract/rules/chat';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { withQueued } from '../../services/chat/sending-limits';
@@ -13,7 +13,7 @@ import { RequestChoices } from './RequestChoices';
 import type { ComposerProps } from './use-composer';
 
 /** The composer, or what stands in its place: a request's choices, or why nobody can write. */
-export function ChatFooter(props: ComposerProps): ReactElement {
+export const ChatFooter = memo(function ChatFooter(props: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const paddingBottom = Math.max(useHomeBarInset(), space.sm);
   const chat = withQueued(props.chat, props.queued);
@@ -30,7 +30,7 @@ export function ChatFooter(props: ComposerProps): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: {

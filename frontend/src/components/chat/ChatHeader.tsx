@@ -2,7 +2,7 @@ import { ageReading, NO_READING } from '@nightlife/contract/rules/reading';
 import type { Conversation } from '@nightlife/contract/schemas/chat';
 import type { Person } from '@nightlife/contract/schemas/person';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { setMuted } from '../../queries/chat-membership';
@@ -64,7 +64,10 @@ function PeerOptions({ peer, onSearch }: { peer: Person; onSearch: () => void })
   );
 }
 
-export function ChatHeader({ chat, onSearch }: ChatHeaderProps): ReactElement {
+export const ChatHeader = memo(function ChatHeader({
+  chat,
+  onSearch,
+}: ChatHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { party, peer, muted } = chat;
@@ -120,7 +123,7 @@ export function ChatHeader({ chat, onSearch }: ChatHeaderProps): ReactElement {
       {party?.venueId ? <VenueNow venueId={party.venueId} /> : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -26,7 +26,7 @@ function useBounded(id: string, history: ChatHistory, mayShorten: boolean, aroun
 
 interface ChatMessagesProps {
   chat: Conversation;
-  /** The chat has been fetched since the screen opened. */
+  /** The chat is known to be as the server has it. */
   isCurrent: boolean;
   known: ChatHistory;
   queued: QueuedMessage[];

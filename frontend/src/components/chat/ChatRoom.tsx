@@ -1,12 +1,14 @@
 import { readOnlyReason } from '@nightlife/contract/rules/chat';
 import type { Conversation } from '@nightlife/contract/schemas/chat';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openingSelection } from '../../queries/chat-history';
 import { useQueuedMessages } from '../../queries/message-outbox';
 import { withQueued } from '../../services/chat/sending-limits';
 import { showToast } from '../../store/slices/overlays';
+import { space } from '../../theme/layout';
 import { OfflineBanner } from '../feed/OfflineBanner';
+import { BannerSlot } from '../notifications/BannerSlot';
 import { Screen } from '../ui/Screen';
 import { useIsKeyboardOpen } from '../ui/use-home-bar-inset';
 import { useNow } from '../ui/use-now';
@@ -25,7 +27,7 @@ import { useKnownHistory } from './use-selected-history';
 
 interface ChatRoomProps {
   chat: Conversation;
-  /** The chat has been fetched since the screen opened. */
+  /** The chat is known to be as the server has it. */
   isCurrent: boolean;
 }
 
@@ -50,16 +52,26 @@ export function ChatRoom({ chat, isCurrent }: ChatRoomProps): ReactElement {
     isInView: only !== undefined,
     lookUp: place.lookUp,
   });
-  const openSearch = (): void => place.setSearching(true);
+  const { setSearching, showView, showLatest } = place;
+  const openSearch = useCallback(() => setSearching(true), [setSearching]);
+  const showAnnouncements = useCallback(() => showView('announcements'), [showView]);
 
-  function afterSending(isReply: boolean): void {
-    if (isAtEnd && !only) return;
-    if (!isReply && reading.unreadCount === 0) return place.showLatest();
-    showToast({
-      message: t('chat.addedAtEnd'),
-      action: { label: t('chat.show'), onPress: place.showLatest },
-    });
-  }
+  // Scrolling changes these, and should not draw the composer again.
+  const sight = useRef({ showsEnd: true, hasUnread: false });
+  useEffect(() => {
+    sight.current = { showsEnd: isAtEnd && !only, hasUnread: reading.unreadCount > 0 };
+  });
+  const afterSending = useCallback(
+    (isReply: boolean) => {
+      if (sight.current.showsEnd) return;
+      if (!isReply && !sight.current.hasUnread) return showLatest();
+      showToast({
+        message: t('chat.addedAtEnd'),
+        action: { label: t('chat.show'), onPress: showLatest },
+      });
+    },
+    [showLatest, t],
+  );
 
   if (place.isSearching) {
     return (
@@ -75,7 +87,7 @@ export function ChatRoom({ chat, isCurrent }: ChatRoomProps): ReactElement {
         }}
         onClose={() => {
           setSearch({ text: '' });
-          place.setSearching(false);
+          setSearching(false);
         }}
       />
     );
@@ -87,21 +99,19 @@ export function ChatRoom({ chat, isCurrent }: ChatRoomProps): ReactElement {
     >
       <OfflineBanner />
       {only === 'announcements' ? (
-        <AllAnnouncements onClose={() => place.showView(undefined)} />
+        <AllAnnouncements onClose={() => showView(undefined)} />
       ) : (
         chat.party &&
         !isKeyboardOpen && (
           <>
             {chat.pinned && (
-              <PinnedAnnouncement
-                message={chat.pinned}
-                onPress={() => place.showView('announcements')}
-              />
+              <PinnedAnnouncement message={chat.pinned} onPress={showAnnouncements} />
             )}
-            <ChatViews shown={only} onShow={place.showView} onSearch={openSearch} />
+            <ChatViews shown={only} onShow={showView} onSearch={openSearch} />
           </>
         )
       )}
+      <BannerSlot top={space.sm} />
       <ChatMessages
         {...{ chat, isCurrent, known, queued, place, reading, handlers, isAtEnd }}
         canWrite={!readOnly}

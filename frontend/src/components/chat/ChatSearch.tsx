@@ -1,7 +1,7 @@
 import type { Message } from '@nightlife/contract/schemas/chat';
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLoadMore } from '../../queries/chat-history';
@@ -16,10 +16,10 @@ import { Screen, useBottomClearance } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
 import { Text } from '../ui/Text';
 import { useAndroidBack } from '../ui/use-android-back';
-import { useDebounced } from '../ui/use-debounced';
 import { SearchHit } from './SearchHit';
 import { ListEdge } from './TimelineMarks';
-import { useSelectedHistory } from './use-selected-history';
+import { useQuickStart } from './use-quick-start';
+import { useSearchHits } from './use-search-hits';
 
 /** Outlasts the search screen, so that coming back from a hit finds the results as they were. */
 export interface Search {
@@ -41,7 +41,7 @@ interface ChatSearchProps {
 export function ChatSearch({ onChangeText, onClose, ...props }: ChatSearchProps): ReactElement {
   const { t } = useTranslation();
   const { text, openedSeq } = props.search;
-  const q = useDebounced(text.trim());
+  const q = text.trim();
   useAndroidBack(useIsFocused() ? onClose : null);
 
   return (
@@ -65,7 +65,7 @@ export function ChatSearch({ onChangeText, onClose, ...props }: ChatSearchProps)
     >
       <OfflineBanner />
       {q ? (
-        <Results key={q} q={q} {...props} />
+        <Results q={q} {...props} />
       ) : (
         <EmptyState icon="search" title={t('chat.search.prompt')} message={t('chat.search.hint')} />
       )}
@@ -83,11 +83,16 @@ function Results({
 }: Omit<ChatSearchProps, 'onChangeText' | 'onClose'> & { q: string }): ReactElement {
   const { t } = useTranslation();
   const paddingBottom = useBottomClearance();
-  const { history, query } = useSelectedHistory(conversationId, known, { q });
+  const { hits, query } = useSearchHits(conversationId, known, q);
   const older = useLoadMore('loadOlder', conversationId, { q });
-  const hits = [...history.messages].reverse();
-  const hasOlder = history.floorSeq > 0;
-  const ending = t(query.data ? 'chat.search.end' : 'chat.savedOnly');
+  const hasOlder = !!query.data?.floorSeq;
+  const ending = query.data ? t('chat.search.end') : query.error && t('chat.savedOnly');
+  const quickStart = useQuickStart();
+
+  const list = useRef<FlashListRef<Message>>(null);
+  useEffect(() => {
+    if (openedSeq === undefined) list.current?.scrollToTop({ animated: false });
+  }, [q, openedSeq]);
 
   if (hits.length === 0) {
     return (
@@ -104,7 +109,10 @@ function Results({
   }
   return (
     <FlashList
+      {...quickStart}
+      ref={list}
       data={hits}
+      maintainVisibleContentPosition={{ disabled: true }}
       keyExtractor={({ id }) => id}
       CellRendererComponent={ListCell}
       initialScrollIndex={Math.max(hits.findIndex(({ seq }) => seq === openedSeq) - 2, 0)}
@@ -118,7 +126,11 @@ function Results({
       )}
       onEndReached={() => hasOlder && !older.isPending && !older.isError && older.mutate()}
       ListFooterComponent={
-        <ListEdge note={hasOlder ? null : ending} title={t('chat.loadOlder')} more={older} />
+        <ListEdge
+          note={hasOlder ? null : ending}
+          title={t('chat.loadOlder')}
+          more={{ ...older, isPending: older.isPending || !query.data }}
+        />
       }
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

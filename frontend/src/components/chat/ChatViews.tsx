@@ -1,5 +1,5 @@
 import type { MessageView } from '@nightlife/contract/rules/chat';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors } from '../../theme/colors';
@@ -15,7 +15,11 @@ interface ChatViewsProps {
   onSearch: () => void;
 }
 
-export function ChatViews({ shown, onShow, onSearch }: ChatViewsProps): ReactElement {
+export const ChatViews = memo(function ChatViews({
+  shown,
+  onShow,
+  onSearch,
+}: ChatViewsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
@@ -38,7 +42,7 @@ export function ChatViews({ shown, onShow, onSearch }: ChatViewsProps): ReactEle
       <IconButton kind="plain" icon="search" label={t('chat.search.open')} onPress={onSearch} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,6 +1,6 @@
 import type { Message } from '@nightlife/contract/schemas/chat';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { nameOf } from '../../services/format';
@@ -18,7 +18,10 @@ interface PinnedAnnouncementProps {
   onPress: () => void;
 }
 
-export function PinnedAnnouncement({ message, onPress }: PinnedAnnouncementProps): ReactElement {
+export const PinnedAnnouncement = memo(function PinnedAnnouncement({
+  message,
+  onPress,
+}: PinnedAnnouncementProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Touchable onPress={onPress} accessibilityHint={t('chat.pinHint')} style={styles.strip}>
@@ -34,7 +37,7 @@ export function PinnedAnnouncement({ message, onPress }: PinnedAnnouncementProps
       <Icon name="list" size={20} color={colors.goldMuted} />
     </Touchable>
   );
-}
+});
 
 /** Takes the pin's place while every announcement is shown. */
 export function AllAnnouncements({ onClose }: { onClose: () => void }): ReactElement {

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLoadMore } from '../../queries/chat-history';
@@ -11,6 +11,7 @@ import { SentMessage, type MessageHandlers } from './SentMessage';
 import { DayDivider, ListEdge, Notice, UnreadMarker } from './TimelineMarks';
 import { UnsentMessage } from './UnsentMessage';
 import type { Spot } from './use-chat-place';
+import { useQuickStart } from './use-quick-start';
 import { useTimelineScroll, type Sight } from './use-timeline-scroll';
 
 const HIGHLIGHT_MS = 2500;
@@ -21,7 +22,7 @@ interface TimelineProps {
   conversationId: string;
   spot: Spot;
   rows: TimelineRow[];
-  /** The rows have been fetched since the chat opened. */
+  /** The rows are known to be as the server has them. */
   isCurrent: boolean;
   /** Stands above the first row when there is nothing older to load. */
   beginning: string | null;
@@ -31,7 +32,7 @@ interface TimelineProps {
   onSight: (sight: Sight) => void;
 }
 
-export function Timeline({
+export const Timeline = memo(function Timeline({
   conversationId,
   spot,
   rows,
@@ -46,6 +47,7 @@ export function Timeline({
     ...options,
     startAt: spot.start,
   });
+  const quickStart = useQuickStart();
   const { hasNewer } = options;
   const older = useLoadMore('loadOlder', conversationId, spot.selection);
   const newer = useLoadMore('loadNewer', conversationId, spot.selection);
@@ -84,6 +86,7 @@ export function Timeline({
     <View style={styles.fill} onLayout={followEnd}>
       <FlashList
         key={start.key}
+        {...quickStart}
         initialScrollIndex={start.index}
         ref={list}
         testID="timeline"
@@ -111,6 +114,6 @@ export function Timeline({
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ fill: { flex: 1 }, content: { paddingBottom: space.md } });

@@ -1,7 +1,7 @@
 import type { MessageView } from '@nightlife/contract/rules/chat';
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { selectionReaching, type Selection } from '../../queries/chat-history';
 import { hasStatus } from '../../services/api/api-error';
 import { showError, showToast } from '../../store/slices/overlays';
@@ -39,7 +39,7 @@ export interface ChatPlace {
 const LATEST: Move = { selection: {}, start: 'end' };
 
 /** Where the reader is in a chat: reading, in a view, searching, or looking a message up. */
-export function useChatPlace(conversationId: string, opening: Selection): ChatPlace {
+export function useChatPlace(conversationId: string, { around }: Selection): ChatPlace {
   const [moved, setMoved] = useState<Spot>();
   const [isSearching, setIsSearching] = useState(false);
   const [origin, setOrigin] = useState<Move | 'search' | null>(null);
@@ -77,21 +77,32 @@ export function useChatPlace(conversationId: string, opening: Selection): ChatPl
     [isSearching, moveTo, reach],
   );
 
-  function go(move: Move): void {
-    stopJump();
-    if (move.selection.only || typeof move.start === 'string') return moveTo(move);
-    // The stretch that the reader left may no longer be on the device.
-    reach(move.start.seq, {
-      onSuccess: (selection) => moveTo({ ...move, selection }),
-      onError: () => moveTo(LATEST),
-    });
-  }
-  function setSearching(isWanted: boolean): void {
-    if (isWanted) setIsSearching(true);
-    else go(places.current.reading);
-  }
+  const go = useCallback(
+    (move: Move) => {
+      stopJump();
+      if (move.selection.only || typeof move.start === 'string') return moveTo(move);
+      // The stretch that the reader left may no longer be on the device.
+      reach(move.start.seq, {
+        onSuccess: (selection) => moveTo({ ...move, selection }),
+        onError: () => moveTo(LATEST),
+      });
+    },
+    [stopJump, moveTo, reach],
+  );
+  const setSearching = useCallback(
+    (isWanted: boolean) => (isWanted ? setIsSearching(true) : go(places.current.reading)),
+    [go],
+  );
+  const showView = useCallback(
+    (only: MessageView | undefined) =>
+      go(only ? { selection: { only }, start: 'end', isAside: true } : places.current.reading),
+    [go],
+  );
 
-  const spot = moved ?? { key: 0, selection: opening, start: 'unread' };
+  const spot = useMemo(
+    (): Spot => moved ?? { key: 0, selection: { around }, start: 'unread' },
+    [moved, around],
+  );
   const isLookingUp = spot.isAside && !spot.selection.only;
   const originName = origin === 'search' ? origin : origin?.selection.only ? 'view' : 'chat';
 
@@ -101,8 +112,7 @@ export function useChatPlace(conversationId: string, opening: Selection): ChatPl
     isJumping,
     wayBack: isLookingUp ? originName : null,
     setSearching,
-    showView: (only) =>
-      go(only ? { selection: { only }, start: 'end', isAside: true } : places.current.reading),
+    showView,
     showLatest: () => go(LATEST),
     readFrom: (seq) =>
       reach(seq, {

@@ -33,8 +33,8 @@ export function useIsChatOnScreen(id: string): boolean {
 }
 
 /**
- * Counts messages as read once they have been on screen. `isCurrent` says that `chat` has been
- * fetched since it opened, as another device may have read on.
+ * Counts messages as read once they have been on screen. Until `isCurrent`, `chat` may lack what
+ * another device has read.
  */
 export function useReading(chat: Conversation, isCurrent: boolean): ChatReading {
   const { id, lastReadSeq, unreadCount, unreadSeqs, forMeSeqs } = chat;

@@ -15,19 +15,18 @@ interface SelectedHistory {
   query: UseQueryResult<ChatHistory>;
 }
 
-/** Until the server answers, and offline, a view or a search shows what it finds in `known`. */
+/** Until the server answers, and offline, a view shows what it finds in `known`. */
 export function useSelectedHistory(
   conversationId: string,
   known: ChatHistory,
   selection: Selection,
 ): SelectedHistory {
-  const { only, q, around } = selection;
+  const { only, around } = selection;
   const query = useChatHistory(conversationId, selection);
-  const fetched = (only ?? q ?? around) ? query.data : known;
+  const fetched = (only ?? around) ? query.data : known;
   const history = useMemo(
-    () =>
-      fetched ?? { ...known, floorSeq: 0, messages: known.messages.filter(testOf({ only, q })) },
-    [fetched, known, only, q],
+    () => fetched ?? { ...known, floorSeq: 0, messages: known.messages.filter(testOf({ only })) },
+    [fetched, known, only],
   );
   return { history, query };
 }

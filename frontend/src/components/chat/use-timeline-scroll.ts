@@ -27,7 +27,7 @@ interface TimelineScroll {
 
 interface ScrollOptions {
   startAt: Spot['start'];
-  /** The rows have been fetched since the chat opened. */
+  /** The rows are known to be as the server has them. */
   isCurrent: boolean;
   hasNewer: boolean;
   onSight: (sight: Sight) => void;

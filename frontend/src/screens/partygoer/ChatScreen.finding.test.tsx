@@ -60,6 +60,32 @@ it('searches the saved messages offline, opens a hit and returns to the results'
   expect(screen.getByText('From what is saved on this device')).toBeOnTheScreen();
 });
 
+it('shows saved hits as they are typed, and asks for one search at a time', async () => {
+  const { log } = serveChat();
+  log.add({ body: 'Cloakroom is full' });
+  await openChat();
+  await press('Search this chat');
+  const replies: (() => void)[] = [];
+  server.on('GET /conversations/:id/messages', async () => {
+    await new Promise<void>((reply) => replies.push(reply));
+    return log.messages({});
+  });
+  const asked = () =>
+    server.calls('GET /conversations/:id/messages').flatMap(({ query }) => query.q ?? []);
+
+  for (const typed of ['cl', 'clo', 'cloak']) {
+    fireEvent.changeText(screen.getByLabelText('Search messages'), typed);
+    await settle();
+  }
+  expect(screen.getByRole('button', { name: /Cloakroom is full/ })).toBeOnTheScreen();
+  expect(asked()).toEqual(['cl']);
+
+  replies[0]!();
+  await waitFor(() => expect(asked()).toEqual(['cl', 'cloak']));
+  replies[1]!();
+  expect(await screen.findByText('No more results')).toBeOnTheScreen();
+});
+
 it('suggests members as a mention is typed, and those who wrote when offline', async () => {
   serveChat().log.add();
   server.on('GET /conversations/:id/mentionable', listOf([member('Rex')]));

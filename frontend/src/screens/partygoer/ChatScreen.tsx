@@ -30,7 +30,8 @@ function Chat({ id }: { id: string }): ReactElement {
     if (peerId) adoptDraft(peerId, id);
   }, [peerId, id]);
 
-  if (chat && !isLeaving) return <ChatRoom chat={chat} isCurrent={query.isFetchedAfterMount} />;
+  const isCurrent = !query.isStale || query.isFetchedAfterMount;
+  if (chat && !isLeaving) return <ChatRoom chat={chat} isCurrent={isCurrent} />;
   return (
     <Screen header={<Header title={t('chat.title')} />}>
       <QueryState query={query}>

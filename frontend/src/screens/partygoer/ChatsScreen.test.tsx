@@ -2,12 +2,16 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { aChat, aMessage, CHAT_ID, chatPerson } from '../../../test/chat-fixtures';
 import { serveChat } from '../../../test/fake-chat';
+import { press } from '../../../test/fake-chat-user';
 import { server } from '../../../test/fake-server';
 import { ada, aPost, listOf, personOf } from '../../../test/fixtures';
 import { currentRoute, emit, goOffline, goOnline, renderScreen } from '../../../test/render';
 import { useDirectChat } from '../../components/chat/use-direct-chat';
+import { addMessage } from '../../queries/chat-events';
+import { prefetchHistory } from '../../queries/chat-history';
 import { useUnreadTotal } from '../../queries/conversations';
 import { sendCardToFriend } from '../../queries/message-outbox';
+import { queryClient } from '../../queries/query-client';
 import { useDrafts } from '../../store/slices/chat';
 import { ChatsScreen } from './ChatsScreen';
 
@@ -45,6 +49,36 @@ it('counts messages from others once each, with no request, and opens the chat',
   expect(currentRoute()).toEqual({ name: 'Chat', params: { conversationId: CHAT_ID } });
   // The messages are asked for before the chat's screen has loaded anything.
   await waitFor(() => expect(server.calls('GET /conversations/:id/messages')).toHaveLength(1));
+});
+
+it('fetches the top chats ahead of a tap, and none because someone wrote', async () => {
+  serveChat();
+  const chats = ['a', 'b', 'c', 'd', 'e'].map((id) => aChat({ id, lastMessage: aMessage(1) }));
+  server.on('GET /conversations', listOf(chats));
+  const fetched = () =>
+    server.calls('GET /conversations/:id/messages').map(({ params }) => params.id);
+  await renderScreen(ChatsScreen);
+  await waitFor(() => expect(fetched()).toEqual(['a', 'b', 'c', 'd']));
+
+  await emit(
+    'message.new',
+    aMessage(2, { conversationId: 'e', createdAt: '2031-01-01T00:00:00Z' }),
+  );
+  await emit('message.new', aMessage(2, { conversationId: 'a', body: 'Held already' }));
+  await press(/Held already/);
+
+  expect(fetched()).toEqual(['a', 'b', 'c', 'd']);
+});
+
+it('keeps only the newest 60 messages of a chat that is not open', async () => {
+  const { log } = serveChat();
+  await renderScreen(ChatsScreen);
+  await act(() => prefetchHistory(CHAT_ID));
+
+  await act(async () => Array.from({ length: 70 }, () => addMessage(log.add())));
+
+  const held = queryClient.getQueryData(['chat-history', CHAT_ID]);
+  expect(held).toMatchObject({ messages: log.shown.slice(-60) });
 });
 
 it('marks the row of a chat that holds something for me', async () => {

@@ -1,24 +1,31 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ConversationRow } from '../../components/chat/ConversationRow';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
+import { BannerSlot } from '../../components/notifications/BannerSlot';
 import { ChipRow, FilterChip } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Header } from '../../components/ui/Header';
 import { PagedList } from '../../components/ui/PagedList';
-import { Screen } from '../../components/ui/Screen';
+import { Screen, useBottomClearance } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
-import { useOnReturn } from '../../components/ui/use-on-return';
 import {
-  refreshStaleConversations,
+  prepareTopChats,
   useChatRequestCount,
   useConversations,
 } from '../../queries/conversations';
 import { useUnopenedChats } from '../../queries/message-outbox';
 import { colors } from '../../theme/colors';
 import { CARD_GAP, GUTTER, space } from '../../theme/layout';
+
+const DRAWING_MS = 150;
+
+function prepareOnceDrawn(): () => void {
+  const timer = setTimeout(prepareTopChats, DRAWING_MS);
+  return () => clearTimeout(timer);
+}
 
 export function ChatsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +37,7 @@ export function ChatsScreen(): ReactElement {
   const unopened = useUnopenedChats().filter(
     ({ id }) => !query.data?.some(({ peer }) => peer?.id === id),
   );
-  useOnReturn(refreshStaleConversations);
+  useFocusEffect(prepareOnceDrawn);
 
   const noChats = (
     <EmptyState
@@ -86,6 +93,7 @@ export function ChatsScreen(): ReactElement {
       >
         {(chat) => <ConversationRow chat={chat} />}
       </PagedList>
+      <BannerSlot bottom={useBottomClearance()} />
     </Screen>
   );
 }

@@ -4,14 +4,12 @@ import {
   addNewer,
   addOlder,
   EMPTY_HISTORY,
-  keepNewest,
   startFrom,
   type ChatHistory,
   type MessageTest,
 } from './history';
+import { withSendersOf } from './people-in-chat';
 
-/** How much of a chat stays on the device while it is not on screen. */
-export const STORED_MESSAGES = 60;
 /** After a longer absence, reading the messages again is quicker than replaying changes. */
 const MAX_CATCH_UP_PAGES = 4;
 /** How many messages are read again so that a reader who has scrolled up keeps their place. */
@@ -59,10 +57,9 @@ export class ChatEngine {
     if (changed && changed !== stored) this.storage.write(changed);
   }
 
-  /** For when the chat leaves the screen. */
-  rest(): void {
+  /** Makes the next sync fetch one page, for a copy in which no reader has a place to lose. */
+  abandon(): void {
     this.nextSync = 'restart';
-    this.apply((history) => keepNewest(history, STORED_MESSAGES));
   }
 
   /** Makes the next sync read every loaded message again, for a change in what the viewer may see. */
@@ -129,7 +126,7 @@ export class ChatEngine {
       const newestId = messages.findLast(({ seq }) => seq <= headSeq)?.id;
       const page = await this.source.fetchChanges({ after: headSeq, newestId });
       if (page.startOver) return this.restart();
-      this.store(addChanges(this.history, page, this.source.belongs));
+      this.store(addChanges(withSendersOf(this.history, page.items), page, this.source.belongs));
       if (!page.nextCursor) return;
     }
     await this.reread(loadedCount);

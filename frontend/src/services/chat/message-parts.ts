@@ -5,6 +5,9 @@ import { find } from 'linkifyjs';
 export type MessagePart =
   { kind: 'text' | 'mention'; text: string } | { kind: 'link'; text: string; url: URL };
 
+/** A scheme, or a dot inside a word. */
+const MAY_HOLD_LINK = /:\/\/|[^\s.]\.[^\s\d.]/;
+
 interface Span {
   start: number;
   end: number;
@@ -21,6 +24,8 @@ function webAddress(href: string): URL | undefined {
 }
 
 function findLinks(text: string): Span[] {
+  // The library builds its scanner on first use, which would slow the opening of every chat.
+  if (!MAY_HOLD_LINK.test(text)) return [];
   return find(text, 'url', { defaultProtocol: 'https' }).flatMap(({ start, end, href }) => {
     const url = webAddress(href);
     return url ? { start, end, url } : [];

@@ -13,6 +13,9 @@ it.each([
   ],
   ['javascript:alert(1) ftp://example.com file:///etc/hosts ada@example.com', []],
   ['ask @dj.club', []],
+  ['12.50 each... ok', []],
+  ['ra.co/events', ['https://ra.co/events']],
+  ['http://10.0.0.1:8080', ['http://10.0.0.1:8080/']],
   ['https://example.com/@ada?to=@rex', ['https://example.com/@ada?to=@rex']],
 ])('finds the web links in %j, and loses none of its text', (text, links) => {
   expect(linksIn(text)).toEqual(links);

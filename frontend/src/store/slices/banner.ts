@@ -3,10 +3,15 @@ import { create } from 'zustand';
 
 const MAX_WAITING = 20;
 
-/** What the web app shows at the top of the page, oldest first. Phones use the system's alerts. */
-export const useBanners = create<{ notifications: AppNotification[] }>(() => ({
-  notifications: [],
-}));
+interface Banners {
+  /** Oldest first. */
+  notifications: AppNotification[];
+  /** The screen in front shows them in a place of its own. */
+  isInSlot: boolean;
+}
+
+/** What the web app shows over the page. Phones use the system's alerts. */
+export const useBanners = create<Banners>(() => ({ notifications: [], isInSlot: false }));
 
 export function addBanner(notification: AppNotification): void {
   useBanners.setState(({ notifications }) => ({
