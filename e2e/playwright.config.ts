@@ -1,13 +1,22 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions, PHONE } from './support/browser';
 
+/** These ask for the camera or for notifications, which only the whole browser does properly. */
+const WITH_PERMISSIONS = /(camera|door|system-alerts|offline-launch)[\w-]*\.spec/;
+
+/** Chromium without its windows takes a third less CPU. */
+const shell = process.env.CHROMIUM_SHELL_PATH && {
+  ...launchOptions(['--use-fake-ui-for-media-stream']),
+  executablePath: process.env.CHROMIUM_SHELL_PATH,
+};
+
 export default defineConfig({
   testDir: '.',
   outputDir: '../test-results',
   globalSetup: './support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '50%',
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

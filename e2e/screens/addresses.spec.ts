@@ -15,7 +15,7 @@ for (const [kind, id] of [
     const page = await open({ from: '/' });
     for (const { path, tab } of WITH_ID) {
       await test.step(path, async () => {
-        await page.goto(path.replace(/:\w+/, id));
+        await page.goto(path.replace(/:\w+/g, id));
         await expectShown(page, { shows: GONE });
         await press(page, ['Back']);
         await expectTab(page, tab!);

@@ -99,7 +99,7 @@ for (const sheet of SHEETS) {
     await expect(page.getByRole('dialog').last().locator(':focus')).toHaveCount(1);
 
     await page.keyboard.press('Escape');
-    await expect(control(page, sheet.press.at(-1)!)).toBeFocused();
+    await expect(control(page, sheet.opener ?? sheet.press.at(-1)!)).toBeFocused();
 
     await reloadCramped(page);
     await goThrough(page, sheet);

@@ -14,6 +14,8 @@ export interface Place {
   /** A field, and what is typed into it before any press. */
   type?: [string, string];
   press: Name[];
+  /** The control that a sheet hands the focus back to, if not the last one pressed. */
+  opener?: Name;
   /** Text that is there once it has loaded. */
   shows: Name;
   /** The refused request that the browser is expected to log. */
@@ -33,7 +35,7 @@ export const SCREENS: Screen[] = [
   { id: 'Feed', from: '/', press: [], path: '/', shows: /^Caption/ },
   { id: 'Parties', from: '/', press: ['Parties'], path: '/parties', shows: /^Partyw/ },
   { id: 'Chats', from: '/', press: [/^Chats/], path: '/chats', shows: /^Partyw/ },
-  { id: 'Me', from: '/', press: [/^Profile/], path: '/me', shows: /^@guest/ },
+  { id: 'Me', from: '/', press: [/^Profile/], path: '/me', shows: /^@(guest|moderator)/ },
   { id: 'Camera', from: '/', press: ['Camera'], path: '/camera', tab: '/', shows: /^Venuew/ },
   { id: 'PostDetail', from: '/', press: [/^Open post/], path: '/posts/:post', tab: '/', shows: /^Caption/ },
   { id: 'Venue', from: '/posts/:post', press: [/^Venuew/], path: '/venues/:venue', tab: '/', shows: /^Partyw/ },
@@ -41,7 +43,7 @@ export const SCREENS: Screen[] = [
   { id: 'FriendRequests', from: '/radar/requests', press: [], path: '/radar/requests', tab: '/', shows: /^Strangerw/ },
   { id: 'Activity', from: '/', press: [/^Activity/], path: '/activity', tab: '/', shows: /Strangerw/ },
   { id: 'Invite', as: 'newcomer', from: '/add/:friend', press: [], path: '/add/:friend', tab: '/', shows: 'Send friend request' },
-  { id: 'Profile', from: '/posts/:post', press: [/Friendw.*profile/], path: '/people/:friend', tab: '/', shows: /^@friend/ },
+  { id: 'Profile', from: '/posts/:post', press: [/Friendw.*profile/], path: '/people/:friend?postId=:post', tab: '/', shows: /^@friend/ },
   { id: 'EditProfile', from: '/me', press: ['Edit profile'], path: '/me/edit', tab: '/me', shows: 'Username' },
   { id: 'Settings', from: '/me', press: ['Settings'], path: '/settings', tab: '/me', shows: 'Sign out' },
   { id: 'BlockedPeople', from: '/settings', press: ['Blocked people'], path: '/settings/blocked', tab: '/me', shows: /^Blockedw/ },
@@ -94,7 +96,7 @@ export const SHEETS: Place[] = [
   { id: 'LikersSheet', from: '/posts/:ownPost', press: ['Who liked it'], shows: /^@friend/ },
   { id: 'ShareSheet', from: '/posts/:post', press: ['Share'], shows: /^@friend/ },
   { id: 'PictureSheet', from: '/posts/:ownPost', press: ['Save or share'], shows: /^Seen by/ },
-  { id: 'ReportSheet', from: '/posts/:post', press: ['More options', 'Report post'], shows: 'Something else' },
+  { id: 'ReportSheet', from: '/posts/:post', press: ['More options', 'Report post'], opener: 'More options', shows: 'Something else' },
   { id: 'FlyerHero', from: '/parties/:party', press: ['Open the flyer'], shows: 'Flyer' },
   { id: 'VenuePicker', from: '/party-editor', press: [/Choose a venue/], shows: /^Venuew/ },
   { id: 'AddVenueSheet', from: '/party-editor', press: [/Choose a venue/, 'Add a missing venue'], shows: 'Venue name' },

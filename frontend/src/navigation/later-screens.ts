@@ -28,3 +28,4 @@ export { ActivityScreen } from '../screens/partygoer/ActivityScreen';
 export { InviteScreen } from '../screens/partygoer/InviteScreen';
 export { PrivacyScreen } from '../screens/partygoer/PrivacyScreen';
 export { MyLinkScreen } from '../screens/partygoer/MyLinkScreen';
+export { prefetchParties } from '../queries/party-lists';

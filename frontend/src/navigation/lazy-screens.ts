@@ -39,7 +39,13 @@ export function PreloadScreens(): null {
   useEffect(() => {
     if (loaded || isBusy) return;
     // If this fails, they are asked for again when one is opened.
-    const timer = setTimeout(() => load().catch(() => undefined), PRELOAD_AFTER_MS);
+    const timer = setTimeout(
+      () =>
+        load()
+          .then((screens) => screens.prefetchParties())
+          .catch(() => undefined),
+      PRELOAD_AFTER_MS,
+    );
     return () => clearTimeout(timer);
   }, [isBusy]);
   return null;

@@ -1,0 +1,25 @@
+// What our dependencies import and the app never uses. Metro cannot shake it off, so it is resolved
+// to an empty module. To use one of these parts, take it off its list.
+
+const EVERYWHERE = [/\/zod\/.*\/locales\/index\./];
+
+/** A browser downloads all of it before the first post, where a phone just never runs it. */
+const ON_THE_WEB = [
+  /\/react-native-web\/.*\/Animated(Flat|Section)List\./,
+  /\/react-native-screens\//,
+  /\/@react-navigation\/elements\/.*\/(Badge|Button|Label|PlatformPressable)\./,
+  /\/@react-navigation\/elements\/.*\/Header(BackButton|Background|Button|SearchBar|Title)?\./,
+  /\/@react-navigation\/.*\/(BottomTabItem|DrawerRouter|createStaticNavigation)\./,
+  /\/react-i18next\/.*\/(Icu)?Trans(WithoutContext)?\./,
+  /\/axios\/lib\/adapters\/fetch\./,
+  /\/engine\.io-client\/.*\/transports\/(polling|webtransport)/,
+  /\/@tanstack\/.*\/(queriesObserver|streamedQuery|createPersister|useSuspense\w+|useQueries)\./,
+  /\/flash-list\/src\/(benchmark\/|.*\/MasonryLayoutManager\.)/,
+  /\/expo-crypto\/build\/aes\//,
+  /\/expo-image\/src\/utils\/thumbhash\//,
+];
+
+exports.isUnused = (file, isWebExport) =>
+  [...EVERYWHERE, ...(isWebExport ? ON_THE_WEB : [])].some((pattern) =>
+    pattern.test(file.replaceAll('\\', '/')),
+  );
