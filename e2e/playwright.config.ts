@@ -21,4 +21,8 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: { ...PHONE, launchOptions: launchOptions(), actionTimeout: 20_000 },
+  projects: [
+    { name: 'permissions', testMatch: WITH_PERMISSIONS },
+    { name: 'app', testIgnore: WITH_PERMISSIONS, use: shell ? { launchOptions: shell } : {} },
+  ],
 });
