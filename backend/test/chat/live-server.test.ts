@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@nightlife/contract/limits';
 import { expect, it } from 'vitest';
-import { ban, block, openDirect, partyWithGuests, say } from '../support/partying';
+import { ban, block, changesOf, openDirect, partyWithGuests, say } from '../support/partying';
 import { befriend } from '../support/posting';
 import { useServer } from '../support/server';
 
@@ -23,6 +23,9 @@ it('tells of a new name, a ban or a deletion only where the person shows', async
       displayName: 'New Name',
     });
   }
+  const { items } = await changesOf(reader, party, 1);
+  expect(items).toMatchObject([{ sender: { displayName: 'New Name' } }]);
+  expect((await readerLive.next('messages.changed')).messages).toEqual(items);
   await ban(await server.moderator(), speaker);
   expect((await readerLive.next('messages.changed')).messages).toMatchObject([
     { status: 'hidden' },

@@ -1,5 +1,5 @@
+import type { MessageStatus } from '../enums';
 import { MAX_UNREAD_COUNT } from '../limits';
-import type { Conversation, ConversationUpdate, Message, MessagesChange } from '../schemas/chat';
 
 /*
  * What each event does to a device's copy of a conversation. Applying an event twice, or after a
@@ -9,18 +9,52 @@ import type { Conversation, ConversationUpdate, Message, MessagesChange } from '
 /** More than are counted, so that the count stays right when some of them are removed. */
 export const UNREAD_SEQS_KEPT = MAX_UNREAD_COUNT + 50;
 
+/** What these rules read of the schemas' message and conversation. */
+interface Message {
+  seq: number;
+  status: MessageStatus;
+  sender: { id: string } | null;
+  isNotice: boolean;
+  isAnnouncement: boolean;
+  forMe: boolean;
+  createdAt: string;
+}
+
+interface Heading {
+  headSeq: number;
+  lastMessage: Message | null;
+  pinned: Message | null;
+}
+
+interface ChatState extends Heading {
+  joinedAt: string | null;
+  lastActivityAt: string;
+  lastReadSeq: number;
+  unreadCount: number;
+  unreadSeqs: number[];
+  forMeSeqs: number[];
+}
+
 function withSeq(seqs: number[], seq: number, isListed: boolean): number[] {
   if (seqs.includes(seq) === isListed) return seqs;
   if (!isListed) return seqs.filter((other) => other !== seq);
   return [...seqs, seq].sort((a, b) => a - b).slice(-UNREAD_SEQS_KEPT);
 }
 
-function withUnread(chat: Conversation, unreadSeqs: number[], forMeSeqs: number[]): Conversation {
+function withUnread<Chat extends ChatState>(
+  chat: Chat,
+  unreadSeqs: number[],
+  forMeSeqs: number[],
+): Chat {
   const unreadCount = Math.min(unreadSeqs.length, MAX_UNREAD_COUNT);
   return { ...chat, unreadSeqs, forMeSeqs, unreadCount };
 }
 
-function countMessage(chat: Conversation, message: Message, viewerId: string): Conversation {
+function countMessage<Chat extends ChatState>(
+  chat: Chat,
+  message: Message,
+  viewerId: string,
+): Chat {
   const { seq, status, sender, isNotice, forMe } = message;
   const isFromAnother = isNotice || (sender !== null && sender.id !== viewerId);
   const isUnread = status === 'sent' && isFromAnother && seq > chat.lastReadSeq;
@@ -35,21 +69,21 @@ function later(a: Message | null, b: Message | null): Message | null {
   return (a?.seq ?? 0) > (b?.seq ?? 0) ? a : b;
 }
 
-function withLatest(
-  chat: Conversation,
+function withLatest<Chat extends ChatState>(
+  chat: Chat,
   lastMessage: Message | null,
   pinned: Message | null,
-): Conversation {
+): Chat {
   const lastActivityAt = lastMessage?.createdAt ?? chat.joinedAt ?? chat.lastActivityAt;
   return { ...chat, lastMessage, pinned, lastActivityAt };
 }
 
 /** For `message.new`, `announcement` and the reply to sending. */
-export function applyNewMessage(
-  chat: Conversation,
+export function applyNewMessage<Chat extends ChatState>(
+  chat: Chat,
   message: Message,
   viewerId: string,
-): Conversation {
+): Chat {
   if (message.seq <= chat.headSeq || message.status !== 'sent') return chat;
   return withLatest(
     countMessage(chat, message, viewerId),
@@ -59,11 +93,11 @@ export function applyNewMessage(
 }
 
 /** For `message.status` and `messages.changed`. */
-export function applyMessagesChange(
-  chat: Conversation,
-  change: MessagesChange,
+export function applyMessagesChange<Chat extends ChatState>(
+  chat: Chat,
+  change: Heading & { messages: Message[] },
   viewerId: string,
-): Conversation {
+): Chat {
   if (change.headSeq <= chat.headSeq) return chat;
   const unlessOvertaken = (known: Message | null, told: Message | null): Message | null =>
     known && known.seq > change.headSeq ? known : told;
@@ -75,10 +109,10 @@ export function applyMessagesChange(
 }
 
 /** For `conversation.updated`, and for a read mark that has not been sent yet. */
-export function applyUpdate(
-  chat: Conversation,
-  { conversationId, ...fields }: ConversationUpdate,
-): Conversation {
+export function applyUpdate<Chat extends ChatState>(
+  chat: Chat,
+  { conversationId, ...fields }: NoInfer<Partial<Chat>> & { conversationId: string },
+): Chat {
   const lastReadSeq = Math.max(chat.lastReadSeq, fields.lastReadSeq ?? 0);
   const unread = (seqs: number[]): number[] => seqs.filter((seq) => seq > lastReadSeq);
   const updated = { ...chat, ...fields, lastReadSeq };

@@ -1,4 +1,4 @@
-import type { Conversation, Message } from '../schemas/chat';
+import type { HostRole, MessageStatus } from '../enums';
 
 export const REACTIONS = ['🔥', '❤️', '😂', '👍', '🙌', '😮'] as const;
 export type Reaction = (typeof REACTIONS)[number];
@@ -50,16 +50,23 @@ export function findMentions(text: string): MentionSpan[] {
 }
 
 /** A hidden message keeps its content for its sender alone. For the others it is gone. */
-export function isShown({ status, sender }: Pick<Message, 'status' | 'sender'>): boolean {
+export function isShown({
+  status,
+  sender,
+}: {
+  status: MessageStatus;
+  sender: object | null;
+}): boolean {
   return status === 'sent' || sender !== null;
 }
 
-interface WriteFacts extends Pick<
-  Conversation,
-  'myRole' | 'silenced' | 'announcementsOnly' | 'textsLeft'
-> {
-  party: Pick<NonNullable<Conversation['party']>, 'isCancelled' | 'closesAt'> | null;
+interface WriteFacts {
+  party: { isCancelled: boolean; closesAt: string } | null;
   peer: { id: string } | null;
+  myRole: HostRole | null;
+  silenced: boolean;
+  announcementsOnly: boolean;
+  textsLeft: number | null;
 }
 
 /** The app asks this too, since time passes and events change the facts without a fetch. */

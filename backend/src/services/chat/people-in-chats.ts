@@ -20,6 +20,9 @@ import { withdrawReactionsOf } from './reaction-counts';
 import { inChatsOf, renumberMessages } from './renumber-messages';
 import type { ConversationRow } from './seat';
 
+/** Bounds what a new name costs. Chats written in less recently are read afresh as they open. */
+const CHATS_RENUMBERED = 20;
+
 const { firstUserId, secondUserId } = conversations;
 
 /** An unnamed post must not be seen to change with its author. */
@@ -27,7 +30,17 @@ export function namedPostsBy(userId: string): SQL | undefined {
   return and(eq(posts.userId, userId), eq(posts.named, true));
 }
 
-/** A new name or photo goes to the chats that show it, and says nothing of which those are. */
+function newestInEachChatBy(userId: string): SQL {
+  return sql`${messages.id} = any(array(select id from (
+      select distinct on (conversation_id) id, created_at from ${messages}
+      where sender_id = ${userId} and status = 'sent' order by conversation_id, seq desc) as newest
+    order by created_at desc limit ${CHATS_RENUMBERED}))`;
+}
+
+/**
+ * A new name or photo goes to the chats that show it. One message in each takes a new number too,
+ * from which a device that was offline learns of it.
+ */
 export async function announceNewLook(tx: Context, userId: string): Promise<void> {
   const ofUser = sql`${memberships} join ${conversations}
     on ${conversations.id} = ${memberships.conversationId} and ${memberships.userId} = ${userId}`;
@@ -47,6 +60,7 @@ export async function announceNewLook(tx: Context, userId: string): Promise<void
   if (!found) return;
   emitToRoom(tx, found.partyIds.map(partyChatRoom), 'chat.person', found.person, found.blocked);
   emitToUsers(tx, found.peerIds, 'chat.person', found.person);
+  await announceMessages(tx, newestInEachChatBy(userId), { exceptUserIds: found.blocked });
   await announceMemberRows(tx, userId);
 }
 
