@@ -3,8 +3,10 @@ import { HOUR_MS, POSTS_PER_HOUR } from '@nightlife/contract/limits';
 import { afterAll, beforeAll, expect, inject, it, vi } from 'vitest';
 import { fromNow } from '../../src/clock';
 import { defineJob } from '../../src/services/jobs/job';
+import { react } from '../support/chatting';
 import { freshEnvironment } from '../support/environment';
 import { eventually } from '../support/live-client';
+import { partyWithGuests, say } from '../support/partying';
 import { newEmail } from '../support/person';
 import { addVenue, idsOf, localView, post, postInput, wholeFeed } from '../support/posting';
 import { TestServer } from '../support/server';
@@ -53,15 +55,31 @@ it("shows a post, its photo, its likes and its removal on the other's clients", 
   const { id, photoKey } = await post(author, venue);
   expect((await live.next('post.new')).id).toBe(id);
   await expectFeed([id]);
+  const places = async () => (await reader.call('GET /places', { query: localView(venue) })).items;
+  expect(await places()).toMatchObject([{ peopleCount: 1 }]);
   expect((await reader.get(`/media/${photoKey}`)).status).toBe(200);
 
+  await live.send('screens.watch', { countedPostIds: [id] });
   await author.call('PUT /posts/:id/like', { params: { id } });
   expect(await live.next('like.changed')).toEqual({ postId: id, likeCount: 1 });
 
   await author.call('DELETE /posts/:id', { params: { id } });
   await live.next('post.removed');
   await expectFeed([]);
+  expect(await places()).toEqual([]);
   expect((await reader.get(`/media/${photoKey}`)).status).toBe(404);
+});
+
+it("gives the other's chat members their own copies, and counts reactions made on both", async () => {
+  const { party, host, guests } = await partyWithGuests(east);
+  const reader = guests[0].via(west);
+  const live = await reader.connect();
+  const message = await say(host, party, `Welcome @${reader.username}`);
+  expect(await live.next('message.new')).toEqual({ ...message, forMe: true });
+
+  await Promise.all([reader, host, guests[1]].map((person) => react(person, message, '🔥')));
+  await live.next('reactions.changed', ({ messages }) => messages[0]?.counts['🔥'] === 3);
+  expect(live.received('message.new')).toHaveLength(1);
 });
 
 it("applies a block to the other's cached feed and open sockets", async () => {

@@ -111,9 +111,13 @@ export function applyMessagesChange<Chat extends ChatState>(
 /** For `conversation.updated`, and for a read mark that has not been sent yet. */
 export function applyUpdate<Chat extends ChatState>(
   chat: Chat,
-  { conversationId, ...fields }: NoInfer<Partial<Chat>> & { conversationId: string },
+  {
+    conversationId,
+    lastReadSeq: readTo = 0,
+    ...fields
+  }: NoInfer<Partial<Chat>> & { conversationId: string; lastReadSeq?: number },
 ): Chat {
-  const lastReadSeq = Math.max(chat.lastReadSeq, fields.lastReadSeq ?? 0);
+  const lastReadSeq = Math.max(chat.lastReadSeq, readTo);
   const unread = (seqs: number[]): number[] => seqs.filter((seq) => seq > lastReadSeq);
   const updated = { ...chat, ...fields, lastReadSeq };
   if (lastReadSeq === chat.lastReadSeq) return updated;
