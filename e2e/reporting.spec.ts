@@ -4,10 +4,10 @@ import { bubble, button, fridayNight } from './support/night-out';
 import { expect, test } from './support/test';
 import { expectToast } from './support/toasts';
 
-async function sendReport(page: Page, reason: string) {
+async function sendReport(page: Page, reason: string, outcome = 'You will not see it again.') {
   await page.getByRole('radio', { name: reason }).click();
   await button(page, 'Send report').click();
-  await expectToast(page, 'Reported. You will not see it again.');
+  await expectToast(page, outcome);
 }
 
 test('a message, a party and a person are each reported where they are shown', async ({
@@ -33,8 +33,9 @@ test('a message, a party and a person are each reported where they are shown', a
   await sendReport(phone.page, 'Spam, scam or fake');
 
   await button(await phone.relaunch(`/people/${host.id}`), 'More options').click();
-  await button(phone.page, 'Report').click();
-  await sendReport(phone.page, 'Someone under 18');
+  await button(phone.page, 'Report Noor').click();
+  await expect(phone.page.getByText('Reporting a person also blocks them')).toBeVisible();
+  await sendReport(phone.page, 'Someone under 18', 'Reported and blocked.');
 
   const { page } = await openDevice({ person: await server.moderator(), path: '/moderation' });
   await expect(page.getByRole('article')).toContainText([

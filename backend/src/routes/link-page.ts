@@ -11,7 +11,7 @@ const STYLE = `
   #link-page h1, #link-page p { margin: 8px 0; overflow: hidden }
   #link-page h1 { font-size: 34px; line-height: 40px; font-weight: 800 }
   #link-page b { color: #ff3366; font-size: 13px; font-weight: 900; letter-spacing: 4px }
-  #link-page p:last-child { margin-top: 24px; color: #b0b0b0 }`;
+  #link-page p:last-of-type { margin-top: 24px; color: #b0b0b0 }`;
 
 const photoPath = (key: string, kind: LinkKind): string =>
   `/api/media/${key}?size=${linkPhotoSize(kind)}`;
@@ -32,7 +32,8 @@ function card({ kind, title, lines, invitation, photoKey }: LinkPreview): string
   const photo = photoKey ? `<img class="${kind}" src="${photoPath(photoKey, kind)}" alt="">` : '';
   const text = [...lines, invitation].map((line) => `<p>${escapeHtml(line)}</p>`).join('');
   const heading = `<p><b>NIGHTLIFE</b></p><h1 dir="auto">${escapeHtml(title)}</h1>`;
-  return `<article id="link-page">${photo}${heading}${text}</article>`;
+  const hint = '<noscript><p>To join, switch JavaScript on.</p></noscript>';
+  return `<article id="link-page">${photo}${heading}${text}${hint}</article>`;
 }
 
 /** The app's own page, covered by what the link leads to until the app takes that away. */

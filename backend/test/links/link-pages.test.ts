@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
-import { describe, expect, it } from 'vitest';
+import fastify from 'fastify';
+import { expect, it } from 'vitest';
+import { serveWebApp } from '../../src/routes/web-app';
 import { ban, partyWithGuests, report, signUpMany, throwParty } from '../support/partying';
 import { addVenue, post, upload } from '../support/posting';
 import { useServer } from '../support/server';
@@ -46,6 +48,9 @@ it("shows a party's flyer, title, time and venue, and none of its people", async
     expect(shown).toContain(fact);
   expect((await fetch(tags.image)).status).toBe(200);
   expect(html).not.toContain('Hidden Host');
+
+  await server.setClock(party.endsAt);
+  expect((await visit(`/parties/${party.id}`)).shown).toMatch(/Ended.*see what else is on/);
 });
 
 it("shows a venue's reading, and a post's tags with neither photo, caption nor author", async () => {
@@ -126,9 +131,11 @@ it("serves the operator's app ids to iOS and Android", async () => {
   ]);
 });
 
-describe('with no app ids', () => {
-  const plain = useServer({ WEB_DIR });
-  it.each(ASSOCIATIONS)('%s is missing, not a page', async (name) => {
-    expect((await fetch(`${plain.url}/.well-known/${name}`)).status).toBe(404);
-  });
+it('has neither file, and no page in its place, with no app ids', async () => {
+  const config = { ...server.context.config, IOS_APP_IDS: [], ANDROID_PACKAGE: undefined };
+  const app = fastify();
+  await serveWebApp(app, { ...server.context, config });
+  for (const name of ASSOCIATIONS) {
+    expect((await app.inject(`/.well-known/${name}`)).statusCode).toBe(404);
+  }
 });

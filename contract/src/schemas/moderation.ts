@@ -49,17 +49,19 @@ export type HiddenItem = z.infer<typeof hiddenItem>;
 
 export const resolutionInput = z.object({ action: z.enum(REPORT_ACTIONS) });
 
+const partyAtVenue = z.object({ id, title: z.string(), venueName: z.string() });
+
 /** A deleted account is listed with no name, under the id of its ban. */
 export const bannedPerson = person.extend({
   bannedAt: timestamp,
   isDeleted: z.boolean(),
   /** Their parties that wait, off sale, for the ban to be lifted. */
-  heldParties: z.array(z.object({ id, title: z.string() })),
+  heldParties: z.array(partyAtVenue.extend({ startsAt: timestamp, timeZone: z.string() })),
 });
 export type BannedPerson = z.infer<typeof bannedPerson>;
 
 export const hostAwaitingApproval = z.object({
   person,
-  parties: z.array(z.object({ id, title: z.string(), venueName: z.string() })),
+  parties: z.array(partyAtVenue),
 });
 export type HostAwaitingApproval = z.infer<typeof hostAwaitingApproval>;

@@ -14,6 +14,7 @@ import { serverNow } from '../services/api/server-clock';
 import { keepWatching } from '../services/connection/connection';
 import { byNight, type NightEntry } from '../services/party/by-night';
 import { currentArea, useArea, type Area } from './area';
+import { meQuery } from './me';
 import { byCursor, itemsOf, useList, type Pages } from './paging';
 import { partyKeys } from './party-cache';
 import { queryClient, refreshQueries } from './query-client';
@@ -52,7 +53,8 @@ export function refreshPartyLists(): Promise<void> {
 /** Asks for what the Parties tab opens with, so that the first tap on it waits for no request. */
 export async function prefetchParties(): Promise<void> {
   const area = currentArea();
-  if (area.query) await queryClient.prefetchInfiniteQuery(areaList('today', area));
+  const isMember = queryClient.getQueryData(meQuery.queryKey)?.profileComplete;
+  if (isMember && area.query) await queryClient.prefetchInfiniteQuery(areaList('today', area));
 }
 
 let watchers = 0;

@@ -7,6 +7,7 @@ import { parties } from '../../db/schema/parties';
 import { posts } from '../../db/schema/posts';
 import { users } from '../../db/schema/users';
 import { venues } from '../../db/schema/venues';
+import { dayAndTime } from '../listings/listing-times';
 import { partyInGoodStanding } from '../listings/party-access';
 import { personColumns } from '../people/person-columns';
 import { atVenue, byAuthor, isPublished } from '../posts/post-rows';
@@ -15,7 +16,7 @@ import { isListed } from '../venues/find-venue';
 import { inGoodStanding } from '../visibility/policy';
 import { postShownTo } from '../visibility/posts';
 
-type Content = Pick<LinkPreview, 'title' | 'lines' | 'photoKey'>;
+type Content = Pick<LinkPreview, 'title' | 'lines' | 'photoKey'> & { invitation?: string };
 type Finder = (context: Context, id: string) => Promise<Content | undefined>;
 
 /** To the visibility policy, a visitor is a stranger to everyone. */
@@ -29,24 +30,22 @@ function asWord(tag: string | null): string | null {
   return tag && tag.charAt(0).toUpperCase() + tag.slice(1);
 }
 
-function dayAndTime(time: Date, timeZone: string): string {
-  const day = { weekday: 'short', day: 'numeric', month: 'short' } as const;
-  return time.toLocaleString('en-GB', { ...day, hour: '2-digit', minute: '2-digit', timeZone });
-}
-
-const party: Finder = async ({ db }, id) => {
+const party: Finder = async ({ db, clock }, id) => {
   const [row] = await db
     .select()
     .from(parties)
     .innerJoin(venues, eq(venues.id, parties.venueId))
     .where(and(eq(parties.id, id), ne(parties.status, 'draft'), partyInGoodStanding, isListed));
   if (!row) return;
-  const { title, status, startsAt, flyerKey } = row.parties;
-  const when = listed(
-    status === 'cancelled' && 'Cancelled',
-    dayAndTime(startsAt, row.venues.timeZone),
-  );
-  return { title, lines: [when, listed(row.venues.name, row.venues.city)], photoKey: flyerKey };
+  const { title, status, startsAt, endsAt, flyerKey } = row.parties;
+  const outcome = status === 'cancelled' ? 'Cancelled' : endsAt <= clock.now() && 'Ended';
+  const when = listed(outcome, dayAndTime(startsAt, row.venues.timeZone));
+  return {
+    title,
+    lines: [when, listed(row.venues.name, row.venues.city)],
+    photoKey: flyerKey,
+    ...(outcome && { invitation: 'Join Nightlife to see what else is on.' }),
+  };
 };
 
 const venue: Finder = async (context, id) => {
@@ -97,5 +96,5 @@ export async function previewLink(
 ): Promise<LinkPreview | undefined> {
   const { find, invitation } = KINDS[kind];
   const content = await find(context, id);
-  return content && { ...content, title: cleanLine(content.title), kind, invitation };
+  return content && { kind, invitation, ...content, title: cleanLine(content.title) };
 }

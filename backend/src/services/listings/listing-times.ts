@@ -4,6 +4,12 @@ import type { Context } from '../../context';
 import { parties } from '../../db/schema/parties';
 import { runHooks } from '../plumbing/hooks';
 
+/** As `Fri 8 Jan, 23:00`, for text that the server writes. */
+export function dayAndTime(time: Date, timeZone: string): string {
+  const day = { weekday: 'short', day: 'numeric', month: 'short' } as const;
+  return time.toLocaleString('en-GB', { ...day, hour: '2-digit', minute: '2-digit', timeZone });
+}
+
 export function listingTimes(
   startsAt: Date,
   timeZone: string,

@@ -38,7 +38,7 @@ const canReturn = sql`case ${targetKind}
     from ${messages} where ${messages.id} = ${targetId})
   when 'party' then (select ${parties.status} <> 'cancelled'
     from ${parties} where ${parties.id} = ${targetId})
-  when 'user' then ${targetId} is not null
+  when 'user' then exists (select from ${users} where ${users.id} = ${targetId})
   end`;
 
 const targetColumns = {

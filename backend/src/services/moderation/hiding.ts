@@ -1,4 +1,5 @@
 import type { ReportTarget } from '@nightlife/contract/enums';
+import { isolate } from '@nightlife/contract/rules/text';
 import { and, eq, isNotNull, isNull, ne } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { parties } from '../../db/schema/parties';
@@ -7,12 +8,14 @@ import { announceMe } from '../auth/me';
 import { hideMessage, hideMessageFrom, restoreMessage } from '../chat/message-status';
 import { hideSubjectFrom } from '../chat/message-changes';
 import { emitToUsers } from '../live/events';
+import { hostIdsOf } from '../listings/hosts';
 import { notify } from '../notifications/notify';
 import { cancelAsModerator } from '../parties/cancel-party';
 import { announcePartyTo } from '../parties/party-events';
 import { announcePerson } from '../people/person-changes';
 import { runHooks } from '../plumbing/hooks';
 import { hidePost, restorePost } from '../posts/post-status';
+import { findContent } from './reported-content';
 
 /** How one kind of item leaves and returns to people's screens. Each step can be repeated. */
 interface Hiding {
@@ -55,8 +58,15 @@ const person: Hiding = {
 const party: Hiding = {
   async hide(tx, id) {
     const isShown = and(eq(parties.id, id), isNull(parties.hiddenAt));
-    await tx.db.update(parties).set({ hiddenAt: tx.clock.now() }).where(isShown);
+    const [hidden] = await tx.db
+      .update(parties)
+      .set({ hiddenAt: tx.clock.now() })
+      .where(isShown)
+      .returning({ partyId: parties.id, title: parties.title });
+    if (!hidden) return;
     await runHooks(tx, 'party.edited', { partyId: id });
+    const body = 'This party was reported. It is off the listings, and its flyer is hidden.';
+    await notify(tx, await hostIdsOf(tx, id), { ...hidden, body });
   },
   async restore(tx, id) {
     const isOn = and(eq(parties.id, id), ne(parties.status, 'cancelled'));
@@ -70,15 +80,26 @@ const party: Hiding = {
   makeFinal: cancelAsModerator,
 };
 
-export const hidingOf: Record<ReportTarget, Hiding> = {
-  post: {
-    hide: hidePost,
-    restore: restorePost,
-    async hideFrom(tx, postId, reporterId) {
-      await hideSubjectFrom(tx, postId, reporterId);
-      emitToUsers(tx, [reporterId], 'post.removed', { postId });
-    },
+const post: Hiding = {
+  async hide(tx, id) {
+    const [shown] = await findContent.post(tx, [id]);
+    if (!shown?.authorId || shown.hidden) return;
+    await hidePost(tx, id);
+    await notify(tx, [shown.authorId], {
+      title: 'Your post is hidden',
+      body: `Your post from ${isolate(shown.place ?? '')} was reported. Only a moderator can restore it.`,
+      path: '/me',
+    });
   },
+  restore: restorePost,
+  async hideFrom(tx, postId, reporterId) {
+    await hideSubjectFrom(tx, postId, reporterId);
+    emitToUsers(tx, [reporterId], 'post.removed', { postId });
+  },
+};
+
+export const hidingOf: Record<ReportTarget, Hiding> = {
+  post,
   message: { hide: hideMessage, restore: restoreMessage, hideFrom: hideMessageFrom },
   user: person,
   party,

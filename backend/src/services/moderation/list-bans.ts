@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import { keptBans } from '../../db/schema/moderation';
 import { parties } from '../../db/schema/parties';
 import { users } from '../../db/schema/users';
+import { venues } from '../../db/schema/venues';
 import { personColumns } from '../people/person-columns';
 import { pastCursor, toPage } from '../plumbing/cursor';
 
@@ -47,13 +48,20 @@ export async function listBans(
   const page = toPage(bans, PAGE_SIZE, ({ bannedAt, id }) => [bannedAt, id]);
 
   const held = await db
-    .select({ createdBy: parties.createdBy, party: { id: parties.id, title: parties.title } })
+    .select({
+      createdBy: parties.createdBy,
+      party: { id: parties.id, title: parties.title, startsAt: parties.startsAt },
+      venue: { venueName: venues.name, timeZone: venues.timeZone },
+    })
     .from(parties)
+    .innerJoin(venues, eq(venues.id, parties.venueId))
     .where(isHeldByBan(context))
     .orderBy(parties.startsAt);
   const items = page.items.map((ban) => ({
     ...ban,
-    heldParties: held.filter(({ createdBy }) => createdBy === ban.id).map(({ party }) => party),
+    heldParties: held
+      .filter(({ createdBy }) => createdBy === ban.id)
+      .map(({ party, venue }) => ({ ...party, ...venue, startsAt: party.startsAt.toISOString() })),
   }));
   return { ...page, items };
 }

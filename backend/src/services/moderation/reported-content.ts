@@ -3,13 +3,20 @@ import type { ReportedItem } from '@nightlife/contract/schemas/moderation';
 import { and, desc, eq, inArray, isNotNull, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { conversations, messages } from '../../db/schema/chat';
-import { parties } from '../../db/schema/parties';
+import { parties, partyHosts } from '../../db/schema/parties';
 import { posts } from '../../db/schema/posts';
 import { users } from '../../db/schema/users';
 import { venues } from '../../db/schema/venues';
 import { atVenue } from '../posts/post-rows';
 
 const POSTS_SHOWN = 12;
+
+/** Going back to a draft takes no party away from its reports. Deleting that draft does. */
+const isReportableParty = sql`case ${parties.status}
+  when 'draft' then ${parties.listedAt} is not null
+  when 'cancelled' then ${parties.hiddenAt} is null
+    or exists (select from ${partyHosts} where ${partyHosts.partyId} = ${parties.id})
+  else true end`;
 
 /** An item as it stands now, whoever is blocked or banned. */
 export interface ReportedContent {
@@ -88,7 +95,7 @@ export const findContent: Record<
       })
       .from(parties)
       .innerJoin(venues, eq(venues.id, parties.venueId))
-      .where(and(inArray(parties.id, ids), ne(parties.status, 'draft'))),
+      .where(and(inArray(parties.id, ids), isReportableParty)),
 };
 
 /** By the id of each item. */

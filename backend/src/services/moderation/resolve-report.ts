@@ -29,11 +29,11 @@ const ACTIONS: Record<
     await recordAction(tx, moderator, 'dismiss', report.targetKind, report.targetId);
   },
   async ban(tx, moderator, report) {
-    if (!report.authorId) return banDeparted(tx, moderator, report.authorMarks);
-    await ban(tx, moderator, report.authorId);
+    const { authorId, authorMarks, targetKind } = report;
+    await (authorId ? ban(tx, moderator, authorId) : banDeparted(tx, moderator, authorMarks));
     // The ban itself now hides a person or holds a party, so that lifting it brings them back.
-    const followsBan = report.targetKind === 'user' || report.targetKind === 'party';
-    await (followsBan ? lift(tx, report) : hideItem(tx, moderator, report));
+    if (targetKind === 'user' || targetKind === 'party') await lift(tx, report);
+    else if (authorId) await hideItem(tx, moderator, report);
   },
 };
 

@@ -1,9 +1,10 @@
+import type { Order } from '@nightlife/contract/schemas/order';
 import { and, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { orders } from '../../db/schema/orders';
 import { hostIdsOf } from '../listings/hosts';
 import { defineBatch } from '../live/batch';
-import { emitToUsers } from '../live/events';
+import { emitToEach, emitToUsers } from '../live/events';
 import { stockChanged } from '../parties/party-events';
 import { groupBy } from '../plumbing/group-by';
 import { findOrders, type OrderRow } from './order-view';
@@ -19,9 +20,12 @@ function isAmong(changed: { id: string }[]): SQL {
 
 export async function tellBuyers(context: Context, changed: { id: string }[]): Promise<void> {
   if (changed.length === 0) return;
-  for (const { buyerId, order } of await findOrders(context, isAmong(changed), changed.length)) {
-    if (buyerId) emitToUsers(context, [buyerId], 'order.changed', order);
-  }
+  const found = await findOrders(context, isAmong(changed), changed.length);
+  emitToEach(
+    context,
+    'order.changed',
+    found.flatMap<[string, Order]>(({ buyerId, order }) => (buyerId ? [[buyerId, order]] : [])),
+  );
 }
 
 export const guestListChanges = defineBatch<OrderRef[]>(

@@ -1,5 +1,5 @@
 import type { Party } from '@nightlife/contract/schemas/party';
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { parties, partyHosts } from '../../db/schema/parties';
 import { conflict, forbidden } from '../../errors';
@@ -22,7 +22,7 @@ export async function callOff(tx: Context, party: PartyRow): Promise<void> {
   const hiddenAt = party.status === 'draft' ? tx.clock.now() : undefined;
   await tx.db
     .update(parties)
-    .set({ status: 'cancelled', hiddenAt })
+    .set({ status: 'cancelled', hiddenAt, version: sql`${parties.version} + 1` })
     .where(eq(parties.id, party.id));
   await tellGuests(tx, party, 'This party is cancelled. Anything paid for it is refunded.');
   await runHooks(tx, 'party.cancelled', { partyId: party.id });

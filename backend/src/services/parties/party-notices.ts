@@ -6,6 +6,7 @@ import { conversations, memberships } from '../../db/schema/chat';
 import { postNotice } from '../chat/append-message';
 import { notify } from '../notifications/notify';
 import { buyerIdsOf } from '../offers/buyers';
+import { dayAndTime } from '../listings/listing-times';
 import type { PartyRow } from '../listings/party-status';
 
 /** Reaches the chat, and also those who bought a ticket and never said that they are going. */
@@ -34,15 +35,9 @@ export function describeMove(before: PartyRow, after: PartyRow, venue: Venue): s
   const sentences: string[] = [];
   if (before.venueId !== after.venueId) sentences.push(`New venue: ${isolate(venue.name)}.`);
   if (+before.startsAt !== +after.startsAt || +before.endsAt !== +after.endsAt) {
-    const onVenueClock = new Intl.DateTimeFormat('en-GB', {
-      timeZone: venue.timeZone,
-      weekday: 'short',
-      day: 'numeric',
-      month: 'short',
-      hour: '2-digit',
-      minute: '2-digit',
-    });
-    const [start, end] = [after.startsAt, after.endsAt].map((time) => onVenueClock.format(time));
+    const [start, end] = [after.startsAt, after.endsAt].map((time) =>
+      dayAndTime(time, venue.timeZone),
+    );
     sentences.push(`New time: ${start} until ${end}.`);
   }
   return sentences.join(' ');

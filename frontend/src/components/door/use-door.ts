@@ -43,6 +43,7 @@ export function useDoor(partyId: string): Door {
   const [verdict, setVerdict] = useState<Verdict>();
   const isBusy = useRef(false);
   const lastSeenAt = useRef(new Map<string, number>());
+  const next = (): void => setVerdict(undefined);
 
   async function check(checkIn: CheckIn): Promise<void> {
     if (isBusy.current) return;
@@ -65,21 +66,23 @@ export function useDoor(partyId: string): Door {
     }
   }
 
+  /** An attempt that got no answer may have arrived, so the same guest's next one repeats it. */
+  function attempt(wanted: Omit<CheckIn, 'clientId'>): void {
+    const unanswered = verdict?.kind === 'unchecked' ? verdict.checkIn : undefined;
+    const isRepeat =
+      unanswered && unanswered.qrCode === wanted.qrCode && unanswered.orderId === wanted.orderId;
+    // The last guest's "Admitted" must not stand for this one while the server answers.
+    if (verdict?.kind !== 'admitted' || verdict.reservation.id !== wanted.orderId) next();
+    void check(isRepeat ? unanswered : { clientId: randomUUID(), ...wanted });
+  }
+
   function scan(code: string): void {
     const now = Date.now();
     const isLingering = now - (lastSeenAt.current.get(code) ?? 0) < OUT_OF_VIEW_MS;
     if (code === '' || (isBusy.current && !isLingering)) return;
     lastSeenAt.current.set(code, now);
-    if (isLingering) return;
-    const qrCode = code.slice(0, MAX_CODE_LENGTH);
-    // The unanswered scan of this code may have arrived, and must not count a second time.
-    const unanswered = verdict?.kind === 'unchecked' && verdict.checkIn.qrCode === qrCode;
-    // The last guest's "Admitted" must not stand for this one while the server answers.
-    setVerdict(undefined);
-    void check(unanswered ? verdict.checkIn : { clientId: randomUUID(), qrCode });
+    if (!isLingering) attempt({ qrCode: code.slice(0, MAX_CODE_LENGTH) });
   }
-
-  const next = (): void => setVerdict(undefined);
 
   async function undo(): Promise<void> {
     if (verdict?.kind !== 'admitted' || isBusy.current) return;
@@ -95,7 +98,7 @@ export function useDoor(partyId: string): Door {
     verdict,
     isChecking,
     scan,
-    admit: (orderId, count) => void check({ clientId: randomUUID(), orderId, count }),
+    admit: (orderId, count) => attempt({ orderId, count }),
     retry: () => void (verdict?.kind === 'unchecked' && check(verdict.checkIn)),
     undo: () => void undo(),
     next,

@@ -2,6 +2,7 @@ import type { BannedPerson } from '@nightlife/contract/schemas/moderation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cancelHeldParty, liftBan, useBans } from '../../queries/moderation';
+import { formatDayAndTime } from '../../services/party/party-times';
 import { colors } from '../../theme/colors';
 import { describeRefunds } from '../party/describe-refunds';
 import { PersonRow } from '../people/PersonRow';
@@ -35,10 +36,15 @@ function Ban({ person }: { person: BannedPerson }): ReactElement {
           />
         }
       />
-      {person.heldParties.map(({ id, title }) => (
-        <Panel key={id}>
+      {person.heldParties.map(({ id, title, venueName, startsAt, timeZone }) => (
+        <Panel key={id} accent={colors.orange}>
           <Text variant="cardTitle">{title}</Text>
-          <Text color={colors.textSoft}>{t('moderation.bans.waiting')}</Text>
+          <Text color={colors.textSoft}>
+            {t('moderation.bans.where', { venueName, when: formatDayAndTime(startsAt, timeZone) })}
+          </Text>
+          <Text variant="meta" color={colors.textMuted}>
+            {t('moderation.bans.waiting', { name })}
+          </Text>
           <ModeratorButton
             kind="danger"
             title={t('moderation.bans.cancel')}

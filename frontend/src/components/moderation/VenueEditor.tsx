@@ -1,3 +1,4 @@
+import { parseDegrees } from '@nightlife/contract/rules/degrees';
 import { venueInput, type Venue } from '@nightlife/contract/schemas/venue';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
@@ -13,18 +14,19 @@ import { confirmDiscard } from '../ui/use-discard-guard';
 import { useForm } from '../ui/use-form';
 import { ModeratorButton } from './ModeratorButton';
 
-function typedDegrees(rule: z.ZodNumber): z.ZodType<number> {
+function typedDegrees(axis: 'lat' | 'lng'): z.ZodType<number> {
+  const rule = venueInput.shape[axis];
   return z
     .string()
-    .transform((text) => (text.trim() ? Number(text.replace(',', '.')) : NaN))
+    .transform((text) => parseDegrees(text, axis))
     .refine((degrees) => rule.safeParse(degrees).success, {
       error: () => t('moderation.venues.range', { limit: String(rule.maxValue) }),
     });
 }
 
 const venueForm = venueInput.extend({
-  lat: typedDegrees(venueInput.shape.lat),
-  lng: typedDegrees(venueInput.shape.lng),
+  lat: typedDegrees('lat'),
+  lng: typedDegrees('lng'),
 });
 
 export function VenueEditor({

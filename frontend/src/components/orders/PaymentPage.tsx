@@ -15,8 +15,12 @@ const PAGE_SCHEMES = /^(https?|about|blob|data):/i;
 export function PaymentPage({ url }: { url: string }): ReactElement {
   const { t } = useTranslation();
   const [attempt, setAttempt] = useState(0);
-  const loadAgain = (): void => setAttempt((count) => count + 1);
   const [fallback, setFallback] = useState<string>();
+
+  function loadAgain(): void {
+    setFallback(undefined);
+    setAttempt((count) => count + 1);
+  }
 
   async function openApp(link: string): Promise<void> {
     const { url: appUrl, fallbackUrl } = readAppLink(link);

@@ -59,7 +59,9 @@ export const moderation = {
     empty: 'Nobody is banned',
     since: '@{{username}} · banned {{date}}',
     deletedSince: 'Banned {{date}}',
-    waiting: 'Waiting, off sale',
+    where: '{{venueName}} · {{when}}',
+    waiting:
+      'Off sale while {{name}} is banned. Two hours before its start, it passes to a co-host or is cancelled and refunded.',
     cancel: 'Cancel party',
     cancelNamed: 'Cancel party {{title}}',
     cancelTitle: 'Cancel {{title}}?',

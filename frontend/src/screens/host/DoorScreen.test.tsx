@@ -129,6 +129,20 @@ it('does not call a ticket invalid when the server cannot be asked, and asks aga
   expect(second?.body).toEqual({ clientId: first!.body.clientId, qrCode: 'no signal' });
 });
 
+it('repeats an admission from the list whose reply was lost, and counts no second one', async () => {
+  await openDoor({ admits: 2 });
+  server.on('POST /parties/:id/check-ins', () => {
+    throw lostReply();
+  });
+  fireEvent.press(await screen.findByRole('radio', { name: 'Guest list' }));
+  await press('Admit Ben');
+  await screen.findByText('Not checked');
+  await press('Admit Ben');
+
+  const [first, second] = server.calls('POST /parties/:id/check-ins');
+  expect(second?.body).toEqual({ clientId: first!.body.clientId, orderId: 'order-1', count: 1 });
+});
+
 it('offers Settings and the guest list when the camera is denied', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await openDoor({ granted: false });
