@@ -7,7 +7,7 @@ test('a shared party shows before any script has run, beside sign-in, and in ful
   openDevice,
 }) => {
   const { host, guest, listParty } = await fridayNight(server);
-  const flyerKey = await upload(host, await solidImage(540, 764));
+  const flyerKey = await upload(host, await solidImage(540, 764).jpeg().toBuffer());
   const party = await listParty('Neon <b>Nights</b>', '11T22:00', '12T05:00', { flyerKey });
 
   async function visit(javaScriptEnabled: boolean) {

@@ -3,7 +3,16 @@ import type { Party } from '@nightlife/contract/schemas/party';
 import { describe, expect, it } from 'vitest';
 import { GUEST_LISTS_PER_DAY } from '../../src/services/listings/guest-list-bound';
 import { FACES } from '../../src/services/parties/party-people';
-import { editParty, partyWithGuests, rsvp, say, signUpMany, throwParty } from '../support/partying';
+import {
+  buyTicket,
+  editParty,
+  PAID_ENTRY,
+  partyWithGuests,
+  rsvp,
+  say,
+  signUpMany,
+  throwParty,
+} from '../support/partying';
 import type { Person } from '../support/person';
 import { addVenue, befriend, idsOf, newTown, post } from '../support/posting';
 import { useServer } from '../support/server';
@@ -117,6 +126,17 @@ describe('an RSVP', () => {
 });
 
 describe('the morning after', () => {
+  it('counts a party whose door let me in, though I never said Going', async () => {
+    const [host, ...buyers] = (await signUpMany(server, 3)) as [Person, Person, Person];
+    const party = await throwParty(server, host, PAID_ENTRY);
+    const [used] = await Promise.all(buyers.map((buyer) => buyTicket(buyer, party)));
+    await host.post(`/parties/${party.id}/check-ins`, { orderId: used!.id });
+    await server.advance(7 * HOUR_MS);
+    const pastOf = async (buyer: Person) =>
+      idsOf((await buyer.call('GET /me/rsvps', { query: { when: 'past' } })).items);
+    expect(await Promise.all(buyers.map(pastOf))).toEqual([[party.id], []]);
+  });
+
   it("lists the parties that I went to, each with its own night's posts as I may see them", async () => {
     const { party, host, guests } = await partyWithGuests(server);
     const [me, friend, stranger] = guests;

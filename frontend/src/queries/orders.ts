@@ -58,6 +58,11 @@ export function useOrdersAt(partyId: string): Order[] {
   );
 }
 
+export function wasAdmittedTo(partyId: string): boolean {
+  const list = queryClient.getQueryData(wallet.queryKey);
+  return !!list && itemsOf(list).some((order) => order.partyId === partyId && order.admitted > 0);
+}
+
 type OrderQuery = Pick<UseQueryResult<Order>, 'data' | 'error' | 'refetch'>;
 
 /** One order, live. With no connection it is the wallet's copy. */

@@ -9,6 +9,7 @@ import { serverNow } from '../services/api/server-clock';
 import { placeInPages } from '../services/party/place-in-pages';
 import { useSession } from '../store/slices/session';
 import { currentArea } from './area';
+import { wasAdmittedTo } from './orders';
 import { changeItems, itemsOf, type Pages } from './paging';
 import { patchQueries, queryClient } from './query-client';
 
@@ -62,8 +63,9 @@ function belongsIn(queryKey: QueryKey, party: Party, isListed?: boolean): boolea
   const { venue } = party;
   if (kind === 'hosted') return hostingOf(party) !== undefined;
   if (kind === 'going') {
-    const isOn = party.myRsvp === 'going' && party.status !== 'cancelled';
-    return isOn && isOver(party) === (which === 'past');
+    const isPast = which === 'past';
+    const isMine = party.myRsvp === 'going' || (isPast && wasAdmittedTo(party.id));
+    return isMine && party.status !== 'cancelled' && isOver(party) === isPast;
   }
   if (party.status !== 'published') return false;
   if (kind === 'venue') return which === venue.id && isListed;

@@ -6,6 +6,7 @@ import { and, between, eq, gt, inArray, isNull, lte, sql, type SQL } from 'drizz
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { firstRows } from '../../db/first-rows';
+import { orders } from '../../db/schema/orders';
 import { parties, partyHosts, rsvps } from '../../db/schema/parties';
 import { venues } from '../../db/schema/venues';
 import { isCreatorBanned, partyListedFor } from '../listings/party-access';
@@ -139,9 +140,13 @@ export function listOwnParties(
   { when, cursor }: OwnPartiesQuery,
 ): Promise<List<PartyCard>> {
   const isComing = when === 'coming';
+  const saidGoing = sql`select ${rsvps.partyId} from ${rsvps}
+    where ${rsvps.userId} = ${viewer.id} and ${rsvps.status} = 'going'`;
+  // Buying does not RSVP, but someone whom the door let in was there.
+  const wentTo = sql`${saidGoing} union select ${orders.partyId} from ${orders}
+    where ${orders.userId} = ${viewer.id} and ${orders.admitted} > 0`;
   const where = and(
-    sql`${parties.id} = any(array(select ${rsvps.partyId} from ${rsvps}
-      where ${rsvps.userId} = ${viewer.id} and ${rsvps.status} = 'going'))`,
+    sql`${parties.id} = any(array(${isComing ? saidGoing : wentTo}))`,
     eq(parties.status, 'published'),
     (isComing ? gt : lte)(parties.endsAt, context.clock.now()),
   );

@@ -14,6 +14,8 @@ type Content = Pick<HiddenItem, 'author' | 'photoKey' | 'text'>;
 
 export function ModeratedContent({ author, photoKey, text }: Content): ReactElement {
   const { t } = useTranslation();
+  // A person's text is their name, which is news only once they have changed it.
+  const isNews = text && text !== (author && `${author.displayName} @${author.username}`);
   return (
     <>
       <Row
@@ -32,7 +34,7 @@ export function ModeratedContent({ author, photoKey, text }: Content): ReactElem
           style={styles.photo}
         />
       )}
-      {text ? <Text selectable>{text}</Text> : null}
+      {isNews ? <Text selectable>{text}</Text> : null}
     </>
   );
 }

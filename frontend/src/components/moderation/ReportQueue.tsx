@@ -53,7 +53,6 @@ function ReportCard({ item, now }: { item: ReportedItem; now: number }): ReactEl
       </ChipRow>
       <ModeratedContent {...item} />
       <Setting item={item} now={now} />
-      {item.posts.length > 0 && <ReportedPosts posts={item.posts} />}
       {item.reports.map(({ id, reason, createdAt }) => (
         <View key={id} style={styles.reason}>
           <Text variant="strong" color={colors.textSoft}>
@@ -64,6 +63,7 @@ function ReportCard({ item, now }: { item: ReportedItem; now: number }): ReactEl
           </Text>
         </View>
       ))}
+      {item.posts.length > 0 && <ReportedPosts posts={item.posts} />}
       <Decisions item={item} />
     </Panel>
   );

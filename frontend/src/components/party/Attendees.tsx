@@ -12,7 +12,7 @@ const FACES = 5;
 const OVERLAP = 10;
 
 /** The first few faces, friends first and ringed in green, with the count. */
-export function Attendees({ party }: { party: Party }): ReactElement {
+export function Attendees({ party, isOver }: { party: Party; isOver: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
@@ -30,8 +30,10 @@ export function Attendees({ party }: { party: Party }): ReactElement {
         </View>
       )}
       <View style={styles.lines}>
-        <Text variant="strong">{t('parties.going', { count: party.goingCount })}</Text>
-        <FriendsGoing friends={party.friendsGoing} />
+        <Text variant="strong">
+          {t(isOver ? 'parties.went' : 'parties.going', { count: party.goingCount })}
+        </Text>
+        <FriendsGoing friends={party.friendsGoing} isOver={isOver} />
       </View>
     </View>
   );

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDistanceOrigin } from '../../queries/area';
 import { useWithRsvp } from '../../queries/rsvps';
 import { formatDistance } from '../../services/format';
-import { formatDateFrom } from '../../services/party/party-times';
+import { formatDateFrom, statusAt } from '../../services/party/party-times';
 import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
 import { Badge } from '../ui/Badge';
@@ -47,7 +47,9 @@ export const PartyCard = memo(function PartyCard({ party: saved }: PartyCardProp
   const party = useWithRsvp(saved);
   const { venue, startsAt } = party;
   const origin = useDistanceOrigin();
-  const today = calendarDateAt(useNow(), venue.timeZone);
+  const now = useNow();
+  const isOver = statusAt(party, now) === 'ended';
+  const today = calendarDateAt(now, venue.timeZone);
   const [date = '', time] = toWallClock(startsAt, venue.timeZone).split('T');
   const metres = origin ? distanceM(origin, venue) : Infinity;
   const isGoing = party.myRsvp === 'going';
@@ -77,14 +79,14 @@ export const PartyCard = memo(function PartyCard({ party: saved }: PartyCardProp
               <Text variant="figure">{time}</Text>
             </View>
           </View>
-          <FriendsGoing friends={party.friendsGoing} />
+          <FriendsGoing friends={party.friendsGoing} isOver={isOver} />
           <ChipRow>
             {party.invited && <Badge label={t('parties.invited')} accent={colors.gold} />}
             <PartyStatusBadge party={party} />
             <Chip
               icon={isGoing ? 'checkmark-circle' : 'people'}
               accent={isGoing ? colors.green : undefined}
-              label={t(isGoing ? 'parties.goingWithYou' : 'parties.going', {
+              label={t(`parties.${isOver ? 'went' : 'going'}${isGoing ? 'WithYou' : ''}`, {
                 count: party.goingCount,
               })}
             />

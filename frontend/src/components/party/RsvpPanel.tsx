@@ -80,7 +80,7 @@ export function RsvpPanel({ party: saved }: { party: Party }): ReactElement {
           {t(isWaiting ? 'parties.rsvp.waiting' : `parties.rsvp.${state}Hint`)}
         </Text>
       </View>
-      {(isOn || party.goingCount > 0) && <Attendees party={party} />}
+      {(isOn || party.goingCount > 0) && <Attendees party={party} isOver={state === 'ended'} />}
       {(state === 'ask' || state === 'joined') && <WhoSeesGoing />}
       <View style={styles.buttons}>
         {(state === 'ask' || canRejoin) && (
