@@ -11,7 +11,6 @@ import { markBanned, type Account } from '../session/account';
 import { signOut } from '../session/session';
 import { accessTokenOf, replaceAccessToken } from '../session/tokens';
 import { catchUp, deliverLiveEvent, onLiveEvent } from './live-events';
-import { openSocket } from './open-socket';
 
 const ACKNOWLEDGE_TIMEOUT_MS = 5000;
 /** Enough to replace a spent token on the way, and few enough to never become a tight loop. */
@@ -97,6 +96,8 @@ class Connection {
     const attempt = (this.attempt = {});
     try {
       if (status() === 'offline') await request('GET /health');
+      // Its library is fetched only now, so that the first screen does not wait for it.
+      const { openSocket } = await import('./open-socket');
       const token = await accessTokenOf(this.account);
       if (attempt !== this.attempt) return;
       this.token = token;
