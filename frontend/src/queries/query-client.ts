@@ -59,20 +59,20 @@ export function patchQueries<Data>(filters: QueryFilters, patch: (data: Data) =>
 }
 
 /**
- * Like `invalidateQueries`, which lets a first load that is already in flight stand for the new
- * fetch. That load may predate the change, so here another follows it.
+ * Like `invalidateQueries`, which lets a first load or a prefetch that is already in flight stand
+ * for the new fetch. Its reply may predate the change, so here it is invalidated once it has come.
  */
 export async function refreshQueries(filters: QueryFilters = {}): Promise<void> {
   const inFlight = cache.findAll({ ...filters, fetchStatus: 'fetching' });
-  const firstLoads = inFlight.filter((query) => query.state.data === undefined);
+  const runningOn = inFlight.filter((query) => query.state.data === undefined || !query.isActive());
   for (const query of inFlight) {
     // This fetch is about to start again, and its reply will be newer than the patches so far.
-    if (query.isActive() && !firstLoads.includes(query)) patchesDuringFetch.delete(query);
+    if (!runningOn.includes(query)) patchesDuringFetch.delete(query);
   }
 
   await Promise.all([
     queryClient.invalidateQueries(filters),
-    ...firstLoads.map(async ({ promise, queryKey }) => {
+    ...runningOn.map(async ({ promise, queryKey }) => {
       await Promise.allSettled([promise]);
       await queryClient.invalidateQueries({ queryKey, exact: true });
     }),
