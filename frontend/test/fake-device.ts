@@ -1,5 +1,6 @@
 import type { Position } from '@nightlife/contract/rules/distance';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { BERLIN } from './fixtures';
 
 function freshDevice() {
@@ -66,7 +67,8 @@ const permission = async () => ({
   canAskAgain: device.locationPermission !== 'denied' || device.mayAskAfterDenial,
 });
 
-const fixAt = ({ lat, lng, accuracyM }: Position) => ({
+const fixAt = ({ lat, lng, accuracyM, ageMs = 0 }: Position & { ageMs?: number }) => ({
+  timestamp: Date.now() - ageMs,
   coords: { latitude: lat, longitude: lng, accuracy: accuracyM },
 });
 
@@ -89,6 +91,7 @@ export const location = {
   getCurrentPositionAsync: jest.fn(currentFix),
   async watchPositionAsync(_: object, watcher: (fix: object) => void) {
     device.positionWatchers.add(watcher);
+    if (Platform.OS === 'ios' && device.lastFix) watcher(fixAt(device.lastFix));
     return { remove: () => device.positionWatchers.delete(watcher) };
   },
 };

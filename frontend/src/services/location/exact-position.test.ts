@@ -41,6 +41,18 @@ it.each([
   expect(report.mock.calls).toEqual(reports);
 });
 
+it('takes no left-over fix for the present one, however close it was', async () => {
+  device.lastFix = {
+    lat: BERLIN.lat + 0.0004,
+    lng: BERLIN.lng,
+    accuracyM: 5,
+    ageMs: 5 * MINUTE_MS,
+  };
+  device.position = { ...BERLIN, accuracyM: 65 };
+  await track();
+  expect(report.mock.calls).toEqual([[device.position]]);
+});
+
 it('keeps the fix from the door for two minutes in a basement', async () => {
   await track();
   device.position = null;

@@ -32,6 +32,16 @@ it.each([
   expect(useDeviceLocation.getState().status).toBe(permission === 'granted' ? 'found' : 'denied');
 });
 
+it('forgets the position once "Allow Once" has run out, and may still ask', async () => {
+  await locateDevice();
+  device.locationPermission = 'undetermined';
+  await locateDevice('never');
+  expect(useDeviceLocation.getState().point).toBeNull();
+
+  await locateDevice();
+  expect(location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
 const settle = () => new Promise((resolve) => setImmediate(resolve));
 
 it('asks once more after Android’s "Only this time" has run out, and takes a no', async () => {

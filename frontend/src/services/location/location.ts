@@ -62,10 +62,13 @@ async function askIfDue(ask: Ask): Promise<boolean> {
 }
 
 async function isAllowed(ask: Ask): Promise<boolean> {
-  const isGranted = await askIfDue(ask).catch(() => false);
-  // Someone who was not asked has not refused.
-  if (!isGranted && ask !== 'never') useDeviceLocation.setState({ status: 'denied', point: null });
-  return isGranted;
+  if (await askIfDue(ask).catch(() => false)) return true;
+  if (ask !== 'never') useDeviceLocation.setState({ status: 'denied', point: null });
+  // "Allow Once" has run out. That is no refusal, but the position can no longer be kept current.
+  else if (useDeviceLocation.getState().point) {
+    useDeviceLocation.setState(useDeviceLocation.getInitialState());
+  }
+  return false;
 }
 
 async function locate(mayOfferToTurnOn = false): Promise<void> {
