@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
@@ -54,7 +56,7 @@ test('the app can be installed, opens with no signal, and its worker stores noth
   expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
 
   watchdog.allowErrors(
-    /ERR_(CONNECTION|EMPTY_RESPONSE|INTERNET)|WebSocket connection|status of 503/,
+    /ERR_(CONNECTION|EMPTY_RESPONSE|INTERNET)|WebSocket connection|status of 50[23]/,
   );
   await server.stop();
   await phone.context.setOffline(true);
@@ -63,6 +65,16 @@ test('the app can be installed, opens with no signal, and its worker stores noth
   await expect(page.getByRole('heading', { name: 'Basement Heat' })).toBeVisible();
   await page.goto('/');
   await expect(cardOf(page, first)).toBeVisible();
+
+  const proxy = createServer((_, reply) => reply.writeHead(502, { connection: 'close' }).end());
+  await once(proxy.listen(Number(new URL(server.url).port), '127.0.0.1'), 'listening');
+  try {
+    await phone.context.setOffline(false);
+    await page.goto(`/parties/${party.id}`);
+    await expect(page.getByRole('heading', { name: 'Basement Heat' })).toBeVisible();
+  } finally {
+    proxy.close();
+  }
 
   const built = filesAt('frontend/dist').map((file) => file.replace('frontend/dist', ''));
   expect(built).toEqual(expect.arrayContaining(await storedByWorker(page)));

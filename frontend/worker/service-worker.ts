@@ -32,6 +32,11 @@ const linkPage = new NetworkOnly({
   networkTimeoutSeconds: LINK_PAGE_TIMEOUT_SECONDS,
   plugins: [
     {
+      async fetchDidSucceed({ response }) {
+        // A proxy's error page is no better than no signal.
+        if (response.status >= 500) throw new Error(`The server answered ${response.status}.`);
+        return response;
+      },
       handlerDidError: ({ request, event }) =>
         savedPage({ request, event, url: new URL(request.url) }),
     },
