@@ -73,7 +73,7 @@ test('on a street of bars, the neighbours and the music need no scrolling', asyn
   await tag(page);
   for (const control of [
     button(page, 'I am at Corner Pub'),
-    page.getByRole('radio', { name: 'Live band' }),
+    page.getByRole('radio', { name: 'Live music' }),
     page.getByRole('radio', { name: 'Friends' }),
   ]) {
     await expect(control).toBeInViewport({ ratio: 1 });

@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { usePosting } from '../../queries/posting';
 import { colors, tint } from '../../theme/colors';
 import { radius, space } from '../../theme/layout';
-import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { FOOTER_TEXT_SCALE } from './TagSheet';
+import { FooterText } from './FooterText';
 
 const AUDIENCES = ['everyone', 'friends'] as const;
 
@@ -16,14 +15,7 @@ export function NameAudience(): ReactElement {
   const chosen = usePosting(({ named }) => (named ? 'everyone' : 'friends'));
   return (
     <View role="radiogroup" aria-label={t('camera.name.label')} style={styles.row}>
-      <Text
-        variant="meta"
-        color={colors.textMuted}
-        maxFontSizeMultiplier={FOOTER_TEXT_SCALE}
-        style={styles.label}
-      >
-        {t('camera.name.label')}
-      </Text>
+      <FooterText style={styles.label}>{t('camera.name.label')}</FooterText>
       {AUDIENCES.map((audience) => (
         <Touchable
           key={audience}
@@ -34,13 +26,9 @@ export function NameAudience(): ReactElement {
           style={styles.target}
         >
           <View style={[styles.pill, audience === chosen && tint(colors.cyan)]}>
-            <Text
-              variant="meta"
-              color={audience === chosen ? colors.cyan : colors.textSoft}
-              maxFontSizeMultiplier={FOOTER_TEXT_SCALE}
-            >
+            <FooterText color={audience === chosen ? colors.cyan : colors.textSoft}>
               {t(`camera.name.${audience}`)}
-            </Text>
+            </FooterText>
           </View>
         </Touchable>
       ))}

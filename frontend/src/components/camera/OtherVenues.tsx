@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { KnownVenue } from '../../queries/local-venues';
 import { colors } from '../../theme/colors';
 import { radius, space } from '../../theme/layout';
-import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { FOOTER_TEXT_SCALE } from './TagSheet';
+import { FooterText } from './FooterText';
 
 interface OtherVenuesProps {
   venues: KnownVenue[];
@@ -19,14 +18,7 @@ export function OtherVenues({ venues, onChoose }: OtherVenuesProps): ReactElemen
   if (venues.length === 0) return null;
   return (
     <View style={styles.row}>
-      <Text
-        variant="meta"
-        color={colors.textMuted}
-        maxFontSizeMultiplier={FOOTER_TEXT_SCALE}
-        style={styles.label}
-      >
-        {t('camera.venue.others')}
-      </Text>
+      <FooterText style={styles.label}>{t('camera.venue.others')}</FooterText>
       {venues.map((venue) => (
         <Touchable
           key={venue.id}
@@ -36,14 +28,9 @@ export function OtherVenues({ venues, onChoose }: OtherVenuesProps): ReactElemen
           style={styles.target}
         >
           <View style={styles.pill}>
-            <Text
-              variant="strong"
-              center
-              numberOfLines={1}
-              maxFontSizeMultiplier={FOOTER_TEXT_SCALE}
-            >
+            <FooterText variant="strong" color={colors.text} center numberOfLines={1}>
               {venue.name}
-            </Text>
+            </FooterText>
           </View>
         </Touchable>
       ))}

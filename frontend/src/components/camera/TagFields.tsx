@@ -1,5 +1,6 @@
 import { OCCUPANCIES, VIBES, type Occupancy, type Vibe } from '@nightlife/contract/enums';
 import { TEXT_LIMITS } from '@nightlife/contract/limits';
+import { GENRES } from '@nightlife/contract/rules/music';
 import { QUEUES } from '@nightlife/contract/rules/queue';
 import { textLength } from '@nightlife/contract/rules/text-length';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
@@ -23,7 +24,8 @@ const OCCUPANCY_EMOJI: Record<Occupancy, string> = {
   packed: '🔥',
 };
 const VIBE_EMOJI: Record<Vibe, string> = { chill: '😌', lively: '💃', wild: '🤯', lame: '🥱' };
-const GENRES = ['house', 'techno', 'hipHop', 'afrobeats', 'latin', 'pop', 'rock', 'live'] as const;
+/** The commonest, which fit on the screen without scrolling. */
+const OFFERED_GENRES = GENRES.slice(0, 8);
 /** The count of characters appears from this share of the limit on. */
 const COUNT_FROM = 0.75;
 
@@ -43,7 +45,7 @@ export function TagFields({
   onChange,
 }: TagFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const names = GENRES.map((genre): string => t(`camera.genres.${genre}`));
+  const names = OFFERED_GENRES.map((genre): string => t(`venue.genre.${genre}`));
   const genres = earlierMusic && !names.includes(earlierMusic) ? [earlierMusic, ...names] : names;
   const isMusicAsBefore = earlierMusic !== '' && tags.music === earlierMusic;
   const textField = (field: 'music' | 'caption'): ComponentProps<typeof Field> => {

@@ -11,8 +11,6 @@ import { IconButton } from '../ui/IconButton';
 import { Photo } from '../ui/Photo';
 import { Screen } from '../ui/Screen';
 
-/** The footer never scrolls, so its text grows only this much with the system's setting. */
-export const FOOTER_TEXT_SCALE = 1.3;
 /** Both questions, the music chips and the footer. The photo gets what is left. */
 const ESSENTIALS_HEIGHT = 545;
 const PHOTO_HEIGHT = { min: 68, max: 380 };

@@ -9,9 +9,8 @@ import { colors } from '../../theme/colors';
 import { space } from '../../theme/layout';
 import { ErrorText } from '../ui/FieldFrame';
 import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { FOOTER_TEXT_SCALE } from './TagSheet';
+import { FooterText } from './FooterText';
 
 const PRESENCE = {
   verified: { color: colors.green, name: 'checkmark-circle' },
@@ -68,27 +67,21 @@ export function VenueChoice({
             onPress={onPress}
             style={styles.line}
           >
-            <Text
+            <FooterText
               variant="cardTitle"
               color={venue ? colors.text : colors.pink}
               numberOfLines={2}
-              maxFontSizeMultiplier={FOOTER_TEXT_SCALE}
               style={styles.shrink}
             >
               {venue?.name ?? t('camera.venue.choose')}
-            </Text>
+            </FooterText>
             <Icon name="chevron-down" size={16} color={colors.textSoft} />
           </Touchable>
           <View style={[styles.line, styles.note]}>
             {mark && <Icon {...mark} size={14} />}
-            <Text
-              variant="meta"
-              color={mark?.color ?? colors.textMuted}
-              maxFontSizeMultiplier={FOOTER_TEXT_SCALE}
-              style={styles.shrink}
-            >
+            <FooterText color={mark?.color ?? colors.textMuted} style={styles.shrink}>
               {note()}
-            </Text>
+            </FooterText>
           </View>
         </View>
         {children}

@@ -1,5 +1,4 @@
 import { parseCoordinates } from '@nightlife/contract/rules/degrees';
-import { plainDigits } from '@nightlife/contract/rules/digits';
 import type { Position } from '@nightlife/contract/rules/distance';
 import { venueInput, type VenueInput } from '@nightlife/contract/schemas/venue';
 import { t } from 'i18next';
@@ -23,17 +22,11 @@ import { ROWS_IN_SHEET, VenuePickerRows } from './VenuePickerRows';
 const CATEGORIES = ['bar', 'nightclub', 'pub', 'music_venue'] as const;
 const PLACINGS = ['here', 'coordinates'] as const;
 
-/** An Arabic keyboard has its own decimal mark and comma too. */
-const plainNumbers = (text: string): string =>
-  plainDigits(text)
-    .replace(/\u066b/g, '.')
-    .replace(/\u060c/g, ',');
-
 const schema = venueInput
   .omit({ lat: true, lng: true })
   .extend({
     placing: z.enum(PLACINGS),
-    coordinates: z.string().transform(plainNumbers).transform(parseCoordinates),
+    coordinates: z.string().transform(parseCoordinates),
   })
   .refine(({ placing, coordinates }) => placing === 'here' || coordinates !== null, {
     path: ['coordinates'],

@@ -40,16 +40,6 @@ export const camera = {
     count: '{{length}} / {{max}}',
     post: 'Post',
   },
-  genres: {
-    house: 'House',
-    techno: 'Techno',
-    hipHop: 'Hip-hop',
-    afrobeats: 'Afrobeats',
-    latin: 'Latin',
-    pop: 'Pop',
-    rock: 'Rock',
-    live: 'Live band',
-  },
   queue: { label: 'Queue outside', none: 'No queue', short: 'Short queue', long: 'Long queue' },
   name: { label: 'Who sees your name', everyone: 'Everyone', friends: 'Friends' },
   ratio: {

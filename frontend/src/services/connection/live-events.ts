@@ -4,7 +4,7 @@ import { createListeners } from '../listeners';
 const events = createListeners<[name: string, payload: unknown]>();
 const catchUps = createListeners();
 
-/** Handlers outlast sockets and accounts, so a module registers them once, as it loads. */
+/** Handlers outlast sockets and accounts, so a module registers them once, as it is wired. */
 export function onLiveEvent<Name extends LiveEventName>(
   name: Name,
   handler: (payload: LiveEvents[Name]) => unknown,

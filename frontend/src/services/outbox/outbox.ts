@@ -88,13 +88,7 @@ export async function retryItem(id: string): Promise<void> {
   const account = currentAccount();
   const item = findItem(id);
   if (!account || !item) return;
-  await putItem(account, {
-    ...item,
-    state: 'queued',
-    reason: undefined,
-
-    photoKey: undefined,
-  });
+  await putItem(account, { ...item, state: 'queued', reason: undefined, photoKey: undefined });
   sender?.sendWaiting();
 }
 
@@ -121,12 +115,17 @@ export async function discardItem(id: string): Promise<void> {
   if (item.hasPhoto) await dropQueuedPhoto(id);
 }
 
-export function useQueuedPhotoUri({ id, hasPhoto }: OutboxItem): string | null {
+/** Where to show the photo that `keepQueuedPhoto` stored under this id. */
+export function useKeptPhotoUri(id: string | null): string | null {
   const [photo, setPhoto] = useState<{ id: string; uri: string | null }>();
   useEffect(() => {
-    if (hasPhoto) queuedPhotoUri(id).then((uri) => setPhoto({ id, uri }), console.warn);
-  }, [id, hasPhoto]);
+    if (id) queuedPhotoUri(id).then((uri) => setPhoto({ id, uri }), console.warn);
+  }, [id]);
   return photo?.id === id ? photo.uri : null;
+}
+
+export function useQueuedPhotoUri({ id, hasPhoto }: OutboxItem): string | null {
+  return useKeptPhotoUri(hasPhoto ? id : null);
 }
 
 /** Returns the function that stops it. */
