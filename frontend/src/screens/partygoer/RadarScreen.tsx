@@ -24,7 +24,7 @@ import { useRadarEdits } from '../../queries/radar-edits';
 import type { ScreenProps } from '../../routes';
 import { showRadar } from '../../store/slices/view';
 import { colors } from '../../theme/colors';
-import { CARD_GAP, GUTTER, space } from '../../theme/layout';
+import { CARD_GAP, GUTTER, isTextLarge, space } from '../../theme/layout';
 
 /** A Radar with this many venues needs no more suggestions. */
 const ENOUGH_VENUES = 5;
@@ -82,7 +82,9 @@ export function RadarScreen({ navigation }: ScreenProps<'Radar'>): ReactElement 
           <View style={styles.field}>
             <SearchField label={t('radar.search')} value={text} onChangeText={setText} />
           </View>
-          <IconButton icon="qr-code-outline" label={t('profile.link.title')} onPress={showLink} />
+          {!isTextLarge && (
+            <IconButton icon="qr-code-outline" label={t('profile.link.title')} onPress={showLink} />
+          )}
         </View>
         {text && search ? (
           <RadarSearch text={search} />
