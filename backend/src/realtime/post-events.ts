@@ -73,7 +73,7 @@ async function sendPostChange(
     const { view } = watcher;
     const viewer = viewerOf(watcher);
     if (!mayHear(viewer) || (view?.radar && !isOnRadar(viewer, place))) continue;
-    if (view && tags && !hasWantedTags(tags, view.tags)) continue;
+    if (view && tags && !hasWantedTags(current.facts, tags, view.tags)) continue;
     if (!current || !maySeePost(viewer, current.facts)) shutOut.push(watcher);
     else (maySeeAuthor(viewer, current.facts) ? withName : withoutName).push(watcher);
   }

@@ -132,6 +132,26 @@ describe('filters', () => {
     expect(nearest.items.map(({ distanceM }) => distanceM)).toEqual([50, 100, 1400, 1600]);
   });
 
+  test('music that is no genre is found by its whole words', async () => {
+    const [town, live] = [newTown(), await reader.connect()];
+    await live.send('feed.watch', { ...localView(town), music: 'polka' });
+    for (const music of ['Polkadots', 'Pop', 'Hard techno', 'Polka', 'Techno & PÓLKA']) {
+      await post(author, await addVenue(author, town, music), { music });
+    }
+    expect(await live.next('post.new')).toMatchObject({ music: 'Polka' });
+    for (const [music, names] of [
+      ['polka', ['Polka', 'Techno & PÓLKA']],
+      ['polka&music=pop,edm', ['Polka', 'Pop', 'Techno & PÓLKA']],
+      ['yodel', []],
+    ] as const) {
+      const query = `scope=local&${near(town)}&music=${music}`;
+      expect(namesOf((await reader.get(`/feed?${query}`)).body).sort()).toEqual(names);
+      // That venue's reading says techno.
+      const byReading = names.filter((name) => name !== 'Techno & PÓLKA');
+      expect(namesOf((await reader.get(`/places?${query}`)).body).sort()).toEqual(byReading);
+    }
+  });
+
   test('an empty result says which to loosen', async () => {
     const town = await street();
     for (const [filters, loosen] of [
@@ -170,7 +190,8 @@ describe('filters', () => {
   test('that make no sense are refused with the reason', async () => {
     for (const [path, reason] of [
       ['/feed?occupancy=heaving', 'empty, quiet, busy, packed'],
-      ['/places?music=polka', 'house, techno'],
+      ['/places?vibe=loud', 'chill, lively'],
+      [`/places?music=${'a,'.repeat(21)}`, 'at most 20'],
       ['/places?withinM=500', 'needs lat and lng'],
       ['/places?sort=near', 'needs lat and lng'],
       ['/feed?lat=1&lng=1&withinM=-5', 'metres'],

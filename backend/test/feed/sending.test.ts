@@ -1,7 +1,9 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { hidePost, restorePost } from '../../src/services/posts/post-status';
 import type { Person } from '../support/person';
 import {
   addVenue,
+  befriend,
   hideByReports,
   idsOf,
   localView,
@@ -71,4 +73,36 @@ test('its author alone sees who liked a post, latest first, but for those blocke
   expect((await reader.get(`/posts/${params.id}/likes`)).status).toBe(403);
   await fan.put(`/blocks/${author.id}`);
   expect(await likers()).toEqual([reader.id]);
+});
+
+test("a post's changes reach Activity live: a friend's when it comes and goes, mine when liked", async () => {
+  const [me, friend] = [reader, author];
+  await befriend(me, friend);
+  const [venue, live] = [await addVenue(me), await me.connect()];
+  async function expectRows(subject: { id: string }, kinds: string[]) {
+    await live.next(
+      'activity.changed',
+      ({ subjectId, items }) =>
+        subjectId === subject.id &&
+        items
+          .map(({ kind }) => kind)
+          .sort()
+          .join() === kinds.join(),
+    );
+  }
+
+  const theirs = await post(friend, venue);
+  await expectRows(friend, ['friend_accepted', 'friend_out']);
+  await hidePost(server.context, theirs.id);
+  await expectRows(friend, ['friend_accepted']);
+  await restorePost(server.context, theirs.id);
+  await expectRows(friend, ['friend_accepted', 'friend_out']);
+  await friend.delete(`/sent-posts/${theirs.clientId}`);
+  await expectRows(friend, ['friend_accepted']);
+
+  const mine = await post(me, venue, { named: false });
+  await friend.put(`/posts/${mine.id}/like`);
+  await expectRows(mine, ['like']);
+  await me.delete(`/posts/${mine.id}`);
+  await expectRows(mine, []);
 });

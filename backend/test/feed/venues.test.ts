@@ -32,6 +32,8 @@ describe('cities', () => {
     ['Praha', 'Prague'],
     ['Москва', 'Moscow'],
     ['東京', 'Tokyo'],
+    ['서울', 'Seoul'],
+    ['Αθήνα', 'Athens'],
     // Lagos has the airport code LOS, and Toronto was once called York.
     ['los', 'Los Angeles'],
     ['York', 'York'],

@@ -178,7 +178,7 @@ export function ageReading<Held extends Reading>(reading: Held, nowMs: number): 
 /** How full a venue is said to be, lessened by doubt where few say so or they said it long ago. */
 export function heatOf({ level, weight, latestAt }: Reading, nowMs: number): number {
   if (!latestAt) return 0;
-  const weightNow = weight * decay(nowMs - Date.parse(latestAt));
+  const weightNow = weight * decay(Math.max(0, nowMs - Date.parse(latestAt)));
   return (level * weightNow) / (weightNow + DOUBT);
 }
 

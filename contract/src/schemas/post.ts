@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { OCCUPANCIES, VIBES } from '../enums';
 import { TEXT_LIMITS } from '../limits';
 import { FILTER_NAMES } from '../rules/filters';
-import { GENRES, genresOf } from '../rules/music';
 import { QUEUES } from '../rules/queue';
 import {
   booleanInput,
@@ -80,27 +79,27 @@ export const postEdit = z.object({
   named: z.literal(false, 'A name can be taken off a post, but not put on it.'),
 });
 
+const MAX_CHOICES = 20;
+const choiceText = z.string().max(TEXT_LIMITS.caption);
+
 /** A query string parts the choices with commas; a socket can send a list. */
-function choices<const Choice extends string>(
-  label: string,
-  allowed: readonly Choice[],
-  interpret = (word: string): string => word,
+function choices<Choice extends string>(
+  choice: z.ZodType<Choice, string>,
 ): z.ZodOptional<z.ZodType<Choice[], string | string[]>> {
-  const word = z.string().max(TEXT_LIMITS.caption);
   return z
-    .union([word, z.array(word).max(allowed.length)])
-    .transform((given) => (typeof given === 'string' ? given.split(',') : given))
-    .transform((words) => words.flatMap((each) => each.trim() || []).map(interpret))
-    .pipe(z.array(z.enum(allowed, `${label} can be ${allowed.join(', ')}.`)))
+    .union([choiceText, z.array(choiceText).max(MAX_CHOICES)])
+    .transform((given) => `${given}`.split(',').flatMap((each) => each.trim() || []))
+    .pipe(z.array(choice).max(MAX_CHOICES, `A filter takes at most ${MAX_CHOICES} choices.`))
     .optional();
 }
 
 export const feedView = scopeQuery
   .safeExtend({
     radar: booleanInput.optional(),
-    occupancy: choices('The crowd', OCCUPANCIES),
-    vibe: choices('The vibe', VIBES),
-    music: choices('The music', GENRES, (word) => genresOf(word)[0] ?? word),
+    occupancy: choices(z.enum(OCCUPANCIES, `The crowd can be ${OCCUPANCIES.join(', ')}.`)),
+    vibe: choices(z.enum(VIBES, `The vibe can be ${VIBES.join(', ')}.`)),
+    /** Genres, or any other words that a music tag is to hold. */
+    music: choices(z.string()),
     withinM: numberInput.pipe(z.number().positive('Give the distance in metres.')).optional(),
   })
   .refine(

@@ -9,6 +9,7 @@ import { postsChanged, type PostPlace } from '../posts/post-signals';
 import { heldPosts } from './held-posts';
 import { LiveArea } from './live-area';
 import { factColumns, toFacts, type FactRow } from './post-facts';
+import { sharingLoads } from './shared-loads';
 import { Timeline } from './timeline';
 import { WORLD } from './view';
 
@@ -55,7 +56,7 @@ function defineTimelines<Key extends string | number, Held extends Timeline>({
   Holder,
 }: Definition<Key, Held>): ExactCache<Key, Held> {
   const startOf = (context: Context): number => context.clock.now().getTime() - windowMs;
-  return defineExactCache<Key, Held>({
+  const held = defineExactCache<Key, Held>({
     maxEntries: 20_000,
     async load(context, keys) {
       const startMs = startOf(context);
@@ -83,6 +84,7 @@ function defineTimelines<Key extends string | number, Held extends Timeline>({
       });
     },
   });
+  return sharingLoads(held);
 }
 
 const byArea = { column: posts.cell, keysOf: ({ cell }: PostPlace): number[] => [WORLD, cell] };

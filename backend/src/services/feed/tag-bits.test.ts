@@ -19,7 +19,10 @@ test("the server's bits choose what the app's rule chooses", () => {
   });
   fc.assert(
     fc.property(tags, filters, (given, wanted) => {
-      expect(hasWantedTags(tagBits(given), wantedTags(wanted))).toBe(matchesTags(given, wanted));
+      const post = { ...given, music: given.genres.join(', ') || null };
+      expect(hasWantedTags(post, tagBits(post), wantedTags(wanted))).toBe(
+        matchesTags(post, wanted),
+      );
     }),
     { numRuns: 2000, seed: 1 },
   );

@@ -1,5 +1,5 @@
 import type { PostFacts } from './post-facts';
-import { lastWanted, tagBits } from './tag-bits';
+import { hasWantedWords, lastWanted, tagBits } from './tag-bits';
 import type { View } from './view';
 
 export interface Ordered {
@@ -73,7 +73,7 @@ export class Timeline {
     while ((index = lastWanted(this.tags, tags, first, index)) >= first) {
       if (reach && !reach.holds(this.lats[index]!, this.lngs[index]!)) continue;
       const post = this.posts[index]!;
-      if (accepts(post) && found.push(post) === count) break;
+      if (hasWantedWords(post, tags) && accepts(post) && found.push(post) === count) break;
     }
     return found;
   }

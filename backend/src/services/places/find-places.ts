@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import type { LiveArea } from '../feed/live-area';
 import type { PostFacts } from '../feed/post-facts';
 import { liveAreas } from '../feed/recent-posts';
-import { hasWantedTags } from '../feed/tag-bits';
+import { hasWantedBits, hasWantedTags, hasWantedWords } from '../feed/tag-bits';
 import { areasOf, isInReach, isOnRadar, type View } from '../feed/view';
 import { Circle } from '../geo/grid';
 import { liveVenue, rankingOf, type LiveVenue, type Ranking } from '../readings/ranking';
@@ -42,10 +42,11 @@ class Shortlist {
   offerAll({ venues, tags, lats, lngs }: Ranking, exceptIds: Set<string>): void {
     const wanted = this.view.tags;
     for (let index = 0; index < tags.length; index++) {
-      if (!hasWantedTags(tags[index]!, wanted)) continue;
+      if (!hasWantedBits(tags[index]!, wanted)) continue;
       if (this.reach && !this.reach.holds(lats[index]!, lngs[index]!)) continue;
       const venue = venues[index]!;
-      if (!exceptIds.has(venue.id) && !this.offer(venue) && this.sort === 'hot') return;
+      if (exceptIds.has(venue.id) || !hasWantedWords(venue.reading, wanted)) continue;
+      if (!this.offer(venue) && this.sort === 'hot') return;
     }
   }
 
@@ -105,9 +106,8 @@ async function bestInView(
 
     for (const id of personalIds) {
       const venue = liveVenue(viewer, area.byVenue.get(id), nowMs);
-      if (venue && hasWantedTags(venue.tags, view.tags) && viewHoldsVenue(view, viewer, venue)) {
-        shortlist.offer(venue);
-      }
+      if (!venue || !viewHoldsVenue(view, viewer, venue)) continue;
+      if (hasWantedTags(venue.reading, venue.tags, view.tags)) shortlist.offer(venue);
     }
   }
   return shortlist.best();

@@ -45,7 +45,7 @@ export function addVenue(context: Context, viewer: Actor, input: VenueInput): Pr
         createdAt: tx.clock.now(),
       })
       .returning(venueColumns);
-    venuesChanged.send(tx, { cell: fields.cell });
+    venuesChanged.send(tx, { added: { id: added!.id, cell: fields.cell } });
     return added!;
   });
 }

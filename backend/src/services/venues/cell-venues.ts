@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { LOCAL_RADIUS_M } from '@nightlife/contract/limits';
 import type { Point } from '@nightlife/contract/rules/distance';
 import type { LocalVenues, VenuePart, VenueRow } from '@nightlife/contract/rules/venue-parts';
-import { and, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { perServer, type Context } from '../../context';
 import { venues } from '../../db/schema/venues';
 import { cellOf, cellsWithin } from '../geo/grid';
@@ -35,31 +35,43 @@ function toParts(listed: ListedVenue[]): VenuePart[] {
   });
 }
 
+interface Cell {
+  /** In the order of their ids. */
+  venues: ListedVenue[];
+  parts: VenuePart[];
+}
+
+function toCell(listed: ListedVenue[] = []): Cell {
+  listed.sort((a, b) => (a.id < b.id ? -1 : 1));
+  return { venues: listed, parts: toParts(listed) };
+}
+
+function readListed(context: Context, where: SQL): Promise<ListedVenue[]> {
+  return context.db.select(listedVenueColumns).from(venues).where(and(where, isListed));
+}
+
 const loadedCells = perServer(() => new Set<number>());
 
-export const venuesByCell = defineExactCache<number, { venues: ListedVenue[]; parts: VenuePart[] }>(
-  {
-    maxEntries: 2000,
-    async load(context, cells) {
-      for (const cell of cells) loadedCells(context).add(cell);
-      const rows = await context.db
-        .select(listedVenueColumns)
-        .from(venues)
-        .where(and(sql`${venues.cell} = any(${sql.param(cells)})`, isListed))
-        .orderBy(venues.id);
-      const byCell = groupBy(rows, cellOf);
-      return cells
-        .map((cell) => byCell.get(cell) ?? [])
-        .map((listed) => ({ venues: listed, parts: toParts(listed) }));
-    },
-    keepExact(context, cache) {
-      venuesChanged.listen(context, ({ cell }) => {
-        for (const changed of cell === undefined ? loadedCells(context) : [cell])
-          cache.drop(changed);
-      });
-    },
+export const venuesByCell = defineExactCache<number, Cell>({
+  maxEntries: 2000,
+  async load(context, cells) {
+    for (const cell of cells) loadedCells(context).add(cell);
+    const rows = await readListed(context, sql`${venues.cell} = any(${sql.param(cells)})`);
+    const byCell = groupBy(rows, cellOf);
+    return cells.map((cell) => toCell(byCell.get(cell)));
   },
-);
+  keepExact(context, cache) {
+    venuesChanged.listen(context, ({ added }) => {
+      if (!added) return loadedCells(context).forEach((cell) => cache.drop(cell));
+      cache.update(added.cell, async (cell) => {
+        const current = await readListed(context, eq(venues.id, added.id));
+        const others = cell.venues.filter(({ id }) => id !== added.id);
+        const here = current.filter((venue) => cellOf(venue) === added.cell);
+        Object.assign(cell, toCell([...others, ...here]));
+      });
+    });
+  },
+});
 
 /** Whole cells of the grid, so that a device which moves across town downloads little or nothing. */
 export async function getLocalVenues(

@@ -4,8 +4,10 @@ import { eventEmitted } from '../live/events';
 import { screenRoom } from '../live/watchers';
 import { defineSignal } from '../plumbing/signals';
 
-/** Names the cell where it is just one. */
-export const venuesChanged = defineSignal<{ cell?: number }>('venues.changed');
+/** Names the venue where just one was added. */
+export const venuesChanged = defineSignal<{ added?: { id: string; cell: number } }>(
+  'venues.changed',
+);
 
 /** Call it in the transaction that changes any number of venues, anywhere. */
 export function announceVenues(tx: Context): void {
