@@ -3,6 +3,7 @@ import { inArray } from 'drizzle-orm';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { notifications } from '../../src/db/schema/notifications';
 import { demoNight } from '../../src/dev/demo/demo-night';
+import { findTexts } from '../support/chatting';
 import type { Person } from '../support/person';
 import { addVenue, idsOf, localView, solidImage, wholeFeed } from '../support/posting';
 import { useServer } from '../support/server';
@@ -86,6 +87,15 @@ describe('the demo night', () => {
     expect(chats.map(({ kind }) => kind).sort()).toEqual(['direct', 'party']);
     expect((await host.call('GET /me/parties')).items).toHaveLength(4);
     expect((await moderator.call('GET /reports')).items).toHaveLength(1);
+  });
+
+  it('has a chat of 315 members and 500 messages, with two waiting for the partygoer', async () => {
+    const partygoer = await lead('partygoer');
+    const chat = (await partygoer.call('GET /conversations')).items.find(({ party }) => party)!;
+    expect([chat.memberCount, chat.forMeSeqs.length]).toEqual([315, 2]);
+    // The director adds to it as the night goes on.
+    const texts = await findTexts(partygoer, { conversationId: chat.id }, {});
+    expect(texts.length).toBeGreaterThanOrEqual(500);
   });
 
   it('opens a night where there are no venues, with one near enough to post at', async () => {

@@ -30,7 +30,10 @@ interface Match {
   weight: number;
 }
 
-function findMatches(words: string[], isInRegion = (_index: number): boolean => true): Match[] {
+function findMatches(
+  words: string[],
+  isInRegion: (index: number) => boolean = () => true,
+): Match[] {
   const wanted = words.join('');
   const matches = searchMatcher(words.join(' '));
   const longest = words.reduce((a, b) => (b.length > a.length ? b : a));
