@@ -1,7 +1,6 @@
 import type { ChatLossReason } from '@nightlife/contract/rules/chat';
 import { applyNewMessage, applyUpdate } from '@nightlife/contract/rules/chat-state';
 import type { Conversation } from '@nightlife/contract/schemas/chat';
-import { useConnection } from '../store/slices/connection';
 import { useSession } from '../store/slices/session';
 import { changeItems, itemsOf, type Pages } from './paging';
 import { patchQueries, queryClient } from './query-client';
@@ -26,11 +25,6 @@ export function heldChat(chat: ChatOrLost | undefined): Conversation | undefined
 }
 
 export const viewerId = (): string => useSession.getState().userId ?? '';
-
-/** A `staleTime`. Events keep a chat current, and catching up after a gap marks it stale. */
-export function freshWhileLive(): number {
-  return useConnection.getState().status === 'live' ? Infinity : 0;
-}
 
 export function findListedChat(test: (chat: Conversation) => boolean): Conversation | undefined {
   const list = queryClient.getQueryData<Pages<Conversation>>(chatKeys.list);

@@ -16,7 +16,6 @@ import { request } from '../services/api/request';
 import { ChatEngine, type LiveChange } from '../services/chat/chat-engine';
 import { keepNewest, reaches, type ChatHistory, type MessageTest } from '../services/chat/history';
 import { HISTORY_SHAPE, SAVED_CHAT_VERSION, upgradeHistory } from '../services/chat/saved-chats';
-import { freshWhileLive } from './chat-cache';
 import { queryClient, refreshQueries } from './query-client';
 import { savedFriend } from './radar';
 import { describeSavedQuery } from './saved-queries';
@@ -33,6 +32,8 @@ const HISTORIES = ['chat-history'];
 const STORED_MESSAGES = 60;
 const UNREAD_IN_NEWEST_PAGE = 40;
 const SELECTION_KEPT_MS = 2 * MINUTE_MS;
+/** A socket can die unnoticed, so a copy that has been quiet for longer is checked as it opens. */
+const TRUSTED_MS = 10_000;
 
 const engines = new WeakMap<Query, ChatEngine>();
 
@@ -117,7 +118,7 @@ function historyOptions(id: string, selection: Selection): UseQueryOptions<ChatH
     };
   }
   const shorten = (history: unknown): unknown => asStored(history as ChatHistory);
-  return { ...options, staleTime: freshWhileLive, meta: { shorten } };
+  return { ...options, staleTime: TRUSTED_MS, meta: { shorten } };
 }
 
 /** A chat's messages, live. The stored copy of the newest shows at once, offline too. */
@@ -156,8 +157,12 @@ export async function selectionReaching(conversationId: string, seq: number): Pr
   return { around: seq };
 }
 
+/** Makes no request for a copy that events have kept current. */
 export function prefetchHistory(conversationId: string, selection: Selection = {}): Promise<void> {
-  return queryClient.prefetchQuery(historyOptions(conversationId, selection));
+  return queryClient.prefetchQuery({
+    ...historyOptions(conversationId, selection),
+    staleTime: Infinity,
+  });
 }
 
 export function useLoadMore(

@@ -17,11 +17,11 @@ import {
   upgradeConversation,
 } from '../services/chat/saved-chats';
 import { editDraft } from '../store/slices/chat';
+import { useConnection } from '../store/slices/connection';
 import {
   acceptConversation,
   chatKeys,
   findListedChat,
-  freshWhileLive,
   patchConversation,
   removeConversation,
   type ChatOrLost,
@@ -128,6 +128,11 @@ async function fetchConversation(id: string): Promise<ChatOrLost> {
   }
 }
 
+function isListCurrent(): boolean {
+  const isLive = useConnection.getState().status === 'live';
+  return isLive && !queryClient.getQueryState(chatKeys.list)?.isInvalidated;
+}
+
 /** A listed chat opens at once from its row, offline too. */
 export function useConversation(id: string): UseQueryResult<ChatOrLost> {
   const withWishes = useWithWishes();
@@ -135,8 +140,7 @@ export function useConversation(id: string): UseQueryResult<ChatOrLost> {
     queryKey: chatKeys.detail(id),
     queryFn: () => fetchConversation(id),
     initialData: () => findListedChat((chat) => chat.id === id),
-    staleTime: () =>
-      queryClient.getQueryState(chatKeys.list)?.isInvalidated ? 0 : freshWhileLive(),
+    staleTime: () => (isListCurrent() ? Infinity : 0),
     select: useCallback(
       (chat: ChatOrLost) => ('lost' in chat ? chat : withWishes(chat)),
       [withWishes],

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { BubbleLayout, MessageDraft } from '../../services/chat/timeline';
 import { nameOf } from '../../services/format';
-import { alpha, colors, tint } from '../../theme/colors';
+import { alpha, colors, glow, tint } from '../../theme/colors';
 import { PHOTO_ASPECT, radius, space } from '../../theme/layout';
 import { RoleBadge } from '../party/RoleBadge';
 import { colorOfName } from '../ui/Avatar';
@@ -27,6 +27,8 @@ interface BubbleProps {
   sender?: Message['sender'];
   photo?: { photoKey?: string; uri?: string };
   footnote: string;
+  /** The reader has just jumped to it. */
+  isSought?: boolean;
   status?: { icon: IconName; label?: string; color?: string };
   onPress: () => void;
   onLongPress: () => void;
@@ -43,6 +45,7 @@ export function Bubble({
   sender,
   photo,
   footnote,
+  isSought,
   status,
   onPressReply,
   onPressPost,
@@ -55,6 +58,19 @@ export function Bubble({
   const { body, replyTo, quotedPost, card, isAnnouncement, senderRole } = content;
   const isCutShort = (body ?? '').split('\n').length > MAX_LINES;
   const quiet = status?.color ?? colors.textSoft;
+  const isNamed = sender !== undefined;
+  const stamp = (
+    <View style={styles.footnote}>
+      <Text variant="meta" color={quiet} style={styles.time}>
+        {footnote}
+      </Text>
+      {status && (
+        <View role={status.label ? 'img' : undefined} aria-label={status.label}>
+          <Icon name={status.icon} size={13} color={quiet} />
+        </View>
+      )}
+    </View>
+  );
   return (
     <Touchable
       {...press}
@@ -65,6 +81,7 @@ export function Bubble({
         row.mine && styles.mine,
         'forMe' in content && content.forMe && styles.forMe,
         isAnnouncement && styles.announcement,
+        isSought && styles.sought,
         row.startsGroup && (row.mine ? styles.tailRight : styles.tailLeft),
         photo && styles.wide,
         card && styles.widest,
@@ -78,9 +95,9 @@ export function Bubble({
           </Text>
         </Line>
       )}
-      {(sender !== undefined || senderRole) && (
+      {(isNamed || senderRole) && (
         <Line>
-          {sender !== undefined && (
+          {isNamed && (
             <Text
               variant="strong"
               color={senderRole ? colors.gold : colorOfName(nameOf(sender))}
@@ -91,6 +108,7 @@ export function Bubble({
             </Text>
           )}
           {senderRole && <RoleBadge role={senderRole} />}
+          {isNamed && stamp}
         </Line>
       )}
       {replyTo &&
@@ -130,16 +148,7 @@ export function Bubble({
           </Text>
         )}
         {!body && !photo && !card && <Text color={colors.textSoft}>{t('chat.removed')}</Text>}
-        <View style={styles.footnote}>
-          <Text variant="meta" color={quiet} style={styles.time}>
-            {footnote}
-          </Text>
-          {status && (
-            <View role={status.label ? 'img' : undefined} aria-label={status.label}>
-              <Icon name={status.icon} size={13} color={quiet} />
-            </View>
-          )}
-        </View>
+        {!isNamed && stamp}
       </View>
     </Touchable>
   );
@@ -172,6 +181,7 @@ const styles = StyleSheet.create({
   forMe: tint(colors.cyan),
   mine: { ...tint(colors.pink), backgroundColor: alpha(colors.pink, 0.18) },
   announcement: tint(colors.gold),
+  sought: { borderColor: colors.text, ...glow(colors.pink, 16, 0.7) },
   tailLeft: { borderTopLeftRadius: 4 },
   tailRight: { borderTopRightRadius: 4 },
   wide: { width: '70%' },

@@ -129,12 +129,15 @@ const styles = StyleSheet.create({
   header: {
     paddingLeft: space.md,
     paddingRight: space.xs,
-    paddingVertical: space.sm,
+    paddingVertical: 2,
+    // Room for the reading, so that the messages stay where they are when it arrives.
+    minHeight: 65,
+    justifyContent: 'center',
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
   bar: { flexDirection: 'row', alignItems: 'center' },
-  reading: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingTop: 2, paddingLeft: 82 },
+  reading: { flexDirection: 'row', alignItems: 'center', gap: 6, top: -3, paddingLeft: 82 },
   subject: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, marginLeft: 10 },
   titles: { flex: 1 },
 });

@@ -97,7 +97,9 @@ export function ChatMessages({
     );
   }
 
-  const beginning = isFetched ? t(only ? 'chat.views.start' : 'chat.start') : t('chat.savedOnly');
+  const beginning = isFetched
+    ? t(only ? `chat.views.about.${only}` : 'chat.start')
+    : t('chat.savedOnly');
   return (
     <Timeline
       key={`${spot.key} ${around} ${isFetched}`}

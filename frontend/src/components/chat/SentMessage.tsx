@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useWithReaction } from '../../queries/message-reactions';
 import type { BubbleLayout } from '../../services/chat/timeline';
-import { alpha, colors } from '../../theme/colors';
+import { colors } from '../../theme/colors';
 import { space, TOUCH_TARGET } from '../../theme/layout';
 import { Avatar } from '../ui/Avatar';
 import { Text } from '../ui/Text';
@@ -51,7 +51,7 @@ export const SentMessage = memo(function SentMessage({
     : ({ icon: 'checkmark', label: t('chat.status.sent') } as const);
 
   return (
-    <View style={[styles.message, row.startsGroup && styles.first, isSought && styles.sought]}>
+    <View style={[styles.message, row.startsGroup && styles.first]}>
       <View style={[styles.row, row.mine && styles.mine]}>
         {isNamed && sender ? (
           <Touchable
@@ -72,6 +72,7 @@ export const SentMessage = memo(function SentMessage({
           sender={isNamed ? sender : undefined}
           photo={photoKey ? { photoKey } : undefined}
           footnote={formatClock(message.createdAt)}
+          isSought={isSought}
           status={row.mine ? ownStatus : undefined}
           onPress={() => (photoKey ? showInFull : showOptions)(message)}
           onLongPress={() => showOptions(message)}
@@ -104,7 +105,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   mine: { justifyContent: 'flex-end' },
   first: { paddingTop: space.md },
-  sought: { backgroundColor: alpha(colors.pink, 0.16) },
   gutter: { width: TOUCH_TARGET },
   besideGutter: { paddingLeft: TOUCH_TARGET },
   hidden: { paddingTop: space.xs, textAlign: 'right' },

@@ -10,7 +10,7 @@ import { haptic } from '../../services/haptics';
 import { editDraft } from '../../store/slices/chat';
 import { confirm, showError, showMenu, type MenuAction } from '../../store/slices/overlays';
 import { copyActions } from './copy-actions';
-import { openCard } from './open-link';
+import { openCard, shownHost } from './open-link';
 import { ReactionPicker } from './Reactions';
 import { silenceAction } from './silence';
 
@@ -37,7 +37,9 @@ function readingActions(message: Message, context: MenuContext): Offer[] {
   const { readOnly, isInView, lookUp, openLink } = context;
   const { id, conversationId, seq, sender, body, replyTo, quotedPost, card, status } = message;
   const urls = partsOf(body ?? '').flatMap((part) => (part.kind === 'link' ? part.url : []));
-  const links = new Map(urls.map((url) => [(url.host + url.pathname).replace(/\/$/, ''), url]));
+  const links = new Map(
+    urls.map((url) => [(shownHost(url) + url.pathname).replace(/\/$/, ''), url]),
+  );
   return [
     isInView && {
       label: t('chat.actions.showInChat'),

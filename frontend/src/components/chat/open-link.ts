@@ -14,6 +14,11 @@ export function openCard({ kind, id }: { kind: CardKind; id: string }): void {
   openPath(`/${CARD_PATHS[kind]}/${id}`);
 }
 
+/** A phone's `URL` keeps a host's look-alike letters, which a browser's spells out. */
+export function shownHost(url: URL): string {
+  return encodeURI(url.host);
+}
+
 /** Our own links open in the app. A stranger's outside link first shows where it really leads. */
 export async function followLink(
   url: URL,
@@ -25,7 +30,7 @@ export async function followLink(
 
   const isKnown = sender && (sender.id === viewerId() || savedFriend(sender.id));
   const question = {
-    title: t('chat.link.title', { host: url.host }),
+    title: t('chat.link.title', { host: shownHost(url) }),
     message: t('chat.link.message'),
     confirmLabel: t('chat.link.open'),
   };

@@ -2,13 +2,14 @@ import { TEXT_LIMITS } from '@nightlife/contract/limits';
 import { cleanText } from '@nightlife/contract/rules/text';
 import { fitsLength, textLength } from '@nightlife/contract/rules/text-length';
 import type { Conversation } from '@nightlife/contract/schemas/chat';
-import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { queueMessage } from '../../queries/message-outbox';
 import { serverNow } from '../../services/api/server-clock';
 import type { ChatHistory } from '../../services/chat/history';
 import { nextTurnAt } from '../../services/chat/sending-limits';
 import type { QueuedMessage } from '../../services/chat/timeline';
-import { dropQueuedPhoto, queuedPhotoUri } from '../../services/outbox/queued-photos';
+import { useKeptPhotoUri } from '../../services/outbox/outbox';
+import { dropQueuedPhoto } from '../../services/outbox/queued-photos';
 import { askToNotify } from '../../services/push/alerts';
 import {
   draftOf,
@@ -50,20 +51,11 @@ function useSecondsUntil(time: number): number {
   return useSyncExternalStore(subscribe, () => Math.max(Math.ceil((time - serverNow()) / 1000), 0));
 }
 
-function useDraftPhoto(photoId: string | null): string | undefined {
-  const [photo, setPhoto] = useState<{ id: string; uri: string | null }>();
-  useEffect(() => {
-    if (photoId)
-      queuedPhotoUri(photoId).then((uri) => setPhoto({ id: photoId, uri }), console.warn);
-  }, [photoId]);
-  return (photo?.id === photoId && photo.uri) || undefined;
-}
-
 export function useComposer({ chat, known, queued, opens, onSend }: ComposerProps): Composer {
   const viewerId = useSession((session) => session.userId);
   const stored = useDrafts((drafts) => drafts[chat.id]);
   const draft = { ...EMPTY_DRAFT, ...stored };
-  const photoUri = useDraftPhoto(draft.photoId);
+  const photoUri = useKeptPhotoUri(draft.photoId) ?? undefined;
   const lastOwn = known.messages.findLast(({ sender }) => sender?.id === viewerId);
   const waitSeconds = useSecondsUntil(nextTurnAt(chat, lastOwn, queued));
 

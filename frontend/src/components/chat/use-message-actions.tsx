@@ -1,5 +1,5 @@
 import type { Conversation, Message } from '@nightlife/contract/schemas/chat';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import type { ChatHistory } from '../../services/chat/history';
 import { useBlockAndReport } from '../people/use-block-and-report';
 import { ReportSheet } from '../report/ReportSheet';
@@ -27,12 +27,17 @@ export function useMessageActions(
   const [reported, report] = useState<Message | null>(null);
   // Any render's `block` does the same, and keeping the first keeps the handlers as they are.
   const [{ block }] = useState(useBlockAndReport());
-  const publicUrl = usePublicLink('');
+  // It may arrive after the rows are drawn, and must not have them drawn again.
+  const publicLink = usePublicLink('');
+  const publicUrl = useRef(publicLink);
+  useEffect(() => {
+    publicUrl.current = publicLink;
+  }, [publicLink]);
   const isHost = chat.myRole !== null;
 
   const handlers = useMemo((): MessageHandlers => {
     const openLink: MenuContext['openLink'] = (url, sender) =>
-      void followLink(url, sender, publicUrl);
+      void followLink(url, sender, publicUrl.current);
     return {
       canReact: allowsReactions(readOnly),
       showInFull: setViewed,
@@ -43,7 +48,7 @@ export function useMessageActions(
         showMessageMenu(message, { isHost, readOnly, isInView, lookUp, openLink, report, block });
       },
     };
-  }, [isHost, readOnly, isInView, lookUp, block, publicUrl]);
+  }, [isHost, readOnly, isInView, lookUp, block]);
 
   const sheets = (
     <>

@@ -74,7 +74,12 @@ export const chat = {
     name: { all: 'All', hosts: 'Hosts', friends: 'Friends', me: 'For me' },
     announcements: 'All announcements',
     close: 'Close announcements',
-    start: 'There is nothing earlier',
+    about: {
+      announcements: 'Everything that the hosts have announced',
+      hosts: 'Everything that the hosts have written',
+      friends: 'What your friends have written here',
+      me: 'Mentions of you and replies to you',
+    },
     empty: {
       announcements: 'No announcements yet',
       hosts: 'The hosts have not written yet',

@@ -145,6 +145,16 @@ it("opens our own links in the app, and names the real host of a stranger's firs
   expect(openURL).toHaveBeenCalledWith(disguised);
 });
 
+it('does not let a host pass for another by look-alike letters', async () => {
+  const body = 'https://\u0430pple.com';
+  serveChat().log.add({ body });
+  await openChat();
+
+  fireEvent.press(await screen.findByText(body));
+
+  expect(await screen.findByText(/^Open (xn--pple-43d|%D0%B0pple)\.com\?$/)).toBeOnTheScreen();
+});
+
 it('lets no message push the next off the screen, or paint over it', async () => {
   const { log } = serveChat();
   log.add({ body: `a${'\n'.repeat(150)}b` });

@@ -1,15 +1,19 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { useState } from 'react';
+import { Button, DeviceEventEmitter, Platform } from 'react-native';
 import { aChat, aDirectChat, CHAT_ID } from '../../../test/chat-fixtures';
 import { serveChat } from '../../../test/fake-chat';
 import { openChat, press, send, SEND } from '../../../test/fake-chat-user';
 import { lostReply, refusal, server } from '../../../test/fake-server';
 import { ada, personOf } from '../../../test/fixtures';
-import { emit, goOffline, goOnline, killApp, settle } from '../../../test/render';
+import { emit, goOffline, goOnline, killApp, renderScreen, settle } from '../../../test/render';
 import * as bubbles from '../../components/chat/Bubble';
+import { prepareTopChats } from '../../queries/conversations';
 import { queryClient } from '../../queries/query-client';
+import type { ScreenProps } from '../../routes';
 import { pickPhoto } from '../../services/photos';
+import { ChatScreen } from './ChatScreen';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('../../services/photos', () => ({ pickPhoto: jest.fn() }));
@@ -46,6 +50,30 @@ it('renders only the row of a new message', async () => {
   await emit('message.new', log.add({ body: 'Four' }));
   await screen.findByText('Four');
   expect(bubble.mock.calls.map(([{ content }]) => content.body)).toEqual(['Four']);
+  bubble.mockRestore();
+});
+
+it('opens a chat that was fetched ahead with no request, and draws each message once', async () => {
+  const { log } = serveChat({ lastReadSeq: 1 });
+  for (const body of ['One', 'Two']) log.add({ body });
+  function OpensOnPress(props: ScreenProps<'Chat'>) {
+    const [isOpen, setOpen] = useState(false);
+    return isOpen ? (
+      <ChatScreen {...props} />
+    ) : (
+      <Button title="Open" onPress={() => setOpen(true)} />
+    );
+  }
+  await renderScreen(OpensOnPress, { params: { conversationId: CHAT_ID } });
+  await act(prepareTopChats);
+  const bubble = jest.spyOn(bubbles, 'Bubble');
+
+  await press('Open');
+
+  expect(bubble.mock.calls.map(([{ content }]) => content.body).sort()).toEqual(['One', 'Two']);
+  expect(server.calls('GET /conversations/:id/messages')).toHaveLength(1);
+  expect(server.calls('GET /conversations/:id/changes')).toEqual([]);
+  expect(server.calls('GET /conversations/:id')).toEqual([]);
   bubble.mockRestore();
 });
 

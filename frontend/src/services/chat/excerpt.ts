@@ -4,8 +4,24 @@ import { tameText } from '@nightlife/contract/rules/text';
 const WORDS_BEFORE = 6;
 const MAX_WORDS = 40;
 
-/** A found message's words from just before the first that matches, with the matches marked. */
-export function excerptOf(body: string, query: string): { text: string; isMatch: boolean }[] {
+interface Run {
+  text: string;
+  isMatch: boolean;
+}
+
+/** Each run becomes an element, and a screen of hits would otherwise hold hundreds. */
+function joined(words: Run[]): Run[] {
+  const runs: Run[] = [];
+  for (const word of words) {
+    const last = runs.at(-1);
+    if (last?.isMatch === word.isMatch) last.text += word.text;
+    else runs.push(word);
+  }
+  return runs;
+}
+
+/** A found message's text from just before the first word that matches, with the matches marked. */
+export function excerptOf(body: string, query: string): Run[] {
   const matchers = searchWords(query).map(searchMatcher);
   const words = tameText(body)
     .split(/\s+/)
@@ -15,5 +31,5 @@ export function excerptOf(body: string, query: string): { text: string; isMatch:
     });
   const start = Math.max(words.findIndex(({ isMatch }) => isMatch) - WORDS_BEFORE, 0);
   const shown = words.slice(start, start + MAX_WORDS);
-  return start > 0 ? [{ text: '… ', isMatch: false }, ...shown] : shown;
+  return joined(start > 0 ? [{ text: '… ', isMatch: false }, ...shown] : shown);
 }
