@@ -127,7 +127,7 @@ test('a ban lands on an open app, outlasts a restart, and is lifted with none', 
   const phone = await openDevice({ person: troll });
   await expect(phone.page.getByText('Live', { exact: true })).toBeVisible();
   const { page } = await openDevice({ person: await server.moderator(), path: '/moderation' });
-  await expect(page.getByRole('article')).toContainText(/Their latest posts.*Watch out.*Threats/);
+  await expect(page.getByRole('article')).toContainText(/Threats.*Their latest posts.*Watch out/);
   await expect(page.getByAltText('A photo that they posted')).not.toHaveJSProperty(
     'naturalWidth',
     0,
