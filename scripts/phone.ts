@@ -51,7 +51,8 @@ const bundler = spawn(
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...process.env,
-      EXPO_UNSTABLE_BONJOUR: '0',
+      // Without it, Expo announces itself to the network and downloads a debugger.
+      EXPO_UNSTABLE_HEADLESS: '1',
       REACT_NATIVE_PACKAGER_HOSTNAME: HOST,
       EXPO_PUBLIC_SERVER_URL: PUBLIC_URL,
     },

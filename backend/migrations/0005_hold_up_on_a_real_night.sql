@@ -53,6 +53,7 @@ ALTER TABLE "banned_emails" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT N
 ALTER TABLE "notifications" ADD COLUMN "path" text;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "about_user_id" uuid;--> statement-breakpoint
 ALTER TABLE "installation" ADD COLUMN "mark_keys" text[];--> statement-breakpoint
+ALTER TABLE "installation" ADD COLUMN "ban_secret_check" text;--> statement-breakpoint
 ALTER TABLE "installation" ADD COLUMN "has_search_terms" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "ending" text;--> statement-breakpoint
 ALTER TABLE "parties" ADD COLUMN "going_version" integer DEFAULT 0 NOT NULL;--> statement-breakpoint

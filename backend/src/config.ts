@@ -68,6 +68,7 @@ const settingsSchema = z.object({
   DEV_KEY: z.string().min(16, 'must be at least 16 characters long').optional(),
 
   JWT_SECRET: secret.optional(),
+  PREVIOUS_JWT_SECRET: secret.optional(),
   MODERATOR_EMAILS: list(emailAddress('must be email addresses separated by commas')),
   OIDC_ISSUERS: issuerList.default([]),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),

@@ -23,54 +23,48 @@ const QUANTISATION_TABLE = 3;
 // Every upload is new, so libvips' cache of recent operations would only hold memory.
 sharp.cache(false);
 
-interface Pixels {
+interface Jpeg {
   data: Buffer;
-  info: { width: number; height: number; channels: 1 | 2 | 3 | 4 };
+  info: { width: number; height: number };
 }
 
-/** Upright, opaque sRGB pixels. A damaged file has a sound header, so only decoding finds it. */
-async function decode(source: ImageSource): Promise<Pixels> {
-  const format = await acceptedFormat(source);
-  return sharp(source, { failOn: 'error' })
-    .resize(PHOTO_MAX_SIDE_PX, PHOTO_MAX_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
-    .autoOrient()
-    .flatten({ background: 'white' })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(() => Promise.reject(damaged(format)));
-}
-
-function open({ data, info: { width, height, channels } }: Pixels): Sharp {
-  return sharp(data, { raw: { width, height, channels } });
-}
-
-function toJpeg(image: Sharp, quality: number): Promise<Buffer> {
-  return image.jpeg({ quality, quantisationTable: QUANTISATION_TABLE }).toBuffer();
-}
-
-/** The largest centred crop of that shape, never enlarged. */
-function crop(pixels: Pixels, width: number, height: number): Sharp {
-  const scale = Math.min(1, pixels.info.width / width, pixels.info.height / height);
-  const scaled = (side: number): number => Math.max(1, Math.round(side * scale));
-  return open(pixels).resize(scaled(width), scaled(height));
+function toJpeg(image: Sharp, quality: number): Promise<Jpeg> {
+  return image
+    .jpeg({ quality, quantisationTable: QUANTISATION_TABLE })
+    .toBuffer({ resolveWithObject: true });
 }
 
 /** At the first quality that fits in that many bytes, or else at the last. */
-async function toJpegWithin(image: Sharp, qualities: number[], bytes: number): Promise<Buffer> {
+async function toJpegWithin(image: Sharp, qualities: number[], bytes: number): Promise<Jpeg> {
   const [quality, ...lower] = qualities;
   const jpeg = await toJpeg(image, quality!);
-  return jpeg.length <= bytes || lower.length === 0 ? jpeg : toJpegWithin(image, lower, bytes);
+  return jpeg.data.length <= bytes || lower.length === 0 ? jpeg : toJpegWithin(image, lower, bytes);
 }
 
-async function fullSize(pixels: Pixels): Promise<Buffer> {
-  const jpeg = await toJpegWithin(open(pixels), FULL_QUALITIES, PHOTO_MAX_BYTES);
-  if (jpeg.length > PHOTO_MAX_BYTES) throw tooLarge('That photo cannot be made small enough.');
+/** Upright, opaque and sRGB. A damaged file has a sound header, so only decoding finds it. */
+async function fullSize(source: ImageSource): Promise<Jpeg> {
+  const format = await acceptedFormat(source);
+  const image = sharp(source, { failOn: 'error' })
+    .resize(PHOTO_MAX_SIDE_PX, PHOTO_MAX_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
+    .autoOrient()
+    .flatten({ background: 'white' })
+    .toColourspace('srgb');
+  const jpeg = await toJpegWithin(image, FULL_QUALITIES, PHOTO_MAX_BYTES).catch(() =>
+    Promise.reject(damaged(format)),
+  );
+  if (jpeg.data.length > PHOTO_MAX_BYTES) throw tooLarge('That photo cannot be made small enough.');
   return jpeg;
 }
 
-async function blurhashOf(pixels: Pixels): Promise<string> {
-  const { data, info } = await crop(pixels, 16, 20)
+/** The largest centred crop of that shape, never enlarged. */
+function crop({ data, info }: Jpeg, width: number, height: number): Sharp {
+  const scale = Math.min(1, info.width / width, info.height / height);
+  const scaled = (side: number): number => Math.max(1, Math.round(side * scale));
+  return sharp(data).resize(scaled(width), scaled(height));
+}
+
+async function blurhashOf(photo: Jpeg): Promise<string> {
+  const { data, info } = await crop(photo, 16, 20)
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
@@ -78,15 +72,16 @@ async function blurhashOf(pixels: Pixels): Promise<string> {
 }
 
 /**
- * Every rendition is encoded from bare pixels, so none can carry the upload's metadata. They are
+ * sharp writes none of the upload's metadata. The small renditions are made from the full one:
+ * decoded pixels would stay in memory until a garbage collection, which a rush outruns. They are
  * made one after another, so that a photo occupies one of Node's threads.
  */
 export async function renderPhoto(source: ImageSource): Promise<RenderedPhoto> {
-  const pixels = await decode(source);
-  const renditions = {
-    full: await fullSize(pixels),
-    feed: await toJpegWithin(crop(pixels, CARD.width, CARD.height), CARD_QUALITIES, CARD_BYTES),
-    thumb: await toJpeg(crop(pixels, THUMB.side, THUMB.side), THUMB.quality),
+  const full = await fullSize(source);
+  const card = await toJpegWithin(crop(full, CARD.width, CARD.height), CARD_QUALITIES, CARD_BYTES);
+  const thumb = await toJpeg(crop(full, THUMB.side, THUMB.side), THUMB.quality);
+  return {
+    renditions: { full: full.data, feed: card.data, thumb: thumb.data },
+    blurhash: await blurhashOf(card),
   };
-  return { renditions, blurhash: await blurhashOf(pixels) };
 }

@@ -58,6 +58,7 @@ const PAGES = {
         'Your profile, photos, posts, messages and friends are erased at once. Venues that you added stay, and so do your parties, cancelled or with a co-host.',
         'Paid orders and moderators’ records stay, without your name.',
         'A ban or an open report about you stays, with a keyed hash of your ways to sign in. Of a report, only the reason that was picked stays; its text is erased.',
+        'A sign-in provider is not told. Remove this app in its settings too.',
         'Earlier backups hold your data until whoever runs this server deletes them.',
       ],
     },

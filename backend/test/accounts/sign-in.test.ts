@@ -1,8 +1,14 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@nightlife/contract/limits';
 import { SignJWT } from 'jose';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { signInCodes } from '../../src/db/schema/auth';
+import { installation } from '../../src/db/schema/operations';
 import { keepBan, marksOf } from '../../src/services/auth/kept-bans';
+import { prepareMarkKeys, storeReplacedSecrets } from '../../src/services/auth/mark-keys';
+import { keyedHash } from '../../src/services/plumbing/ids';
+import { placesHolding } from '../support/contents';
 import { newEmail } from '../support/person';
 import { useServer } from '../support/server';
 
@@ -87,6 +93,42 @@ describe('a sign-in code', () => {
     await server.restart();
     const reply = await submit(email, await requestCode(email));
     expect(reply).toMatchObject({ status: 403, body: { banned: true } });
+  });
+});
+
+describe('a ban from before 1.2.0, keyed by a secret that has been replaced', () => {
+  async function storeOldBan() {
+    const { config, db } = server.context;
+    const [email, oldSecret] = [newEmail(), crypto.randomUUID()];
+    const secret = Buffer.from(oldSecret);
+    await keepBan(server.context, [keyedHash({ secret }, 'ban', email)]);
+    await db.update(installation).set({ markKeys: null });
+    await prepareMarkKeys(config, db, secret);
+    return { email, oldSecret, secret };
+  }
+
+  it('takes that secret out of the database if it signs tokens again', async () => {
+    const { email, oldSecret, secret } = await storeOldBan();
+    await storeReplacedSecrets(server.context);
+    await expect(server.signIn(email)).rejects.toThrow('has been banned');
+
+    await storeReplacedSecrets({ ...server.context, secret });
+    expect(await placesHolding(server.context, [oldSecret])).toEqual([]);
+  });
+
+  it('asks for PREVIOUS_JWT_SECRET when the data folder is new, and holds with it', async () => {
+    const { context } = server;
+    const { email, oldSecret } = await storeOldBan();
+    await rm(join(context.config.DATA_DIR, 'ban-secret'));
+    const logged = vi.spyOn(context.log, 'error');
+    await storeReplacedSecrets(context);
+    const config = { ...context.config, PREVIOUS_JWT_SECRET: oldSecret };
+    await storeReplacedSecrets({ ...context, config });
+    await storeReplacedSecrets(context);
+
+    expect(logged.mock.calls).toEqual([[expect.stringContaining('PREVIOUS_JWT_SECRET')]]);
+    logged.mockRestore();
+    await expect(server.signIn(email)).rejects.toThrow('has been banned');
   });
 });
 

@@ -6,7 +6,7 @@ import { restore } from '../../src/cli/admin/commands';
 import { loadConfig } from '../../src/config';
 import { latestSchemaVersion } from '../../src/db/migrate';
 import { MIGRATIONS_DIR } from '../../src/paths';
-import { contentsOf } from '../support/contents';
+import { contentsOf, placesHolding } from '../support/contents';
 import { freshEnvironment } from '../support/environment';
 import { textsOf } from '../support/partying';
 import { TestServer } from '../support/server';
@@ -41,6 +41,8 @@ async function expectWhole(server: TestServer, facts: any) {
     const found = await (await server.signUp()).call('GET /users', { query: { q: 'aydin lena' } });
     expect(found.items).toHaveLength(1);
 
+    await expect(server.signIn(facts.bannedEmail)).rejects.toThrow('has been banned');
+    expect(await placesHolding(server.context, [SAMPLE_SECRET])).toEqual([]);
     server.environment.JWT_SECRET = crypto.randomUUID();
     await server.restart();
     await expect(server.signIn(facts.bannedEmail)).rejects.toThrow('has been banned');

@@ -10,7 +10,7 @@ interface Mail {
 }
 
 /** `unconfirmed`: the server took the whole message and then said nothing, so it may well arrive. */
-export type MailOutcome = 'accepted' | 'unconfirmed';
+type MailOutcome = 'accepted' | 'unconfirmed';
 
 export interface Mailer {
   /** Rejects only if the mail was certainly not delivered. */

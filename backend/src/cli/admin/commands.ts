@@ -68,8 +68,8 @@ export async function restore(
   }
   if (!restored.isMadeUnder(await loadSecret(config))) {
     lines.push(
-      'The backup was made under another JWT_SECRET. Start with that one to keep people signed in ' +
-        'and, for a backup from before 1.2.0, to keep the bans of deleted accounts.',
+      'The backup was made under another JWT_SECRET. Start with that one to keep people signed in, ' +
+        'or give it as PREVIOUS_JWT_SECRET to keep the bans of accounts deleted before 1.2.0.',
     );
   }
   return lines.join('\n');

@@ -8,6 +8,8 @@ export const installation = pgTable('installation', {
   mode: text({ enum: ['production', 'dev'] }).notNull(),
   /** Keys the marks of deleted accounts. The first makes new marks; the others read earlier ones. */
   markKeys: text().array(),
+  /** Recognises the secret that keyed an older release's bans. Null if it stored none. */
+  banSecretCheck: text(),
   /** False until the rows that an older release stored have their search terms. */
   hasSearchTerms: boolean().notNull().default(false),
 });

@@ -1,35 +1,18 @@
-import { eq, inArray, isNull } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
-import type { Db } from '../../db/database';
 import { identities } from '../../db/schema/identities';
 import { keptBans } from '../../db/schema/moderation';
-import { installation } from '../../db/schema/operations';
 import { banned } from '../../errors';
-import { keyedHash, newId, randomToken } from '../plumbing/ids';
+import { keyedHash, newId } from '../plumbing/ids';
+import { loadMarkKeys } from './mark-keys';
 
 /*
  * A mark is a keyed hash of one way to sign in. It recognises a deleted account's owner without
- * naming them. Its key is in the database, so that it outlasts any change of JWT_SECRET.
+ * naming them.
  */
 
 /** An email address, or who someone is at an issuer, which need not vouch for any address. */
 type SignInName = string | { issuer: string; subject: string };
-
-/** Does nothing once there are keys. Bans stored before then were keyed by one of `secrets`. */
-export async function createMarkKeys(db: Db, secrets: (Buffer | null)[]): Promise<void> {
-  const hasBans = (await db.select().from(keptBans).limit(1)).length > 0;
-  const earlier = hasBans ? secrets.flatMap((secret) => secret?.toString() ?? []) : [];
-  await db
-    .update(installation)
-    .set({ markKeys: [randomToken(32), ...new Set(earlier)] })
-    .where(isNull(installation.markKeys));
-}
-
-async function loadKeys({ db }: Context): Promise<string[]> {
-  const [row] = await db.select().from(installation);
-  if (!row?.markKeys) throw new Error('The installation has no key for marks.');
-  return row.markKeys;
-}
 
 function markOf(key: string, name: SignInName): string {
   const text = typeof name === 'string' ? name : `${name.issuer} ${name.subject}`;
@@ -41,7 +24,7 @@ export async function marksOf(
   tx: Context,
   user: { id: string; email: string | null },
 ): Promise<string[]> {
-  const [key] = await loadKeys(tx);
+  const [key] = await loadMarkKeys(tx);
   const known = await tx.db.select().from(identities).where(eq(identities.userId, user.id));
   return (user.email ? [user.email, ...known] : known).map((name) => markOf(key!, name));
 }
@@ -57,7 +40,7 @@ export async function keepBan(tx: Context, marks: readonly string[]): Promise<vo
 }
 
 export async function refuseKeptBan(context: Context, name: SignInName): Promise<void> {
-  const marks = (await loadKeys(context)).map((key) => markOf(key, name));
+  const marks = (await loadMarkKeys(context)).map((key) => markOf(key, name));
   if (await context.db.$count(keptBans, inArray(keptBans.mark, marks))) throw banned();
 }
 

@@ -5,7 +5,7 @@ import { listPeers } from '../../db/peers';
 import { installation } from '../../db/schema/operations';
 import { listTables, withoutForeignKeys, writeRows } from '../../db/table-copy';
 import { listSome, OperatorError } from '../../errors';
-import { createMarkKeys } from '../auth/kept-bans';
+import { prepareMarkKeys } from '../auth/mark-keys';
 import { keyedHash } from '../plumbing/ids';
 import { keepSecret } from '../plumbing/secret';
 import { SECRET, TOTALS } from './archive';
@@ -127,7 +127,7 @@ export async function restoreBackup(
     }
   });
   await migrateDatabase(target.database);
-  if (secret) await createMarkKeys(target.database.db, [secret]);
+  if (secret) await prepareMarkKeys(target.config, target.database.db, secret);
 
   const missing: string[] = [];
   for await (const [name, isInUse] of expectedPhotoFiles(target.database.db)) {
