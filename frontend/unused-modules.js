@@ -5,16 +5,17 @@ const EVERYWHERE = [/\/zod\/.*\/locales\/index\./];
 
 /** A browser downloads all of it before the first post, where a phone just never runs it. */
 const ON_THE_WEB = [
-  /\/react-native-web\/.*\/Animated(Flat|Section)List\./,
+  /\/react-native-web\/.*\/Animated(FlatList|SectionList|Image|Text|Mock)\./,
+  /\/react-native-web\/.*\/(Animated(DiffClamp|Division|Modulo|Subtraction)|DecayAnimation)\./,
   /\/react-native-screens\//,
   /\/@react-navigation\/elements\/.*\/(Badge|Button|Label|PlatformPressable)\./,
   /\/@react-navigation\/elements\/.*\/Header(BackButton|Background|Button|SearchBar|Title)?\./,
-  /\/@react-navigation\/.*\/(BottomTabItem|DrawerRouter|createStaticNavigation)\./,
+  /\/@react-navigation\/.*\/(BottomTabItem|DrawerRouter|createStaticNavigation|ServerContainer|useLinkProps|createStandardNavigationFactories)\./,
   /\/react-i18next\/.*\/(Icu)?Trans(WithoutContext)?\./,
   /\/axios\/lib\/adapters\/fetch\./,
   /\/engine\.io-client\/.*\/transports\/(polling|webtransport)/,
   /\/@tanstack\/.*\/(queriesObserver|streamedQuery|createPersister|useSuspense\w+|useQueries)\./,
-  /\/flash-list\/src\/(benchmark\/|.*\/MasonryLayoutManager\.)/,
+  /\/flash-list\/src\/(benchmark\/|.*\/((Masonry|Grid)LayoutManager|StickyHeaders)\.)/,
   /\/expo-crypto\/build\/aes\//,
   /\/expo-image\/src\/utils\/thumbhash\//,
 ];

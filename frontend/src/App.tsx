@@ -8,6 +8,7 @@ import { Gate } from './navigation/Gate';
 import { PreloadScreens } from './navigation/lazy-screens';
 import { useSystemLinks } from './navigation/system-links';
 import { DataProvider } from './queries/DataProvider';
+import { Launch } from './queries/Launch';
 import { colors } from './theme/colors';
 import { COLUMN_WIDTH } from './theme/layout';
 
@@ -18,13 +19,15 @@ export function App(): ReactElement {
       <StatusBar style="light" />
       <View role="main" style={styles.column}>
         <ErrorBoundary>
-          <DataProvider>
-            <Suspense>
-              <Gate />
-            </Suspense>
-            <OverlayHost />
-            <PreloadScreens />
-          </DataProvider>
+          <Launch>
+            <DataProvider>
+              <Suspense>
+                <Gate />
+              </Suspense>
+              <OverlayHost />
+              <PreloadScreens />
+            </DataProvider>
+          </Launch>
         </ErrorBoundary>
       </View>
     </SafeAreaProvider>

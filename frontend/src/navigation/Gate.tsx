@@ -1,9 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
 import { Notifications } from '../components/notifications/Notifications';
 import { QueryState } from '../components/ui/QueryState';
+import { useIsLaunching } from '../queries/Launch';
 import { useMe } from '../queries/me';
 import { removeLinkPage } from '../services/link-page';
 import { useSession } from '../store/slices/session';
+import { loadFirstScreen } from './first-screen';
 import { Banned, SignIn, SignUp } from './lazy-screens';
 import { Navigation } from './Navigation';
 
@@ -25,14 +27,20 @@ export function Gate(): ReactElement | null {
   }
 }
 
+function AwaitingAccount(): null {
+  useEffect(() => void loadFirstScreen(), []);
+  return null;
+}
+
 function SignedIn(): ReactElement {
+  const isLaunching = useIsLaunching();
   return (
-    <QueryState query={useMe()} skeleton={null}>
+    <QueryState query={useMe()} skeleton={<AwaitingAccount />}>
       {(me) =>
         me.profileComplete ? (
           <>
             <Navigation />
-            <Notifications />
+            {!isLaunching && <Notifications />}
           </>
         ) : (
           <SignUp />

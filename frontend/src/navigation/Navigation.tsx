@@ -5,7 +5,7 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StackParams } from '../routes';
 import { usePendingLink } from '../store/slices/links';
@@ -24,7 +24,7 @@ const theme: Theme = {
   colors: { ...DarkTheme.colors, primary: colors.pink, background: colors.page, card: colors.page },
 };
 
-export function Navigation(): ReactElement {
+export const Navigation = memo(function Navigation(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigationContainerRef<StackParams>();
   const [ready, setReady] = useState(false);
@@ -69,4 +69,4 @@ export function Navigation(): ReactElement {
       </Stack.Navigator>
     </NavigationContainer>
   );
-}
+});

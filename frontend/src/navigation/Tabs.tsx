@@ -1,5 +1,6 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useIsLaunching } from '../queries/Launch';
 import type { TabParams } from '../routes';
 import { FeedScreen } from '../screens/partygoer/FeedScreen';
 import { tabCover } from './covered-screens';
@@ -9,10 +10,14 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
+function TabBarAfterLaunch(props: BottomTabBarProps): ReactElement | null {
+  return useIsLaunching() ? null : <TabBar {...props} />;
+}
+
 export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => <TabBarAfterLaunch {...props} />}
       screenLayout={screenLayout}
       screenOptions={({ navigation, route }) => {
         // Not `isFocused()`: that is false under a stacked screen, and is not asked again after Back.

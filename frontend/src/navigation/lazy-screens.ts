@@ -1,3 +1,4 @@
+import { formatFor } from '@nightlife/contract/rules/time-zones';
 import { useIsFetching } from '@tanstack/react-query';
 import {
   createElement,
@@ -30,6 +31,12 @@ function later<Name extends keyof Screens>(name: Name): Screens[Name] {
   return LaterScreen as unknown as Screens[Name];
 }
 
+async function prepareTabs(): Promise<void> {
+  await (await load()).prefetchParties();
+  // The first date to be formatted loads the engine's locale data, which would hold up a tap.
+  formatFor('UTC');
+}
+
 /**
  * Fetches the other screens, so that they open at once and offline. It waits for a pause in the
  * requests, because on a slow network they would hold up the first post and its photo.
@@ -39,13 +46,7 @@ export function PreloadScreens(): null {
   useEffect(() => {
     if (loaded || isBusy) return;
     // If this fails, they are asked for again when one is opened.
-    const timer = setTimeout(
-      () =>
-        load()
-          .then((screens) => screens.prefetchParties())
-          .catch(() => undefined),
-      PRELOAD_AFTER_MS,
-    );
+    const timer = setTimeout(() => prepareTabs().catch(() => undefined), PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, [isBusy]);
   return null;

@@ -1,12 +1,13 @@
 import { useReactQueryDevTools } from '@dev-plugins/react-query';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { IsRestoringProvider, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { currentAccount } from '../services/session/account';
 import { resumeEndingSessions } from '../services/session/ended-sessions';
 import { restoreSession } from '../services/session/session';
 import { useSession } from '../store/slices/session';
 import { useFollowDevice } from './area';
-import { askAhead } from './ask-ahead';
+import { askAhead, hasSavedPost } from './ask-ahead';
+import { useIsLaunching } from './Launch';
 import { startLiveData } from './live-data';
 import { useMe } from './me';
 import { queryClient } from './query-client';
@@ -23,9 +24,22 @@ function LiveData(): null {
   return null;
 }
 
+/** A launch that has a post to show asks for nothing, and connects to nothing, until it shows. */
+function Restored({ children }: { children: ReactNode }): ReactElement {
+  const { status, userId } = useSession();
+  const isLaunching = useIsLaunching();
+  const [opensOnSavedPost] = useState(hasSavedPost);
+  return (
+    <IsRestoringProvider value={isLaunching && opensOnSavedPost}>
+      {status === 'signed_in' && !isLaunching && <LiveData key={userId} />}
+      {children}
+    </IsRestoringProvider>
+  );
+}
+
 /** Restores the session with its cache and queue, then renders the app and keeps it live. */
 export function DataProvider({ children }: { children: ReactNode }): ReactElement {
-  const { status, userId } = useSession();
+  const isRestored = useSession(({ status }) => status !== 'restoring');
   useReactQueryDevTools(queryClient);
   useEffect(() => {
     wireDataLayer();
@@ -35,8 +49,7 @@ export function DataProvider({ children }: { children: ReactNode }): ReactElemen
 
   return (
     <QueryClientProvider client={queryClient}>
-      {status === 'signed_in' && <LiveData key={userId} />}
-      {status !== 'restoring' && children}
+      {isRestored && <Restored>{children}</Restored>}
     </QueryClientProvider>
   );
 }

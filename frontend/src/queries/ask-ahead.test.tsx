@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { device, location, storedText } from '../../test/fake-device';
 import { server } from '../../test/fake-server';
 import { ada, aPost, aVenueRef, deferred, listOf } from '../../test/fixtures';
@@ -47,6 +47,38 @@ it('asks again only once the socket has subscribed, and so misses nothing', asyn
   answerMe();
   await screen.findByText('Meanwhile');
   expect(screen.queryByText('Deleted')).toBeNull();
+});
+
+it('shows a saved post before it asks for anything, and starts the rest after that frame', async () => {
+  server.on('GET /feed', listOf([postAt('Saved')]));
+  await launch(<App />);
+  await waitFor(async () => expect(await storedText()).toContain('Saved'));
+  await killApp();
+  const asked = () => [...server.calls('GET /me'), ...server.calls('GET /feed')].length;
+  const askedBefore = asked();
+  location.getCurrentPositionAsync.mockClear();
+  server.on('GET /feed', listOf([postAt('Fresh')]));
+
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'queueMicrotask', 'nextTick'] });
+  try {
+    render(<App />);
+    await settle();
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+    expect(asked()).toBe(askedBefore);
+    expect(location.getCurrentPositionAsync).not.toHaveBeenCalled();
+
+    await screen.findByText('Fresh');
+    expect(screen.getByRole('tab', { name: 'Feed' })).toBeSelected();
+    await screen.findByText('Live');
+  } finally {
+    jest.useRealTimers();
+  }
+});
+
+it('draws its controls although the first post never comes', async () => {
+  server.on('GET /feed', () => deferred<never>().promise);
+  await launch(<App />);
+  expect(await screen.findByRole('radio', { name: 'Global' })).toBeOnTheScreen();
 });
 
 it('prompts for the position only once the Feed is there', async () => {

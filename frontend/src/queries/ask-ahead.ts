@@ -1,4 +1,6 @@
 import type { Me } from '@nightlife/contract/schemas/account';
+import type { Post } from '@nightlife/contract/schemas/post';
+import { serverNow } from '../services/api/server-clock';
 import { locateDevice } from '../services/location/location';
 import type { Account } from '../services/session/account';
 import { useDeviceLocation } from '../store/slices/location';
@@ -6,7 +8,9 @@ import { currentArea } from './area';
 import { feedQuery } from './feed';
 import { currentOutlook } from './feed-view';
 import { meQuery } from './me';
+import type { Pages } from './paging';
 import { placesQuery } from './places';
+import { isInFeedWindow } from './post-cache';
 import { queryClient } from './query-client';
 
 /** Enough for a position that the device has at hand. The first screen waits for no other. */
@@ -37,9 +41,16 @@ function cachedMe(): Me | undefined {
   return queryClient.getQueryData(meQuery.queryKey);
 }
 
+/** Whether the Feed can open on a post with no reply and no position. */
+export function hasSavedPost(): boolean {
+  const { queryKey } = feedQuery(currentOutlook(), false);
+  const newest = queryClient.getQueryData<Pages<Post>>(queryKey)?.pages[0]?.items[0];
+  return !!cachedMe() && !!newest && isInFeedWindow(newest, serverNow());
+}
+
 /** Asks for what a launch shows first, so that the replies travel while the screen is drawn. */
 export async function askAhead({ closed }: Account): Promise<void> {
-  if (cachedMe()?.profileComplete === false) return;
+  if (cachedMe()?.profileComplete === false || hasSavedPost()) return;
   const fetched = queryClient.prefetchQuery(meQuery);
   const known = cachedMe() ? Promise.resolve() : fetched;
   if (!currentArea().query) await locateBriefly();

@@ -1,8 +1,12 @@
+import { MINUTE_MS } from '@nightlife/contract/limits';
 import type { Post } from '@nightlife/contract/schemas/post';
 import {
   partialMatchKey,
+  timeoutManager,
   useMutation,
   useQuery,
+  type QueryCacheNotifyEvent,
+  type QueryKey,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -10,6 +14,7 @@ import {
 import { hasStatus } from '../services/api/api-error';
 import { request } from '../services/api/request';
 import { onCatchUp, onLiveEvent } from '../services/connection/live-events';
+import { isOffline } from '../store/slices/connection';
 import { useSession } from '../store/slices/session';
 import { addToFeed } from './feed';
 import { currentOutlook, keyOfArea } from './feed-view';
@@ -20,6 +25,9 @@ import { patchQueries, queryClient, refreshQueries } from './query-client';
 import { seemsOnRadar } from './radar';
 import { describeSavedQuery, pagesShape } from './saved-queries';
 import { useWatched } from './watched';
+
+/** A view or a page that was just left opens again at once for this long. */
+const KEPT_UNSHOWN_MS = 2 * MINUTE_MS;
 
 function nullIfGone(error: unknown): null {
   if (hasStatus(error, 404)) return null;
@@ -112,19 +120,28 @@ function applyPostChange(change: Pick<Post, 'id' | 'author'>): void {
 }
 
 /**
- * Lists that no screen shows are not fetched on catching up, so they could keep a name that its
- * owner has taken off since. The Feed's own list and the viewer's grid stay, for reading offline.
+ * A list that no screen shows hears no events, so it could keep a name that its owner has taken off
+ * since. The Feed's own list and the viewer's grid stay, for reading offline.
  */
-function forgetUnshownPosts(): void {
+function forgetUnshownPosts(queryKey: QueryKey = postKeys.all): void {
   const kept = [
     [...postKeys.feeds, ...keyOfArea(currentOutlook())],
     postKeys.ofUser(useSession.getState().userId ?? ''),
   ];
   queryClient.removeQueries({
-    queryKey: postKeys.all,
+    queryKey,
     predicate: (query) =>
       query.getObserversCount() === 0 && !kept.some((key) => partialMatchKey(query.queryKey, key)),
   });
+}
+
+/** Offline, the list is all that there is to read, and catching up forgets it later. */
+function forgetOnceLeft({ type, query }: QueryCacheNotifyEvent): void {
+  const isLeft = type === 'observerRemoved' && query.getObserversCount() === 0;
+  if (!isLeft || !partialMatchKey(query.queryKey, postKeys.all)) return;
+  timeoutManager.setTimeout(() => {
+    if (!isOffline()) forgetUnshownPosts(query.queryKey);
+  }, KEPT_UNSHOWN_MS);
 }
 
 /** Before version 2, every post had its author's name and no queue tag. */
@@ -148,4 +165,5 @@ export function wirePosts(): void {
     return refreshQueries({ queryKey: postKeys.all });
   });
   onCatchUp(forgetUnshownPosts);
+  queryClient.getQueryCache().subscribe(forgetOnceLeft);
 }

@@ -3,12 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLocalCityName } from '../../queries/cities';
+import { useIsLaunching } from '../../queries/Launch';
 import { useRequestCount } from '../../queries/radar-edits';
 import { useConnection } from '../../store/slices/connection';
 import { useDeviceLocation } from '../../store/slices/location';
 import { useView } from '../../store/slices/view';
 import { colors } from '../../theme/colors';
-import { isTextLarge, space } from '../../theme/layout';
+import { isTextLarge, space, TOUCH_TARGET } from '../../theme/layout';
 import { ActivityButton } from '../activity/ActivityButton';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
@@ -46,6 +47,22 @@ function LiveBadge(): ReactElement | null {
   );
 }
 
+function RadarButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useRequestCount();
+  return (
+    <IconButton
+      kind="plain"
+      icon="radio-outline"
+      color={colors.pink}
+      count={count}
+      label={count > 0 ? t('feed.openRadarWithRequests', { count }) : t('feed.openRadar')}
+      onPress={() => navigation.navigate('Radar')}
+    />
+  );
+}
+
 interface FeedHeaderProps {
   isRefreshing: boolean;
   onRefresh: () => void;
@@ -53,9 +70,8 @@ interface FeedHeaderProps {
 
 export function FeedHeader({ isRefreshing, onRefresh }: FeedHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const hasButtons = !useIsLaunching();
   const place = usePlaceName();
-  const requests = useRequestCount();
   const [isPicking, setPicking] = useState(false);
   const [isSearching, setSearching] = useState(false);
   const isCramped = useWindowDimensions().width < NARROW_WINDOW || isTextLarge;
@@ -63,21 +79,26 @@ export function FeedHeader({ isRefreshing, onRefresh }: FeedHeaderProps): ReactE
 
   return (
     <View style={styles.header}>
-      <IconButton
-        kind="plain"
-        icon="search"
-        label={t('feed.search.title')}
-        onPress={() => setSearching(true)}
-      />
-      <IconButton
-        kind="plain"
-        icon="refresh"
-        label={t('feed.refresh')}
-        color={colors.textSoft}
-        disabled={isRefreshing}
-        onPress={onRefresh}
-      />
-      <View style={styles.middle}>
+      {hasButtons && (
+        <>
+          {' '}
+          <IconButton
+            kind="plain"
+            icon="search"
+            label={t('feed.search.title')}
+            onPress={() => setSearching(true)}
+          />
+          <IconButton
+            kind="plain"
+            icon="refresh"
+            label={t('feed.refresh')}
+            color={colors.textSoft}
+            disabled={isRefreshing}
+            onPress={onRefresh}
+          />
+        </>
+      )}
+      <View style={[styles.middle, !hasButtons && styles.betweenButtons]}>
         <View style={styles.eyebrow}>
           {!isCramped && (
             <Text
@@ -110,19 +131,10 @@ export function FeedHeader({ isRefreshing, onRefresh }: FeedHeaderProps): ReactE
           </Touchable>
         </View>
       </View>
-      <IconButton
-        kind="plain"
-        icon="radio-outline"
-        color={colors.pink}
-        count={requests}
-        label={
-          requests > 0 ? t('feed.openRadarWithRequests', { count: requests }) : t('feed.openRadar')
-        }
-        onPress={() => navigation.navigate('Radar')}
-      />
-      <ActivityButton />
+      {hasButtons && <RadarButton />}
+      {hasButtons && <ActivityButton />}
       {isSearching && <VenueSearch onClose={() => setSearching(false)} />}
-      <CityPicker visible={isPicking} onClose={() => setPicking(false)} />
+      {isPicking && <CityPicker visible onClose={() => setPicking(false)} />}
     </View>
   );
 }
@@ -137,6 +149,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.hairline,
   },
   middle: { flex: 1, alignItems: 'center' },
+  betweenButtons: { marginHorizontal: 2 * TOUCH_TARGET },
   eyebrow: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 21 },
   spaced: { letterSpacing: 3 },
   title: { maxWidth: '100%', marginTop: -space.sm, marginBottom: -space.xs },

@@ -6,9 +6,11 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDistanceOrigin } from '../../queries/area';
+import { useIsLaunching } from '../../queries/Launch';
 import { usePlaces } from '../../queries/places';
 import { formatDistance, joinFacts } from '../../services/format';
 import { alpha, colors, heat } from '../../theme/colors';
+import { fontScale } from '../../theme/font-scale';
 import { GUTTER, radius, space } from '../../theme/layout';
 import { useRankedPlaces } from '../places/use-ranked-places';
 import { Icon } from '../ui/Icon';
@@ -18,8 +20,11 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { useNow } from '../ui/use-now';
 import { musicOf } from '../venue/reading-text';
+import { useHeldUnderFinger } from './use-held-under-finger';
 
-const TILE_HEIGHT = 48;
+const MOST_SCALE = 1.3;
+/** Holds a tile's two lines, so that the strip's height is known before it is drawn. */
+const TILE_HEIGHT = 12 + Math.round(36 * Math.min(Math.max(fontScale, 1), MOST_SCALE));
 const MOST_TILES = 8;
 /** As many as the widest column shows without scrolling. */
 const FIRST_TILES = 3;
@@ -50,11 +55,16 @@ const HotTile = memo(function HotTile({ place, origin, withPhoto }: HotTileProps
         <View style={styles.photo} />
       )}
       <View style={styles.lines}>
-        <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={MOST_SCALE}>
           {venue.name}
         </Text>
-        <Text variant="meta" color={colors.textMuted} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          <Text variant="meta" color={heat[occupancy].text} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="meta"
+          color={colors.textMuted}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MOST_SCALE}
+        >
+          <Text variant="meta" color={heat[occupancy].text} maxFontSizeMultiplier={MOST_SCALE}>
             {t(`common.occupancy.${occupancy}`)}
           </Text>
           {` · ${joinFacts(where, musicOf(place))}`}
@@ -76,12 +86,16 @@ export const HotStrip = memo(function HotStrip({
   const { t } = useTranslation();
   const origin = useDistanceOrigin();
   const { data, isLoading } = usePlaces('hot');
-  const hot = useRankedPlaces(data?.items, 'hot', useNow()).filter(isHot);
+  const isLaunching = useIsLaunching();
+  const ranked = useRankedPlaces(data?.items, 'hot', useNow());
+  const [hot, touches] = useHeldUnderFinger(ranked.filter(isHot));
   // It keeps its place while it loads, or its arrival would move a post from under a thumb.
   if (hot.length === 0 && !isLoading) return null;
+  if (isLaunching) return <View style={styles.room} />;
 
   return (
     <ScrollView
+      {...touches}
       role="region"
       aria-label={t('feed.hot')}
       horizontal
@@ -104,6 +118,7 @@ export const HotStrip = memo(function HotStrip({
 
 const styles = StyleSheet.create({
   tiles: { gap: space.sm, paddingLeft: space.md, paddingRight: GUTTER, paddingTop: 2 },
+  room: { height: TILE_HEIGHT + 2 },
   mark: { width: 28, alignItems: 'center', justifyContent: 'center' },
   word: { letterSpacing: 0.5 },
   tile: {

@@ -98,6 +98,19 @@ describe('Places', () => {
     expect(listed()).toEqual(['Third', 'New', 'Second']);
   });
 
+  it('moves no Hot tile under a finger, and catches up once it has lifted', async () => {
+    server.on('GET /places', listOf([aPlace('Touched')]));
+    await renderScreen(FeedScreen);
+    await screen.findByText('Touched');
+    const strip = () => screen.getByLabelText('Hot right now');
+
+    fireEvent(strip(), 'touchStart');
+    await emit('places.changed', { places: [aPlace('Hotter', PACKED)], goneIds: [] });
+    expect(strip()).not.toHaveTextContent(/Hotter/);
+    fireEvent(strip(), 'touchEnd');
+    await waitFor(() => expect(strip()).toHaveTextContent(/Hotter.*Touched/));
+  });
+
   it('leaves a venue that ranks behind the loaded rows to its own page', async () => {
     server.on('GET /places', listOf([aPlace('Loaded')], 'more'));
     await renderScreen(FeedScreen);

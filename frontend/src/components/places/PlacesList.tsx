@@ -20,6 +20,7 @@ import { useBottomClearance } from '../ui/Screen';
 import { SectionBreak } from '../ui/SectionBreak';
 import { SkeletonList } from '../ui/Skeleton';
 import { useNow } from '../ui/use-now';
+import { useQuickStart } from '../ui/use-quick-start';
 import { LeftPlaceRow, PlaceRow } from './PlaceRow';
 import { useRankedPlaces } from './use-ranked-places';
 import { useSteadyOrder, type Slot } from './use-steady-order';
@@ -99,6 +100,7 @@ export function PlacesList({ sort, room, ...refreshing }: PlacesListProps): Reac
       </View>
       <FlashList
         key={sort}
+        {...useQuickStart()}
         ref={list}
         testID="places"
         data={slots}

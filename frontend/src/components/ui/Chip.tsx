@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, tint } from '../../theme/colors';
-import { GUTTER, radius, space } from '../../theme/layout';
+import { radius, space } from '../../theme/layout';
 import { CountBadge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -84,20 +84,6 @@ export function ChipRow({ label, style, children }: ChipRowProps): ReactElement 
   );
 }
 
-/** Keeps a screen's filters to one line, which scrolls sideways when they run out of room. */
-export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.stripContent}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   fact: {
     maxWidth: '100%',
@@ -134,6 +120,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   // A filter chip's target is taller than its pill, which spaces the lines already.
   choices: { rowGap: 0 },
-  strip: { flexGrow: 0, flexShrink: 0 },
-  stripContent: { paddingHorizontal: GUTTER, paddingVertical: space.xs },
 });

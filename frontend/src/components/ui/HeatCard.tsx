@@ -1,8 +1,8 @@
 import type { Occupancy } from '@nightlife/contract/enums';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { alpha, colors, glow, heat } from '../../theme/colors';
+import { gradient } from '../../theme/gradient';
 import { radius } from '../../theme/layout';
 import { Pulse } from './Pulse';
 
@@ -18,10 +18,6 @@ interface HeatCardProps {
   occupancy?: Occupancy | null;
   /** The colour of a card that has no occupancy. */
   accent?: string;
-  /** From 0 to 1: dims the rim and glow as a reading ages, never the text. */
-  strength?: number;
-  /** Drawn edge to edge above the body, such as a photo. */
-  media?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -29,32 +25,20 @@ interface HeatCardProps {
 export function HeatCard({
   occupancy,
   accent = colors.slate,
-  strength = 1,
-  media,
   contentStyle,
   children,
 }: HeatCardProps): ReactElement {
   const color = occupancy ? heat[occupancy].rim : accent;
   const level = INTENSITY[occupancy ?? 'quiet'];
-  const rim = [styles.rim, { borderColor: alpha(color, level.rim * strength) }];
+  const rim = [styles.rim, { borderColor: alpha(color, level.rim) }];
   return (
-    <View style={[styles.card, glow(color, level.blur, level.glow * strength)]}>
+    <View style={[styles.card, glow(color, level.blur, level.glow)]}>
       <View style={styles.clip}>
-        {media}
-        <View>
-          <LinearGradient
-            colors={[alpha(color, 0.07 * strength), alpha(color, 0)]}
-            style={styles.wash}
-          />
-          <View style={[styles.bar, { backgroundColor: alpha(color, strength) }]} />
-          <View style={[styles.content, contentStyle]}>{children}</View>
-        </View>
+        <View style={[styles.wash, gradient(alpha(color, 0.07), alpha(color, 0))]} />
+        <View style={[styles.bar, { backgroundColor: color }]} />
+        <View style={[styles.content, contentStyle]}>{children}</View>
       </View>
-      {level.periodMs && strength === 1 ? (
-        <Pulse periodMs={level.periodMs} style={rim} />
-      ) : (
-        <View style={rim} />
-      )}
+      {level.periodMs ? <Pulse periodMs={level.periodMs} style={rim} /> : <View style={rim} />}
     </View>
   );
 }

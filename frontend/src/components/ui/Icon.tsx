@@ -1,14 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { colors } from '../../theme/colors';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-// Declared first, the font shows whenever it comes. An icon that loads it gives up after 12 s.
-if (Platform.OS === 'web') Ionicons.loadFont().catch(console.warn);
-
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: string;

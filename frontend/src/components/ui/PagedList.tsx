@@ -7,6 +7,7 @@ import { CARD_GAP, GUTTER } from '../../theme/layout';
 import { ListCell } from './ListCell';
 import { QueryState } from './QueryState';
 import { useBottomClearance } from './Screen';
+import { useQuickStart } from './use-quick-start';
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
@@ -25,6 +26,7 @@ export function PagedList<Item>({
   children,
 }: PagedListProps<Item>): ReactElement {
   const paddingBottom = useBottomClearance();
+  const quickStart = useQuickStart();
   const [isPulled, setPulled] = useState(false);
   const refresh = async (): Promise<void> => {
     setPulled(true);
@@ -35,6 +37,7 @@ export function PagedList<Item>({
     <QueryState query={query}>
       {(items) => (
         <FlashList
+          {...quickStart}
           data={items}
           keyExtractor={keyOf}
           CellRendererComponent={ListCell}

@@ -6,7 +6,7 @@ let pressed: string[];
 
 function tap(name: string, afterMs: number, pageY = 100) {
   now += afterMs;
-  const nativeEvent = { timestamp: now, touches: [{ pageX: 100, pageY }] };
+  const nativeEvent = { timestamp: now, changedTouches: [{ pageX: 100, pageY }] };
   fireEvent(screen.getByLabelText(name), 'touchStart', { nativeEvent });
   fireEvent.press(screen.getByLabelText(name));
 }

@@ -14,7 +14,7 @@ let touchInHand: Touch | undefined;
 let lastPress: { touch?: Touch; control?: string } = {};
 
 export function noteTouch({ nativeEvent, timeStamp }: GestureResponderEvent): void {
-  const finger = nativeEvent.touches[0];
+  const finger = nativeEvent.changedTouches[0];
   // The event's own time, because a busy phone handles the second touch late.
   const time = nativeEvent.timestamp ?? timeStamp;
   touchInHand = finger && { time, x: finger.pageX, y: finger.pageY };

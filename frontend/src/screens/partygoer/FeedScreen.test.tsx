@@ -1,6 +1,7 @@
-import { DAY_MS } from '@nightlife/contract/limits';
+import { DAY_MS, MINUTE_MS } from '@nightlife/contract/limits';
 import type { Post } from '@nightlife/contract/schemas/post';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { device, moveDevice, storedText } from '../../../test/fake-device';
 import { refusal, server } from '../../../test/fake-server';
@@ -245,6 +246,22 @@ describe('live', () => {
     await goOffline();
     server.on('GET /feed', listOf([{ ...post, author: null, named: false }]));
     await goOnline();
+    await waitFor(async () => expect(await storedText()).not.toContain(ben.id));
+  });
+
+  it('forgets a view two minutes after it was left, since it hears of no hidden name', async () => {
+    server.on('GET /feed', ({ query }) =>
+      listOf(query.scope === 'local' ? [postAt('Cellar')] : []),
+    );
+    await renderScreen(FeedScreen);
+    await waitFor(async () => expect(await storedText()).toContain(ben.id));
+    const timers = jest.spyOn(timeoutManager, 'setTimeout');
+    await press('radio', 'Global');
+    expect(listedPosts()).toHaveLength(1);
+
+    const due = timers.mock.calls.filter(([, delay]) => delay === 2 * MINUTE_MS);
+    timers.mockRestore();
+    act(() => due.forEach(([run]) => run()));
     await waitFor(async () => expect(await storedText()).not.toContain(ben.id));
   });
 

@@ -6,15 +6,28 @@ import type { Refreshing } from '../../components/feed/FeedStates';
 import { OfflineBanner } from '../../components/feed/OfflineBanner';
 import { useHeight } from '../../components/feed/use-height';
 import { ViewBar } from '../../components/feed/ViewBar';
+import { BannerSlot } from '../../components/notifications/BannerSlot';
 import { FilterBar } from '../../components/places/FilterBar';
 import { PlacesList } from '../../components/places/PlacesList';
 import { Screen, useBottomClearance } from '../../components/ui/Screen';
 import { relocateIfFollowing } from '../../queries/area';
 import { reloadFeed } from '../../queries/feed';
 import { keyOf, useOutlook } from '../../queries/feed-view';
+import { useIsLaunching } from '../../queries/Launch';
 import { refreshPlaces } from '../../queries/places';
 import { useFinder } from '../../store/slices/finder';
-import { space } from '../../theme/layout';
+import { space, TOUCH_TARGET } from '../../theme/layout';
+
+function Choices(): ReactElement {
+  if (useIsLaunching()) return <View style={styles.twoBars} />;
+  return (
+    <>
+      <ViewBar />
+      <FilterBar />
+      <BannerSlot top={space.sm} />
+    </>
+  );
+}
 
 /** Posts or Places, told how much of the screen is left for it. */
 function ChosenList(refreshing: Refreshing): ReactElement {
@@ -49,11 +62,10 @@ export function FeedScreen(): ReactElement {
   return (
     <Screen header={<FeedHeader isRefreshing={isRefreshing} onRefresh={refresh} />}>
       <OfflineBanner />
-      <ViewBar />
-      <FilterBar />
+      <Choices />
       <ChosenList isRefreshing={isRefreshing} onRefresh={refresh} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, twoBars: { height: 2 * TOUCH_TARGET } });
