@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { idList } from '../../db/id-list';
 import { prepared } from '../../db/prepared';
 import { sessions } from '../../db/schema/auth';
 import { users } from '../../db/schema/users';
@@ -44,8 +45,7 @@ const selectAccounts = prepared((db) =>
     .select({ id, email, displayName, bannedAt, sessionId: sessions.id })
     .from(users)
     .leftJoin(sessions, eq(sessions.userId, id))
-    // Shown the list's length, the planner would plan each call anew.
-    .where(sql`${id} = any((select ${sql.placeholder('userIds')}::uuid[])::uuid[])`),
+    .where(sql`${id} = any(${idList('userIds')})`),
 );
 
 interface Account {
