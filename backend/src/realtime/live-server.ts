@@ -20,6 +20,7 @@ import {
 import { eventsLost } from '../services/plumbing/signals';
 import { answerClientEvents } from './client-events';
 import { replaceRooms, socketsIn } from './rooms';
+import { shareWrites } from './shared-writes';
 import { onClientEvent, type ClientEventHandler, type LiveServer, type LiveSocket } from './socket';
 import { createStandingLoader, type RoomsOf } from './standing';
 
@@ -40,12 +41,6 @@ function socketsOfUser(io: LiveServer, userId: string): LiveSocket[] {
 /** Closing the transport, unlike `disconnect`, has the client reconnect by itself. */
 function dropConnection(socket: LiveSocket): void {
   socket.conn.close();
-}
-
-/** Events that queued up behind one another go out in one system call, not in one each. */
-function writeInBatches(conn: LiveSocket['conn']): void {
-  const wire = conn.request.socket;
-  conn.on('flush', () => wire.cork()).on('drain', () => wire.uncork());
 }
 
 export function closeExpiredSockets(context: Context, io: LiveServer): void {
@@ -87,10 +82,10 @@ function applyRooms(socket: LiveSocket, names: string[]): void {
 }
 
 function followSignals(context: Context, io: LiveServer): void {
+  const broadcast = shareWrites(context, io);
   eventEmitted.listen(context, ({ rooms, except, event, payload }) => {
-    io.to(rooms)
-      .except(except)
-      .emit(event, payload as never);
+    const audience = io.to(rooms).except(except);
+    broadcast(rooms, () => audience.emit(event, payload as never));
   });
   eventsEmittedToEach.listen(context, ({ event, payloads, exceptSessionId }) => {
     for (const [userId, payload] of payloads) {
@@ -132,7 +127,6 @@ export function createLiveServer(
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     connectTimeout: 30_000,
   });
-  io.engine.on('connection', writeInBatches);
   const handlers = [renewToken, ...features.flatMap((feature) => feature.clientEvents ?? [])];
   const loadStanding = createStandingLoader(
     context,

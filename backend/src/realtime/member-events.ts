@@ -24,6 +24,11 @@ export const watchMembers = onClientEvent(
   },
 );
 
+function mayHaveShown(viewerId: string, { wasShownTo }: MemberRowChange): boolean {
+  if (!wasShownTo) return false;
+  return maySeeGuest(viewerId, wasShownTo) || wasShownTo.blockingHostIds.includes(viewerId);
+}
+
 async function sendRows(
   context: Context,
   io: LiveServer,
@@ -43,9 +48,7 @@ async function sendRows(
     const members = rowsOf.get(viewerId);
     if (!members) continue;
     const goneIds = new Set(
-      changes
-        .filter(({ wasShownTo }) => wasShownTo && maySeeGuest(viewerId, wasShownTo))
-        .map(({ userId }) => userId),
+      changes.filter((change) => mayHaveShown(viewerId, change)).map(({ userId }) => userId),
     );
     for (const member of members) goneIds.delete(member.id);
     if (members.length + goneIds.size === 0) continue;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { conversations } from '../../src/db/schema/chat';
+import { makeSmallTalk } from '../../src/dev/demo/big-chat';
 import { sendMessage } from '../../src/services/chat/send-message';
 import { transact } from '../../src/services/plumbing/transact';
 import { findTexts, pageOf } from '../support/chatting';
@@ -72,6 +73,20 @@ describe('a view or a search', () => {
     texts.reverse();
     expect(await findTexts(guests[0], party, { q: 'upst' })).toEqual(texts);
     expect(await findTexts(guests[0], party, { only: 'friends' })).toEqual(texts);
+    expect(await findTexts(guests[0], party, { q: 'upst', only: 'friends' })).toEqual(texts);
+  });
+
+  it('finds the same among friends, whether they have written little or much', async () => {
+    const { party, host, guests } = await partyWithGuests(server);
+    const [me, friend] = guests;
+    await befriend(me, friend);
+    await say(friend, party, 'Under the zebra');
+    await say(friend, party, 'Come over');
+    await say(host, party, 'Mind the zebra');
+    const search = () => findTexts(me, party, { q: 'zebra', only: 'friends' });
+    expect(await search()).toEqual(['Under the zebra']);
+    await makeSmallTalk(server.context, party, [friend], { count: 1000, from: 1, to: 0 });
+    expect(await search()).toEqual(['Under the zebra']);
   });
 });
 

@@ -1,7 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@nightlife/contract/limits';
 import { expect, it } from 'vitest';
+import { membersRoom } from '../../src/realtime/party-watchers';
+import { socketsIn } from '../../src/realtime/rooms';
+import { CROWD_SIZE } from '../../src/realtime/shared-writes';
+import { sendMessage } from '../../src/services/chat/send-message';
+import { userRoom } from '../../src/services/live/events';
+import { transact } from '../../src/services/plumbing/transact';
 import { ban, block, changesOf, openDirect, partyWithGuests, say } from '../support/partying';
-import { befriend } from '../support/posting';
+import { befriend, idsOf } from '../support/posting';
 import { useServer } from '../support/server';
 
 const server = useServer();
@@ -54,4 +61,78 @@ it("keeps a socket open past its token's end once it has sent a newer one", asyn
   await server.advance(5 * MINUTE_MS);
   await idle.closed;
   expect(await renewing.send('members.watch', { conversationId: null })).toEqual({ ok: true });
+});
+
+it('keeps the names and shapes that other programs rely on', async () => {
+  const { party, host, guests } = await partyWithGuests(server);
+  const [guest] = guests;
+  const { conversationId } = party;
+  const messages = `/conversations/${conversationId}/messages`;
+  const send = async (fields: object) =>
+    (await host.post(messages, { clientId: randomUUID(), ...fields })).body;
+  const live = await guest.connect();
+  await guest.put('/devices', { token: 'phone', platform: 'web' });
+
+  const notice = await send({ body: 'Doors at eleven', isAnnouncement: true });
+  const card = { kind: 'party', id: party.id };
+  const shared = await send({ card, replyToId: (await say(guest, party, 'Which one?')).id });
+  expect(await live.next('announcement')).toMatchObject({ id: notice.id, card: null });
+  await live.next('message.new', ({ id }) => id === shared.id);
+  expect(idsOf(live.received('message.new'))).not.toContain(notice.id);
+  expect((await server.nobody.get(`/dev/pushes?userId=${guest.id}`)).body.items).toMatchObject([
+    { token: 'phone', conversationId },
+    { token: 'phone', conversationId },
+  ]);
+
+  const reaction = `/messages/${shared.id}/reaction`;
+  await guest.put(reaction, { emoji: '🔥' });
+  expect((await guest.get(`${messages}?only=me&q=`)).body).toMatchObject({
+    items: [
+      { id: shared.id, body: null, card, reactions: [{ emoji: '🔥', count: 1, mine: true }] },
+    ],
+    nextCursor: null,
+  });
+  expect((await guest.request('DELETE', reaction, { emoji: '🔥' })).body.reactions).toEqual([]);
+
+  await guest.put(`/conversations/${conversationId}/membership`, { lastReadSeq: notice.seq });
+  expect((await guest.get('/conversations')).body.items).toMatchObject([
+    { id: conversationId, kind: 'party', unreadCount: 1, isRequest: false },
+  ]);
+  await host.delete(`/messages/${shared.id}`);
+  expect(await live.next('message.status')).toMatchObject({
+    messageId: shared.id,
+    conversationId,
+    status: 'deleted',
+  });
+});
+
+it('writes a burst to a crowd together, in order with what one member alone is sent', async () => {
+  const { party, host, guests } = await partyWithGuests(server);
+  const question = await say(guests[0], party, 'Where?');
+  const live = await guests[0].connect();
+  const { io } = server.running;
+  const room = new Set([membersRoom(party.id)]);
+  for (let n = 0; n < CROWD_SIZE; n++) await io.sockets.adapter.addAll(`extra ${n}`, room);
+  const writes: number[] = [];
+  socketsIn(io, userRoom(guests[0].id))[0]!.conn.on('flush', (packets: { data?: string }[]) =>
+    writes.push(packets.filter(({ data }) => data?.includes('"message.new"')).length),
+  );
+
+  const texts = ['One', 'Two', 'Upstairs', 'Four', 'Five'];
+  await transact(server.context, async (tx) => {
+    for (const body of texts) {
+      const replyToId = body === 'Upstairs' ? question.id : null;
+      await sendMessage(tx, host, party.conversationId, {
+        clientId: randomUUID(),
+        body,
+        replyToId,
+      });
+    }
+  });
+  await live.next('message.new', ({ body }) => body === 'Five');
+  expect(live.received('message.new').map(({ body }) => body)).toEqual(texts);
+  expect(writes.filter(Boolean).at(0)).toBeGreaterThanOrEqual(3);
+
+  await say(host, party, 'Six');
+  await live.next('message.new', ({ body }) => body === 'Six');
 });

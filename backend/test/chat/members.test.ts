@@ -6,7 +6,7 @@ import { transact } from '../../src/services/plumbing/transact';
 import { membersOf, react } from '../support/chatting';
 import { block, partyWithGuests, report, rsvp, say, throwParty, trySay } from '../support/partying';
 import type { Person } from '../support/person';
-import { befriend, idsOf, post } from '../support/posting';
+import { befriend, idsOf, post, upload } from '../support/posting';
 import { useServer } from '../support/server';
 
 const server = useServer();
@@ -142,7 +142,36 @@ describe('the member list', () => {
       expect(await rowOf(host, party, guest)).toMatchObject({ blocked: true, silenced: true });
       expect((await trySay(guest, party, 'Hey')).body.code).toBe('silenced');
     }
-    await block(host, blocker);
     expect(await rowOf(host, party, blocker)).toBeUndefined();
+  });
+
+  it('keeps such a guest as the host last knew them, if they blocked the host too', async () => {
+    const { party, host } = await partyWithGuests(server);
+    const guest = await server.signUp({ displayName: 'Zoë Before' });
+    await rsvp(guest, party);
+    await report(host, 'user', guest);
+    await block(guest, host);
+    const watch = await watchMembers(host, party);
+    await guest.call('PUT /me', {
+      body: {
+        displayName: 'Quinn After',
+        username: 'quinn_after',
+        avatarKey: await upload(guest),
+        birthDate: '1995-05-05',
+        gender: 'woman',
+      },
+    });
+    await post(guest, party.venue, { position: { lat: party.venue.lat, lng: party.venue.lng } });
+    await host.put(`/conversations/${party.conversationId}/members/${guest.id}`, {
+      silenced: true,
+    });
+
+    expect(await membersOf(host, party, 'zoe')).toMatchObject([
+      { displayName: 'Zoë Before', avatarKey: null, isHere: false, blocked: true, silenced: true },
+    ]);
+    expect(await membersOf(host, party, 'quinn')).toEqual([]);
+    await rsvp(guest, party, 'not_going');
+    await watch.gone(guest);
+    expect(JSON.stringify(watch.live.events)).not.toMatch(/quinn/i);
   });
 });

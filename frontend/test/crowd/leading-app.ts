@@ -4,7 +4,7 @@ import type { Conversation } from '@nightlife/contract/schemas/chat';
 import { once } from 'node:events';
 import { get, type IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { createElement } from 'react';
+import { createElement, useEffect } from 'react';
 import { create } from 'react-test-renderer';
 import { it } from 'vitest';
 import { useFriends } from '../../src/components/chat/use-friends';
@@ -15,7 +15,9 @@ import { useReadMark } from '../../src/queries/chat-membership';
 import { useConversation, useUnreadTotal } from '../../src/queries/conversations';
 import { DataProvider } from '../../src/queries/DataProvider';
 import { useFeed } from '../../src/queries/feed';
+import { useHostedParties, useLivePartyLists, useParties } from '../../src/queries/party-lists';
 import { usePlaces } from '../../src/queries/places';
+import { useLiveRadar } from '../../src/queries/radar';
 import { useRequestCount } from '../../src/queries/radar-edits';
 import { useVenueReading } from '../../src/queries/venues';
 import { signIn } from '../../src/services/session/session';
@@ -46,6 +48,36 @@ function ChatScreen({ id }: { id: string }) {
   return chat ? createElement(ChatRoom, { chat }) : null;
 }
 
+function OlderPosts() {
+  const { fetchNextPage } = useFeed(false);
+  useEffect(() => void fetchNextPage(), [fetchNextPage]);
+  return null;
+}
+
+function NearestPlaces() {
+  usePlaces('near');
+  return null;
+}
+
+function Radar() {
+  useLiveRadar(true);
+  return null;
+}
+
+function Parties() {
+  useHostedParties();
+  useLivePartyLists(true);
+  useParties('today', 0);
+  return null;
+}
+
+const SCREENS = {
+  olderPosts: OlderPosts,
+  nearestPlaces: NearestPlaces,
+  radar: Radar,
+  parties: Parties,
+};
+
 async function nextCue() {
   const [response] = await once(get(`${network.server.url}/cue`), 'response');
   return (await json(response as IncomingMessage)) as Cue | null;
@@ -56,7 +88,8 @@ it('follows its cues', { timeout: 0 }, async () => {
   let tree: ReturnType<typeof create> | undefined;
   for (let cue = await nextCue(); cue; cue = await nextCue()) {
     const chat = cue.chatId && createElement(ChatScreen, { id: cue.chatId });
-    const screens = createElement(DataProvider, null, createElement(FeedTab), chat);
+    const other = cue.screen && createElement(SCREENS[cue.screen]);
+    const screens = createElement(DataProvider, null, createElement(FeedTab), chat, other);
     if (tree) tree.update(screens);
     else {
       await signIn({ accessToken: process.env.ACCESS_TOKEN!, refreshToken: 'never needed' });

@@ -10,6 +10,7 @@ import { users } from '../../db/schema/users';
 import { goingCountChanged } from '../../services/parties/party-events';
 import { newId } from '../../services/plumbing/ids';
 import { transact } from '../../services/plumbing/transact';
+import type { Actor } from '../../services/visibility/actor';
 import { seededRandom } from '../random';
 import { emailOf } from './cast';
 
@@ -55,13 +56,8 @@ const SMALL_TALK = [
   'See you all on the floor 🙌',
 ];
 
-interface Extra {
-  id: string;
-  username: string;
-}
-
 /** Has this many invented people say Going, up to 323. Their accounts are made on first use. */
-export function addExtras(context: Context, party: Party, count: number): Promise<Extra[]> {
+export function addExtras(context: Context, party: Party, count: number): Promise<Actor[]> {
   const now = context.clock.now();
   const accounts = Array.from({ length: count }, (_, n) => {
     const displayName = `${FIRST_NAMES[n % FIRST_NAMES.length]} ${LAST_NAMES[n % LAST_NAMES.length]}`;
@@ -79,7 +75,7 @@ export function addExtras(context: Context, party: Party, count: number): Promis
   return transact(context, async (tx) => {
     await tx.db.insert(users).values(accounts).onConflictDoNothing();
     const extras = await tx.db
-      .select({ id: users.id, username: users.username })
+      .select({ id: users.id })
       .from(users)
       .where(inArray(users.email, accounts.map(emailOf)));
     const { id: partyId, conversationId } = party;
@@ -112,7 +108,7 @@ export function addExtras(context: Context, party: Party, count: number): Promis
 export function makeSmallTalk(
   context: Context,
   { conversationId }: Party,
-  extras: Extra[],
+  extras: Actor[],
   { count, from, to }: { count: number; from: number; to: number },
 ): Promise<void> {
   const random = seededRandom(`small talk ${from}`);

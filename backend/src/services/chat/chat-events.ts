@@ -69,7 +69,7 @@ export interface MemberRowChange {
   conversationId: string;
   userId: string;
   /** Set when the row may have left some lists: the viewers who could be showing it. */
-  wasShownTo?: GuestAudience;
+  wasShownTo?: GuestAudience & { blockingHostIds: string[] };
 }
 
 /** Open member lists read the row again. */

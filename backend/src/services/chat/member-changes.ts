@@ -9,6 +9,7 @@ import { users } from '../../db/schema/users';
 import { guestIsListed } from '../visibility/guests';
 import { blockedIds } from '../visibility/policy';
 import { friendIds } from '../visibility/radar-members';
+import { hostsWhoBlocked } from './blocked-guests';
 import { LIVE_AFTER_END_MS, memberRowChanged } from './chat-events';
 import { idList } from './read-messages';
 
@@ -33,6 +34,7 @@ export async function announceMemberRows(
         select ${partyHosts.userId} from ${partyHosts}
         where ${partyHosts.partyId} = ${parties.id} and ${partyHosts.acceptedAt} is not null)`,
       except: sql<string[]>`array${blockedIds(userId)}`,
+      blockingHostIds: hostsWhoBlocked(userId, parties.id),
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
@@ -45,8 +47,8 @@ export async function announceMemberRows(
         gt(parties.endsAt, fromNow(tx.clock, -LIVE_AFTER_END_MS)),
       ),
     );
-  for (const { conversationId, isListed, friendsAndHosts, except } of seats) {
-    const wasShownTo = { only: isListed || wasListed ? null : friendsAndHosts, except };
+  for (const { conversationId, isListed, friendsAndHosts, ...blocked } of seats) {
+    const wasShownTo = { only: isListed || wasListed ? null : friendsAndHosts, ...blocked };
     memberRowChanged.send(tx, { conversationId, userId, ...(mayVanish && { wasShownTo }) });
   }
 }

@@ -1,21 +1,20 @@
 import type { HostRole } from '@nightlife/contract/enums';
 import { nightOf, nightStart } from '@nightlife/contract/rules/nights';
 import type { ChatMember } from '@nightlife/contract/schemas/chat';
-import type { Person } from '@nightlife/contract/schemas/person';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
 import { conversations, memberships } from '../../db/schema/chat';
 import { parties, partyHosts, rsvps } from '../../db/schema/parties';
 import { posts } from '../../db/schema/posts';
-import { blocks, friendships } from '../../db/schema/relationships';
+import { friendships } from '../../db/schema/relationships';
 import { users } from '../../db/schema/users';
 import { venues } from '../../db/schema/venues';
 import { friendshipWith, viewerFriendship } from '../people/friendship-column';
-import { personColumns } from '../people/person-columns';
 import { guestVisibleTo } from '../visibility/guests';
 import type { UserRef } from '../visibility/policy';
 import { postShownTo } from '../visibility/posts';
+import { hasBlocked, lookKnownTo } from './blocked-guests';
 import { idList } from './read-messages';
 
 /* A member list's row, for queries that join `memberships`, `users` and the viewer's friendship. */
@@ -52,16 +51,10 @@ export const isActiveMember = sql`${memberships.conversationId} = ${placeholder(
 const hostsParty = sql`${partyHosts.partyId} = ${partyId} and ${partyHosts.acceptedAt} is not null`;
 export const hostIds = sql`(select ${partyHosts.userId} from ${partyHosts} where ${hostsParty})`;
 
-function hasBlocked(blockerId: UserRef, blockedId: UserRef): SQL<boolean> {
-  return sql`exists (select from ${blocks}
-    where ${blocks.blockerId} = ${blockerId} and ${blocks.blockedId} = ${blockedId})`;
-}
-
-/** To silence them, a host also finds a guest whom they blocked, unless that guest blocked them. */
+/** To silence them, a host also finds a guest whom they blocked. */
 export function memberShownTo(viewerId: UserRef): SQL<boolean> {
   return sql`(${partyId} is null or ${guestVisibleTo(viewerId, partyId)}
-    or (${viewerId} in ${hostIds} and ${users.bannedAt} is null
-      and ${hasBlocked(viewerId, users.id)} and not ${hasBlocked(users.id, viewerId)}))`;
+    or (${viewerId} in ${hostIds} and ${users.bannedAt} is null and ${hasBlocked(viewerId, users.id)}))`;
 }
 
 /**
@@ -84,13 +77,14 @@ export function partiesInCommon(viewerId: UserRef, among: SQL): SQL {
     group by 1) as shared)`;
 }
 
-type RowColumns = {
-  [Name in keyof Omit<ChatMember, keyof Person | 'partiesInCommon'>]: SQL<ChatMember[Name]>;
+type RowColumns = Pick<typeof users, 'id'> & {
+  [Name in keyof Omit<ChatMember, 'id' | 'partiesInCommon'>]: SQL<ChatMember[Name]>;
 };
 
-export function memberColumns(viewerId: UserRef): typeof personColumns & RowColumns {
+export function memberColumns(viewerId: UserRef): RowColumns {
   return {
-    ...personColumns,
+    id: users.id,
+    ...lookKnownTo(viewerId),
     friendship: friendshipWith(viewerId),
     role: sql<HostRole | null>`(select ${partyHosts.role} from ${partyHosts}
       where ${hostsParty} and ${partyHosts.userId} = ${users.id})`,

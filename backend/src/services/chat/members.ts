@@ -7,7 +7,7 @@ import { prepared } from '../../db/prepared';
 import { memberships } from '../../db/schema/chat';
 import { friendships } from '../../db/schema/relationships';
 import { users } from '../../db/schema/users';
-import { matchesSearch, toTermQuery } from '../../db/schema/word-search';
+import { toTermQuery } from '../../db/schema/word-search';
 import { ApiError } from '../../errors';
 import { openGuestList } from '../listings/guest-list-bound';
 import { viewerFriendship } from '../people/friendship-column';
@@ -15,6 +15,7 @@ import { decodeCursor, toPage } from '../plumbing/cursor';
 import type { Actor } from '../visibility/actor';
 import { viewerPlaceholder } from '../visibility/policy';
 import { friendIds } from '../visibility/radar-members';
+import { termsKnownTo } from './blocked-guests';
 import {
   hostIds,
   isActiveMember,
@@ -60,7 +61,7 @@ function memberQuery(limit: number, isWanted: SQL): MemberQuery {
     where (tier, in_common, user_id)
         < (${placeholder('tier')}, ${placeholder('inCommon')}, ${placeholder('userId')})
       and ${isWanted}
-      and (select case when (${matchesSearch(users.searchTerms, sql`(select ${terms}::tsquery)`)})
+      and (select case when (${termsKnownTo(viewerPlaceholder)} @@ (select ${terms}::tsquery))
           is not false then ${memberShownTo(viewerPlaceholder)} end
         from ${users} where ${users.id} = ranked.user_id)
     order by tier desc, in_common desc, user_id desc limit ${sql.raw(String(limit))}) as page`;

@@ -4,6 +4,7 @@ import { prepared } from '../../db/prepared';
 import { conversations, memberships } from '../../db/schema/chat';
 import { emitToUsers, joinRoom, leaveRoom } from '../live/events';
 import { guestAudience } from '../visibility/guests';
+import { hostsWhoBlocked } from './blocked-guests';
 import { memberRowChanged, partyChatRoom } from './chat-events';
 import { announceSeat, memberCounts } from './conversation-events';
 import { lossReasonOf, type ConversationRow, type Seat } from './seat';
@@ -75,7 +76,8 @@ const deactivate = prepared((db) =>
   db
     .update(memberships)
     .set({ active: false })
-    .where(sql`${isThisMembership} and ${memberships.active}`),
+    .where(sql`${isThisMembership} and ${memberships.active}`)
+    .returning({ blockingHostIds: hostsWhoBlocked(placeholder('userId'), placeholder('partyId')) }),
 );
 
 /** `conversation` is locked. */
@@ -85,13 +87,13 @@ export async function removeMember(
   userId: string,
 ): Promise<void> {
   const { id: conversationId, partyId } = conversation;
-  const removed = await deactivate(tx.db).execute({ conversationId, userId });
-  if (!removed.rowCount) return;
+  const [removed] = await deactivate(tx.db).execute({ conversationId, userId, partyId });
+  if (!removed) return;
   await addToMemberCount(tx.db).execute({ conversationId, change: -1 });
   if (partyId) {
     leaveRoom(tx, [userId], partyChatRoom(partyId));
     memberCounts.add(tx, conversationId);
-    const wasShownTo = await guestAudience(tx, partyId, userId);
+    const wasShownTo = { ...(await guestAudience(tx, partyId, userId)), ...removed };
     memberRowChanged.send(tx, { conversationId, userId, wasShownTo });
   }
   const reason = lossReasonOf(conversation);

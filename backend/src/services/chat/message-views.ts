@@ -1,6 +1,7 @@
 import type { MessageView } from '@nightlife/contract/rules/chat';
-import { desc, sql, type SQL } from 'drizzle-orm';
+import { count, desc, sql, type SQL } from 'drizzle-orm';
 import { firstRows } from '../../db/first-rows';
+import { prepared } from '../../db/prepared';
 import {
   addressees,
   messages,
@@ -22,6 +23,7 @@ import { messageQuery, type MessageQuery } from './read-messages';
 export const HISTORY_PAGE_SIZE = 50;
 /** Where friends write much, the page is among this many of the newest numbers. */
 const NEARBY = sql.raw('1000');
+const FEW_FROM_FRIENDS = 1000;
 
 const conversationId = sql`${sql.placeholder('conversationId')}::uuid`;
 const before = sql`${sql.placeholder('before')}::int`;
@@ -51,20 +53,27 @@ const forMe = (isWanted: SQL): SQL => sql`select ${addressees.messageId} from ${
     and (select ${isWanted} from ${messages} where ${messages.id} = ${addressees.messageId})
   order by ${addressees.seq} desc`;
 
-/** The second half, which gathers each friend's places, runs only if the first leaves room. */
+function placesOfFriends(below: SQL): SQL {
+  return sql`select written.seq from ${friendIds(viewerPlaceholder)} as friend (id), lateral (
+    select ${messages.seq} from ${messages}
+    where ${messages.senderId} = friend.id and ${messages.conversationId} = ${conversationId}
+      and ${messages.seq} < ${below} offset 0) as written`;
+}
+
+function friendByFriend(below: SQL, isWanted: SQL): SQL {
+  return sql`select found.id
+    from (${placesOfFriends(below)} order by written.seq desc offset 0) as place, lateral (
+      select ${messages.id} from ${messages}
+      where ${messages.conversationId} = ${conversationId} and ${messages.seq} = place.seq
+        and ${isWanted} offset 0) as found`;
+}
+
+/** The second half runs only if the first leaves room. */
 const fromFriends = sql`(select ${messages.id} from ${messages}
     where ${isEarlier} and ${messages.seq} >= ${before} - ${NEARBY}
       and case when ${isFromFriend} then ${isVisible} end
     order by ${messages.seq} desc limit ${onePage})
-  union all (select found.id from (
-      select written.seq from ${friendIds(viewerPlaceholder)} as friend (id), lateral (
-        select ${messages.seq} from ${messages}
-        where ${messages.senderId} = friend.id and ${messages.conversationId} = ${conversationId}
-          and ${messages.seq} < ${before} - ${NEARBY} offset 0) as written
-      order by written.seq desc offset 0) as place, lateral (
-    select ${messages.id} from ${messages}
-    where ${messages.conversationId} = ${conversationId} and ${messages.seq} = place.seq
-      and ${isVisible} offset 0) as found)`;
+  union all (${friendByFriend(sql`${before} - ${NEARBY}`, isVisible)})`;
 
 /** Puts a stretch's prefix inside each opening quote of the query. */
 const stretchQuery = sql`replace(' ' || ${terms}, ' ''',
@@ -79,6 +88,21 @@ function hits(isInView: SQL = sql`true`): MessageQuery {
         order by seq desc offset 0) as ${messages}
       where ${isEarlier} and ${isInView} and ${isVisible} offset 0) as hit`);
 }
+
+const countFromFriends = prepared((db) =>
+  db
+    .select({ total: count() })
+    .from(sql`(${placesOfFriends(before)} limit ${firstRows(FEW_FROM_FRIENDS)}) as places`),
+);
+const hitsAmongFewFromFriends = pageOfIds(friendByFriend(before, isVisibleHit));
+const friendsAmongHits = hits(isFromFriend);
+
+/** Where friends wrote little, all of a common word's hits would be read before a page was full. */
+const searchFriends: MessageQuery = async (context, values) => {
+  const [written] = await countFromFriends(context.db).execute(values);
+  const search = written!.total < FEW_FROM_FRIENDS ? hitsAmongFewFromFriends : friendsAmongHits;
+  return search(context, values);
+};
 
 type Pages = Record<MessageView | 'all', MessageQuery>;
 
@@ -99,6 +123,6 @@ export const viewPages: Pages = {
 
 export const searchPages: Pages = {
   all: hits(),
-  friends: hits(isFromFriend),
+  friends: searchFriends,
   ...shortViews(isVisibleHit),
 };
