@@ -6,6 +6,7 @@ import type { List } from '@nightlife/contract/schemas/common';
 import { and, desc, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { firstRows } from '../../db/first-rows';
+import { idList } from '../../db/id-list';
 import { prepared } from '../../db/prepared';
 import { addressees, conversations, memberships, messages } from '../../db/schema/chat';
 import { parties, partyHosts } from '../../db/schema/parties';
@@ -16,7 +17,7 @@ import type { Actor } from '../visibility/actor';
 import { awaitsAcceptance } from '../visibility/message-requests';
 import { messageVisibleTo } from '../visibility/message-visibility';
 import { viewerPlaceholder } from '../visibility/policy';
-import { asSummary, idList, messageQuery, newestMessage } from './read-messages';
+import { asSummary, messageQuery, newestMessage } from './read-messages';
 import {
   memberIsHost,
   noSeat,

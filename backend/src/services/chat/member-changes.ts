@@ -1,6 +1,7 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
+import { idList } from '../../db/id-list';
 import { prepared } from '../../db/prepared';
 import { conversations, memberships } from '../../db/schema/chat';
 import { parties, partyHosts } from '../../db/schema/parties';
@@ -11,7 +12,6 @@ import { blockedIds } from '../visibility/policy';
 import { friendIds } from '../visibility/radar-members';
 import { hostsWhoBlocked } from './blocked-guests';
 import { LIVE_AFTER_END_MS, memberRowChanged } from './chat-events';
-import { idList } from './read-messages';
 
 interface RowChange {
   /** The row may have left some lists. Only those who could be showing it are told so. */

@@ -3,6 +3,7 @@ import { nightOf, nightStart } from '@nightlife/contract/rules/nights';
 import type { ChatMember } from '@nightlife/contract/schemas/chat';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { idList } from '../../db/id-list';
 import { prepared } from '../../db/prepared';
 import { conversations, memberships } from '../../db/schema/chat';
 import { parties, partyHosts, rsvps } from '../../db/schema/parties';
@@ -15,7 +16,6 @@ import { guestVisibleTo } from '../visibility/guests';
 import type { UserRef } from '../visibility/policy';
 import { postShownTo } from '../visibility/posts';
 import { hasBlocked, lookKnownTo } from './blocked-guests';
-import { idList } from './read-messages';
 
 /* A member list's row, for queries that join `memberships`, `users` and the viewer's friendship. */
 

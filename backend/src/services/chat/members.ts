@@ -39,7 +39,7 @@ const memberIds = sql`(select ${memberships.userId} from ${memberships} where ${
 
 /** Ranks bare ids, so that people are looked up only until the page is full. */
 const ranked = sql`(
-  select ${memberships.userId}, ${memberships.hasSpoken},
+  select ${memberships.userId},
     case when ${memberships.userId} in ${hostIds} then 2
       when ${memberships.userId} in ${friendIds(viewerPlaceholder)} then 1 else 0 end as tier,
     coalesce((${partiesInCommon(viewerPlaceholder, memberIds)}
@@ -95,7 +95,7 @@ function memberQuery(limit: number, isWanted: SQL): MemberQuery {
 const isAnother = sql`user_id <> ${viewerPlaceholder}`;
 const selectPage = memberQuery(PAGE_SIZE + 1, sql`true`);
 const suggestAnyone = memberQuery(SUGGESTIONS, isAnother);
-const suggestKnown = memberQuery(SUGGESTIONS, sql`${isAnother} and (tier > 0 or has_spoken)`);
+const suggestKnown = memberQuery(SUGGESTIONS, sql`${isAnother} and tier > 0`);
 
 const withoutTier = (rows: RankedMember[]): ChatMember[] => rows.map(({ tier, ...row }) => row);
 
@@ -121,7 +121,7 @@ export async function listMembers(
   return { ...page, items: withoutTier(page.items) };
 }
 
-/** Past the day's guest lists, only hosts, friends and those who took part are suggested. */
+/** Past the day's guest lists, only hosts and friends are suggested. */
 export async function suggestMentions(
   context: Context,
   viewer: Actor,

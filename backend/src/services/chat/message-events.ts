@@ -1,10 +1,11 @@
 import type { Message, MessagesChange } from '@nightlife/contract/schemas/chat';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { idList } from '../../db/id-list';
 import { prepared } from '../../db/prepared';
 import { emitToEach } from '../live/events';
 import { emitToChat, pairOf } from './chat-events';
-import { asSummary, idList, newestMessage, readCopies } from './read-messages';
+import { asSummary, newestMessage, readCopies } from './read-messages';
 import { findSeat, type ConversationRow } from './seat';
 import { ANYONE, findSpecialReaders } from './special-readers';
 

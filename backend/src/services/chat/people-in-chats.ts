@@ -17,7 +17,7 @@ import {
 } from './message-changes';
 import { eraseMessagesOf } from './message-status';
 import { withdrawReactionsOf } from './reaction-counts';
-import { inChatsOf, renumberMessages } from './renumber-messages';
+import { renumberMessages } from './renumber-messages';
 import type { ConversationRow } from './seat';
 
 /** Bounds what a new name costs. Chats written in less recently are read afresh as they open. */
@@ -91,12 +91,17 @@ export async function refreshMessagesOf(tx: Context, userId: string): Promise<vo
   await refreshUnnamedCardsOf(tx, userId);
 }
 
-/** For two people who stop or start seeing each other. Their devices catch up by themselves. */
+/**
+ * For two people who stop or start seeing each other. Their devices catch up by themselves. Party
+ * chats change whether or not the reader is in them, or their numbers would tell where that one is.
+ */
 export async function refreshMessagesBetween(tx: Context, a: string, b: string): Promise<void> {
   const shownTo = (readerId: string, otherId: string): SQL | undefined =>
     and(
       or(eq(messages.senderId, otherId), showingAnyOf(postIdArray(namedPostsBy(otherId)))),
-      inChatsOf(readerId),
+      sql`(select ${conversations.partyId} is not null
+          or ${readerId} in (${firstUserId}, ${secondUserId})
+        from ${conversations} where ${conversations.id} = ${messages.conversationId})`,
     );
   await renumberMessages(tx, or(shownTo(a, b), shownTo(b, a)));
 }

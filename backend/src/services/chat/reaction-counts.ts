@@ -1,11 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { idList } from '../../db/id-list';
 import { prepared } from '../../db/prepared';
 import { conversations, messages, reactions } from '../../db/schema/chat';
 import { defineBatch } from '../live/batch';
 import { groupBy } from '../plumbing/group-by';
 import { emitToChat } from './chat-events';
-import { idList } from './read-messages';
 import { isOneOf, renumberMessages } from './renumber-messages';
 
 /** Each batch costs a chat as much as a message does. */

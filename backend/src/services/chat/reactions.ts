@@ -3,6 +3,7 @@ import type { Message } from '@nightlife/contract/schemas/chat';
 import DataLoader from 'dataloader';
 import { sql, type SQL } from 'drizzle-orm';
 import { perServer, type Context } from '../../context';
+import { idList } from '../../db/id-list';
 import { prepared } from '../../db/prepared';
 import { conversations, memberships, messages, reactions } from '../../db/schema/chat';
 import type { ApiError } from '../../errors';
@@ -13,7 +14,7 @@ import { pairOf } from './chat-events';
 import { sendOwnCopies } from './conversation-events';
 import { markSpoken } from './membership';
 import { reactionCounts } from './reaction-counts';
-import { idList, readCopies, toReactions } from './read-messages';
+import { readCopies, toReactions } from './read-messages';
 import { holdsSeat, noSuchMessage, seatQuery, type Seat } from './seat';
 import { refusalToReact } from './write-access';
 

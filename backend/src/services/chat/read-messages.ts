@@ -3,6 +3,7 @@ import type { Message } from '@nightlife/contract/schemas/chat';
 import { and, eq, getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { firstRows } from '../../db/first-rows';
+import { idList } from '../../db/id-list';
 import { prepared } from '../../db/prepared';
 import { addressees, messages, reactions } from '../../db/schema/chat';
 import { users } from '../../db/schema/users';
@@ -129,11 +130,6 @@ export async function readMessage(
 ): Promise<Message | undefined> {
   const [message] = await selectOne(context, { viewerId, id });
   return message;
-}
-
-/** Hides an array's length from the planner, which would otherwise plan a statement at every call. */
-export function idList(placeholder: string): SQL {
-  return sql`((select ${sql.placeholder(placeholder)}::uuid[])::uuid[])`;
 }
 
 const selectCopies = prepared((db) => {

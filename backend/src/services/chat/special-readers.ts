@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { idList } from '../../db/id-list';
 import { prepared } from '../../db/prepared';
 import { addressees, conversations, memberships, messages, reactions } from '../../db/schema/chat';
 import { parties, partyHosts } from '../../db/schema/parties';
@@ -9,7 +10,6 @@ import { partyVisibleTo } from '../listings/party-access';
 import { NIL_ID } from '../plumbing/ids';
 import { messageVisibleTo } from '../visibility/message-visibility';
 import { blockedIds } from '../visibility/policy';
-import { idList } from './read-messages';
 
 /** Nobody has this id, so its copy of a message is the one that most members get. */
 export const ANYONE = NIL_ID;
@@ -18,7 +18,9 @@ const anyone = sql.raw(`'${ANYONE}'::uuid`);
 
 const repliedTo = sql`(select original.sender_id from ${messages} as original
   where original.id = ${messages.replyToId})`;
-const cardAuthor = sql`(select ${posts.userId} from ${posts} where ${posts.id} = ${messages.cardId})`;
+const authorOfCard = sql`select ${posts.userId} from ${posts} where ${posts.id} = ${messages.cardId}`;
+/** An unnamed post is the same whatever blocks its author has. */
+const namedAuthorOfCard = sql`(${authorOfCard} and ${posts.named})`;
 
 const insidersOfClosedParty = sql`(select insider.user_id from ${parties}, lateral (
     select ${partyHosts.userId} from ${partyHosts} where ${partyHosts.partyId} = ${parties.id}
@@ -36,7 +38,7 @@ const concerned = sql`(${blockedIds(messages.senderId)}
   union all select ${reactions.userId} from ${reactions}
     where ${reactions.messageId} = ${messages.id} and ${messages.id} = any(${idList('wholeIds')})
   union all select * from ${blockedIds(repliedTo)} as blocked where ${messages.replyToId} is not null
-  union all select * from (${blockedIds(cardAuthor)} union all ${cardAuthor}) as of_post
+  union all select * from (${blockedIds(namedAuthorOfCard)} union all ${authorOfCard}) as of_post
     where ${messages.cardKind} = 'post'
   union all ${insidersOfClosedParty})`;
 
