@@ -16,9 +16,9 @@ import { Screen, useBottomClearance } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
 import { Text } from '../ui/Text';
 import { useAndroidBack } from '../ui/use-android-back';
+import { useQuickStart } from '../ui/use-quick-start';
 import { SearchHit } from './SearchHit';
 import { ListEdge } from './TimelineMarks';
-import { useQuickStart } from './use-quick-start';
 import { useSearchHits } from './use-search-hits';
 
 /** Outlasts the search screen, so that coming back from a hit finds the results as they were. */

@@ -6,12 +6,12 @@ import { useLoadMore } from '../../queries/chat-history';
 import type { TimelineRow } from '../../services/chat/timeline';
 import { space } from '../../theme/layout';
 import { ListCell } from '../ui/ListCell';
+import { useQuickStart } from '../ui/use-quick-start';
 import { scrollGestureProps } from './scroll-gestures';
 import { SentMessage, type MessageHandlers } from './SentMessage';
 import { DayDivider, ListEdge, Notice, UnreadMarker } from './TimelineMarks';
 import { UnsentMessage } from './UnsentMessage';
 import type { Spot } from './use-chat-place';
-import { useQuickStart } from './use-quick-start';
 import { useTimelineScroll, type Sight } from './use-timeline-scroll';
 
 const HIGHLIGHT_MS = 2500;
