@@ -1,4 +1,10 @@
-import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import {
+  create,
+  isAxiosError,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import { t } from 'i18next';
 import { createListeners } from '../listeners';
 import { ApiError } from './api-error';
@@ -10,12 +16,14 @@ const TIMEOUT_MS = 15_000;
 /** What a proxy answers when the server behind it is gone. */
 const GATEWAY_STATUSES = [502, 504];
 
-const client = create({
+const OPTIONS = {
   timeout: TIMEOUT_MS,
   validateStatus: null,
   // The API has no cookies, and looking for one would hold each request until the page is idle.
   withXSRFToken: false,
-});
+};
+/** Made by the first request, so that a launch draws what is saved before axios runs. */
+let client: AxiosInstance | undefined;
 const contacts = createListeners<[reached: boolean]>();
 
 /** Reports, for every request, whether the server was reached. */
@@ -40,6 +48,7 @@ function refusalOf({ status, data, headers }: AxiosResponse): ApiError {
 async function exchange(config: AxiosRequestConfig): Promise<AxiosResponse> {
   const devKey = needsDevKey(config.url) && (await readDevKey());
   const headers = devKey ? { ...config.headers, 'x-dev-key': devKey } : config.headers;
+  client ??= create(OPTIONS);
   try {
     return await client.request({ ...config, headers, baseURL: apiUrl('') });
   } catch (error) {
