@@ -11,13 +11,16 @@ const ON_THE_WEB = [
   /\/@react-navigation\/elements\/.*\/(Badge|Button|Label|PlatformPressable)\./,
   /\/@react-navigation\/elements\/.*\/Header(BackButton|Background|Button|SearchBar|Title)?\./,
   /\/@react-navigation\/.*\/(BottomTabItem|DrawerRouter|createStaticNavigation|ServerContainer|useLinkProps|createStandardNavigationFactories)\./,
-  /\/react-i18next\/.*\/(Icu)?Trans(WithoutContext)?\./,
-  /\/axios\/lib\/adapters\/fetch\./,
+  /\/react-i18next\/.*\/((Icu)?Trans(WithoutContext)?|useSSR|withSSR)\./,
+  /\/axios\/lib\/.*\/(fetch|HttpStatusCode|CancelToken)\./,
+  /\/css-in-js-utils\/es\/(assignStyle|isUnitlessProperty|cssify\w+|resolveArrayValue)\./,
+  /\/react-native-safe-area-context\/.*\/SafeAreaView\./,
   /\/engine\.io-client\/.*\/transports\/(polling|webtransport)/,
   /\/@tanstack\/.*\/(queriesObserver|streamedQuery|createPersister|useSuspense\w+|useQueries)\./,
+  /\/@tanstack\/.*\/(HydrationBoundary|PersistQueryClientProvider)\./,
   /\/flash-list\/src\/(benchmark\/|.*\/((Masonry|Grid)LayoutManager|StickyHeaders)\.)/,
   /\/expo-crypto\/build\/aes\//,
-  /\/expo-image\/src\/utils\/thumbhash\//,
+  /\/expo-image\/src\/utils\/(thumbhash\/|blurhash\/decode\.)/,
 ];
 
 exports.isUnused = (file, isWebExport) =>

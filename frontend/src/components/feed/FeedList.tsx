@@ -10,7 +10,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useArea, useDistanceOrigin } from '../../queries/area';
 import { reloadFeed, useFeed } from '../../queries/feed';
 import { isInFeedWindow } from '../../queries/post-cache';
@@ -144,22 +144,16 @@ export function FeedList({ room, ...refreshing }: FeedListProps): ReactElement {
         );
       case 'post':
         return (
-          <Animated.View
-            style={[
-              styles.card,
-              { minHeight },
-              row.post === shown[0] ? slideIn.first : slideIn.others,
-            ]}
-          >
-            <DeferredPostCard
-              isFirst={row.post === shown[0]}
-              post={row.post}
-              now={now}
-              origin={origin}
-              holdsPhoto={firstPhoto.isAwaited && row.post !== shown[0]}
-              onPhotoLoadEnd={firstPhoto.onLoadEnd}
-            />
-          </Animated.View>
+          <DeferredPostCard
+            isFirst={row.post === shown[0]}
+            post={row.post}
+            now={now}
+            origin={origin}
+            minHeight={minHeight}
+            motion={row.post === shown[0] ? slideIn.first : slideIn.others}
+            holdsPhoto={firstPhoto.isAwaited && row.post !== shown[0]}
+            onPhotoLoadEnd={firstPhoto.onLoadEnd}
+          />
         );
     }
   }

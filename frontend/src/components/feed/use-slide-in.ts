@@ -7,7 +7,7 @@ import { useAnimatedValue } from '../ui/use-animation';
 
 const DURATION_MS = 450;
 
-type RowStyle = Animated.WithAnimatedValue<ViewStyle>;
+export type RowStyle = Animated.WithAnimatedValue<ViewStyle>;
 
 /** When a newer post tops the list, it fades in while the others slide down to make room. */
 export function useSlideIn(

@@ -84,6 +84,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   },
   title: { width: '100%', maxWidth: 280 },
   text: { width: '100%', maxWidth: 320 },
-  action: { marginTop: space.lg, paddingHorizontal: space.xxl, maxWidth: '100%' },
+  action: { marginTop: space.lg, paddingHorizontal: space.xxl },
 });
