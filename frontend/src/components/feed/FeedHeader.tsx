@@ -81,7 +81,6 @@ export function FeedHeader({ isRefreshing, onRefresh }: FeedHeaderProps): ReactE
     <View style={styles.header}>
       {hasButtons && (
         <>
-          {' '}
           <IconButton
             kind="plain"
             icon="search"
