@@ -1,7 +1,7 @@
 import type { PhotoSize } from '@nightlife/contract/enums';
 import { PHOTO_MAX_BYTES, PHOTO_MAX_SIDE_PX } from '@nightlife/contract/limits';
 import { encode as encodeBlurhash } from 'blurhash';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type JpegOptions, type Sharp } from 'sharp';
 import { tooLarge } from '../errors';
 import { acceptedFormat, damaged, type ImageSource } from './check-image';
 
@@ -41,14 +41,15 @@ async function toJpegWithin(image: Sharp, qualities: number[], bytes: number): P
   return jpeg.data.length <= bytes || lower.length === 0 ? jpeg : toJpegWithin(image, lower, bytes);
 }
 
-/** Upright, opaque and sRGB. A damaged file has a sound header, so only decoding finds it. */
-async function fullSize(source: ImageSource): Promise<Jpeg> {
+/** Upright, opaque sRGB with no metadata. A damaged file has a sound header, so only this finds it. */
+async function fullSize(source: ImageSource, coding: JpegOptions = {}): Promise<Jpeg> {
   const format = await acceptedFormat(source);
   const image = sharp(source, { failOn: 'error' })
     .resize(PHOTO_MAX_SIDE_PX, PHOTO_MAX_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
     .autoOrient()
     .flatten({ background: 'white' })
-    .toColourspace('srgb');
+    .toColourspace('srgb')
+    .jpeg(coding);
   const jpeg = await toJpegWithin(image, FULL_QUALITIES, PHOTO_MAX_BYTES).catch(() =>
     Promise.reject(damaged(format)),
   );
@@ -72,16 +73,23 @@ async function blurhashOf(photo: Jpeg): Promise<string> {
 }
 
 /**
- * sharp writes none of the upload's metadata. The small renditions are made from the full one:
- * decoded pixels would stay in memory until a garbage collection, which a rush outruns. They are
- * made one after another, so that a photo occupies one of Node's threads.
+ * They come from the JPEG, since decoded pixels would stay in memory until a garbage collection,
+ * which a rush outruns. They are made one after another, so that a photo occupies one thread.
  */
-export async function renderPhoto(source: ImageSource): Promise<RenderedPhoto> {
-  const full = await fullSize(source);
+async function withSmallSizes(full: Jpeg): Promise<RenderedPhoto> {
   const card = await toJpegWithin(crop(full, CARD.width, CARD.height), CARD_QUALITIES, CARD_BYTES);
   const thumb = await toJpeg(crop(full, THUMB.side, THUMB.side), THUMB.quality);
   return {
     renditions: { full: full.data, feed: card.data, thumb: thumb.data },
     blurhash: await blurhashOf(card),
   };
+}
+
+export function renderPhoto(source: ImageSource): Promise<RenderedPhoto> {
+  return fullSize(source).then(withSmallSizes);
+}
+
+/** Its full size is a little larger: optimal coding holds the whole output beside the whole input. */
+export function renderHeavyPhoto(source: ImageSource): Promise<RenderedPhoto> {
+  return fullSize(source, { optimiseCoding: false }).then(withSmallSizes);
 }

@@ -12,7 +12,7 @@ export type RenderReply =
 /** `.js` in the bundle, and `.ts` when run from the source. */
 const EXTENSION = extname(import.meta.url);
 
-/** `renderPhoto` in a process of its own. Each of our threads would keep a large decode's memory. */
+/** Renders in a process of its own. Each of our threads would keep a large decode's memory. */
 export async function renderApart(source: ImageSource): Promise<RenderedPhoto> {
   const child = fork(new URL(`render-process${EXTENSION}`, import.meta.url), {
     execArgv: EXTENSION === '.ts' ? ['--import', 'tsx'] : [],

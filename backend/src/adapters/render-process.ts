@@ -1,7 +1,7 @@
 // Renders one photo for its parent, and exits.
 import { ApiError } from '../errors';
 import type { ImageSource } from './check-image';
-import { renderPhoto } from './images';
+import { renderHeavyPhoto } from './images';
 import type { RenderReply } from './render-apart';
 
 function toRefusal(error: unknown): RenderReply {
@@ -10,5 +10,5 @@ function toRefusal(error: unknown): RenderReply {
 }
 
 process.once('message', async (source: ImageSource) => {
-  process.send?.(await renderPhoto(source).catch(toRefusal), () => process.exit());
+  process.send?.(await renderHeavyPhoto(source).catch(toRefusal), () => process.exit());
 });
