@@ -52,6 +52,7 @@ ALTER TABLE "messages" ADD COLUMN "search_terms" text;--> statement-breakpoint
 ALTER TABLE "banned_emails" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "path" text;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "about_user_id" uuid;--> statement-breakpoint
+ALTER TABLE "delivery_markers" ADD COLUMN "writer_pid" integer;--> statement-breakpoint
 ALTER TABLE "installation" ADD COLUMN "mark_keys" text[];--> statement-breakpoint
 ALTER TABLE "installation" ADD COLUMN "ban_secret_check" text;--> statement-breakpoint
 ALTER TABLE "installation" ADD COLUMN "has_search_terms" boolean DEFAULT false NOT NULL;--> statement-breakpoint

@@ -40,5 +40,7 @@ export const rateCounters = pgTable(
 /** Marks a transaction whose events are not yet known to have gone out. */
 export const deliveryMarkers = pgTable('delivery_markers', {
   id: uuid().primaryKey(),
+  /** The connection that wrote it, which ends with its server. Null once that server has given up. */
+  writerPid: integer(),
   createdAt: instant().notNull(),
 });
