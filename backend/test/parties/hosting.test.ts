@@ -2,12 +2,45 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@nightlife/contract/limits';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { BoxOffice, reread, statusOf, TABLE, tickets } from '../orders/box-office';
-import { addDevice, ban, chatsOf, pushesTo, rsvp, throwParty } from '../support/partying';
+import {
+  addDevice,
+  ban,
+  chatsOf,
+  pushesTo,
+  rsvp,
+  signUpMany,
+  throwParty,
+} from '../support/partying';
 import type { Person } from '../support/person';
-import { addVenue, upload } from '../support/posting';
+import { addVenue, befriend, upload } from '../support/posting';
 import { useServer } from '../support/server';
 
 const server = useServer();
+
+it("alerts of a stranger's invitations once, without their words, and only if strangers may write", async () => {
+  const [host, friend, stranger, closed] = (await signUpMany(server, 4)) as [
+    Person,
+    Person,
+    Person,
+    Person,
+  ];
+  await befriend(host, friend);
+  await closed.call('PUT /me/privacy', { body: { strangersMayMessage: false } });
+  const invited = [friend, stranger, closed];
+  for (const person of invited) await addDevice(person);
+  const coHosts = invited.map(({ username }) => ({ username, role: 'performer' as const }));
+  const { venue } = await throwParty(server, host, { coHosts });
+  await throwParty(server, host, { coHosts, venueId: venue.id });
+
+  const titlesFor = async (person: Person) =>
+    (await pushesTo(server, person)).map(({ title }) => title);
+  expect(await Promise.all(invited.map(titlesFor))).toEqual([
+    ['Night Shift', 'Night Shift'],
+    ['Co-host invitation'],
+    [],
+  ]);
+  expect((await closed.call('GET /me/parties')).items).toHaveLength(2);
+});
 
 describe('editing', () => {
   it('takes one of two edits of the same version, and the other changes nothing', async () => {

@@ -8,7 +8,7 @@ import type { HookHandlers } from '../plumbing/hooks';
 import { guestIsListed } from '../visibility/guests';
 import { friendIds } from '../visibility/radar-members';
 import { announcePartyChange, partyNews } from './party-events';
-import { allHostIds } from './party-people';
+import { acceptedHostIds } from './party-people';
 
 /** The page of an older party shows a change to its people when it is next opened. */
 const LIVE_AFTER_END_MS = 7 * DAY_MS;
@@ -22,7 +22,7 @@ async function announceGuest(tx: Context, userId: string, wasListed = false): Pr
       partyId: parties.id,
       since: rsvps.updatedAt,
       isListed: guestIsListed(parties.id),
-      onlookerIds: sql<string[]>`array${friendIds(userId)} || ${allHostIds} || ${users.id}`,
+      onlookerIds: sql<string[]>`array${friendIds(userId)} || ${acceptedHostIds} || ${users.id}`,
     })
     .from(rsvps)
     .innerJoin(parties, eq(parties.id, rsvps.partyId))

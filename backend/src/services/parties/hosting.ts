@@ -5,12 +5,12 @@ import type { Context } from '../../context';
 import { parties, partyHosts } from '../../db/schema/parties';
 import { users } from '../../db/schema/users';
 import { conflict, forbidden, invalid, notFound } from '../../errors';
-import { notify } from '../notifications/notify';
 import type { Actor } from '../visibility/actor';
 import { transact } from '../plumbing/transact';
 import { inGoodStanding, personVisibleTo } from '../visibility/policy';
 import { hostingOf, isHost } from '../listings/hosts';
 import { lockVisibleParty } from '../listings/party-access';
+import { inviteHost } from './invite-host';
 import { settleChatAccess } from './party-chat';
 import { announcePartyChange } from './party-events';
 import { requireStillOn, type PartyRow } from '../listings/party-status';
@@ -40,18 +40,6 @@ export async function removeHost(tx: Context, partyId: string, userId: string): 
   await tx.db.delete(partyHosts).where(hostingOf(partyId, userId));
   await settleChatAccess(tx, partyId, userId);
   announcePartyChange(tx, partyId, { userIds: [userId] });
-}
-
-async function inviteHost(
-  tx: Context,
-  party: PartyRow,
-  userId: string,
-  role: HostRole,
-): Promise<void> {
-  const partyId = party.id;
-  await tx.db.insert(partyHosts).values({ partyId, userId, role });
-  const body = `You are invited to co-host as ${role}.`;
-  await notify(tx, [userId], { title: party.title, body, partyId });
 }
 
 /** Makes the hosts match the editor's form. `party` is locked, and the editor is a host. */
@@ -86,7 +74,8 @@ export async function saveHosts(
     if (role === current.get(userId)) continue;
     if (!isCreator) throw forbidden("Only the party's creator can change hosts.");
     if (!role) await removeHost(tx, party.id, userId);
-    else if (!current.has(userId)) await inviteHost(tx, party, userId, role);
+    else if (!current.has(userId))
+      await inviteHost(tx, party, { inviterId: editorId, userId, role });
     else {
       await tx.db.update(partyHosts).set({ role }).where(hostingOf(party.id, userId));
       await settleChatAccess(tx, party.id, userId);

@@ -66,6 +66,8 @@ export function hostsFor(viewerId: UserRef): SQL<HostRow[]> {
   return personList(hosting, hosts, sql`${partyHosts.acceptedAt}, ${users.username}`);
 }
 
+const hostIds = sql`select ${partyHosts.userId} from ${partyHosts}
+  where ${partyHosts.partyId} = ${parties.id}`;
+export const acceptedHostIds = sql`array(${hostIds} and ${partyHosts.acceptedAt} is not null)`;
 /** Invited hosts too. */
-export const allHostIds = sql<string[]>`array(select ${partyHosts.userId} from ${partyHosts}
-  where ${partyHosts.partyId} = ${parties.id})`;
+export const allHostIds = sql<string[]>`array(${hostIds})`;
