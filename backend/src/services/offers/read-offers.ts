@@ -2,6 +2,7 @@ import type { TablePackage, TicketType } from '@nightlife/contract/schemas/offer
 import type { Party, PartyStock } from '@nightlife/contract/schemas/party';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { idList } from '../../db/id-list';
 import { prepared } from '../../db/prepared';
 import { offers } from '../../db/schema/orders';
 import { parties } from '../../db/schema/parties';
@@ -68,16 +69,13 @@ function summarize(context: Context, rows: OfferRow[]): PartyOffers {
   };
 }
 
-// Shown how many ids there are, the planner would plan again for every call.
 const selectOffers = prepared((db) =>
   db
     .select({ offer: offers, held: heldCount(sql.placeholder('now')), sales: salesColumns })
     .from(offers)
     .innerJoin(parties, eq(parties.id, offers.partyId))
     .leftJoin(users, eq(users.id, parties.createdBy))
-    .where(
-      sql`${offers.partyId} = any(array(select unnest(${sql.placeholder('partyIds')}::uuid[])))`,
-    )
+    .where(sql`${offers.partyId} = any(${idList('partyIds')})`)
     .orderBy(offers.position),
 );
 

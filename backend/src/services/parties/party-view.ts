@@ -3,6 +3,7 @@ import type { RelatedPerson } from '@nightlife/contract/schemas/person';
 import type { Venue } from '@nightlife/contract/schemas/venue';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { idList } from '../../db/id-list';
 import { prepared } from '../../db/prepared';
 import { conversations } from '../../db/schema/chat';
 import { parties } from '../../db/schema/parties';
@@ -71,8 +72,7 @@ const selectFacts = prepared((db) =>
 
 const selectAngles = prepared((db) => {
   const viewerId = sql<string>`viewer.id`;
-  // Shown how many ids there are, the planner would plan again for every call.
-  const viewers = sql`unnest((select ${sql.placeholder('viewerIds')}::uuid[])) as viewer(id)`;
+  const viewers = sql`unnest(${idList('viewerIds')}) as viewer(id)`;
   const isListed = and(
     partyListedFor(viewerId, sql.placeholder('now')),
     sql`${venues.removedAt} is null`,
