@@ -37,6 +37,19 @@ test("what is usual needs three people on two nights, and goes by the venue's cl
   expect(await usual()).toEqual([]);
 });
 
+test('what is usual does not tell whether an unnamed post is by someone named there', async () => {
+  await server.setClock('2030-06-21T23:30:00+02:00');
+  const [ana, ben, cem] = (await signUpMany(server, 3)) as [Person, Person, Person];
+  const usualWithUnnamed = async (author: Person) => {
+    const venue = await addVenue(ana, BERLIN);
+    await post(ana, venue, { taggedAt: '2030-06-07T23:00:00+02:00' });
+    await post(ben, venue, { taggedAt: '2030-06-14T23:00:00+02:00' });
+    await post(author, venue, { taggedAt: '2030-06-14T23:10:00+02:00', named: false });
+    return (await ben.call('GET /venues/:id', { params: venue })).usual;
+  };
+  expect(await usualWithUnnamed(cem)).toEqual(await usualWithUnnamed(ana));
+});
+
 test("a venue's page gives its website and hours, and whether it is open", async () => {
   await server.setClock('2030-06-22T02:00:00+02:00');
   const reader = await server.signUp();

@@ -31,12 +31,18 @@ export type FactRow = SelectResultFields<typeof factColumns>;
 
 const genresByTag = new LRUCache<string, Genre[]>({ max: 5000, memoMethod: genresOf });
 
+type Naming = Pick<FactRow, 'named' | 'unnamedLater'>;
+
+export function namingOf({ named, unnamedLater }: Naming): string {
+  return named ? 'named' : unnamedLater ? 'once named' : 'unnamed';
+}
+
 /**
  * To strangers, a person's named and unnamed posts are by different people. Otherwise a count of
  * people that stood still, or fell when a name was taken off, would say whose an unnamed post is.
  */
-function voiceOf({ authorId, named, unnamedLater }: FactRow): string {
-  return named ? authorId : `${authorId} ${unnamedLater ? 'once named' : 'unnamed'}`;
+export function voiceOf(post: Naming & { authorId: string }): string {
+  return post.named ? post.authorId : `${post.authorId} ${namingOf(post)}`;
 }
 
 /** Field by field, because a spread would make each object several times as large. */

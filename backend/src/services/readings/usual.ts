@@ -12,6 +12,7 @@ import type { UsualNight, Venue } from '@nightlife/contract/schemas/venue';
 import { and, eq, lt } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { posts } from '../../db/schema/posts';
+import { namingOf, voiceOf } from '../feed/post-facts';
 import { defineExactCache } from '../plumbing/exact-cache';
 import { groupBy } from '../plumbing/group-by';
 import { latestTaggedFirst, postVisibleTo, taggedAfter } from '../posts/post-rows';
@@ -25,7 +26,8 @@ const MIN_NIGHTS = 2;
 
 /** What one person said in one hour of one night. */
 interface Visit {
-  authorId: string;
+  voice: string;
+  naming: string;
   night: CalendarDate;
   hour: number;
   level: number;
@@ -39,9 +41,12 @@ function highest<Item>(items: Iterable<Item>, scoreOf: (item: Item) => number): 
 }
 
 function usualOf(weekday: number, visits: Visit[]): UsualNight[] {
-  const people = new Set(visits.map(({ authorId }) => authorId));
+  // Named and unnamed voices may be the same people, and the result must not tell whether they are.
+  const hasEnoughPeople = [...groupBy(visits, ({ naming }) => naming).values()].some(
+    (alike) => new Set(alike.map(({ voice }) => voice)).size >= MIN_PEOPLE,
+  );
   const nights = new Set(visits.map(({ night }) => night));
-  if (people.size < MIN_PEOPLE || nights.size < MIN_NIGHTS) return [];
+  if (!hasEnoughPeople || nights.size < MIN_NIGHTS) return [];
 
   // One more voice for "empty" in each hour keeps a lone post from making the peak.
   const [hour, atPeak] = highest(
@@ -64,9 +69,9 @@ function usualOf(weekday: number, visits: Visit[]): UsualNight[] {
 }
 
 async function readVisits(context: Context, venue: Venue, tonight: CalendarDate): Promise<Visit[]> {
-  const { userId: authorId, taggedAt, occupancy, music } = posts;
+  const { userId: authorId, named, unnamedLater, taggedAt, occupancy, music } = posts;
   const rows = await context.db
-    .select({ authorId, taggedAt, occupancy, music })
+    .select({ authorId, named, unnamedLater, taggedAt, occupancy, music })
     .from(posts)
     .where(
       and(
@@ -79,13 +84,14 @@ async function readVisits(context: Context, venue: Venue, tonight: CalendarDate)
     .orderBy(latestTaggedFirst)
     .limit(MAX_POSTS);
   const visits = rows.map((row) => ({
-    authorId: row.authorId,
+    voice: voiceOf(row),
+    naming: namingOf(row),
     night: nightOf(row.taggedAt, venue.timeZone),
     hour: Number(toWallClock(row.taggedAt, venue.timeZone).slice(11, 13)),
     level: OCCUPANCIES.indexOf(row.occupancy),
     genres: genresOf(row.music),
   }));
-  const alike = groupBy(visits, (visit) => `${visit.authorId} ${visit.night} ${visit.hour}`);
+  const alike = groupBy(visits, (visit) => `${visit.voice} ${visit.night} ${visit.hour}`);
   return Array.from(alike.values(), ([latest]) => latest!);
 }
 
