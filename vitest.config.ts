@@ -15,6 +15,9 @@ function apiProject(
       name,
       include: [API_TESTS],
       exclude,
+      // Each file has a server of its own, and loading its code again would take longer than most.
+      isolate: false,
+      setupFiles: 'backend/test/support/setup/shared-process.ts',
       globalSetup: `backend/test/support/setup/${setup}.ts`,
       testTimeout: 60_000,
       hookTimeout: 120_000,

@@ -4,17 +4,17 @@ import { beforeAll, describe, expect, it, vi } from 'vitest';
 import { notifications } from '../../src/db/schema/notifications';
 import { demoNight } from '../../src/dev/demo/demo-night';
 import { findTexts } from '../support/chatting';
+import * as artwork from '../../src/dev/pictures/artwork';
+import * as photo from '../../src/dev/pictures/photo';
 import type { Person } from '../support/person';
 import { addVenue, idsOf, localView, solidImage, wholeFeed } from '../support/posting';
 import { useServer } from '../support/server';
 
 // Drawing is nearly all of the demo's cost, and has tests of its own.
 const blank = () => solidImage(16, 20).jpeg().toBuffer();
-vi.mock('../../src/dev/pictures/photo', () => ({ drawPhoto: () => blank() }));
-vi.mock('../../src/dev/pictures/artwork', () => ({
-  drawFlyer: () => blank(),
-  drawAvatar: () => blank(),
-}));
+vi.spyOn(photo, 'drawPhoto').mockImplementation(blank);
+vi.spyOn(artwork, 'drawFlyer').mockImplementation(blank);
+vi.spyOn(artwork, 'drawAvatar').mockImplementation(blank);
 
 const BERLIN = { lat: 52.52, lng: 13.405 };
 const demo = demoNight();

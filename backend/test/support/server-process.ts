@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import type { Environment } from '../../src/config';
 import { Client } from './client';
+import { SHORT_LIVED } from './node-flags';
 import { Person, type SignUpOptions } from './person';
 import { freePort, Program } from './services/program';
 import type { MailServer } from './services/smtp';
@@ -23,7 +24,7 @@ export class ServerProcess extends Program {
     launcher: string[],
   ) {
     super(
-      [...launcher, process.execPath, join(CACHE_DIR, 'serve.js')],
+      [...launcher, process.execPath, ...SHORT_LIVED, join(CACHE_DIR, 'serve.js')],
       (output) => LISTENING.test(output),
       { env: { PATH: process.env.PATH, ...environment } },
     );
@@ -54,8 +55,11 @@ export class ServerProcess extends Program {
 export function runCli(name: 'serve' | 'admin', env: Environment, ...args: string[]) {
   return new Promise<{ code: unknown; output: string }>((resolve) => {
     const script = join(CACHE_DIR, `${name}.js`);
-    execFile(process.execPath, [script, ...args], { env, timeout: 50_000 }, (error, out, err) =>
-      resolve({ code: error ? error.code : 0, output: out + err }),
+    execFile(
+      process.execPath,
+      [...SHORT_LIVED, script, ...args],
+      { env, timeout: 50_000 },
+      (error, out, err) => resolve({ code: error ? error.code : 0, output: out + err }),
     );
   });
 }
