@@ -68,6 +68,17 @@ describe('a friend’s bell', () => {
     expect(await outings()).toHaveLength(2);
   });
 
+  test('is taken back with the last post from that venue', async () => {
+    await befriend(ana, ben);
+    await ring();
+    const [first, second] = [await post(ben, venue), await post(ben, venue)];
+    await server.finishJobs();
+    await ben.delete(`/posts/${first.id}`);
+    expect(await outings()).toHaveLength(1);
+    await ben.delete(`/posts/${second.id}`);
+    expect(await outings()).toHaveLength(0);
+  });
+
   test('cannot be set on someone who has not accepted', async () => {
     await ana.put(`/friends/${ben.id}`);
     expect((await ring()).status).toBe(409);
@@ -99,6 +110,13 @@ describe('a venue’s bell', () => {
     await editParty(host, party, { status: 'published', description: 'Later.' });
     expect(await pushesTo(server, ana)).toMatchObject([{ title: venue.name, partyId: party.id }]);
     expect(await bodies(ben)).toEqual([]);
+  });
+
+  test('a blocked person’s party reaches neither the bell nor Activity', async () => {
+    await block(ana, ben);
+    await throwParty(server, ben, { venueId: venue.id });
+    expect(await bodies(ana)).toEqual([]);
+    expect((await ana.call('GET /activity')).items).toEqual([]);
   });
 
   const alerts = async (person = ana) =>

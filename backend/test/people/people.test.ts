@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@nightlife/contract/limits';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { users } from '../../src/db/schema/users';
+import { MAX_MATCHES } from '../../src/services/plumbing/search-page';
 import { block, report, signUpMany } from '../support/partying';
 import type { Person } from '../support/person';
 import { addVenue, befriend, idsOf, localView, post, upload, wholeFeed } from '../support/posting';
@@ -147,6 +149,22 @@ describe('profiles', () => {
     for (const q of ['quentin_s', '@Quentin_S']) expect(await found(q)).toEqual([shy.id]);
     await befriend(ana, shy);
     expect(await found('quent')).toEqual([shy.id]);
+  });
+
+  test('a friend comes first, however many share their name', async () => {
+    const { db } = server.context;
+    const namesake = { displayName: 'Xiomara', searchTerms: 'xiomara', createdAt: server.now() };
+    await db.insert(users).values(
+      Array.from({ length: MAX_MATCHES }, (_, index) => ({
+        ...namesake,
+        id: randomUUID(),
+        username: `xiomara_${index}`,
+      })),
+    );
+    const friend = await server.signUp({ displayName: 'Xiomara Friend' });
+    await befriend(ana, friend);
+    const { items } = await ana.call('GET /users', { query: { q: 'xiom' } });
+    expect(items[0]!.id).toBe(friend.id);
   });
 
   test('search goes by username too, but not by email, and lists nobody unasked', async () => {

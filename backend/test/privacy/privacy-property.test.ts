@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import { samples, sendAs } from '../every-route/samples';
-import { pushesTo, rsvp } from '../support/partying';
+import { block, pushesTo, report, signUpMany } from '../support/partying';
 import { createScene } from '../support/scene';
 import { useServer } from '../support/server';
 import { openNight, PEOPLE, perform, step, type Night, type Step } from './night';
 import { Facts, factsTiedIn, withDoubles } from './secrets';
+import { joinBoth, lookAt, outlineOf, TWIN_STEPS, twinsOf } from './twins';
 import { aimedAt, readEverything, ROUTES } from './walk';
 
 const SEED = Number(process.env.PRIVACY_SEED ?? 20_270_108);
@@ -100,37 +101,44 @@ test(
 );
 
 test(
-  'no route that writes answers a stranger with such a tie',
+  'no write tells a stranger which of two posts, or of two parties, is a person’s',
   { timeout: TIMEOUT_MS },
   async () => {
-    const { night, facts } = await play(
-      [false, true],
-      [
-        { action: 'postUnnamed', who: 0, pick: 2 },
-        { action: 'go', who: 0, pick: 0 },
-      ],
-    );
-    const party = night.parties[0]!;
-    const ids = [
-      night.people[0]!.id,
-      night.posts[0]!.id,
-      night.hideout.id,
-      party.id,
-      party.conversationId,
-    ];
-    expect(facts.all).toHaveLength(2);
+    const { night, facts } = await play([false, false], TWIN_STEPS);
+    const person = night.people[0]!;
+    const [theirs, twin] = twinsOf(night);
+    expect(facts.all).toHaveLength(4);
+
+    const onlooker = await joinBoth(night);
+    const expectAlike = async (after: string) =>
+      expect(await lookAt(onlooker, theirs), after).toEqual(await lookAt(onlooker, twin));
 
     for (const [key] of ROUTES.filter(([key]) => !key.startsWith('GET '))) {
-      const stranger = await server.signUp();
-      await rsvp(stranger, party);
+      const stranger = await joinBoth(night);
       const sample = await samples[key](createScene(server));
-      for (const id of ids) {
-        const parts = aimedAt(sample, id);
+      const send = async (id: string) => {
+        const parts = aimedAt(sample, id, person.id);
+        const reply = await sendAs(stranger, key, parts);
         const askedFor = JSON.stringify(parts).includes(id) ? id : '';
-        const { body } = await sendAs(stranger, key, askedFor ? parts : sample);
-        expect(factsTiedIn(night, facts.all, body, askedFor), key).toEqual([]);
-        if (!askedFor) break;
+        expect(factsTiedIn(night, facts.all, reply.body, askedFor), key).toEqual([]);
+        return { ...outlineOf(reply), isAimed: askedFor !== '' };
+      };
+
+      if ((await send(person.id)).isAimed) {
+        await block(stranger, person);
+        await send(night.hideout.id);
+        for (const kind of ['postId', 'conversationId', 'partyId'] as const) {
+          expect(await send(theirs[kind]), `${key} ${kind}`).toEqual(await send(twin[kind]));
+        }
       }
+      await expectAlike(key);
     }
+
+    await person.call('PUT /me', { body: { displayName: 'Renamed' } });
+    await expectAlike('a new name');
+    await block(person, onlooker);
+    await expectAlike('a block by the person');
+    for (const reporter of await signUpMany(server, 3)) await report(reporter, 'user', person);
+    await expectAlike('three reports');
   },
 );

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { endpoints, type EndpointKey } from '@nightlife/contract/endpoints';
 import type { Endpoint } from '@nightlife/contract/endpoints/endpoint';
 import { z } from 'zod';
@@ -63,9 +64,12 @@ export async function readEverything(night: Night, viewer: Client): Promise<Answ
   return answers;
 }
 
-/** A request with each of its ids, apart from a client's own, replaced by this one. */
-export function aimedAt<Parts>(parts: Parts, id: string): Parts {
+/** A new request like the sample, about this person where it names one, and else about `id`. */
+export function aimedAt<Parts>(sample: Parts, id: string, userId: string): Parts {
+  const byField: Record<string, string> = { userId, clientId: randomUUID() };
   const aim = (field: string, value: unknown) =>
-    field !== 'clientId' && z.uuid().safeParse(value).success ? id : value;
-  return JSON.parse(JSON.stringify(parts, aim));
+    z.uuid().safeParse(value).success ? (byField[field] ?? id) : value;
+  const aimed = JSON.stringify(sample, aim);
+  // One with no id may hold what JSON cannot, such as a file.
+  return aimed === JSON.stringify(sample) ? sample : JSON.parse(aimed);
 }

@@ -10,7 +10,7 @@ import { radarVenues } from '../../db/schema/relationships';
 import { venues } from '../../db/schema/venues';
 import { defineTask } from '../jobs/job';
 import { partyIsOn } from '../radar/whereabouts';
-import { notReported, viewerPlaceholder } from '../visibility/policy';
+import { notBlocked, notReported, viewerPlaceholder } from '../visibility/policy';
 import { keptSince, partyColumns, rowHead, since, venueColumns } from './row-parts';
 
 const MAX_ROWS_READ = 200;
@@ -73,7 +73,8 @@ function definePartyRows(which: SQL): PartyRows {
           sql`${partyNews.createdAt} >= concerned.since`,
           sql`${reader} is distinct from ${parties.createdBy}`,
           sql`case when ${partyNews.kind} <> 'party_listed' then concerned.is_guest
-            else not concerned.is_guest and ${partyIsOn} and ${notReported(reader, parties.id)} end`,
+            else not concerned.is_guest and ${partyIsOn} and ${notReported(reader, parties.id)}
+              and ${notBlocked(parties.createdBy, reader)} end`,
         ),
       )
       .groupBy(partyNews.partyId, partyNews.kind, parties.id, venues.id)

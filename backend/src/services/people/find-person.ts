@@ -8,8 +8,9 @@ import { users } from '../../db/schema/users';
 import { matchesSearch } from '../../db/schema/word-search';
 import { notFound, unauthorized, type ApiError } from '../../errors';
 import { MAX_MATCHES, searchPage } from '../plumbing/search-page';
-import { isFriendOf, personVisibleTo } from '../visibility/policy';
 import type { Actor } from '../visibility/actor';
+import { personVisibleTo } from '../visibility/policy';
+import { friendIds } from '../visibility/radar-members';
 import { friendshipWith, viewerFriendship } from './friendship-column';
 import { personColumns } from './person-columns';
 
@@ -74,11 +75,14 @@ export async function searchPeople(
 ): Promise<List<RelatedPerson>> {
   const text = query.q?.replace(/^@(?=.)/, '');
   if (!text) return { items: [], nextCursor: null };
-  const wordsMatch = sql`${matchesSearch(users.searchTerms, text)} and (${users.findableByName}
-    or ${users.id} = ${viewer.id} or ${isFriendOf(viewer.id, users.id)})`;
+  const wordsMatch = matchesSearch(users.searchTerms, text);
+  // Friends are looked through apart, so that no number of namesakes can push one out.
   const matching = sql`${users.id} = any(array(
     (select id from ${users} where lower(${users.username}) = lower(${text}))
-    union (select id from ${users} where ${wordsMatch} limit ${MAX_MATCHES})))`;
+    union (select id from ${users} where id = any(array${friendIds(viewer.id)} || ${viewer.id}::uuid)
+      and (${wordsMatch}) is true)
+    union (select id from ${users} where ${wordsMatch} and ${users.findableByName}
+      limit ${MAX_MATCHES})))`;
   return searchPage(query.cursor, (offset, limit) =>
     selectPeople(context, viewer, matching, offset, limit),
   );

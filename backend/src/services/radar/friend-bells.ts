@@ -4,12 +4,14 @@ import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { fromNow } from '../../clock';
 import type { Context } from '../../context';
 import { prepared } from '../../db/prepared';
+import { notifications } from '../../db/schema/notifications';
 import { posts } from '../../db/schema/posts';
 import { friendships } from '../../db/schema/relationships';
 import { users } from '../../db/schema/users';
 import { venues } from '../../db/schema/venues';
 import { defineJob } from '../jobs/job';
 import { notify } from '../notifications/notify';
+import { withdrawNotifications } from '../notifications/withdraw';
 import { transact } from '../plumbing/transact';
 import { atVenue, byAuthor, isPublished } from '../posts/post-rows';
 import { inGoodStanding, type UserRef } from '../visibility/policy';
@@ -52,6 +54,7 @@ export const ringFriendBells = defineJob<string>('friend-bells', (context, postI
         path: '/radar',
         setting: 'friends',
         aboutUserId: out.authorId,
+        venueId: out.venue.id,
       },
     );
   }),
@@ -65,4 +68,17 @@ export async function alertFriendsOfPost(
 ): Promise<void> {
   const [bell] = await anyBell(tx.db).execute({ authorId });
   if (bell) await ringFriendBells.enqueue(tx, postId, tx.clock.now());
+}
+
+/** For posts that may have gone. An alert goes with the last post that puts its person there. */
+export function withdrawBaselessAlerts(tx: Context, postIds: string[]): Promise<void> {
+  const { aboutUserId, venueId, createdAt } = notifications;
+  return withdrawNotifications(
+    tx,
+    sql`(${aboutUserId}, ${venueId}) in (select ${posts.userId}, ${posts.venueId} from ${posts}
+        where ${posts.id} = any(${sql.param(postIds)}::uuid[]) and not ${isPublished})
+      and not exists (select from ${posts}
+        where ${posts.userId} = ${aboutUserId} and ${posts.venueId} = ${venueId} and ${isPublished}
+          and ${posts.taggedAt} > ${createdAt} - make_interval(secs => ${LIVE_WINDOW_MS / 1000}))`,
+  );
 }

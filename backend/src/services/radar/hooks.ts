@@ -1,6 +1,6 @@
 import { news } from '../people/news';
 import type { HookHandlers } from '../plumbing/hooks';
-import { alertFriendsOfPost } from './friend-bells';
+import { alertFriendsOfPost, withdrawBaselessAlerts } from './friend-bells';
 import { alertIfTurnedPacked, ringForNewParty } from './venue-bells';
 
 export const radarHooks: HookHandlers = {
@@ -13,11 +13,13 @@ export const radarHooks: HookHandlers = {
     await alertFriendsOfPost(tx, postId, authorId);
     if (post.occupancy === 'packed') await alertIfTurnedPacked(tx, post);
   },
-  'posts.changed': async (tx, { postIds, lostName }) =>
+  async 'posts.changed'(tx, { postIds, lostName }) {
     news.send(
       tx,
       postIds.map((postId) => ({ about: 'post', postId, lostName })),
-    ),
+    );
+    await withdrawBaselessAlerts(tx, postIds);
+  },
   'rsvp.changed': async (tx, { userId }) => news.send(tx, [{ about: 'person', userId }]),
   'party.listed': (tx, { partyId }) => ringForNewParty.enqueue(tx, partyId, tx.clock.now()),
 };

@@ -11,6 +11,7 @@ import { transact } from '../plumbing/transact';
 import { recentPlaces } from '../posts/post-signals';
 import { turnedPackedFor } from '../readings/venue-readings';
 import { holdVenue } from '../venues/find-venue';
+import { notBlocked } from '../visibility/policy';
 import { notYetTonight } from './once-a-night';
 import { partyIsOn } from './whereabouts';
 
@@ -60,8 +61,10 @@ export const ringForNewParty = defineJob<string>('new-party-bells', (context, pa
       .innerJoin(venues, eq(venues.id, parties.venueId))
       .where(and(eq(parties.id, partyId), partyIsOn));
     if (!party) return;
-    const isNotCreator = sql`${radarVenues.userId} is distinct from ${party.createdBy}`;
-    await notify(tx, await withBellOn(tx, party.venue.id, isNotCreator), {
+    const creatorId = sql`${party.createdBy}::uuid`;
+    const hearsFromCreator = sql`${radarVenues.userId} is distinct from ${creatorId}
+      and ${notBlocked(creatorId, radarVenues.userId)}`;
+    await notify(tx, await withBellOn(tx, party.venue.id, hearsFromCreator), {
       title: party.venue.name,
       body: `New party: ${isolate(party.title)}`,
       setting: 'venueAlerts',
