@@ -68,7 +68,7 @@ export async function readEverything(night: Night, viewer: Client): Promise<Answ
 export function aimedAt<Parts>(sample: Parts, id: string, userId: string): Parts {
   const byField: Record<string, string> = { userId, clientId: randomUUID() };
   const aim = (field: string, value: unknown) =>
-    z.uuid().safeParse(value).success ? (byField[field] ?? id) : value;
+    /^id$|Id$/.test(field) ? (byField[field] ?? id) : value;
   const aimed = JSON.stringify(sample, aim);
   // One with no id may hold what JSON cannot, such as a file.
   return aimed === JSON.stringify(sample) ? sample : JSON.parse(aimed);

@@ -1,4 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
+import { idList } from '../../db/id-list';
 import { prepared } from '../../db/prepared';
 import { defineExactCache } from '../plumbing/exact-cache';
 import { defineSignal } from '../plumbing/signals';
@@ -24,8 +25,6 @@ function toSet(ids: string[]): ReadonlySet<string> {
 const viewerRows = prepared((db) => {
   const viewerId = sql`viewer.id`;
   const listed = (query: SQL): SQL<string[]> => sql<string[]>`array${query}`;
-  // Hides the array's length from the planner, which would otherwise plan this at every call.
-  const ids = sql`(select ${sql.placeholder('ids')}::uuid[])::uuid[]`;
   return db
     .select({
       userId: sql<string>`${viewerId}`,
@@ -34,7 +33,7 @@ const viewerRows = prepared((db) => {
       friends: listed(friendIds(viewerId)),
       radarVenues: listed(radarVenueIds(viewerId)),
     })
-    .from(sql`unnest(${ids}) with ordinality as viewer(id, place)`)
+    .from(sql`unnest(${idList('ids')}) with ordinality as viewer(id, place)`)
     .orderBy(sql`viewer.place`);
 });
 
