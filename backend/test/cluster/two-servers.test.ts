@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS, POSTS_PER_HOUR } from '@nightlife/contract/limits';
+import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, inject, it, vi } from 'vitest';
 import { fromNow } from '../../src/clock';
+import { deliveryMarkers } from '../../src/db/schema/operations';
 import { defineJob } from '../../src/services/jobs/job';
+import { emitToUsers } from '../../src/services/live/events';
+import { repairLostEvents } from '../../src/services/plumbing/delivery-markers';
+import { transact } from '../../src/services/plumbing/transact';
 import { react } from '../support/chatting';
 import { freshEnvironment } from '../support/environment';
 import { eventually } from '../support/live-client';
@@ -173,4 +178,28 @@ it('repairs an event that is lost between commit and delivery', async () => {
   await live.next('resync');
   expect(live.received('post.new')).toEqual([]);
   await expectFeed([id]);
+});
+
+it('waits for a server that is slow to deliver, and repairs once it is gone', async () => {
+  const { author, live } = await openScene();
+  let resume = () => {};
+  const stall = new Promise<void>((resolve) => (resume = resolve));
+  const publish = vi.fn(() => stall);
+  const slow = { ...east.context, bus: { ...east.context.bus, publish } };
+  const commit = transact(slow, async (tx) =>
+    emitToUsers(tx, [author.id], 'post.removed', { postId: randomUUID() }),
+  );
+  await eventually(() => expect(publish).toHaveBeenCalled());
+
+  const { db, clock } = west.context;
+  await db.update(deliveryMarkers).set({ createdAt: fromNow(clock, -20_000) });
+  const repairs = [east, west].map(({ context }) => vi.spyOn(context.log, 'warn'));
+  await Promise.all([east, west].map(({ context }) => repairLostEvents(context)));
+  for (const warning of repairs) expect(warning).not.toHaveBeenCalled();
+
+  await db.execute(sql`select pg_terminate_backend(writer_pid) from ${deliveryMarkers}
+    where writer_pid <> pg_backend_pid()`);
+  await live.next('resync');
+  resume();
+  await commit;
 });

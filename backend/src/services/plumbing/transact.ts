@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Context, Deferred } from '../../context';
 import { errorCode, isForeignKeyViolation } from '../../errors';
-import { confirmDelivery, markUndelivered } from './delivery-markers';
+import { markUndelivered, noteDelivery } from './delivery-markers';
 import { broadcastSignals } from './signals';
 
 const DEADLOCK = '40P01';
@@ -34,7 +34,8 @@ async function transactOnce<Result>(context: Context, work: Work<Result>): Promi
 
   const delivery = deferred.signals.length > 0 && broadcastSignals(context, deferred.signals);
   for (const callback of deferred.callbacks) callback();
-  if ((await delivery) && marker) confirmDelivery(context, marker);
+  const isDelivered = await delivery;
+  if (marker) noteDelivery(context, marker, isDelivered);
   return result;
 }
 
