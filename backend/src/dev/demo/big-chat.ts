@@ -57,7 +57,11 @@ const SMALL_TALK = [
 ];
 
 /** Has this many invented people say Going, up to 323. Their accounts are made on first use. */
-export function addExtras(context: Context, party: Party, count: number): Promise<Actor[]> {
+export function addExtras(
+  context: Context,
+  party: Party,
+  count: number,
+): Promise<(Actor & { username: string })[]> {
   const now = context.clock.now();
   const accounts = Array.from({ length: count }, (_, n) => {
     const displayName = `${FIRST_NAMES[n % FIRST_NAMES.length]} ${LAST_NAMES[n % LAST_NAMES.length]}`;
@@ -75,7 +79,7 @@ export function addExtras(context: Context, party: Party, count: number): Promis
   return transact(context, async (tx) => {
     await tx.db.insert(users).values(accounts).onConflictDoNothing();
     const extras = await tx.db
-      .select({ id: users.id })
+      .select({ id: users.id, username: users.username })
       .from(users)
       .where(inArray(users.email, accounts.map(emailOf)));
     const { id: partyId, conversationId } = party;
