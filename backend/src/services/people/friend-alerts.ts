@@ -1,11 +1,8 @@
-import { DAY_MS } from '@nightlife/contract/limits';
 import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { notifications } from '../../db/schema/notifications';
-import { ApiError } from '../../errors';
 import { notify } from '../notifications/notify';
 import { withdrawNotifications } from '../notifications/withdraw';
-import { consumeRate, type RateLimit } from '../plumbing/rate-limit';
 import type { Actor } from '../visibility/actor';
 import { getPerson } from './find-person';
 
@@ -20,18 +17,6 @@ function about(userId: string, aboutUserId: string): SQL | undefined {
     eq(notifications.aboutUserId, aboutUserId),
     isNull(notifications.conversationId),
   );
-}
-
-/** Withdrawing a request and sending it again must not be a way to pester someone. */
-async function isFirstToday(tx: Context, subject: string): Promise<boolean> {
-  const once: RateLimit = { name: 'friend-alert', limit: 1, windowMs: DAY_MS, message: '' };
-  try {
-    await consumeRate(tx, once, subject);
-    return true;
-  } catch (error) {
-    if (error instanceof ApiError) return false;
-    throw error;
-  }
 }
 
 export async function alertOfFriendship(
