@@ -5,6 +5,7 @@ import { notify } from '../notifications/notify';
 import { withdrawNotifications } from '../notifications/withdraw';
 import type { Actor } from '../visibility/actor';
 import { getPerson } from './find-person';
+import { isFirstToday } from './once-a-day';
 
 const ALERTS = {
   requested: { body: 'Wants to be friends.', path: '/radar/requests' },
