@@ -1,14 +1,12 @@
 import type { HostRole } from '@nightlife/contract/enums';
-import { DAY_MS } from '@nightlife/contract/limits';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { partyHosts } from '../../db/schema/parties';
 import { users } from '../../db/schema/users';
-import { ApiError } from '../../errors';
 import type { PartyRow } from '../listings/party-status';
 import { notify } from '../notifications/notify';
 import { areFriends } from '../people/friends';
-import { consumeRate, type RateLimit } from '../plumbing/rate-limit';
+import { isFirstToday } from '../people/once-a-day';
 
 interface Invitation {
   inviterId: string;
@@ -16,23 +14,10 @@ interface Invitation {
   role: HostRole;
 }
 
-const ALERTS_BY_A_STRANGER: RateLimit = {
-  name: 'host-invitation-alerts',
-  limit: 1,
-  windowMs: DAY_MS,
-  message: 'They have been alerted today already.',
-};
-
 async function mayStrangerAlert(tx: Context, { inviterId, userId }: Invitation): Promise<boolean> {
   const isOpen = and(eq(users.id, userId), eq(users.strangersMayMessage, true));
   if (!(await tx.db.$count(users, isOpen))) return false;
-  try {
-    await consumeRate(tx, ALERTS_BY_A_STRANGER, `${inviterId}:${userId}`);
-    return true;
-  } catch (error) {
-    if (error instanceof ApiError) return false;
-    throw error;
-  }
+  return isFirstToday(tx, `host:${inviterId}:${userId}`);
 }
 
 /** As with a message request, a stranger's invitation alerts sparingly and without their words. */
