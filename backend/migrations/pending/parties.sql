@@ -1,1 +1,0 @@
-UPDATE "parties" SET "listed_at" = "created_at" WHERE "status" = 'published';
