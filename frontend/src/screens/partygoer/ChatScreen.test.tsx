@@ -68,7 +68,7 @@ it('opens a chat that was fetched ahead with no request, and draws each message 
   await act(prepareTopChats);
   const bubble = jest.spyOn(bubbles, 'Bubble');
 
-  await press('Open');
+  await press(/^open$/i);
 
   expect(bubble.mock.calls.map(([{ content }]) => content.body).sort()).toEqual(['One', 'Two']);
   expect(server.calls('GET /conversations/:id/messages')).toHaveLength(1);
