@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { addVenue, north, post, solidImage, wholeFeed } from '../backend/test/support/posting';
+import { expectStored } from './support/feed';
 import { expect, test } from './support/test';
 import { expectToast } from './support/toasts';
 
@@ -157,9 +158,7 @@ test('opened offline, the camera still knows the venues around it', async ({
   const person = await server.signUp();
   await addVenue(person, HERE, 'Basement');
   const phone = await openDevice({ person, at: HERE });
-  await expect
-    .poll(() => phone.page.evaluate(() => JSON.stringify({ ...localStorage })))
-    .toContain('Basement');
+  await expectStored(phone.page, 'local-venues');
 
   await phone.goOffline();
   const page = await phone.relaunch('/camera');

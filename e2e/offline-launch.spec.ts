@@ -24,9 +24,9 @@ function storedByWorker(page: Page) {
   });
 }
 
-/** Gives every script a new name, as a release that changed them all would. */
+/** Gives every script a new name, as a release that changed them all would. The worker comes last. */
 async function releaseAgain(folder: string) {
-  for (const file of filesAt(folder).filter((name) => /\.(js|html)$/.test(name))) {
+  for (const file of filesAt(folder).filter((name) => /[0-9a-f]{32}\.js$|\.html$/.test(name))) {
     const text = readFileSync(file, 'utf8');
     rmSync(file);
     writeFileSync(file.replace(SCRIPT_HASH, '0000'), text.replace(SCRIPT_HASH, '0000'));
@@ -106,16 +106,18 @@ withOwnBuild(
     await expectLive(page);
     const scripts = () => page.evaluate(() => [...document.scripts].map(({ src }) => src));
     const oldScripts = (await storedByWorker(page)).filter((path) => path.endsWith('.js'));
+    const oldWorker = await page.evaluateHandle(() => navigator.serviceWorker.controller);
 
     await releaseAgain(webFolder);
-    await page.evaluate(async () => {
-      const { serviceWorker } = navigator;
-      const replaced = new Promise((resolve) =>
-        serviceWorker.addEventListener('controllerchange', resolve),
-      );
-      await (await serviceWorker.ready).update();
-      await replaced;
-    });
+    // One call can join the browser's own check, which may have begun before the release.
+    const update = () =>
+      page.evaluate(async (old) => {
+        const registration = await navigator.serviceWorker.ready;
+        await registration.update();
+        const { installing, waiting, active } = registration;
+        return (installing ?? waiting ?? (active === old ? null : active))?.state;
+      }, oldWorker);
+    await expect.poll(update, { timeout: 40_000 }).toBe('activated');
     for (const path of oldScripts) {
       expect((await fetch(server.url + path)).status).toBe(404);
       expect(
