@@ -54,7 +54,7 @@ test('keys do what a double tap, a drag and a swipe do', async ({ open }) => {
   await expect(ratio).toHaveAttribute('aria-valuenow', '90');
 
   await page.goto('/radar');
-  await press(page, [/^Remove Venuew/]);
+  await press(page, ['Edit', /^Remove Venuew/]);
   await expect(control(page, 'Undo')).toBeVisible();
 });
 
