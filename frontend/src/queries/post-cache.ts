@@ -12,6 +12,7 @@ export const postKeys = {
   ofVenue: (venueId: string) => ['posts', 'list', 'venue', venueId],
   grids: ['posts', 'list', 'user'],
   ofUser: (userId: string) => ['posts', 'list', 'user', userId],
+  singles: ['posts', 'one'],
   /** Holds null once the post is gone. */
   one: (postId: string) => ['posts', 'one', postId],
 };

@@ -145,16 +145,20 @@ function forgetOnceLeft({ type, query }: QueryCacheNotifyEvent): void {
 }
 
 /** Before version 2, every post had its author's name and no queue tag. */
-function upgradeFeed(feed: Pages<Post>): Pages<Post> {
-  return changeItems(feed, (posts) =>
-    posts.map((post) => ({ ...post, named: true, queue: null, night: post.taggedAt.slice(0, 10) })),
-  );
+function upgradePost(post: Post): Post {
+  return { ...post, named: true, queue: null, night: post.taggedAt.slice(0, 10) };
+}
+
+function upgradeList(list: Pages<Post>): Pages<Post> {
+  return changeItems(list, (posts) => posts.map(upgradePost));
 }
 
 export function wirePosts(): void {
   const shape = pagesShape({ id: 'string', taggedAt: 'string', venue: { name: 'string' } });
-  describeSavedQuery(postKeys.all, { version: 2 });
-  describeSavedQuery(postKeys.feeds, { version: 2, upgrade: upgradeFeed, shape });
+  describeSavedQuery(postKeys.singles, { version: 2, upgrade: upgradePost });
+  describeSavedQuery(postKeys.lists, { version: 2, upgrade: upgradeList, shape });
+  // An older grid is dropped: it could tell a stranger where its owner is tonight.
+  describeSavedQuery(postKeys.grids, { version: 2, shape });
 
   onLiveEvent('post.new', addPost);
   onLiveEvent('post.changed', applyPostChange);

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@nightlife/contract/limits';
-import type { Reading } from '@nightlife/contract/rules/reading';
+import { NO_READING, type Reading } from '@nightlife/contract/rules/reading';
 import type { VenueDetail } from '@nightlife/contract/schemas/venue';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { t } from 'i18next';
@@ -48,9 +48,19 @@ function markVenueGone(venueId: string): void {
   query?.setState({ data: undefined, error, status: 'error' });
 }
 
+/** Release 1.1.0 saved only the latest post's tags, which make a reading of one voice. */
+function upgrade(old: VenueDetail): VenueDetail {
+  const { occupancy, vibe, latestAt } = old.summary;
+  const oneVoice = { occupancy, vibe, latestAt, peopleCount: 1, agreeCount: 1, peopleByAge: [1] };
+  const reading = latestAt ? { ...NO_READING, ...oneVoice } : NO_READING;
+  const unknown = { website: null, openingHours: null, opening: null };
+  return { ...old, ...unknown, reading, friends: [], usual: [] };
+}
+
 export function wireVenues(): void {
   describeSavedQuery(venueKeys.details, {
     version: 2,
+    upgrade,
     shape: { name: 'string', summary: {}, reading: {}, friends: [{}], usual: [{}] },
   });
   onLiveEvent('venue.now', ({ venueId, ...now }) => patchVenue(venueId, now));
