@@ -10,12 +10,10 @@ const shippedAsSource = [
   'standard-navigation',
 ];
 
-const tests = readdirSync(join(__dirname, 'src'), { recursive: true }).filter((file) =>
-  /\.test\.tsx?$/.test(file),
-);
+const source = join(module.path, 'src');
+const tests = readdirSync(source, { recursive: true }).filter((file) => /\.test\.tsx?$/.test(file));
 /** A test file asks for a second run, as Android, by naming `Platform`. */
-const dependsOnPlatform = (file) =>
-  /\bPlatform\b/.test(readFileSync(join(__dirname, 'src', file), 'utf8'));
+const dependsOnPlatform = (file) => /\bPlatform\b/.test(readFileSync(join(source, file), 'utf8'));
 
 const project = (platform, files) => ({
   displayName: platform,
